@@ -1,0 +1,118 @@
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig } from 'eslint/config';
+import globals from 'globals';
+
+// Imports point down this list only.
+const LAYERS = [
+  ['app'],
+  ['src/components'],
+  ['src/hooks'],
+  ['src/services'],
+  ['src/store'],
+  ['src/formats'],
+  ['src/calendar'],
+  ['src/i18n', 'src/theme', 'src/device'],
+  ['src/utils'],
+];
+const OUTSIDE_DEVICE = LAYERS.flat().filter((folder) => folder !== 'src/device');
+
+const zones = [
+  ...LAYERS.slice(1).map((target, index) => ({ target, from: LAYERS.slice(0, index + 1).flat() })),
+  { target: OUTSIDE_DEVICE, from: 'src/device', message: 'An entry point hands the device in.' },
+  { target: ['app', 'src', 'server', 'index.js'], from: ['dev', 'test', 'bench'] },
+];
+
+const DEVICE_LIBRARIES = [
+  '@sentry/react-native',
+  'expo-background-task',
+  'expo-crypto',
+  'expo-document-picker',
+  'expo-file-system',
+  'expo-haptics',
+  'expo-image-manipulator',
+  'expo-image-picker',
+  'expo-localization',
+  'expo-media-library',
+  'expo-notifications',
+  'expo-sharing',
+  'expo-sqlite',
+  'expo-task-manager',
+  'idb',
+];
+
+const MISSING_ON_HERMES = [
+  ...[
+    'toSorted',
+    'isWellFormed',
+    'toWellFormed',
+    'intersection',
+    'difference',
+    'symmetricDifference',
+    'isSubsetOf',
+    'isSupersetOf',
+    'isDisjointFrom',
+  ].map((property) => ({ property })),
+  { property: 'union', allowObjects: ['v'] },
+  { object: 'Object', property: 'groupBy' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Array', property: 'fromAsync' },
+  ...['Segmenter', 'PluralRules', 'RelativeTimeFormat', 'ListFormat', 'DisplayNames'].map(
+    (property) => ({ object: 'Intl', property }),
+  ),
+].map((entry) => ({ ...entry, message: 'Hermes lacks it.' }));
+
+const ITERATOR_HELPER = {
+  selector:
+    'MemberExpression[property.name=/^(map|filter|flatMap|reduce|forEach|some|every|find|take|drop|toArray)$/]' +
+    '[object.callee.property.name=/^(keys|values|entries|matchAll)$/]' +
+    ':not([object.callee.object.name="Object"])',
+  message: 'Hermes lacks iterator helpers. Spread into an array first.',
+};
+const GLOBALS_MISSING_ON_HERMES = ['crypto', 'Iterator'];
+
+export default defineConfig([
+  { ignores: ['**/dist/', '**/.expo/', 'test-results/', 'ios/', 'android/'] },
+  expo,
+  {
+    settings: { 'import/ignore': ['node_modules'] },
+    rules: {
+      eqeqeq: 'error',
+      'prefer-const': 'error',
+      'no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-restricted-paths': ['error', { zones }],
+      // The resolver predates package exports; the bundler and Node check those imports.
+      'import/no-unresolved': ['error', { ignore: ['^[^.]'] }],
+    },
+  },
+  {
+    files: ['app/**', 'src/**', 'dev/**', 'index.js'],
+    rules: {
+      'no-console': 'error',
+      'no-restricted-properties': [
+        'error',
+        ...MISSING_ON_HERMES,
+        { property: 'absoluteFillObject', message: 'Only the web has it. Use absoluteFill.' },
+      ],
+      'no-restricted-syntax': ['error', ITERATOR_HELPER],
+      'no-restricted-globals': ['error', ...GLOBALS_MISSING_ON_HERMES],
+    },
+  },
+  {
+    files: OUTSIDE_DEVICE.map((folder) => `${folder}/**`),
+    rules: {
+      // Node runs the lower layers as they are, and it needs the file extension.
+      'import/extensions': ['error', 'ignorePackages'],
+      'no-restricted-imports': ['error', ...DEVICE_LIBRARIES],
+      'no-restricted-globals': ['error', 'fetch', ...GLOBALS_MISSING_ON_HERMES],
+    },
+  },
+  {
+    files: ['{test,bench,server,scripts,plugins}/**', '**/*.config.{js,cjs}'],
+    languageOptions: { globals: globals.node },
+  },
+  {
+    files: ['test/**'],
+    languageOptions: { globals: { ...globals.jest, setTimeZone: 'readonly' } },
+  },
+]);

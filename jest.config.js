@@ -1,0 +1,24 @@
+process.env.TZ = 'Asia/Tokyo';
+
+const phoneProject = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/test/{device,screens}/**/*.test.js'],
+  resolver: 'react-native-worklets/jest/resolver',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/phoneSetup.js'],
+});
+
+export default {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: 'unit',
+      testMatch: ['<rootDir>/test/unit/**/*.test.js'],
+      testEnvironment: '<rootDir>/test/support/zoneEnvironment.cjs',
+      setupFilesAfterEnv: ['<rootDir>/test/support/unitSetup.js'],
+    },
+    phoneProject('ios'),
+    phoneProject('android'),
+  ],
+};

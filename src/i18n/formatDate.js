@@ -1,0 +1,35 @@
+import dayjs from 'dayjs';
+import 'dayjs/locale/ja.js';
+import utc from 'dayjs/plugin/utc.js';
+import { addDays, daysBetween, localDate, localTime, toDate } from '../utils/dates.js';
+
+dayjs.extend(utc);
+
+const A_SUNDAY = '2023-01-01';
+
+// `style` is a key of `dates.formats`. A YYYY-MM month works too.
+export const formatDate = (date, style, t) =>
+  dayjs
+    .utc(date)
+    .locale(t.lng)
+    .format(t(`dates.formats.${style}`));
+
+export const weekdayName = (weekday, t, style = 'weekdayShort') =>
+  formatDate(addDays(A_SUNDAY, weekday), style, t);
+
+export const monthName = (monthNumber, t, style = 'monthShort') =>
+  formatDate(toDate(2023, monthNumber, 1), style, t);
+
+// The date and time that the device's zone shows at an instant.
+export function formatInstant(instant, t) {
+  const moment = new Date(instant);
+  return `${formatDate(localDate(moment), 'shortWithYear', t)} ${localTime(moment)}`;
+}
+
+export function relativeDay(date, today, t) {
+  const days = daysBetween(today, date);
+  if (days === 0) return t('dates.today');
+  if (days === 1) return t('dates.tomorrow');
+  if (days === -1) return t('dates.yesterday');
+  return days > 0 ? t('dates.inDays', { days }) : t('dates.daysAgo', { days: -days });
+}

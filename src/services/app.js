@@ -1,0 +1,43 @@
+import { createStore } from '../store/store.js';
+import { followErrorReporting } from './errorReporting.js';
+import { followHolidayFeed } from './holidayRefresh.js';
+import { followPhotoFiles } from './photoUpkeep.js';
+import { followReminders } from './reminderSync.js';
+import { followSurroundings, readSurroundings } from './surroundings.js';
+
+const saveOnBackground = ({ store, device }) => device.lifecycle.onBackground(store.flush);
+
+// Each starts once the data has loaded, and returns a function that stops it.
+const FOLLOWERS = [
+  followSurroundings,
+  saveOnBackground,
+  followErrorReporting,
+  followReminders,
+  followHolidayFeed,
+  followPhotoFiles,
+];
+
+// The running app, which every service takes as its first argument.
+export function createApp(device) {
+  const store = createStore(device.storage, readSurroundings(device));
+  let starting = null;
+  let stops = [];
+
+  async function load() {
+    await store.open();
+    if (store.getState().status === 'ready') stops = FOLLOWERS.map((follow) => follow(app));
+    else starting = null;
+  }
+
+  const app = {
+    device,
+    store,
+    // Loads once, however often it is called. After a failed read it tries again.
+    start: () => (starting ??= load()),
+    stop() {
+      stops.splice(0).forEach((stop) => stop());
+      store.close();
+    },
+  };
+  return app;
+}

@@ -1,0 +1,26 @@
+import { localDate } from '../utils/dates.js';
+
+const MINUTE_MS = 60_000;
+
+export const readSurroundings = (device) => ({
+  today: localDate(),
+  deviceLanguage: device.language(),
+});
+
+// Looks on every full minute rather than at midnight, as the clock or the zone may be changed.
+export function followSurroundings({ store, device }) {
+  let timer;
+  function look() {
+    const seen = readSurroundings(device);
+    const { today, deviceLanguage } = store.getState();
+    if (seen.today !== today || seen.deviceLanguage !== deviceLanguage) store.setState(seen);
+    clearTimeout(timer);
+    timer = setTimeout(look, MINUTE_MS - (Date.now() % MINUTE_MS));
+  }
+  look();
+  const stopListening = device.lifecycle.onForeground(look);
+  return () => {
+    stopListening();
+    clearTimeout(timer);
+  };
+}

@@ -1,0 +1,27 @@
+import { groupInto } from '../utils/collections.js';
+import { KINDS, SETTINGS } from './schemas/index.js';
+import { createTable } from './table.js';
+
+function settingsFrom(preferences) {
+  const settings = {};
+  for (const [name, { initial }] of Object.entries(SETTINGS)) settings[name] = initial;
+  for (const { name, value } of preferences) settings[name] = value;
+  return settings;
+}
+
+// All that the user has stored: a table for each kind, and `settings` as plain values.
+export const EMPTY_DATA = {
+  ...Object.fromEntries(
+    Object.entries(KINDS).map(([kind, { groupOf }]) => [kind, createTable(groupOf)]),
+  ),
+  settings: settingsFrom([]),
+};
+
+export function withChanges(data, changes) {
+  const next = { ...data };
+  for (const [kind, ofKind] of groupInto(changes, (change) => change.kind)) {
+    next[kind] = data[kind].changedBy(ofKind);
+  }
+  if (next.preferences !== data.preferences) next.settings = settingsFrom(next.preferences.all());
+  return next;
+}

@@ -1,0 +1,23 @@
+import * as v from 'valibot';
+import { FIRST_YEAR, LAST_YEAR } from '../../utils/dates.js';
+import { id, NO_REMINDER, notify, wholeNumber } from './fields.js';
+
+export const kinds = {
+  birthdays: {
+    key: 'id',
+    groupOf: (birthday) => birthday.month,
+    schema: v.strictObject({
+      id,
+      name: v.string(),
+      month: wholeNumber(1, 12),
+      day: wholeNumber(1, 31),
+      year: v.nullable(wholeNumber(FIRST_YEAR, LAST_YEAR)),
+      relation: v.string(),
+      memo: v.string(),
+    }),
+  },
+};
+
+export const settings = {
+  birthdayNotify: { schema: notify, initial: NO_REMINDER },
+};

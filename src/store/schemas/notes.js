@@ -1,0 +1,34 @@
+import * as v from 'valibot';
+import { monthOf } from '../../utils/dates.js';
+import { date, id, instant, NO_REMINDER, notify } from './fields.js';
+
+export const kinds = {
+  todos: {
+    key: 'id',
+    groupOf: (todo) => monthOf((todo.done ? todo.doneOn : todo.due) ?? ''),
+    schema: v.strictObject({
+      id,
+      text: v.string(),
+      important: v.boolean(),
+      done: v.boolean(),
+      due: v.nullable(date),
+      createdAt: instant,
+      doneAt: v.nullable(instant),
+      // Kept beside the instant, so that travel never moves it to another day.
+      doneOn: v.nullable(date),
+    }),
+  },
+  memos: {
+    key: 'index',
+    schema: v.strictObject({
+      index: v.picklist([0, 1, 2]),
+      title: v.string(),
+      body: v.string(),
+      updatedAt: instant,
+    }),
+  },
+};
+
+export const settings = {
+  todoNotify: { schema: notify, initial: NO_REMINDER },
+};

@@ -1,0 +1,32 @@
+export function groupInto(items, keyOf) {
+  const groups = new Map();
+  for (const item of items) {
+    const key = keyOf(item);
+    const group = groups.get(key);
+    if (group) group.push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+}
+
+// Returns a sorted copy. Later keys break the ties of earlier ones.
+export function sortedBy(items, ...keysOf) {
+  return [...items].sort((left, right) => {
+    for (const keyOf of keysOf) {
+      const a = keyOf(left);
+      const b = keyOf(right);
+      if (a !== b) return a < b ? -1 : 1;
+    }
+    return 0;
+  });
+}
+
+// Both ends are included.
+export const range = (first, last) =>
+  Array.from({ length: last - first + 1 }, (_, index) => first + index);
+
+// Adds or removes a value, and keeps the list in order.
+export const toggled = (values, value) =>
+  values.includes(value)
+    ? values.filter((each) => each !== value)
+    : sortedBy([...values, value], (each) => each);

@@ -1,0 +1,75 @@
+// A date is a YYYY-MM-DD string and a month is YYYY-MM. Both sort as text.
+// Arithmetic runs in UTC, where every day is 24 hours long, so no zone can shift a date.
+
+export const FIRST_YEAR = 1900;
+export const LAST_YEAR = 2099;
+export const FIRST_DATE = `${FIRST_YEAR}-01-01`;
+export const LAST_DATE = `${LAST_YEAR}-12-31`;
+
+const DAY_MS = 86_400_000;
+const MONTH_LENGTHS = [31, 28, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31];
+
+export const twoDigits = (number) => (number < 10 ? `0${number}` : `${number}`);
+
+export const toMonth = (year, month) => `${year}-${twoDigits(month)}`;
+
+export const toDate = (year, month, day) => `${toMonth(year, month)}-${twoDigits(day)}`;
+
+export const yearOf = (date) => Number(date.slice(0, 4));
+
+export const monthNumberOf = (date) => Number(date.slice(5, 7));
+
+export const dayOf = (date) => Number(date.slice(8, 10));
+
+export const monthOf = (date) => date.slice(0, 7);
+
+const isLeapYear = (year) => year % 4 === 0 && (year % 100 !== 0 || year % 400 === 0);
+
+export const daysInMonth = (year, month) =>
+  month === 2 && isLeapYear(year) ? 29 : MONTH_LENGTHS[month - 1];
+
+export function isDate(value) {
+  if (typeof value !== 'string' || !/^\d{4}-\d\d-\d\d$/.test(value)) return false;
+  if (value < FIRST_DATE || value > LAST_DATE) return false;
+  const day = dayOf(value);
+  return day >= 1 && day <= daysInMonth(yearOf(value), monthNumberOf(value));
+}
+
+const utcMidnight = (date) => Date.UTC(yearOf(date), monthNumberOf(date) - 1, dayOf(date));
+
+export const daysBetween = (from, to) => (utcMidnight(to) - utcMidnight(from)) / DAY_MS;
+
+// Sunday is 0.
+export const weekdayOf = (date) => new Date(utcMidnight(date)).getUTCDay();
+
+export function addDays(date, days) {
+  const moved = new Date(utcMidnight(date) + days * DAY_MS);
+  return toDate(moved.getUTCFullYear(), moved.getUTCMonth() + 1, moved.getUTCDate());
+}
+
+export function addMonths(month, count) {
+  const index = yearOf(month) * 12 + monthNumberOf(month) - 1 + count;
+  return toMonth(Math.floor(index / 12), (index % 12) + 1);
+}
+
+export const firstOfMonth = (month) => `${month}-01`;
+
+export const lastOfMonth = (month) =>
+  `${month}-${daysInMonth(yearOf(month), monthNumberOf(month))}`;
+
+// Both ends are included.
+export const datesBetween = (from, to) =>
+  Array.from({ length: daysBetween(from, to) + 1 }, (_, index) => addDays(from, index));
+
+// The date that the device's own zone shows at an instant.
+export const localDate = (instant = new Date()) =>
+  toDate(instant.getFullYear(), instant.getMonth() + 1, instant.getDate());
+
+export const localTime = (instant) =>
+  `${twoDigits(instant.getHours())}:${twoDigits(instant.getMinutes())}`;
+
+// The instant at which the device's own zone shows this date and HH:mm.
+export function localInstant(date, time) {
+  const [hours, minutes] = time.split(':').map(Number);
+  return new Date(yearOf(date), monthNumberOf(date) - 1, dayOf(date), hours, minutes);
+}

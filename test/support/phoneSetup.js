@@ -1,0 +1,7 @@
+import { stopTestApps } from './testApp.js';
+
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+
+afterEach(stopTestApps);

@@ -1,0 +1,71 @@
+import { scheduleOf } from '../../src/calendar/recurrence.js';
+import { put, setting } from '../../src/store/changes.js';
+import { EMPTY_DATA, withChanges } from '../../src/store/data.js';
+import { NO_REMINDER } from '../../src/store/schemas/fields.js';
+
+const createdAt = '2027-01-01T00:00:00.000Z';
+let made = 0;
+const withId = (defaults) => (fields) => ({ id: `record-${++made}`, ...defaults, ...fields });
+
+export const weekly = (...weekdays) => ({ type: 'weekly', weekdays, months: [] });
+
+export const aRule = withId({
+  kind: 'garbage',
+  garbageType: 'burnable',
+  label: '',
+  mark: '',
+  colour: 'orange',
+  schedule: scheduleOf([weekly(1, 4)]),
+  notify: NO_REMINDER,
+  createdAt,
+});
+
+export const aDuty = (fields) =>
+  aRule({ kind: 'duty', garbageType: null, colour: 'ink', ...fields });
+
+export const anEventType = withId({
+  name: 'Hospital',
+  mark: 'Dr',
+  colour: 'blue',
+  notify: NO_REMINDER,
+  createdAt,
+});
+
+export const anEvent = withId({ date: '2027-01-20', note: '', schedule: null, createdAt });
+
+export const aPhoto = withId({
+  date: '2027-01-02',
+  fileName: 'photo.jpg',
+  cameraRollId: null,
+  caption: '',
+  takenAt: createdAt,
+});
+
+export const aBirthday = withId({
+  name: 'Hana',
+  month: 1,
+  day: 14,
+  year: null,
+  relation: '',
+  memo: '',
+});
+
+export const aTodo = withId({
+  text: 'Renew pass',
+  important: false,
+  done: false,
+  due: null,
+  createdAt,
+  doneAt: null,
+  doneOn: null,
+});
+
+export const aLeaveDay = (fields) => ({ amount: 1, half: null, note: '', ...fields });
+
+// Turns `{ rules: [...], settings: { weekStart: 1 } }` into changes for the store.
+export const changesOf = ({ settings = {}, ...tables }) => [
+  ...Object.entries(tables).flatMap(([kind, records]) => records.map((each) => put(kind, each))),
+  ...Object.entries(settings).map(([name, value]) => setting(name, value)),
+];
+
+export const dataOf = (contents) => withChanges(EMPTY_DATA, changesOf(contents));

@@ -1,0 +1,32 @@
+import { createSqliteStorage } from '../../src/device/sqliteStorage.js';
+import { drop, put } from '../../src/store/changes.js';
+import { openSqlJsDatabase } from '../fakes/sqliteDatabase.js';
+import { aTodo } from '../support/records.js';
+import { startTestApp } from '../support/testApp.js';
+
+const startOn = (database) => startTestApp({ storage: createSqliteStorage(async () => database) });
+
+test('added, changed and deleted records are as they were left when the file is opened again', async () => {
+  const database = await openSqlJsDatabase();
+  const { store } = await startOn(database);
+  const [kept, deleted] = [aTodo(), aTodo()];
+  store.commit([put('todos', kept), put('todos', deleted)]);
+  await store.flush();
+  const changed = { ...kept, text: `a\0b '"; DROP TABLE records; -- 👨‍👩‍👧 \\u0000 \ud83d` };
+  store.commit([put('todos', changed), drop('todos', deleted.id)]);
+  await store.flush();
+
+  const reopened = await startOn(await openSqlJsDatabase(database.fileBytes()));
+  expect(reopened.store.data().todos.all()).toEqual([changed]);
+});
+
+test('a batch that fails half-way leaves no trace', async () => {
+  const storage = createSqliteStorage(openSqlJsDatabase);
+  await storage.load();
+  const row = { kind: 'todos', key: 'a', json: '{}' };
+  await storage.apply([row]);
+
+  const keyless = { kind: 'todos', key: null, json: '{}' };
+  await expect(storage.apply([{ ...row, json: null }, keyless])).rejects.toThrow('NOT NULL');
+  expect(await storage.load()).toEqual([row]);
+});
