@@ -79,3 +79,19 @@ export function agenda(data, from, to) {
 }
 
 export const itemKey = ({ kind, date, record }) => `${kind}:${record.id ?? date}`;
+
+const TABLES = [
+  'rules',
+  'eventTypes',
+  'events',
+  'leave',
+  'photos',
+  'birthdays',
+  'todos',
+  'companyHolidays',
+  'holidayYears',
+];
+
+// With the year-end break, these are all that `agenda` reads.
+export const calendarTables = (data) =>
+  Object.fromEntries(TABLES.map((kind) => [kind, data[kind]]));

@@ -14,7 +14,8 @@ export const system = {
   newId: () => randomUUID(),
   language: () => getLocales()[0].languageCode,
   // A browser picks its Japanese face and its reading voice by this.
-  setPageLanguage: (language) => globalThis.document?.documentElement.setAttribute('lang', language),
+  setPageLanguage: (language) =>
+    globalThis.document?.documentElement.setAttribute('lang', language),
   lifecycle: {
     onForeground: onAppState((state) => state === 'active'),
     // iOS can end an app from the switcher while it is only 'inactive'.

@@ -73,3 +73,6 @@ export function localInstant(date, time) {
   const [hours, minutes] = time.split(':').map(Number);
   return new Date(yearOf(date), monthNumberOf(date) - 1, dayOf(date), hours, minutes);
 }
+
+export const weekdaysFrom = (weekStart) =>
+  Array.from({ length: 7 }, (_, day) => (weekStart + day) % 7);

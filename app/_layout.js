@@ -1,0 +1,26 @@
+import { Stack } from 'expo-router';
+import { useReducedMotion } from 'react-native-reanimated';
+import { DialogHost } from '../src/components/common/DialogHost.js';
+import { ToastHost } from '../src/components/common/ToastHost.js';
+import { CrashBoundary } from '../src/components/shell/CrashBoundary.js';
+import { useLook } from '../src/hooks/useLook.js';
+import { useReminderTaps } from '../src/hooks/useReminderTaps.js';
+
+// Puts Month beneath any route that is opened directly.
+export const unstable_settings = { anchor: 'index' };
+
+export default function ScreenStack() {
+  const theme = useLook();
+  const animation = useReducedMotion() ? 'none' : 'slide_from_right';
+  useReminderTaps();
+
+  return (
+    <CrashBoundary>
+      <ToastHost>
+        <DialogHost>
+          <Stack screenOptions={{ headerShown: false, animation, contentStyle: theme.fill.page }} />
+        </DialogHost>
+      </ToastHost>
+    </CrashBoundary>
+  );
+}

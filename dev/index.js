@@ -1,0 +1,16 @@
+import '@expo/metro-runtime';
+import { registerRootComponent } from 'expo';
+import { createDevice } from '../src/device/index.js';
+import { createRoot } from '../src/Root.js';
+import { createApp } from '../src/services/app.js';
+import { answers } from './answers.js';
+import { DevFrame } from './panel/DevFrame.js';
+import { loadSampleHousehold } from './sampleHousehold.js';
+import { withStandIns } from './standIns/index.js';
+
+const app = createApp(withStandIns(createDevice()));
+
+// For the browser's console and the browser tests.
+globalThis.dev = { app, answers, loadSampleHousehold: () => loadSampleHousehold(app) };
+
+registerRootComponent(createRoot(app, DevFrame));

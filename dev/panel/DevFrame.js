@@ -1,0 +1,36 @@
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { AppText } from '../../src/components/common/AppText.js';
+import { Touchable } from '../../src/components/common/Touchable.js';
+import { useLook } from '../../src/hooks/useLook.js';
+import { DeliveredReminders } from './DeliveredReminders.js';
+import { DevPanel } from './DevPanel.js';
+import { openPanel, panelState } from './panelState.js';
+
+// The strip has a place of its own below the screens, so it covers no control.
+export function DevFrame({ children }) {
+  const theme = useLook();
+  const insets = useSafeAreaInsets();
+  const { open } = useStore(panelState);
+  return (
+    <>
+      <DeliveredReminders />
+      <View style={styles.screens}>{children}</View>
+      <Touchable
+        onPress={openPanel}
+        style={[styles.strip, theme.fill.track, { marginBottom: insets.bottom }]}
+      >
+        <AppText size="caption" centred>
+          Dev panel
+        </AppText>
+      </Touchable>
+      {open && <DevPanel />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  screens: { flex: 1 },
+  strip: { minHeight: 24, justifyContent: 'center' },
+});

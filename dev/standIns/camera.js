@@ -1,0 +1,2 @@
+export const createRecordingCameraRoll = () => ({});
+export const withCameraAnswer = (camera) => camera;

@@ -1,0 +1,30 @@
+import { formatDate } from '../i18n/formatDate.js';
+import { dayOf } from '../utils/dates.js';
+import { holidayName } from './holidays.js';
+import { itemLook } from './itemLook.js';
+import { holidayNames, itemDetail, itemTitle, joinDetails } from './itemText.js';
+import { dayColour, pickMarkers } from './monthGrid.js';
+
+// All that a grid cell shows and says, worked out apart from drawing it.
+export function dayCell(day, today, t) {
+  const { date, national, company, items } = day;
+  const { shown, hiddenCount } = pickMarkers(items);
+  const spoken = [
+    formatDate(date, 'longFull', t),
+    ...(date === today ? [t('dates.today')] : []),
+    ...holidayNames(day, t),
+    ...items.map((item) => joinDetails([itemTitle(item, t), itemDetail(item, t)], t)),
+  ];
+  return {
+    date,
+    number: dayOf(date),
+    colour: dayColour(day),
+    isToday: date === today,
+    names: [national && holidayName(national, t), company && t('items.companyHoliday')].filter(
+      Boolean,
+    ),
+    markers: shown.map((item) => ({ ...itemLook(item), title: itemTitle(item, t) })),
+    hiddenCount,
+    label: spoken.join(t('common.comma')),
+  };
+}

@@ -1,0 +1,58 @@
+import { StyleSheet } from 'react-native';
+import { useLook } from '../../hooks/useLook.js';
+import { GAP, MAIN_TARGET, RADIUS, TARGET } from '../../theme/tokens.js';
+import { AppText } from './AppText.js';
+import { Icon } from './Icon.js';
+import { Touchable } from './Touchable.js';
+
+const KINDS = {
+  main: { fill: 'ink', text: 'onInk' },
+  danger: { fill: 'red', text: 'onInk' },
+  outline: { fill: 'card', text: 'ink', outlined: true },
+  quiet: { text: 'accent' },
+  quietDanger: { text: 'red' },
+};
+
+export function Button({ label, icon, kind = 'main', large, style, ...props }) {
+  const theme = useLook();
+  const { fill, text, outlined } = KINDS[kind];
+  return (
+    <Touchable
+      style={[
+        styles.button,
+        large && styles.large,
+        theme.fill[fill],
+        outlined && [styles.outlined, theme.edge.border],
+        style,
+      ]}
+      {...props}
+    >
+      {icon && <Icon name={icon} size={18} colour={text} />}
+      <AppText
+        size={large ? 'body' : 'small'}
+        weight="semibold"
+        colour={text}
+        centred
+        style={styles.label}
+      >
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: GAP.small,
+    paddingHorizontal: GAP.large,
+    paddingVertical: GAP.small,
+    borderRadius: RADIUS.pill,
+  },
+  large: { minHeight: MAIN_TARGET },
+  outlined: { borderWidth: 1 },
+  label: { flexShrink: 1 },
+});

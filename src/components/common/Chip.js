@@ -1,0 +1,51 @@
+import { StyleSheet } from 'react-native';
+import { useLook } from '../../hooks/useLook.js';
+import { GAP, RADIUS, TARGET } from '../../theme/tokens.js';
+import { AppText } from './AppText.js';
+import { Icon } from './Icon.js';
+import { Touchable } from './Touchable.js';
+
+// `round` suits a label of up to three letters, such as a weekday or a number.
+export function Chip({ label, icon, selected, round, role = 'checkbox', style, ...props }) {
+  const theme = useLook();
+  const colour = selected ? 'onInk' : 'ink';
+  return (
+    <Touchable
+      role={role}
+      aria-checked={selected}
+      style={[
+        styles.chip,
+        !round && styles.padded,
+        selected ? [theme.fill.ink, theme.edge.ink] : [theme.fill.card, theme.edge.border],
+        style,
+      ]}
+      {...props}
+    >
+      {icon && <Icon name={icon} size={16} colour={colour} />}
+      <AppText
+        size={round ? 'caption' : 'small'}
+        weight="semibold"
+        colour={colour}
+        style={styles.label}
+      >
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    minWidth: TARGET,
+    maxWidth: '100%',
+    minHeight: TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    borderWidth: 1,
+    borderRadius: RADIUS.pill,
+  },
+  padded: { paddingHorizontal: GAP.medium },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,24 @@
+import { StyleSheet } from 'react-native';
+import { useLook } from '../../hooks/useLook.js';
+import { RADIUS, TARGET } from '../../theme/tokens.js';
+import { Icon } from './Icon.js';
+import { Touchable } from './Touchable.js';
+
+export function IconButton({ icon, label, colour = 'ink', fill, size = 22, style, ...props }) {
+  const theme = useLook();
+  return (
+    <Touchable aria-label={label} style={[styles.button, theme.fill[fill], style]} {...props}>
+      <Icon name={icon} size={size} colour={colour} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    width: TARGET,
+    height: TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.pill,
+  },
+});

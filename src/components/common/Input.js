@@ -1,0 +1,42 @@
+import { useState } from 'react';
+import { StyleSheet, TextInput } from 'react-native';
+import { useLook } from '../../hooks/useLook.js';
+import { WEIGHTS } from '../../theme/fonts.js';
+import { GAP, RADIUS, TYPE } from '../../theme/tokens.js';
+
+// The field keeps its own text, because a value written back breaks Japanese composition.
+// To start over, give it a new `key` or call `clear()` on its ref. `bare` drops the box.
+export function Input({ label, initialText = '', bare, style, ...props }) {
+  const theme = useLook();
+  const [defaultValue] = useState(initialText);
+  return (
+    <TextInput
+      aria-label={label}
+      defaultValue={defaultValue}
+      maxFontSizeMultiplier={2}
+      placeholderTextColor={theme.colours.secondary}
+      cursorColor={theme.colours.accent}
+      keyboardAppearance={theme.scheme}
+      style={[
+        styles.input,
+        theme.text.ink,
+        !bare && [styles.box, theme.fill.card, theme.edge.border],
+        !bare && props.multiline && styles.tall,
+        style,
+      ]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { ...WEIGHTS.regular, fontSize: TYPE.body.fontSize, minWidth: 0 },
+  box: {
+    minHeight: 52,
+    paddingHorizontal: GAP.large,
+    paddingVertical: GAP.medium,
+    borderWidth: 1,
+    borderRadius: RADIUS.field,
+  },
+  tall: { minHeight: 96, textAlignVertical: 'top' },
+});

@@ -1,0 +1,48 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useT } from '../../hooks/useT.js';
+import { COLUMN, GAP, RADIUS } from '../../theme/tokens.js';
+import { AppText } from './AppText.js';
+import { DialogHost } from './DialogHost.js';
+import { IconButton } from './IconButton.js';
+import { Overlay } from './Overlay.js';
+import { RevealContext } from './ScreenScroll.js';
+
+// Open while it is mounted. iOS shows a second modal only inside the first, so a sheet hosts
+// its own dialogs, and a further sheet belongs among its children.
+export function Sheet({ title, onClose, children }) {
+  const t = useT();
+  const insets = useSafeAreaInsets();
+  return (
+    <Overlay label={title} onClose={onClose} placement={styles.placement} style={styles.sheet}>
+      <View style={styles.header}>
+        <AppText role="heading" aria-level={2} size="title" weight="semibold" style={styles.title}>
+          {title}
+        </AppText>
+        <IconButton icon="close" label={t('common.close')} colour="secondary" onPress={onClose} />
+      </View>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        alwaysBounceVertical={false}
+        contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + GAP.large }]}
+      >
+        <RevealContext value={null}>
+          <DialogHost>{children}</DialogHost>
+        </RevealContext>
+      </ScrollView>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  placement: { justifyContent: 'flex-end' },
+  sheet: { ...COLUMN, borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: GAP.small,
+    paddingLeft: GAP.large,
+  },
+  title: { flex: 1 },
+  content: { paddingHorizontal: GAP.large, paddingTop: GAP.hair, gap: GAP.medium },
+});

@@ -1,0 +1,73 @@
+import { useCallback, useEffect, useState } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AnnounceContext } from '../../hooks/useFeedback.js';
+import { useLook } from '../../hooks/useLook.js';
+import { useT } from '../../hooks/useT.js';
+import { GAP, MAIN_TARGET, RADIUS, READABLE_WIDTH, TARGET } from '../../theme/tokens.js';
+import { AppText } from './AppText.js';
+import { Button } from './Button.js';
+
+const SHOWN_MS = 3500;
+const SHOWN_WITH_UNDO_MS = 8000;
+
+export function ToastHost({ children }) {
+  const t = useT();
+  const theme = useLook();
+  const insets = useSafeAreaInsets();
+  const [toast, setToast] = useState(null);
+
+  // Phones speak the announcement; a browser reads the status region below.
+  const announce = useCallback((message, { undo } = {}) => {
+    setToast({ message, undo });
+    AccessibilityInfo.announceForAccessibility(message);
+  }, []);
+
+  useEffect(() => {
+    if (!toast) return undefined;
+    const timer = setTimeout(() => setToast(null), toast.undo ? SHOWN_WITH_UNDO_MS : SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  function undo() {
+    setToast(null);
+    return toast.undo();
+  }
+
+  return (
+    <AnnounceContext value={announce}>
+      {children}
+      <KeyboardStickyView style={[styles.dock, { marginBottom: insets.bottom }]}>
+        <View role="status" style={styles.region}>
+          {toast && (
+            <View style={[styles.toast, theme.fill.ink]}>
+              <AppText size="small" colour="onInk" numberOfLines={3} style={styles.message}>
+                {toast.message}
+              </AppText>
+              {toast.undo && <Button icon="arrow-undo" label={t('common.undo')} onPress={undo} />}
+            </View>
+          )}
+        </View>
+      </KeyboardStickyView>
+    </AnnounceContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Clear of the save pill and the add button.
+  dock: {
+    position: 'absolute',
+    bottom: MAIN_TARGET + 2 * GAP.large,
+    alignSelf: 'center',
+    maxWidth: '92%',
+  },
+  region: { maxWidth: READABLE_WIDTH },
+  toast: {
+    minHeight: TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: RADIUS.card,
+  },
+  message: { flexShrink: 1, paddingHorizontal: GAP.large, paddingVertical: GAP.small },
+});

@@ -1,0 +1,56 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { memo } from 'react';
+import { StyleSheet, Text } from 'react-native';
+import { splitGraphemes } from 'unicode-segmenter/grapheme';
+import { useLook } from '../../hooks/useLook.js';
+import { WEIGHTS } from '../../theme/fonts.js';
+import { MARKER_SIZE, SMALL_MARKER_SIZE } from './cellLayout.js';
+
+// A single Text, icon or not: a month has up to 126 of these.
+export const CellMarker = memo(function CellMarker({ icon, mark, colour, title, markerStyle }) {
+  const theme = useLook();
+  const style = [styles.marker, theme.text[colour], theme.tint[colour]];
+  const face = icon ? styles.icon : styles.mark;
+  const sign = icon ? String.fromCodePoint(Ionicons.glyphMap[icon]) : mark;
+
+  if (markerStyle === 'labelled') {
+    return (
+      <Text allowFontScaling={false} numberOfLines={1} style={[style, styles.labelled]}>
+        <Text style={[face, styles.inline]}>{sign}</Text> {title}
+      </Text>
+    );
+  }
+  return (
+    <Text allowFontScaling={false} style={[style, face, styles[markerStyle]]}>
+      {markerStyle === 'small' ? splitGraphemes(sign).next().value : sign}
+    </Text>
+  );
+});
+
+const styles = StyleSheet.create({
+  marker: {
+    height: MARKER_SIZE,
+    lineHeight: MARKER_SIZE,
+    borderRadius: 7,
+    overflow: 'hidden',
+    textAlign: 'center',
+  },
+  icon: { fontFamily: Ionicons.getFontFamily(), fontSize: 12 },
+  mark: { ...WEIGHTS.bold, fontSize: 11 },
+  tile: { minWidth: MARKER_SIZE, paddingHorizontal: 2 },
+  small: {
+    width: SMALL_MARKER_SIZE - 1,
+    height: SMALL_MARKER_SIZE,
+    lineHeight: SMALL_MARKER_SIZE,
+    fontSize: 10,
+    borderRadius: 4,
+  },
+  labelled: {
+    ...WEIGHTS.semibold,
+    width: '92%',
+    paddingHorizontal: 5,
+    fontSize: 11,
+    textAlign: 'left',
+  },
+  inline: { fontSize: 11 },
+});

@@ -1,0 +1,36 @@
+import { memo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useToday } from '../../hooks/useApp.js';
+import { useT } from '../../hooks/useT.js';
+import { GAP } from '../../theme/tokens.js';
+import { monthOf } from '../../utils/dates.js';
+import { Button } from '../common/Button.js';
+import { IconButton } from '../common/IconButton.js';
+import { MonthMenu } from './MonthMenu.js';
+
+export const MonthControls = memo(function MonthControls({ onTurn, onJump }) {
+  const t = useT();
+  const today = useToday();
+  const [menuOpen, setMenuOpen] = useState(false);
+  return (
+    <>
+      <IconButton icon="chevron-back" label={t('dates.previousMonth')} onPress={() => onTurn(-1)} />
+      <Button
+        kind="outline"
+        label={t('dates.today')}
+        onPress={() => onJump(monthOf(today))}
+        style={styles.today}
+      />
+      <IconButton icon="chevron-forward" label={t('dates.nextMonth')} onPress={() => onTurn(1)} />
+      <IconButton
+        icon="menu"
+        size={26}
+        label={t('month.menu.title')}
+        onPress={() => setMenuOpen(true)}
+      />
+      {menuOpen && <MonthMenu onClose={() => setMenuOpen(false)} />}
+    </>
+  );
+});
+
+const styles = StyleSheet.create({ today: { paddingHorizontal: GAP.medium } });

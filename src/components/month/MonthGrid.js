@@ -1,0 +1,72 @@
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { WEEKS_SHOWN } from '../../calendar/monthGrid.js';
+import { GAP } from '../../theme/tokens.js';
+import { addDays, addMonths, FIRST_DATE, LAST_DATE, monthOf } from '../../utils/dates.js';
+import { Card } from '../common/Card.js';
+import { Pager } from '../common/Pager.js';
+import { MIN_CELL_HEIGHT } from './cellLayout.js';
+import { MonthPage } from './MonthPage.js';
+import { WEEKDAY_HEADER_HEIGHT, WeekdayHeader } from './WeekdayHeader.js';
+
+const ARROW_DAYS = { ArrowLeft: -1, ArrowRight: 1, ArrowUp: -7, ArrowDown: 7 };
+const MIN_WEEKS_HEIGHT = WEEKS_SHOWN * (MIN_CELL_HEIGHT + 1);
+
+export function MonthGrid({ position, onPressDay }) {
+  const { month, selected, turn, showDate } = position;
+  const screen = useWindowDimensions();
+  const [{ width, height }, setSize] = useState({ width: screen.width, height: MIN_WEEKS_HEIGHT });
+  const cellSize = useMemo(
+    () => ({ width: width / 7, height: height / WEEKS_SHOWN - 1 }),
+    [width, height],
+  );
+  const selectedCell = useRef(null);
+  const movedByKey = useRef(false);
+
+  useEffect(() => {
+    if (movedByKey.current) selectedCell.current?.focus();
+    movedByKey.current = false;
+  }, [selected]);
+
+  function moveByArrow(event) {
+    const days = ARROW_DAYS[event.key];
+    if (!days) return;
+    event.preventDefault();
+    movedByKey.current = true;
+    showDate(addDays(selected, days));
+  }
+
+  // In a browser, a screen beneath another measures as nothing.
+  const measure = ({ nativeEvent: { layout } }) => layout.width > 0 && setSize(layout);
+
+  return (
+    <Card style={styles.card}>
+      <WeekdayHeader />
+      <View onLayout={measure} onKeyDown={moveByArrow} style={styles.weeks}>
+        <Pager
+          width={width}
+          hasPrevious={month > monthOf(FIRST_DATE)}
+          hasNext={month < monthOf(LAST_DATE)}
+          onTurn={turn}
+          renderPage={(step) => (
+            <MonthPage
+              month={addMonths(month, step)}
+              cellSize={cellSize}
+              {...(step === 0 && { selected, selectedRef: selectedCell, onPressDay })}
+            />
+          )}
+        />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flex: 7,
+    minHeight: WEEKDAY_HEADER_HEIGHT + MIN_WEEKS_HEIGHT + GAP.hair + 2,
+    paddingHorizontal: 2,
+    paddingBottom: GAP.hair,
+  },
+  weeks: { flex: 1 },
+});

@@ -1,0 +1,39 @@
+export const CELL_BORDER = 2;
+export const NUMBER_SIZE = 22;
+export const NAME_LINE = 11;
+export const MARKER_SIZE = 19;
+export const SMALL_MARKER_SIZE = 14;
+export const MARKER_GAP = 2;
+
+// The worst cell has two holiday names and a row of small markers.
+export const MIN_CELL_HEIGHT = NUMBER_SIZE + 2 * NAME_LINE + SMALL_MARKER_SIZE + 2 * CELL_BORDER;
+
+const LABELLED_FROM_WIDTH = 72;
+const WIDE_MARK_WIDTH = 28;
+
+const widthOf = ({ mark }) => (mark?.length > 1 ? WIDE_MARK_WIDTH : MARKER_SIZE) + MARKER_GAP;
+
+function rowsOf(markers, width) {
+  let rows = 0;
+  let room = 0;
+  for (const marker of markers) {
+    if (widthOf(marker) > room) {
+      rows += 1;
+      room = width + MARKER_GAP;
+    }
+    room -= widthOf(marker);
+  }
+  return rows;
+}
+
+// Picks the richest marker style that fits. A holiday name gives up its second line first,
+// then the markers shrink; none is ever cut.
+export function fitCell({ names, markers }, { width, height }) {
+  const room = height - 2 * CELL_BORDER - NUMBER_SIZE - names.length * NAME_LINE;
+  const rowHeight = MARKER_SIZE + MARKER_GAP;
+  const [markerStyle, used] = [
+    ['labelled', width >= LABELLED_FROM_WIDTH ? markers.length * rowHeight : Infinity],
+    ['tile', rowsOf(markers, width) * rowHeight],
+  ].find(([, needed]) => needed <= room) ?? ['small', SMALL_MARKER_SIZE];
+  return { markerStyle, nameLines: room - used >= NAME_LINE ? 2 : 1 };
+}

@@ -1,0 +1,55 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { useFonts } from 'expo-font';
+import { hide as hideSplash } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { StyleSheet, useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { AppContext } from '../../hooks/useApp.js';
+import { LookContext } from '../../hooks/useLook.js';
+import { TranslatorContext } from '../../hooks/useT.js';
+import { translatorOf } from '../../services/settings.js';
+import { FONT_FILES } from '../../theme/fonts.js';
+import { THEMES } from '../../theme/themes.js';
+import { DataUnavailable } from './DataUnavailable.js';
+
+// Gives everything below it the app, the theme and the language, once data and fonts are there.
+export function AppFrame({ app, children }) {
+  const [fontsLoaded, fontError] = useFonts({ ...FONT_FILES, ...Ionicons.font });
+  const status = useStore(app.store, (state) => state.status);
+  const t = useStore(app.store, translatorOf);
+  const chosenTheme = useStore(app.store, (state) => state.data.settings.theme);
+  const deviceTheme = useColorScheme();
+  const theme = THEMES[chosenTheme] ?? THEMES[deviceTheme] ?? THEMES.light;
+  const loaded = status !== 'loading' && (fontsLoaded || fontError !== null);
+
+  useEffect(() => {
+    app.device.setPageLanguage(t.lng);
+  }, [app, t]);
+
+  useEffect(() => {
+    if (loaded) hideSplash();
+  }, [loaded]);
+
+  return (
+    <AppContext value={app}>
+      <LookContext value={theme}>
+        <TranslatorContext value={t}>
+          <GestureHandlerRootView style={[styles.frame, theme.fill.page]}>
+            <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+              <KeyboardProvider>
+                {loaded && (status === 'ready' ? children : <DataUnavailable status={status} />)}
+              </KeyboardProvider>
+            </SafeAreaProvider>
+            <StatusBar style={theme.scheme === 'dark' ? 'light' : 'dark'} />
+          </GestureHandlerRootView>
+        </TranslatorContext>
+      </LookContext>
+    </AppContext>
+  );
+}
+
+const styles = StyleSheet.create({ frame: { flex: 1 } });

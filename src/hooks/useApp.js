@@ -1,0 +1,15 @@
+import { createContext, use } from 'react';
+import { useStore } from 'zustand';
+
+export const AppContext = createContext(null);
+
+export const useApp = () => use(AppContext);
+
+// A selector returns something that the store holds. Derive the rest with useMemo.
+export const useAppState = (selector) => useStore(useApp().store, selector);
+
+export const useData = (selector) => useAppState((state) => selector(state.data));
+
+export const useSetting = (name) => useData((data) => data.settings[name]);
+
+export const useToday = () => useAppState((state) => state.today);

@@ -1,0 +1,11 @@
+import { createContext, use } from 'react';
+
+export const AskContext = createContext(null);
+export const AnnounceContext = createContext(null);
+
+// ask({ title, message, icon, cancelLabel, actions: [{ label, value, danger }] }) opens a dialog.
+// It resolves to the chosen action's value (true when it has none), or to null on cancel.
+export const useAsk = () => use(AskContext);
+
+// announce(message, { undo }) shows a toast.
+export const useAnnounce = () => use(AnnounceContext);
