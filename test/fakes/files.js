@@ -1,1 +1,84 @@
-export const createFakeFiles = () => ({});
+const isPosition = (value) => Number.isSafeInteger(value) && value >= 0;
+
+// `choose(name, content)` sets what the next pick returns; without it the picker is cancelled.
+// Shared files gather in `shared`, and `openCount` is the number of files not yet let go of.
+// Set `failsToPick`, `failsToShare` or `freeBytes` to make it refuse.
+export function createFakeFiles() {
+  let chosen = null;
+  let sheetIsOpen = false;
+
+  async function showSheet(fails) {
+    if (sheetIsOpen) throw new Error('Another request is in progress');
+    sheetIsOpen = true;
+    await Promise.resolve();
+    sheetIsOpen = false;
+    if (fails) throw new Error('The system refused the request');
+  }
+
+  function open() {
+    let isOpen = true;
+    files.openCount += 1;
+    return {
+      ensureOpen() {
+        if (!isOpen) throw new Error('file handle is closed');
+      },
+      async close() {
+        if (isOpen) files.openCount -= 1;
+        isOpen = false;
+      },
+    };
+  }
+
+  const files = {
+    shared: [],
+    openCount: 0,
+    freeBytes: Infinity,
+    failsToPick: false,
+    failsToShare: false,
+
+    choose(name, content) {
+      chosen = { name, bytes: new Uint8Array(Buffer.from(content)) };
+    },
+
+    async pick() {
+      await showSheet(files.failsToPick);
+      if (!chosen) return null;
+      const { name, bytes } = chosen;
+      chosen = null;
+      const { ensureOpen, close } = open();
+      return {
+        name,
+        size: bytes.length,
+        async read(offset, length) {
+          ensureOpen();
+          if (!isPosition(offset) || !isPosition(length)) throw new RangeError('Bad position');
+          return bytes.slice(offset, offset + length);
+        },
+        close,
+      };
+    },
+
+    async create(name, mimeType) {
+      if (!/^[^/\\]+\.\w+$/.test(name) || !mimeType) throw new Error('Bad file name or type');
+      const parts = [];
+      const { ensureOpen, close } = open();
+      return {
+        async write(bytes) {
+          ensureOpen();
+          if (!ArrayBuffer.isView(bytes)) throw new TypeError('Only bytes can be written');
+          if (bytes.length > files.freeBytes) throw new Error('No space left on device');
+          files.freeBytes -= bytes.length;
+          parts.push(Buffer.from(bytes));
+        },
+        async share() {
+          ensureOpen();
+          await close();
+          await showSheet(files.failsToShare);
+          files.shared.push({ name, mimeType, bytes: new Uint8Array(Buffer.concat(parts)) });
+        },
+        discard: close,
+      };
+    },
+  };
+  return files;
+}
