@@ -1,0 +1,46 @@
+import { Image } from 'expo-image';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { usePhotoUri } from '../../hooks/usePhotoUri.js';
+import { useT } from '../../hooks/useT.js';
+import { GAP } from '../../theme/tokens.js';
+import { AppText } from '../common/AppText.js';
+import { Icon } from '../common/Icon.js';
+
+// Fills its parent, which names it. `whole` shows all of the photo instead of cropping it.
+export function PhotoImage({ photo, whole }) {
+  const t = useT();
+  const uri = usePhotoUri(photo.fileName);
+  const [brokenUri, setBrokenUri] = useState(null);
+
+  if (uri === undefined) return null;
+  if (uri === null || uri === brokenUri) {
+    return (
+      <View style={styles.missing}>
+        <Icon name="image-outline" size={28} colour="secondary" />
+        {whole && (
+          <AppText size="small" colour="secondary" centred>
+            {t('photo.unreadable')}
+          </AppText>
+        )}
+      </View>
+    );
+  }
+  return (
+    <Image
+      source={{ uri }}
+      accessibilityLabel=""
+      contentFit={whole ? 'contain' : 'cover'}
+      // A disk cache would keep a copy after the photo is deleted.
+      cachePolicy="memory"
+      onError={() => setBrokenUri(uri)}
+      style={styles.image}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  // A browser would drag the picture away instead of swiping.
+  image: { flex: 1, pointerEvents: 'none' },
+  missing: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: GAP.small },
+});

@@ -1,0 +1,28 @@
+import { useRouter } from 'expo-router';
+import { StyleSheet } from 'react-native';
+import { joinDetails } from '../../calendar/itemText.js';
+import { useLook } from '../../hooks/useLook.js';
+import { useT } from '../../hooks/useT.js';
+import { RADIUS, TARGET } from '../../theme/tokens.js';
+import { Touchable } from '../common/Touchable.js';
+import { PhotoImage } from './PhotoImage.js';
+
+// A square that opens the viewer. `style` gives it its width.
+export function PhotoThumb({ photo, style }) {
+  const t = useT();
+  const theme = useLook();
+  const router = useRouter();
+  return (
+    <Touchable
+      aria-label={joinDetails([t('items.photo'), photo.caption], t)}
+      onPress={() => router.navigate({ pathname: '/photo/[id]', params: { id: photo.id } })}
+      style={[styles.thumb, theme.fill.track, style]}
+    >
+      <PhotoImage photo={photo} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  thumb: { minWidth: TARGET, aspectRatio: 1, borderRadius: RADIUS.field, overflow: 'hidden' },
+});
