@@ -1,0 +1,41 @@
+import { sortedBy } from '../utils/collections.js';
+import { weekdayOf } from '../utils/dates.js';
+import { stepAt } from '../utils/steps.js';
+import { fiscalMonths } from './fiscalYear.js';
+import { isHolidayOn } from './holidays.js';
+
+const WEEKEND = [6, 0];
+
+// Leave on such a day is allowed, with a warning.
+export function dayOffKind(data, date) {
+  if (isHolidayOn(data, date)) return 'holiday';
+  return WEEKEND.includes(weekdayOf(date)) ? 'weekend' : null;
+}
+
+export const sumOf = (items, field) => items.reduce((sum, item) => sum + item[field], 0);
+
+// Leave counts as taken from its own day on.
+export function tally(leaveDays, today) {
+  const total = sumOf(leaveDays, 'amount');
+  const planned = sumOf(
+    leaveDays.filter(({ date }) => date > today),
+    'amount',
+  );
+  return { total, taken: total - planned, planned };
+}
+
+export const hasAllowance = (allowances) => allowances.some(({ days }) => days !== null);
+
+export function leaveYear({ leave, settings }, year, today) {
+  const months = fiscalMonths(year, settings.fiscalStartMonth).map((month) => {
+    const days = sortedBy(leave.group(month), ({ date }) => date);
+    return { month, days, ...tally(days, today) };
+  });
+  const totals = tally(
+    months.flatMap(({ days }) => days),
+    today,
+  );
+  const allowance = stepAt(settings.leaveAllowances, year).days;
+  const remaining = allowance === null ? null : allowance - totals.total;
+  return { months, ...totals, allowance, remaining };
+}
