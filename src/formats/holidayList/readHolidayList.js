@@ -1,0 +1,88 @@
+import { sortedBy } from '../../utils/collections.js';
+import { datesBetween, daysBetween } from '../../utils/dates.js';
+import { readDelimitedText } from '../delimitedText.js';
+import { IMPORT_LIMITS } from '../importLimits.js';
+import { findWrittenDates } from '../writtenDates.js';
+import { findColumns, isHeader } from './columns.js';
+
+const BULLETS = /^[\s,;:：，、・*•●○■\-–—]{1,8}|[\s,;:：，、\-–—]{1,8}$/g;
+const ROW_NUMBER_OR_WEEKDAY =
+  /^(\d+[.)]?|[(（]?[日月火水木金土](曜日?)?[)）]?|(sun|mon|tue|wed|thu|fri|sat)([a-z]{0,3}day)?|[(（)）])$/i;
+
+const nameAmong = (texts) =>
+  texts
+    .flatMap((text) => text.split('\t'))
+    .map((text) => text.trim().replace(BULLETS, ''))
+    .find((text) => text !== '' && !ROW_NUMBER_OR_WEEKDAY.test(text)) ?? '';
+
+function readUnderHeader(cells, columns) {
+  const dateCells = [cells[columns.date], cells[columns.end]].filter(Boolean);
+  const { spans, rest } = findWrittenDates(dateCells.join('~'));
+  const others = cells.filter((_, index) => index !== columns.date && index !== columns.end);
+  return { spans, name: cells[columns.name] ?? nameAmong([...rest, ...others]) };
+}
+
+function readFreely(cells) {
+  const { spans, rest } = findWrittenDates(cells.join('\t'));
+  // Two columns of dates could be a first and a last day, or two days.
+  const [first, second] = spans;
+  const isUnclear =
+    spans.length === 2 &&
+    rest[1].includes('\t') &&
+    spans.every(({ from, to }) => from && from === to) &&
+    daysBetween(first.to, second.from) > 1;
+  return {
+    spans: isUnclear ? [{ reason: 'twoDates' }] : spans,
+    name: nameAmong(rest),
+    opensWithDate: rest[0] === '',
+  };
+}
+
+function readRow({ line, cells }, columns) {
+  const headed = line > columns.headerLine && readUnderHeader(cells, columns);
+  if (headed && headed.spans.length > 0) return headed;
+  const free = readFreely(cells);
+  const isTitle = line < columns.headerLine && !free.opensWithDate;
+  return isTitle ? { spans: [] } : free;
+}
+
+function faultOf(spans) {
+  if (spans.length === 0) return 'noDate';
+  const unread = spans.find((span) => span.reason);
+  if (unread) return unread.reason;
+  const isTooLong = ({ from, to }) => daysBetween(from, to) >= IMPORT_LIMITS.daysInRange;
+  return spans.some(isTooLong) ? 'longRange' : null;
+}
+
+export function holidaysInRows(rows) {
+  const columns = findColumns(rows);
+  const names = new Map();
+  const problems = [];
+  let dateCount = 0;
+
+  for (const row of rows) {
+    const { spans, name } = readRow(row, columns);
+    const reason = faultOf(spans);
+    const hasBegun =
+      names.size + problems.length > 0 || row.line > (columns.headerLine || Infinity);
+    if (reason === 'noDate' && (!hasBegun || isHeader(row))) continue;
+    if (reason) {
+      problems.push({ line: row.line, text: row.cells.filter(Boolean).join(' '), reason });
+      continue;
+    }
+    for (const { from, to } of spans) {
+      dateCount += daysBetween(from, to) + 1;
+      if (dateCount > IMPORT_LIMITS.dates) return { refusal: 'tooManyDates' };
+      for (const date of datesBetween(from, to)) names.set(date, names.get(date) || name);
+    }
+  }
+  const holidays = [...names].map(([date, name]) => ({ date, name }));
+  return { holidays: sortedBy(holidays, ({ date }) => date), problems };
+}
+
+// Reads CSV, TSV or loose lines of a date and an optional name. Gives `{ holidays, problems }`,
+// with `{ date, name }` in order and `{ line, text, reason }`, or `{ refusal }` past a limit.
+export function readHolidayList(text) {
+  const rows = readDelimitedText(text);
+  return rows ? holidaysInRows(rows) : { refusal: 'tooManyRows' };
+}

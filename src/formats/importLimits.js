@@ -1,0 +1,9 @@
+// Each is far above what a town, a company or ten years of a personal calendar brings.
+export const IMPORT_LIMITS = {
+  megabytes: 16,
+  rows: 20_000,
+  categories: 50,
+  events: 50_000,
+  dates: 100_000,
+  daysInRange: 366,
+};
