@@ -1,0 +1,2 @@
+// A browser has no camera roll to add to.
+export const createCameraRoll = () => null;

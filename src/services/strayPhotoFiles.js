@@ -1,0 +1,23 @@
+function straysAmong(names, { photos, setAside }) {
+  const used = new Set(photos.all().map((photo) => photo.fileName));
+  return names.filter(
+    (name) => !used.has(name) && !setAside.all().some(({ text }) => text.includes(name)),
+  );
+}
+
+// Removes those of the files that no stored record needs.
+export const removeStrayPhotoFiles = ({ store, device }, names) =>
+  store.exclusively(async () => {
+    const strays = straysAmong(names, store.data());
+    // Until a deletion is stored, a restart would bring its record back.
+    if (strays.length === 0 || !(await store.flush())) return;
+    for (const name of strays) await device.photoFiles.remove(name);
+  });
+
+// Clears what a crash or a failed write left behind.
+export async function sweepPhotoFiles(app) {
+  // A damaged photo record may have lost its file's name, so any file could be its own.
+  const { setAside } = app.store.data();
+  if (setAside.all().some(({ kind }) => kind === 'photos')) return;
+  await removeStrayPhotoFiles(app, await app.device.photoFiles.list());
+}
