@@ -69,3 +69,13 @@ export const COLOURS = {
     grey: '#A9AEB4',
   },
 };
+
+const TINT_SHARE = 0.12;
+
+// Mixed into the card's colour and opaque, so text on it has the same contrast anywhere.
+export function tintOf(colour, card) {
+  const channel = (hex, at) => parseInt(hex.slice(at, at + 2), 16);
+  const mixed = (at) =>
+    Math.round(TINT_SHARE * channel(colour, at) + (1 - TINT_SHARE) * channel(card, at));
+  return `#${[1, 3, 5].map((at) => mixed(at).toString(16).padStart(2, '0')).join('')}`;
+}

@@ -1,7 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { COLOURS } from './colours.js';
-
-const TWELVE_PERCENT = '1F';
+import { COLOURS, tintOf } from './colours.js';
 
 function createTheme(scheme) {
   const colours = COLOURS[scheme];
@@ -15,7 +13,7 @@ function createTheme(scheme) {
     // Ready styles by colour name, such as `theme.fill.card`.
     text: styleForEach((color) => ({ color })),
     fill: styleForEach((backgroundColor) => ({ backgroundColor })),
-    tint: styleForEach((value) => ({ backgroundColor: value.slice(0, 7) + TWELVE_PERCENT })),
+    tint: styleForEach((value) => ({ backgroundColor: tintOf(value, colours.card) })),
     edge: styleForEach((borderColor) => ({ borderColor })),
   };
 }

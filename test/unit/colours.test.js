@@ -1,4 +1,4 @@
-import { COLOURS, ITEM_COLOURS } from '../../src/theme/colours.js';
+import { COLOURS, ITEM_COLOURS, tintOf } from '../../src/theme/colours.js';
 
 const channels = (hex) => [1, 3, 5].map((at) => parseInt(hex.slice(at, at + 2), 16) / 255);
 
@@ -11,10 +11,9 @@ const contrast = (a, b) => Math.max(luminance(a) / luminance(b), luminance(b) / 
 
 describe.each(['light', 'dark'])('in the %s theme', (scheme) => {
   test.each(ITEM_COLOURS)('%s text reaches 4.5:1 on page, card and its own tint', (name) => {
-    const text = channels(COLOURS[scheme][name]);
-    for (const ground of [COLOURS[scheme].page, COLOURS[scheme].card].map(channels)) {
-      const tint = ground.map((channel, at) => 0.88 * channel + 0.12 * text[at]);
-      expect(Math.min(contrast(text, ground), contrast(text, tint))).toBeGreaterThanOrEqual(4.5);
+    const { page, card, [name]: text } = COLOURS[scheme];
+    for (const ground of [page, card, tintOf(text, card)]) {
+      expect(contrast(channels(text), channels(ground))).toBeGreaterThanOrEqual(4.5);
     }
   });
 });
