@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { MEMO_INDEXES } from '../../calendar/memos.js';
 import { monthOf } from '../../utils/dates.js';
 import { date, id, instant, NO_REMINDER, notify } from './fields.js';
 
@@ -21,7 +22,7 @@ export const kinds = {
   memos: {
     key: 'index',
     schema: v.strictObject({
-      index: v.picklist([0, 1, 2]),
+      index: v.picklist(MEMO_INDEXES),
       title: v.string(),
       body: v.string(),
       updatedAt: instant,

@@ -1,1 +1,28 @@
-export default {};
+export default {
+  title: 'Search',
+  placeholder: 'Dentist, a name, a place…',
+  filter: 'Search in',
+  scopes: {
+    all: 'All',
+    events: 'Events',
+    photos: 'Photos',
+    todos: 'To-dos',
+    memos: 'Memos',
+    birthdays: 'Birthdays',
+    leave: 'Paid leave',
+    companyHolidays: 'Company holidays',
+  },
+  sections: { past: 'Most recent', upcoming: 'Coming up', notes: 'Open to-dos and memos' },
+  showAll: 'Show all {{total}}',
+  added: 'Added {{date}}',
+  start: {
+    title: 'When was that?',
+    message: 'One word finds it in your events, photo captions, birthdays, to-dos and notes.',
+  },
+  nothing: {
+    title: 'No results',
+    message: 'Try a shorter or a different word.',
+    elsewhere: 'Only one kind of record is being searched.',
+    action: 'Search everything',
+  },
+};

@@ -1,1 +1,25 @@
-export default {};
+export default {
+  title: 'To-do',
+  counts: { open: 'Open', overdue: 'Overdue', done: 'Done' },
+  empty: { title: 'Nothing to do', message: 'Write your next errand in the box below.' },
+  newTodo: 'New to-do',
+  add: 'Add',
+  text: 'To-do text',
+  doneLabel: 'Done: {{text}}',
+  importantLabel: 'Important: {{text}}',
+  dueDate: 'Due date',
+  finishEditing: 'Finish editing',
+  due: {
+    today: 'Due today',
+    tomorrow: 'Due tomorrow',
+    on: 'Due {{date}}',
+    overdue: 'Overdue, was due {{date}}',
+  },
+  doneOn: 'Done {{date}}',
+  linked: 'The to-do you opened',
+  hint: 'Tap a to-do to edit it or set a due date. Swipe left to delete.',
+  added: 'To-do added',
+  finished: 'Marked as done',
+  deleted: 'To-do deleted',
+  errors: { empty: 'Write what needs doing.' },
+};

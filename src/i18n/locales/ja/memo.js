@@ -1,1 +1,12 @@
-export default {};
+export default {
+  title: 'メモ',
+  pages: 'メモのページ',
+  defaultTitle: 'メモ{{number}}',
+  titleField: 'タイトル',
+  bodyField: '本文',
+  placeholder: '文字数を気にせず、自由に書けます。',
+  savesItself: '自動で保存されます',
+  edited: '{{date}} 更新',
+  cleared: '本文をクリアしました',
+  hideKeyboard: 'キーボードを閉じる',
+};

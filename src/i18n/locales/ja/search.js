@@ -1,1 +1,28 @@
-export default {};
+export default {
+  title: '検索',
+  placeholder: '歯医者、名前、場所など',
+  filter: '検索する対象',
+  scopes: {
+    all: 'すべて',
+    events: '予定',
+    photos: '写真',
+    todos: 'やること',
+    memos: 'メモ',
+    birthdays: '誕生日',
+    leave: '有給休暇',
+    companyHolidays: '会社の休日',
+  },
+  sections: { past: 'これまで', upcoming: 'これから', notes: '未完了のやることとメモ' },
+  showAll: '{{total}}件をすべて表示',
+  added: '{{date}}に追加',
+  start: {
+    title: 'あれ、いつだっけ？',
+    message: '予定、写真のひとこと、誕生日、やること、メモをまとめて探せます。',
+  },
+  nothing: {
+    title: '見つかりませんでした',
+    message: '短い言葉や別の言葉でお試しください。',
+    elsewhere: '検索する対象が絞り込まれています。',
+    action: 'すべてから探す',
+  },
+};

@@ -1,1 +1,25 @@
-export default {};
+export default {
+  title: 'やること',
+  counts: { open: '未完了', overdue: '期限切れ', done: '完了' },
+  empty: { title: 'やることはありません', message: '下の入力欄から追加できます。' },
+  newTodo: 'やることを入力',
+  add: '追加',
+  text: 'やることの内容',
+  doneLabel: '完了：{{text}}',
+  importantLabel: '重要：{{text}}',
+  dueDate: '期限',
+  finishEditing: '編集を終える',
+  due: {
+    today: '今日まで',
+    tomorrow: '明日まで',
+    on: '{{date}}まで',
+    overdue: '期限切れ・{{date}}まで',
+  },
+  doneOn: '{{date}}に完了',
+  linked: '選択したやること',
+  hint: 'タップで編集や期限の設定、左にスワイプで削除できます。',
+  added: 'やることを追加しました',
+  finished: '完了にしました',
+  deleted: 'やることを削除しました',
+  errors: { empty: 'やることを入力してください。' },
+};

@@ -1,0 +1,61 @@
+import { drop, put } from '../store/changes.js';
+import { errorsOf, problem, textProblem } from './validation.js';
+
+const MAX_TEXT_LENGTH = 200;
+
+// The row's field wraps, so a paste can bring line breaks into it.
+const asOneLine = (typed) => typed.replace(/[\r\n]+/g, ' ').trim();
+
+const textErrors = (text) =>
+  errorsOf({
+    text: text === '' ? problem('todo.errors.empty') : textProblem(text, { max: MAX_TEXT_LENGTH }),
+  });
+
+function changeTodo({ store }, id, fields) {
+  const todo = store.data().todos.get(id);
+  if (todo) store.commit([put('todos', { ...todo, ...fields })]);
+  return {};
+}
+
+export function addTodo({ store, device }, typed) {
+  const text = asOneLine(typed);
+  const errors = textErrors(text);
+  if (errors) return { errors };
+
+  const todo = {
+    id: device.newId(),
+    text,
+    important: false,
+    done: false,
+    due: null,
+    createdAt: new Date().toISOString(),
+    doneAt: null,
+    doneOn: null,
+  };
+  store.commit([put('todos', todo)]);
+  return { todo };
+}
+
+export function rewordTodo(app, id, typed) {
+  const text = asOneLine(typed);
+  const errors = textErrors(text);
+  return errors ? { errors } : changeTodo(app, id, { text });
+}
+
+export const setTodoImportant = (app, id, important) => changeTodo(app, id, { important });
+
+export const setTodoDue = (app, id, due) => changeTodo(app, id, { due });
+
+export function setTodoDone(app, id, done) {
+  const { data, today } = app.store.getState();
+  if (data.todos.get(id)?.done === done) return {};
+  return changeTodo(app, id, {
+    done,
+    doneAt: done ? new Date().toISOString() : null,
+    doneOn: done ? today : null,
+  });
+}
+
+export function deleteTodo({ store }, id) {
+  return store.data().todos.get(id) ? { undo: store.commit([drop('todos', id)]) } : {};
+}
