@@ -1,1 +1,4 @@
-export default {};
+export default {
+  plans: 'Plans',
+  addEvent: 'Add event',
+};

@@ -1,1 +1,4 @@
-export default {};
+export default {
+  plans: '予定',
+  addEvent: '予定を追加',
+};

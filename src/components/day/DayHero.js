@@ -1,0 +1,61 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { StyleSheet, View } from 'react-native';
+import { holidayNames, joinDetails } from '../../calendar/itemText.js';
+import { useLook } from '../../hooks/useLook.js';
+import { useT } from '../../hooks/useT.js';
+import { formatDate } from '../../i18n/formatDate.js';
+import { GAP, RADIUS, TYPE } from '../../theme/tokens.js';
+import { dayOf, yearOf } from '../../utils/dates.js';
+import { AppText } from '../common/AppText.js';
+
+export function DayHero({ day, today }) {
+  const t = useT();
+  const { colours } = useLook();
+  const { date } = day;
+  const holidays = joinDetails(holidayNames(day, t), t);
+  const otherYear = yearOf(date) !== yearOf(today) && formatDate(date, 'monthWithYear', t);
+  const when = date === today ? t('dates.today') : otherYear;
+
+  return (
+    <LinearGradient
+      accessible
+      colors={[colours.summary, colours.summaryGlow]}
+      locations={[0.2, 1]}
+      start={{ x: 0, y: 0 }}
+      end={{ x: 1, y: 1 }}
+      style={styles.hero}
+    >
+      <AppText weight="bold" colour="onSummary" allowFontScaling={false} style={styles.numeral}>
+        {dayOf(date)}
+      </AppText>
+      <View style={styles.words}>
+        {when && (
+          <AppText size="caption" weight="semibold" colour="onSummary">
+            {when}
+          </AppText>
+        )}
+        <AppText size="title" weight="bold" colour="onSummary">
+          {formatDate(date, 'weekday', t)}
+        </AppText>
+        {holidays !== '' && (
+          <AppText size="small" weight="semibold" colour="onSummaryAccent">
+            {holidays}
+          </AppText>
+        )}
+      </View>
+    </LinearGradient>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: GAP.large,
+    paddingHorizontal: GAP.section,
+    paddingVertical: 20,
+    borderRadius: RADIUS.summary,
+  },
+  numeral: { fontSize: 2 * TYPE.display.fontSize, lineHeight: 2 * TYPE.display.lineHeight },
+  words: { flex: 1 },
+});

@@ -1,0 +1,49 @@
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useLook } from '../../hooks/useLook.js';
+import { useT } from '../../hooks/useT.js';
+import { GAP, RADIUS, TARGET } from '../../theme/tokens.js';
+import { AppText } from '../common/AppText.js';
+import { Icon } from '../common/Icon.js';
+import { Touchable } from '../common/Touchable.js';
+
+const ICON_SIZE = 24;
+
+export function CameraTile({ busy, full, onPress }) {
+  const t = useT();
+  const theme = useLook();
+  return (
+    <Touchable
+      aria-busy={busy}
+      disabled={full}
+      onPress={onPress}
+      style={[styles.tile, theme.edge.border, full && styles.slim]}
+    >
+      {busy ? (
+        <ActivityIndicator aria-hidden color={theme.colours.accent} style={styles.spinner} />
+      ) : (
+        <Icon name="camera-outline" size={ICON_SIZE} colour={full ? 'ink' : 'accent'} />
+      )}
+      <AppText size="small" weight="semibold" centred style={styles.label}>
+        {full ? t('photo.limit') : t('photo.take')}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    flexGrow: 1,
+    minHeight: 2 * TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    rowGap: GAP.hair,
+    columnGap: GAP.small,
+    padding: GAP.hair,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderRadius: RADIUS.field,
+  },
+  slim: { minHeight: TARGET, flexDirection: 'row' },
+  spinner: { height: ICON_SIZE },
+  label: { flexShrink: 1 },
+});
