@@ -1,0 +1,98 @@
+import { formatDate } from '../i18n/formatDate.js';
+import { groupInto, sortedBy } from '../utils/collections.js';
+import { addDays, localDate, localInstant } from '../utils/dates.js';
+import { agenda, calendarTables } from './agenda.js';
+import { itemTitle } from './itemText.js';
+
+export const PLAN_DAYS = 60;
+const DAY_MS = 86_400_000;
+const LAST_CALLS = 3;
+// How far to look past the plan for more. The first step nearly always finds one.
+const DAYS_BEYOND = [7, 35, 366];
+
+export const isReminderOn = (notify) => Boolean(notify.dayBefore ?? notify.sameDay);
+
+export const wantsReminders = ({ rules, eventTypes, settings }) =>
+  [settings.birthdayNotify, settings.todoNotify].some(isReminderOn) ||
+  [...rules.all(), ...eventTypes.all()].some(({ notify }) => isReminderOn(notify));
+
+// While all of these stay the same objects, no change to the data can have altered the plan.
+export function planSources(data) {
+  const { leave, photos, birthdays, todos, ...tables } = calendarTables(data);
+  const { yearEndBreak, birthdayNotify, todoNotify } = data.settings;
+  return {
+    ...tables,
+    yearEndBreak,
+    birthdayNotify,
+    todoNotify,
+    birthdays: isReminderOn(birthdayNotify) && birthdays,
+    todos: isReminderOn(todoNotify) && todos,
+  };
+}
+
+function notifyOf({ kind, record, type }, settings) {
+  if (kind === 'birthday') return settings.birthdayNotify;
+  if (kind === 'todo') return settings.todoNotify;
+  return (type ?? record).notify ?? {};
+}
+
+function triggersOf(item, settings) {
+  const { dayBefore, sameDay } = notifyOf(item, settings);
+  return [
+    dayBefore && localInstant(addDays(item.date, -1), dayBefore),
+    sameDay && localInstant(item.date, sameDay),
+  ]
+    .filter(Boolean)
+    .map((instant) => ({ at: instant.getTime(), item }));
+}
+
+const triggersBetween = (data, after, until) =>
+  agenda(data, localDate(new Date(after)), addDays(localDate(new Date(until)), 1))
+    .flatMap((day) => day.items)
+    .flatMap((item) => triggersOf(item, data.settings))
+    .filter(({ at }) => at > after && at <= until);
+
+function nameOf(item, t) {
+  const name = itemTitle(item, t);
+  if (item.kind === 'birthday') return t('reminders.text.birthday', { name });
+  return item.kind === 'todo' ? t('reminders.text.due', { name }) : name;
+}
+
+function reminderAt(at, items, t) {
+  const ringsOn = localDate(new Date(at));
+  const days = [...groupInto(items, (item) => item.date)].map(([date, ofDay]) => {
+    const names = [...new Set(ofDay.map((item) => nameOf(item, t)))].join(t('common.comma'));
+    return t(date > ringsOn ? 'reminders.text.tomorrow' : 'reminders.text.today', { names });
+  });
+  const { date } = items[0];
+  return {
+    id: `reminder-${new Date(at).toISOString().slice(0, 16)}`,
+    at,
+    date,
+    // "Tomorrow" alone would mislead someone who reads it the next morning.
+    title: formatDate(date, 'longWithWeekday', t),
+    body: days.join(t('reminders.text.betweenDays')),
+  };
+}
+
+// The soonest reminders after `now` that fit, as `{ id, at, date, title, body }`. `now` and `at`
+// are in milliseconds, and `date` is the day that a tap opens. Merging goes by the instant,
+// because a clock change can put two different times on the same minute.
+export function reminderPlan(data, { now, capacity, t }) {
+  const end = now + PLAN_DAYS * DAY_MS;
+  const minutes = groupInto(triggersBetween(data, now, end), ({ at }) => at);
+  if (minutes.size === 0) return [];
+
+  const moreFollow =
+    minutes.size > capacity ||
+    DAYS_BEYOND.some((days) => triggersBetween(data, end, end + days * DAY_MS).length > 0);
+  const kept = sortedBy(minutes, ([at]) => at).slice(0, capacity);
+
+  return kept.map(([at, triggers], index) => {
+    const items = triggers.map(({ item }) => item);
+    const reminder = reminderAt(at, items, t);
+    return moreFollow && index >= kept.length - LAST_CALLS
+      ? { ...reminder, body: `${reminder.body}\n${t('reminders.text.openApp')}` }
+      : reminder;
+  });
+}

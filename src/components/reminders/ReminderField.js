@@ -1,0 +1,84 @@
+import { useState } from 'react';
+import { useApp } from '../../hooks/useApp.js';
+import { useNotificationPermission } from '../../hooks/useNotificationPermission.js';
+import { useT } from '../../hooks/useT.js';
+import { askToRemind } from '../../services/reminders.js';
+import { RowGroup } from '../common/RowGroup.js';
+import { Section } from '../common/Section.js';
+import { Segmented } from '../common/Segmented.js';
+import { SheetRow } from '../common/SheetRow.js';
+import { TimeSheet } from '../common/TimeSheet.js';
+
+const DEFAULT_TIMES = { dayBefore: '20:00', sameDay: '07:00' };
+const DAYS_OF_MODE = {
+  off: [],
+  dayBefore: ['dayBefore'],
+  sameDay: ['sameDay'],
+  both: ['dayBefore', 'sameDay'],
+};
+
+function modeOf({ dayBefore, sameDay }) {
+  if (dayBefore) return sameDay ? 'both' : 'dayBefore';
+  return sameDay ? 'sameDay' : 'off';
+}
+
+// Edits a `notify` value. `children` are further rows for the card that holds the times.
+export function ReminderField({ label, value, onChange, children }) {
+  const t = useT();
+  const app = useApp();
+  const permission = useNotificationPermission();
+  // A time that is switched off and on again comes back as it was.
+  const [lastTimes, setLastTimes] = useState(DEFAULT_TIMES);
+  const name = label ?? t('reminders.field.label');
+  const mode = modeOf(value);
+  const isSilent = mode !== 'off' && ['denied', 'unavailable'].includes(permission);
+
+  function chooseMode(chosen) {
+    if (chosen === mode) return;
+    const times = {
+      dayBefore: value.dayBefore ?? lastTimes.dayBefore,
+      sameDay: value.sameDay ?? lastTimes.sameDay,
+    };
+    const timeOn = (day) => (DAYS_OF_MODE[chosen].includes(day) ? times[day] : null);
+    setLastTimes(times);
+    onChange({ dayBefore: timeOn('dayBefore'), sameDay: timeOn('sameDay') });
+    if (mode === 'off') askToRemind(app);
+  }
+
+  function timeRow(day) {
+    const title = mode === 'both' ? t(`reminders.field.times.${day}`) : t('reminders.field.time');
+    const pick = (time) => onChange({ ...value, [day]: time });
+    return (
+      <SheetRow
+        key={day}
+        title={title}
+        value={value[day]}
+        sheet={(close) => (
+          <TimeSheet title={title} value={value[day]} onPick={pick} onClose={close} />
+        )}
+      />
+    );
+  }
+
+  return (
+    <Section>
+      <Section label={name} hint={isSilent && t(`reminders.field.silent.${permission}`)}>
+        <Segmented
+          label={name}
+          options={Object.keys(DAYS_OF_MODE).map((each) => ({
+            value: each,
+            label: t(`reminders.field.modes.${each}`),
+          }))}
+          value={mode}
+          onChange={chooseMode}
+        />
+      </Section>
+      {(mode !== 'off' || children) && (
+        <RowGroup>
+          {DAYS_OF_MODE[mode].map(timeRow)}
+          {children}
+        </RowGroup>
+      )}
+    </Section>
+  );
+}

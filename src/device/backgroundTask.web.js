@@ -1,0 +1,2 @@
+// A browser wakes no closed page.
+export const createBackgroundTask = () => ({ onWake: () => {}, register: async () => {} });
