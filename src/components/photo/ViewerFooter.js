@@ -1,0 +1,48 @@
+import { StyleSheet, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLook } from '../../hooks/useLook.js';
+import { useT } from '../../hooks/useT.js';
+import { COLUMN, GAP } from '../../theme/tokens.js';
+import { AppText } from '../common/AppText.js';
+import { IconButton } from '../common/IconButton.js';
+import { CaptionField } from './CaptionField.js';
+
+export function ViewerFooter({ photo, number, total, onTurn }) {
+  const t = useT();
+  const theme = useLook();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <KeyboardStickyView offset={{ opened: bottom }} style={theme.fill.page}>
+      <View style={[styles.footer, { marginBottom: bottom }]}>
+        {total > 1 && (
+          <View style={styles.paging}>
+            <IconButton
+              icon="chevron-back"
+              label={t('photo.previous')}
+              fill="card"
+              disabled={number === 1}
+              onPress={() => onTurn(-1)}
+            />
+            <AppText aria-live="polite" size="small" weight="semibold">
+              {t('photo.position', { number, total })}
+            </AppText>
+            <IconButton
+              icon="chevron-forward"
+              label={t('photo.next')}
+              fill="card"
+              disabled={number === total}
+              onPress={() => onTurn(1)}
+            />
+          </View>
+        )}
+        <CaptionField key={photo.id} photo={photo} />
+      </View>
+    </KeyboardStickyView>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { ...COLUMN, gap: GAP.medium, padding: GAP.large },
+  paging: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+});
