@@ -1,4 +1,5 @@
-import { daysInMonth, toDate } from '../utils/dates.js';
+import { sortedBy } from '../utils/collections.js';
+import { daysInMonth, toDate, yearOf } from '../utils/dates.js';
 
 // 29 February falls back to the 28th. There is no birthday before the year of birth.
 export function birthdayIn(birthday, year) {
@@ -8,4 +9,19 @@ export function birthdayIn(birthday, year) {
     date: toDate(year, birthday.month, day),
     age: birthday.year === null ? null : year - birthday.year,
   };
+}
+
+// Each is `{ record, date, age }`, soonest first. Today's birthdays lead.
+export function nextBirthdays(birthdays, today) {
+  const upcoming = birthdays.map((record) => {
+    const year = Math.max(yearOf(today), record.year ?? 0);
+    const first = birthdayIn(record, year);
+    return { record, ...(first.date >= today ? first : birthdayIn(record, year + 1)) };
+  });
+  return sortedBy(
+    upcoming,
+    ({ date }) => date,
+    ({ record }) => record.name,
+    ({ record }) => record.id,
+  );
 }

@@ -15,10 +15,12 @@ export function dayOffKind(data, date) {
 export const sumOf = (items, field) => items.reduce((sum, item) => sum + item[field], 0);
 
 // Leave counts as taken from its own day on.
+export const isPlanned = (leave, today) => leave.date > today;
+
 export function tally(leaveDays, today) {
   const total = sumOf(leaveDays, 'amount');
   const planned = sumOf(
-    leaveDays.filter(({ date }) => date > today),
+    leaveDays.filter((leave) => isPlanned(leave, today)),
     'amount',
   );
   return { total, taken: total - planned, planned };

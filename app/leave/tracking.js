@@ -1,0 +1,1 @@
+export { TrackingForm as default } from '../../src/components/leave/TrackingForm.js';

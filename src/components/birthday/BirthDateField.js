@@ -1,0 +1,44 @@
+import { StyleSheet, View } from 'react-native';
+import { useLook } from '../../hooks/useLook.js';
+import { useT } from '../../hooks/useT.js';
+import { GAP } from '../../theme/tokens.js';
+import { Input } from '../common/Input.js';
+import { Section } from '../common/Section.js';
+
+const ORDER = { en: ['month', 'day', 'year'], ja: ['year', 'month', 'day'] };
+
+// Typed, because a birth year lies too far back for a wheel and may not be known.
+export function BirthDateField({ value, error, onChange }) {
+  const t = useT();
+  const theme = useLook();
+  return (
+    <Section hint={t('birthday.form.yearHint')} error={error}>
+      <View role="group" aria-label={t('items.birthday')} style={styles.parts}>
+        {ORDER[t.lng].map((part) => {
+          const label = t(`birthday.form.parts.${part}`);
+          const isWrong = error?.part === part;
+          return (
+            <View key={part} style={part === 'year' ? styles.long : styles.short}>
+              <Section label={label}>
+                <Input
+                  label={label}
+                  inputMode="numeric"
+                  initialText={value[part]}
+                  aria-invalid={isWrong}
+                  style={isWrong && theme.edge.red}
+                  onChangeText={(text) => onChange({ ...value, [part]: text })}
+                />
+              </Section>
+            </View>
+          );
+        })}
+      </View>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  parts: { flexDirection: 'row', alignItems: 'flex-end', gap: GAP.small },
+  short: { flex: 2 },
+  long: { flex: 3 },
+});

@@ -1,0 +1,55 @@
+import { useRouter } from 'expo-router';
+import { fiveDayGoals, lacksEarlyRecords, leaveBalance } from '../../calendar/leaveBalance.js';
+import { useData, useToday } from '../../hooks/useApp.js';
+import { useLeaveGrants } from '../../hooks/useLeaveGrants.js';
+import { useT } from '../../hooks/useT.js';
+import { AppText } from '../common/AppText.js';
+import { Notice } from '../common/Notice.js';
+import { SummaryCard } from '../common/SummaryCard.js';
+import { FiveDayGoal } from './FiveDayGoal.js';
+import { GrantList } from './GrantList.js';
+import { LapseList } from './LapseList.js';
+import { TrackingRows } from './TrackingRows.js';
+
+export function BalanceView({ tracking }) {
+  const t = useT();
+  const router = useRouter();
+  const today = useToday();
+  const grants = useLeaveGrants();
+  const leaveDays = useData((data) => data.leave).all();
+  const account = { grants, leaveDays, payslip: tracking.payslip };
+  const { balance, carriedOver, planned, lapses } = leaveBalance(account, today);
+  const openSetUp = () => router.navigate('/leave/tracking');
+
+  return (
+    <>
+      <SummaryCard
+        figures={[
+          { label: t('leave.balance.today'), value: balance, negative: balance < 0 },
+          { label: t('leave.balance.carriedOver'), value: carriedOver, negative: carriedOver < 0 },
+        ]}
+      >
+        {planned > 0 && (
+          <AppText size="small" colour="onSummarySecondary">
+            {t('leave.balance.planned', { count: planned })}
+          </AppText>
+        )}
+      </SummaryCard>
+      {balance < 0 && (
+        <Notice tone="warning" message={t('leave.balance.overdrawn', { count: -balance })} />
+      )}
+      {lacksEarlyRecords(account, today) && (
+        <Notice
+          message={t('leave.balance.earlyRecords')}
+          action={{ label: t('leave.tracking.fromPayslip'), onPress: openSetUp }}
+        />
+      )}
+      {fiveDayGoals(account, today).map((goal) => (
+        <FiveDayGoal key={goal.grant.id} {...goal} />
+      ))}
+      <LapseList lapses={lapses} />
+      <GrantList grants={grants} payslip={tracking.payslip} />
+      <TrackingRows tracking={tracking} onPress={openSetUp} />
+    </>
+  );
+}

@@ -1,0 +1,39 @@
+import { useState } from 'react';
+import { fiscalYearOf } from '../../calendar/fiscalYear.js';
+import { leaveYear } from '../../calendar/leave.js';
+import { useData, useToday } from '../../hooks/useApp.js';
+import { RowGroup } from '../common/RowGroup.js';
+import { BarLegend } from './BarLegend.js';
+import { FiscalYearStepper } from './FiscalYearStepper.js';
+import { LeaveMonthRow } from './LeaveMonthRow.js';
+import { YearSummary } from './YearSummary.js';
+
+// Keeps a lone half day from filling its row.
+const SHORTEST_SCALE = 3;
+
+export function FiscalYearView() {
+  const today = useToday();
+  const leave = useData((data) => data.leave);
+  const settings = useData((data) => data.settings);
+  const [chosenYear, setChosenYear] = useState(null);
+  const year = chosenYear ?? fiscalYearOf(today, settings.fiscalStartMonth);
+  const summary = leaveYear({ leave, settings }, year, today);
+  const scale = Math.max(SHORTEST_SCALE, ...summary.months.map(({ total }) => total));
+
+  return (
+    <>
+      <FiscalYearStepper
+        year={year}
+        startMonth={settings.fiscalStartMonth}
+        onChange={setChosenYear}
+      />
+      <YearSummary year={year} summary={summary} />
+      <RowGroup>
+        {summary.months.map((month) => (
+          <LeaveMonthRow key={month.month} {...month} scale={scale} />
+        ))}
+      </RowGroup>
+      {summary.planned > 0 && <BarLegend />}
+    </>
+  );
+}

@@ -1,0 +1,72 @@
+import { grantOrigin, grantState, lapseDateOf } from '../../calendar/leaveGrants.js';
+import { useApp, useSetting, useToday } from '../../hooks/useApp.js';
+import { useAnnounce } from '../../hooks/useFeedback.js';
+import { useForm } from '../../hooks/useForm.js';
+import { useT } from '../../hooks/useT.js';
+import { formatDate } from '../../i18n/formatDate.js';
+import { grantDraft, removeGrant, resetGrant, saveGrant } from '../../services/leaveGrants.js';
+import { DateRow } from '../common/DateRow.js';
+import { FormScreen } from '../common/FormScreen.js';
+import { Notice } from '../common/Notice.js';
+import { RowGroup } from '../common/RowGroup.js';
+import { Section } from '../common/Section.js';
+import { TextField } from '../common/TextField.js';
+
+export function GrantForm({ grant }) {
+  const t = useT();
+  const app = useApp();
+  const today = useToday();
+  const announce = useAnnounce();
+  const payslip = useSetting('leaveTracking')?.payslip;
+  const form = useForm(grantDraft(grant, today), (draft) => saveGrant(app, draft));
+  const { draft, errors, change } = form;
+  const origin = grant && grantOrigin(grant);
+  const written = (date) => formatDate(date, 'shortWithYear', t);
+
+  function finish(message, result) {
+    if (result) announce(message, result);
+    form.finish();
+  }
+  const remove = () => finish(t('leave.grant.removed'), removeGrant(app, grant));
+  const reset = () => finish(t('leave.grant.wasReset'), resetGrant(app, grant.id));
+
+  return (
+    <FormScreen
+      title={grant ? t('leave.grant.editTitle') : t('leave.grant.newTitle')}
+      form={form}
+      onDelete={grant && origin !== 'removed' ? remove : undefined}
+    >
+      <TextField
+        label={t('leave.grant.days')}
+        error={errors.days}
+        inputMode="decimal"
+        initialText={draft.days}
+        onChangeText={(days) => change({ days })}
+      />
+      <Section
+        hint={t('leave.grant.lapses', { date: written(lapseDateOf(draft)) })}
+        error={errors.date}
+      >
+        <RowGroup>
+          <DateRow
+            title={t('leave.grant.date')}
+            value={draft.date}
+            onChange={(date) => change({ date })}
+          />
+        </RowGroup>
+      </Section>
+      {grant?.proposed && (
+        <Notice
+          message={t('leave.grant.proposed', {
+            count: grant.proposed.days,
+            date: written(grant.proposed.date),
+          })}
+          action={origin !== 'statutory' && { label: t('leave.grant.reset'), onPress: reset }}
+        />
+      )}
+      {grantState(draft, payslip, today) === 'inPayslip' && (
+        <Notice message={t('leave.grant.inPayslip')} />
+      )}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,23 @@
+import { StyleSheet, View } from 'react-native';
+import { FIXED_LOOKS } from '../../calendar/itemLook.js';
+import { useLook } from '../../hooks/useLook.js';
+import { RADIUS } from '../../theme/tokens.js';
+import { Bar } from '../common/Bar.js';
+
+const { colour } = FIXED_LOOKS.leave;
+
+// Taken leave is solid and planned leave is hollow. `scale` days fill the width.
+export function LeaveBar({ taken, planned, scale, label }) {
+  const theme = useLook();
+  const width = `${100 * Math.min(1, (taken + planned) / scale)}%`;
+  return (
+    <View>
+      <Bar fraction={taken / scale} colour={colour} label={label} />
+      {planned > 0 && <View style={[styles.outline, theme.edge[colour], { width }]} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  outline: { position: 'absolute', top: 0, bottom: 0, borderWidth: 2, borderRadius: RADIUS.pill },
+});

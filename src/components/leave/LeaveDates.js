@@ -1,0 +1,39 @@
+import { useRouter } from 'expo-router';
+import { StyleSheet } from 'react-native';
+import { FIXED_LOOKS } from '../../calendar/itemLook.js';
+import { joinDetails, leaveLength } from '../../calendar/itemText.js';
+import { isPlanned } from '../../calendar/leave.js';
+import { useToday } from '../../hooks/useApp.js';
+import { useT } from '../../hooks/useT.js';
+import { formatDate } from '../../i18n/formatDate.js';
+import { GAP } from '../../theme/tokens.js';
+import { AppText } from '../common/AppText.js';
+import { Row } from '../common/Row.js';
+
+export function LeaveDates({ days }) {
+  const t = useT();
+  const router = useRouter();
+  const today = useToday();
+  if (days.length === 0) {
+    return (
+      <AppText size="small" colour="secondary" style={styles.none}>
+        {t('leave.year.emptyMonth')}
+      </AppText>
+    );
+  }
+  return days.map((leave) => (
+    <Row
+      key={leave.date}
+      look={FIXED_LOOKS.leave}
+      title={formatDate(leave.date, 'shortWithWeekday', t)}
+      detail={joinDetails(
+        [isPlanned(leave, today) && t('leave.states.planned'), leaveLength(leave, t), leave.note],
+        t,
+      )}
+      detailLines={2}
+      onPress={() => router.navigate(`/day/${leave.date}`)}
+    />
+  ));
+}
+
+const styles = StyleSheet.create({ none: { paddingBottom: GAP.medium } });

@@ -1,0 +1,31 @@
+import { useT } from '../../hooks/useT.js';
+import { formatDate } from '../../i18n/formatDate.js';
+import { Row } from '../common/Row.js';
+import { RowGroup } from '../common/RowGroup.js';
+import { Section } from '../common/Section.js';
+
+export function TrackingRows({ tracking: { hiredOn, workWeeks, payslip }, onPress }) {
+  const t = useT();
+  return (
+    <Section label={t('leave.tracking.basis')}>
+      <RowGroup>
+        <Row
+          title={t('leave.tracking.hiredOn')}
+          value={formatDate(hiredOn, 'shortWithYear', t)}
+          onPress={onPress}
+        />
+        <Row
+          title={t('leave.tracking.workDays')}
+          value={t('leave.days', { count: workWeeks.at(-1).days })}
+          onPress={onPress}
+        />
+        <Row
+          title={t('leave.tracking.payslip')}
+          detail={payslip && formatDate(payslip.date, 'shortWithYear', t)}
+          value={payslip ? t('leave.days', { count: payslip.days }) : t('common.notSet')}
+          onPress={onPress}
+        />
+      </RowGroup>
+    </Section>
+  );
+}
