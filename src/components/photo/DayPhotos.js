@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useApp, useAppState } from '../../hooks/useApp.js';
 import { usePhotosOn } from '../../hooks/usePhotosOn.js';
@@ -17,6 +18,9 @@ export function DayPhotos({ date }) {
   const recovered = useAppState((state) => state.recoveredPhoto);
   const [outcome, setOutcome] = useState(null);
   const taken = photos.length;
+
+  // A notice would be stale after a visit to the viewer, where its photo may be deleted.
+  useFocusEffect(useCallback(() => () => setOutcome('seen'), []));
 
   async function take() {
     setOutcome('busy');

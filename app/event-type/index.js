@@ -1,0 +1,1 @@
+export { EventTypeList as default } from '../../src/components/event/EventTypeList.js';

@@ -1,0 +1,76 @@
+import { useApp } from '../../hooks/useApp.js';
+import { useAnnounce, useAsk } from '../../hooks/useFeedback.js';
+import { useForm } from '../../hooks/useForm.js';
+import { useT } from '../../hooks/useT.js';
+import {
+  deleteEventType,
+  eventsOfType,
+  eventTypeDraft,
+  markOf,
+  saveEventType,
+} from '../../services/eventTypes.js';
+import { ColourRow } from '../common/ColourRow.js';
+import { FormScreen } from '../common/FormScreen.js';
+import { RowGroup } from '../common/RowGroup.js';
+import { TextField } from '../common/TextField.js';
+import { ReminderField } from '../reminders/ReminderField.js';
+
+// Without a `type` it adds one.
+export function EventTypeForm({ type }) {
+  const t = useT();
+  const app = useApp();
+  const ask = useAsk();
+  const announce = useAnnounce();
+  const form = useForm(eventTypeDraft(app.store.data(), type), (fields) =>
+    saveEventType(app, { ...fields, id: type?.id }),
+  );
+  const { draft, errors, change } = form;
+
+  async function confirmDelete() {
+    const count = eventsOfType(app.store.data(), type.id).length;
+    const confirmed = await ask({
+      icon: 'trash-outline',
+      title: t('event.types.delete.title', { name: type.name }),
+      message:
+        count > 0 ? t('event.types.delete.withEvents', { count }) : t('event.types.delete.unused'),
+      actions: [{ label: t('event.types.delete.action'), danger: true }],
+    });
+    if (!confirmed) return;
+    deleteEventType(app, type.id);
+    announce(t('event.types.delete.done'));
+    form.finish();
+  }
+
+  return (
+    <FormScreen
+      title={type ? t('event.types.edit') : t('event.types.new')}
+      form={form}
+      onDelete={type && confirmDelete}
+    >
+      <TextField
+        label={t('event.types.name')}
+        placeholder={t('event.types.nameExample')}
+        autoFocus={!type}
+        initialText={draft.name}
+        error={errors.name}
+        onChangeText={(name) => change({ name })}
+      />
+      <TextField
+        label={t('event.types.mark')}
+        hint={t('event.types.markHint')}
+        placeholder={markOf({ name: draft.name, mark: '' })}
+        autoCorrect={false}
+        initialText={draft.mark}
+        error={errors.mark}
+        onChangeText={(mark) => change({ mark })}
+      />
+      <RowGroup>
+        <ColourRow
+          look={{ mark: markOf(draft), colour: draft.colour }}
+          onChange={(colour) => change({ colour })}
+        />
+      </RowGroup>
+      <ReminderField value={draft.notify} onChange={(notify) => change({ notify })} />
+    </FormScreen>
+  );
+}

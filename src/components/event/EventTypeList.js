@@ -1,0 +1,45 @@
+import { useRouter } from 'expo-router';
+import { eventTypeLook } from '../../calendar/itemLook.js';
+import { reminderText } from '../../calendar/itemText.js';
+import { useEventTypes } from '../../hooks/useEventTypes.js';
+import { useT } from '../../hooks/useT.js';
+import { EmptyState } from '../common/EmptyState.js';
+import { Row } from '../common/Row.js';
+import { RowGroup } from '../common/RowGroup.js';
+import { Screen } from '../common/Screen.js';
+import { Section } from '../common/Section.js';
+
+export function EventTypeList() {
+  const t = useT();
+  const router = useRouter();
+  const types = useEventTypes();
+  const openForm = (params) => router.navigate({ pathname: '/event-type/form', params });
+  const add = { label: t('event.types.add'), onPress: () => openForm() };
+
+  return (
+    <Screen title={t('event.types.title')} addAction={types.length > 0 && add}>
+      {types.length === 0 ? (
+        <EmptyState
+          icon="pricetags-outline"
+          title={t('event.types.empty')}
+          message={t('event.types.explanation')}
+          action={add}
+        />
+      ) : (
+        <Section hint={t('event.types.howToPlace')}>
+          <RowGroup>
+            {types.map((type) => (
+              <Row
+                key={type.id}
+                look={eventTypeLook(type)}
+                title={type.name}
+                detail={reminderText(type.notify, t) || t('event.types.noReminder')}
+                onPress={() => openForm({ id: type.id })}
+              />
+            ))}
+          </RowGroup>
+        </Section>
+      )}
+    </Screen>
+  );
+}
