@@ -1,17 +1,16 @@
 import { sortedBy } from '../utils/collections.js';
 import {
   addDays,
+  addMonths,
   dayOf,
-  daysBetween,
-  daysInMonth,
   LAST_DATE,
-  monthNumberOf,
-  weekdayOf,
-  yearOf,
+  lastOfMonth,
+  monthOf,
+  twoDigits,
 } from '../utils/dates.js';
+import { dayTestFor, isDateList } from './patterns.js';
 
-// As an nth weekday or a day of the month: the last one.
-export const LAST = -1;
+export { LAST } from './patterns.js';
 
 export const scheduleOf = (patterns, { onHolidays = 'keep', ...rest } = {}) => ({
   periods: [{ from: null, patterns, onHolidays }],
@@ -20,28 +19,6 @@ export const scheduleOf = (patterns, { onHolidays = 'keep', ...rest } = {}) => (
   exceptions: [],
   ...rest,
 });
-
-const daysLeftInMonth = (date) => daysInMonth(yearOf(date), monthNumberOf(date)) - dayOf(date);
-
-const REPEATS_ON = {
-  weekly: ({ weekdays }, date) => weekdays.includes(weekdayOf(date)),
-  nthWeekday: ({ weekdays, nth }, date) =>
-    weekdays.includes(weekdayOf(date)) &&
-    (nth.includes(Math.ceil(dayOf(date) / 7)) || (nth.includes(LAST) && daysLeftInMonth(date) < 7)),
-  everyWeeks: ({ start, weeks }, date) =>
-    date >= start && daysBetween(start, date) % (weeks * 7) === 0,
-  monthDay: ({ days }, date) =>
-    days.includes(dayOf(date)) || (days.includes(LAST) && daysLeftInMonth(date) === 0),
-  cycle: ({ start, length, on }, date) =>
-    date >= start && on.includes((daysBetween(start, date) % length) + 1),
-};
-
-const lists = (pattern, date) => pattern.type === 'dates' && pattern.dates.includes(date);
-
-const repeatsOn = (pattern, date) =>
-  pattern.type !== 'dates' &&
-  (pattern.months.length === 0 || pattern.months.includes(monthNumberOf(date))) &&
-  REPEATS_ON[pattern.type](pattern, date);
 
 // A break is a pair of MM-DD, both included. It may span New Year.
 export function isInBreak(yearEndBreak, date) {
@@ -54,53 +31,74 @@ export function isInBreak(yearEndBreak, date) {
 export const periodOn = (schedule, date) =>
   schedule.periods.findLast((period) => period.from === null || period.from <= date);
 
-// Where the occurrence that the patterns put on `date` ends up, or null when there is none.
-function landingOf(schedule, date, { isHoliday, yearEndBreak }) {
-  const { patterns, onHolidays } = periodOn(schedule, date);
-  const listed = patterns.some((pattern) => lists(pattern, date));
-  if (!listed && !patterns.some((pattern) => repeatsOn(pattern, date))) return null;
-  if (onHolidays === 'skip' && isHoliday(date)) return null;
+const notBefore = (date, limit) => (limit && limit > date ? limit : date);
+const notAfter = (date, limit) => (limit && limit < date ? limit : date);
 
+function datesOfPatterns(patterns, from, to) {
+  const dates = [];
+  for (let month = monthOf(from); month <= monthOf(to); month = addMonths(month, 1)) {
+    const fallsOn = dayTestFor(patterns, month);
+    const lastDay = dayOf(notAfter(lastOfMonth(month), to));
+    for (let day = month === monthOf(from) ? dayOf(from) : 1; day <= lastDay; day += 1) {
+      if (fallsOn(day)) dates.push(`${month}-${twoDigits(day)}`);
+    }
+  }
+  return dates;
+}
+
+const isListed = (patterns, date) =>
+  dayTestFor(patterns.filter(isDateList), monthOf(date))(dayOf(date));
+
+// Where the occurrence that the patterns put on `date` ends up, or null when it is called off.
+function landingOf({ patterns, onHolidays }, date, { isHoliday, yearEndBreak }) {
+  if (onHolidays === 'skip' && isHoliday(date)) return null;
   let landing = date;
   while (onHolidays === 'move' && isHoliday(landing)) landing = addDays(landing, 1);
   const closed = isInBreak(yearEndBreak, date) || isInBreak(yearEndBreak, landing);
-  return closed && !listed ? null : landing;
+  return closed && !isListed(patterns, date) ? null : landing;
+}
+
+// Holidays just before a range can push an occurrence into it.
+function earliestOrigin({ onHolidays }, from, { isHoliday }) {
+  let origin = from;
+  while (onHolidays === 'move' && isHoliday(addDays(origin, -1))) origin = addDays(origin, -1);
+  return origin;
 }
 
 // Lists `{ date, movedFrom }` in order, at most one a day. `closures` is `{ isHoliday, yearEndBreak }`.
-export function occurrences(schedule, from, to, closures) {
+export function occurrences({ periods, first, last, exceptions }, from, to, closures) {
   const found = new Map();
-  const end = schedule.last !== null && schedule.last < to ? schedule.last : to;
+  const end = notAfter(to, last);
 
-  // Holidays just before the range can push an occurrence into it.
-  let start = from;
-  while (closures.isHoliday(addDays(start, -1))) start = addDays(start, -1);
-  if (schedule.first !== null && schedule.first > start) start = schedule.first;
-
-  for (let origin = start; origin <= end; origin = addDays(origin, 1)) {
-    const date = landingOf(schedule, origin, closures);
-    if (date === null || date < from || date > end) continue;
-    found.set(date, { date, movedFrom: date === origin ? null : origin });
-  }
+  periods.forEach((period, index) => {
+    const next = periods[index + 1];
+    const since = notBefore(notBefore(earliestOrigin(period, from, closures), first), period.from);
+    const until = notAfter(end, next && addDays(next.from, -1));
+    for (const origin of datesOfPatterns(period.patterns, since, until)) {
+      const date = landingOf(period, origin, closures);
+      if (date === null || date < from || date > end) continue;
+      found.set(date, { date, movedFrom: date === origin ? null : origin });
+    }
+  });
 
   // The user's own exceptions have the last word: a skip has no `to`, an extra day no `from`.
-  for (const exception of schedule.exceptions) found.delete(exception.from);
-  for (const { from: movedFrom, to: date } of schedule.exceptions) {
+  for (const exception of exceptions) found.delete(exception.from);
+  for (const { from: movedFrom, to: date } of exceptions) {
     if (date !== null && date >= from && date <= to) found.set(date, { date, movedFrom });
   }
   return sortedBy(found.values(), (occurrence) => occurrence.date);
 }
 
-const SEARCH_STEP_DAYS = 120;
-const SEARCH_LIMIT_DAYS = 5 * 366;
+export const occursOn = (schedule, date, closures) =>
+  occurrences(schedule, date, date, closures).length > 0;
 
-// The next dates on or after `from`. It gives up after five years, as a rule may never match again.
+// The next dates on or after `from`. Each step looks twice as far, as a rule may never match again.
 export function nextDates(schedule, from, count, closures) {
   const dates = [];
-  for (let day = 0; day < SEARCH_LIMIT_DAYS && dates.length < count; day += SEARCH_STEP_DAYS) {
-    const start = addDays(from, day);
-    const found = occurrences(schedule, start, addDays(start, SEARCH_STEP_DAYS - 1), closures);
-    dates.push(...found.map(({ date }) => date).filter((date) => date <= LAST_DATE));
+  for (let start = from, days = 32; start <= LAST_DATE && dates.length < count; days *= 2) {
+    const end = notAfter(addDays(start, days), LAST_DATE);
+    for (const { date } of occurrences(schedule, start, end, closures)) dates.push(date);
+    start = addDays(end, 1);
   }
   return dates.slice(0, count);
 }

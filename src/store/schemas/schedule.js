@@ -4,6 +4,7 @@ import { date, wholeNumber } from './fields.js';
 
 export const MAX_WEEKS_APART = 52;
 export const MAX_CYCLE_DAYS = 366;
+export const ON_HOLIDAYS = ['keep', 'skip', 'move'];
 
 const weekdays = v.array(wholeNumber(0, 6));
 const positions = (max) => v.array(v.union([wholeNumber(1, max), v.literal(LAST)]));
@@ -28,7 +29,7 @@ const pattern = v.variant('type', [
 const period = v.strictObject({
   from: v.nullable(date),
   patterns: v.array(pattern),
-  onHolidays: v.picklist(['keep', 'skip', 'move']),
+  onHolidays: v.picklist(ON_HOLIDAYS),
 });
 
 // The first period has no start, and each one lasts until the next begins.

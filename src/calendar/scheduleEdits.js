@@ -1,0 +1,96 @@
+import { groupInto } from '../utils/collections.js';
+import { isDateList } from './patterns.js';
+import { occursOn, periodOn } from './recurrence.js';
+
+export const hasDateList = (period) => period.patterns.some(isDateList);
+
+export const datesListedIn = (period) =>
+  period.patterns.filter(isDateList).flatMap(({ dates }) => dates);
+
+// A listed date only counts while its own period is in force.
+const listedDates = (schedule) =>
+  schedule.periods.flatMap((period) =>
+    datesListedIn(period).filter((date) => periodOn(schedule, date) === period),
+  );
+
+// Leaves the period with one sorted list, in the place of its first.
+export function withDateList(period, dates) {
+  const place = period.patterns.findIndex(isDateList);
+  if (place < 0 && dates.length === 0) return period;
+  const patterns = period.patterns.filter((pattern) => !isDateList(pattern));
+  const list = { type: 'dates', dates: [...new Set(dates)].sort() };
+  patterns.splice(place < 0 ? patterns.length : place, 0, list);
+  return { ...period, patterns };
+}
+
+function withDatesInTheirPeriods(schedule, dates) {
+  const byPeriod = groupInto(dates, (date) => periodOn(schedule, date));
+  const periods = schedule.periods.map((period) =>
+    withDateList(period, byPeriod.get(period) ?? []),
+  );
+  return { ...schedule, periods };
+}
+
+// What a form edits: the latest period alone. Its list, if it has one, shows earlier dates too.
+export function editableSchedule(schedule) {
+  const latest = { ...schedule.periods.at(-1), from: null };
+  const period = hasDateList(latest) ? withDateList(latest, listedDates(schedule)) : latest;
+  return { ...schedule, periods: [period] };
+}
+
+const patternSignature = (pattern) =>
+  isDateList(pattern)
+    ? pattern.type
+    : Object.entries(pattern)
+        .map(([field, value]) => `${field}=${[value].flat().sort()}`)
+        .sort()
+        .join();
+
+// Order does not count. Nor do dates picked one by one, as each says itself when it applies.
+const signature = ({ patterns, onHolidays }) =>
+  [onHolidays, ...new Set(patterns.map(patternSignature).sort())].join(';');
+
+const changesDays = (stored, edited) =>
+  signature(stored.periods.at(-1)) !== signature(edited.periods[0]);
+
+function hasPast({ periods, first }, today) {
+  const isPast = (start) => !start || start < today;
+  const hasBegun = (pattern) =>
+    isDateList(pattern) ? pattern.dates.some(isPast) : isPast(pattern.start);
+  return (
+    isPast(first) && periods.some(({ from, patterns }) => isPast(from) && patterns.some(hasBegun))
+  );
+}
+
+export const wouldRewritePast = (stored, edited, today) =>
+  changesDays(stored, edited) && hasPast(stored, today);
+
+// Applies an edit from `date` on. Earlier days keep their patterns.
+function changedFrom(stored, edited, date) {
+  const [period] = edited.periods;
+  const earlier = stored.periods.filter(({ from }) => from === null || from < date);
+  const periods = changesDays(stored, edited)
+    ? [...earlier, { ...period, from: date }]
+    : stored.periods;
+  // Where the form showed the earlier listed dates, what it gives back is the whole list.
+  const wereShown = hasDateList(stored.periods.at(-1)) && hasDateList(period);
+  const kept = wereShown ? [] : listedDates(stored).filter((listed) => listed < date);
+  return withDatesInTheirPeriods({ ...edited, periods }, [...kept, ...datesListedIn(period)]);
+}
+
+// A skip or a move goes when the edit takes its day away, but a day that has happened stays.
+function exceptionsAfterEdit(stored, changed, today, closures) {
+  const isRegular = (schedule, date) => occursOn({ ...schedule, exceptions: [] }, date, closures);
+  return stored.exceptions.flatMap(({ from, to }) => {
+    if (from === null || isRegular(changed, from) || !isRegular(stored, from))
+      return [{ from, to }];
+    return to !== null && to < today ? [{ from: null, to }] : [];
+  });
+}
+
+// Puts a form's `edited` schedule back into the stored one.
+export function withEdit(stored, edited, { keepsPast, today, closures }) {
+  const replacesAll = !keepsPast && changesDays(stored, edited);
+  const changed = replacesAll ? editableSchedule(edited) : changedFrom(stored, edited, today);
+  return { ...changed, exceptions: exceptionsAfterEdit(stored, changed, today, closures) };
+}

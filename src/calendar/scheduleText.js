@@ -1,0 +1,107 @@
+import { formatDate, monthName, weekdayName } from '../i18n/formatDate.js';
+import { range, sortedBy } from '../utils/collections.js';
+import { monthOf, weekdayOf, weekdaysFrom, yearOf } from '../utils/dates.js';
+import { joinDetails } from './itemText.js';
+import { LAST, periodOn } from './recurrence.js';
+
+const MONDAY = 1;
+
+const listOf = (values, nameOf, t) => values.map(nameOf).join(t('schedule.text.and'));
+
+const lastAtEnd = (positions) => sortedBy(positions, (each) => (each === LAST ? Infinity : each));
+
+// From Monday, so that a weekend reads "Sat, Sun".
+const weekdayList = (weekdays, t) =>
+  listOf(
+    weekdaysFrom(MONDAY).filter((weekday) => weekdays.includes(weekday)),
+    (weekday) => weekdayName(weekday, t),
+    t,
+  );
+
+const fullDate = (date, t) => formatDate(date, 'shortWithYear', t);
+
+const PATTERN_TEXTS = {
+  weekly: ({ weekdays }, t) =>
+    weekdays.length === 7
+      ? t('schedule.text.daily')
+      : t('schedule.text.weekly', { weekdays: weekdayList(weekdays, t) }),
+  nthWeekday({ weekdays, nth }, t) {
+    const nameOf = (each) =>
+      each === LAST ? t('schedule.text.lastWeek') : t(`schedule.nth.${each}`);
+    return t('schedule.text.nthWeekday', {
+      nth: listOf(lastAtEnd(nth), nameOf, t),
+      weekdays: weekdayList(weekdays, t),
+    });
+  },
+  dates: ({ dates }, t) =>
+    dates.length === 0
+      ? t('schedule.text.noDates')
+      : t('schedule.text.dates', { count: dates.length }),
+  everyWeeks: ({ start, weeks }, t) =>
+    t('schedule.text.everyWeeks', {
+      count: weeks,
+      weekday: weekdayName(weekdayOf(start), t),
+      start: fullDate(start, t),
+    }),
+  monthDay({ days }, t) {
+    const nameOf = (count) =>
+      count === LAST
+        ? t('schedule.text.lastDay')
+        : t('schedule.text.day', { count, ordinal: true });
+    return t('schedule.text.monthDay', { days: listOf(lastAtEnd(days), nameOf, t) });
+  },
+  cycle: ({ start, length, on }, t) =>
+    t('schedule.text.cycle', {
+      count: on.length,
+      days: listOf(on, String, t),
+      cycleDays: length,
+      start: fullDate(start, t),
+    }),
+};
+
+// Names whichever is shorter: the months that are in, or those that are out. Empty for all year.
+export function describeMonths(months, t) {
+  const named = (isIn) => range(1, 12).filter((month) => months.includes(month) === isIn);
+  const names = (isIn) => listOf(named(isIn), (month) => monthName(month, t), t);
+  if (months.length === 0 || named(false).length === 0) return '';
+  return months.length > 6
+    ? t('schedule.text.exceptMonths', { months: names(false) })
+    : t('schedule.text.onlyMonths', { months: names(true) });
+}
+
+export const capitalised = (text) => text.charAt(0).toUpperCase() + text.slice(1);
+
+export function describePattern(pattern, t) {
+  const days = capitalised(PATTERN_TEXTS[pattern.type](pattern, t));
+  const months = describeMonths(pattern.months ?? [], t);
+  return months ? t('schedule.text.withMonths', { days, months }) : days;
+}
+
+// A plain sentence for the period in force on `date`.
+export function describeSchedule(schedule, t, date) {
+  const { patterns, onHolidays } = periodOn(schedule, date);
+  const { first, last } = schedule;
+  return [
+    patterns.map((pattern) => describePattern(pattern, t)).join(t('schedule.text.also')),
+    onHolidays !== 'keep' && t(`schedule.text.onHolidays.${onHolidays}`),
+    first && t('schedule.text.first', { date: fullDate(first, t) }),
+    last && t('schedule.text.last', { date: fullDate(last, t) }),
+  ]
+    .filter(Boolean)
+    .join(t('schedule.text.clause'));
+}
+
+// "Jan 7 · 11 · Feb 1": each date leaves out what the one before has said.
+export function describeDates(dates, today, t) {
+  const styleOf = (date, previous) => {
+    if (yearOf(date) !== yearOf(previous ?? today)) return 'shortWithYear';
+    return previous && monthOf(date) === monthOf(previous) ? 'day' : 'short';
+  };
+  return joinDetails(
+    dates.map((date, index) => formatDate(date, styleOf(date, dates[index - 1]), t)),
+    t,
+  );
+}
+
+// A break's MM-DD is read in a leap year, where every one exists.
+export const describeMonthDay = (monthDay, t) => formatDate(`2000-${monthDay}`, 'short', t);

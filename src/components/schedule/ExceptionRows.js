@@ -1,0 +1,60 @@
+import { useMemo } from 'react';
+import { itemKey } from '../../calendar/agenda.js';
+import { itemLook } from '../../calendar/itemLook.js';
+import { itemTitle } from '../../calendar/itemText.js';
+import { itemsTakenOff } from '../../calendar/scheduleExceptions.js';
+import { useCalendarData } from '../../hooks/useAgenda.js';
+import { useApp } from '../../hooks/useApp.js';
+import { useAnnounce } from '../../hooks/useFeedback.js';
+import { useT } from '../../hooks/useT.js';
+import { formatDate } from '../../i18n/formatDate.js';
+import { restoreOccurrence } from '../../services/occurrences.js';
+import { Button } from '../common/Button.js';
+import { Row } from '../common/Row.js';
+import { RowGroup } from '../common/RowGroup.js';
+import { Section } from '../common/Section.js';
+
+// What was skipped on a date or moved away from it.
+export function ExceptionRows({ date }) {
+  const t = useT();
+  const app = useApp();
+  const announce = useAnnounce();
+  const data = useCalendarData();
+  const items = useMemo(() => itemsTakenOff(data, date), [data, date]);
+  if (items.length === 0) return null;
+
+  const inWords = (day) => formatDate(day, 'shortWithWeekday', t);
+
+  function putBack(item) {
+    const { undo } = restoreOccurrence(app, item, date);
+    if (undo) announce(t('schedule.occurrence.backOn', { date: inWords(date) }), { undo });
+  }
+
+  return (
+    <Section label={t('schedule.occurrence.takenOff')}>
+      <RowGroup>
+        {items.map((item) => (
+          <Row
+            key={itemKey(item)}
+            look={{ ...itemLook(item), colour: 'grey' }}
+            title={itemTitle(item, t)}
+            titleColour="secondary"
+            detail={
+              item.movedTo
+                ? t('schedule.occurrence.movedTo', { date: inWords(item.movedTo) })
+                : t('schedule.occurrence.skipped')
+            }
+            action={
+              <Button
+                kind="outline"
+                label={t('schedule.occurrence.putBack')}
+                aria-label={t('schedule.occurrence.putBackNamed', { name: itemTitle(item, t) })}
+                onPress={() => putBack(item)}
+              />
+            }
+          />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,43 @@
+import { capitalised, describeMonths } from '../../calendar/scheduleText.js';
+import { useT } from '../../hooks/useT.js';
+import { monthName } from '../../i18n/formatDate.js';
+import { range, toggled } from '../../utils/collections.js';
+import { Button } from '../common/Button.js';
+import { Section } from '../common/Section.js';
+import { Sheet } from '../common/Sheet.js';
+import { SheetRow } from '../common/SheetRow.js';
+import { ToggleGrid } from './ToggleGrid.js';
+
+const MONTHS = range(1, 12);
+
+export function MonthsRow({ pattern, onChange }) {
+  const t = useT();
+  const title = t('schedule.months.title');
+  const choose = (months) => onChange({ ...pattern, months });
+  const hasAll = pattern.months.length === MONTHS.length;
+  return (
+    <SheetRow
+      title={title}
+      value={capitalised(describeMonths(pattern.months, t)) || t('schedule.months.allYear')}
+      sheet={(close) => (
+        <Sheet title={title} onClose={close}>
+          <Section hint={t('schedule.months.hint')}>
+            <ToggleGrid
+              label={title}
+              columns={4}
+              cells={MONTHS.map((value) => ({ value, label: monthName(value, t) }))}
+              chosen={pattern.months}
+              onPress={(month) => choose(toggled(pattern.months, month))}
+            />
+          </Section>
+          <Button
+            kind="outline"
+            label={hasAll ? t('common.clear') : t('schedule.months.selectAll')}
+            onPress={() => choose(hasAll ? [] : MONTHS)}
+          />
+          <Button large label={t('common.done')} onPress={close} />
+        </Sheet>
+      )}
+    />
+  );
+}

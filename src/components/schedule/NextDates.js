@@ -1,0 +1,29 @@
+import { StyleSheet, View } from 'react-native';
+import { describeDates } from '../../calendar/scheduleText.js';
+import { useToday } from '../../hooks/useApp.js';
+import { useLook } from '../../hooks/useLook.js';
+import { useNextDates } from '../../hooks/useNextDates.js';
+import { useT } from '../../hooks/useT.js';
+import { GAP, RADIUS } from '../../theme/tokens.js';
+import { AppText } from '../common/AppText.js';
+
+const DATES_SHOWN = 5;
+
+export function NextDates({ schedule, kind }) {
+  const t = useT();
+  const theme = useLook();
+  const today = useToday();
+  const dates = useNextDates(schedule, kind, DATES_SHOWN);
+  return (
+    <View style={[styles.preview, theme.tint.accent]}>
+      <AppText testID="next-dates" aria-live="polite" size="small" colour="accent">
+        <AppText size="small" weight="bold" colour="accent">
+          {t('schedule.next')}
+        </AppText>{' '}
+        {describeDates(dates, today, t) || t('schedule.noNext')}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ preview: { padding: GAP.medium, borderRadius: RADIUS.field } });
