@@ -23,9 +23,11 @@ export function useAutosave(save) {
     pending.current = { write: () => save(text), timer: setTimeout(flush, PAUSE_MS) };
   }
 
+  const isPending = useCallback(() => pending.current !== null, []);
+
   useEffect(() => lifecycle.onBackground(flush), [lifecycle, flush]);
   useEffect(() => flush, [flush]);
   useFocusEffect(useCallback(() => flush, [flush]));
 
-  return { change, flush, isPending: () => pending.current !== null };
+  return { change, flush, isPending };
 }

@@ -6,10 +6,10 @@ const MAX_TEXT_LENGTH = 200;
 // The row's field wraps, so a paste can bring line breaks into it.
 const asOneLine = (typed) => typed.replace(/[\r\n]+/g, ' ').trim();
 
-const textErrors = (text) =>
-  errorsOf({
-    text: text === '' ? problem('todo.errors.empty') : textProblem(text, { max: MAX_TEXT_LENGTH }),
-  });
+export function todoTextProblem(typed) {
+  const text = asOneLine(typed);
+  return text === '' ? problem('todo.errors.empty') : textProblem(text, { max: MAX_TEXT_LENGTH });
+}
 
 function changeTodo({ store }, id, fields) {
   const todo = store.data().todos.get(id);
@@ -18,13 +18,12 @@ function changeTodo({ store }, id, fields) {
 }
 
 export function addTodo({ store, device }, typed) {
-  const text = asOneLine(typed);
-  const errors = textErrors(text);
+  const errors = errorsOf({ text: todoTextProblem(typed) });
   if (errors) return { errors };
 
   const todo = {
     id: device.newId(),
-    text,
+    text: asOneLine(typed),
     important: false,
     done: false,
     due: null,
@@ -37,9 +36,8 @@ export function addTodo({ store, device }, typed) {
 }
 
 export function rewordTodo(app, id, typed) {
-  const text = asOneLine(typed);
-  const errors = textErrors(text);
-  return errors ? { errors } : changeTodo(app, id, { text });
+  const errors = errorsOf({ text: todoTextProblem(typed) });
+  return errors ? { errors } : changeTodo(app, id, { text: asOneLine(typed) });
 }
 
 export const setTodoImportant = (app, id, important) => changeTodo(app, id, { important });

@@ -1,0 +1,32 @@
+import { StyleSheet } from 'react-native';
+import { todoDateLine } from '../../calendar/todos.js';
+import { useToday } from '../../hooks/useApp.js';
+import { useT } from '../../hooks/useT.js';
+import { GAP, TARGET } from '../../theme/tokens.js';
+import { AppText } from '../common/AppText.js';
+import { Touchable } from '../common/Touchable.js';
+
+export function TodoText({ todo, onPress }) {
+  const dateLine = todoDateLine(todo, useToday(), useT());
+  return (
+    <Touchable onPress={onPress} style={styles.words}>
+      <AppText
+        weight={todo.important && !todo.done ? 'semibold' : 'regular'}
+        colour={todo.done ? 'secondary' : 'ink'}
+        style={todo.done && styles.struck}
+      >
+        {todo.text}
+      </AppText>
+      {dateLine && (
+        <AppText size="caption" colour={dateLine.colour}>
+          {dateLine.text}
+        </AppText>
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  words: { minHeight: TARGET, justifyContent: 'center', paddingVertical: GAP.hair },
+  struck: { textDecorationLine: 'line-through' },
+});
