@@ -1,0 +1,25 @@
+import { StyleSheet, Text } from 'react-native';
+import { useLook } from '../../hooks/useLook.js';
+import { WEIGHTS } from '../../theme/fonts.js';
+import { excerpt } from '../../utils/excerpt.js';
+import { AppText } from '../common/AppText.js';
+
+export function Excerpt({ source, words, ...props }) {
+  const theme = useLook();
+  const highlight = [styles.match, theme.text.accent, theme.tint.accent];
+  return (
+    <AppText numberOfLines={2} {...props}>
+      {excerpt(source, words).map(({ text, matched }, index) =>
+        matched ? (
+          <Text key={index} testID="match" style={highlight}>
+            {text}
+          </Text>
+        ) : (
+          text
+        ),
+      )}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({ match: WEIGHTS.bold });

@@ -1,0 +1,62 @@
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useT } from '../../hooks/useT.js';
+import { GAP } from '../../theme/tokens.js';
+import { Button } from '../common/Button.js';
+import { CardSlice } from '../common/CardSlice.js';
+import { ScreenList } from '../common/ScreenList.js';
+import { Section } from '../common/Section.js';
+import { ResultRow } from './ResultRow.js';
+
+function rowsOf(section) {
+  const { entries, total } = section;
+  return [
+    { part: 'heading', section },
+    ...entries.map((entry, index) => ({ entry, first: index === 0, last: index === total - 1 })),
+    ...(entries.length < total ? [{ part: 'showAll', section }] : []),
+  ];
+}
+
+// By place, so that a keystroke refills the rows on show instead of building new ones.
+const keyOf = (row, index) => String(index);
+
+export function ResultList({ sections, words, empty, onExpand }) {
+  const t = useT();
+
+  function renderRow({ item: { part, section, entry, first, last } }) {
+    if (part === 'heading') {
+      return (
+        <View style={styles.heading}>
+          <Section label={t(`search.sections.${section.name}`)} />
+        </View>
+      );
+    }
+    if (part === 'showAll') {
+      return (
+        <CardSlice last>
+          <Button
+            kind="quiet"
+            label={t('search.showAll', { total: section.total })}
+            onPress={() => onExpand(section.name)}
+          />
+        </CardSlice>
+      );
+    }
+    return (
+      <CardSlice first={first} last={last}>
+        <ResultRow entry={entry} words={words} />
+      </CardSlice>
+    );
+  }
+
+  return (
+    <ScreenList
+      data={sections.flatMap(rowsOf)}
+      keyExtractor={keyOf}
+      renderItem={renderRow}
+      onScrollBeginDrag={Keyboard.dismiss}
+      ListEmptyComponent={empty}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ heading: { paddingTop: GAP.medium, paddingBottom: GAP.small } });

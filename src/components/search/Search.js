@@ -1,0 +1,44 @@
+import { useCallback, useState } from 'react';
+import { search } from '../../calendar/search.js';
+import { SEARCHED_TABLES } from '../../calendar/searchIndex.js';
+import { useToday } from '../../hooks/useApp.js';
+import { useSearchIndex } from '../../hooks/useSearchIndex.js';
+import { wordsOf } from '../../utils/searchText.js';
+import { NoResults } from './NoResults.js';
+import { ResultList } from './ResultList.js';
+import { SearchControls } from './SearchControls.js';
+
+export function Search() {
+  const today = useToday();
+  const entriesOf = useSearchIndex();
+  const [{ query, scope, expanded }, setAsked] = useState({
+    query: '',
+    scope: 'all',
+    expanded: [],
+  });
+  // A new question starts with short sections again.
+  const ask = useCallback(
+    (fields) => setAsked((current) => ({ ...current, expanded: [], ...fields })),
+    [],
+  );
+
+  const words = wordsOf(query);
+  const tables = scope === 'all' ? SEARCHED_TABLES : [scope];
+
+  return (
+    <>
+      <SearchControls scope={scope} onChange={ask} />
+      <ResultList
+        sections={search(entriesOf, { words, tables, today, expanded })}
+        words={words}
+        onExpand={(name) => ask({ expanded: [...expanded, name] })}
+        empty={
+          <NoResults
+            hasQuery={words.length > 0}
+            onWiden={scope === 'all' ? null : () => ask({ scope: 'all' })}
+          />
+        }
+      />
+    </>
+  );
+}

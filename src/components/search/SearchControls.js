@@ -1,0 +1,47 @@
+import { memo } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { SEARCHED_TABLES } from '../../calendar/searchIndex.js';
+import { useT } from '../../hooks/useT.js';
+import { COLUMN, GAP } from '../../theme/tokens.js';
+import { ChipGroup } from '../common/ChipGroup.js';
+import { SearchField } from '../common/SearchField.js';
+
+export const SearchControls = memo(function SearchControls({ scope, onChange }) {
+  const t = useT();
+  const options = ['all', ...SEARCHED_TABLES].map((value) => ({
+    value,
+    label: t(`search.scopes.${value}`),
+  }));
+  return (
+    <View style={styles.controls}>
+      <View style={styles.inset}>
+        <SearchField
+          autoFocus
+          autoComplete="off"
+          clearButtonMode="always"
+          label={t('search.title')}
+          placeholder={t('search.placeholder')}
+          onChangeText={(query) => onChange({ query })}
+        />
+      </View>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.inset}
+      >
+        <ChipGroup
+          label={t('search.filter')}
+          options={options}
+          value={scope}
+          onChange={(chosen) => onChange({ scope: chosen })}
+        />
+      </ScrollView>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  controls: { ...COLUMN, gap: GAP.medium, paddingVertical: GAP.hair },
+  inset: { paddingHorizontal: GAP.large },
+});

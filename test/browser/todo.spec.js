@@ -1,0 +1,127 @@
+import { range } from '../../src/utils/collections.js';
+import { aTodo } from '../support/records.js';
+import { expect, test } from './support/fixtures.js';
+
+const listed = (page) =>
+  page
+    .getByRole('checkbox', { name: /^Done: / })
+    .evaluateAll((boxes) => boxes.map((box) => box.ariaLabel.replace('Done: ', '')));
+
+test('Acceptance check 8: an important to-do is at the top, and a done one at the bottom, struck through', async ({
+  page,
+  user,
+}) => {
+  await user.open();
+  await user.openFromMenu('To-do');
+  await expect(user.text('Nothing to do')).toBeVisible();
+
+  await user.field('New to-do').click();
+  for (const text of ['Pay the bill', 'Buy bags', 'Renew pass']) {
+    await page.keyboard.type(text);
+    await page.keyboard.press('Enter');
+    await expect(user.button(text)).toBeVisible();
+  }
+  await expect(user.field('New to-do')).toBeFocused();
+
+  await user.checkbox('Important: Renew pass').check();
+  await user.checkbox('Done: Pay the bill').check();
+  await expect.poll(() => listed(page)).toEqual(['Renew pass', 'Buy bags', 'Pay the bill']);
+  await expect(user.text('Pay the bill')).toHaveCSS('text-decoration-line', 'line-through');
+});
+
+test('the Enter that confirms Japanese composition adds nothing, and unsent text is not lost', async ({
+  page,
+  user,
+}) => {
+  await user.open('/todo');
+  const devtools = await page.context().newCDPSession(page);
+  await user.field('New to-do').click();
+  await devtools.send('Input.imeSetComposition', {
+    text: 'びょういん',
+    selectionStart: 5,
+    selectionEnd: 5,
+  });
+  await devtools.send('Input.dispatchKeyEvent', {
+    type: 'rawKeyDown',
+    key: 'Enter',
+    windowsVirtualKeyCode: 229,
+  });
+  await devtools.send('Input.insertText', { text: '病院' });
+  expect(await user.stored('todos')).toEqual([]);
+
+  await user.button('Back').click();
+  await user.button('Keep editing').click();
+  await user.button('Add').dblclick();
+  await expect.poll(() => listed(page)).toEqual(['病院']);
+  await expect(page.getByRole('alert')).toHaveCount(0);
+});
+
+test('a to-do is edited in its row, and refused text loses nothing', async ({ page, user }) => {
+  await user.openWith({ todos: [aTodo(), aTodo({ text: 'Buy bags' })] }, '/todo');
+  const field = user.field('To-do text');
+  await user.button('Renew pass').click();
+  await page.keyboard.type('port');
+  await page.keyboard.press('Enter');
+
+  await user.button('Renew passport').click();
+  await field.fill('');
+  await field.press('Enter');
+  await expect(page.getByRole('alert')).toContainText('Write what needs doing.');
+  await user.button('Cancel').click();
+
+  await user.button('Renew passport').click();
+  await field.fill('あ'.repeat(201));
+  await user.button('Buy bags').click();
+  await user.button('Finish editing').click();
+  await expect(page.getByRole('alert')).toContainText('Use at most 200 characters.');
+  await expect(field).toHaveValue('あ'.repeat(201));
+  await field.press('Backspace');
+  await user.button('Finish editing').click();
+  await expect(user.button('あ'.repeat(200))).toBeVisible();
+});
+
+test('a to-do is deleted by a swipe or by its button, and Undo brings it back', async ({
+  user,
+}) => {
+  const todo = aTodo({ important: true });
+  await user.openWith({ todos: [todo] }, '/todo');
+  await user.swipe(user.button('Renew pass'), -160);
+  await expect(user.text('Nothing to do')).toBeVisible();
+  await user.button('Undo').click();
+
+  await user.button('Renew pass').click();
+  await user.button('Delete').click();
+  await expect(user.text('Nothing to do')).toBeVisible();
+  await user.button('Undo').click();
+  await expect(user.button('Renew pass')).toBeVisible();
+  expect(await user.stored('todos')).toEqual([todo]);
+});
+
+test('a due date shows as ✓ on the calendar while the to-do is open', async ({ user }) => {
+  await user.openWith({ todos: [aTodo()] }, '/todo');
+  await user.button('Renew pass').click();
+  await user.button('Due date').click();
+  await user.turnWheels({ Day: '6' });
+  await user.button('Finish editing').click();
+  await expect(user.text('Overdue, was due Jan 6')).toBeVisible();
+  await user.button('Back').click();
+  await expect(user.day('2027-01-06')).toContainText('✓');
+
+  await user.openFromMenu('To-do');
+  await user.checkbox('Done: Renew pass').check();
+  await user.button('Back').click();
+  await expect(user.day('2027-01-06')).not.toContainText('✓');
+});
+
+test('a link shows to-do number 2,900 of 3,000 without drawing the others', async ({
+  page,
+  user,
+}) => {
+  const todos = range(1, 3000).map((number) =>
+    aTodo({ text: `Errand ${number}`, createdAt: new Date(number).toISOString() }),
+  );
+  await user.openWith({ todos }, `/todo?id=${todos[2899].id}`);
+  await expect(user.button('Errand 2900')).toBeInViewport();
+  await expect(user.button('Errand 1')).toBeInViewport();
+  expect((await listed(page)).length).toBeLessThan(50);
+});

@@ -1,0 +1,117 @@
+import fc from 'fast-check';
+import { scheduleOf } from '../../src/calendar/recurrence.js';
+import { search } from '../../src/calendar/search.js';
+import { createSearchIndex, SEARCHED_TABLES } from '../../src/calendar/searchIndex.js';
+import { put } from '../../src/store/changes.js';
+import { withChanges } from '../../src/store/data.js';
+import { addDays } from '../../src/utils/dates.js';
+import { wordsOf } from '../../src/utils/searchText.js';
+import {
+  aBirthday,
+  aLeaveDay,
+  anEvent,
+  anEventType,
+  aPhoto,
+  aTodo,
+  dataOf,
+  weekly,
+} from '../support/records.js';
+
+const today = '2027-01-07';
+const dentist = anEventType({ name: 'Dentist' });
+const visit = (fields) => anEvent({ typeId: dentist.id, ...fields });
+
+function find(contents, query, options) {
+  const index = createSearchIndex(dataOf({ eventTypes: [dentist], ...contents }), today);
+  const sections = search(index, {
+    words: wordsOf(query),
+    tables: SEARCHED_TABLES,
+    today,
+    ...options,
+  });
+  return Object.fromEntries(
+    sections.map(({ name, entries }) => [name, entries.map(({ kind, date }) => `${kind} ${date}`)]),
+  );
+}
+
+const ONE_OF_EACH = {
+  events: [visit({ date: '2026-10-21', note: 'ﾊﾟｽを忘れた' })],
+  photos: [aPhoto({ date: '2026-12-01', caption: 'パスタ' }), aPhoto()],
+  birthdays: [aBirthday({ month: 1, day: 3, memo: 'ぱすたが好き' })],
+  leave: [aLeaveDay({ date: '2027-02-01', note: 'パスポート' })],
+  companyHolidays: [{ date: '2026-08-13', name: 'キャンパス休業' }],
+  todos: [
+    aTodo({ text: 'パスを更新', due: '2027-01-05' }),
+    aTodo({ text: 'パスを買う', done: true, doneOn: today }),
+  ],
+  memos: [{ index: 1, title: '', body: 'パスワード', updatedAt: '2026-12-31T16:00:00.000Z' }],
+};
+
+test.each(['ﾊﾟｽ', 'ぱす', 'パス'])(
+  '%s finds every kind of record, nearest to today first',
+  (query) => {
+    expect(Object.entries(find(ONE_OF_EACH, query))).toEqual([
+      [
+        'past',
+        [
+          'doneTodo 2027-01-07',
+          'photo 2026-12-01',
+          'event 2026-10-21',
+          'companyHoliday 2026-08-13',
+        ],
+      ],
+      ['upcoming', ['leave 2027-02-01', 'birthday 2028-01-03']],
+      ['notes', ['memo 2027-01-01', 'todo 2027-01-05']],
+    ]);
+  },
+);
+
+test('a filter keeps one kind, and a blank query finds nothing', () => {
+  expect(find(ONE_OF_EACH, 'パス', { tables: ['photos'] })).toEqual({ past: ['photo 2026-12-01'] });
+  expect(find(ONE_OF_EACH, '　')).toEqual({});
+});
+
+test('every word must match, in the name or in the note', () => {
+  const events = [visit({ date: '2026-05-01', note: 'Cleaning' }), visit({ date: '2026-06-01' })];
+  expect(find({ events }, 'clean dent')).toEqual({ past: ['event 2026-05-01'] });
+});
+
+test.each([
+  ['runs on', {}, { past: ['event 2027-01-05'], upcoming: ['event 2027-01-12'] }],
+  [
+    'was skipped last time',
+    { exceptions: [{ from: '2027-01-05', to: null }] },
+    { past: ['event 2026-12-29'], upcoming: ['event 2027-01-12'] },
+  ],
+  ['ended years ago', { last: '2018-03-31' }, { past: ['event 2018-03-27'] }],
+  ['has not begun', { first: '2027-04-01' }, { upcoming: ['event 2027-04-06'] }],
+])('a weekly event that %s is found by its last and next date', (_, limits, expected) => {
+  const schedule = scheduleOf([weekly(2)], { first: '2017-01-03', ...limits });
+  expect(find({ events: [visit({ date: schedule.first, schedule })] }, 'dentist')).toEqual(
+    expected,
+  );
+});
+
+test('a short section is the start of the expanded one, which has every match in order', () => {
+  const pastDate = fc.nat(3650).map((days) => addDays(today, -days));
+  fc.assert(
+    fc.property(fc.array(pastDate, { minLength: 11, maxLength: 60 }), (dates) => {
+      const contents = { events: dates.map((date) => visit({ date })) };
+      const latestFirst = dates
+        .map((date) => `event ${date}`)
+        .sort()
+        .reverse();
+      expect(find(contents, 'dentist', { expanded: ['past'] }).past).toEqual(latestFirst);
+      expect(find(contents, 'dentist').past).toEqual(latestFirst.slice(0, 9));
+    }),
+  );
+});
+
+test('a new index folds only the records that changed', () => {
+  const data = dataOf({ eventTypes: [dentist], events: [visit({ note: 'Cleaning' })] });
+  const renamed = withChanges(data, [put('eventTypes', { ...dentist, name: 'Clinic' })]);
+  const [before] = createSearchIndex(data, today)('events');
+  const [after] = createSearchIndex(renamed, today)('events');
+  expect(after.note).toBe(before.note);
+  expect(after.title.folded).toBe('clinic');
+});

@@ -1,0 +1,71 @@
+import fc from 'fast-check';
+import { excerpt } from '../../src/utils/excerpt.js';
+import { fold, searchable, wordsOf } from '../../src/utils/searchText.js';
+
+const marked = (text, query) =>
+  excerpt(searchable(text), wordsOf(query))
+    .map((run) => (run.matched ? `[${run.text}]` : run.text))
+    .join('');
+
+// Each of these changes its length when folded, or takes several code units.
+const awkwardText = fc
+  .array(
+    fc.constantFrom('ｶﾞ', '㍿', 'İ', 'ﬁ', 'e\u0301', 'か\u3099', '𠮷', '😀', 'Σ', ' ', '\n', 'x'),
+    {
+      maxLength: 500,
+      size: 'max',
+    },
+  )
+  .map((parts) => parts.join(''));
+
+test.each([
+  ['ﾊﾟｽ', 'ぱす', 'パス', 'ハ\u309Aス'],
+  ['ＰＡＳＳ１２', 'Pass12', 'pass①②'],
+  ['ｳﾞｧｰ', 'ヴァー', 'ゔぁー'],
+])('%s, %s and %s fold alike', (...forms) => {
+  expect(new Set(forms.map(fold)).size).toBe(1);
+});
+
+test('voicing still tells words apart', () => {
+  expect(new Set(['ﾊｽ', 'ﾊﾞｽ', 'ﾊﾟｽ'].map(fold)).size).toBe(3);
+});
+
+test('a query splits at spaces of either width', () => {
+  expect(wordsOf(' 歯医者　Check ')).toEqual(['歯医者', 'check']);
+});
+
+test('a long text folded in pieces equals the text folded whole', () => {
+  fc.assert(fc.property(awkwardText, (text) => searchable(text).folded === fold(text)));
+});
+
+test.each([
+  ['ｶﾞｽ代とﾊﾟｽﾎﾟｰﾄ', 'ぱす', 'ｶﾞｽ代と[ﾊﾟｽ]ﾎﾟｰﾄ'],
+  ['㍿さくらのパス', 'ﾊﾟｽ', '㍿さくらの[パス]'],
+  ['㍿さくら', '会社', '[㍿]さくら'],
+  ['👨‍👩‍👧 İzmir Trip', 'TRIP', '👨‍👩‍👧 İzmir [Trip]'],
+  ['Pass, bus\npass', 'pass bus', '[Pass], [bus] [pass]'],
+  ['a.*b (c', '.* (', 'a[.*]b [(]c'],
+  ['No match here', 'dentist', 'No match here'],
+  ['Remember to bring the blue insurance card', 'card', '…the blue insurance [card]'],
+  [`${'あ'.repeat(40)}歯医者`, '歯', `…${'あ'.repeat(12)}[歯]医者`],
+])('%j searched for %j shows %j', (text, query, shown) => {
+  expect(marked(text, query)).toBe(shown);
+});
+
+test('the highlight lands on the original characters, wherever they stand', () => {
+  const form = fc.constantFrom('ﾊﾟｽ', 'ぱす', 'パス', 'は\u309Aｽ');
+  fc.assert(
+    fc.property(awkwardText, form, awkwardText, form, (before, written, after, query) => {
+      const text = before + written + after;
+      const shown = marked(text, query);
+      expect(shown.match(/\[.*\]/)[0]).toBe(`[${written}]`);
+      expect(text.replace(/\s+/g, ' ')).toContain(shown.replace(/[[\]…]/g, ''));
+      expect(shown.isWellFormed()).toBe(true);
+    }),
+  );
+});
+
+test('a match deep in a huge text gives a short excerpt', () => {
+  const shown = marked(`${'ｶﾞ'.repeat(100_000)}歯医者${'x'.repeat(100_000)}`, '歯医者');
+  expect(shown).toBe(`…${'ｶﾞ'.repeat(12)}[歯医者]${'x'.repeat(85)}…`);
+});
