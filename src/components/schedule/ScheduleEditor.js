@@ -8,15 +8,14 @@ import { AddRow } from '../common/AddRow.js';
 import { Rows } from '../common/Rows.js';
 import { RevealContext } from '../common/ScreenScroll.js';
 import { MonthsRow } from './MonthsRow.js';
+import { MoreOptions } from './MoreOptions.js';
 import { NextDates } from './NextDates.js';
-import { OptionsCard } from './OptionsCard.js';
 import { PatternEditor, SIMPLE_TYPES } from './PatternEditor.js';
 import { PatternTypeRow } from './PatternTypeRow.js';
 
 // `value` has one period (see editableSchedule), `error` comes from scheduleProblem, and `kind` is
-// 'garbage', 'duty' or 'event'. A form's other fields go in `children`, below the preview, and in
-// `rows`, above "More options".
-export function ScheduleEditor({ value, onChange, kind, error, rows, children }) {
+// 'garbage', 'duty' or 'event'. `card(rows)` lets a form put "More options" in a card of its own.
+export function ScheduleEditor({ value, onChange, kind, error, card }) {
   const t = useT();
   const today = useToday();
   const reveal = use(RevealContext);
@@ -92,13 +91,12 @@ export function ScheduleEditor({ value, onChange, kind, error, rows, children })
         })}
         <NextDates schedule={value} kind={kind} />
       </View>
-      {children}
-      <OptionsCard
+      <MoreOptions
         schedule={value}
         kind={kind}
         error={error?.at === 'last' ? error : null}
         onChange={onChange}
-        rows={rows}
+        card={card}
         patternRows={
           <Rows>
             {simple && <PatternTypeRow value={patterns[0].type} onChange={changeTypeFromBelow} />}

@@ -4,13 +4,15 @@ import { isDate } from '../../utils/dates.js';
 import { colour, id, instant, notify } from './fields.js';
 import { schedule } from './schedule.js';
 
+export const RULE_KINDS = ['garbage', 'duty'];
+
 export const kinds = {
   rules: {
     key: 'id',
     schema: v.pipe(
       v.strictObject({
         id,
-        kind: v.picklist(['garbage', 'duty']),
+        kind: v.picklist(RULE_KINDS),
         garbageType: v.nullable(v.picklist(Object.keys(GARBAGE_TYPES))),
         label: v.string(),
         mark: v.string(),

@@ -1,0 +1,26 @@
+import { useRouter } from 'expo-router';
+import { EmptyState } from '../../src/components/common/EmptyState.js';
+import { Screen } from '../../src/components/common/Screen.js';
+import { RuleList } from '../../src/components/rule/RuleList.js';
+import { useData } from '../../src/hooks/useApp.js';
+import { useT } from '../../src/hooks/useT.js';
+
+export default function FixedEventsRoute() {
+  const t = useT();
+  const router = useRouter();
+  const isEmpty = useData((data) => data.rules.size === 0);
+  const add = () => router.navigate('/rule/form');
+  return (
+    <Screen title={t('rule.title')} addAction={{ label: t('rule.add'), onPress: add }}>
+      {isEmpty && (
+        <EmptyState
+          icon="repeat"
+          title={t('rule.empty.title')}
+          message={t('rule.empty.message')}
+          action={{ label: t('rule.empty.action'), onPress: add }}
+        />
+      )}
+      <RuleList />
+    </Screen>
+  );
+}

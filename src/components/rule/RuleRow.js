@@ -1,0 +1,31 @@
+import { useRouter } from 'expo-router';
+import { ruleLook } from '../../calendar/itemLook.js';
+import { ruleLabel } from '../../calendar/itemText.js';
+import { describeSchedule } from '../../calendar/scheduleText.js';
+import { useToday } from '../../hooks/useApp.js';
+import { useNextDates } from '../../hooks/useNextDates.js';
+import { useT } from '../../hooks/useT.js';
+import { formatDate, relativeDay } from '../../i18n/formatDate.js';
+import { daysBetween, yearOf } from '../../utils/dates.js';
+import { Row } from '../common/Row.js';
+
+function nameOfDay(date, today, t) {
+  if (daysBetween(today, date) <= 1) return relativeDay(date, today, t);
+  return formatDate(date, yearOf(date) === yearOf(today) ? 'shortWithWeekday' : 'shortFull', t);
+}
+
+export function RuleRow({ rule }) {
+  const t = useT();
+  const router = useRouter();
+  const today = useToday();
+  const [date] = useNextDates(rule.schedule, rule.kind, 1);
+  const next = date ? t('rule.next', { date: nameOfDay(date, today, t) }) : t('schedule.noNext');
+  return (
+    <Row
+      look={ruleLook(rule)}
+      title={ruleLabel(rule, t)}
+      detail={`${describeSchedule(rule.schedule, t, today)}\n${next}`}
+      onPress={() => router.navigate({ pathname: '/rule/form', params: { id: rule.id } })}
+    />
+  );
+}
