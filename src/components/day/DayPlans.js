@@ -1,12 +1,10 @@
 import { useRouter } from 'expo-router';
 import { itemKey } from '../../calendar/agenda.js';
-import { itemLook } from '../../calendar/itemLook.js';
-import { itemDetail, itemTitle } from '../../calendar/itemText.js';
 import { useT } from '../../hooks/useT.js';
 import { AddRow } from '../common/AddRow.js';
-import { Row } from '../common/Row.js';
 import { RowGroup } from '../common/RowGroup.js';
 import { Section } from '../common/Section.js';
+import { PlanRow } from './PlanRow.js';
 
 const WITH_OWN_SECTION = ['leave', 'photo'];
 
@@ -18,12 +16,7 @@ export function DayPlans({ day: { date, items } }) {
     <Section label={t('day.plans')}>
       <RowGroup>
         {plans.map((item) => (
-          <Row
-            key={itemKey(item)}
-            look={itemLook(item)}
-            title={itemTitle(item, t)}
-            detail={itemDetail(item, t)}
-          />
+          <PlanRow key={itemKey(item)} item={item} />
         ))}
         <AddRow
           title={t('day.addEvent')}

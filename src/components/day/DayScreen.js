@@ -5,6 +5,7 @@ import { formatDate } from '../../i18n/formatDate.js';
 import { Screen } from '../common/Screen.js';
 import { LeaveField } from '../leave/LeaveField.js';
 import { DayPhotos } from '../photo/DayPhotos.js';
+import { ExceptionRows } from '../schedule/ExceptionRows.js';
 import { DayHero } from './DayHero.js';
 import { DayPlans } from './DayPlans.js';
 
@@ -16,6 +17,7 @@ export function DayScreen({ date }) {
     <Screen title={formatDate(date, 'long', t)}>
       <DayHero day={day} today={today} />
       <DayPlans day={day} />
+      <ExceptionRows date={date} />
       <LeaveField date={date} />
       <DayPhotos date={date} />
     </Screen>

@@ -1,4 +1,16 @@
 export default {
+  new: 'New event',
+  edit: 'Edit event',
+  type: 'Type',
+  note: 'Note',
+  noteExample: 'Where, who with, what to bring (optional)',
+  date: 'Date',
+  starts: 'Starts',
+  repeat: 'Repeat',
+  nowOn: 'The event is on {{date}}',
+  deleted: 'Event deleted',
+  repeatDeleted: 'Event deleted, with all its repeats',
+  errors: { noType: 'Choose a type, or add one.' },
   types: {
     title: 'Event types',
     empty: 'No event types yet',

@@ -1,4 +1,16 @@
 export default {
+  new: '新しい予定',
+  edit: '予定を編集',
+  type: '種類',
+  note: 'メモ',
+  noteExample: '場所、相手、持ち物など（任意）',
+  date: '日付',
+  starts: '開始日',
+  repeat: '繰り返す',
+  nowOn: '{{date}}の予定として保存しました',
+  deleted: '予定を削除しました',
+  repeatDeleted: '繰り返しの予定をすべて削除しました',
+  errors: { noType: '種類を選ぶか、追加してください。' },
   types: {
     title: '予定の種類',
     empty: '予定の種類はまだありません',

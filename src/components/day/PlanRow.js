@@ -1,0 +1,39 @@
+import { useRouter } from 'expo-router';
+import { itemLook } from '../../calendar/itemLook.js';
+import { itemDetail, itemTitle, joinDetails } from '../../calendar/itemText.js';
+import { describeSchedule } from '../../calendar/scheduleText.js';
+import { useT } from '../../hooks/useT.js';
+import { Row } from '../common/Row.js';
+import { SheetRow } from '../common/SheetRow.js';
+import { OccurrenceSheet } from '../schedule/OccurrenceSheet.js';
+
+const EDITORS = {
+  garbage: '/rule/form',
+  duty: '/rule/form',
+  event: '/event/form',
+  birthday: '/birthday/form',
+  todo: '/todo',
+  doneTodo: '/todo',
+};
+
+// Opens the item's editor. One that repeats first offers to skip or move this day alone.
+export function PlanRow({ item }) {
+  const t = useT();
+  const router = useRouter();
+  const { id, schedule } = item.record;
+  const edit = () => router.navigate({ pathname: EDITORS[item.kind], params: { id } });
+  const sentence = schedule && describeSchedule(schedule, t, item.movedFrom ?? item.date);
+  const content = {
+    look: itemLook(item),
+    title: itemTitle(item, t),
+    detail: joinDetails([itemDetail(item, t), sentence], t),
+  };
+
+  if (!schedule) return <Row {...content} onPress={edit} />;
+  return (
+    <SheetRow
+      {...content}
+      sheet={(close) => <OccurrenceSheet item={item} onClose={close} onEdit={edit} />}
+    />
+  );
+}

@@ -1,0 +1,86 @@
+import { useApp } from '../../hooks/useApp.js';
+import { useAnnounce } from '../../hooks/useFeedback.js';
+import { useForm } from '../../hooks/useForm.js';
+import { useSaveWithScope } from '../../hooks/useSaveWithScope.js';
+import { useT } from '../../hooks/useT.js';
+import { formatDate } from '../../i18n/formatDate.js';
+import {
+  deleteEvent,
+  draftOfEvent,
+  newEventDraft,
+  saveEvent,
+  scheduleOfDraft,
+} from '../../services/events.js';
+import { DateRow } from '../common/DateRow.js';
+import { FormScreen } from '../common/FormScreen.js';
+import { RowGroup } from '../common/RowGroup.js';
+import { SwitchRow } from '../common/SwitchRow.js';
+import { TextField } from '../common/TextField.js';
+import { ScheduleEditor } from '../schedule/ScheduleEditor.js';
+import { EventTypeField } from './EventTypeField.js';
+
+// Edits `event`, or adds one. `date` is where the form starts.
+export function EventForm({ event, date }) {
+  const t = useT();
+  const app = useApp();
+  const announce = useAnnounce();
+
+  const save = useSaveWithScope((fields, scope) => {
+    const result = saveEvent(app, fields, scope);
+    // The day beneath may no longer show the event, so say where it is.
+    if (result.event && !fields.repeats && (fields.date !== date || event?.schedule)) {
+      const day = formatDate(fields.date, 'shortFull', t);
+      announce(t('event.nowOn', { date: day }), { undo: event && result.undo });
+    }
+    return result;
+  });
+  const form = useForm(event ? draftOfEvent(event) : newEventDraft(app.store.data(), date), save);
+  const { draft, errors, change } = form;
+
+  function remove() {
+    const { undo } = deleteEvent(app, event.id);
+    if (undo) announce(event.schedule ? t('event.repeatDeleted') : t('event.deleted'), { undo });
+    form.finish();
+  }
+
+  return (
+    <FormScreen
+      title={event ? t('event.edit') : t('event.new')}
+      form={form}
+      onDelete={event && remove}
+    >
+      <EventTypeField
+        value={draft.typeId}
+        error={errors.typeId}
+        onChange={(typeId) => change({ typeId })}
+      />
+      <TextField
+        multiline
+        label={t('event.note')}
+        placeholder={t('event.noteExample')}
+        initialText={draft.note}
+        onChangeText={(note) => change({ note })}
+      />
+      <RowGroup>
+        <DateRow
+          title={draft.repeats ? t('event.starts') : t('event.date')}
+          value={draft.date}
+          onChange={(chosen) => change({ date: chosen })}
+        />
+        <SwitchRow
+          title={t('event.repeat')}
+          value={draft.repeats}
+          onChange={(repeats) => change({ repeats })}
+        />
+      </RowGroup>
+      {draft.repeats && (
+        <ScheduleEditor
+          kind="event"
+          value={scheduleOfDraft(draft)}
+          error={errors.schedule}
+          onChange={(schedule) => change({ schedule })}
+        />
+      )}
+    </FormScreen>
+  );
+}

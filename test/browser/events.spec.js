@@ -1,0 +1,156 @@
+import { aBirthday, anEvent, anEventType, aRule, aTodo } from '../support/records.js';
+import { expect, test } from './support/fixtures.js';
+import { pendingReminders } from './support/reminders.js';
+
+test('an event is added with no types yet, then edited, moved, deleted and brought back', async ({
+  user,
+  page,
+}) => {
+  await user.open('/day/2027-01-20');
+  await user.button('Add event').click();
+  await user.field('Note').fill('Bring the {{card}}');
+  await user.button('Save').click();
+  await expect(page.getByRole('alert')).toHaveText(/Choose a type, or add one/);
+
+  await user.button('Add event type').click();
+  await user.field('Name').fill('病院');
+  await user.button('Save').dblclick();
+  await expect(user.radio('病院')).toBeChecked();
+  await expect(user.field('Note')).toHaveValue('Bring the {{card}}');
+  await user.button('Save').dblclick();
+  await expect(user.button(/^病院/)).toHaveText(/Bring the {{card}}/);
+  expect(await user.stored('eventTypes')).toMatchObject([{ mark: '病' }]);
+
+  await user.button(/^病院/).click();
+  await user.field('Note').fill('Test results');
+  await user.button(/^Date/).click();
+  await user.turnWheels({ Day: '21' });
+  await user.button('Save').click();
+  await expect(user.toast).toContainText('The event is on Thu, Jan 21, 2027');
+  await expect(user.button('Add event')).toBeVisible();
+  await expect(user.button(/^病院/)).toHaveCount(0);
+
+  await user.restart('/day/2027-01-21');
+  await user.button('病院 Test results').click();
+  await user.button('Delete').dblclick();
+  await expect(user.button('Add event')).toBeVisible();
+  expect(await user.stored('events')).toEqual([]);
+  await user.button('Undo').click();
+  await expect(user.button('病院 Test results')).toBeVisible();
+});
+
+test('an event repeats from its date, and one day of it can be skipped', async ({ user, page }) => {
+  const eventTypes = [anEventType(), anEventType({ name: 'Piano', mark: '♪' })];
+  await user.openWith({ eventTypes }, '/day/2027-01-13');
+  await user.button('Add event').click();
+  await user.radio('Piano').click();
+  await page.getByRole('switch', { name: 'Repeat' }).click();
+  await expect(user.checkbox('Wed')).toBeChecked();
+  await user.checkbox('Sat').click();
+  await user.button('Save').click();
+
+  await user.button(/^Piano Every Wed, Sat/).click();
+  await user.button(/^Edit/).click();
+  await user.field('Note').fill('Room 2');
+  await user.button('Save').click();
+  await user.button(/^Piano Room 2/).click();
+  await user.button(/^Skip/).click();
+  await expect(user.button(/^Put .*back/)).toBeVisible();
+
+  await user.button('Back').click();
+  await expect(user.button(/January.*Piano · Room 2/)).toHaveText(
+    [16, 20, 23, 27, 30].map((day) => new RegExp(`^${day}.*♪`)),
+  );
+});
+
+test('Acceptance check 12: deleting a type removes its markers and pending notifications', async ({
+  user,
+  page,
+}) => {
+  const marked = user.button(/January.*Hospital/);
+  const openTypes = async () => {
+    await user.openFromMenu('Settings');
+    await user.button(/^(Custom e|E)vent types/).click();
+  };
+  const backToMonth = async () => {
+    await expect(page.getByRole('heading', { name: 'Event types', exact: true })).toBeVisible();
+    await user.button('Back').click();
+    await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
+    await user.button('Back').click();
+  };
+
+  await user.open();
+  await openTypes();
+  await expect(user.text('No event types yet')).toBeVisible();
+  await user.button('Add event type').click();
+  await user.field('Name').fill('Hospital');
+  await user.field('Mark').fill('Doc');
+  await user.radio('Day before').click();
+  await user.button('Save').click();
+  await expect(page.getByRole('alert')).toHaveText(/Use at most 2 characters/);
+  await user.field('Mark').fill('Dr');
+  await user.button('Save').click();
+  await backToMonth();
+
+  for (const date of ['2027-01-20', '2027-01-28']) {
+    await user.day(date).click();
+    await user.button('Add to this day').click();
+    await user.button('Add event').click();
+    await user.button('Save').click();
+    await expect(user.button('Hospital')).toBeVisible();
+    await user.button('Back').click();
+  }
+  await expect(marked).toHaveText([/20.*Dr/, /28.*Dr/]);
+  await expect
+    .poll(() => pendingReminders(page))
+    .toEqual(['2027-01-19 20:00 Tomorrow: Hospital', '2027-01-27 20:00 Tomorrow: Hospital']);
+
+  await openTypes();
+  await user.button(/^Hospital/).click();
+  await user.button('Delete').click();
+  await expect(page.getByRole('dialog')).toContainText('Its 2 events and any reminders go with it');
+  await user.button('Delete type').click();
+  await expect(user.text('No event types yet')).toBeVisible();
+  await backToMonth();
+  await expect(user.day('2027-01-20')).toBeVisible();
+  await expect(marked).toHaveCount(0);
+  await expect.poll(() => pendingReminders(page)).toEqual([]);
+});
+
+test('Day names its holidays and plans, and each plan opens where it is edited', async ({
+  user,
+  page,
+}) => {
+  const date = '2028-01-10';
+  const [rule, todo] = [aRule(), aTodo({ due: date })];
+  const birthday = aBirthday({ day: 10, year: 1994, relation: 'friend' });
+  const companyHolidays = [{ date, name: 'Founding day' }];
+  await user.openWith(
+    { rules: [rule], todos: [todo], birthdays: [birthday], companyHolidays },
+    `/day/${date}`,
+  );
+  await expect(user.text('January 2028')).toBeVisible();
+  await expect(user.text('Coming of Age Day · Founding day (self-set)')).toBeVisible();
+
+  for (const [names, path] of [
+    [['Burnable Every Mon, Thu', /^Edit/], `/rule/form?id=${rule.id}`],
+    [['Hana friend · turns 34'], `/birthday/form?id=${birthday.id}`],
+    [['Renew pass To-do due'], `/todo?id=${todo.id}`],
+  ]) {
+    for (const name of names) await user.button(name).click();
+    await expect(page).toHaveURL(path);
+    await page.goBack();
+  }
+});
+
+test('a bad date or id is not found', async ({ user }) => {
+  for (const path of [
+    '/day/2027-02-30',
+    '/event/form?date=soon',
+    '/event/form?id=gone',
+    '/event-type/form?id=gone',
+  ]) {
+    await user.open(path);
+    await expect(user.text('There is nothing here')).toBeVisible();
+  }
+});
