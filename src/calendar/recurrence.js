@@ -31,6 +31,13 @@ export function isInBreak(yearEndBreak, date) {
 export const periodOn = (schedule, date) =>
   schedule.periods.findLast((period) => period.from === null || period.from <= date);
 
+// The period to show and edit. In a gap between two imported years, that is the one to come.
+export function periodInUse(schedule, date) {
+  const current = periodOn(schedule, date);
+  const ahead = schedule.periods.slice(schedule.periods.indexOf(current));
+  return ahead.find(({ patterns }) => patterns.length > 0) ?? current;
+}
+
 const notBefore = (date, limit) => (limit && limit > date ? limit : date);
 const notAfter = (date, limit) => (limit && limit < date ? limit : date);
 

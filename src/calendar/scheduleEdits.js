@@ -1,6 +1,7 @@
 import { groupInto } from '../utils/collections.js';
+import { LAST_DATE } from '../utils/dates.js';
 import { isDateList } from './patterns.js';
-import { occursOn, periodOn } from './recurrence.js';
+import { occursOn, periodInUse, periodOn } from './recurrence.js';
 
 export const hasDateList = (period) => period.patterns.some(isDateList);
 
@@ -31,10 +32,10 @@ function withDatesInTheirPeriods(schedule, dates) {
   return { ...schedule, periods };
 }
 
-// What a form edits: the latest period alone. Its list, if it has one, shows earlier dates too.
-export function editableSchedule(schedule) {
-  const latest = { ...schedule.periods.at(-1), from: null };
-  const period = hasDateList(latest) ? withDateList(latest, listedDates(schedule)) : latest;
+// What a form edits: the period in force alone. Its list, if it has one, holds every listed date.
+export function editableSchedule(schedule, today = LAST_DATE) {
+  const current = { ...periodInUse(schedule, today), from: null };
+  const period = hasDateList(current) ? withDateList(current, listedDates(schedule)) : current;
   return { ...schedule, periods: [period] };
 }
 
@@ -50,8 +51,8 @@ const patternSignature = (pattern) =>
 const signature = ({ patterns, onHolidays }) =>
   [onHolidays, ...new Set(patterns.map(patternSignature).sort())].join(';');
 
-const changesDays = (stored, edited) =>
-  signature(stored.periods.at(-1)) !== signature(edited.periods[0]);
+const changesDays = (stored, edited, today) =>
+  signature(periodInUse(stored, today)) !== signature(edited.periods[0]);
 
 function hasPast({ periods, first }, today) {
   const isPast = (start) => !start || start < today;
@@ -63,19 +64,27 @@ function hasPast({ periods, first }, today) {
 }
 
 export const wouldRewritePast = (stored, edited, today) =>
-  changesDays(stored, edited) && hasPast(stored, today);
+  changesDays(stored, edited, today) && hasPast(stored, today);
 
-// Applies an edit from `date` on. Earlier days keep their patterns.
-function changedFrom(stored, edited, date) {
+// Where the form showed the listed dates, what it gives back is the whole list.
+function withSameDays(stored, edited) {
   const [period] = edited.periods;
-  const earlier = stored.periods.filter(({ from }) => from === null || from < date);
-  const periods = changesDays(stored, edited)
-    ? [...earlier, { ...period, from: date }]
-    : stored.periods;
-  // Where the form showed the earlier listed dates, what it gives back is the whole list.
-  const wereShown = hasDateList(stored.periods.at(-1)) && hasDateList(period);
-  const kept = wereShown ? [] : listedDates(stored).filter((listed) => listed < date);
+  const schedule = { ...edited, periods: stored.periods };
+  return hasDateList(period) ? withDatesInTheirPeriods(schedule, datesListedIn(period)) : schedule;
+}
+
+function withNewDaysFrom(stored, edited, today) {
+  const [period] = edited.periods;
+  const earlier = stored.periods.filter(({ from }) => from === null || from < today);
+  const periods = [...earlier, { ...period, from: today }];
+  const wereShown = hasDateList(periodInUse(stored, today)) && hasDateList(period);
+  const kept = wereShown ? [] : listedDates(stored).filter((date) => date < today);
   return withDatesInTheirPeriods({ ...edited, periods }, [...kept, ...datesListedIn(period)]);
+}
+
+function withEditedDays(stored, edited, today, keepsPast) {
+  if (!changesDays(stored, edited, today)) return withSameDays(stored, edited);
+  return keepsPast ? withNewDaysFrom(stored, edited, today) : editableSchedule(edited);
 }
 
 // A skip or a move goes when the edit takes its day away, but a day that has happened stays.
@@ -90,7 +99,6 @@ function exceptionsAfterEdit(stored, changed, today, closures) {
 
 // Puts a form's `edited` schedule back into the stored one.
 export function withEdit(stored, edited, { keepsPast, today, closures }) {
-  const replacesAll = !keepsPast && changesDays(stored, edited);
-  const changed = replacesAll ? editableSchedule(edited) : changedFrom(stored, edited, today);
+  const changed = withEditedDays(stored, edited, today, keepsPast);
   return { ...changed, exceptions: exceptionsAfterEdit(stored, changed, today, closures) };
 }

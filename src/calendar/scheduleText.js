@@ -2,7 +2,7 @@ import { formatDate, monthName, weekdayName } from '../i18n/formatDate.js';
 import { range, sortedBy } from '../utils/collections.js';
 import { monthOf, weekdayOf, weekdaysFrom, yearOf } from '../utils/dates.js';
 import { joinDetails } from './itemText.js';
-import { LAST, periodOn } from './recurrence.js';
+import { LAST, periodInUse } from './recurrence.js';
 
 const MONDAY = 1;
 
@@ -79,12 +79,14 @@ export function describePattern(pattern, t) {
 
 // A plain sentence for the period in force on `date`.
 export function describeSchedule(schedule, t, date) {
-  const { patterns, onHolidays } = periodOn(schedule, date);
+  const { patterns, onHolidays } = periodInUse(schedule, date);
   const { first, last } = schedule;
+  const startIsSaid = patterns.every(({ start }) => start >= first);
   return [
-    patterns.map((pattern) => describePattern(pattern, t)).join(t('schedule.text.also')),
+    patterns.map((pattern) => describePattern(pattern, t)).join(t('schedule.text.also')) ||
+      t('schedule.text.noDates'),
     onHolidays !== 'keep' && t(`schedule.text.onHolidays.${onHolidays}`),
-    first && t('schedule.text.first', { date: fullDate(first, t) }),
+    first && !startIsSaid && t('schedule.text.first', { date: fullDate(first, t) }),
     last && t('schedule.text.last', { date: fullDate(last, t) }),
   ]
     .filter(Boolean)

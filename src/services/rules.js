@@ -9,7 +9,7 @@ import { NO_REMINDER } from '../store/schemas/fields.js';
 import { scheduleProblem, settleSchedule } from './schedules.js';
 import { errorsOf, textProblem } from './validation.js';
 
-const MAX_LABEL = 60;
+export const MAX_LABEL = 60;
 const MAX_MARK = 2;
 
 const usualColour = ({ kind, garbageType }) =>
@@ -26,11 +26,11 @@ export const newRuleDraft = (kind) => ({
   notify: NO_REMINDER,
 });
 
-export const draftOfRule = (rule) => ({
+export const draftOfRule = (rule, today) => ({
   ...rule,
   garbageType: rule.garbageType ?? 'burnable',
   colour: rule.colour === usualColour(rule) ? null : rule.colour,
-  schedule: editableSchedule(rule.schedule),
+  schedule: editableSchedule(rule.schedule, today),
 });
 
 // How the draft's rule is named and drawn.

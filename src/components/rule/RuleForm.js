@@ -1,6 +1,6 @@
 import { ruleLook } from '../../calendar/itemLook.js';
 import { ruleLabel } from '../../calendar/itemText.js';
-import { useApp } from '../../hooks/useApp.js';
+import { useApp, useToday } from '../../hooks/useApp.js';
 import { useAnnounce, useAsk } from '../../hooks/useFeedback.js';
 import { useForm } from '../../hooks/useForm.js';
 import { useSaveWithScope } from '../../hooks/useSaveWithScope.js';
@@ -25,10 +25,11 @@ import { TextRow } from './TextRow.js';
 export function RuleForm({ rule, kind }) {
   const t = useT();
   const app = useApp();
+  const today = useToday();
   const ask = useAsk();
   const announce = useAnnounce();
   const save = useSaveWithScope((draft, scope) => saveRule(app, draft, scope));
-  const form = useForm(() => (rule ? draftOfRule(rule) : newRuleDraft(kind)), save);
+  const form = useForm(() => (rule ? draftOfRule(rule, today) : newRuleDraft(kind)), save);
   const { draft, errors } = form;
   const appearance = appearanceOf(draft);
   const setter = (field) => (value) => form.change({ [field]: value });
