@@ -4,7 +4,7 @@ import { NO_REMINDER } from '../store/schemas/fields.js';
 import { sortedBy } from '../utils/collections.js';
 import { errorsOf, textProblem } from './validation.js';
 
-const MAX_NAME = 20;
+export const MAX_NAME = 20;
 const MAX_MARK = 2;
 // Leave is green, birthdays are plum and burnable waste is orange, so those come last.
 const SUGGESTED_COLOURS = ['blue', 'violet', 'teal', 'gold', 'red', 'orange', 'plum', 'green'];

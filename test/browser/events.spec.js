@@ -1,4 +1,4 @@
-import { aBirthday, anEvent, anEventType, aRule, aTodo } from '../support/records.js';
+import { aBirthday, anEventType, aRule, aTodo } from '../support/records.js';
 import { expect, test } from './support/fixtures.js';
 import { pendingReminders } from './support/reminders.js';
 
