@@ -53,16 +53,17 @@ export function RuleForm({ rule, kind }) {
     form.finish();
   }
 
+  const labelRow = (
+    <TextRow
+      label={t('rule.label')}
+      placeholder={ruleLabel({ ...appearance, label: '' }, t)}
+      {...typing('label')}
+    />
+  );
+
   const reminderAndLook = (moreOptions) => (
     <ReminderField value={draft.notify} onChange={setter('notify')}>
-      <TextRow
-        label={t('rule.label')}
-        placeholder={ruleLabel({ ...appearance, label: '' }, t)}
-        {...typing('label')}
-      />
-      {draft.kind === 'duty' && (
-        <TextRow label={t('rule.mark')} placeholder={t('rule.markExample')} {...typing('mark')} />
-      )}
+      {draft.kind === 'garbage' && labelRow}
       <ColourRow look={ruleLook(appearance)} onChange={setter('colour')} />
       {moreOptions}
     </ReminderField>
@@ -80,8 +81,13 @@ export function RuleForm({ rule, kind }) {
         value={draft.kind}
         onChange={setter('kind')}
       />
-      {draft.kind === 'garbage' && (
+      {draft.kind === 'garbage' ? (
         <GarbageTypeField value={draft.garbageType} onChange={setter('garbageType')} />
+      ) : (
+        <RowGroup>
+          {labelRow}
+          <TextRow label={t('rule.mark')} placeholder={t('rule.markExample')} {...typing('mark')} />
+        </RowGroup>
       )}
       <ScheduleEditor
         kind={draft.kind}

@@ -4,6 +4,7 @@ import { useToday } from '../../hooks/useApp.js';
 import { useLook } from '../../hooks/useLook.js';
 import { useNextDates } from '../../hooks/useNextDates.js';
 import { useT } from '../../hooks/useT.js';
+import { scheduleProblem } from '../../services/schedules.js';
 import { GAP, RADIUS } from '../../theme/tokens.js';
 import { AppText } from '../common/AppText.js';
 
@@ -14,13 +15,14 @@ export function NextDates({ schedule, kind }) {
   const theme = useLook();
   const today = useToday();
   const dates = useNextDates(schedule, kind, DATES_SHOWN);
+  const whyNone = scheduleProblem(schedule) ? t('schedule.nextToCome') : t('schedule.noNext');
   return (
     <View style={[styles.preview, theme.tint.accent]}>
       <AppText testID="next-dates" aria-live="polite" size="small" colour="accent">
-        <AppText size="small" weight="bold" colour="accent">
-          {t('schedule.next')}
-        </AppText>{' '}
-        {describeDates(dates, today, t) || t('schedule.noNext')}
+        {dates.length > 0 && (
+          <AppText size="small" weight="bold" colour="accent">{`${t('schedule.next')} `}</AppText>
+        )}
+        {describeDates(dates, today, t) || whyNone}
       </AppText>
     </View>
   );

@@ -37,6 +37,7 @@ export default {
   last: 'Last date',
   next: 'Next',
   noNext: 'No dates ahead',
+  nextToCome: 'Choose days to see the next dates',
   months: {
     title: 'Months',
     allYear: 'All year',

@@ -34,7 +34,8 @@ export default {
   first: '開始日',
   last: '終了日',
   next: '次回',
-  noNext: '予定なし',
+  noNext: '今後の予定はありません',
+  nextToCome: '日を選ぶと、次回の日付が表示されます',
   months: {
     title: '対象の月',
     allYear: '通年',

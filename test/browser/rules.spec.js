@@ -1,0 +1,204 @@
+import { scheduleOf } from '../../src/calendar/recurrence.js';
+import { aRule, weekly } from '../support/records.js';
+import { expect, test } from './support/fixtures.js';
+import {
+  allowReminders,
+  deliveredReminder,
+  pendingReminders,
+  skipTo,
+} from './support/reminders.js';
+
+const EVENING = { dayBefore: '20:00', sameDay: null };
+
+// The day numbers of the month on show whose cells name the item.
+function expectDays(page, month, name) {
+  const cells = page.getByTestId(new RegExp(`^day-${month}`)).and(page.getByLabel(name));
+  return expect.poll(() =>
+    cells.evaluateAll((all) => all.map((cell) => Number(cell.dataset.testid.slice(-2)))),
+  );
+}
+
+const expectSoonest = (page, reminders) =>
+  expect
+    .poll(async () => (await pendingReminders(page)).slice(0, reminders.length))
+    .toEqual(reminders);
+
+async function tick(within, ...names) {
+  for (const name of names) await within.getByRole('checkbox', { name, exact: true }).click();
+}
+
+test('Acceptance check 2: burnable on Mon and Thu shows, and rings at 20:00 the day before', async ({
+  page,
+  user,
+}) => {
+  await user.open();
+  await user.button(/Add garbage days/).click();
+  await tick(page, 'Mon', 'Thu');
+  await expect(page.getByTestId('next-dates')).toHaveText('Next Jan 7 · 11 · 14 · 18 · 21');
+  await user.radio('Day before').click();
+  await user.button('Save').dblclick();
+  await expectDays(page, '2027-01', 'Burnable').toEqual([4, 7, 11, 14, 18, 21, 25, 28]);
+
+  await user.restart('/');
+  expect(await user.stored('rules')).toHaveLength(1);
+  await expectDays(page, '2027-01', 'Burnable').toEqual([4, 7, 11, 14, 18, 21, 25, 28]);
+  await expectSoonest(page, [
+    '2027-01-10 20:00 Tomorrow: Burnable',
+    '2027-01-13 20:00 Tomorrow: Burnable',
+  ]);
+  await expect(deliveredReminder(page)).toBeHidden();
+  await skipTo(page, '2027-01-10T20:00:00+09:00');
+  await expect(deliveredReminder(page)).toContainText(/Monday, January 11.*Tomorrow: Burnable/);
+  await skipTo(page, '2027-01-13T20:00:00+09:00');
+  await expect(deliveredReminder(page)).toContainText(/Thursday, January 14.*Tomorrow: Burnable/);
+});
+
+test('Acceptance check 3: same day at 07:00 replaces the evening reminders', async ({
+  page,
+  user,
+}) => {
+  await user.openWith({ rules: [aRule({ notify: EVENING })] }, '/rule');
+  await allowReminders(page);
+  await expectSoonest(page, ['2027-01-10 20:00 Tomorrow: Burnable']);
+
+  await user.button(/^Burnable/).click();
+  await user.radio('Same day').click();
+  await user.button('Save').click();
+  await expectSoonest(page, [
+    '2027-01-11 07:00 Today: Burnable',
+    '2027-01-14 07:00 Today: Burnable',
+  ]);
+  expect((await pendingReminders(page)).join()).not.toContain('20:00');
+
+  await user.restart('/');
+  await expectSoonest(page, ['2027-01-11 07:00 Today: Burnable']);
+  await skipTo(page, '2027-01-11T07:00:00+09:00');
+  await expect(deliveredReminder(page)).toContainText('Today: Burnable');
+  await expect(user.text('Tomorrow: Burnable')).toHaveCount(0);
+});
+
+test('the year-end break takes New Year’s Day and its reminder away', async ({ page, user }) => {
+  await skipTo(page, '2026-12-30T10:00:00+09:00');
+  await user.open('/rule');
+  await user.button('Add garbage days').click();
+  await tick(page, 'Tue', 'Fri');
+  await user.radio('Day before').click();
+  await user.button('Save').click();
+  await expectSoonest(page, ['2026-12-31 20:00 Tomorrow: Burnable']);
+
+  await user.button(/^Year-end break/).click();
+  await user.button('Done').click();
+  await expect(user.button(/^Year-end break/)).toContainText('No collection from Dec 31 to Jan 3');
+  await expect(user.button(/^Burnable/)).toContainText('Next: Tue, Jan 5, 2027');
+  await expectSoonest(page, ['2027-01-04 20:00 Tomorrow: Burnable']);
+  await user.restart('/?date=2027-01-01');
+  await expectDays(page, '2027-01', 'Burnable').toEqual([5, 8, 12, 15, 19, 22, 26, 29]);
+});
+
+test('glass goes out every two weeks from a date', async ({ page, user }) => {
+  await user.open('/rule/form');
+  await user.button('More types').click();
+  await user.radio('Glass bottles').click();
+  await user.button('More options').click();
+  await user.button(/^Pattern/).click();
+  await user.radio(/^Every few weeks/).click();
+  await expect(user.button(/^Starting/)).toBeInViewport();
+  await user.button(/^Starting/).click();
+  await user.turnWheels({ Year: '2026', Month: 'Dec', Day: '28' });
+  await user.button('Save').click();
+  await expectDays(page, '2027-01', 'Glass bottles').toEqual([11, 25]);
+});
+
+test('the 1st Wednesday, but the 2nd in May and January', async ({ page, user }) => {
+  await user.open('/rule/form');
+  await user.radio('Nth weekday').click();
+  await tick(page, '1st', 'Wed');
+  await user.button('More options').click();
+  await user.button(/^Months/).click();
+  await user.button('Select all').click();
+  await tick(page, 'Jan', 'May');
+  await user.button('Done').click();
+
+  await user.button('Add another pattern').click();
+  const second = page.getByRole('group', { name: 'Pattern 2' });
+  await tick(second, '2nd');
+  await user.button('Save').click();
+  await expect(second.getByRole('alert')).toContainText('Choose at least one day of the week.');
+  await tick(second, 'Wed');
+  await second.getByRole('button', { name: /^Months/ }).click();
+  await tick(page, 'Jan', 'May');
+  await user.button('Done').click();
+  await expect(page.getByTestId('next-dates')).toHaveText(
+    'Next Jan 13 · Feb 3 · Mar 3 · Apr 7 · May 12',
+  );
+  await user.button('Save').click();
+  await expectDays(page, '2027-01', 'Burnable').toEqual([13]);
+});
+
+test('a duty takes a mark and tapped dates, and deleting it asks first', async ({ page, user }) => {
+  await user.open('/rule/form?kind=duty');
+  await user.field('Label').fill('Night shift');
+  await user.field('Mark').fill('夜勤務');
+  await tick(page, 'Friday, January 8, 2027', 'Monday, January 11, 2027');
+  await user.radio('Weekly').click();
+  await user.radio('Dates').click();
+  await user.button('Save').click();
+  await expect(user.text('Use at most 2 characters.')).toBeInViewport();
+  await user.field('Mark').fill('夜');
+  await user.button('Save').click();
+  await expectDays(page, '2027-01', 'Night shift').toEqual([8, 11]);
+  await expect(user.day('2027-01-08')).toContainText('夜');
+
+  await user.restart('/rule');
+  await user.button(/^Night shift/).click();
+  await user.button('Delete').click();
+  await expect(page.getByRole('dialog')).toContainText('its reminders are cancelled');
+  await user.button('Delete rule').click();
+  await expect(user.text('No fixed events yet')).toBeVisible();
+});
+
+test('new days from today on leave March alone, and the list still shows one rule', async ({
+  page,
+  user,
+}) => {
+  await skipTo(page, '2027-04-01T10:00:00+09:00');
+  await user.openWith({ rules: [aRule()] }, '/rule');
+  await user.button(/^Burnable/).click();
+  await tick(page, 'Mon', 'Thu', 'Tue', 'Fri');
+  await user.button('Save').click();
+  await user.button('From today on').click();
+  await expect(user.button(/^Burnable/)).toContainText('Every Tue, Fri');
+
+  await user.button('Back').click();
+  await expectDays(page, '2027-04', 'Burnable').toEqual([2, 6, 9, 13, 16, 20, 23, 27, 30]);
+  await user.button('Previous month').click();
+  await expectDays(page, '2027-03', 'Burnable').toEqual([1, 4, 8, 11, 15, 18, 22, 25, 29]);
+});
+
+test('a day is skipped, put back, moved and moved back from Day', async ({ page, user }) => {
+  await skipTo(page, '2027-01-25T10:00:00+09:00');
+  const rules = [aRule({ schedule: scheduleOf([weekly(5)]), notify: EVENING })];
+  await user.openWith({ rules }, '/day/2027-01-29');
+  await allowReminders(page);
+  await user.button(/^Burnable/).click();
+  await user.button('Skip this one').click();
+  await expectSoonest(page, ['2027-02-04 20:00 Tomorrow: Burnable']);
+  await user.button('Put back Burnable').click();
+
+  await user.button(/^Burnable/).click();
+  await user.button('Move to another date').click();
+  await user.button('Next month').click();
+  await user.radio('Friday, February 5, 2027').click();
+  await user.button('Move to Fri, Feb 5').click();
+  await expect(user.text('It is already on that day.')).toBeVisible();
+  await user.radio('Tuesday, February 2, 2027').click();
+  await user.button('Move to Tue, Feb 2').click();
+  await expect(page.getByRole('main')).toContainText('Moved to Tue, Feb 2');
+  await expectSoonest(page, ['2027-02-01 20:00 Tomorrow: Burnable']);
+
+  await user.restart('/day/2027-02-02');
+  await user.button(/^Burnable/).click();
+  await user.button('Move back to Fri, Jan 29').click();
+  await expect(user.button(/^Burnable/)).toBeHidden();
+  await expectSoonest(page, ['2027-01-28 20:00 Tomorrow: Burnable']);
+});
