@@ -135,6 +135,10 @@ export async function loadSampleHousehold({ store }) {
       }),
     ),
   );
-  store.commit([...changes, setting('yearEndBreak', { from: '12-31', to: '01-03' })]);
+  store.commit([
+    ...changes,
+    setting('yearEndBreak', { from: '12-31', to: '01-03' }),
+    setting('leaveAllowances', [{ from: null, days: 20 }]),
+  ]);
   await store.flush();
 }

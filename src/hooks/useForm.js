@@ -1,34 +1,18 @@
-import { useNavigation } from 'expo-router';
-import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef, useState } from 'react';
-import { useAsk } from './useFeedback.js';
+import { useDiscardGuard } from './useDiscardGuard.js';
 import { useGoBack } from './useGoBack.js';
-import { useT } from './useT.js';
 
 // Holds a form screen's draft, saves it once, and asks before changes are discarded.
 // `save(draft)` gives `{ errors }` or null to stay on the screen, and any other object to leave.
 export function useForm(initialDraft, save) {
-  const t = useT();
-  const ask = useAsk();
   const goBack = useGoBack();
-  const navigation = useNavigation();
   const [opened] = useState(initialDraft);
   const [draft, setDraft] = useState(opened);
   const [errors, setErrors] = useState({});
   const phase = useRef('editing');
 
-  const confirmDiscard = () =>
-    ask({
-      icon: 'create-outline',
-      title: t('common.discard.title'),
-      message: t('common.discard.message'),
-      cancelLabel: t('common.discard.cancel'),
-      actions: [{ label: t('common.discard.action'), danger: true }],
-    });
-
-  usePreventRemove(JSON.stringify(draft) !== JSON.stringify(opened), async ({ data }) => {
-    if (phase.current === 'finished' || (await confirmDiscard())) navigation.dispatch(data.action);
-  });
+  const isChanged = JSON.stringify(draft) !== JSON.stringify(opened);
+  useDiscardGuard(isChanged, () => phase.current === 'finished');
 
   function change(fields) {
     setDraft((current) => ({ ...current, ...fields }));

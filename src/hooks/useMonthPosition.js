@@ -32,9 +32,6 @@ export function useMonthPosition(linkedDate) {
     turn: useCallback((months) => showMonth((month) => addMonths(month, months)), [showMonth]),
     jumpTo: useCallback((month) => showMonth(() => month), [showMonth]),
     showDate: useCallback((date) => isDate(date) && setPosition(at(date)), []),
-    select: useCallback(
-      (selected) => isDate(selected) && setPosition(({ month }) => ({ month, selected })),
-      [],
-    ),
+    select: useCallback((selected) => setPosition(({ month }) => ({ month, selected })), []),
   };
 }

@@ -2,7 +2,7 @@ import { createStore } from '../store/store.js';
 import { followErrorReporting } from './errorReporting.js';
 import { followHolidayFeed } from './holidayRefresh.js';
 import { followPhotoFiles } from './photoUpkeep.js';
-import { followReminders } from './reminderSync.js';
+import { followReminders, topUpReminders } from './reminderSync.js';
 import { followSurroundings, readSurroundings } from './surroundings.js';
 
 const saveOnBackground = ({ store, device }) => device.lifecycle.onBackground(store.flush);
@@ -39,5 +39,6 @@ export function createApp(device) {
       store.close();
     },
   };
+  device.backgroundTask.onWake(() => topUpReminders(app));
   return app;
 }

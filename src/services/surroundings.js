@@ -4,6 +4,7 @@ const MINUTE_MS = 60_000;
 
 export const readSurroundings = (device) => ({
   today: localDate(),
+  utcOffset: new Date().getTimezoneOffset(),
   deviceLanguage: device.language(),
 });
 
@@ -12,8 +13,8 @@ export function followSurroundings({ store, device }) {
   let timer;
   function look() {
     const seen = readSurroundings(device);
-    const { today, deviceLanguage } = store.getState();
-    if (seen.today !== today || seen.deviceLanguage !== deviceLanguage) store.setState(seen);
+    const known = store.getState();
+    if (Object.keys(seen).some((name) => seen[name] !== known[name])) store.setState(seen);
     clearTimeout(timer);
     timer = setTimeout(look, MINUTE_MS - (Date.now() % MINUTE_MS));
   }

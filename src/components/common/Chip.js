@@ -6,7 +6,7 @@ import { Icon } from './Icon.js';
 import { Touchable } from './Touchable.js';
 
 // `round` suits a label of up to three letters, such as a weekday or a number.
-export function Chip({ label, icon, selected, round, role = 'checkbox', style, ...props }) {
+export function Chip({ label, icon, mark, selected, round, role = 'checkbox', style, ...props }) {
   const theme = useLook();
   const colour = selected ? 'onInk' : 'ink';
   return (
@@ -22,6 +22,11 @@ export function Chip({ label, icon, selected, round, role = 'checkbox', style, .
       {...props}
     >
       {icon && <Icon name={icon} size={16} colour={colour} />}
+      {Boolean(mark) && mark !== label && (
+        <AppText aria-hidden size="small" weight="bold" colour={colour}>
+          {mark}
+        </AppText>
+      )}
       <AppText
         size={round ? 'caption' : 'small'}
         weight="semibold"

@@ -3,7 +3,7 @@ import { GAP } from '../../theme/tokens.js';
 import { toggled } from '../../utils/collections.js';
 import { Chip } from './Chip.js';
 
-// `options` are `{ value, label, icon }`. When `value` is an array, several can be chosen.
+// `options` are `{ value, label, icon, mark }`. When `value` is an array, several can be chosen.
 export function ChipGroup({ label, options, value, onChange, round }) {
   const several = Array.isArray(value);
   return (
@@ -14,6 +14,7 @@ export function ChipGroup({ label, options, value, onChange, round }) {
           role={several ? 'checkbox' : 'radio'}
           label={option.label}
           icon={option.icon}
+          mark={option.mark}
           round={round}
           selected={several ? value.includes(option.value) : value === option.value}
           onPress={() => onChange(several ? toggled(value, option.value) : option.value)}

@@ -56,7 +56,11 @@ export function Pager({ width, hasPrevious = true, hasNext = true, renderPage, o
       <View collapsable={false} style={styles.window}>
         <Animated.View style={[styles.track, { left: place * width }, moving]}>
           {steps.map((step) => (
-            <View key={step} aria-hidden={step !== 0} style={[styles.page, { left: step * width }]}>
+            <View
+              key={place + step}
+              aria-hidden={step !== 0}
+              style={[styles.page, { left: step * width }]}
+            >
               {renderPage(step)}
             </View>
           ))}

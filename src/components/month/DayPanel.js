@@ -9,8 +9,9 @@ import {
   joinDetails,
   reminderText,
 } from '../../calendar/itemText.js';
+import { hasYearEndGarbage } from '../../calendar/yearEnd.js';
 import { useDay } from '../../hooks/useAgenda.js';
-import { useData, useToday } from '../../hooks/useApp.js';
+import { useData, useSetting, useToday } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
 import { formatDate, relativeDay } from '../../i18n/formatDate.js';
 import { AppText } from '../common/AppText.js';
@@ -18,6 +19,7 @@ import { IconButton } from '../common/IconButton.js';
 import { Row } from '../common/Row.js';
 import { Rows } from '../common/Rows.js';
 import { Panel } from './Panel.js';
+import { YearEndHint } from './YearEndHint.js';
 
 function detailOrReminder(item, t) {
   const { notify } = item.type ?? item.record;
@@ -30,12 +32,12 @@ export const DayPanel = memo(function DayPanel({ date, onStamp }) {
   const today = useToday();
   const day = useDay(date);
   const hasRules = useData((data) => data.rules.size > 0);
+  const yearEndBreak = useSetting('yearEndBreak');
   const holidays = joinDetails(holidayNames(day, t), t);
   const openDay = () => router.navigate(`/day/${date}`);
 
   return (
     <Panel
-      testID="panel"
       title={formatDate(date, 'longWithWeekday', t)}
       subtitle={
         <>
@@ -76,6 +78,7 @@ export const DayPanel = memo(function DayPanel({ date, onStamp }) {
             onPress={openDay}
           />
         ))}
+        {!yearEndBreak && hasYearEndGarbage(day) && <YearEndHint />}
         {!hasRules && (
           <Row
             look={{ icon: 'flame', colour: 'orange' }}

@@ -5,10 +5,10 @@ import { Card } from '../common/Card.js';
 
 // The card below the grid, or beside it on a wide screen. All of it scrolls, header too,
 // because a small phone leaves it little height.
-export function Panel({ testID, title, subtitle, actions, children }) {
+export function Panel({ title, subtitle, actions, children }) {
   const wide = useWindowDimensions().width >= WIDE_FROM;
   return (
-    <Card testID={testID} style={wide ? styles.beside : styles.below}>
+    <Card testID="panel" style={wide ? styles.beside : styles.below}>
       <ScrollView contentContainerStyle={styles.content}>
         <View style={styles.header}>
           <View style={styles.words}>

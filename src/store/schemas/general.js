@@ -9,5 +9,7 @@ export const settings = {
   reportErrors: { schema: v.boolean(), initial: true },
   monthView: { schema: v.picklist(['grid', 'journal']), initial: 'grid' },
   journalShowsGarbage: { schema: v.boolean(), initial: true },
+  // Android can replay the tap on an old reminder, even in a new process.
+  openedReminders: { schema: v.array(v.string()), initial: [] },
   lastBackupAt: { schema: v.nullable(instant), initial: null },
 };

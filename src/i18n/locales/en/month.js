@@ -16,5 +16,20 @@ export default {
     leave: 'Leave summary',
     settings: 'Settings',
   },
-  stamp: { title: 'Stamp mode' },
+  yearEnd: {
+    title: 'Set the year-end break',
+    detail: 'Most towns collect nothing around New Year.',
+  },
+  stamp: {
+    title: 'Stamp mode',
+    hint: 'Pick one, then tap days to put it on or take it off.',
+    companyHoliday: 'Company holiday',
+    newDuty: 'New duty',
+    removed: 'Removed “{{words}}”',
+  },
+  journal: {
+    garbage: 'Garbage days',
+    emptyTitle: 'Nothing this month',
+    emptyMessage: 'Open a day in the calendar to add an event, leave or a photo.',
+  },
 };

@@ -16,5 +16,20 @@ export default {
     leave: '有給休暇の集計',
     settings: '設定',
   },
-  stamp: { title: 'スタンプ入力' },
+  yearEnd: {
+    title: '年末年始の休みを設定',
+    detail: '年末年始は、多くの自治体で収集がお休みです。',
+  },
+  stamp: {
+    title: 'スタンプ入力',
+    hint: '種類を選んで日付をタップ。もう一度タップすると外れます。',
+    companyHoliday: '会社の休日',
+    newDuty: '当番を追加',
+    removed: '「{{words}}」を削除しました',
+  },
+  journal: {
+    garbage: 'ごみの日',
+    emptyTitle: 'この月の記録はありません',
+    emptyMessage: 'カレンダーで日付を開くと、予定や有給休暇、写真を追加できます。',
+  },
 };

@@ -1,0 +1,50 @@
+import { useRouter } from 'expo-router';
+import { useCallback, useDeferredValue } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useApp } from '../../hooks/useApp.js';
+import { useStamping } from '../../hooks/useStamping.js';
+import { GAP, WIDE_FROM } from '../../theme/tokens.js';
+import { isDate } from '../../utils/dates.js';
+import { DayPanel } from './DayPanel.js';
+import { MonthGrid } from './MonthGrid.js';
+import { StampPanel } from './StampPanel.js';
+
+export function CalendarView({ position }) {
+  const { device } = useApp();
+  const router = useRouter();
+  const insets = useSafeAreaInsets();
+  const wide = useWindowDimensions().width >= WIDE_FROM;
+  const stamping = useStamping();
+  const { isOn: isStamping, stamp } = stamping;
+  const { select } = position;
+  // The grid is drawn first; the panel follows.
+  const panelDate = useDeferredValue(position.selected);
+
+  const pressDay = useCallback(
+    (date, wasSelected) => {
+      if (!isDate(date)) return;
+      device.hapticTick();
+      select(date);
+      if (isStamping) stamp(date);
+      else if (wasSelected) router.navigate(`/day/${date}`);
+    },
+    [device, isStamping, router, select, stamp],
+  );
+
+  return (
+    <View style={[styles.view, wide && styles.sideBySide, { marginBottom: insets.bottom }]}>
+      <MonthGrid position={position} onPressDay={pressDay} />
+      {isStamping ? (
+        <StampPanel stamping={stamping} />
+      ) : (
+        <DayPanel date={panelDate} onStamp={stamping.start} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  view: { flex: 1, gap: GAP.small, paddingHorizontal: GAP.small, paddingBottom: GAP.small },
+  sideBySide: { flexDirection: 'row' },
+});
