@@ -1,1 +1,13 @@
-export function useReminderTaps() {}
+import { useRouter } from 'expo-router';
+import { useEffect } from 'react';
+import { followReminderTaps } from '../services/reminders.js';
+import { useApp } from './useApp.js';
+
+export function useReminderTaps() {
+  const app = useApp();
+  const router = useRouter();
+  useEffect(
+    () => followReminderTaps(app, (date) => router.navigate(`/day/${date}`)),
+    [app, router],
+  );
+}

@@ -111,7 +111,7 @@ export function followReminders(app) {
 }
 
 // Reads the permission and catches up without the usual pause. It never rejects.
-export const syncReminders = (app) => syncOfApp.get(app)();
+export const syncReminders = (app) => syncOfApp.get(app)?.();
 
 // For the background task, which may find the data not loaded yet. Resolves to whether it worked.
 export async function topUpReminders(app) {

@@ -1,6 +1,9 @@
 import { sortedBy } from '../utils/collections.js';
+import { isDate } from '../utils/dates.js';
 import { syncReminders } from './reminderSync.js';
-import { translatorOf } from './settings.js';
+import { changeSetting, translatorOf } from './settings.js';
+
+const TAPS_REMEMBERED = 50;
 
 // Shows the system's prompt if it may still be shown. Resolves to whether reminders can ring.
 export async function askToRemind(app) {
@@ -41,3 +44,13 @@ export async function pendingReminders({ device }) {
   const toCome = (await device.scheduler.pending()).filter(({ at }) => at > Date.now());
   return sortedBy(toCome, ({ at }) => at);
 }
+
+// Calls `openDay` once for each tapped reminder. Android can replay an old tap at a later launch,
+// so the ids are stored. Returns a function that stops it.
+export const followReminderTaps = (app, openDay) =>
+  app.device.scheduler.onTap(({ id, date }) => {
+    const { openedReminders } = app.store.data().settings;
+    if (!isDate(date) || openedReminders.includes(id)) return;
+    changeSetting(app, 'openedReminders', [...openedReminders, id].slice(-TAPS_REMEMBERED));
+    openDay(date);
+  });

@@ -1,3 +1,5 @@
+const MINUTE_MS = 60_000;
+
 // The pending reminders, soonest first, as in '2027-01-10 20:00 Tomorrow: Burnable'. The line that
 // asks to open the app is left out. They follow a change after a moment, so use `expect.poll`.
 export const pendingReminders = (page) =>
@@ -20,5 +22,9 @@ export const allowReminders = (page) =>
 export const deliveredReminder = (page) =>
   page.getByRole('log', { name: 'Delivered reminders' }).getByRole('button').first();
 
-// Moves the clock on to an instant, such as '2027-01-10T20:00:00+09:00'.
-export const skipTo = (page, instant) => page.clock.setSystemTime(new Date(instant));
+// Moves the clock on to an instant, such as '2027-01-10T20:00:00+09:00'. The last minute passes
+// for the app's timers too.
+export async function skipTo(page, instant) {
+  await page.clock.setSystemTime(Date.parse(instant) - MINUTE_MS);
+  await page.clock.fastForward(MINUTE_MS);
+}

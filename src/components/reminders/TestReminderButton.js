@@ -1,0 +1,27 @@
+import { useApp } from '../../hooks/useApp.js';
+import { useAnnounce } from '../../hooks/useFeedback.js';
+import { useNotificationPermission } from '../../hooks/useNotificationPermission.js';
+import { useT } from '../../hooks/useT.js';
+import { sendTestReminder } from '../../services/reminders.js';
+import { Button } from '../common/Button.js';
+
+export function TestReminderButton() {
+  const t = useT();
+  const app = useApp();
+  const announce = useAnnounce();
+  if (useNotificationPermission() === 'unavailable') return null;
+
+  async function send() {
+    const outcome = await sendTestReminder(app);
+    announce(t(`reminders.test.outcomes.${outcome}`));
+  }
+
+  return (
+    <Button
+      kind="outline"
+      icon="paper-plane-outline"
+      label={t('reminders.test.send')}
+      onPress={send}
+    />
+  );
+}
