@@ -74,11 +74,11 @@ const ENTRIES_BY_TABLE = {
       .filter((photo) => photo.caption !== '')
       .map((photo) => entry('photo', photo, photo.date, nameOf(photo))),
   todos: ({ todos }) => todos.all().map(todoEntry),
-  memos: ({ memos }) => memos.all().map(memoEntry),
   birthdays: ({ birthdays }, today) =>
     nextBirthdays(birthdays.all(), today).map(({ record, date }) =>
       entry('birthday', record, date, nameOf(record), birthdayNoteOf(record)),
     ),
+  memos: ({ memos }) => memos.all().map(memoEntry),
   leave: ({ leave }) =>
     leave.all().map((day) => entry('leave', day, day.date, NO_TEXT, noteOf(day))),
   companyHolidays: ({ companyHolidays }) =>

@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures.js';
+import { startComposing } from './support/ime.js';
 
 const tab = (page, name) => page.getByRole('tab', { name, exact: true });
 const SHOPPING = {
@@ -8,7 +9,6 @@ const SHOPPING = {
   updatedAt: '2027-01-01T00:00:00.000Z',
 };
 
-// Playwright's own fill inserts a long text line by line, which takes minutes.
 async function paste(page, field, text) {
   await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
   await field.click();
@@ -75,15 +75,10 @@ test('typing saves after a second, and at once on a page switch, on leaving and 
 
 test('a save in the middle of Japanese composition does not disturb it', async ({ page, user }) => {
   await user.open('/memo');
-  const devtools = await page.context().newCDPSession(page);
   await user.field('Memo text').click();
-  await devtools.send('Input.imeSetComposition', {
-    text: 'びょういん',
-    selectionStart: 5,
-    selectionEnd: 5,
-  });
+  const confirm = await startComposing(page, 'びょういん');
   await expect(user.text(/^Edited/)).toBeVisible();
-  await devtools.send('Input.insertText', { text: '病院' });
+  await confirm('病院');
   await expect(user.field('Memo text')).toHaveValue('病院');
 });
 

@@ -1,6 +1,7 @@
 import { range } from '../../src/utils/collections.js';
 import { aTodo } from '../support/records.js';
 import { expect, test } from './support/fixtures.js';
+import { startComposing } from './support/ime.js';
 
 const listed = (page) =>
   page
@@ -34,19 +35,9 @@ test('the Enter that confirms Japanese composition adds nothing, and unsent text
   user,
 }) => {
   await user.open('/todo');
-  const devtools = await page.context().newCDPSession(page);
   await user.field('New to-do').click();
-  await devtools.send('Input.imeSetComposition', {
-    text: 'びょういん',
-    selectionStart: 5,
-    selectionEnd: 5,
-  });
-  await devtools.send('Input.dispatchKeyEvent', {
-    type: 'rawKeyDown',
-    key: 'Enter',
-    windowsVirtualKeyCode: 229,
-  });
-  await devtools.send('Input.insertText', { text: '病院' });
+  const confirm = await startComposing(page, 'びょういん');
+  await confirm('病院');
   expect(await user.stored('todos')).toEqual([]);
 
   await user.button('Back').click();
@@ -85,6 +76,7 @@ test('a to-do is deleted by a swipe or by its button, and Undo brings it back', 
 }) => {
   const todo = aTodo({ important: true });
   await user.openWith({ todos: [todo] }, '/todo');
+  await user.swipe(user.checkbox('Important: Renew pass'), -20);
   await user.swipe(user.button('Renew pass'), -160);
   await expect(user.text('Nothing to do')).toBeVisible();
   await user.button('Undo').click();

@@ -19,7 +19,7 @@ function rowsOf(section) {
 // By place, so that a keystroke refills the rows on show instead of building new ones.
 const keyOf = (row, index) => String(index);
 
-export function ResultList({ sections, words, empty, onExpand }) {
+export function ResultList({ ref, sections, words, empty, onExpand }) {
   const t = useT();
 
   function renderRow({ item: { part, section, entry, first, last } }) {
@@ -50,6 +50,7 @@ export function ResultList({ sections, words, empty, onExpand }) {
 
   return (
     <ScreenList
+      ref={ref}
       data={sections.flatMap(rowsOf)}
       keyExtractor={keyOf}
       renderItem={renderRow}

@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { search } from '../../calendar/search.js';
 import { SEARCHED_TABLES } from '../../calendar/searchIndex.js';
 import { useToday } from '../../hooks/useApp.js';
@@ -16,11 +16,13 @@ export function Search() {
     scope: 'all',
     expanded: [],
   });
-  // A new question starts with short sections again.
-  const ask = useCallback(
-    (fields) => setAsked((current) => ({ ...current, expanded: [], ...fields })),
-    [],
-  );
+  const list = useRef(null);
+
+  // A new question starts at the top, with short sections again.
+  const ask = useCallback((fields) => {
+    list.current.scrollToOffset({ offset: 0, animated: false });
+    setAsked((current) => ({ ...current, ...fields, expanded: [] }));
+  }, []);
 
   const words = wordsOf(query);
   const tables = scope === 'all' ? SEARCHED_TABLES : [scope];
@@ -29,9 +31,10 @@ export function Search() {
     <>
       <SearchControls scope={scope} onChange={ask} />
       <ResultList
+        ref={list}
         sections={search(entriesOf, { words, tables, today, expanded })}
         words={words}
-        onExpand={(name) => ask({ expanded: [...expanded, name] })}
+        onExpand={(name) => setAsked({ query, scope, expanded: [...expanded, name] })}
         empty={
           <NoResults
             hasQuery={words.length > 0}

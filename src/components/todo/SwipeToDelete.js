@@ -8,7 +8,8 @@ import { Icon } from '../common/Icon.js';
 // A swipe to the right belongs to the stack, which goes back with it.
 const NEVER = Number.MAX_SAFE_INTEGER;
 
-// A row of a CardSlice that is deleted by a swipe to the left.
+// A row of a CardSlice that is deleted by a swipe to the left. A mouse drag ends in a click,
+// so `children(swiping)` is told until just after it to ignore presses.
 export function SwipeToDelete({ enabled, onDelete, children }) {
   const theme = useLook();
   const [swiping, setSwiping] = useState(false);
@@ -20,8 +21,8 @@ export function SwipeToDelete({ enabled, onDelete, children }) {
       dragOffsetFromLeftEdge={NEVER}
       overshootRight={false}
       onSwipeableOpenStartDrag={() => setSwiping(true)}
-      onSwipeableClose={() => setSwiping(false)}
-      onSwipeableOpen={onDelete}
+      onSwipeableWillClose={() => setTimeout(setSwiping, 0, false)}
+      onSwipeableWillOpen={onDelete}
       containerStyle={styles.container}
       childrenContainerStyle={theme.fill.card}
       renderRightActions={() => (
@@ -30,9 +31,7 @@ export function SwipeToDelete({ enabled, onDelete, children }) {
         </View>
       )}
     >
-      {children}
-      {/* Keeps the end of a mouse drag from counting as a click. */}
-      {swiping && <View style={StyleSheet.absoluteFill} />}
+      {children(swiping)}
     </ReanimatedSwipeable>
   );
 }

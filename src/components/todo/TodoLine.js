@@ -7,7 +7,7 @@ import { GAP } from '../../theme/tokens.js';
 import { IconButton } from '../common/IconButton.js';
 
 // The done checkbox and the star, with the text or its field between them.
-export function TodoLine({ todo: { id, text, done, important }, children }) {
+export function TodoLine({ todo: { id, text, done, important }, swiping, children }) {
   const t = useT();
   const app = useApp();
   const announce = useAnnounce();
@@ -27,7 +27,7 @@ export function TodoLine({ todo: { id, text, done, important }, children }) {
         icon={done ? 'checkmark-circle' : 'ellipse-outline'}
         colour={done ? 'green' : 'secondary'}
         size={26}
-        onPress={toggleDone}
+        onPress={() => swiping || toggleDone()}
       />
       <View style={styles.middle}>{children}</View>
       <IconButton
@@ -37,7 +37,7 @@ export function TodoLine({ todo: { id, text, done, important }, children }) {
         icon={important ? 'star' : 'star-outline'}
         colour={important && !done ? 'accent' : 'secondary'}
         size={20}
-        onPress={() => setTodoImportant(app, id, !important)}
+        onPress={() => swiping || setTodoImportant(app, id, !important)}
       />
     </View>
   );

@@ -24,6 +24,11 @@ export const TodoRow = memo(function TodoRow({ id, first, last, editing, onEdit 
     if (undo) announce(t('todo.deleted'), { undo });
   }
 
+  function showError(problem) {
+    setError(problem);
+    onEdit(id);
+  }
+
   function close() {
     setError(null);
     if (editing) onEdit(null);
@@ -33,19 +38,21 @@ export const TodoRow = memo(function TodoRow({ id, first, last, editing, onEdit 
   return (
     <CardSlice first={first} last={last}>
       <SwipeToDelete enabled={!isOpen} onDelete={remove}>
-        {isOpen ? (
-          <TodoEditor
-            todo={todo}
-            error={error}
-            onError={setError}
-            onDelete={remove}
-            onClose={close}
-          />
-        ) : (
-          <TodoLine todo={todo}>
-            <TodoText todo={todo} onPress={() => onEdit(id)} />
-          </TodoLine>
-        )}
+        {(swiping) =>
+          isOpen ? (
+            <TodoEditor
+              todo={todo}
+              error={error}
+              onError={showError}
+              onDelete={remove}
+              onClose={close}
+            />
+          ) : (
+            <TodoLine todo={todo} swiping={swiping}>
+              <TodoText todo={todo} onPress={() => swiping || onEdit(id)} />
+            </TodoLine>
+          )
+        }
       </SwipeToDelete>
     </CardSlice>
   );

@@ -17,7 +17,7 @@ export default {
   },
   doneOn: 'Done {{date}}',
   linked: 'The to-do you opened',
-  hint: 'Tap a to-do to edit it or set a due date. Swipe left to delete.',
+  hint: 'Tap a to-do to edit it or set a due date.\nSwipe left to delete.',
   added: 'To-do added',
   finished: 'Marked as done',
   deleted: 'To-do deleted',

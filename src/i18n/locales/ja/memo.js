@@ -4,9 +4,9 @@ export default {
   defaultTitle: 'メモ{{number}}',
   titleField: 'タイトル',
   bodyField: '本文',
-  placeholder: '文字数を気にせず、自由に書けます。',
+  placeholder: '文字数を気にせず書けます',
   savesItself: '自動で保存されます',
   edited: '{{date}} 更新',
-  cleared: '本文をクリアしました',
+  cleared: 'クリアしました',
   hideKeyboard: 'キーボードを閉じる',
 };

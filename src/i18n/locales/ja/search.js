@@ -17,7 +17,7 @@ export default {
   added: '{{date}}に追加',
   start: {
     title: 'あれ、いつだっけ？',
-    message: '予定、写真のひとこと、誕生日、やること、メモをまとめて探せます。',
+    message: '予定、写真、誕生日、やること、\nメモをまとめて探せます。',
   },
   nothing: {
     title: '見つかりませんでした',
