@@ -1,1 +1,7 @@
-export { TrackingForm as default } from '../../src/components/leave/TrackingForm.js';
+import { useLocalSearchParams } from 'expo-router';
+import { TrackingForm } from '../../src/components/leave/TrackingForm.js';
+
+export default function TrackingScreen() {
+  const { start } = useLocalSearchParams();
+  return <TrackingForm fromPayslip={start === 'payslip'} />;
+}

@@ -54,7 +54,7 @@ export function grantsOf({ hiredOn, workWeeks }, stored, today) {
     const edited = stored.find((grant) => indexOf(grant) === index);
     const { date, days } = edited ?? proposed;
     if (!edited) grants.push({ id: `statutory-${date}`, date, days, replaces: date, proposed });
-    hasNext = date > today && days > 0;
+    hasNext = proposed.date > today && date > today && days > 0;
   }
   return sortedBy(
     grants,

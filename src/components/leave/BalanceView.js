@@ -20,6 +20,7 @@ export function BalanceView({ tracking }) {
   const account = { grants, leaveDays, payslip: tracking.payslip };
   const { balance, carriedOver, planned, lapses } = leaveBalance(account, today);
   const openSetUp = () => router.navigate('/leave/tracking');
+  const openPayslip = () => router.navigate('/leave/tracking?start=payslip');
 
   return (
     <>
@@ -41,7 +42,7 @@ export function BalanceView({ tracking }) {
       {lacksEarlyRecords(account, today) && (
         <Notice
           message={t('leave.balance.earlyRecords')}
-          action={{ label: t('leave.tracking.fromPayslip'), onPress: openSetUp }}
+          action={{ label: t('leave.tracking.fromPayslip'), onPress: openPayslip }}
         />
       )}
       {fiveDayGoals(account, today).map((goal) => (
@@ -49,7 +50,7 @@ export function BalanceView({ tracking }) {
       ))}
       <LapseList lapses={lapses} />
       <GrantList grants={grants} payslip={tracking.payslip} />
-      <TrackingRows tracking={tracking} onPress={openSetUp} />
+      <TrackingRows tracking={tracking} onPress={openSetUp} onPressPayslip={openPayslip} />
     </>
   );
 }

@@ -21,14 +21,14 @@ import { PayslipFields } from './PayslipFields.js';
 
 const WORK_DAYS = range(1, FULL_TIME).map((value) => ({ value, label: String(value) }));
 
-export function TrackingForm() {
+export function TrackingForm({ fromPayslip }) {
   const t = useT();
   const app = useApp();
   const ask = useAsk();
   const announce = useAnnounce();
   // As it was on opening, so that the form does not change shape on the way out.
   const [tracking] = useState(useSetting('leaveTracking'));
-  const opened = trackingDraft(tracking, useToday());
+  const opened = { ...trackingDraft(tracking, useToday()), ...(fromPayslip && { fromPayslip }) };
   const form = useForm(opened, (draft) => saveTracking(app, draft));
   const { draft, errors, change } = form;
 

@@ -4,7 +4,11 @@ import { Row } from '../common/Row.js';
 import { RowGroup } from '../common/RowGroup.js';
 import { Section } from '../common/Section.js';
 
-export function TrackingRows({ tracking: { hiredOn, workWeeks, payslip }, onPress }) {
+export function TrackingRows({
+  tracking: { hiredOn, workWeeks, payslip },
+  onPress,
+  onPressPayslip,
+}) {
   const t = useT();
   return (
     <Section label={t('leave.tracking.basis')}>
@@ -23,7 +27,7 @@ export function TrackingRows({ tracking: { hiredOn, workWeeks, payslip }, onPres
           title={t('leave.tracking.payslip')}
           detail={payslip && formatDate(payslip.date, 'shortWithYear', t)}
           value={payslip ? t('leave.days', { count: payslip.days }) : t('common.notSet')}
-          onPress={onPress}
+          onPress={onPressPayslip}
         />
       </RowGroup>
     </Section>
