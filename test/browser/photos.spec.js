@@ -67,7 +67,7 @@ test('Acceptance check 4: three photos disable the camera and are all in the pho
   await expect(user.day('2027-01-07')).toHaveAccessibleName(/Photo/);
 });
 
-test('the viewer pages through the day, keeps captions and deletes', async ({ user, page }) => {
+test('the viewer pages and keeps captions, and both it and Day delete', async ({ user, page }) => {
   const position = (text) => expect(user.text(new RegExp(`^${text}$`))).toBeVisible();
   await user.open(DAY);
   for (const number of [1, 2, 3]) await takePhoto(user, number);
@@ -94,7 +94,10 @@ test('the viewer pages through the day, keeps captions and deletes', async ({ us
 
   await user.restart(DAY);
   await expect(thumbnails(user)).toHaveCount(2);
-  await expect(user.button('Photo · Typed just before leaving')).toBeVisible();
+  await user.button('Delete photo 1').click();
+  await user.button('Delete photo').click();
+  await expect(thumbnails(user)).toHaveCount(1);
+  await expect(thumbnails(user)).toHaveAccessibleName('Photo · Typed just before leaving');
 });
 
 test('a denied camera links to settings, and a denied library keeps the only copy', async ({

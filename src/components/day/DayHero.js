@@ -57,5 +57,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.summary,
   },
   numeral: { fontSize: 2 * TYPE.display.fontSize, lineHeight: 2 * TYPE.display.lineHeight },
-  words: { flex: 1 },
+  // The gradient's far corner is too bright for a holiday's name.
+  words: { flex: 1, marginRight: GAP.medium },
 });

@@ -2,12 +2,14 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useApp, useAppState } from '../../hooks/useApp.js';
+import { useDeletePhoto } from '../../hooks/useDeletePhoto.js';
 import { usePhotosOn } from '../../hooks/usePhotosOn.js';
 import { useT } from '../../hooks/useT.js';
 import { MAX_PHOTOS_A_DAY, takePhoto } from '../../services/photos.js';
 import { GAP } from '../../theme/tokens.js';
 import { Section } from '../common/Section.js';
 import { CameraTile } from './CameraTile.js';
+import { DeleteBadge } from './DeleteBadge.js';
 import { PhotoNotice } from './PhotoNotice.js';
 import { PhotoThumb } from './PhotoThumb.js';
 
@@ -19,8 +21,10 @@ export function DayPhotos({ date }) {
   const [outcome, setOutcome] = useState(null);
   const taken = photos.length;
 
-  // A notice would be stale after a visit to the viewer, where its photo may be deleted.
-  useFocusEffect(useCallback(() => () => setOutcome('seen'), []));
+  // A notice would be stale once its photo is deleted, here or in the viewer.
+  const dismissNotice = useCallback(() => setOutcome('seen'), []);
+  const confirmDelete = useDeletePhoto(dismissNotice);
+  useFocusEffect(useCallback(() => dismissNotice, [dismissNotice]));
 
   async function take() {
     setOutcome('busy');
@@ -36,9 +40,15 @@ export function DayPhotos({ date }) {
       }
     >
       <View style={styles.places}>
-        {photos.map((photo) => (
+        {photos.map((photo, index) => (
           <View key={photo.id} style={styles.place}>
-            <PhotoThumb photo={photo} />
+            <View>
+              <PhotoThumb photo={photo} />
+              <DeleteBadge
+                label={t('photo.delete.numbered', { number: index + 1 })}
+                onPress={() => confirmDelete(photo)}
+              />
+            </View>
           </View>
         ))}
         <View style={[styles.place, styles.rest]}>

@@ -1,12 +1,10 @@
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useApp } from '../../hooks/useApp.js';
-import { useAnnounce, useAsk } from '../../hooks/useFeedback.js';
+import { useDeletePhoto } from '../../hooks/useDeletePhoto.js';
 import { useGoBack } from '../../hooks/useGoBack.js';
 import { usePhotosOn } from '../../hooks/usePhotosOn.js';
 import { useT } from '../../hooks/useT.js';
 import { formatDate } from '../../i18n/formatDate.js';
-import { deletePhoto } from '../../services/photos.js';
 import { EmptyState } from '../common/EmptyState.js';
 import { Pager } from '../common/Pager.js';
 import { Screen } from '../common/Screen.js';
@@ -16,32 +14,19 @@ import { ViewerFooter } from './ViewerFooter.js';
 // Pages through the photos of one day, starting at `opened`.
 export function PhotoViewer({ opened }) {
   const t = useT();
-  const app = useApp();
-  const ask = useAsk();
-  const announce = useAnnounce();
   const goBack = useGoBack();
   const { width } = useWindowDimensions();
   const photos = usePhotosOn(opened.date);
   const [shownId, setShownId] = useState(opened.id);
   const photo = photos.find(({ id }) => id === shownId) ?? photos[0];
   const index = photos.indexOf(photo);
-  const title = formatDate(opened.date, 'long', t);
+  const title = formatDate(opened.date, 'shortWithYear', t);
 
   const turn = (step) => setShownId(photos[index + step]?.id);
 
-  async function confirmDelete() {
-    const confirmed = await ask({
-      icon: 'trash-outline',
-      title: t('photo.delete.title'),
-      message: photo.cameraRollId ? t('photo.delete.copyStays') : t('photo.delete.onlyCopy'),
-      actions: [{ label: t('photo.delete.action'), danger: true }],
-    });
-    if (!confirmed) return;
-    if (photos.length === 1) goBack();
-    else turn(photos[index + 1] ? 1 : -1);
-    announce(t('photo.delete.done'));
-    await deletePhoto(app, photo.id);
-  }
+  const confirmDelete = useDeletePhoto(() =>
+    photos.length === 1 ? goBack() : turn(photos[index + 1] ? 1 : -1),
+  );
 
   if (!photo) {
     return (
@@ -64,7 +49,11 @@ export function PhotoViewer({ opened }) {
     <Screen
       title={title}
       scrolls={false}
-      headerAction={{ icon: 'trash-outline', label: t('common.delete'), onPress: confirmDelete }}
+      headerAction={{
+        icon: 'trash-outline',
+        label: t('common.delete'),
+        onPress: () => confirmDelete(photo),
+      }}
     >
       <Pager
         width={width}

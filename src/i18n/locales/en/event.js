@@ -23,7 +23,8 @@ export default {
     name: 'Name',
     nameExample: 'e.g. Hospital',
     mark: 'Mark',
-    markHint: 'One or two characters for the calendar. Left empty, it is the name’s first.',
+    markHint:
+      'One or two characters, shown on the calendar. If empty, the name’s first character is used.',
     delete: {
       title: 'Delete “{{name}}”?',
       unused: 'No event uses this type.',

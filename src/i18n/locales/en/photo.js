@@ -45,6 +45,7 @@ export default {
   unreadable: 'This photo’s file could not be opened.',
   delete: {
     action: 'Delete photo',
+    numbered: 'Delete photo {{number}}',
     title: 'Delete this photo?',
     copyStays: 'It is removed from this app only. The camera roll copy stays.',
     onlyCopy:

@@ -45,6 +45,7 @@ export default {
   unreadable: 'この写真のファイルを開けませんでした。',
   delete: {
     action: '写真を削除',
+    numbered: '{{number}}枚目の写真を削除',
     title: 'この写真を削除しますか？',
     copyStays: 'アプリからのみ削除されます。カメラロールの写真は残ります。',
     onlyCopy: 'この写真はカメラロールに保存されていません。削除すると元に戻せません。',
