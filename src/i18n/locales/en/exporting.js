@@ -1,1 +1,35 @@
-export default {};
+export default {
+  title: 'Export',
+  calendar: {
+    title: 'Calendar (.ics)',
+    about: 'All-day events for another calendar app',
+    include: 'Include',
+    action: 'Export calendar',
+    hint: 'Repeats allow for holidays and breaks until the end of {{year}}. Later changes here need a new export.',
+    empty: 'Once your calendar has fixed events, events or birthdays, you can export them here.',
+  },
+  kinds: {
+    garbage: 'Garbage',
+    duty: 'Duty',
+    event: 'Events',
+    leave: 'Paid leave',
+    companyHoliday: 'Company holidays',
+    birthday: 'Birthdays',
+    todo: 'To-dos due',
+  },
+  leave: {
+    title: 'Paid leave (.csv)',
+    about: 'A row for each day, for Excel or another spreadsheet',
+    year: 'Fiscal year',
+    action: 'Export leave',
+    empty: 'Once you have marked a day as paid leave, you can export its year here.',
+  },
+  done: 'File made: {{name}}',
+  errors: {
+    nothing: 'There is nothing to export. Include something that has dates.',
+    failed: 'The file could not be made. Check that this device has free space, then try again.',
+  },
+  birthdayOf: 'Birthday: {{name}}',
+  companyHoliday: 'Company holiday',
+  columns: { date: 'Date', weekday: 'Weekday', length: 'Length', days: 'Days', note: 'Note' },
+};

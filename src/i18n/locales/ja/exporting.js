@@ -1,1 +1,35 @@
-export default {};
+export default {
+  title: '書き出し',
+  calendar: {
+    title: 'カレンダー（.ics）',
+    about: 'ほかのカレンダーアプリで使える終日の予定',
+    include: '含めるもの',
+    action: 'カレンダーを書き出す',
+    hint: '繰り返しの予定には、{{year}}年末までの祝日や休みを反映します。予定を変更したときは、もう一度書き出してください。',
+    empty: '定期予定や予定、誕生日を登録すると、ここから書き出せます。',
+  },
+  kinds: {
+    garbage: 'ごみ',
+    duty: '当番',
+    event: '予定',
+    leave: '有給休暇',
+    companyHoliday: '会社の休日',
+    birthday: '誕生日',
+    todo: 'やることの期限',
+  },
+  leave: {
+    title: '有給休暇（.csv）',
+    about: 'Excelなどで開ける、1日1行の一覧',
+    year: '年度',
+    action: '有給休暇を書き出す',
+    empty: '有給休暇を登録すると、ここから年度ごとに書き出せます。',
+  },
+  done: '{{name}} を作成しました',
+  errors: {
+    nothing: '書き出す予定がありません。日付のあるものを選んでください。',
+    failed: 'ファイルを作成できませんでした。端末の空き容量を確認して、もう一度お試しください。',
+  },
+  birthdayOf: '{{name}}の誕生日',
+  companyHoliday: '会社の休日',
+  columns: { date: '日付', weekday: '曜日', length: '区分', days: '日数', note: 'メモ' },
+};

@@ -1,0 +1,14 @@
+import { CalendarExport } from '../../src/components/backup/CalendarExport.js';
+import { LeaveExport } from '../../src/components/backup/LeaveExport.js';
+import { Screen } from '../../src/components/common/Screen.js';
+import { useT } from '../../src/hooks/useT.js';
+
+export default function ExportRoute() {
+  const t = useT();
+  return (
+    <Screen title={t('exporting.title')}>
+      <CalendarExport />
+      <LeaveExport />
+    </Screen>
+  );
+}

@@ -1,0 +1,40 @@
+import { useState } from 'react';
+import { useAnnounce } from '../../hooks/useFeedback.js';
+import { useT } from '../../hooks/useT.js';
+import { AppText } from '../common/AppText.js';
+import { Button } from '../common/Button.js';
+import { Card } from '../common/Card.js';
+import { Row } from '../common/Row.js';
+import { Section } from '../common/Section.js';
+
+// `heading` is a Row's props. An `emptyMessage` takes the place of the choices and the button.
+export function ExportCard({ heading, hint, emptyMessage, actionLabel, onExport, children }) {
+  const t = useT();
+  const announce = useAnnounce();
+  const [error, setError] = useState();
+
+  async function exportFile() {
+    setError(undefined);
+    const { name, error: failure } = await onExport();
+    if (name) announce(t('exporting.done', { name }));
+    else setError(failure);
+  }
+
+  return (
+    <Section hint={!emptyMessage && hint} error={error}>
+      <Card padded>
+        <Row {...heading} />
+        {emptyMessage ? (
+          <AppText size="small" colour="secondary">
+            {emptyMessage}
+          </AppText>
+        ) : (
+          <>
+            {children}
+            <Button kind="outline" icon="share-outline" label={actionLabel} onPress={exportFile} />
+          </>
+        )}
+      </Card>
+    </Section>
+  );
+}

@@ -1,0 +1,53 @@
+import { useMemo, useState } from 'react';
+import { fiscalYearName, fiscalYearOf, fiscalYearSpan } from '../../calendar/fiscalYear.js';
+import { FIXED_LOOKS } from '../../calendar/itemLook.js';
+import { joinDetails } from '../../calendar/itemText.js';
+import { useApp, useData, useToday } from '../../hooks/useApp.js';
+import { useT } from '../../hooks/useT.js';
+import { exportLeave, leaveByFiscalYear } from '../../services/exporting.js';
+import { sumOf } from '../../utils/sumOf.js';
+import { ChoiceRow } from '../common/ChoiceRow.js';
+import { ExportCard } from './ExportCard.js';
+
+export function LeaveExport() {
+  const t = useT();
+  const app = useApp();
+  const data = useData((all) => all);
+  const { fiscalStartMonth } = data.settings;
+  const years = useMemo(() => leaveByFiscalYear(data), [data]);
+  const [wanted, setWanted] = useState(fiscalYearOf(useToday(), fiscalStartMonth));
+
+  const options = [...years].reverse().map(([year, leaveDays]) => ({
+    value: year,
+    label: fiscalYearName(year, t),
+    detail: joinDetails(
+      [
+        fiscalYearSpan(year, fiscalStartMonth, t),
+        t('leave.days', { count: sumOf(leaveDays, 'amount') }),
+      ],
+      t,
+    ),
+  }));
+  const chosen = options.find(({ value }) => value === wanted) ?? options[0];
+
+  return (
+    <ExportCard
+      heading={{
+        look: FIXED_LOOKS.leave,
+        title: t('exporting.leave.title'),
+        detail: t('exporting.leave.about'),
+      }}
+      emptyMessage={!chosen && t('exporting.leave.empty')}
+      actionLabel={t('exporting.leave.action')}
+      onExport={() => exportLeave(app, chosen.value)}
+    >
+      <ChoiceRow
+        title={t('exporting.leave.year')}
+        detail={chosen?.detail}
+        options={options}
+        value={chosen?.value}
+        onChange={setWanted}
+      />
+    </ExportCard>
+  );
+}

@@ -1,0 +1,41 @@
+import ICAL from 'ical.js';
+import { addDays } from '../../utils/dates.js';
+
+// iCalendar has no way to write other control characters, and a bare CR could start a new line.
+const writable = (value) => value.replace(/\r\n?/g, '\n').replace(/[\0-\x08\x0B-\x1F\x7F]/g, '');
+
+// Properties in jCal, the JSON form of iCalendar that ical.js escapes and folds.
+const text = (name, value) => [name, {}, 'text', writable(value)];
+const day = (name, date) => [name, {}, 'date', date];
+
+const eventOf = ({ id, title, detail, start, rule, skipped = [], added = [] }, stamp) => [
+  'vevent',
+  [
+    text('uid', `${id}@tsukimekuri`),
+    ['dtstamp', {}, 'date-time', stamp],
+    day('dtstart', start),
+    day('dtend', addDays(start, 1)),
+    ...(rule ? [['rrule', {}, 'recur', rule]] : []),
+    ...skipped.map((date) => day('exdate', date)),
+    ...added.map((date) => day('rdate', date)),
+    text('summary', title),
+    ...(detail ? [text('description', detail)] : []),
+    // A garbage day does not make anyone busy.
+    text('transp', 'TRANSPARENT'),
+  ],
+  [],
+];
+
+// Writes `{ id, title, detail, start, rule, skipped, added }` entries as all-day events.
+export function writeIcs(entries, { name, now }) {
+  const stamp = `${now.toISOString().slice(0, 19)}Z`;
+  return ICAL.stringify([
+    'vcalendar',
+    [
+      text('version', '2.0'),
+      text('prodid', '-//Tsukimekuri//Calendar//EN'),
+      ['x-wr-calname', {}, 'unknown', name],
+    ],
+    entries.map((entry) => eventOf(entry, stamp)),
+  ]);
+}

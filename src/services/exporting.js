@@ -1,0 +1,71 @@
+import { fiscalYearOf } from '../calendar/fiscalYear.js';
+import { calendarEntries } from '../formats/export/calendarEntries.js';
+import { groupInto, sortedBy } from '../utils/collections.js';
+import { translatorOf } from './settings.js';
+import { shareFile } from './shareFile.js';
+import { problem } from './validation.js';
+
+// National holidays are left out, as every calendar app has its own.
+const RECORDS_OF = {
+  garbage: ({ rules }) => rules.all().filter(({ kind }) => kind === 'garbage'),
+  duty: ({ rules }) => rules.all().filter(({ kind }) => kind === 'duty'),
+  event: ({ events, eventTypes }) => events.all().filter(({ typeId }) => eventTypes.get(typeId)),
+  leave: ({ leave }) => leave.all(),
+  companyHoliday: ({ companyHolidays }) => companyHolidays.all(),
+  birthday: ({ birthdays }) => birthdays.all(),
+  todo: ({ todos }) => todos.all().filter(({ done, due }) => !done && due),
+};
+
+export const exportableKinds = (data) =>
+  Object.keys(RECORDS_OF).filter((kind) => RECORDS_OF[kind](data).length > 0);
+
+// The leave of each fiscal year that has any, in date order.
+export const leaveByFiscalYear = ({ leave, settings }) =>
+  groupInto(
+    sortedBy(leave.all(), ({ date }) => date),
+    ({ date }) => fiscalYearOf(date, settings.fiscalStartMonth),
+  );
+
+// Gives `{ name }` or `{ error }`.
+async function shareText(app, name, mimeType, write) {
+  try {
+    const bytes = new TextEncoder().encode(await write());
+    await shareFile(app, name, mimeType, (file) => file.write(bytes));
+    return { name };
+  } catch {
+    return { error: problem('exporting.errors.failed') };
+  }
+}
+
+export async function exportCalendar(app, kinds = Object.keys(RECORDS_OF)) {
+  const state = app.store.getState();
+  const { data, today } = state;
+  const t = translatorOf(state);
+  const items = kinds.flatMap((kind) =>
+    RECORDS_OF[kind](data).map((record) => ({
+      kind,
+      record,
+      type: data.eventTypes.get(record.typeId),
+    })),
+  );
+  const entries = calendarEntries(items, { data, today, t });
+  // A calendar file must hold at least one event.
+  if (entries.length === 0) return { error: problem('exporting.errors.nothing') };
+
+  return shareText(app, `tsukimekuri-${today}.ics`, 'text/calendar', async () => {
+    const { writeIcs } = await import('../formats/export/writeIcs.js');
+    const ordered = sortedBy(
+      entries,
+      ({ start }) => start,
+      ({ id }) => id,
+    );
+    return writeIcs(ordered, { name: t('common.appName'), now: new Date() });
+  });
+}
+
+export const exportLeave = (app, year) =>
+  shareText(app, `tsukimekuri-leave-FY${year}.csv`, 'text/csv', async () => {
+    const { writeLeaveCsv } = await import('../formats/export/writeLeaveCsv.js');
+    const state = app.store.getState();
+    return writeLeaveCsv(leaveByFiscalYear(state.data).get(year) ?? [], translatorOf(state));
+  });
