@@ -1,1 +1,82 @@
-export default {};
+export default {
+  title: 'Backup and restore',
+  last: {
+    label: 'Last backup made',
+    never: 'None yet',
+    why: 'Your records are only on this device. A backup brings them back if it is lost or replaced.',
+  },
+  create: {
+    label: 'Back up',
+    about: 'Everything goes into one file: your calendar, to-dos, memos and settings.',
+    withPhotos: 'Include photos',
+    photoCount_one: '{{count}} photo',
+    photoCount_other: '{{count}} photos',
+    action: 'Create backup',
+    working: 'Creating the backup…',
+    hint: 'The file has no password, so keep it somewhere private.',
+    done: 'Backup file made',
+    keep: 'Check that {{name}} arrived where you sent it, and keep a copy off this device.',
+  },
+  missingPhotos_one:
+    'The picture of {{count}} photo was missing. Its date and caption are included.',
+  missingPhotos_other:
+    'The pictures of {{count}} photos were missing. Their dates and captions are included.',
+  choose: {
+    label: 'Restore from a backup',
+    about:
+      'Choose a backup from any phone or browser. You will see what it holds before anything changes.',
+    action: 'Choose file',
+    working: 'Checking the file…',
+  },
+  preview: {
+    title: 'Restore a backup',
+    made: 'Made {{time}}',
+    checked: 'Checked and complete',
+    now: 'Now',
+    inBackup: 'Backup',
+    comparison: '{{kind}}: {{now}} now, {{restored}} in the backup',
+    replaces: 'This replaces what is on this device',
+    replacesAll:
+      'Records, photos and settings go back to those in the backup. It cannot be undone.',
+    keepsPhotos:
+      'Records and settings go back to those in the backup. It cannot be undone. The backup has no photos, so those on this device stay.',
+  },
+  kinds: {
+    rules: 'Fixed events',
+    eventTypes: 'Event types',
+    events: 'Events',
+    photos: 'Photos',
+    leave: 'Paid leave',
+    companyHolidays: 'Company holidays',
+    birthdays: 'Birthdays',
+    todos: 'To-dos',
+    memos: 'Memos',
+  },
+  restore: {
+    action: 'Restore',
+    working: 'Restoring…',
+    done: 'Backup restored',
+    back: 'Your records from {{time}} are back.',
+  },
+  keepOpen: 'Keep this screen open until it finishes.',
+  percent: '{{percent}}%',
+  refusals: {
+    foreign:
+      'This is not a Tsukimekuri backup. Choose a zip file whose name starts with “tsukimekuri”.',
+    cutOff: 'This file is incomplete. Copy or download it again, or choose another backup.',
+    damaged: 'This backup is damaged. Copy or download it again, or choose another one.',
+    repacked:
+      'This zip has a password or an unusual compression. Unzip it, then zip it again in the ordinary way.',
+    newer: 'This backup is from a newer version. Update Tsukimekuri, then try again.',
+    tooLarge: 'This file is too large to be a Tsukimekuri backup, or unpacks to too much.',
+    tooManyPhotos:
+      'Your photos do not fit in one backup, which holds up to 4 GB. Turn off “Include photos”, or delete some from the app.',
+    tooMuchText: 'Your records are over the 64 MB that a backup holds. Shorten your longest memo.',
+  },
+  failures: {
+    create: 'The backup could not be made. Check that this device has free space, then try again.',
+    read: 'The file could not be read. Check that it has downloaded and that this device has free space.',
+    restore:
+      'The backup could not be restored, and nothing was changed. Check that this device has free space, then try again.',
+  },
+};

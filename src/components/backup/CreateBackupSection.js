@@ -1,0 +1,65 @@
+import { useState } from 'react';
+import { useApp, useData } from '../../hooks/useApp.js';
+import { useAnnounce } from '../../hooks/useFeedback.js';
+import { useT } from '../../hooks/useT.js';
+import { createBackup } from '../../services/backup.js';
+import { AppText } from '../common/AppText.js';
+import { Button } from '../common/Button.js';
+import { Card } from '../common/Card.js';
+import { Notice } from '../common/Notice.js';
+import { Section } from '../common/Section.js';
+import { SwitchRow } from '../common/SwitchRow.js';
+import { JobProgress } from './JobProgress.js';
+
+// `job` comes from useJob.
+export function CreateBackupSection({ job: { running, run } }) {
+  const t = useT();
+  const app = useApp();
+  const announce = useAnnounce();
+  const photoCount = useData((data) => data.photos.size);
+  const [withPhotos, setWithPhotos] = useState(true);
+  const [{ name, missingPhotoCount, error }, setResult] = useState({});
+
+  async function create() {
+    setResult({});
+    const result = await run('create', (watcher) => createBackup(app, { withPhotos }, watcher));
+    setResult(result);
+    if (result.name) announce(t('backup.create.done'));
+  }
+
+  return (
+    <Section label={t('backup.create.label')} hint={t('backup.create.hint')} error={error}>
+      <Card padded>
+        <AppText size="small">{t('backup.create.about')}</AppText>
+        {photoCount > 0 && (
+          <SwitchRow
+            look={{ icon: 'images' }}
+            title={t('backup.create.withPhotos')}
+            detail={t('backup.create.photoCount', { count: photoCount })}
+            value={withPhotos}
+            onChange={setWithPhotos}
+            disabled={running !== null}
+          />
+        )}
+        {running?.name === 'create' ? (
+          <JobProgress label={t('backup.create.working')} running={running} />
+        ) : (
+          <Button
+            large
+            icon="archive-outline"
+            label={t('backup.create.action')}
+            disabled={running !== null}
+            onPress={create}
+          />
+        )}
+        {name && <Notice message={t('backup.create.keep', { name })} />}
+        {missingPhotoCount > 0 && (
+          <Notice
+            tone="warning"
+            message={t('backup.missingPhotos', { count: missingPhotoCount })}
+          />
+        )}
+      </Card>
+    </Section>
+  );
+}

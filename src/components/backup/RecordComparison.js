@@ -1,0 +1,78 @@
+import { StyleSheet, View } from 'react-native';
+import { useData } from '../../hooks/useApp.js';
+import { useT } from '../../hooks/useT.js';
+import { GAP } from '../../theme/tokens.js';
+import { AppText } from '../common/AppText.js';
+import { RowGroup } from '../common/RowGroup.js';
+
+const COUNTED_KINDS = [
+  'rules',
+  'eventTypes',
+  'events',
+  'photos',
+  'leave',
+  'companyHolidays',
+  'birthdays',
+  'todos',
+  'memos',
+];
+
+// How many records of each kind are here now, beside how many the backup holds.
+export function RecordComparison({ contents: { records, withPhotos } }) {
+  const t = useT();
+  const data = useData((all) => all);
+  const lines = COUNTED_KINDS.filter((kind) => withPhotos || kind !== 'photos').map((kind) => ({
+    kind: t(`backup.kinds.${kind}`),
+    now: data[kind].size,
+    restored: records[kind].length,
+  }));
+
+  return (
+    <RowGroup>
+      <View aria-hidden style={styles.line}>
+        <View style={styles.kind} />
+        {[t('backup.preview.now'), t('backup.preview.inBackup')].map((heading) => (
+          <AppText
+            key={heading}
+            size="caption"
+            weight="bold"
+            colour="secondary"
+            style={styles.count}
+          >
+            {heading}
+          </AppText>
+        ))}
+      </View>
+      {lines.map(({ kind, now, restored }) => (
+        <View
+          key={kind}
+          accessible
+          role="group"
+          aria-label={t('backup.preview.comparison', { kind, now, restored })}
+          style={styles.line}
+        >
+          <AppText size="small" style={styles.kind}>
+            {kind}
+          </AppText>
+          <AppText size="small" colour="secondary" style={styles.count}>
+            {now}
+          </AppText>
+          <AppText
+            size="small"
+            weight="bold"
+            colour={restored < now ? 'orange' : 'ink'}
+            style={styles.count}
+          >
+            {restored}
+          </AppText>
+        </View>
+      ))}
+    </RowGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', paddingVertical: GAP.small },
+  kind: { flex: 2 },
+  count: { flex: 1, textAlign: 'right', fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,77 @@
+import { useState } from 'react';
+import { useApp } from '../../hooks/useApp.js';
+import { useAnnounce } from '../../hooks/useFeedback.js';
+import { useJob } from '../../hooks/useJob.js';
+import { useT } from '../../hooks/useT.js';
+import { formatInstant } from '../../i18n/formatDate.js';
+import { restoreBackup } from '../../services/restore.js';
+import { translatorOf } from '../../services/settings.js';
+import { Button } from '../common/Button.js';
+import { Card } from '../common/Card.js';
+import { Notice } from '../common/Notice.js';
+import { Row } from '../common/Row.js';
+import { RowGroup } from '../common/RowGroup.js';
+import { Screen } from '../common/Screen.js';
+import { Section } from '../common/Section.js';
+import { JobProgress } from './JobProgress.js';
+import { RecordComparison } from './RecordComparison.js';
+
+// `backup` comes from chooseBackup.
+export function RestorePreview({ backup, onRestored, onCancel }) {
+  const t = useT();
+  const app = useApp();
+  const announce = useAnnounce();
+  const { running, run } = useJob();
+  const [error, setError] = useState();
+  const { createdAt, withPhotos, missingPhotos } = backup.contents;
+
+  async function restore() {
+    setError(undefined);
+    const result = await run('restore', (watcher) => restoreBackup(app, backup, watcher));
+    setError(result.error);
+    if (!result.restored) return;
+    // The backup may have brought another language.
+    announce(translatorOf(app.store.getState())('backup.restore.done'));
+    onRestored();
+  }
+
+  return (
+    <Screen
+      title={t('backup.preview.title')}
+      mainAction={{
+        kind: 'danger',
+        label: t('backup.restore.action'),
+        disabled: running !== null,
+        onPress: restore,
+      }}
+    >
+      <Section label={t('backup.preview.checked')} error={error}>
+        <RowGroup>
+          <Row
+            look={{ icon: 'shield-checkmark', colour: 'green' }}
+            title={t('backup.preview.made', { time: formatInstant(createdAt, t) })}
+            detail={backup.name}
+          />
+        </RowGroup>
+      </Section>
+      {running ? (
+        <Card padded>
+          <JobProgress label={t('backup.restore.working')} running={running} />
+        </Card>
+      ) : (
+        <>
+          <Notice
+            tone="warning"
+            title={t('backup.preview.replaces')}
+            message={t(withPhotos ? 'backup.preview.replacesAll' : 'backup.preview.keepsPhotos')}
+          />
+          <RecordComparison contents={backup.contents} />
+          {missingPhotos.length > 0 && (
+            <Notice message={t('backup.missingPhotos', { count: missingPhotos.length })} />
+          )}
+          <Button kind="quiet" label={t('common.cancel')} onPress={onCancel} />
+        </>
+      )}
+    </Screen>
+  );
+}

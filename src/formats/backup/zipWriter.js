@@ -1,0 +1,46 @@
+import { Zip, ZipDeflate, ZipPassThrough } from 'fflate';
+
+const PIECE_BYTES = 256 * 1024;
+// Header, data descriptor and directory record. The name is in two of them.
+const ENTRY_OVERHEAD_BYTES = 30 + 16 + 46;
+const END_RECORD_BYTES = 22;
+
+// The size of a zip of these `{ name, size }` entries, when none of them is compressed.
+export const zipSizeOf = (entries) =>
+  entries.reduce(
+    (total, { name, size }) => total + ENTRY_OVERHEAD_BYTES + 2 * name.length + size,
+    END_RECORD_BYTES,
+  );
+
+// Hands each piece to `file.write` as soon as it is made, and awaits `advance(byteCount)` after it.
+export function createZipWriter(file, advance) {
+  const made = [];
+  const zip = new Zip((error, bytes) => made.push({ error, bytes }));
+
+  async function drain() {
+    for (const { error, bytes } of made.splice(0)) {
+      if (error) throw error;
+      if (bytes.length > 0) await file.write(bytes);
+    }
+  }
+
+  return {
+    async add(name, bytes, { compress = false } = {}) {
+      const entry = compress ? new ZipDeflate(name) : new ZipPassThrough(name);
+      zip.add(entry);
+      let offset = 0;
+      do {
+        const piece = bytes.subarray(offset, offset + PIECE_BYTES);
+        offset += piece.length;
+        entry.push(piece, offset === bytes.length);
+        await drain();
+        await advance(piece.length);
+      } while (offset < bytes.length);
+    },
+
+    async end() {
+      zip.end();
+      await drain();
+    },
+  };
+}

@@ -1,0 +1,53 @@
+import { setting } from '../store/changes.js';
+import { FORMAT } from '../store/schemas/index.js';
+import { localDate, localTime } from '../utils/dates.js';
+import { loadBackupFormat, runBackupJob } from './backupJob.js';
+import { areSoundRecords, photosToBackUp, recordsToBackUp } from './backupRecords.js';
+import { shareFile } from './shareFile.js';
+
+// The time and the suffix keep one backup from being saved over a fuller one.
+function backupName(now, withPhotos) {
+  const time = localTime(now).replace(':', '');
+  return `tsukimekuri-${localDate(now)}-${time}${withPhotos ? '' : '-no-photos'}.zip`;
+}
+
+async function findPhotoFiles({ photoFiles }, photos, progress) {
+  const found = [];
+  const missing = [];
+  for (const { photo, fileName } of photos) {
+    const size = await photoFiles.size(photo.fileName);
+    if (size === null) missing.push(fileName);
+    else found.push({ fileName, size, read: () => photoFiles.read(photo.fileName) });
+    await progress.advance(0);
+  }
+  return { found, missing };
+}
+
+async function fillBackup({ store, device }, file, { createdAt, withPhotos }, progress) {
+  const { writeBackup } = await loadBackupFormat();
+  const data = store.data();
+  const photos = withPhotos ? photosToBackUp(data) : [];
+  const { found, missing } = await findPhotoFiles(device, photos, progress);
+  const records = {
+    ...recordsToBackUp(data),
+    photos: photos.map(({ photo, fileName }) => ({ ...photo, fileName })),
+  };
+  const contents = { format: FORMAT, createdAt, withPhotos, missingPhotos: missing, records };
+  if (!areSoundRecords(contents)) throw new Error('These records could not be restored');
+
+  await writeBackup(file, contents, found, progress);
+  return { missingPhotoCount: missing.length };
+}
+
+// Gives `{ name, missingPhotoCount }`. The share sheet does not say whether the file was kept.
+export const createBackup = (app, { withPhotos = true } = {}, watcher) =>
+  runBackupJob(watcher, 'backup.failures.create', async (progress) => {
+    const now = new Date();
+    const createdAt = now.toISOString();
+    const name = backupName(now, withPhotos);
+    const result = await shareFile(app, name, 'application/zip', (file) =>
+      app.store.exclusively(() => fillBackup(app, file, { createdAt, withPhotos }, progress)),
+    );
+    app.store.commit([setting('lastBackupAt', createdAt)]);
+    return { name, ...result };
+  });

@@ -1,0 +1,67 @@
+// Which records go into a backup, which may come out of one, and what a restore changes.
+
+import { drop, put, setting } from '../store/changes.js';
+import { isValidRecord, keyOf, KINDS } from '../store/schemas/index.js';
+import { groupInto, sortedBy } from '../utils/collections.js';
+import { MAX_PHOTOS_A_DAY } from './photos.js';
+
+const DEVICE_SETTINGS = ['lastBackupAt', 'pendingPhotoDate'];
+
+const belongsToDevice = (kind, record) =>
+  kind === 'preferences' && DEVICE_SETTINGS.includes(record.name);
+
+const areUnique = (values) => new Set(values).size === values.length;
+
+const daysOf = (photos) => [...groupInto(photos, ({ date }) => date).values()];
+
+export const renamedFile = (fileName, stem) => `${stem}.${fileName.split('.')[1]}`;
+
+// Each photo with its file's name in the backup, which tells its day to someone who unzips it.
+export const photosToBackUp = (data) =>
+  daysOf(sortedBy(data.photos.all(), ({ takenAt }) => takenAt)).flatMap((day) =>
+    day.map((photo, index) => ({
+      photo,
+      fileName: renamedFile(photo.fileName, `${photo.date}_${index + 1}`),
+    })),
+  );
+
+export const recordsToBackUp = (data) =>
+  Object.fromEntries(
+    Object.keys(KINDS).map((kind) => [
+      kind,
+      data[kind].all().filter((record) => !belongsToDevice(kind, record)),
+    ]),
+  );
+
+const isSoundTable = ([kind, records]) =>
+  Object.hasOwn(KINDS, kind) &&
+  records.every((record) => isValidRecord(kind, record)) &&
+  areUnique(records.map((record) => keyOf(kind, record)));
+
+export const areSoundRecords = ({ records, withPhotos }) =>
+  Object.keys(KINDS).every((kind) => kind in records) &&
+  Object.entries(records).every(isSoundTable) &&
+  (withPhotos || records.photos.length === 0) &&
+  areUnique(records.photos.map(({ fileName }) => fileName)) &&
+  daysOf(records.photos).every((day) => day.length <= MAX_PHOTOS_A_DAY);
+
+function replacementOf(kind, present, restored) {
+  const isReplaced = (record) => !belongsToDevice(kind, record);
+  const puts = restored.filter(isReplaced).map((record) => put(kind, record));
+  const restoredKeys = new Set(puts.map(({ key }) => key));
+  const drops = present.filter(isReplaced).map((record) => drop(kind, keyOf(kind, record)));
+  return [...drops.filter(({ key }) => !restoredKeys.has(key)), ...puts];
+}
+
+export function changesToRestore(data, { records, withPhotos, createdAt }) {
+  // Text that was set aside here may be in no backup at all.
+  const keptKinds = withPhotos ? ['setAside'] : ['setAside', 'photos'];
+  const { reportErrors, lastBackupAt } = data.settings;
+  return [
+    ...Object.keys(KINDS).flatMap((kind) =>
+      replacementOf(kind, keptKinds.includes(kind) ? [] : data[kind].all(), records[kind]),
+    ),
+    ...(reportErrors ? [] : [setting('reportErrors', false)]),
+    ...(createdAt > (lastBackupAt ?? '') ? [setting('lastBackupAt', createdAt)] : []),
+  ];
+}

@@ -1,0 +1,73 @@
+import { refuseUnless } from '../formats/backup/refusal.js';
+import { FORMAT } from '../store/schemas/index.js';
+import { loadBackupFormat, runBackupJob } from './backupJob.js';
+import { areSoundRecords, changesToRestore, renamedFile } from './backupRecords.js';
+import { removeStrayPhotoFiles } from './strayPhotoFiles.js';
+
+async function check(file, progress) {
+  const { openBackup } = await loadBackupFormat();
+  const { contents, readPhotos } = await openBackup(file, FORMAT, progress);
+  refuseUnless(areSoundRecords(contents), 'damaged');
+
+  const missing = new Set(contents.missingPhotos);
+  const fileNames = contents.records.photos
+    .map(({ fileName }) => fileName)
+    .filter((fileName) => !missing.has(fileName));
+  await readPhotos(fileNames, progress);
+  return { name: file.name, close: file.close, contents, fileNames, readPhotos };
+}
+
+// Opens the picker and checks every byte of the choice. Gives `{ backup }`, which holds its
+// file open until `backup.close()`.
+export const chooseBackup = ({ device }, watcher) =>
+  runBackupJob(watcher, 'backup.failures.read', async (progress) => {
+    const file = await device.files.pick();
+    if (!file) return { cancelled: true };
+    try {
+      return { backup: await check(file, progress) };
+    } catch (error) {
+      await file.close();
+      throw error;
+    }
+  });
+
+// Photos go beside the present ones under new names, so the one commit is the only moment at
+// which anything changes. `touched` gathers every file that may be left without a record.
+async function replaceData({ store, device }, backup, progress, touched) {
+  const { contents, fileNames, readPhotos } = backup;
+  const freshName = (fileName) => renamedFile(fileName, device.newId());
+  const written = new Map();
+  await readPhotos(fileNames, progress, (fileName, bytes) => {
+    written.set(fileName, freshName(fileName));
+    touched.push(written.get(fileName));
+    return device.photoFiles.write(written.get(fileName), bytes);
+  });
+  // The last chance to cancel.
+  await progress.advance(0);
+
+  const data = store.data();
+  const photos = contents.records.photos.map((photo) => ({
+    ...photo,
+    // This device may still have a file that was missing from the backup.
+    fileName:
+      written.get(photo.fileName) ??
+      data.photos.get(photo.id)?.fileName ??
+      freshName(photo.fileName),
+  }));
+  for (const { fileName } of data.photos.all()) touched.push(fileName);
+  const records = { ...contents.records, photos };
+  await store.commitDurably(changesToRestore(data, { ...contents, records }));
+}
+
+// All or nothing. Gives `{ restored }`.
+export const restoreBackup = (app, backup, watcher) =>
+  runBackupJob(watcher, 'backup.failures.restore', async (progress) => {
+    const touched = [];
+    try {
+      await app.store.exclusively(() => replaceData(app, backup, progress, touched));
+      return { restored: true };
+    } finally {
+      // What cannot be removed now is swept at the next start.
+      await removeStrayPhotoFiles(app, touched).catch(() => {});
+    }
+  });

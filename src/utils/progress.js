@@ -1,0 +1,27 @@
+// Long enough to get work done, and short enough for a tap to feel answered.
+const WORK_MS = 50;
+
+// File calls on a phone answer without leaving the JavaScript thread, so long work must pause
+// by itself for the screen to paint and take taps. `advance` does that, and throws once aborted.
+export function createProgress({ signal, onProgress } = {}) {
+  let done = 0;
+  let total = 0;
+  let resumedAt = Date.now();
+
+  return {
+    expect(amount) {
+      done = 0;
+      total = amount;
+    },
+
+    async advance(amount) {
+      done += amount;
+      if (Math.abs(Date.now() - resumedAt) >= WORK_MS) {
+        onProgress?.(total === 0 ? 0 : done / total);
+        await new Promise((resolve) => setTimeout(resolve));
+        resumedAt = Date.now();
+      }
+      if (signal?.aborted) throw new Error('The work was cancelled');
+    },
+  };
+}

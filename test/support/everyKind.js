@@ -1,0 +1,38 @@
+import fc from 'fast-check';
+import { aBirthday, aDuty, aLeaveDay, anEvent, anEventType, aRule, aTodo } from './records.js';
+import { manyPhotos } from './backups.js';
+
+const AWKWARD = [
+  '👨‍👩‍👧',
+  '\0',
+  '"',
+  "'",
+  '\\',
+  '<b>&amp;</b>',
+  '{{name}}',
+  '$t(a)',
+  '\r\n',
+  '𠮷田',
+  '\uFEFF',
+];
+
+export const anyText = fc
+  .array(fc.oneof(fc.constantFrom(...AWKWARD, '\uD83D'), fc.string({ unit: 'binary' })))
+  .map((parts) => parts.join(''));
+
+// A record of every kind, with `text` in every text field, in the form that `changesOf` takes.
+export const everyKind = ({ text, schedule, photoCount }) => ({
+  rules: [aRule({ label: text, schedule }), aDuty({ label: text, mark: text })],
+  eventTypes: [anEventType({ id: 'type', name: text, mark: text })],
+  events: [anEvent({ typeId: 'type', note: text }), anEvent({ typeId: 'type', schedule })],
+  photos: manyPhotos(photoCount).map((photo) => ({ ...photo, caption: text, cameraRollId: text })),
+  companyHolidays: [{ date: '2027-08-13', name: text }],
+  holidayYears: [{ year: 2027, holidays: [{ date: '2027-01-01', name: text, nameJa: text }] }],
+  birthdays: [aBirthday({ name: text, relation: text, memo: text })],
+  leave: [aLeaveDay({ date: '2027-01-18', note: text })],
+  leaveGrants: [{ id: 'grant', date: '2026-10-01', days: 12, replaces: null }],
+  todos: [aTodo({ text })],
+  memos: [{ index: 1, title: text, body: text, updatedAt: '2027-01-01T00:00:00.000Z' }],
+  setAside: [{ id: 'todos/lost/1', kind: 'todos', key: 'lost', text }],
+  preferences: [{ name: 'weekStart', value: 1 }],
+});
