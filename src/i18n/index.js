@@ -24,8 +24,17 @@ i18n.init({
   postProcess: unmask.name,
 });
 
-const ENGLISH = i18n.getFixedT('en');
-const JAPANESE = i18n.getFixedT('ja');
+// A month asks for the same few words hundreds of times, and i18next looks each up afresh.
+const translator = (lng) =>
+  Object.assign(
+    remembering(i18n.getFixedT(lng), (key, values) =>
+      values ? key + JSON.stringify(values) : key,
+    ),
+    { lng },
+  );
+
+const ENGLISH = translator('en');
+const JAPANESE = translator('ja');
 
 // `t.lng` names the language of the function that this returns.
 export const translatorFor = (language) => (language === 'ja' ? JAPANESE : ENGLISH);

@@ -2,6 +2,15 @@ import { useRef } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { useApp } from '../../hooks/useApp.js';
 
+let lastPressed = null;
+
+// In a browser, a double click's second half lands on whatever its first half uncovered.
+function isStrayClick(event, control) {
+  if (event?.nativeEvent?.detail > 1 && control !== lastPressed) return true;
+  lastPressed = control;
+  return false;
+}
+
 // The base of every control. While an async `onPress` runs, further presses do nothing.
 // Anything but a button is a choice, and gives a haptic tick.
 export function Touchable({ role = 'button', onPress, disabled, style, ...props }) {
@@ -9,8 +18,8 @@ export function Touchable({ role = 'button', onPress, disabled, style, ...props 
   const running = useRef(false);
   const isChoice = role !== 'button';
 
-  async function press() {
-    if (running.current) return;
+  async function press(event) {
+    if (running.current || isStrayClick(event, running)) return;
     if (isChoice) device.hapticTick();
     const result = onPress();
     if (!result?.then) return;

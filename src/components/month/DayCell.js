@@ -3,7 +3,7 @@ import { Pressable, StyleSheet, Text, View } from 'react-native';
 import { useLook } from '../../hooks/useLook.js';
 import { WEIGHTS } from '../../theme/fonts.js';
 import { RADIUS, TYPE } from '../../theme/tokens.js';
-import { CELL_BORDER, fitCell, MARKER_GAP, NAME_LINE, NUMBER_SIZE } from './cellLayout.js';
+import { CELL_PADDING, fitCell, MARKER_GAP, NAME_LINE, NUMBER_SIZE } from './cellLayout.js';
 import { CellMarker } from './CellMarker.js';
 
 export const DayCell = memo(function DayCell({ ref, cell, size, inMonth, selected, onPress }) {
@@ -44,11 +44,16 @@ export const DayCell = memo(function DayCell({ ref, cell, size, inMonth, selecte
           {name}
         </Text>
       ))}
-      <View
-        style={[styles.markers, markerStyle === 'small' && styles.tight, !inMonth && styles.faded]}
-      >
+      <View style={[styles.markers, markerStyle === 'small' && styles.tight]}>
         {cell.markers.map((marker, index) => (
-          <CellMarker key={index} {...marker} markerStyle={markerStyle} />
+          <CellMarker
+            key={index}
+            icon={marker.icon}
+            mark={marker.mark}
+            colour={inMonth ? marker.colour : 'secondary'}
+            title={markerStyle === 'labelled' && marker.title}
+            markerStyle={markerStyle}
+          />
         ))}
       </View>
       {cell.hiddenCount > 0 && (
@@ -64,17 +69,17 @@ const styles = StyleSheet.create({
   cell: {
     flex: 1,
     alignItems: 'center',
-    paddingTop: CELL_BORDER,
+    paddingTop: CELL_PADDING,
     borderRadius: RADIUS.tile,
     userSelect: 'none',
   },
-  ring: { position: 'absolute', inset: 0, borderWidth: CELL_BORDER, borderRadius: RADIUS.tile },
+  ring: { position: 'absolute', inset: 0, borderWidth: 2, borderRadius: RADIUS.tile },
   number: {
     width: NUMBER_SIZE,
     height: NUMBER_SIZE,
     lineHeight: NUMBER_SIZE,
     borderRadius: NUMBER_SIZE / 2,
-    overflow: 'hidden',
+    position: 'static',
     textAlign: 'center',
   },
   inMonth: { ...WEIGHTS.semibold, fontSize: TYPE.small.fontSize },
@@ -88,6 +93,7 @@ const styles = StyleSheet.create({
     textAlign: 'center',
   },
   markers: {
+    position: 'static',
     width: '100%',
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -96,7 +102,6 @@ const styles = StyleSheet.create({
     paddingTop: MARKER_GAP,
   },
   tight: { flexWrap: 'nowrap', gap: 0.5, paddingTop: 0 },
-  faded: { filter: 'grayscale(0.7)' },
   more: {
     ...WEIGHTS.semibold,
     position: 'absolute',

@@ -31,6 +31,6 @@ const styles = StyleSheet.create({
   below: { flex: 4 },
   beside: { width: '30%', minWidth: 260, maxWidth: 400 },
   content: { paddingHorizontal: GAP.large, paddingVertical: GAP.medium },
-  header: { flexDirection: 'row', alignItems: 'center', gap: GAP.small, marginBottom: GAP.hair },
+  header: { flexDirection: 'row', alignItems: 'center', gap: GAP.small, marginBottom: GAP.small },
   words: { flex: 1 },
 });

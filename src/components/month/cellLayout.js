@@ -1,12 +1,12 @@
-export const CELL_BORDER = 2;
-export const NUMBER_SIZE = 22;
-export const NAME_LINE = 11;
+export const CELL_PADDING = 2;
+export const NUMBER_SIZE = 21;
+export const NAME_LINE = 10;
 export const MARKER_SIZE = 19;
-export const SMALL_MARKER_SIZE = 14;
+export const SMALL_MARKER_SIZE = 13;
 export const MARKER_GAP = 2;
 
 // The worst cell has two holiday names and a row of small markers.
-export const MIN_CELL_HEIGHT = NUMBER_SIZE + 2 * NAME_LINE + SMALL_MARKER_SIZE + 2 * CELL_BORDER;
+export const MIN_CELL_HEIGHT = NUMBER_SIZE + 2 * NAME_LINE + SMALL_MARKER_SIZE + CELL_PADDING;
 
 const LABELLED_FROM_WIDTH = 72;
 const WIDE_MARK_WIDTH = 28;
@@ -29,7 +29,7 @@ function rowsOf(markers, width) {
 // Picks the richest marker style that fits. A holiday name gives up its second line first,
 // then the markers shrink; none is ever cut.
 export function fitCell({ names, markers }, { width, height }) {
-  const room = height - 2 * CELL_BORDER - NUMBER_SIZE - names.length * NAME_LINE;
+  const room = height - CELL_PADDING - NUMBER_SIZE - names.length * NAME_LINE;
   const rowHeight = MARKER_SIZE + MARKER_GAP;
   const [markerStyle, used] = [
     ['labelled', width >= LABELLED_FROM_WIDTH ? markers.length * rowHeight : Infinity],

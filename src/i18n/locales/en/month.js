@@ -22,7 +22,7 @@ export default {
   },
   stamp: {
     title: 'Stamp mode',
-    hint: 'Pick one, then tap days to put it on or take it off.',
+    hint: 'Tap days to put one on or take it off.',
     companyHoliday: 'Company holiday',
     newDuty: 'New duty',
     removed: 'Removed “{{words}}”',

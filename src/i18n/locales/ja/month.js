@@ -22,7 +22,7 @@ export default {
   },
   stamp: {
     title: 'スタンプ入力',
-    hint: '種類を選んで日付をタップ。もう一度タップすると外れます。',
+    hint: '日付をタップして付け外しします。',
     companyHoliday: '会社の休日',
     newDuty: '当番を追加',
     removed: '「{{words}}」を削除しました',

@@ -1,0 +1,14 @@
+const MOST_REMEMBERED = 2000;
+
+// Keeps a pure function's results by `keyOf` its arguments, and starts afresh when it has too many.
+export function remembering(compute, keyOf) {
+  const results = new Map();
+  return (...values) => {
+    const key = keyOf(...values);
+    if (!results.has(key)) {
+      if (results.size >= MOST_REMEMBERED) results.clear();
+      results.set(key, compute(...values));
+    }
+    return results.get(key);
+  };
+}
