@@ -1,4 +1,4 @@
-// Enough for the widest phone screen, at about a tenth of the bytes.
+// Enough pixels to fill a phone's screen from side to side.
 const LONGEST_SIDE = 2048;
 
 // A screen-sized JPEG of the shot as `{ uri, extension }`, or null when it is small already.

@@ -70,7 +70,7 @@ test('Acceptance check 12: deleting a type removes its markers and pending notif
   const marked = user.button(/January.*Hospital/);
   const openTypes = async () => {
     await user.openFromMenu('Settings');
-    await user.button(/^(Custom e|E)vent types/).click();
+    await user.button(/^Event types/).click();
   };
   const backToMonth = async () => {
     await expect(page.getByRole('heading', { name: 'Event types', exact: true })).toBeVisible();

@@ -34,7 +34,13 @@ export function DayHero({ day, today }) {
             {when}
           </AppText>
         )}
-        <AppText size="title" weight="bold" colour="onSummary">
+        <AppText
+          size="title"
+          weight="bold"
+          colour="onSummary"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
           {formatDate(date, 'weekday', t)}
         </AppText>
         {holidays !== '' && (

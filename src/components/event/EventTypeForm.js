@@ -66,7 +66,7 @@ export function EventTypeForm({ type }) {
       />
       <RowGroup>
         <ColourRow
-          look={{ mark: markOf(draft), colour: draft.colour }}
+          look={{ mark: markOf(draft) || '●', colour: draft.colour }}
           onChange={(colour) => change({ colour })}
         />
       </RowGroup>
