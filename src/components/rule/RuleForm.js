@@ -15,6 +15,7 @@ import {
 import { RULE_KINDS } from '../../store/schemas/rules.js';
 import { ColourRow } from '../common/ColourRow.js';
 import { FormScreen } from '../common/FormScreen.js';
+import { RowGroup } from '../common/RowGroup.js';
 import { Segmented } from '../common/Segmented.js';
 import { ReminderField } from '../reminders/ReminderField.js';
 import { ScheduleEditor } from '../schedule/ScheduleEditor.js';
