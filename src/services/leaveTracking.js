@@ -30,11 +30,9 @@ function payslipDateProblem({ hiredOn, payslipDate }, today) {
 
 // New working days reach only the grants still to come, unless they correct a mistake.
 function workWeeksFrom({ workDays: days, correctsPast }, current, today) {
-  if (!current) return [{ from: null, days }];
+  if (!current || correctsPast) return [{ from: null, days }];
   if (current.at(-1).days === days) return current;
-  return correctsPast
-    ? [{ from: null, days }]
-    : withStep(current, { from: addDays(today, 1), days });
+  return withStep(current, { from: addDays(today, 1), days });
 }
 
 export function saveTracking(app, draft) {

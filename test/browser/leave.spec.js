@@ -79,7 +79,8 @@ test('the first allowance serves every year, and a change applies from the year 
   await expect(figure(page, 'Remaining')).toHaveText('2.5');
 
   await user.button(/^Allowance/).click();
-  await enterAllowance('8');
+  await user.field('Days a year').fill('8');
+  await page.keyboard.press('Enter');
   await expect(figure(page, 'Remaining')).toHaveText('-2');
   await expect(figure(page, 'Remaining')).toHaveCSS('color', RED_ON_SUMMARY);
   await user.button('Previous fiscal year').click();

@@ -53,6 +53,12 @@ describe('proposals', () => {
       '2028-01-07 6 statutory',
     ]);
   });
+
+  test('working days that were changed for the future can later correct the past', () => {
+    track({ workDays: 4 });
+    track({ correctsPast: true });
+    expect(daysGranted()).toEqual([7, 8, 9]);
+  });
 });
 
 describe('the user’s own grants', () => {

@@ -1,4 +1,5 @@
 import { useRouter } from 'expo-router';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FIXED_LOOKS } from '../../calendar/itemLook.js';
 import { joinDetails } from '../../calendar/itemText.js';
@@ -9,7 +10,7 @@ import { Row } from '../common/Row.js';
 
 const TODAY_LOOK = { icon: 'gift', colour: FIXED_LOOKS.birthday.colour };
 
-export function BirthdayRow({ record, date, age, today }) {
+export const BirthdayRow = memo(function BirthdayRow({ record, date, age, today }) {
   const t = useT();
   const router = useRouter();
   const isToday = date === today;
@@ -32,6 +33,6 @@ export function BirthdayRow({ record, date, age, today }) {
       onPress={() => router.navigate({ pathname: '/birthday/form', params: { id: record.id } })}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({ when: { maxWidth: '35%' }, line: { textAlign: 'right' } });

@@ -5,12 +5,10 @@ import { useForm } from '../../hooks/useForm.js';
 import { useT } from '../../hooks/useT.js';
 import { formatDate } from '../../i18n/formatDate.js';
 import { grantDraft, removeGrant, resetGrant, saveGrant } from '../../services/leaveGrants.js';
-import { DateRow } from '../common/DateRow.js';
 import { FormScreen } from '../common/FormScreen.js';
 import { Notice } from '../common/Notice.js';
-import { RowGroup } from '../common/RowGroup.js';
-import { Section } from '../common/Section.js';
 import { TextField } from '../common/TextField.js';
+import { DateField } from './DateField.js';
 
 export function GrantForm({ grant }) {
   const t = useT();
@@ -43,18 +41,12 @@ export function GrantForm({ grant }) {
         initialText={draft.days}
         onChangeText={(days) => change({ days })}
       />
-      <Section
+      <DateField
+        form={form}
+        name="date"
+        title={t('leave.grant.date')}
         hint={t('leave.grant.lapses', { date: written(lapseDateOf(draft)) })}
-        error={errors.date}
-      >
-        <RowGroup>
-          <DateRow
-            title={t('leave.grant.date')}
-            value={draft.date}
-            onChange={(date) => change({ date })}
-          />
-        </RowGroup>
-      </Section>
+      />
       {grant?.proposed && (
         <Notice
           message={t('leave.grant.proposed', {

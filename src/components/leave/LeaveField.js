@@ -37,26 +37,31 @@ export function LeaveField({ date }) {
   }
 
   return (
-    <Section label={t('items.leave')}>
-      <Segmented
-        label={t('items.leave')}
-        options={[
-          { value: 0, label: t('leave.field.none') },
-          { value: 0.5, label: t('items.leaveLength.half') },
-          { value: 1, label: t('items.leaveLength.full') },
-        ]}
-        value={leave?.amount ?? 0}
-        onChange={chooseAmount}
-      />
-      {leave?.amount === 0.5 && (
-        <ChipGroup
-          label={t('leave.field.whichHalf')}
-          options={HALVES.map((half) => ({ value: half, label: t(`leave.field.halves.${half}`) }))}
-          value={leave.half}
-          onChange={(half) => setLeaveHalf(app, date, half === leave.half ? null : half)}
+    <>
+      <Section label={t('items.leave')}>
+        <Segmented
+          label={t('items.leave')}
+          options={[
+            { value: 0, label: t('leave.field.none') },
+            { value: 0.5, label: t('items.leaveLength.half') },
+            { value: 1, label: t('items.leaveLength.full') },
+          ]}
+          value={leave?.amount ?? 0}
+          onChange={chooseAmount}
         />
-      )}
-      {leave && dayOff && <Notice tone="warning" message={t(`leave.field.dayOff.${dayOff}`)} />}
+        {leave?.amount === 0.5 && (
+          <ChipGroup
+            label={t('leave.field.whichHalf')}
+            options={HALVES.map((half) => ({
+              value: half,
+              label: t(`leave.field.halves.${half}`),
+            }))}
+            value={leave.half}
+            onChange={(half) => setLeaveHalf(app, date, half === leave.half ? null : half)}
+          />
+        )}
+        {leave && dayOff && <Notice tone="warning" message={t(`leave.field.dayOff.${dayOff}`)} />}
+      </Section>
       {leave && (
         <TextField
           key={`${date}/${undoCount}`}
@@ -68,6 +73,6 @@ export function LeaveField({ date }) {
           onBlur={autosave.flush}
         />
       )}
-    </Section>
+    </>
   );
 }

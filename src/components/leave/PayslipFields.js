@@ -1,12 +1,13 @@
 import { useT } from '../../hooks/useT.js';
-import { DateRow } from '../common/DateRow.js';
 import { RowGroup } from '../common/RowGroup.js';
 import { Section } from '../common/Section.js';
 import { SwitchRow } from '../common/SwitchRow.js';
 import { TextField } from '../common/TextField.js';
+import { DateField } from './DateField.js';
 
-export function PayslipFields({ form: { draft, errors, change } }) {
+export function PayslipFields({ form }) {
   const t = useT();
+  const { draft, errors, change } = form;
   return (
     <>
       <Section hint={t('leave.tracking.fromPayslipHint')}>
@@ -27,15 +28,12 @@ export function PayslipFields({ form: { draft, errors, change } }) {
             initialText={draft.payslipDays}
             onChangeText={(payslipDays) => change({ payslipDays })}
           />
-          <Section hint={t('leave.tracking.payslipDateHint')} error={errors.payslipDate}>
-            <RowGroup>
-              <DateRow
-                title={t('leave.tracking.payslipDate')}
-                value={draft.payslipDate}
-                onChange={(payslipDate) => change({ payslipDate })}
-              />
-            </RowGroup>
-          </Section>
+          <DateField
+            form={form}
+            name="payslipDate"
+            title={t('leave.tracking.payslipDate')}
+            hint={t('leave.tracking.payslipDateHint')}
+          />
         </>
       )}
     </>

@@ -12,11 +12,10 @@ import {
 import { range } from '../../utils/collections.js';
 import { AppText } from '../common/AppText.js';
 import { Button } from '../common/Button.js';
-import { DateRow } from '../common/DateRow.js';
 import { FormScreen } from '../common/FormScreen.js';
-import { RowGroup } from '../common/RowGroup.js';
 import { Section } from '../common/Section.js';
 import { Segmented } from '../common/Segmented.js';
+import { DateField } from './DateField.js';
 import { PayslipFields } from './PayslipFields.js';
 
 const WORK_DAYS = range(1, FULL_TIME).map((value) => ({ value, label: String(value) }));
@@ -30,7 +29,7 @@ export function TrackingForm({ fromPayslip }) {
   const [tracking] = useState(useSetting('leaveTracking'));
   const opened = { ...trackingDraft(tracking, useToday()), ...(fromPayslip && { fromPayslip }) };
   const form = useForm(opened, (draft) => saveTracking(app, draft));
-  const { draft, errors, change } = form;
+  const { draft, change } = form;
 
   async function stop() {
     const confirmed = await ask({
@@ -49,15 +48,7 @@ export function TrackingForm({ fromPayslip }) {
       <AppText size="small" colour="secondary">
         {t('leave.tracking.introduction')}
       </AppText>
-      <Section error={errors.hiredOn}>
-        <RowGroup>
-          <DateRow
-            title={t('leave.tracking.hiredOn')}
-            value={draft.hiredOn}
-            onChange={(hiredOn) => change({ hiredOn })}
-          />
-        </RowGroup>
-      </Section>
+      <DateField form={form} name="hiredOn" title={t('leave.tracking.hiredOn')} />
       <Section label={t('leave.tracking.workDays')} hint={t('leave.tracking.workDaysHint')}>
         <Segmented
           label={t('leave.tracking.workDays')}
@@ -66,7 +57,7 @@ export function TrackingForm({ fromPayslip }) {
           onChange={(workDays) => change({ workDays })}
         />
       </Section>
-      {tracking && draft.workDays !== opened.workDays && (
+      {tracking?.workWeeks.some(({ days }) => days !== draft.workDays) && (
         <Section
           label={t('leave.reach.title')}
           hint={draft.correctsPast ? t('leave.reach.allHint') : t('leave.reach.futureHint')}

@@ -31,9 +31,8 @@ export default {
     title: '年間の有給日数',
     days: '1年あたりの日数',
     everyYear: '変更するまで、すべての年度に適用されます。',
-    onward: '{{from}}以降に適用されます。それより前の年度は変わりません。',
-    untilNext:
-      '{{from}}から、設定済みの{{next}}の前まで適用されます。それより前の年度は変わりません。',
+    onward: '{{from}}以降に適用します。前の年度は変わりません。',
+    untilNext: '{{from}}から、設定済みの{{next}}の前まで適用します。前の年度は変わりません。',
     saved: '年間日数を保存しました',
     remove: 'すべての年度から削除',
     removed: '年間日数を削除しました',
@@ -41,7 +40,7 @@ export default {
   balance: {
     today: '今日の残日数',
     carriedOver: '繰越日数',
-    planned_other: '取得予定の{{count}}日はまだ引かれていません',
+    planned_other: '取得予定の{{count}}日を引く前の日数',
     overdrawn_other: '残日数を{{count}}日超えて取得しています。次回の付与から差し引かれます。',
     earlyRecords:
       'カレンダーにない休暇は未取得として計算されるため、残日数が実際より多い可能性があります。',
@@ -98,7 +97,7 @@ export default {
     payslipDateHint: 'この日までの取得と付与は残日数に含まれているものとし、重ねて計算しません。',
   },
   reach: {
-    title: '新しい勤務日数の適用範囲',
+    title: 'この勤務日数の適用範囲',
     future: '今後の付与',
     futureHint: 'すでに付与された日数は変わりません。',
     all: 'すべての付与',

@@ -1,0 +1,18 @@
+import { DateRow } from '../common/DateRow.js';
+import { RowGroup } from '../common/RowGroup.js';
+import { Section } from '../common/Section.js';
+
+// The date called `name` in a form's draft, on a card of its own with its hint or error below.
+export function DateField({ form, name, title, hint }) {
+  return (
+    <Section hint={hint} error={form.errors[name]}>
+      <RowGroup>
+        <DateRow
+          title={title}
+          value={form.draft[name]}
+          onChange={(date) => form.change({ [name]: date })}
+        />
+      </RowGroup>
+    </Section>
+  );
+}
