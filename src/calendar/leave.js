@@ -1,6 +1,7 @@
 import { sortedBy } from '../utils/collections.js';
 import { weekdayOf } from '../utils/dates.js';
 import { stepAt } from '../utils/steps.js';
+import { sumOf } from '../utils/sumOf.js';
 import { fiscalMonths } from './fiscalYear.js';
 import { isHolidayOn } from './holidays.js';
 
@@ -11,8 +12,6 @@ export function dayOffKind(data, date) {
   if (isHolidayOn(data, date)) return 'holiday';
   return WEEKEND.includes(weekdayOf(date)) ? 'weekend' : null;
 }
-
-export const sumOf = (items, field) => items.reduce((sum, item) => sum + item[field], 0);
 
 // Leave counts as taken from its own day on.
 export const isPlanned = (leave, today) => leave.date > today;

@@ -1,6 +1,7 @@
 import { sortedBy } from '../utils/collections.js';
 import { addDays } from '../utils/dates.js';
-import { sumOf, tally } from './leave.js';
+import { sumOf } from '../utils/sumOf.js';
+import { tally } from './leave.js';
 import { lapseDateOf, monthsAfter } from './leaveGrants.js';
 
 export const DAYS_TO_TAKE = 5;
