@@ -1,6 +1,7 @@
 import Papa from 'papaparse';
 import { sortedBy } from '../utils/collections.js';
 import { IMPORT_LIMITS } from './importLimits.js';
+import { oneLine } from './oneLine.js';
 
 const SEPARATORS = ['\t', ',', ';', '|'];
 const SAMPLE_LENGTH = 50_000;
@@ -16,21 +17,35 @@ function separatorOf(text) {
   return sortedBy(SEPARATORS, (separator) => -votes.filter((vote) => vote === separator).length)[0];
 }
 
-// Gives `{ line, cells }` for each row that holds anything, or null past the limit on rows.
+// A table often starts in a spreadsheet's second or third column.
+function withoutMargin(rows) {
+  const margin = rows.reduce(
+    (least, row) => Math.min(least, row.cells.findIndex(Boolean)),
+    Infinity,
+  );
+  return rows.map(({ line, cells }) => ({ line, cells: cells.slice(margin) }));
+}
+
+// Gives `{ rows }`, with `{ line, cells }` for each row that holds anything, or `{ refusal }`.
 // `line` is the row number that a spreadsheet shows.
 export function readDelimitedText(source) {
   const text = source.replace(/\r\n?/g, '\n');
   const rows = [];
   let line = 0;
+  let refusal = null;
   Papa.parse(text, {
     delimiter: separatorOf(text),
     newline: '\n',
-    step({ data }, parser) {
+    step({ data, errors }, parser) {
       line += 1;
-      const cells = data.map((cell) => cell.trim());
+      const cells = data.map(oneLine);
       if (cells.some(Boolean)) rows.push({ line, cells });
-      if (rows.length > IMPORT_LIMITS.rows) parser.abort();
+      // A quotation mark that is never closed swallows the rows below it.
+      if (errors.length > 0 && data.some((cell) => cell.trim().includes('\n')))
+        refusal = 'openQuote';
+      if (rows.length > IMPORT_LIMITS.rows) refusal = 'tooManyRows';
+      if (refusal) parser.abort();
     },
   });
-  return rows.length > IMPORT_LIMITS.rows ? null : rows;
+  return refusal ? { refusal, line } : { rows: withoutMargin(rows) };
 }

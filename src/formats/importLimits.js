@@ -6,4 +6,8 @@ export const IMPORT_LIMITS = {
   events: 50_000,
   dates: 100_000,
   daysInRange: 366,
+  daysSearched: 2_000_000,
 };
+
+// How far ahead a repeat is written out when it cannot stay a rule.
+export const LISTED_DAYS = 731;

@@ -1,4 +1,5 @@
 import { isDate, monthNumberOf, toDate, weekdayOf, yearOf } from '../utils/dates.js';
+import { createCursor, sticky } from './textCursor.js';
 
 export const WEEKDAY_KANJI = '日月火水木金土';
 const WEEKDAY_NAMES = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'];
@@ -10,7 +11,6 @@ const MONTH_NAME = `\\b(${MONTH_NAMES.join('|')})[a-z]{0,6}\\.?`;
 const ORDINAL_DAY = '(\\d{1,2})(?:st|nd|rd|th)?';
 const WEEKDAY_NAME = `\\b(${WEEKDAY_NAMES.join('|')})(?:[a-z]{0,3}day)?\\b\\.?`;
 
-const sticky = (source) => new RegExp(source, 'y');
 const spelling = (source, read) => ({ pattern: sticky(`(?:${source})(?!\\d)`), read });
 const monthNamed = (name) => MONTH_NAMES.indexOf(name) + 1;
 
@@ -52,6 +52,8 @@ const TIME = sticky('[ t]\\d{1,2}:\\d\\d(?::\\d\\d(?:\\.\\d+)?)?(?: ?[ap]m|z|[+-
 const RANGE_SIGN = sticky('\\s{0,3}(?:~|から|\\bto\\b)\\s{0,3}| {0,3}- {0,3}');
 const LIST_SIGN = sticky(' ?[,、・] ?');
 const RANGE_CLOSE = sticky('まで');
+// In 5月3日の振替, the date is part of a name.
+const NAME_GOES_ON = sticky('の|分|振替|\\)');
 
 // Every character keeps its place, so that a position also points into the original text.
 const plainLetters = (text) =>
@@ -61,27 +63,6 @@ const plainLetters = (text) =>
     .replace(/[\u3000\u00A0]/g, ' ')
     .replace(/[〜∼]/g, '~')
     .replace(/[‐-―−ー]/g, '-');
-
-function createCursor(text) {
-  const cursor = {
-    position: 0,
-    take(pattern) {
-      pattern.lastIndex = cursor.position;
-      const match = pattern.exec(text);
-      if (match) cursor.position = pattern.lastIndex;
-      return match?.slice(1) ?? null;
-    },
-    textSince: (start) => text.slice(start, cursor.position),
-    // Goes back to where it was when `read` finds nothing.
-    attempt(read) {
-      const start = cursor.position;
-      const found = read();
-      if (!found) cursor.position = start;
-      return found;
-    },
-  };
-  return cursor;
-}
 
 // A weekday that disagrees with its date usually means a wrong year, so neither is trusted.
 function finishDate(cursor, parts) {
@@ -103,6 +84,12 @@ const takeFullDate = (cursor) =>
     }
     return null;
   });
+
+// Gives `{ date }`, the `{ reason }` why it cannot be read, or null where no date stands.
+export function takeDate(cursor) {
+  const full = takeFullDate(cursor);
+  return full && finishDate(cursor, full.parts);
+}
 
 // After a full date, the year and the month may be left out: 2027/12/29〜1/3.
 function takeFollowingDate(cursor, previous) {
@@ -145,9 +132,9 @@ export function findWrittenDates(original) {
 
   for (let match = possibleStart.exec(text); match; match = possibleStart.exec(text)) {
     cursor.position = match.index;
-    const full = takeFullDate(cursor);
-    if (!full) continue;
-    for (let next = finishDate(cursor, full.parts); next;) {
+    let next = takeDate(cursor);
+    if (!next || (spans.length > 0 && cursor.take(NAME_GOES_ON))) continue;
+    while (next) {
       const span = takeSpan(cursor, next);
       spans.push(span);
       next =

@@ -3,7 +3,7 @@ import { findWrittenDates } from '../writtenDates.js';
 const HEADER_WITHIN_ROWS = 20;
 
 const HEADINGS = {
-  end: /^(終了(年月)?日?|最終日|まで|至|end(.?date)?|to|until)$/,
+  end: /終了(年月)?日?$|^(最終日|まで|至|end(.?date)?|to|until)$/,
   date: /(日付|月日|期間|期日|日にち|開始日?)$|^(休業日|から|自|(start.?|holiday.?)?date|start|from)$/,
   name: /(名|名称|名前|内容|タイトル)$|^(holiday.?)?(name|title|subject|description)$|^holiday$/,
 };

@@ -8,32 +8,35 @@ import { findColumns, isHeader } from './columns.js';
 const BULLETS = /^[\s,;:：，、・*•●○■\-–—]{1,8}|[\s,;:：，、\-–—]{1,8}$/g;
 const ROW_NUMBER_OR_WEEKDAY =
   /^(\d+[.)]?|[(（]?[日月火水木金土](曜日?)?[)）]?|(sun|mon|tue|wed|thu|fri|sat)([a-z]{0,3}day)?|[(（)）])$/i;
+const MISTYPED_DATE = /^(\d{5}|\d+[-/.]\d)/;
 
-const nameAmong = (texts) =>
+const wordsAmong = (texts) =>
   texts
     .flatMap((text) => text.split('\t'))
     .map((text) => text.trim().replace(BULLETS, ''))
-    .find((text) => text !== '' && !ROW_NUMBER_OR_WEEKDAY.test(text)) ?? '';
+    .filter((text) => text !== '' && !ROW_NUMBER_OR_WEEKDAY.test(text));
 
 function readUnderHeader(cells, columns) {
   const dateCells = [cells[columns.date], cells[columns.end]].filter(Boolean);
   const { spans, rest } = findWrittenDates(dateCells.join('~'));
   const others = cells.filter((_, index) => index !== columns.date && index !== columns.end);
-  return { spans, name: cells[columns.name] ?? nameAmong([...rest, ...others]) };
+  return { spans, name: cells[columns.name] ?? wordsAmong([...rest, ...others])[0] ?? '' };
 }
 
 function readFreely(cells) {
   const { spans, rest } = findWrittenDates(cells.join('\t'));
   // Two columns of dates could be a first and a last day, or two days.
-  const [first, second] = spans;
   const isUnclear =
     spans.length === 2 &&
     rest[1].includes('\t') &&
     spans.every(({ from, to }) => from && from === to) &&
-    daysBetween(first.to, second.from) > 1;
+    daysBetween(spans[0].to, spans[1].from) > 1;
+  // Words in the date's own cell make it a sentence, whose commas are not columns.
+  const isSentence = wordsAmong([rest.at(-1).split('\t')[0]]).length > 0;
+  const words = wordsAmong(rest);
   return {
     spans: isUnclear ? [{ reason: 'twoDates' }] : spans,
-    name: nameAmong(rest),
+    name: isSentence ? words.join(', ') : (words[0] ?? ''),
     opensWithDate: rest[0] === '',
   };
 }
@@ -60,14 +63,17 @@ export function holidaysInRows(rows) {
   const problems = [];
   let dateCount = 0;
 
+  const isAboveList = ({ line, cells }) =>
+    columns.headerLine > 0
+      ? line < columns.headerLine
+      : names.size + problems.length === 0 && !MISTYPED_DATE.test(cells[0].normalize('NFKC'));
+
   for (const row of rows) {
     const { spans, name } = readRow(row, columns);
     const reason = faultOf(spans);
-    const hasBegun =
-      names.size + problems.length > 0 || row.line > (columns.headerLine || Infinity);
-    if (reason === 'noDate' && (!hasBegun || isHeader(row))) continue;
+    if (reason === 'noDate' && (isAboveList(row) || isHeader(row))) continue;
     if (reason) {
-      problems.push({ line: row.line, text: row.cells.filter(Boolean).join(' '), reason });
+      problems.push({ line: row.line, title: row.cells.filter(Boolean).join(' '), reason });
       continue;
     }
     for (const { from, to } of spans) {
@@ -81,8 +87,8 @@ export function holidaysInRows(rows) {
 }
 
 // Reads CSV, TSV or loose lines of a date and an optional name. Gives `{ holidays, problems }`,
-// with `{ date, name }` in order and `{ line, text, reason }`, or `{ refusal }` past a limit.
+// with `{ date, name }` in order and `{ line, title, reason }`, or `{ refusal }`.
 export function readHolidayList(text) {
-  const rows = readDelimitedText(text);
-  return rows ? holidaysInRows(rows) : { refusal: 'tooManyRows' };
+  const table = readDelimitedText(text);
+  return table.refusal ? table : holidaysInRows(table.rows);
 }

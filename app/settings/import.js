@@ -1,0 +1,1 @@
+export { ImportFlow as default } from '../../src/components/import/ImportFlow.js';

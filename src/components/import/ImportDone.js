@@ -1,0 +1,47 @@
+import { useRouter } from 'expo-router';
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useAnnounce } from '../../hooks/useFeedback.js';
+import { useT } from '../../hooks/useT.js';
+import { GAP } from '../../theme/tokens.js';
+import { Button } from '../common/Button.js';
+import { Headline } from '../common/Headline.js';
+import { Screen } from '../common/Screen.js';
+import { resultText } from './importText.js';
+
+// It has no main pill, where the second tap of a double tap on Import would land.
+export function ImportDone({ items, undo, onUndone, onStartOver }) {
+  const t = useT();
+  const router = useRouter();
+  const announce = useAnnounce();
+  const title = t('importing.done.title');
+
+  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+
+  // The month is where a mistake shows, so Undo comes along.
+  function viewCalendar() {
+    router.dismissTo('/');
+    announce(title, { undo });
+  }
+
+  function takeBack() {
+    undo();
+    onUndone();
+    announce(t('importing.done.undone'));
+  }
+
+  return (
+    <Screen title={t('importing.title')}>
+      <View role="alert" style={styles.result}>
+        <Headline icon="checkmark" colour="green" title={title} message={resultText(items, t)} />
+      </View>
+      <Button large label={t('importing.done.view')} onPress={viewCalendar} />
+      <Button large kind="outline" label={t('importing.done.again')} onPress={onStartOver} />
+      <Button kind="quiet" icon="arrow-undo" label={t('common.undo')} onPress={takeBack} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  result: { paddingTop: 2 * GAP.section, paddingBottom: GAP.section },
+});

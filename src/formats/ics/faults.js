@@ -1,0 +1,25 @@
+import { IMPORT_LIMITS } from '../importLimits.js';
+
+// The message of each names a reason, so no text of the file is ever in an error.
+export class UnusableEvent extends Error {}
+export class PastLimit extends Error {}
+
+function allowance(limit, reason) {
+  let left = limit;
+  return (count) => {
+    left -= count;
+    if (left < 0) throw new PastLimit(reason);
+  };
+}
+
+// Bounds the work that one file can ask for.
+export function createBudget() {
+  const spendDates = allowance(IMPORT_LIMITS.dates, 'tooManyDates');
+  return {
+    search: allowance(IMPORT_LIMITS.daysSearched, 'tooManyRepeats'),
+    keep(dates) {
+      spendDates(dates.length);
+      return dates;
+    },
+  };
+}

@@ -1,0 +1,73 @@
+import { isDateList } from '../../calendar/patterns.js';
+import { scheduleOf } from '../../calendar/recurrence.js';
+import { distinctInOrder, fewestPatterns } from '../../formats/fewestPatterns.js';
+import { addDays } from '../../utils/dates.js';
+import { datesOf, inForce, scheduleAlong, turningPoints } from './timeline.js';
+
+const COMPARED_DAYS = 5 * 366;
+
+const doesSomething = ({ from, to }) => from !== null || to !== null;
+
+// One schedule with the days of all of a group's entries.
+export function combinedSchedule(entries) {
+  const schedules = entries.flatMap(({ schedule }) => schedule ?? []);
+  const dates = distinctInOrder(entries.flatMap((entry) => entry.dates ?? []));
+  if (schedules.length === 0) return scheduleOf([{ type: 'dates', dates }]);
+
+  // What one series skips, another may still have.
+  const isTaken = (date, own) =>
+    schedules.some((other) => other !== own && datesOf(other, date, date).length > 0);
+  const exceptions = schedules.flatMap((schedule) =>
+    schedule.exceptions.map(({ from, to }) => ({
+      from: from && isTaken(from, schedule) ? null : from,
+      to,
+    })),
+  );
+  return scheduleAlong(
+    schedules.flatMap(turningPoints),
+    (date) => ({
+      patterns: fewestPatterns(schedules.flatMap((schedule) => inForce(schedule, date).patterns)),
+      onHolidays: 'keep',
+    }),
+    [...exceptions.filter(doesSomething), ...dates.map((to) => ({ from: null, to }))],
+  );
+}
+
+// The first and last dates that a file's schedule speaks of. Null stands for no limit.
+export function spanOf({ periods, first, last }) {
+  const patterns = periods.flatMap((period) => period.patterns);
+  const starts = patterns.map((pattern) => pattern.start ?? pattern.dates?.[0] ?? '');
+  const ends = patterns.every(isDateList) ? patterns.map(({ dates }) => dates.at(-1)) : [];
+  return { from: first ?? (starts.sort()[0] || null), to: last ?? ends.sort().at(-1) ?? null };
+}
+
+// A date that the stored schedule already skips or moves is left as the user has it.
+function exceptionsToAdd(stored, incoming, since) {
+  const settled = new Set(stored.exceptions.map(({ from, to }) => from ?? to));
+  const ahead = (date) => (date !== null && date >= since ? date : null);
+  return incoming.exceptions
+    .filter(({ from, to }) => !settled.has(from ?? to))
+    .map(({ from, to }) => ({ from: ahead(from), to: ahead(to) }))
+    .filter(doesSomething);
+}
+
+// Lets `incoming` decide the days from `from` to `to`. Other days, the user's skips and moves
+// and their choice for holidays stay. Gives the schedule and the dates that it loses, or null
+// when no day would change.
+export function updatedSchedule(stored, incoming, { from, to }, closures) {
+  const decides = (date) => date >= from && date <= (to ?? date);
+  const schedule = scheduleAlong(
+    [...turningPoints(stored), ...turningPoints(incoming), from, to && addDays(to, 1)],
+    (date) => ({
+      patterns: inForce(decides(date) ? incoming : stored, date).patterns,
+      onHolidays: inForce(stored, date).onHolidays,
+    }),
+    [...stored.exceptions, ...exceptionsToAdd(stored, incoming, from)],
+  );
+  const [before, after] = [stored, schedule].map((each) =>
+    datesOf(each, from, addDays(from, COMPARED_DAYS), closures),
+  );
+  if (before.join() === after.join()) return null;
+  const kept = new Set(after);
+  return { schedule, lost: before.filter((date) => !kept.has(date)) };
+}
