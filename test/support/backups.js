@@ -57,15 +57,18 @@ export async function restore(app, bytes, watcher) {
 export const refused = (reason) => ({ error: { key: `backup.refusals.${reason}` } });
 export const failed = (step) => ({ error: { key: `backup.failures.${step}` } });
 
-// All that a user has, with each photo's bytes in the place of its file name.
-export function belongingsOf({ store, device }) {
-  const data = store.data();
-  const { preferences, photos, ...tables } = Object.fromEntries(
+export const tablesOf = (data) =>
+  Object.fromEntries(
     Object.keys(KINDS).map((kind) => [
       kind,
       sortedBy(data[kind].all(), (each) => keyOf(kind, each)),
     ]),
   );
+
+// All that a user has, with each photo's bytes in the place of its file name.
+export function belongingsOf({ store, device }) {
+  const data = store.data();
+  const { preferences, photos, ...tables } = tablesOf(data);
   const { lastBackupAt, ...settings } = data.settings;
   const pictureIn = (bytes) => bytes && Buffer.from(bytes).toString('base64');
   return {
