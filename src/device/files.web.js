@@ -31,7 +31,12 @@ export const createFiles = () => ({
     const parts = [];
     return {
       write: async (bytes) => void parts.push(new Blob([bytes])),
-      share: async () => download(new Blob(parts.splice(0), { type: mimeType }), name),
+      async share() {
+        const blob = new Blob(parts.splice(0), { type: mimeType });
+        // A blob that found no room fails only once it is read.
+        await blob.slice(-1).arrayBuffer();
+        download(blob, name);
+      },
       discard: async () => void parts.splice(0),
     };
   },

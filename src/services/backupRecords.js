@@ -5,7 +5,7 @@ import { isValidRecord, keyOf, KINDS } from '../store/schemas/index.js';
 import { groupInto, sortedBy } from '../utils/collections.js';
 import { MAX_PHOTOS_A_DAY } from './photos.js';
 
-const DEVICE_SETTINGS = ['lastBackupAt', 'pendingPhotoDate'];
+const DEVICE_SETTINGS = ['lastBackupAt', 'pendingPhotoDate', 'openedReminders'];
 
 const belongsToDevice = (kind, record) =>
   kind === 'preferences' && DEVICE_SETTINGS.includes(record.name);

@@ -14,7 +14,9 @@ export function CalendarExport() {
   const today = useToday();
   const data = useData((all) => all);
   const kinds = useMemo(() => exportableKinds(data), [data]);
-  const [included, setIncluded] = useState(kinds);
+  const [leftOut, setLeftOut] = useState([]);
+  const allBut = (some) => kinds.filter((kind) => !some.includes(kind));
+  const included = allBut(leftOut);
 
   return (
     <ExportCard
@@ -37,7 +39,7 @@ export function CalendarExport() {
             icon: included.includes(kind) ? 'checkmark' : 'add',
           }))}
           value={included}
-          onChange={setIncluded}
+          onChange={(chosen) => setLeftOut(allBut(chosen))}
         />
       </Section>
     </ExportCard>

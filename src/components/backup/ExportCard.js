@@ -1,6 +1,8 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useAnnounce } from '../../hooks/useFeedback.js';
 import { useT } from '../../hooks/useT.js';
+import { GAP } from '../../theme/tokens.js';
 import { AppText } from '../common/AppText.js';
 import { Button } from '../common/Button.js';
 import { Card } from '../common/Card.js';
@@ -22,7 +24,7 @@ export function ExportCard({ heading, hint, emptyMessage, actionLabel, onExport,
 
   return (
     <Section hint={!emptyMessage && hint} error={error}>
-      <Card padded>
+      <Card padded style={styles.card}>
         <Row {...heading} />
         {emptyMessage ? (
           <AppText size="small" colour="secondary">
@@ -31,10 +33,21 @@ export function ExportCard({ heading, hint, emptyMessage, actionLabel, onExport,
         ) : (
           <>
             {children}
-            <Button kind="outline" icon="share-outline" label={actionLabel} onPress={exportFile} />
+            <Button
+              kind="outline"
+              icon="share-outline"
+              label={actionLabel}
+              onPress={exportFile}
+              style={styles.action}
+            />
           </>
         )}
       </Card>
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { paddingTop: GAP.small, gap: GAP.small },
+  action: { marginTop: GAP.small },
+});

@@ -43,7 +43,6 @@ export function LeaveExport() {
     >
       <ChoiceRow
         title={t('exporting.leave.year')}
-        detail={chosen?.detail}
         options={options}
         value={chosen?.value}
         onChange={setWanted}

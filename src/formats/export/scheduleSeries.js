@@ -1,6 +1,7 @@
 // Turns a schedule into series that iCalendar can say. Every date comes from `occurrences`,
 // so a series differs from its plain RRULE exactly where the grid does.
 
+import { isDateList } from '../../calendar/patterns.js';
 import { occurrences, scheduleOf } from '../../calendar/recurrence.js';
 import { groupInto, sortedBy } from '../../utils/collections.js';
 import { addDays, FIRST_YEAR, LAST_YEAR, toDate, yearOf } from '../../utils/dates.js';
@@ -41,7 +42,7 @@ const plainSeriesOf = ({ periods, first, last }, span) =>
     const from = inOrder(span.from, first, period.from).at(-1);
     const [until] = inOrder(last, next && addDays(next.from, -1));
     return period.patterns
-      .filter(({ type }) => type !== 'dates')
+      .filter((pattern) => !isDateList(pattern))
       .flatMap((pattern, patternIndex) => {
         const { rule, runOf = () => 0 } = repeatOf(pattern);
         const plainDates = datesOf(

@@ -3,7 +3,7 @@ export default {
   last: {
     label: 'Last backup made',
     never: 'None yet',
-    why: 'Your records are only on this device. A backup brings them back if it is lost or replaced.',
+    why: 'Your records are only on this device. Back them up in case you lose it.',
   },
   create: {
     label: 'Back up',
@@ -23,8 +23,7 @@ export default {
     'The pictures of {{count}} photos were missing. Their dates and captions are included.',
   choose: {
     label: 'Restore from a backup',
-    about:
-      'Choose a backup from any phone or browser. You will see what it holds before anything changes.',
+    about: 'It can come from any phone or browser. You see what it holds before anything changes.',
     action: 'Choose file',
     working: 'Checking the file…',
   },

@@ -2,7 +2,7 @@ export default {
   title: 'Export',
   calendar: {
     title: 'Calendar (.ics)',
-    about: 'All-day events for another calendar app',
+    about: 'All-day events for other calendars',
     include: 'Include',
     action: 'Export calendar',
     hint: 'Repeats allow for holidays and breaks until the end of {{year}}. Later changes here need a new export.',
@@ -19,7 +19,7 @@ export default {
   },
   leave: {
     title: 'Paid leave (.csv)',
-    about: 'A row for each day, for Excel or another spreadsheet',
+    about: 'A row for each day, ready for Excel',
     year: 'Fiscal year',
     action: 'Export leave',
     empty: 'Once you have marked a day as paid leave, you can export its year here.',

@@ -53,7 +53,7 @@ export default {
     done: '復元しました',
     back: '{{time}} 時点の記録に戻りました。',
   },
-  keepOpen: '終わるまでこの画面を開いたままにしてください。',
+  keepOpen: 'この画面のままお待ちください。',
   percent: '{{percent}}%',
   refusals: {
     foreign:
