@@ -1,5 +1,6 @@
 import 'intl-pluralrules';
 import { createInstance } from 'i18next';
+import { remembering } from '../utils/remembering.js';
 import * as en from './locales/en/index.js';
 import * as ja from './locales/ja/index.js';
 
