@@ -35,12 +35,13 @@ test('Acceptance check 9: a renamed page 2 with 50,000 characters survives a res
 });
 
 test('a 3 MB page survives leaving at once and a restart', async ({ page, user }) => {
-  const text = `${'memorandum '.repeat(91)}\n`.repeat(3000);
+  const text = 'one paragraph. '.repeat(200_000);
   await user.open('/memo?page=3');
   await paste(page, user.field('Memo text'), text);
   await user.button('Back').click();
   await user.restart('/memo?page=3');
   expect((await user.field('Memo text').inputValue()) === text).toBe(true);
+  await expect(user.field('Memo text')).toHaveAttribute('dir', 'ltr');
 });
 
 test('typing saves after a second, and at once on a page switch, on leaving and on a reload', async ({

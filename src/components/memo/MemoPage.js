@@ -51,6 +51,8 @@ export function MemoPage({ index }) {
         key={`body-${body.version}`}
         bare
         multiline
+        // Left to guess the direction, Chromium takes a minute to lay out a 3 MB paragraph.
+        dir="ltr"
         label={t('memo.bodyField')}
         placeholder={t('memo.placeholder')}
         style={[styles.field, styles.fill, styles.body]}
