@@ -28,10 +28,17 @@ export const ENGLISH_HOLIDAY_NAMES = {
   皇太子徳仁親王の結婚の儀: 'Wedding of Crown Prince Naruhito',
 };
 
-// Computed from the law, so every year is covered without an app update.
-export const bundledHolidays = (year) =>
+const computeYear = (year) =>
   japaneseHolidays.getHolidaysOf(year).map(({ month, date, name }) => ({
     date: toDate(year, month, date),
     name: ENGLISH_HOLIDAY_NAMES[name],
     nameJa: name,
   }));
+
+const byYear = new Map();
+
+// Computed from the law, so every year is covered without an app update.
+export function bundledHolidays(year) {
+  if (!byYear.has(year)) byYear.set(year, computeYear(year));
+  return byYear.get(year);
+}

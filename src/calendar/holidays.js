@@ -1,17 +1,11 @@
 import { yearOf } from '../utils/dates.js';
 import { bundledHolidays } from './bundledHolidays.js';
 
-const bundledByYear = new Map();
-
-function holidaysOf(data, year) {
-  const fetched = data.holidayYears.get(year);
-  if (fetched) return fetched.holidays;
-  if (!bundledByYear.has(year)) bundledByYear.set(year, bundledHolidays(year));
-  return bundledByYear.get(year);
-}
+export const nationalHolidaysOf = (data, year) =>
+  data.holidayYears.get(year)?.holidays ?? bundledHolidays(year);
 
 export const nationalHolidayOn = (data, date) =>
-  holidaysOf(data, yearOf(date)).find((holiday) => holiday.date === date) ?? null;
+  nationalHolidaysOf(data, yearOf(date)).find((holiday) => holiday.date === date) ?? null;
 
 export const isHolidayOn = (data, date) =>
   nationalHolidayOn(data, date) !== null || data.companyHolidays.get(date) !== undefined;
