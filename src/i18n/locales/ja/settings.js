@@ -1,1 +1,30 @@
-export default {};
+export default {
+  title: '設定',
+  sections: { plans: '予定', holidays: '休日', display: '表示', data: 'データ', app: 'アプリ' },
+  fixedEvents: '定期予定',
+  fixedEventsDetail: 'ごみの日・当番',
+  eventTypes: '予定の種類',
+  eventTypesDetail: '通院、食事会など',
+  weekStart: '週の始まり',
+  fiscalStartMonth: '年度の開始月',
+  language: '言語',
+  languageName: '日本語',
+  theme: 'テーマ',
+  themes: { light: 'ライト', dark: 'ダーク' },
+  followDevice: '端末に合わせる',
+  backup: 'バックアップと復元',
+  import: '取り込み',
+  importDetail: '自治体や会社のカレンダーから',
+  export: '書き出し',
+  exportDetail: 'ほかのカレンダーや表計算ソフトへ',
+  lastSaved: 'この端末への最終保存：{{when}}',
+  neverSaved: '変更はこの端末に自動で保存されます。',
+  setAside_other:
+    '読み込めないデータが{{count}}件ありました。消さずに保管し、バックアップにも含めます。ほかのデータに影響はありません。',
+  reportErrors: 'エラーレポートを送信',
+  reportErrorsDetail: '入力内容や写真は含まれません',
+  crash: {
+    title: '問題が発生しました',
+    message: 'この画面を表示できませんでした。保存済みのデータはそのまま残っています。',
+  },
+};
