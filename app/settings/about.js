@@ -1,0 +1,22 @@
+import { AppIdentity } from '../../src/components/about/AppIdentity.js';
+import { PrivacyCard } from '../../src/components/about/PrivacyCard.js';
+import { RowGroup } from '../../src/components/common/RowGroup.js';
+import { Screen } from '../../src/components/common/Screen.js';
+import { Section } from '../../src/components/common/Section.js';
+import { LinkRow } from '../../src/components/settings/LinkRow.js';
+import { useT } from '../../src/hooks/useT.js';
+
+export default function AboutScreen() {
+  const t = useT();
+  return (
+    <Screen title={t('about.title')}>
+      <AppIdentity />
+      <Section label={t('about.privacy')}>
+        <PrivacyCard />
+      </Section>
+      <RowGroup>
+        <LinkRow href="/settings/licences" icon="document-text" title={t('about.licences')} />
+      </RowGroup>
+    </Screen>
+  );
+}

@@ -1,0 +1,8 @@
+import { NotFound } from '../../../src/components/common/NotFound.js';
+import { CompanyHolidayForm } from '../../../src/components/holidays/CompanyHolidayForm.js';
+import { useRouteRecord } from '../../../src/hooks/useRouteRecord.js';
+
+export default function CompanyHolidayFormScreen() {
+  const { record, isMissing } = useRouteRecord('companyHolidays');
+  return isMissing ? <NotFound /> : <CompanyHolidayForm holiday={record} />;
+}

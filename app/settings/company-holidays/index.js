@@ -1,0 +1,64 @@
+import { useRouter } from 'expo-router';
+import { useMemo } from 'react';
+import { companyBreaksIn } from '../../../src/calendar/companyBreaks.js';
+import { CardSlice } from '../../../src/components/common/CardSlice.js';
+import { EmptyState } from '../../../src/components/common/EmptyState.js';
+import { Screen } from '../../../src/components/common/Screen.js';
+import { ScreenList } from '../../../src/components/common/ScreenList.js';
+import { YearStepper } from '../../../src/components/common/YearStepper.js';
+import { CompanyBreakRow } from '../../../src/components/holidays/CompanyBreakRow.js';
+import { useData } from '../../../src/hooks/useApp.js';
+import { useCompanyHolidayYear } from '../../../src/hooks/useCompanyHolidayYear.js';
+import { useT } from '../../../src/hooks/useT.js';
+import { formatDate } from '../../../src/i18n/formatDate.js';
+import { toDate } from '../../../src/utils/dates.js';
+
+export default function CompanyHolidaysScreen() {
+  const t = useT();
+  const router = useRouter();
+  const table = useData((data) => data.companyHolidays);
+  const [year, showYear] = useCompanyHolidayYear();
+  const { breaks, dayCount } = useMemo(() => companyBreaksIn(table.all(), year), [table, year]);
+  const openForm = () => router.navigate('/settings/company-holidays/form');
+
+  return (
+    <Screen
+      title={t('holidays.title')}
+      scrolls={false}
+      headerAction={{
+        icon: 'download-outline',
+        label: t('holidays.importList'),
+        onPress: () => router.navigate('/settings/import'),
+      }}
+      addAction={{ label: t('holidays.add'), onPress: openForm }}
+    >
+      <ScreenList
+        data={breaks}
+        keyExtractor={({ from }) => from}
+        renderItem={({ item, index }) => (
+          <CardSlice first={index === 0} last={index === breaks.length - 1}>
+            <CompanyBreakRow companyBreak={item} />
+          </CardSlice>
+        )}
+        ListHeaderComponent={
+          <YearStepper
+            year={year}
+            title={formatDate(toDate(year, 1, 1), 'year', t)}
+            detail={t('holidays.total', { count: dayCount })}
+            previousLabel={t('holidays.previousYear')}
+            nextLabel={t('holidays.nextYear')}
+            onChange={showYear}
+          />
+        }
+        ListEmptyComponent={
+          <EmptyState
+            icon="business-outline"
+            title={t('holidays.empty', { year })}
+            message={t('holidays.effect', { label: t('items.companyHoliday') })}
+            action={{ label: t('holidays.emptyAction'), onPress: openForm }}
+          />
+        }
+      />
+    </Screen>
+  );
+}

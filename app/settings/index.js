@@ -1,0 +1,51 @@
+import { RowGroup } from '../../src/components/common/RowGroup.js';
+import { Screen } from '../../src/components/common/Screen.js';
+import { Section } from '../../src/components/common/Section.js';
+import { HolidayDataRow } from '../../src/components/holidays/HolidayDataRow.js';
+import { PermissionBanner } from '../../src/components/reminders/PermissionBanner.js';
+import { RemindersRow } from '../../src/components/reminders/RemindersRow.js';
+import { DataSection } from '../../src/components/settings/DataSection.js';
+import { DisplaySection } from '../../src/components/settings/DisplaySection.js';
+import { ErrorReportingRow } from '../../src/components/settings/ErrorReportingRow.js';
+import { LinkRow } from '../../src/components/settings/LinkRow.js';
+import { useT } from '../../src/hooks/useT.js';
+
+export default function SettingsScreen() {
+  const t = useT();
+  return (
+    <Screen title={t('settings.title')}>
+      <PermissionBanner />
+      <Section label={t('settings.sections.plans')}>
+        <RowGroup>
+          <LinkRow
+            href="/rule"
+            icon="repeat"
+            title={t('settings.fixedEvents')}
+            detail={t('settings.fixedEventsDetail')}
+          />
+          <LinkRow
+            href="/event-type"
+            icon="pricetags"
+            title={t('settings.eventTypes')}
+            detail={t('settings.eventTypesDetail')}
+          />
+          <RemindersRow />
+        </RowGroup>
+      </Section>
+      <Section label={t('settings.sections.holidays')}>
+        <RowGroup>
+          <LinkRow href="/settings/company-holidays" icon="business" title={t('holidays.title')} />
+          <HolidayDataRow />
+        </RowGroup>
+      </Section>
+      <DisplaySection />
+      <DataSection />
+      <Section label={t('settings.sections.app')}>
+        <RowGroup>
+          <ErrorReportingRow />
+          <LinkRow href="/settings/about" icon="moon" title={t('about.title')} />
+        </RowGroup>
+      </Section>
+    </Screen>
+  );
+}

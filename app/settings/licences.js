@@ -1,0 +1,41 @@
+import { LicenceRow } from '../../src/components/about/LicenceRow.js';
+import { AppText } from '../../src/components/common/AppText.js';
+import { CardSlice } from '../../src/components/common/CardSlice.js';
+import { EmptyState } from '../../src/components/common/EmptyState.js';
+import { Screen } from '../../src/components/common/Screen.js';
+import { ScreenList } from '../../src/components/common/ScreenList.js';
+import { useLicences } from '../../src/hooks/useLicences.js';
+import { useT } from '../../src/hooks/useT.js';
+
+export default function LicencesScreen() {
+  const t = useT();
+  const { licences, failed, retry } = useLicences();
+  return (
+    <Screen title={t('about.licences')} scrolls={false}>
+      {failed && (
+        <EmptyState
+          icon="cloud-offline-outline"
+          title={t('about.licencesFailed')}
+          message={t('about.licencesFailedHint')}
+          action={{ label: t('common.tryAgain'), onPress: retry }}
+        />
+      )}
+      {licences && (
+        <ScreenList
+          ListHeaderComponent={
+            <AppText size="small" colour="secondary">
+              {t('about.licencesIntro')}
+            </AppText>
+          }
+          data={licences}
+          keyExtractor={({ name }) => name}
+          renderItem={({ item, index }) => (
+            <CardSlice first={index === 0} last={index === licences.length - 1}>
+              <LicenceRow {...item} />
+            </CardSlice>
+          )}
+        />
+      )}
+    </Screen>
+  );
+}

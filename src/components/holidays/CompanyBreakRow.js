@@ -1,0 +1,48 @@
+import { useRouter } from 'expo-router';
+import { useApp } from '../../hooks/useApp.js';
+import { useAnnounce } from '../../hooks/useFeedback.js';
+import { useT } from '../../hooks/useT.js';
+import { formatDate } from '../../i18n/formatDate.js';
+import { deleteCompanyHolidays } from '../../services/companyHolidays.js';
+import { dayOf, yearOf } from '../../utils/dates.js';
+import { IconButton } from '../common/IconButton.js';
+import { Row } from '../common/Row.js';
+
+function spanText({ from, to }, t) {
+  const style = yearOf(from) === yearOf(to) ? 'shortWithWeekday' : 'shortWithYear';
+  const [first, last] = [from, to].map((date) => formatDate(date, style, t));
+  return from === to ? first : t('holidays.span', { first, last });
+}
+
+export function CompanyBreakRow({ companyBreak }) {
+  const t = useT();
+  const app = useApp();
+  const router = useRouter();
+  const announce = useAnnounce();
+  const { from, name, dates } = companyBreak;
+  const span = spanText(companyBreak, t);
+  const length = dates.length > 1 && t('holidays.days', { count: dates.length });
+
+  return (
+    <Row
+      look={{ mark: dayOf(from), colour: 'red' }}
+      title={name || span}
+      detail={[name && span, length].filter(Boolean).join(t('common.dot'))}
+      onPress={() => router.navigate(`/settings/company-holidays/form?id=${from}`)}
+      action={
+        <IconButton
+          icon="trash-outline"
+          size={20}
+          colour="secondary"
+          label={t('holidays.delete', { span })}
+          onPress={() =>
+            announce(
+              t('holidays.deleted', { name: name || span }),
+              deleteCompanyHolidays(app, dates),
+            )
+          }
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,52 @@
+import { useState } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { useApp, useSetting } from '../../hooks/useApp.js';
+import { useAnnounce } from '../../hooks/useFeedback.js';
+import { useLook } from '../../hooks/useLook.js';
+import { useT } from '../../hooks/useT.js';
+import { formatInstant } from '../../i18n/formatDate.js';
+import { refreshHolidays } from '../../services/holidayRefresh.js';
+import { Icon } from '../common/Icon.js';
+import { Row } from '../common/Row.js';
+
+const LOOK = { icon: 'sunny' };
+
+export function HolidayDataRow() {
+  const t = useT();
+  const app = useApp();
+  const theme = useLook();
+  const announce = useAnnounce();
+  const updatedAt = useSetting('holidaysUpdatedAt');
+  const [checking, setChecking] = useState(false);
+
+  async function refresh() {
+    setChecking(true);
+    const { updated } = await refreshHolidays(app);
+    setChecking(false);
+    if (updated) announce(t('holidays.data.upToDate'));
+  }
+
+  if (!app.device.holidayFeed.hasAddress) {
+    return <Row look={LOOK} title={t('holidays.data.title')} detail={t('holidays.data.builtIn')} />;
+  }
+  return (
+    <Row
+      look={LOOK}
+      title={t('holidays.data.refresh')}
+      detail={
+        updatedAt
+          ? t('holidays.data.lastUpdated', { when: formatInstant(updatedAt, t) })
+          : t('holidays.data.neverUpdated')
+      }
+      aria-busy={checking}
+      indicator={
+        checking ? (
+          <ActivityIndicator aria-hidden color={theme.colours.accent} />
+        ) : (
+          <Icon name="refresh" colour="accent" />
+        )
+      }
+      onPress={refresh}
+    />
+  );
+}

@@ -1,0 +1,53 @@
+import { useSettingControl } from '../../hooks/useSettingControl.js';
+import { useT } from '../../hooks/useT.js';
+import { monthName, weekdayName } from '../../i18n/formatDate.js';
+import { translatorFor } from '../../i18n/index.js';
+import { range } from '../../utils/collections.js';
+import { ChoiceRow } from '../common/ChoiceRow.js';
+import { RowGroup } from '../common/RowGroup.js';
+import { Section } from '../common/Section.js';
+
+const optionsOf = (values, labelOf) => values.map((value) => ({ value, label: labelOf(value) }));
+
+// Each language goes by its own name, so that it can be found from the other.
+const languageName = (language, t) =>
+  language === 'system'
+    ? t('settings.followDevice')
+    : translatorFor(language)('settings.languageName');
+
+const themeName = (theme, t) =>
+  theme === 'system' ? t('settings.followDevice') : t(`settings.themes.${theme}`);
+
+export function DisplaySection() {
+  const t = useT();
+  return (
+    <Section label={t('settings.sections.display')}>
+      <RowGroup>
+        <ChoiceRow
+          look={{ icon: 'calendar' }}
+          title={t('settings.weekStart')}
+          options={optionsOf([0, 1], (weekday) => weekdayName(weekday, t, 'weekday'))}
+          {...useSettingControl('weekStart')}
+        />
+        <ChoiceRow
+          look={{ icon: 'flag' }}
+          title={t('settings.fiscalStartMonth')}
+          options={optionsOf(range(1, 12), (month) => monthName(month, t, 'month'))}
+          {...useSettingControl('fiscalStartMonth')}
+        />
+        <ChoiceRow
+          look={{ icon: 'language' }}
+          title={t('settings.language')}
+          options={optionsOf(['system', 'ja', 'en'], (language) => languageName(language, t))}
+          {...useSettingControl('language')}
+        />
+        <ChoiceRow
+          look={{ icon: 'contrast' }}
+          title={t('settings.theme')}
+          options={optionsOf(['system', 'light', 'dark'], (theme) => themeName(theme, t))}
+          {...useSettingControl('theme')}
+        />
+      </RowGroup>
+    </Section>
+  );
+}
