@@ -40,19 +40,22 @@ export function editableSchedule(schedule, today = LAST_DATE) {
 }
 
 const patternSignature = (pattern) =>
-  isDateList(pattern)
-    ? pattern.type
-    : Object.entries(pattern)
-        .map(([field, value]) => `${field}=${[value].flat().sort()}`)
-        .sort()
-        .join();
+  Object.entries(pattern)
+    .map(([field, value]) => `${field}=${[value].flat().sort()}`)
+    .sort()
+    .join();
 
-// Order does not count. Nor do dates picked one by one, as each says itself when it applies.
-const signature = ({ patterns, onHolidays }) =>
-  [onHolidays, ...new Set(patterns.map(patternSignature).sort())].join(';');
+// The same for periods that repeat alike, in whatever order their parts were entered.
+function signature({ patterns, onHolidays }) {
+  const repeats = patterns.filter((pattern) => !isDateList(pattern)).map(patternSignature);
+  return [onHolidays, ...new Set(repeats.sort())].join(';');
+}
 
-const changesDays = (stored, edited, today) =>
-  signature(periodInUse(stored, today)) !== signature(edited.periods[0]);
+// Picking single dates does not count, as each says itself when it applies. Dropping a list does.
+function changesDays(stored, { periods: [after] }, today) {
+  const before = periodInUse(stored, today);
+  return signature(before) !== signature(after) || (hasDateList(before) && !hasDateList(after));
+}
 
 function hasPast({ periods, first }, today) {
   const isPast = (start) => !start || start < today;
@@ -66,25 +69,17 @@ function hasPast({ periods, first }, today) {
 export const wouldRewritePast = (stored, edited, today) =>
   changesDays(stored, edited, today) && hasPast(stored, today);
 
-// Where the form showed the listed dates, what it gives back is the whole list.
-function withSameDays(stored, edited) {
-  const [period] = edited.periods;
-  const schedule = { ...edited, periods: stored.periods };
-  return hasDateList(period) ? withDatesInTheirPeriods(schedule, datesListedIn(period)) : schedule;
-}
+function withEditedDays(stored, edited, today, keepsPast) {
+  const isNew = changesDays(stored, edited, today);
+  if (isNew && !keepsPast) return editableSchedule(edited);
 
-function withNewDaysFrom(stored, edited, today) {
   const [period] = edited.periods;
   const earlier = stored.periods.filter(({ from }) => from === null || from < today);
-  const periods = [...earlier, { ...period, from: today }];
+  const periods = isNew ? [...earlier, { ...period, from: today }] : stored.periods;
+  // Where the form showed the listed dates, what it gives back is the whole list.
   const wereShown = hasDateList(periodInUse(stored, today)) && hasDateList(period);
-  const kept = wereShown ? [] : listedDates(stored).filter((date) => date < today);
+  const kept = wereShown ? [] : listedDates(stored).filter((date) => !isNew || date < today);
   return withDatesInTheirPeriods({ ...edited, periods }, [...kept, ...datesListedIn(period)]);
-}
-
-function withEditedDays(stored, edited, today, keepsPast) {
-  if (!changesDays(stored, edited, today)) return withSameDays(stored, edited);
-  return keepsPast ? withNewDaysFrom(stored, edited, today) : editableSchedule(edited);
 }
 
 // A skip or a move goes when the edit takes its day away, but a day that has happened stays.

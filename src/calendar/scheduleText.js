@@ -33,10 +33,7 @@ const PATTERN_TEXTS = {
       weekdays: weekdayList(weekdays, t),
     });
   },
-  dates: ({ dates }, t) =>
-    dates.length === 0
-      ? t('schedule.text.noDates')
-      : t('schedule.text.dates', { count: dates.length }),
+  dates: ({ dates }, t) => t('schedule.text.dates', { count: dates.length }),
   everyWeeks: ({ start, weeks }, t) =>
     t('schedule.text.everyWeeks', {
       count: weeks,
@@ -50,13 +47,14 @@ const PATTERN_TEXTS = {
         : t('schedule.text.day', { count, ordinal: true });
     return t('schedule.text.monthDay', { days: listOf(lastAtEnd(days), nameOf, t) });
   },
-  cycle: ({ start, length, on }, t) =>
-    t('schedule.text.cycle', {
-      count: on.length,
-      days: listOf(on, String, t),
-      cycleDays: length,
-      start: fullDate(start, t),
-    }),
+  cycle({ start, length, on }, t) {
+    const days = listOf(on, String, t);
+    const values = { count: on.length, days, cycleDays: length, start: fullDate(start, t) };
+    return t(
+      days === '1' && length > 1 ? 'schedule.text.everyDays' : 'schedule.text.cycle',
+      values,
+    );
+  },
 };
 
 // Names whichever is shorter: the months that are in, or those that are out. Empty for all year.
@@ -81,10 +79,13 @@ export function describePattern(pattern, t) {
 export function describeSchedule(schedule, t, date) {
   const { patterns, onHolidays } = periodInUse(schedule, date);
   const { first, last } = schedule;
+  const days = patterns
+    .filter(({ dates }) => dates?.length !== 0)
+    .map((pattern) => describePattern(pattern, t))
+    .join(t('schedule.text.also'));
   const startIsSaid = patterns.every(({ start }) => start >= first);
   return [
-    patterns.map((pattern) => describePattern(pattern, t)).join(t('schedule.text.also')) ||
-      t('schedule.text.noDates'),
+    days || t('schedule.text.noDates'),
     onHolidays !== 'keep' && t(`schedule.text.onHolidays.${onHolidays}`),
     first && !startIsSaid && t('schedule.text.first', { date: fullDate(first, t) }),
     last && t('schedule.text.last', { date: fullDate(last, t) }),

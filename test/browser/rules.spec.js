@@ -100,7 +100,7 @@ test('glass goes out every two weeks from a date', async ({ page, user }) => {
   await user.button('More types').click();
   await user.radio('Glass bottles').click();
   await user.button('More options').click();
-  await user.button(/^Pattern/).click();
+  await user.button(/^Repeat type/).click();
   await user.radio(/^Every few weeks/).click();
   await expect(user.button(/^Starting/)).toBeInViewport();
   await user.button(/^Starting/).click();

@@ -107,6 +107,13 @@ describe('changing the days', () => {
     expect(edit({ patterns: [pattern] }).rule.schedule.periods).toHaveLength(1);
   });
 
+  test('adding a make-up day asks nothing, but dropping past ones does', () => {
+    duty.set(scheduleOf([weekly(1)]));
+    edit({ patterns: [weekly(1), listed('2027-01-05')] });
+    expect(duty.januaryDays()).toEqual([4, 5, 11, 18, 25]);
+    expect(edit({ patterns: [weekly(1)] })).toEqual({ needsScope: true });
+  });
+
   test('a second change on one day replaces the first, and "all dates" replaces both', () => {
     duty.set(scheduleOf([weekly(1)]));
     edit({ patterns: [weekly(2)] }, 'fromToday');

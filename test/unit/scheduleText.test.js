@@ -38,6 +38,7 @@ test.each([
     '2027年1月4日から5日周期の1・2日目',
   ],
   ['dates', { dates: [TODAY] }, '1 chosen date', '指定した日（1日分）'],
+  ['cycle', { start: TODAY, on: [1] }, 'Every 4 days from Jan 7, 2027', '2027年1月7日から4日ごと'],
   ['dates', {}, 'No dates chosen yet', '日付はまだありません'],
 ])('%s %j reads "%s"', (type, fields, english, japanese) => {
   expect(sentences(scheduleOf([patternOfType(type, fields)]))).toEqual([english, japanese]);

@@ -13,22 +13,26 @@ import { IconButton } from '../common/IconButton.js';
 import { WeekdayHeader } from '../month/WeekdayHeader.js';
 import { ToggleGrid } from './ToggleGrid.js';
 
-const cellOf = (day, t) => ({
+const cellOf = (day, around, t) => ({
   value: day.date,
   label: String(dayOf(day.date)),
   name: formatDate(day.date, 'longFull', t),
   colour: dayColour(day),
+  ringed: day.date === around,
 });
 
-// A small month for tapping dates. It opens at the month of `around`.
+// A small month for tapping dates. It opens at `around`, and rings that date.
 export function MiniCalendar({ around, chosen, onPress, single }) {
   const t = useT();
   const [month, setMonth] = useState(monthOf(around));
   const { from, to } = gridRange(month, useSetting('weekStart'));
   const days = useAgenda(from, to);
   const cells = useMemo(
-    () => days.map((day) => (monthOf(day.date) === month ? cellOf(day, t) : { value: day.date })),
-    [days, month, t],
+    () =>
+      days.map((day) =>
+        monthOf(day.date) === month ? cellOf(day, around, t) : { value: day.date },
+      ),
+    [days, month, around, t],
   );
   const title = formatDate(month, 'monthWithYear', t);
   const turning = (step) => ({

@@ -8,8 +8,8 @@ const INSET = 3;
 // Seven full-size targets fit the narrowest phone only by reaching into the page's margins.
 const NARROW_REACH = 10;
 
-// Round choices in even columns. `cells` are `{ value, label, name, colour, span }`, where `name`
-// is what a screen reader says, and a cell without a label is a gap. `plain` suits a card.
+// Round choices in even columns. `cells` are `{ value, label, name, colour, ringed, span }`.
+// A screen reader says `name`, and a cell without a label is a gap. `plain` suits a card.
 export function ToggleGrid({ label, cells, chosen, onPress, columns = 7, single, plain }) {
   const theme = useLook();
   const narrow = useWindowDimensions().width < NARROW_BELOW;
@@ -21,7 +21,7 @@ export function ToggleGrid({ label, cells, chosen, onPress, columns = 7, single,
       aria-label={label}
       style={[styles.grid, !plain && (narrow ? styles.reaching : styles.flush)]}
     >
-      {cells.map(({ value, label: text, name, colour, span = 1 }) => {
+      {cells.map(({ value, label: text, name, colour, ringed, span = 1 }) => {
         // Rounded down, so that rounding never wraps the last column.
         const size = { width: `${Math.floor((1e5 * span) / columns) / 1e3}%` };
         if (!text) return <View key={value} style={[styles.cell, size]} />;
@@ -40,6 +40,7 @@ export function ToggleGrid({ label, cells, chosen, onPress, columns = 7, single,
                 styles.face,
                 plain ? styles.round : !narrow && styles.tall,
                 isChosen ? theme.fill.ink : resting,
+                ringed && [styles.outlined, theme.edge.accent],
               ]}
             >
               <AppText

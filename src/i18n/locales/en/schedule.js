@@ -1,6 +1,6 @@
 export default {
   repeats: 'Repeats',
-  pattern: 'Pattern',
+  pattern: 'Repeat type',
   numberedPattern: 'Pattern {{number}}',
   addPattern: 'Add another pattern',
   removePattern: 'Remove pattern',
@@ -113,6 +113,7 @@ export default {
     day_ordinal_few: '{{count}}rd',
     day_ordinal_other: '{{count}}th',
     lastDay: 'last day',
+    everyDays: 'Every {{cycleDays}} days from {{start}}',
     cycle_one: 'Day {{days}} of every {{cycleDays}} from {{start}}',
     cycle_other: 'Days {{days}} of every {{cycleDays}} from {{start}}',
     withMonths: '{{days}} ({{months}})',

@@ -1,6 +1,6 @@
 export default {
   repeats: '繰り返し',
-  pattern: 'パターン',
+  pattern: '繰り返し方',
   numberedPattern: 'パターン{{number}}',
   addPattern: 'パターンを追加',
   removePattern: 'パターンを削除',
@@ -106,6 +106,7 @@ export default {
     monthDay: '毎月 {{days}}',
     day_ordinal_other: '{{count}}日',
     lastDay: '末日',
+    everyDays: '{{start}}から{{cycleDays}}日ごと',
     cycle_other: '{{start}}から{{cycleDays}}日周期の{{days}}日目',
     withMonths: '{{days}}（{{months}}）',
     onlyMonths: '{{months}}のみ',
