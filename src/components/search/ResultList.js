@@ -50,6 +50,7 @@ export function ResultList({ ref, sections, words, empty, onExpand }) {
 
   return (
     <ScreenList
+      strictMode
       ref={ref}
       data={sections.flatMap(rowsOf)}
       keyExtractor={keyOf}

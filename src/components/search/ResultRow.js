@@ -1,4 +1,5 @@
 import { useRouter } from 'expo-router';
+import { memo } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { itemLook } from '../../calendar/itemLook.js';
 import { itemTitle, joinDetails } from '../../calendar/itemText.js';
@@ -42,7 +43,7 @@ function dateLine({ kind, record, date }, today, t) {
   return joinDetails([formatDate(date, 'shortFull', t), relativeDay(date, today, t)], t);
 }
 
-export function ResultRow({ entry, words }) {
+export const ResultRow = memo(function ResultRow({ entry, words }) {
   const t = useT();
   const router = useRouter();
   const today = useToday();
@@ -71,7 +72,7 @@ export function ResultRow({ entry, words }) {
       </View>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: GAP.medium, paddingVertical: GAP.medium },

@@ -50,6 +50,7 @@ export function TodoList({ linkedId }) {
 
   return (
     <ScreenList
+      strictMode
       data={listed}
       renderItem={({ item, index }) => row(item.id, index === 0, index === listed.length - 1)}
       renderScrollComponent={renderScroller}
