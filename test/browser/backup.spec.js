@@ -94,11 +94,14 @@ test('shows progress and takes Cancel while photos are being read', async ({ use
   expect((await download(user.button('Create backup'))).name).toMatch(/-no-photos\.zip$/);
 });
 
-test('exports the calendar and a year of leave', async ({ user }) => {
+test('exports the calendar and a year of leave', async ({ user, page }) => {
   const leave = ['2025-08-12', '2027-01-18'].map((date) => aLeaveDay({ date, note: '=帰省' }));
   await user.openWith({ rules: [aRule()], birthdays: [aBirthday()], leave }, '/settings/export');
 
-  await user.checkbox('Birthdays').click();
+  await user.button(/Include.*Everything/).click();
+  await page.getByRole('switch', { name: 'Birthdays' }).click();
+  await user.button('Done').click();
+  await expect(user.button(/Include.*2 of 3/)).toBeVisible();
   const calendar = await download(user.button('Export calendar'));
   expect(calendar.name).toBe('tsukimekuri-2027-01-07.ics');
   expect(String(calendar.buffer)).toContain('RRULE:FREQ=WEEKLY;BYDAY=MO,TH\r\nSUMMARY:Burnable');

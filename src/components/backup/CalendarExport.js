@@ -3,10 +3,10 @@ import { YEARS_AHEAD } from '../../formats/export/scheduleSeries.js';
 import { useApp, useData, useToday } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
 import { exportableKinds, exportCalendar } from '../../services/exporting.js';
+import { toggled } from '../../utils/collections.js';
 import { yearOf } from '../../utils/dates.js';
-import { ChipGroup } from '../common/ChipGroup.js';
-import { Section } from '../common/Section.js';
 import { ExportCard } from './ExportCard.js';
+import { IncludedKindsRow } from './IncludedKindsRow.js';
 
 export function CalendarExport() {
   const t = useT();
@@ -15,8 +15,7 @@ export function CalendarExport() {
   const data = useData((all) => all);
   const kinds = useMemo(() => exportableKinds(data), [data]);
   const [leftOut, setLeftOut] = useState([]);
-  const allBut = (some) => kinds.filter((kind) => !some.includes(kind));
-  const included = allBut(leftOut);
+  const included = kinds.filter((kind) => !leftOut.includes(kind));
 
   return (
     <ExportCard
@@ -30,18 +29,11 @@ export function CalendarExport() {
       actionLabel={t('exporting.calendar.action')}
       onExport={() => exportCalendar(app, included)}
     >
-      <Section label={t('exporting.calendar.include')}>
-        <ChipGroup
-          label={t('exporting.calendar.include')}
-          options={kinds.map((kind) => ({
-            value: kind,
-            label: t(`exporting.kinds.${kind}`),
-            icon: included.includes(kind) ? 'checkmark' : 'add',
-          }))}
-          value={included}
-          onChange={(chosen) => setLeftOut(allBut(chosen))}
-        />
-      </Section>
+      <IncludedKindsRow
+        kinds={kinds}
+        included={included}
+        onToggle={(kind) => setLeftOut(toggled(leftOut, kind))}
+      />
     </ExportCard>
   );
 }

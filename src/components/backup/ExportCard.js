@@ -33,13 +33,7 @@ export function ExportCard({ heading, hint, emptyMessage, actionLabel, onExport,
         ) : (
           <>
             {children}
-            <Button
-              kind="outline"
-              icon="share-outline"
-              label={actionLabel}
-              onPress={exportFile}
-              style={styles.action}
-            />
+            <Button icon="share-outline" label={actionLabel} onPress={exportFile} />
           </>
         )}
       </Card>
@@ -49,5 +43,4 @@ export function ExportCard({ heading, hint, emptyMessage, actionLabel, onExport,
 
 const styles = StyleSheet.create({
   card: { paddingTop: GAP.small, gap: GAP.small },
-  action: { marginTop: GAP.small },
 });

@@ -4,6 +4,8 @@ export default {
     title: 'Calendar (.ics)',
     about: 'All-day events for other calendars',
     include: 'Include',
+    everything: 'Everything',
+    some: '{{chosen}} of {{all}}',
     action: 'Export calendar',
     hint: 'Repeats allow for holidays and breaks until the end of {{year}}. Later changes here need a new export.',
     empty: 'Once your calendar has fixed events, events or birthdays, you can export them here.',
