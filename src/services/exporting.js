@@ -53,7 +53,7 @@ export async function exportCalendar(app, kinds = Object.keys(RECORDS_OF)) {
   if (entries.length === 0) return { error: problem('exporting.errors.nothing') };
 
   return shareText(app, `tsukimekuri-${today}.ics`, 'text/calendar', async () => {
-    const { writeIcs } = await import('../formats/export/writeIcs.js');
+    const { writeIcs } = await import('../formats/textFormats.js');
     const ordered = sortedBy(
       entries,
       ({ start }) => start,
@@ -65,7 +65,7 @@ export async function exportCalendar(app, kinds = Object.keys(RECORDS_OF)) {
 
 export const exportLeave = (app, year) =>
   shareText(app, `tsukimekuri-leave-FY${year}.csv`, 'text/csv', async () => {
-    const { writeLeaveCsv } = await import('../formats/export/writeLeaveCsv.js');
+    const { writeLeaveCsv } = await import('../formats/textFormats.js');
     const state = app.store.getState();
     return writeLeaveCsv(leaveByFiscalYear(state.data).get(year) ?? [], translatorOf(state));
   });
