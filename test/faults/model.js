@@ -1,0 +1,93 @@
+import { EMPTY_DATA } from '../../src/store/data.js';
+import { KINDS } from '../../src/store/schemas/index.js';
+
+// What the app notes down by itself, and so is no part of a user's action.
+const BOOKKEEPING =
+  /^(holidayYears |preferences {"name":"(lastBackupAt|pendingPhotoDate|holidaysUpdatedAt)")/;
+
+const isPhoto = (line) => line.startsWith('photos ');
+
+const lineOf = ({ kind, json }) => `${kind} ${json}`;
+
+const linesOf = (data) =>
+  Object.keys(KINDS)
+    .flatMap((kind) =>
+      data[kind].all().map((record) => lineOf({ kind, json: JSON.stringify(record) })),
+    )
+    .sort();
+
+// A restore gives every photo's file a new name.
+const usersLinesOf = (data) =>
+  linesOf(data)
+    .filter((line) => !BOOKKEEPING.test(line))
+    .map((line) => (isPhoto(line) ? line.replace(/"fileName":"[^"]+"/, '') : line));
+
+const areSame = (lines, others) => lines.join('\n') === others.join('\n');
+
+function addsAtMostOnePhoto(before, after) {
+  const added = after.filter((line) => !before.includes(line));
+  return added.length <= 1 && added.every(isPhoto) && after.length === before.length + added.length;
+}
+
+// A backup holds the data as it was at some moment while it was being made.
+const isRestoreOf = ({ moments, withPhotos }, before, after) =>
+  moments.map(usersLinesOf).some((saved) => {
+    const photos = (withPhotos ? saved : before).filter(isPhoto);
+    return areSame([...saved.filter((line) => !isPhoto(line)), ...photos].sort(), after);
+  });
+
+// The user's history as a list of moments: the data after each whole action. A restart must land
+// on one of them, and on none before the last that storage accepted.
+export function createModel() {
+  let moments = [EMPTY_DATA];
+  let accepted = 0;
+
+  const finishesRestore = (data) =>
+    model.restoring !== null &&
+    isRestoreOf(model.restoring, usersLinesOf(moments.at(-1)), usersLinesOf(data));
+
+  const model = {
+    // The backup that is being restored, as `{ moments, withPhotos }`.
+    restoring: null,
+
+    now: () => moments.length - 1,
+    momentsSince: (moment) => moments.slice(moment),
+
+    accept(moment) {
+      accepted = Math.max(accepted, moment);
+    },
+
+    afterAction(data) {
+      if (data !== moments.at(-1)) moments.push(data);
+    },
+
+    // Data that changes between actions. Only a whole restore or one photo may arrive that way.
+    afterSlowWork(data) {
+      const [before, after] = [moments.at(-1), data].map(usersLinesOf);
+      const isSmall = addsAtMostOnePhoto(before, after);
+      if (!isSmall && !finishesRestore(data)) expect(after).toEqual(before);
+      moments.push(data);
+      // A restore is shown only once it is stored.
+      if (!isSmall) model.accept(model.now());
+    },
+
+    expectAllStored(rows) {
+      const stored = rows.filter(({ kind }) => kind in KINDS).map(lineOf);
+      expect(stored.sort()).toEqual(linesOf(moments.at(-1)));
+    },
+
+    // Gives whether actions that storage had not accepted were lost.
+    afterRestart(data) {
+      const found = linesOf(data);
+      const landing = moments.slice(accepted).findLast((each) => areSame(linesOf(each), found));
+      if (!landing && !finishesRestore(data)) expect(found).toEqual(linesOf(moments[accepted]));
+
+      const wentBack = landing !== undefined && landing !== moments.at(-1);
+      moments = [data];
+      accepted = 0;
+      model.restoring = null;
+      return wentBack;
+    },
+  };
+  return model;
+}

@@ -1,0 +1,139 @@
+import { agenda } from '../../src/calendar/agenda.js';
+import { deleteBirthday, saveBirthday } from '../../src/services/birthdays.js';
+import { saveCompanyHolidays, toggleCompanyHoliday } from '../../src/services/companyHolidays.js';
+import * as events from '../../src/services/events.js';
+import { deleteEventType, saveEventType } from '../../src/services/eventTypes.js';
+import { setLeave, setLeaveNote } from '../../src/services/leave.js';
+import { setAllowance } from '../../src/services/leaveAllowance.js';
+import { moveOccurrence, skipOccurrence } from '../../src/services/occurrences.js';
+import { captionPhoto, deletePhoto, takePhoto } from '../../src/services/photos.js';
+import * as rules from '../../src/services/rules.js';
+import { clearMemo, renameMemo, writeMemo } from '../../src/services/memos.js';
+import { changeSetting } from '../../src/services/settings.js';
+import * as todos from '../../src/services/todos.js';
+import { addDays, localDate, yearOf } from '../../src/utils/dates.js';
+import { someDate, someNotify, someSchedule, someScope, someSetting, someText } from './inputs.js';
+
+// Does nothing while there is no record of the kind.
+const onOneOf = (kind, action) => (world) => {
+  const record = world.dice.pick(world.data()[kind].all());
+  return record && action(world, record);
+};
+
+const onOccurrence = (action) => (world) => {
+  const from = someDate(world.dice);
+  const items = agenda(world.data(), from, addDays(from, 6)).flatMap((day) => day.items);
+  const item = world.dice.pick(items.filter(({ record }) => record.schedule));
+  return item && action(world, item);
+};
+
+function saveRule({ app, dice }, rule) {
+  const draft = rule ? rules.draftOfRule(rule) : rules.newRuleDraft(dice.pick(['garbage', 'duty']));
+  const edits = { label: someText(dice), schedule: someSchedule(dice), notify: someNotify(dice) };
+  return rules.saveRule(app, { ...draft, ...edits }, someScope(dice));
+}
+
+const saveType = ({ app, dice }, type) =>
+  saveEventType(app, {
+    id: type?.id,
+    name: someText(dice),
+    mark: '',
+    colour: 'blue',
+    notify: someNotify(dice),
+  });
+
+function saveEvent({ app, dice, data }, event) {
+  const draft = event ? events.draftOfEvent(event) : events.newEventDraft(data(), someDate(dice));
+  const edits = {
+    typeId: dice.pick(data().eventTypes.all())?.id,
+    note: someText(dice),
+    repeats: dice.chance(0.3),
+    schedule: someSchedule(dice),
+  };
+  return events.saveEvent(app, { ...draft, ...edits }, someScope(dice));
+}
+
+function addBirthday({ app, dice }) {
+  const [, month, day] = someDate(dice).split('-');
+  const words = { name: someText(dice), relation: someText(dice), memo: someText(dice) };
+  return saveBirthday(app, { id: null, born: { year: '1992', month, day }, ...words });
+}
+
+function addCompanyHolidays({ app, dice }) {
+  const from = someDate(dice);
+  const to = addDays(from, dice.between(0, 4));
+  return saveCompanyHolidays(app, { from, to, name: someText(dice) });
+}
+
+// Only the latest toast offers Undo.
+function undo(world) {
+  world.undo?.();
+  world.undo = null;
+}
+
+// Each changes the data there and then, unless its input is refused. The number is its weight.
+export const USER_ACTIONS = {
+  addRule: [2, saveRule],
+  editRule: [2, onOneOf('rules', saveRule)],
+  stampRule: [
+    2,
+    onOneOf('rules', ({ app, dice }, { id }) => rules.toggleRuleDate(app, id, someDate(dice))),
+  ],
+  deleteRule: [1, onOneOf('rules', ({ app }, { id }) => rules.deleteRule(app, id))],
+  skipOnce: [1, onOccurrence(({ app }, item) => skipOccurrence(app, item))],
+  moveOnce: [1, onOccurrence(({ app, dice }, item) => moveOccurrence(app, item, someDate(dice)))],
+
+  addType: [2, saveType],
+  editType: [1, onOneOf('eventTypes', saveType)],
+  deleteType: [1, onOneOf('eventTypes', ({ app }, { id }) => deleteEventType(app, id))],
+  addEvent: [3, saveEvent],
+  editEvent: [1, onOneOf('events', saveEvent)],
+  stampEvent: [
+    1,
+    onOneOf('eventTypes', ({ app, dice }, { id }) => events.toggleEventOn(app, id, someDate(dice))),
+  ],
+  deleteEvent: [1, onOneOf('events', ({ app }, { id }) => events.deleteEvent(app, id))],
+
+  setLeave: [1, ({ app, dice }) => setLeave(app, someDate(dice), dice.pick([1, 0.5]))],
+  noteLeave: [
+    1,
+    onOneOf('leave', ({ app, dice }, { date }) => setLeaveNote(app, date, someText(dice))),
+  ],
+  changeLeave: [
+    1,
+    onOneOf('leave', ({ app, dice }, { date }) => setLeave(app, date, dice.pick([0, 0.5, 1]))),
+  ],
+  setAllowance: [
+    1,
+    ({ app, dice }) => setAllowance(app, yearOf(someDate(dice)), `${dice.between(5, 40)}`),
+  ],
+
+  takePhoto: [5, ({ app }) => takePhoto(app, localDate())],
+  captionPhoto: [
+    1,
+    onOneOf('photos', ({ app, dice }, { id }) => captionPhoto(app, id, someText(dice))),
+  ],
+  deletePhoto: [2, onOneOf('photos', ({ app }, { id }) => deletePhoto(app, id))],
+
+  addTodo: [2, ({ app, dice }) => todos.addTodo(app, someText(dice))],
+  dateTodo: [
+    2,
+    onOneOf('todos', ({ app, dice }, { id }) => todos.setTodoDue(app, id, someDate(dice))),
+  ],
+  tickTodo: [1, onOneOf('todos', ({ app }, { id, done }) => todos.setTodoDone(app, id, !done))],
+  deleteTodo: [1, onOneOf('todos', ({ app }, { id }) => todos.deleteTodo(app, id))],
+
+  writeMemo: [2, ({ app, dice }) => writeMemo(app, dice.between(0, 2), someText(dice).repeat(200))],
+  renameMemo: [1, ({ app, dice }) => renameMemo(app, dice.between(0, 2), someText(dice))],
+  clearMemo: [2, onOneOf('memos', ({ app }, { index }) => clearMemo(app, index))],
+
+  addBirthday: [2, addBirthday],
+  deleteBirthday: [1, onOneOf('birthdays', ({ app }, { id }) => deleteBirthday(app, id))],
+  addCompanyHolidays: [2, addCompanyHolidays],
+  deleteCompanyHoliday: [
+    2,
+    onOneOf('companyHolidays', ({ app }, { date }) => toggleCompanyHoliday(app, date)),
+  ],
+  changeSetting: [3, ({ app, dice }) => changeSetting(app, ...someSetting(dice))],
+  undo: [3, undo],
+};
