@@ -70,10 +70,12 @@ test('Acceptance check 12: deleting a type removes its markers and pending notif
   const marked = user.button(/January.*Hospital/);
   const openTypes = async () => {
     await user.openFromMenu('Settings');
-    await user.button(/^Event types/).click();
+    await user.button(/^Custom event types/).click();
   };
   const backToMonth = async () => {
-    await expect(page.getByRole('heading', { name: 'Event types', exact: true })).toBeVisible();
+    await expect(
+      page.getByRole('heading', { name: 'Custom event types', exact: true }),
+    ).toBeVisible();
     await user.button('Back').click();
     await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
     await user.button('Back').click();

@@ -12,7 +12,7 @@ export default {
   repeatDeleted: 'Event deleted, with all its repeats',
   errors: { noType: 'Choose a type, or add one.' },
   types: {
-    title: 'Event types',
+    title: 'Custom event types',
     empty: 'No event types yet',
     explanation: 'Make a type for each kind of plan that you have, such as Hospital or Dinner out.',
     howToPlace: 'To put an event on the calendar, open its day and choose Add event.',
