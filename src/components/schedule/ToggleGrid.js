@@ -7,12 +7,13 @@ import { Touchable } from '../common/Touchable.js';
 const INSET = 3;
 // Seven full-size targets fit the narrowest phone only by reaching into the page's margins.
 const NARROW_REACH = 10;
+const ROOMY_COLUMNS = 4;
 
 // Round choices in even columns. `cells` are `{ value, label, name, colour, ringed, span }`.
 // A screen reader says `name`, and a cell without a label is a gap. `plain` suits a card.
 export function ToggleGrid({ label, cells, chosen, onPress, columns = 7, single, plain }) {
   const theme = useLook();
-  const narrow = useWindowDimensions().width < NARROW_BELOW;
+  const narrow = useWindowDimensions().width < NARROW_BELOW && columns > ROOMY_COLUMNS;
   const resting = !plain && [styles.outlined, theme.fill.card, theme.edge.border];
 
   return (
