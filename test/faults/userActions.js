@@ -73,7 +73,7 @@ function undo(world) {
 
 // Each changes the data there and then, unless its input is refused. The number is its weight.
 export const USER_ACTIONS = {
-  addRule: [2, saveRule],
+  addRule: [3, saveRule],
   editRule: [2, onOneOf('rules', saveRule)],
   stampRule: [
     2,
@@ -83,16 +83,16 @@ export const USER_ACTIONS = {
   skipOnce: [1, onOccurrence(({ app }, item) => skipOccurrence(app, item))],
   moveOnce: [1, onOccurrence(({ app, dice }, item) => moveOccurrence(app, item, someDate(dice)))],
 
-  addType: [2, saveType],
-  editType: [1, onOneOf('eventTypes', saveType)],
+  addType: [4, saveType],
+  editType: [2, onOneOf('eventTypes', saveType)],
   deleteType: [1, onOneOf('eventTypes', ({ app }, { id }) => deleteEventType(app, id))],
-  addEvent: [3, saveEvent],
-  editEvent: [1, onOneOf('events', saveEvent)],
+  addEvent: [4, saveEvent],
+  editEvent: [2, onOneOf('events', saveEvent)],
   stampEvent: [
-    1,
+    2,
     onOneOf('eventTypes', ({ app, dice }, { id }) => events.toggleEventOn(app, id, someDate(dice))),
   ],
-  deleteEvent: [1, onOneOf('events', ({ app }, { id }) => events.deleteEvent(app, id))],
+  deleteEvent: [2, onOneOf('events', ({ app }, { id }) => events.deleteEvent(app, id))],
 
   setLeave: [1, ({ app, dice }) => setLeave(app, someDate(dice), dice.pick([1, 0.5]))],
   noteLeave: [

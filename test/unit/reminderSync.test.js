@@ -10,7 +10,17 @@ import { drop, put } from '../../src/store/changes.js';
 import { range } from '../../src/utils/collections.js';
 import { addDays, twoDigits } from '../../src/utils/dates.js';
 import { createFakeScheduler } from '../fakes/scheduler.js';
-import { aDuty, aLeaveDay, aRule, aTodo, changesOf } from '../support/records.js';
+import {
+  aBirthday,
+  aDuty,
+  aLeaveDay,
+  anEvent,
+  anEventType,
+  aRule,
+  aTodo,
+  changesOf,
+  weekly,
+} from '../support/records.js';
 import { restartTestApp, startTestApp } from '../support/testApp.js';
 
 const BURNABLE = aRule({ notify: { dayBefore: '20:00', sameDay: null } });
@@ -77,6 +87,30 @@ describe('following the store', () => {
     undo();
     await pause();
     expect(phoneOf(app).pending[0].at).toBe(SUNDAY_EVENING);
+  });
+
+  const { notify } = BURNABLE;
+  const type = anEventType({ notify });
+  const holiday = { date: '2027-01-14', name: 'Feed Day', nameJa: '休日' };
+  test.each([
+    ['an event', { events: [anEvent({ typeId: type.id, date: '2027-01-22' })] }],
+    ['an event type', { eventTypes: [{ ...type, name: 'Dentist' }] }],
+    ['a birthday', { birthdays: [aBirthday()] }],
+    ['a to-do', { todos: [aTodo({ due: '2027-01-22' })] }],
+    ['a company holiday', { companyHolidays: [{ date: holiday.date, name: '' }] }],
+    ['a refreshed holiday', { holidayYears: [{ year: 2027, holidays: [holiday] }] }],
+    ['the year-end break', { settings: { yearEndBreak: { from: '12-29', to: '01-11' } } }],
+  ])('%s alone is enough to set off a rebuild', async (_, contents) => {
+    const duty = aDuty({ schedule: scheduleOf([weekly(4)], { onHolidays: 'skip' }), notify });
+    const app = await startWith([BURNABLE, duty]);
+    await change(app, {
+      eventTypes: [type],
+      events: [anEvent({ typeId: type.id })],
+      settings: { birthdayNotify: notify, todoNotify: notify },
+    });
+    const before = phoneOf(app).pending;
+    await change(app, contents);
+    expect(phoneOf(app).pending).not.toEqual(before);
   });
 
   test('a change that cannot alter the plan calls nothing, and one that did not cancels nothing', async () => {
