@@ -1,4 +1,5 @@
-import { EMPTY_DATA } from '../../src/store/data.js';
+import { EMPTY_DATA, withChanges } from '../../src/store/data.js';
+import { readRows } from '../../src/store/rows.js';
 import { KINDS } from '../../src/store/schemas/index.js';
 
 // What the app notes down by itself, and so is no part of a user's action.
@@ -40,7 +41,8 @@ const isRestoreOf = ({ moments, withPhotos }, before, after) =>
 // on one of them, and on none before the last that storage accepted.
 export function createModel() {
   let moments = [EMPTY_DATA];
-  let accepted = 0;
+  let accepted = EMPTY_DATA;
+  let firstUnaccepted = 1;
 
   const finishesRestore = (data) =>
     model.restoring !== null &&
@@ -53,8 +55,10 @@ export function createModel() {
     now: () => moments.length - 1,
     momentsSince: (moment) => moments.slice(moment),
 
-    accept(moment) {
-      accepted = Math.max(accepted, moment);
+    // Storage took the `rows` that it was handed at `moment`. A restore is stored before it is shown.
+    accept(moment, rows) {
+      accepted = withChanges(moments[moment], model.restoring ? readRows(rows).changes : []);
+      firstUnaccepted = moment + 1;
     },
 
     afterAction(data) {
@@ -67,8 +71,8 @@ export function createModel() {
       const isSmall = addsAtMostOnePhoto(before, after);
       if (!isSmall && !finishesRestore(data)) expect(after).toEqual(before);
       moments.push(data);
-      // A restore is shown only once it is stored.
-      if (!isSmall) model.accept(model.now());
+      // Once a restore is shown, no moment without it can come back.
+      if (!isSmall) firstUnaccepted = model.now();
     },
 
     expectAllStored(rows) {
@@ -79,12 +83,14 @@ export function createModel() {
     // Gives whether actions that storage had not accepted were lost.
     afterRestart(data) {
       const found = linesOf(data);
-      const landing = moments.slice(accepted).findLast((each) => areSame(linesOf(each), found));
-      if (!landing && !finishesRestore(data)) expect(found).toEqual(linesOf(moments[accepted]));
+      const isFound = (moment) => areSame(linesOf(moment), found);
+      const isKnown = [accepted, ...moments.slice(firstUnaccepted)].some(isFound);
+      if (!isKnown && !finishesRestore(data)) expect(found).toEqual(linesOf(accepted));
 
-      const wentBack = landing !== undefined && landing !== moments.at(-1);
+      const wentBack = isKnown && !isFound(moments.at(-1));
       moments = [data];
-      accepted = 0;
+      accepted = data;
+      firstUnaccepted = 1;
       model.restoring = null;
       return wentBack;
     },

@@ -31,7 +31,7 @@ export async function createWorld(count) {
     async function apply(rows) {
       const moment = model.now();
       await storage.apply(rows);
-      model.accept(moment);
+      model.accept(moment, rows);
     }
     async function permission() {
       const answer = await scheduler.permission();
