@@ -1,13 +1,15 @@
 import { memo } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SEARCHED_TABLES } from '../../calendar/searchIndex.js';
 import { useT } from '../../hooks/useT.js';
-import { COLUMN, GAP } from '../../theme/tokens.js';
+import { COLUMN, GAP, WIDE_FROM } from '../../theme/tokens.js';
 import { ChipGroup } from '../common/ChipGroup.js';
 import { SearchField } from '../common/SearchField.js';
 
 export const SearchControls = memo(function SearchControls({ scope, onChange }) {
   const t = useT();
+  // A wide screen has room to wrap the chips, and often a mouse that cannot scroll sideways.
+  const isWide = useWindowDimensions().width >= WIDE_FROM;
   const options = ['all', ...SEARCHED_TABLES].map((value) => ({
     value,
     label: t(`search.scopes.${value}`),
@@ -25,7 +27,7 @@ export const SearchControls = memo(function SearchControls({ scope, onChange }) 
         />
       </View>
       <ScrollView
-        horizontal
+        horizontal={!isWide}
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.inset}
