@@ -101,11 +101,14 @@ export default defineConfig([
   {
     files: OUTSIDE_DEVICE.map((folder) => `${folder}/**`),
     rules: {
-      // Node runs the lower layers as they are, and it needs the file extension.
-      'import/extensions': ['error', 'ignorePackages'],
       'no-restricted-imports': ['error', ...DEVICE_LIBRARIES],
       'no-restricted-globals': ['error', 'fetch', ...GLOBALS_MISSING_ON_HERMES],
     },
+  },
+  {
+    // Node runs these layers as they are, and it needs the file extension.
+    files: ['src/{services,store,formats,calendar,i18n,utils}/**'],
+    rules: { 'import/extensions': ['error', 'ignorePackages'] },
   },
   {
     files: ['{test,bench,server,scripts,plugins}/**', '**/*.config.{js,cjs}'],

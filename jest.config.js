@@ -5,6 +5,11 @@ const phoneProject = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/test/{device,screens}/**/*.test.js'],
   resolver: 'react-native-worklets/jest/resolver',
+  // As on a phone, the package's source is used. Its CommonJS build loses some worklets.
+  moduleNameMapper: {
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+  },
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/support/phoneSetup.js'],
 });

@@ -2,6 +2,7 @@ import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { Fragment } from 'react';
 import { AppFrame } from './components/shell/AppFrame.js';
+import './i18n/pluralRules';
 
 const routes = require.context('../app', true, /\.js$/);
 

@@ -1,4 +1,3 @@
-import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 import { remembering } from '../utils/remembering.js';
 import * as en from './locales/en/index.js';
@@ -25,10 +24,12 @@ i18n.init({
   postProcess: unmask.name,
 });
 
+const TEXTS_KEPT = 2000;
+
 // A month asks for the same few words hundreds of times, and i18next looks each up afresh.
 const translator = (lng) =>
   Object.assign(
-    remembering(i18n.getFixedT(lng), (key, values) =>
+    remembering(i18n.getFixedT(lng), TEXTS_KEPT, (key, values) =>
       values ? key + JSON.stringify(values) : key,
     ),
     { lng },

@@ -1,12 +1,10 @@
-const MOST_REMEMBERED = 2000;
-
 // Keeps a pure function's results by `keyOf` its arguments, and starts afresh when it has too many.
-export function remembering(compute, keyOf) {
+export function remembering(compute, limit, keyOf = (first) => first) {
   const results = new Map();
   return (...values) => {
     const key = keyOf(...values);
     if (!results.has(key)) {
-      if (results.size >= MOST_REMEMBERED) results.clear();
+      if (results.size >= limit) results.clear();
       results.set(key, compute(...values));
     }
     return results.get(key);

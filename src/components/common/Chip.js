@@ -5,8 +5,7 @@ import { AppText } from './AppText.js';
 import { Icon } from './Icon.js';
 import { Touchable } from './Touchable.js';
 
-// `round` suits a label of up to three letters, such as a weekday or a number.
-export function Chip({ label, icon, mark, selected, round, role = 'checkbox', style, ...props }) {
+export function Chip({ label, icon, mark, selected, role = 'checkbox', style, ...props }) {
   const theme = useLook();
   const colour = selected ? 'onInk' : 'ink';
   return (
@@ -15,7 +14,6 @@ export function Chip({ label, icon, mark, selected, round, role = 'checkbox', st
       aria-checked={selected}
       style={[
         styles.chip,
-        !round && styles.padded,
         selected ? [theme.fill.ink, theme.edge.ink] : [theme.fill.card, theme.edge.border],
         style,
       ]}
@@ -27,12 +25,7 @@ export function Chip({ label, icon, mark, selected, round, role = 'checkbox', st
           {mark}
         </AppText>
       )}
-      <AppText
-        size={round ? 'caption' : 'small'}
-        weight="semibold"
-        colour={colour}
-        style={styles.label}
-      >
+      <AppText size="small" weight="semibold" colour={colour} style={styles.label}>
         {label}
       </AppText>
     </Touchable>
@@ -50,7 +43,7 @@ const styles = StyleSheet.create({
     gap: 6,
     borderWidth: 1,
     borderRadius: RADIUS.pill,
+    paddingHorizontal: GAP.medium,
   },
-  padded: { paddingHorizontal: GAP.medium },
   label: { flexShrink: 1 },
 });

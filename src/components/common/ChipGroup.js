@@ -4,7 +4,7 @@ import { toggled } from '../../utils/collections.js';
 import { Chip } from './Chip.js';
 
 // `options` are `{ value, label, icon, mark }`. When `value` is an array, several can be chosen.
-export function ChipGroup({ label, options, value, onChange, round }) {
+export function ChipGroup({ label, options, value, onChange }) {
   const several = Array.isArray(value);
   return (
     <View role={several ? 'group' : 'radiogroup'} aria-label={label} style={styles.group}>
@@ -15,7 +15,6 @@ export function ChipGroup({ label, options, value, onChange, round }) {
           label={option.label}
           icon={option.icon}
           mark={option.mark}
-          round={round}
           selected={several ? value.includes(option.value) : value === option.value}
           onPress={() => onChange(several ? toggled(value, option.value) : option.value)}
         />

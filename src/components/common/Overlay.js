@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLook } from '../../hooks/useLook.js';
 import { GAP } from '../../theme/tokens.js';
+import { KeyboardAvoidingView } from './keyboard';
 
 // What sheets and dialogs share. Modal holds the focus, gives it back, and closes on Escape
 // or Android's back button.

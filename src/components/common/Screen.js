@@ -1,5 +1,4 @@
 import { StyleSheet, View } from 'react-native';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useGoBack } from '../../hooks/useGoBack.js';
 import { useLook } from '../../hooks/useLook.js';
@@ -9,6 +8,7 @@ import { AppText } from './AppText.js';
 import { Button } from './Button.js';
 import { IconButton } from './IconButton.js';
 import { ScreenScroll } from './ScreenScroll.js';
+import { KeyboardStickyView } from './keyboard';
 
 // `headerAction` is an IconButton's props. `mainAction` (the pill that stays above the keyboard)
 // and `addAction` (the round button) are `{ label, onPress }`.

@@ -1,7 +1,7 @@
 import { createContext, useCallback, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { COLUMN, GAP, MAIN_TARGET } from '../../theme/tokens.js';
+import { KeyboardAwareScrollView } from './keyboard';
 
 // Leaves the field above an error in view.
 const ROOM_ABOVE = 180;

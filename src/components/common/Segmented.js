@@ -25,7 +25,7 @@ export function Segmented({ label, options, value, onChange, tabs }) {
             onPress={() => onChange(option.value)}
             style={[styles.segment, tabs && styles.evenSegment]}
           >
-            <View style={[styles.pill, chosen && theme.fill.accent]}>
+            <View style={[styles.pill, tabs && styles.tabPill, chosen && theme.fill.accent]}>
               <AppText
                 size="small"
                 weight="semibold"
@@ -46,6 +46,7 @@ export function Segmented({ label, options, value, onChange, tabs }) {
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: RADIUS.card },
   segment: { flexGrow: 1, maxWidth: '100%', minHeight: TARGET, padding: 3 },
+  tabPill: { paddingHorizontal: GAP.medium },
   evenSegment: { flexBasis: 0 },
   pill: {
     flexGrow: 1,

@@ -1,6 +1,5 @@
 import { useCallback, useEffect, useState } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AnnounceContext } from '../../hooks/useFeedback.js';
 import { useLook } from '../../hooks/useLook.js';
@@ -8,6 +7,7 @@ import { useT } from '../../hooks/useT.js';
 import { GAP, MAIN_TARGET, RADIUS, READABLE_WIDTH, TARGET } from '../../theme/tokens.js';
 import { AppText } from './AppText.js';
 import { Button } from './Button.js';
+import { KeyboardStickyView } from './keyboard';
 
 const SHOWN_MS = 3500;
 const SHOWN_WITH_UNDO_MS = 8000;

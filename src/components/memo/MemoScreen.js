@@ -1,5 +1,4 @@
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useShallow } from 'zustand/react/shallow';
 import { MEMO_INDEXES, memoPage, memoTitle } from '../../calendar/memos.js';
@@ -9,6 +8,7 @@ import { COLUMN, GAP } from '../../theme/tokens.js';
 import { Screen } from '../common/Screen.js';
 import { Segmented } from '../common/Segmented.js';
 import { MemoPage } from './MemoPage.js';
+import { KeyboardAvoidingView, useKeyboardState } from '../common/keyboard';
 
 export function MemoScreen({ index, onTurn }) {
   const t = useT();

@@ -6,6 +6,12 @@ import { RADIUS, TYPE } from '../../theme/tokens.js';
 import { CELL_PADDING, fitCell, MARKER_GAP, NAME_LINE, NUMBER_SIZE } from './cellLayout.js';
 import { CellMarker } from './CellMarker.js';
 
+// Any change of data works all cells out anew, but only those that came out different redraw.
+const isSameCell = (a, b) =>
+  a === b || (a.label === b.label && JSON.stringify(a) === JSON.stringify(b));
+const haveSameProps = (a, b) =>
+  Object.keys(b).every((name) => (name === 'cell' ? isSameCell : Object.is)(a[name], b[name]));
+
 export const DayCell = memo(function DayCell({ ref, cell, size, inMonth, selected, onPress }) {
   const theme = useLook();
   const { markerStyle, nameLines } = fitCell(cell, size);
@@ -63,7 +69,7 @@ export const DayCell = memo(function DayCell({ ref, cell, size, inMonth, selecte
       )}
     </Pressable>
   );
-});
+}, haveSameProps);
 
 const styles = StyleSheet.create({
   cell: {

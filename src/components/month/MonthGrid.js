@@ -1,6 +1,7 @@
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { WEEKS_SHOWN } from '../../calendar/monthGrid.js';
+import { useMonthCells } from '../../hooks/useMonthCells.js';
 import { GAP } from '../../theme/tokens.js';
 import { addDays, addMonths, FIRST_DATE, LAST_DATE, monthOf } from '../../utils/dates.js';
 import { Card } from '../common/Card.js';
@@ -14,6 +15,7 @@ const MIN_WEEKS_HEIGHT = WEEKS_SHOWN * (MIN_CELL_HEIGHT + 1);
 
 export function MonthGrid({ position, onPressDay }) {
   const { month, selected, turn, showDate } = position;
+  const cellsOf = useMonthCells(month);
   const screen = useWindowDimensions();
   const [{ width, height }, setSize] = useState({ width: screen.width, height: MIN_WEEKS_HEIGHT });
   const cellSize = useMemo(
@@ -51,6 +53,7 @@ export function MonthGrid({ position, onPressDay }) {
           renderPage={(step) => (
             <MonthPage
               month={addMonths(month, step)}
+              cells={cellsOf(addMonths(month, step))}
               cellSize={cellSize}
               {...(step === 0 && { selected, selectedRef: selectedCell, onPressDay })}
             />

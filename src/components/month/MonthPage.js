@@ -2,7 +2,6 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { WEEKS_SHOWN } from '../../calendar/monthGrid.js';
 import { useLook } from '../../hooks/useLook.js';
-import { useMonthCells } from '../../hooks/useMonthCells.js';
 import { range } from '../../utils/collections.js';
 import { monthOf } from '../../utils/dates.js';
 import { DayCell } from './DayCell.js';
@@ -10,13 +9,13 @@ import { DayCell } from './DayCell.js';
 // Cells are keyed by position, so turning the month updates them instead of building new ones.
 export const MonthPage = memo(function MonthPage({
   month,
+  cells,
   cellSize,
   selected,
   selectedRef,
   onPressDay,
 }) {
   const theme = useLook();
-  const cells = useMonthCells(month);
   return range(0, WEEKS_SHOWN - 1).map((week) => (
     <View key={week} style={[styles.week, theme.edge.line]}>
       {cells.slice(week * 7, week * 7 + 7).map((cell, column) => (

@@ -1,5 +1,4 @@
 import { StyleSheet, View } from 'react-native';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLook } from '../../hooks/useLook.js';
 import { useT } from '../../hooks/useT.js';
@@ -7,6 +6,7 @@ import { COLUMN, GAP } from '../../theme/tokens.js';
 import { AppText } from '../common/AppText.js';
 import { IconButton } from '../common/IconButton.js';
 import { CaptionField } from './CaptionField.js';
+import { KeyboardStickyView } from '../common/keyboard';
 
 export function ViewerFooter({ photo, number, total, onTurn }) {
   const t = useT();

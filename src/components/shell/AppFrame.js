@@ -5,7 +5,6 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { AppContext } from '../../hooks/useApp.js';
@@ -15,6 +14,7 @@ import { translatorOf } from '../../services/settings.js';
 import { FONT_FILES } from '../../theme/fonts.js';
 import { THEMES } from '../../theme/themes.js';
 import { DataUnavailable } from './DataUnavailable.js';
+import { KeyboardProvider } from '../common/keyboard';
 
 // Gives everything below it the app, the theme and the language, once data and fonts are there.
 export function AppFrame({ app, children }) {

@@ -1,21 +1,16 @@
-import { ScrollView, StyleSheet } from 'react-native';
 import { useApp } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
-import { EmptyState } from '../common/EmptyState.js';
+import { FullScreenNotice } from './FullScreenNotice.js';
 
 export function DataUnavailable({ status }) {
   const t = useT();
   const app = useApp();
   return (
-    <ScrollView role="main" contentContainerStyle={styles.centred}>
-      <EmptyState
-        icon="shield-checkmark-outline"
-        title={t(`common.${status}.title`)}
-        message={t(`common.${status}.message`)}
-        action={{ label: t('common.tryAgain'), onPress: app.start }}
-      />
-    </ScrollView>
+    <FullScreenNotice
+      icon="shield-checkmark-outline"
+      title={t(`common.unavailable.${status}.title`)}
+      message={t(`common.unavailable.${status}.message`)}
+      action={{ label: t('common.tryAgain'), onPress: app.start }}
+    />
   );
 }
-
-const styles = StyleSheet.create({ centred: { flexGrow: 1, justifyContent: 'center' } });

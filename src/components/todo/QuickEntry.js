@@ -1,6 +1,5 @@
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useApp } from '../../hooks/useApp.js';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
@@ -12,6 +11,7 @@ import { COLUMN, GAP, MAIN_TARGET, RADIUS } from '../../theme/tokens.js';
 import { FieldError } from '../common/FieldError.js';
 import { IconButton } from '../common/IconButton.js';
 import { Input } from '../common/Input.js';
+import { KeyboardStickyView } from '../common/keyboard';
 
 // Rides on the keyboard and keeps it up, so that several to-dos can be typed in a row.
 export function QuickEntry() {

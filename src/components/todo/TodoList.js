@@ -1,6 +1,5 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useT } from '../../hooks/useT.js';
 import { useTodoOrder } from '../../hooks/useTodoOrder.js';
 import { GAP, MAIN_TARGET, TARGET } from '../../theme/tokens.js';
@@ -10,6 +9,7 @@ import { ScreenList } from '../common/ScreenList.js';
 import { Section } from '../common/Section.js';
 import { TodoRow } from './TodoRow.js';
 import { TodoSummary } from './TodoSummary.js';
+import { KeyboardAwareScrollView } from '../common/keyboard';
 
 // Keeps the row being edited, with its buttons, above the keyboard and the quick entry.
 const renderScroller = (props) => (

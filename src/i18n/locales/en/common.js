@@ -42,12 +42,14 @@ export default {
     message: 'The link may be wrong, or what it pointed to was deleted.',
     action: 'Go to the calendar',
   },
-  unreadable: {
-    title: 'Your data could not be opened',
-    message: 'Nothing was changed or deleted. Try again, or restart the app.',
-  },
-  newer: {
-    title: 'Your data is from a newer version',
-    message: 'Nothing was changed or deleted. Update Tsukimekuri, then try again.',
+  unavailable: {
+    unreadable: {
+      title: 'Your data could not be opened',
+      message: 'Nothing was changed or deleted. Try again, or restart the app.',
+    },
+    newer: {
+      title: 'Your data is from a newer version',
+      message: 'Nothing was changed or deleted. Update Tsukimekuri, then try again.',
+    },
   },
 };
