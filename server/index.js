@@ -1,14 +1,15 @@
 import { serve } from '@hono/node-server';
 import { readFile } from 'node:fs/promises';
+import { argv, env, exit } from 'node:process';
 import { createFeed } from './feed.js';
 import { readOfficialHolidays } from './officialHolidays.js';
 
 const DEFAULT_PORT = 8787;
-const { PORT, HOST, HOLIDAYS_CSV } = process.env;
+const { PORT, HOST, HOLIDAYS_CSV } = env;
 
 function fail(message) {
   console.error(message);
-  process.exit(1);
+  exit(1);
 }
 
 const port = PORT ? Number(PORT) : DEFAULT_PORT;
@@ -16,7 +17,7 @@ if (!Number.isInteger(port) || port < 0 || port > 65_535) {
   fail(`PORT must be a number from 0 to 65535, not "${PORT}".`);
 }
 
-const csvPath = process.argv[2] ?? HOLIDAYS_CSV;
+const csvPath = argv[2] ?? HOLIDAYS_CSV;
 const official = csvPath
   ? await readFile(csvPath)
       .then(readOfficialHolidays)

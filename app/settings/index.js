@@ -20,13 +20,13 @@ export default function SettingsScreen() {
           <LinkRow
             href="/rule"
             icon="repeat"
-            title={t('settings.fixedEvents')}
+            title={t('rule.title')}
             detail={t('settings.fixedEventsDetail')}
           />
           <LinkRow
             href="/event-type"
             icon="pricetags"
-            title={t('settings.eventTypes')}
+            title={t('event.types.title')}
             detail={t('settings.eventTypesDetail')}
           />
           <RemindersRow />

@@ -6,6 +6,7 @@ import { createErrorReporter } from '../../src/device/errorReporter.js';
 jest.mock('expo-constants', () => ({ expoConfig: { version: '1.2.3' } }));
 
 const reporter = createErrorReporter('https://key@sentry.invalid/1');
+const enablePromiseRejectionTracker = jest.fn();
 let allowed;
 let bodies;
 let Sentry;
@@ -14,6 +15,8 @@ beforeAll(async () => {
   jest.useFakeTimers();
   // In development Sentry would also ask the bundler about each stack.
   jest.replaceProperty(globalThis, '__DEV__', false);
+  // On any other engine, Sentry would replace the global Promise.
+  globalThis.HermesInternal = { hasPromise: () => true, enablePromiseRejectionTracker };
   globalThis.fetch = async (url, { body }) => {
     bodies.push(body);
     return { status: 200, headers: new Map() };
@@ -47,17 +50,27 @@ test('a report gives the kind of error, its place in the code and the versions',
   expect(Sentry.getClient().getOptions().enableNative).toBe(false);
 });
 
+test('an unhandled rejection is reported too, without its message', async () => {
+  const [{ onUnhandled }] = enablePromiseRejectionTracker.mock.lastCall;
+  onUnhandled(1, new URIError('Hanako'));
+  await jest.advanceTimersByTimeAsync(5000);
+  expect(sentEvents()[0].exception.values).toMatchObject([
+    { type: 'URIError', mechanism: { type: 'onunhandledrejection' } },
+  ]);
+  expect(bodies[0]).not.toContain('Hanako');
+});
+
 function thrownBy(action) {
   try {
-    return action();
+    return action('Hanako');
   } catch (error) {
     return error;
   }
 }
 
 test.each([
-  ["an engine's own message", () => thrownBy(() => JSON.parse('Hanako'))],
-  ['a property name', () => thrownBy(() => null.Hanako)],
+  ["an engine's own message", () => thrownBy(JSON.parse)],
+  ['a property name', () => thrownBy((text) => null[text])],
   ['lines that look like frames', () => new Error('memo:\n  at Hanako (Hanako.js:10:30)\nend')],
   ['a cause', () => new Error('outer', { cause: new Error('Hanako') })],
   ['a field of the error', () => Object.assign(new Error(), { record: { name: 'Hanako' } })],

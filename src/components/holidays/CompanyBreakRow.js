@@ -4,14 +4,15 @@ import { useAnnounce } from '../../hooks/useFeedback.js';
 import { useT } from '../../hooks/useT.js';
 import { formatDate } from '../../i18n/formatDate.js';
 import { deleteCompanyHolidays } from '../../services/companyHolidays.js';
-import { dayOf, yearOf } from '../../utils/dates.js';
+import { yearOf } from '../../utils/dates.js';
 import { IconButton } from '../common/IconButton.js';
 import { Row } from '../common/Row.js';
 
 function spanText({ from, to }, t) {
-  const style = yearOf(from) === yearOf(to) ? 'shortWithWeekday' : 'shortWithYear';
+  if (from === to) return formatDate(from, 'shortWithWeekday', t);
+  const style = yearOf(from) === yearOf(to) ? 'short' : 'shortWithYear';
   const [first, last] = [from, to].map((date) => formatDate(date, style, t));
-  return from === to ? first : t('holidays.span', { first, last });
+  return t('holidays.span', { first, last });
 }
 
 export function CompanyBreakRow({ companyBreak }) {
@@ -25,7 +26,7 @@ export function CompanyBreakRow({ companyBreak }) {
 
   return (
     <Row
-      look={{ mark: dayOf(from), colour: 'red' }}
+      look={{ mark: formatDate(from, 'monthShort', t), colour: 'red' }}
       title={name || span}
       detail={[name && span, length].filter(Boolean).join(t('common.dot'))}
       onPress={() => router.navigate(`/settings/company-holidays/form?id=${from}`)}

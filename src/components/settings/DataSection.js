@@ -20,17 +20,17 @@ export function DataSection() {
       }
     >
       <RowGroup>
-        <LinkRow href="/settings/backup" icon="archive" title={t('settings.backup')} />
+        <LinkRow href="/settings/backup" icon="archive" title={t('backup.title')} />
         <LinkRow
           href="/settings/import"
           icon="download"
-          title={t('settings.import')}
+          title={t('importing.title')}
           detail={t('settings.importDetail')}
         />
         <LinkRow
           href="/settings/export"
           icon="share"
-          title={t('settings.export')}
+          title={t('exporting.title')}
           detail={t('settings.exportDetail')}
         />
       </RowGroup>

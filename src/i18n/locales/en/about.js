@@ -1,12 +1,12 @@
 export default {
   title: 'About',
-  tagline: 'The wall calendar that you turn over once a month',
+  tagline: 'The calendar that you turn once a month',
   version: 'Version {{version}}',
   privacy: 'Privacy',
   topics: {
     device: {
       title: 'What stays on this device',
-      text: 'Your plans, photos, birthdays, leave, to-dos and memos. There is no account, and the app never uploads them. They leave only in files that you share yourself, and in an iPhone’s own device backup.',
+      text: 'Your plans, photos, birthdays, leave, to-dos and memos. There is no account, and the app never uploads them. The phone’s own backup and photo library follow the phone’s settings.',
     },
     holidays: {
       title: 'What a holiday refresh sends',

@@ -4,7 +4,7 @@ export default {
   empty: 'None in {{year}}',
   emptyAction: 'Add a date or a range',
   importList: 'Import a list',
-  effect: 'A company holiday shows in red, with “{{label}}” beside the date.',
+  effect: 'Company holidays are red and marked “{{label}}”.',
   previousYear: 'Previous year',
   nextYear: 'Next year',
   span: '{{first}} – {{last}}',
