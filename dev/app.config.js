@@ -1,6 +1,10 @@
+import path from 'node:path';
 import config from '../app.config.js';
 
-// The same app, with each path of the root's config leading up from this folder.
-export default JSON.parse(JSON.stringify(config), (key, value) =>
-  typeof value === 'string' && value.startsWith('./') ? `.${value}` : value,
-);
+// The same app, with the root config's relative paths made to work from this folder.
+export default ({ projectRoot }) =>
+  JSON.parse(JSON.stringify(config), (key, value) =>
+    typeof value === 'string' && value.startsWith('./')
+      ? path.join(projectRoot, '..', value)
+      : value,
+  );
