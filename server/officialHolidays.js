@@ -13,11 +13,14 @@ const isWholeYear = (holidays) =>
 // Reads the Cabinet Office's CSV into a map from each year to its holidays. Apps replace a whole
 // year with what the feed says, so a doubtful file is refused rather than served in part.
 export function readOfficialHolidays(bytes) {
-  const { holidays, problems, refusal } = readHolidayList(decodeText(bytes));
+  const { holidays, problems, refusal, line } = readHolidayList(decodeText(bytes));
+  if (refusal === 'openQuote') throw new Error(`A quotation mark on line ${line} is never closed.`);
   if (refusal) throw new Error('It is too long to be a list of national holidays.');
   if (problems.length > 0) {
-    const [{ line, text }] = problems;
-    throw new Error(`Line ${line} has no clear date: "${text}". Write dates as 2027/1/11.`);
+    const [first] = problems;
+    throw new Error(
+      `Line ${first.line} has no clear date: "${first.title}". Write dates as 2027/1/11.`,
+    );
   }
   if (holidays.length === 0) throw new Error('It has no rows such as "2027/1/11,成人の日".');
   const unnamed = holidays.find(({ name }) => name === '');

@@ -27,5 +27,7 @@ function fromJapanese(date, nameJa) {
 
 export function namedInBothLanguages({ date, name, nameJa }) {
   if (nameJa) return { date, name, nameJa };
-  return JAPANESE_LETTER.test(name) ? fromJapanese(date, name) : fromEnglish(date, name);
+  return JAPANESE_LETTER.test(name)
+    ? fromJapanese(date, name.normalize())
+    : fromEnglish(date, name);
 }

@@ -73,6 +73,7 @@ test.each([
   ['a new holiday in Japanese', '2027-06-10', '時の記念日', 'National Holiday', '時の記念日'],
   ['a moved holiday in Japanese', '2027-07-22', '海の日', 'Marine Day', '海の日'],
   ['a renamed holiday', '2027-11-03', '明治の日', 'National Holiday', '明治の日'],
+  ['decomposed kana', '2027-05-04', 'みどりの日'.normalize('NFD'), 'Greenery Day', 'みどりの日'],
   ['the official 休日', '2027-03-22', '休日', 'Substitute Holiday', '振替休日'],
 ])('%s is named in both languages', (_, date, given, name, nameJa) => {
   expect(namedInBothLanguages({ date, name: given })).toEqual({ date, name, nameJa });
