@@ -5,6 +5,8 @@ import { oneLine } from './oneLine.js';
 
 const SEPARATORS = ['\t', ',', ';', '|'];
 const SAMPLE_LENGTH = 50_000;
+// Excel may save every empty row of a sheet.
+const ROWS_IN_A_SHEET = 2 ** 20;
 
 // Each line votes for the first separator on it. Papa's own guess wants rows of equal length,
 // so a title above the header or a missing name misleads it.
@@ -29,7 +31,12 @@ function withoutMargin(rows) {
 // Gives `{ rows }`, with `{ line, cells }` for each row that holds anything, or `{ refusal }`.
 // `line` is the row number that a spreadsheet shows.
 export function readDelimitedText(source) {
-  const text = source.replace(/\r\n?/g, '\n');
+  const lines = source.trimEnd().split(/\r\n?|\n/, ROWS_IN_A_SHEET + 1);
+  if (lines.length > ROWS_IN_A_SHEET) return { refusal: 'tooManyRows' };
+  const longLine = lines.findIndex(({ length }) => length > IMPORT_LIMITS.charactersInRow) + 1;
+  if (longLine) return { refusal: 'longLine', line: longLine };
+
+  const text = lines.join('\n');
   const rows = [];
   let line = 0;
   let refusal = null;

@@ -27,7 +27,7 @@ export function chooseFile(app, content, name = 'file.txt') {
 
 // Imports as the screen does. `roles` maps a title to another role than the suggested one.
 export function importSource(app, source, { area = 0, roles = {}, ...chosen } = {}) {
-  const { entries, problems } = source.areas?.[area] ?? source;
+  const { entries, problems } = source.areas?.[area].read() ?? source;
   const groups = groupsOf(source.kind, entries);
   const initial = initialChoices(app.store.getState(), groups);
   const choices = {

@@ -9,14 +9,15 @@ import { Headline } from '../common/Headline.js';
 import { Screen } from '../common/Screen.js';
 import { resultText } from './importText.js';
 
-// It has no main pill, where the second tap of a double tap on Import would land.
 export function ImportDone({ items, undo, onUndone, onStartOver }) {
   const t = useT();
   const router = useRouter();
   const announce = useAnnounce();
   const title = t('importing.done.title');
 
-  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
 
   // The month is where a mistake shows, so Undo comes along.
   function viewCalendar() {
@@ -31,11 +32,13 @@ export function ImportDone({ items, undo, onUndone, onStartOver }) {
   }
 
   return (
-    <Screen title={t('importing.title')}>
+    <Screen
+      title={t('importing.title')}
+      mainAction={{ label: t('importing.done.view'), onPress: viewCalendar }}
+    >
       <View role="alert" style={styles.result}>
         <Headline icon="checkmark" colour="green" title={title} message={resultText(items, t)} />
       </View>
-      <Button large label={t('importing.done.view')} onPress={viewCalendar} />
       <Button large kind="outline" label={t('importing.done.again')} onPress={onStartOver} />
       <Button kind="quiet" icon="arrow-undo" label={t('common.undo')} onPress={takeBack} />
     </Screen>

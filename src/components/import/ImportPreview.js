@@ -22,7 +22,7 @@ import { ImportDone } from './ImportDone.js';
 import { grouped, totalOf } from './importText.js';
 import { ProblemList } from './ProblemList.js';
 
-export function ImportPreview({ kind, entries, problems, header, onStartOver }) {
+export function ImportPreview({ kind, entries, problems, header, onImported, onStartOver }) {
   const t = useT();
   const app = useApp();
   const state = useAppState(
@@ -52,8 +52,28 @@ export function ImportPreview({ kind, entries, problems, header, onStartOver }) 
 
   function commit() {
     const result = commitImport(app, groups, choices);
-    if (result) setDone(result);
+    if (!result) return;
+    setDone(result);
+    onImported();
   }
+
+  // Below a town's dozen categories they would never be seen, so there they come first.
+  const questions = (
+    <>
+      {items.some((item) => item.takesReminder) && (
+        <ReminderField
+          label={t('importing.reminder')}
+          value={choices.notify}
+          onChange={choose('notify')}
+        />
+      )}
+      {choices.roles.includes('garbage') && (
+        <RowGroup>
+          <YearEndBreakRow value={choices.yearEndBreak} onChange={choose('yearEndBreak')} />
+        </RowGroup>
+      )}
+    </>
+  );
 
   return (
     <Screen
@@ -61,6 +81,7 @@ export function ImportPreview({ kind, entries, problems, header, onStartOver }) 
       mainAction={{ label: t('importing.action'), disabled: changes.length === 0, onPress: commit }}
     >
       {header}
+      {kind === 'garbageTable' && questions}
       <SummaryCard
         figures={Object.entries(totals).map(([name, count]) => ({
           label: t(`importing.totals.${name}`),
@@ -92,18 +113,7 @@ export function ImportPreview({ kind, entries, problems, header, onStartOver }) 
           </RowGroup>
         </Section>
       )}
-      {items.some((item) => item.takesReminder) && (
-        <ReminderField
-          label={t('importing.reminder')}
-          value={choices.notify}
-          onChange={choose('notify')}
-        />
-      )}
-      {choices.roles.includes('garbage') && (
-        <RowGroup>
-          <YearEndBreakRow value={choices.yearEndBreak} onChange={choose('yearEndBreak')} />
-        </RowGroup>
-      )}
+      {kind !== 'garbageTable' && questions}
     </Screen>
   );
 }

@@ -1,10 +1,8 @@
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { useApp } from '../../hooks/useApp.js';
-import { useForm } from '../../hooks/useForm.js';
 import { useT } from '../../hooks/useT.js';
-import { readChosenFile, readPastedText } from '../../services/import/sources.js';
-import { problem } from '../../services/validation.js';
+import { readChosenFile } from '../../services/import/sources.js';
 import { Button } from '../common/Button.js';
 import { Notice } from '../common/Notice.js';
 import { Row } from '../common/Row.js';
@@ -12,34 +10,26 @@ import { RowGroup } from '../common/RowGroup.js';
 import { Screen } from '../common/Screen.js';
 import { Section } from '../common/Section.js';
 import { TextField } from '../common/TextField.js';
-import { LIMITS_IN_WORDS } from './importText.js';
+import { refusalProblem } from './importText.js';
 import { SOURCE_LOOKS } from './sourceLooks.js';
 
-const problemOf = ({ refusal, line }) =>
-  problem(`importing.refusals.${refusal}`, { ...LIMITS_IN_WORDS, line });
-
-export function SourceChooser({ initialText, onRead }) {
+// `form` holds the pasted text.
+export function SourceChooser({ form, onRead }) {
   const t = useT();
   const app = useApp();
   const router = useRouter();
   const [isReading, setReading] = useState(false);
   const [refused, setRefused] = useState(null);
 
-  const form = useForm({ text: initialText }, async ({ text }) => {
-    const source = await readPastedText(app, text);
-    if (source.refusal) return { errors: { text: problemOf(source) } };
-    onRead(source, text);
-    return null;
-  });
-
   async function chooseFile() {
     const source = await readChosenFile(app, () => setReading(true));
     setReading(false);
     if (source?.refusal) setRefused(source);
-    else if (source) onRead(source, form.draft.text);
+    else if (source) onRead(source);
   }
 
-  const why = refused && problemOf(refused);
+  const isBlank = form.draft.text.trim() === '';
+  const why = refused && refusalProblem(refused);
   const openBackup = {
     label: t('importing.openBackup'),
     onPress: () => router.navigate('/settings/backup'),
@@ -48,36 +38,33 @@ export function SourceChooser({ initialText, onRead }) {
   return (
     <Screen
       title={t('importing.title')}
-      mainAction={
-        form.draft.text.trim() === ''
-          ? null
-          : { label: t('importing.preview'), onPress: form.submit }
-      }
+      mainAction={isBlank ? null : { label: t('importing.preview'), onPress: form.submit }}
     >
-      <Section hint={t('importing.promise')}>
-        <RowGroup>
-          {Object.entries(SOURCE_LOOKS).map(([kind, look]) => (
-            <Row
-              key={kind}
-              look={look}
-              title={t(`importing.kinds.${kind}`)}
-              detail={t(`importing.kindDetails.${kind}`)}
-            />
-          ))}
-        </RowGroup>
-      </Section>
-      {refused && (
+      {refused ? (
         <Notice
           tone="error"
           title={refused.name}
           message={t(why.key, why.values)}
           action={refused.refusal === 'zip' ? openBackup : null}
         />
+      ) : (
+        <Section hint={t('importing.promise')}>
+          <RowGroup>
+            {Object.entries(SOURCE_LOOKS).map(([kind, look]) => (
+              <Row
+                key={kind}
+                look={look}
+                title={t(`importing.kinds.${kind}`)}
+                detail={t(`importing.kindDetails.${kind}`)}
+              />
+            ))}
+          </RowGroup>
+        </Section>
       )}
       <Button
         large
         icon="folder-open-outline"
-        kind={form.draft.text.trim() === '' ? 'main' : 'outline'}
+        kind={isBlank ? 'main' : 'outline'}
         label={isReading ? t('importing.reading') : t('importing.chooseFile')}
         disabled={isReading}
         onPress={chooseFile}
@@ -90,7 +77,7 @@ export function SourceChooser({ initialText, onRead }) {
         label={t('importing.paste.label')}
         hint={t('importing.paste.hint')}
         placeholder={t('importing.paste.example')}
-        initialText={initialText}
+        initialText={form.draft.text}
         error={form.errors.text}
         onChangeText={(text) => form.change({ text })}
       />

@@ -6,6 +6,7 @@ import { formatDate } from '../../i18n/formatDate.js';
 import { shortened } from '../../services/import/names.js';
 import { LEFT_OUT } from '../../services/import/planImport.js';
 import { DATES_SHOWN } from '../../services/import/upcoming.js';
+import { problem } from '../../services/validation.js';
 
 const TITLES_SHOWN = 3;
 const QUOTED_LENGTH = 60;
@@ -15,6 +16,9 @@ export const grouped = (number) => number.toLocaleString('en-US');
 export const LIMITS_IN_WORDS = Object.fromEntries(
   Object.entries(IMPORT_LIMITS).map(([name, limit]) => [name, grouped(limit)]),
 );
+
+export const refusalProblem = ({ refusal, line }) =>
+  problem(`importing.refusals.${refusal}`, { ...LIMITS_IN_WORDS, line });
 
 export const quoted = (text) => shortened(text, QUOTED_LENGTH);
 
@@ -117,10 +121,8 @@ export function resultText(items, t) {
     holidays: added('holiday'),
     updated: totalOf(items, 'updated'),
   };
-  return joinDetails(
-    Object.entries(totals).map(
-      ([name, count]) => count > 0 && counted(`importing.done.${name}`, count, t),
-    ),
-    t,
-  );
+  return Object.entries(totals)
+    .filter(([, count]) => count > 0)
+    .map(([name, count]) => counted(`importing.done.${name}`, count, t))
+    .join('\n');
 }

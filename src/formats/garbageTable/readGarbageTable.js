@@ -7,6 +7,7 @@ import { readCell } from './readCell.js';
 
 const HEADER_WITHIN_ROWS = 20;
 const DEPOT_COLUMN = 1;
+const DEPOT_HEADING = /センター|地区|コース/;
 
 const holdsDays = (cell = '') => readCell(cell).patterns?.length > 0;
 const holdsDate = ({ cells }) => findWrittenDates(cells.join('\t')).spans.length > 0;
@@ -25,24 +26,23 @@ function findHeader(rows) {
   return { header, isTable };
 }
 
-function readArea({ line, cells }, header, firstCategory, read) {
+function readArea({ line, cells }, header, firstCategory) {
   const entries = [];
   const problems = [];
   cells.slice(firstCategory).forEach((cell, index) => {
     const title = header.cells[firstCategory + index];
-    const { patterns, isUnsure, reason, text } = read(cell);
+    const { patterns, isUnsure, reason, text } = readCell(cell);
     if (patterns?.length === 0) return;
     if (!title) problems.push({ line, title: cell, reason: 'noHeading' });
     else if (reason) problems.push({ line, title, text, reason });
     else
       entries.push({ title, schedule: scheduleOf(patterns), unsureCell: isUnsure ? cell : null });
   });
-  const depot = firstCategory > DEPOT_COLUMN ? (cells[DEPOT_COLUMN] ?? '') : '';
-  return { line, name: cells[0], depot, entries, problems };
+  return { entries, problems };
 }
 
-// Reads the rows of a 5374 area_days.csv. Gives `{ areas }`, each `{ line, name, depot, entries,
-// problems }`, or `{ refusal }`, or null when the rows are something else.
+// Reads the rows of a 5374 area_days.csv. Gives `{ areas }`, `{ refusal }`, or null when the rows
+// are something else. Only one area is wanted, so each waits for `read()` to give its entries.
 export function garbageTableInRows(rows) {
   if (rows[0]?.cells[1]?.startsWith('休止開始日')) return { refusal: 'depotFile' };
   const { header, isTable } = findHeader(rows);
@@ -51,17 +51,24 @@ export function garbageTableInRows(rows) {
 
   const heading = header.cells.join();
   const body = rows.filter(({ line, cells }) => line > header.line && cells.join() !== heading);
+  if (body.length > 0 && body.every(({ cells }) => holdsDays(cells[0])))
+    return { refusal: 'noAreas' };
   // A table typed from a leaflet has no depot column.
-  const hasDepot = !body.some(({ cells }) => holdsDays(cells[DEPOT_COLUMN]));
-  const isCategory = !hasDepot && !/センター|地区|コース/.test(header.cells[DEPOT_COLUMN]);
-  const firstCategory = isCategory ? DEPOT_COLUMN : DEPOT_COLUMN + 1;
+  const hasDepot =
+    DEPOT_HEADING.test(header.cells[DEPOT_COLUMN]) ||
+    !body.some(({ cells }) => holdsDays(cells[DEPOT_COLUMN]));
+  const firstCategory = hasDepot ? DEPOT_COLUMN + 1 : DEPOT_COLUMN;
   const isTooWide = ({ cells }) =>
     cells.findLastIndex(Boolean) - firstCategory >= IMPORT_LIMITS.categories;
   if (body.some(isTooWide)) return { refusal: 'tooManyCategories' };
 
-  // Most of a town's cells are the same few texts.
-  const known = new Map();
-  const read = (cell) => known.get(cell) ?? known.set(cell, readCell(cell)).get(cell);
-  const areas = body.map((row) => readArea(row, header, firstCategory, read));
-  return { areas: areas.filter(({ entries, problems }) => entries.length + problems.length > 0) };
+  const areas = body
+    .filter(({ cells }) => cells.slice(firstCategory).some(Boolean))
+    .map((row) => ({
+      line: row.line,
+      name: row.cells[0],
+      depot: hasDepot ? row.cells[DEPOT_COLUMN] : '',
+      read: () => readArea(row, header, firstCategory),
+    }));
+  return { areas };
 }

@@ -8,6 +8,8 @@ import { findColumns, isHeader } from './columns.js';
 const BULLETS = /^[\s,;:：，、・*•●○■\-–—]{1,8}|[\s,;:：，、\-–—]{1,8}$/g;
 const ROW_NUMBER_OR_WEEKDAY =
   /^(\d+[.)]?|[(（]?[日月火水木金土](曜日?)?[)）]?|(sun|mon|tue|wed|thu|fri|sat)([a-z]{0,3}day)?|[(（)）])$/i;
+const EXCEL_DAY_NUMBER = /^[45]\d{4}$/;
+const RULED_LINE = /^[-=_*`:─━\s]+$/;
 const MISTYPED_DATE = /^(\d{5}|\d+[-/.]\d)/;
 
 const wordsAmong = (texts) =>
@@ -49,8 +51,9 @@ function readRow({ line, cells }, columns) {
   return isTitle ? { spans: [] } : free;
 }
 
-function faultOf(spans) {
-  if (spans.length === 0) return 'noDate';
+function faultOf(spans, { cells }) {
+  if (spans.length === 0)
+    return cells.some((cell) => EXCEL_DAY_NUMBER.test(cell)) ? 'dayNumber' : 'noDate';
   const unread = spans.find((span) => span.reason);
   if (unread) return unread.reason;
   const isTooLong = ({ from, to }) => daysBetween(from, to) >= IMPORT_LIMITS.daysInRange;
@@ -68,9 +71,9 @@ export function holidaysInRows(rows) {
       ? line < columns.headerLine
       : names.size + problems.length === 0 && !MISTYPED_DATE.test(cells[0].normalize('NFKC'));
 
-  for (const row of rows) {
+  for (const row of rows.filter(({ cells }) => !RULED_LINE.test(cells.join('')))) {
     const { spans, name } = readRow(row, columns);
-    const reason = faultOf(spans);
+    const reason = faultOf(spans, row);
     if (reason === 'noDate' && (isAboveList(row) || isHeader(row))) continue;
     if (reason) {
       problems.push({ line: row.line, title: row.cells.filter(Boolean).join(' '), reason });

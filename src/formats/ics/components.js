@@ -1,6 +1,7 @@
 import ICAL from 'ical.js';
 
 const PROPERTY_NAME = /^[a-z-]+(?=[;:])/i;
+const EDGE = /^(begin|end): ?([a-z-]+)$/i;
 const USED_PROPERTIES = new Set(
   (
     'method uid sequence summary status dtstart dtend duration rrule rdate exdate exrule ' +
@@ -38,15 +39,12 @@ export function readComponents(source) {
   for (const { line, text: untrimmed } of contentLines(source)) {
     const text = untrimmed.trim();
     const name = PROPERTY_NAME.exec(text)?.[0].toLowerCase();
-    if (name === 'begin') {
-      open = {
-        name: text.slice('begin:'.length).trim().toLowerCase(),
-        line,
-        parent: open,
-        properties: [],
-      };
+    const [, edge, kind] = EDGE.exec(text)?.map((word) => word.toLowerCase()) ?? [];
+    if (edge === 'begin') {
+      open = { name: kind, line, parent: open, properties: [] };
       components.push(open);
-    } else if (name === 'end') open = open?.parent ?? null;
+    } else if (edge && kind === 'vcalendar') open = null;
+    else if (edge && kind === open?.name) open = open.parent;
     else if (open && USED_PROPERTIES.has(name)) addProperty(open, name, text);
   }
   return open ? null : components;

@@ -11,12 +11,12 @@ import {
   yearOf,
 } from '../../utils/dates.js';
 import { distinctInOrder } from '../fewestPatterns.js';
+import { ICS_WEEKDAYS } from '../icsWeekdays.js';
 import { UnusableEvent } from './faults.js';
 
 // ical.js has an iterator, but one call of it never returns on a rule that never matches,
 // and it misplaces 29 February and most uses of BYSETPOS. This one counts every day it tries.
 
-const WEEKDAYS = ['SU', 'MO', 'TU', 'WE', 'TH', 'FR', 'SA'];
 const MAX_INTERVAL = 1000;
 
 const listOf = (value) => [value ?? []].flat();
@@ -63,7 +63,7 @@ export function repeatRuleOf(recur, start) {
     weekNumbers: listOf(recur.byweekno),
     positions: listOf(recur.bysetpos),
     days: listOf(recur.byday).map((day) => ({
-      weekday: WEEKDAYS.indexOf(day.slice(-2)),
+      weekday: ICS_WEEKDAYS.indexOf(day.slice(-2)),
       nth: Number(day.slice(0, -2)),
     })),
   };

@@ -1,6 +1,7 @@
 import { namesGarbage } from '../../formats/garbageTable/garbageNames.js';
 import { groupInto, sortedBy } from '../../utils/collections.js';
 import { nameKey } from './names.js';
+import { exportedRole } from './ownExport.js';
 
 // Further titles share a group, which keeps the preview and the list of event types short.
 const MOST_OWN_GROUPS = 30;
@@ -15,11 +16,13 @@ const DUTY =
 const COMPANY_HOLIDAY =
   /^(会社|全社|一斉|指定|[夏冬][季期]|年末|年始|年末年始|お?盆|GW)の?休(日|暇|業日?)$|^(休業日|休日|年末年始|お?盆休み|創[立業]記念日)$|自設定|self-set|company holiday|office closed/i;
 
-function suggestedRole(title) {
+function roleOfTitle(title) {
   if (DUTY.test(title)) return 'duty';
   if (namesGarbage(title)) return 'garbage';
   return COMPANY_HOLIDAY.test(title) ? 'holiday' : 'event';
 }
+
+const suggestedRole = ({ uid, title }) => exportedRole(uid) ?? roleOfTitle(title);
 
 const sizeOf = ({ entries }) => entries.reduce((sum, entry) => sum + (entry.dates?.length ?? 1), 0);
 const goesOn = ({ entries }) => entries.some(({ schedule }) => schedule?.last === null);
@@ -31,7 +34,7 @@ const byTitle = (entries, roleOf) =>
   [...groupInto(entries, ({ title }) => nameKey(title))].map(([key, members]) => ({
     key,
     title: members[0].title,
-    role: roleOf(members[0].title),
+    role: roleOf(members[0]),
     entries: members,
   }));
 

@@ -1,5 +1,7 @@
 import { isDateList } from '../../calendar/patterns.js';
-import { scheduleOf } from '../../calendar/recurrence.js';
+import { occursOn, scheduleOf } from '../../calendar/recurrence.js';
+import { datesListedIn, hasDateList } from '../../calendar/scheduleEdits.js';
+import { withToggled } from '../../calendar/scheduleExceptions.js';
 import { distinctInOrder, fewestPatterns } from '../../formats/fewestPatterns.js';
 import { addDays } from '../../utils/dates.js';
 import { datesOf, inForce, scheduleAlong, turningPoints } from './timeline.js';
@@ -51,6 +53,12 @@ function exceptionsToAdd(stored, incoming, since) {
     .filter(doesSomething);
 }
 
+// A town's list of dates has already allowed for holidays, unlike the repeat that it replaces.
+const replacing = (stored, incoming) =>
+  hasDateList(incoming) && !hasDateList(stored)
+    ? incoming
+    : { ...incoming, onHolidays: stored.onHolidays };
+
 // Lets `incoming` decide the days from `from` to `to`. Other days, the user's skips and moves
 // and their choice for holidays stay. Gives the schedule and the dates that it loses, or null
 // when no day would change.
@@ -58,10 +66,10 @@ export function updatedSchedule(stored, incoming, { from, to }, closures) {
   const decides = (date) => date >= from && date <= (to ?? date);
   const schedule = scheduleAlong(
     [...turningPoints(stored), ...turningPoints(incoming), from, to && addDays(to, 1)],
-    (date) => ({
-      patterns: inForce(decides(date) ? incoming : stored, date).patterns,
-      onHolidays: inForce(stored, date).onHolidays,
-    }),
+    (date) =>
+      decides(date)
+        ? replacing(inForce(stored, date), inForce(incoming, date))
+        : inForce(stored, date),
     [...stored.exceptions, ...exceptionsToAdd(stored, incoming, from)],
   );
   const [before, after] = [stored, schedule].map((each) =>
@@ -70,4 +78,19 @@ export function updatedSchedule(stored, incoming, { from, to }, closures) {
   if (before.join() === after.join()) return null;
   const kept = new Set(after);
   return { schedule, lost: before.filter((date) => !kept.has(date)) };
+}
+
+// A few dates that would push out many are extra days, not a new timetable.
+export function updatedOrExtended(stored, incoming, span, closures) {
+  const update = updatedSchedule(stored, incoming, span, closures);
+  const [period] = incoming.periods;
+  const listed = datesListedIn(period);
+  if (!update || !period.patterns.every(isDateList) || update.lost.length <= 2 * listed.length)
+    return update;
+
+  const takenOff = new Set(stored.exceptions.map(({ from }) => from));
+  const schedule = listed
+    .filter((date) => date >= span.from && !takenOff.has(date) && !occursOn(stored, date, closures))
+    .reduce((extended, date) => withToggled(extended, date, closures), stored);
+  return schedule === stored ? null : { schedule, lost: [] };
 }

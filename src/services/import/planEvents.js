@@ -1,11 +1,15 @@
 import { closuresFor } from '../../calendar/holidays.js';
 import { eventTypeLook } from '../../calendar/itemLook.js';
 import { nextDates } from '../../calendar/recurrence.js';
+import { LISTED_DAYS } from '../../formats/importLimits.js';
 import { put } from '../../store/changes.js';
 import { groupInto } from '../../utils/collections.js';
+import { addDays } from '../../utils/dates.js';
 import { eventTypeDraft, markOf, MAX_NAME } from '../eventTypes.js';
 import { updatedSchedule } from './mergeSchedules.js';
 import { importedId, nameKey, shortened } from './names.js';
+import { isStillHere } from './ownExport.js';
+import { datesOf } from './timeline.js';
 import { DATES_SHOWN, datesNear, soonest } from './upcoming.js';
 
 export const typeOfGroup = ({ eventTypes }, { key }) =>
@@ -55,21 +59,29 @@ function eventsInFile(entries) {
       parts.map(({ title, uid, schedule }, index) => ({
         id: importedId(series, index, uid ? '' : schedule.first),
         title,
+        uid,
         date: schedule.first,
         schedule,
       })),
     ),
-    ...entries.flatMap(({ title, dates = [] }) =>
-      dates.map((date) => ({ id: importedId('event', title, date), title, date, schedule: null })),
+    ...entries.flatMap(({ title, uid, dates = [] }) =>
+      dates.map((date) => ({
+        id: importedId('event', title, date),
+        title,
+        uid,
+        date,
+        schedule: null,
+      })),
     ),
   ];
   return [...new Map(events.map((event) => [event.id, event])).values()];
 }
 
-function isShownAlready({ title, date, schedule }, { datesTitled, today }) {
+function isShownAlready({ id, title, uid, date, schedule }, { data, datesTitled, today }) {
+  if (data.events.get(id) || isStillHere(uid, data)) return true;
   const shown = datesTitled(title);
   if (shown.size === 0) return false;
-  const dates = schedule ? datesNear(schedule, today) : [date];
+  const dates = schedule ? datesOf(schedule, today, addDays(today, LISTED_DAYS)) : [date];
   return dates.length > 0 && dates.every((each) => shown.has(each));
 }
 
@@ -94,9 +106,11 @@ export function planEvents(group, context) {
   const type = storedType ?? newType(group, context);
   const inFile = eventsInFile(group.entries);
   const added = inFile
-    .filter((event) => !data.events.get(event.id) && !isShownAlready(event, context))
-    .map(({ title, ...event }) => ({
-      ...event,
+    .filter((event) => !isShownAlready(event, context))
+    .map(({ id, title, date, schedule }) => ({
+      id,
+      date,
+      schedule,
       typeId: type.id,
       note: title === type.name ? '' : title,
       createdAt,

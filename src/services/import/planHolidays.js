@@ -9,6 +9,7 @@ import { datesNear, soonest } from './upcoming.js';
 const nameOf = (title) => shortened(title, COMPANY_HOLIDAY_NAME_MAX);
 
 export const isAmongHolidays = ({ companyHolidays }, { entries: [entry] }, today) =>
+  entry.title !== '' &&
   (entry.dates ?? datesNear(entry.schedule, today)).some(
     (date) => companyHolidays.get(date)?.name === nameOf(entry.title),
   );

@@ -8,7 +8,7 @@ import { put } from '../../store/changes.js';
 import { sortedBy } from '../../utils/collections.js';
 import { markOf } from '../eventTypes.js';
 import { appearanceOf, MAX_LABEL } from '../rules.js';
-import { combinedSchedule, spanOf, updatedSchedule } from './mergeSchedules.js';
+import { combinedSchedule, spanOf, updatedOrExtended } from './mergeSchedules.js';
 import { importedId, nameKey, shortened } from './names.js';
 import { DATES_SHOWN } from './upcoming.js';
 
@@ -57,7 +57,7 @@ function outcomeOf(group, kind, incoming, context) {
   }
   const { from, to } = spanOf(incoming);
   const span = { from: from > changesFrom ? from : changesFrom, to };
-  const update = updatedSchedule(stored.schedule, incoming, span, closuresFor(data, kind));
+  const update = updatedOrExtended(stored.schedule, incoming, span, closuresFor(data, kind));
   if (!update) return { rule: stored, isOver: to !== null && to < context.today };
   return {
     rule: {

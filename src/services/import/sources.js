@@ -3,7 +3,7 @@ import { IMPORT_LIMITS } from '../../formats/importLimits.js';
 const MAX_BYTES = IMPORT_LIMITS.megabytes * 1024 * 1024;
 const SIGNATURE_BYTES = 64;
 
-const loadReaders = () => import('../../formats/readImport.js');
+const loadReaders = () => import('../../formats/textFormats.js');
 
 // Files that people may well bring, but that are not text.
 function refusalOf(name, firstBytes) {

@@ -3,7 +3,7 @@ import { addDays, FIRST_DATE, isDate, LAST_DATE } from '../../utils/dates.js';
 import { compareText, firstInOrder } from '../../utils/ordering.js';
 import { datesOf } from './timeline.js';
 
-export const DATES_SHOWN = 4;
+export const DATES_SHOWN = 3;
 
 export const soonest = (dates, today) =>
   firstInOrder(

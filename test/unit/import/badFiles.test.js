@@ -23,6 +23,7 @@ test.each([
   ['cutOff', () => manyEvents(2).slice(0, -30)],
   ['tooLarge', () => Buffer.alloc(IMPORT_LIMITS.megabytes * 2 ** 20 + 1)],
   ['tooManyRows', () => '2027/8/13\n'.repeat(IMPORT_LIMITS.rows + 1)],
+  ['longLine', () => 'a,'.repeat(IMPORT_LIMITS.charactersInRow)],
   ['tooManyCategories', () => `地名,${',可燃'.repeat(51)}\n本町,${',月'.repeat(51)}`],
   ['tooManyEvents', () => calendarOf(Array(IMPORT_LIMITS.events + 1).fill([]))],
   ['tooManyDates', () => '2027/1/1〜12/31\n'.repeat(300)],

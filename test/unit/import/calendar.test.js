@@ -269,6 +269,13 @@ test.each([
   expect(app.store.data().events.all()).toMatchObject([{ note: 'Fine' }]);
 });
 
+test('loose lines in a description do no harm', async () => {
+  const { app } = await imported([
+    club('DESCRIPTION:Agenda', 'Begin: 3 pm', 'End: late', 'Bye', MONDAY),
+  ]);
+  expect(daysShowing(app, 'Club')).toEqual(['2027-03-01']);
+});
+
 test('a line folded inside a character reads whole', async () => {
   const bytes = Buffer.from(calendarOf([allDay('資源ごみ', '2027-03-01')]));
   const cut = bytes.indexOf('源') + 1;

@@ -78,11 +78,11 @@ test.each([
 });
 
 const TABLE = '地名,センター,燃やすごみ,びん\n本町,,月 木,水1:3; 水2:4\n栄町,東部,火 金,\n';
-const contentOf = (text) =>
-  readImportText(text).areas.map(({ name, entries }) => ({ name, entries }));
+const areasOf = (text) => readImportText(text).areas.map((area) => ({ ...area, ...area.read() }));
+const contentOf = (text) => areasOf(text).map(({ name, entries }) => ({ name, entries }));
 
 test('a table gives each area its categories', () => {
-  expect(readImportText(TABLE).areas).toMatchObject([
+  expect(areasOf(TABLE)).toMatchObject([
     { name: '本町', entries: [{ title: '燃やすごみ' }, { title: 'びん' }], problems: [] },
     { name: '栄町', depot: '東部', entries: [{ title: '燃やすごみ' }], problems: [] },
   ]);
@@ -99,7 +99,7 @@ test.each([
 });
 
 test('a faulty cell is named, and the rest of its row is read', () => {
-  const [area] = readImportText('地名,センター,可燃,不燃\n本町,,月 木,隔金20270198,水').areas;
+  const [area] = areasOf('地名,センター,可燃,不燃\n本町,,月 木,隔金20270198,水');
   expect(area.entries).toMatchObject([{ title: '可燃' }]);
   expect(area.problems).toEqual([
     { line: 2, title: '不燃', text: '隔金20270198', reason: 'impossibleDate' },
@@ -110,6 +110,7 @@ test('a faulty cell is named, and the rest of its row is read', () => {
 test.each([
   ['本町,,月 木,水1', 'noHeader'],
   ['名称,休止開始日,休止終了日\n東部,2026/12/31,2027/1/3', 'depotFile'],
+  ['びん,可燃ごみ,地名\n水1,月 木,本町', 'noAreas'],
   ['地名,センター,可燃ごみ', 'nothingFound'],
 ])('%j is refused as %s', (text, refusal) => {
   expect(readImportText(text).refusal).toBe(refusal);

@@ -112,6 +112,22 @@ test('a file of a few dates decides only the days between them', async () => {
   expect(inJanuary(app)).toEqual(in2027('01-04 01-09 01-12 01-18'));
 });
 
+test('two dates far apart are added, and push out nothing', async () => {
+  const app = await startAppWith();
+  await importFile(app, table('月'));
+  await importFile(app, table('20270109 20271230'));
+  expect(inJanuary(app)).toEqual(in2027('01-04 01-09 01-11 01-18'));
+  expect((await importFile(app, table('20270109 20271230'))).undo).toBeUndefined();
+});
+
+test('a listed date on a holiday is kept, though the repeat before it skipped holidays', async () => {
+  const app = await startAppWith({
+    rules: [aRule({ schedule: scheduleOf([weekly(1)], { onHolidays: 'skip' }) })],
+  });
+  await importFile(app, table('20270111 20270118'));
+  expect(inJanuary(app)).toEqual(in2027('01-04 01-11 01-18'));
+});
+
 test('the user’s own burnable rule is updated, but another kind of paper is not', async () => {
   const schedule = scheduleOf([weekly(2)], { onHolidays: 'skip' });
   const app = await startAppWith({

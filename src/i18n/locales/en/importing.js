@@ -14,7 +14,7 @@ export default {
   },
   kindDetails: {
     garbageTable: 'Your town’s area_days.csv, as used by 5374.jp',
-    calendar: 'An .ics file from a town, Google, Outlook or Apple',
+    calendar: 'An .ics from a town, Google, Outlook, Apple',
     holidayList: 'Dates and names as CSV, TSV or text',
   },
   paste: {
@@ -85,6 +85,7 @@ export default {
     ambiguous:
       'This date is ambiguous: the day or the month could come first. Start with the year, like 2027/3/4.',
     shortYear: 'A two-digit year is ambiguous. Write the year in full, like 2027/8/13.',
+    dayNumber: 'This is Excel’s number for a day. Format the column as dates and save it again.',
     noYear: 'The date has no year. Write it like 2027/8/13.',
     impossibleDate: 'This is not a real date between 1900 and 2099.',
     wrongWeekday: 'The date does not fall on the weekday written with it.',
@@ -113,12 +114,15 @@ export default {
       'This is a web page, not the file that it shows. Use the page’s download button, and choose that file.',
     depotFile: 'This is the list of depots, center.csv. Choose area_days.csv instead.',
     noHeader: 'The row that names each kind of garbage is missing. Put it above the areas.',
+    noAreas: 'The first column holds collection days. Put the names of the areas there.',
     nothingFound: 'No dates or collection days were found. Dates are written like 2027/8/13.',
     noEvents: 'This calendar has no events.',
     cutOff: 'This calendar is cut off before its end. Download or export it again.',
     openQuote: 'A quotation mark (") on line {{line}} is never closed. Remove it and try again.',
     unreadable: 'It could not be read. Try again, or save a copy on this device and choose that.',
     tooLarge: 'This is larger than {{megabytes}} MB. Export a shorter period, or split it.',
+    longLine:
+      'Line {{line}} has more than {{charactersInRow}} characters. Check that this is a CSV or .ics file.',
     tooManyRows: 'This has more than {{rows}} rows. Split it and import each part.',
     tooManyCategories:
       'This table has more than {{categories}} kinds of garbage. Remove the columns that you do not need.',

@@ -1,0 +1,55 @@
+import fc from 'fast-check';
+import { exportCalendar } from '../../../src/services/exporting.js';
+import { daysShowing, importFile, startAppWith } from '../../support/importing.js';
+import {
+  aBirthday,
+  aDuty,
+  aLeaveDay,
+  anEvent,
+  anEventType,
+  aRule,
+  aTodo,
+} from '../../support/records.js';
+import { anySchedule, SPAN } from '../../support/scheduleArbitraries.js';
+
+async function exportOf(app) {
+  await exportCalendar(app);
+  return app.device.files.shared.at(-1).bytes;
+}
+
+test('our own export gives the same dates in another app, and adds nothing in its own', () =>
+  fc.assert(
+    fc.asyncProperty(anySchedule, anySchedule, anySchedule, async (garbage, duty, visits) => {
+      const type = anEventType();
+      const home = await startAppWith({
+        rules: [
+          aRule({ label: 'Blue bag', schedule: garbage }),
+          aDuty({ label: 'Desk', schedule: duty }),
+        ],
+        eventTypes: [type],
+        events: [
+          anEvent({ typeId: type.id, schedule: visits }),
+          anEvent({ typeId: type.id, date: SPAN.to }),
+        ],
+        companyHolidays: [{ date: '2027-12-29', name: 'Closed' }],
+        leave: [aLeaveDay({ date: '2027-11-04' })],
+        birthdays: [aBirthday()],
+        todos: [aTodo({ due: '2027-11-05' })],
+        settings: { yearEndBreak: { from: '12-31', to: '01-03' } },
+      });
+      const file = await exportOf(home);
+      const other = await startAppWith();
+      await importFile(other, file);
+
+      const shownIn = (app) =>
+        ['Blue bag', 'Desk', 'Hospital'].map((title) =>
+          daysShowing(app, title, SPAN.from, SPAN.to),
+        );
+      expect(shownIn(other)).toEqual(shownIn(home));
+      expect(other.store.data().companyHolidays.all()).toEqual(
+        home.store.data().companyHolidays.all(),
+      );
+      expect((await importFile(home, file)).undo).toBeUndefined();
+    }),
+    { numRuns: 25 },
+  ));
