@@ -8,6 +8,8 @@ const ROLES = new Map([
   ['companyHoliday', 'holiday'],
 ]);
 const TABLES = new Map([
+  ['garbage', 'rules'],
+  ['duty', 'rules'],
   ['event', 'events'],
   ['leave', 'leave'],
   ['birthday', 'birthdays'],
@@ -19,9 +21,9 @@ export function exportedRole(uid) {
   return kind && (ROLES.get(kind) ?? 'event');
 }
 
-// A record that is still here must not come back as an event beside itself.
-export function isStillHere(uid, data) {
+// A record that is still here is at least as new as its export, and is left alone.
+export function recordExportedAs(uid, data) {
   const [, kind, key] = OWN_UID.exec(uid) ?? [];
   const table = data[TABLES.get(kind)];
-  return Boolean(table && (table.get(key) ?? table.get(key.replace(PART_OF_SERIES, ''))));
+  return table?.get(key) ?? table?.get(key.replace(PART_OF_SERIES, ''));
 }

@@ -8,7 +8,7 @@ import { addDays } from '../../utils/dates.js';
 import { eventTypeDraft, markOf, MAX_NAME } from '../eventTypes.js';
 import { updatedSchedule } from './mergeSchedules.js';
 import { importedId, nameKey, shortened } from './names.js';
-import { isStillHere } from './ownExport.js';
+import { recordExportedAs } from './ownExport.js';
 import { datesOf } from './timeline.js';
 import { DATES_SHOWN, datesNear, soonest } from './upcoming.js';
 
@@ -78,7 +78,7 @@ function eventsInFile(entries) {
 }
 
 function isShownAlready({ id, title, uid, date, schedule }, { data, datesTitled, today }) {
-  if (data.events.get(id) || isStillHere(uid, data)) return true;
+  if (data.events.get(id) || recordExportedAs(uid, data)) return true;
   const shown = datesTitled(title);
   if (shown.size === 0) return false;
   const dates = schedule ? datesOf(schedule, today, addDays(today, LISTED_DAYS)) : [date];

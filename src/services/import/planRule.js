@@ -10,6 +10,7 @@ import { markOf } from '../eventTypes.js';
 import { appearanceOf, MAX_LABEL } from '../rules.js';
 import { combinedSchedule, spanOf, updatedOrExtended } from './mergeSchedules.js';
 import { importedId, nameKey, shortened } from './names.js';
+import { recordExportedAs } from './ownExport.js';
 import { DATES_SHOWN } from './upcoming.js';
 
 const isNamedAfter = (rule, { key }) =>
@@ -49,6 +50,9 @@ function newRule({ key, title }, kind, schedule, { data, choices, createdAt }) {
 
 function outcomeOf(group, kind, incoming, context) {
   const { data, groups, changesFrom, t } = context;
+  const original = recordExportedAs(group.entries[0].uid, data);
+  if (original?.kind === kind) return { rule: original };
+
   const rules = data.rules.all().filter((rule) => rule.kind === kind);
   const stored = ruleOfGroup(rules, group) ?? ruleOfSameType(rules, group, groups);
   if (!stored) {
