@@ -25,7 +25,7 @@ test.each([
 test.each([
   [csvOf([...ROWS, '2027/2/30,休日']), 'Line 6 has no clear date: "2027/2/30 休日"'],
   [csvOf([...ROWS, '03/04/2027,休日']), 'Line 6 has no clear date'],
-  [csvOf([...ROWS, '2027/12/1,"休日']), 'A quotation mark on line 6 is never closed'],
+  [csvOf(['2027/12/1,"休日', ...ROWS]), 'A quotation mark on line 2 is never closed'],
   [csvOf([...ROWS, '2027/12/1,']), '2027-12-01 has no name'],
   [csvOf([...ROWS, '2028/1/1,元日']), 'only part of 2028'],
   ['<html><body>Not Found</body></html>', 'It has no rows'],
