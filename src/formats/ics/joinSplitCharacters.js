@@ -1,19 +1,28 @@
 const CR = 0x0d;
 const LF = 0x0a;
 const isBlank = (byte) => byte === 0x20 || byte === 0x09;
-const continuesCharacter = (byte) => (byte & 0xc0) === 0x80;
 
-// iCalendar folds lines by bytes, so a fold may fall inside a Japanese character.
-// Moving it past that character keeps both the text and the line numbers.
+const isCalendar = (bytes) =>
+  /begin:vcalendar/i.test(String.fromCharCode(...bytes.subarray(0, 32)));
+
+// iCalendar folds lines by bytes, so a fold may fall inside a Japanese character and has to go
+// before the text is decoded. Each leaves an empty line behind, which keeps the line numbers.
 export function joinSplitCharacters(source) {
-  const bytes = source.slice();
-  for (let at = bytes.indexOf(LF); at >= 0; at = bytes.indexOf(LF, at + 1)) {
-    const fold = bytes[at - 1] === CR ? at - 1 : at;
-    const next = bytes[at + 2];
-    if (bytes[fold - 1] >= 0x80 && isBlank(bytes[at + 1]) && continuesCharacter(next)) {
-      bytes.copyWithin(fold + 1, fold, at + 2);
-      bytes[fold] = next;
+  if (!isCalendar(source)) return source;
+  const bytes = new Uint8Array(source.length);
+  let length = 0;
+  let folds = 0;
+  for (let at = 0; at < source.length; at += 1) {
+    if (source[at] !== LF) bytes[length++] = source[at];
+    else if (isBlank(source[at + 1])) {
+      if (source[at - 1] === CR) length -= 1;
+      folds += 1;
+      at += 1;
+    } else {
+      bytes.fill(LF, length, length + folds + 1);
+      length += folds + 1;
+      folds = 0;
     }
   }
-  return bytes;
+  return bytes.subarray(0, length);
 }

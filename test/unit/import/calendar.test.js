@@ -1,5 +1,8 @@
+import Encoding from 'encoding-japanese';
 import fc from 'fast-check';
 import ICAL from 'ical.js';
+import { readImportBytes } from '../../../src/formats/readImport.js';
+import { range } from '../../../src/utils/collections.js';
 import { addDays } from '../../../src/utils/dates.js';
 import { allDay, calendarOf, WEST_COAST_ZONE } from '../../support/calendarFiles.js';
 import { daysShowing, importFile, in2027, startAppWith } from '../../support/importing.js';
@@ -276,13 +279,18 @@ test('loose lines in a description do no harm', async () => {
   expect(daysShowing(app, 'Club')).toEqual(['2027-03-01']);
 });
 
-test('a line folded inside a character reads whole', async () => {
-  const bytes = Buffer.from(calendarOf([allDay('資源ごみ', '2027-03-01')]));
-  const cut = bytes.indexOf('源') + 1;
-  const app = await startAppWith();
-  await importFile(
-    app,
-    Buffer.concat([bytes.subarray(0, cut), Buffer.from('\r\n '), bytes.subarray(cut)]),
-  );
-  expect(daysShowing(app, '資源ごみ')).toEqual(['2027-03-01']);
+test.each(['UTF8', 'SJIS'])('a line of %s reads whole wherever it is folded', (to) => {
+  const text = calendarOf([allDay('資源ごみの日', '2027-03-01'), ['SUMMARY:No date']]);
+  const bytes = Buffer.from(Encoding.convert(Encoding.stringToCode(text), { from: 'UNICODE', to }));
+  for (const cut of range(0, 10).map((offset) => bytes.indexOf('SUMMARY:') + 8 + offset)) {
+    const folded = Buffer.concat([
+      bytes.subarray(0, cut),
+      Buffer.from('\r\n '),
+      bytes.subarray(cut),
+    ]);
+    expect(readImportBytes(folded, '2027-01-07')).toMatchObject({
+      entries: [{ title: '資源ごみの日' }],
+      problems: [{ line: 8 }],
+    });
+  }
 });
