@@ -1,5 +1,5 @@
 import { namedInBothLanguages } from '../src/calendar/holidayNames.js';
-import { decodeText } from '../src/formats/decodeText.js';
+import { decodeText, isGarbled } from '../src/formats/decodeText.js';
 import { readHolidayList } from '../src/formats/holidayList/readHolidayList.js';
 import { groupInto } from '../src/utils/collections.js';
 import { monthNumberOf, yearOf } from '../src/utils/dates.js';
@@ -13,7 +13,9 @@ const isWholeYear = (holidays) =>
 // Reads the Cabinet Office's CSV into a map from each year to its holidays. Apps replace a whole
 // year with what the feed says, so a doubtful file is refused rather than served in part.
 export function readOfficialHolidays(bytes) {
-  const { holidays, problems, refusal, line } = readHolidayList(decodeText(bytes));
+  const text = decodeText(bytes);
+  if (isGarbled(text)) throw new Error('It holds a control character or a damaged letter.');
+  const { holidays, problems, refusal, line } = readHolidayList(text);
   if (refusal === 'openQuote') throw new Error(`A quotation mark on line ${line} is never closed.`);
   if (refusal) throw new Error('It is too long to be a list of national holidays.');
   if (problems.length > 0) {

@@ -6,6 +6,7 @@ export const IMPORT_LIMITS = {
   categories: 50,
   events: 50_000,
   dates: 100_000,
+  charactersInNotes: 16_000_000,
   daysInRange: 366,
   daysSearched: 2_000_000,
 };

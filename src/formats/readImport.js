@@ -1,4 +1,4 @@
-import { decodeText } from './decodeText.js';
+import { decodeText, isGarbled } from './decodeText.js';
 import { readDelimitedText } from './delimitedText.js';
 import { garbageTableInRows } from './garbageTable/readGarbageTable.js';
 import { holidaysInRows } from './holidayList/readHolidayList.js';
@@ -33,5 +33,7 @@ export function readImportText(text, today) {
   return { refusal: source.kind === 'calendar' ? 'noEvents' : 'nothingFound' };
 }
 
-export const readImportBytes = (bytes, today) =>
-  readImportText(decodeText(joinSplitCharacters(bytes)), today);
+export function readImportBytes(bytes, today) {
+  const text = decodeText(joinSplitCharacters(bytes));
+  return isGarbled(text) ? { refusal: 'garbled' } : readImportText(text, today);
+}

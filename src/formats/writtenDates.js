@@ -1,4 +1,4 @@
-import { isDate, monthNumberOf, toDate, weekdayOf, yearOf } from '../utils/dates.js';
+import { dayOf, isDate, monthNumberOf, toDate, weekdayOf, yearOf } from '../utils/dates.js';
 import { createCursor, sticky } from './textCursor.js';
 
 export const WEEKDAY_KANJI = '日月火水木金土';
@@ -49,8 +49,14 @@ const TRAILING_WEEKDAY = sticky(
   `\\s?(?:\\(([${WEEKDAY_KANJI}])(?:曜日?)?(?:・?[祝休]日?)?\\)|([${WEEKDAY_KANJI}])曜日?(?=$|[\\s~])|\\(${WEEKDAY_NAME}\\))`,
 );
 const TIME = sticky('[ t]\\d{1,2}:\\d\\d(?::\\d\\d(?:\\.\\d+)?)?(?: ?[ap]m|z|[+-]\\d\\d:?\\d\\d)?');
-const RANGE_SIGN = sticky('\\s{0,3}(?:~|から|\\bto\\b)\\s{0,3}| {0,3}- {0,3}');
-const LIST_SIGN = sticky(' ?[,、・] ?');
+const RANGE_SIGN = sticky(
+  '\\s{0,3}(?:[~→…]|\\.{2,3}|から|より|\\b(?:to|through|thru|until|till)\\b)\\s{0,3}| {0,3}--? {0,3}',
+);
+const NEEDS_LAST_DAY = /~|から|より/;
+const LIST_SIGN = sticky(' ?(?:[,、・&と]|及び|および|and) ?');
+const DAY_OR_COUNT = sticky('[\\s(]{1,3}(\\d{1,2})(?:(日間| days)|日)?(?=$|[\\s()~])');
+// A range from August to "7/18" is a slip, not eleven months off.
+const MONTHS_BACK_OVER_NEW_YEAR = 6;
 const RANGE_CLOSE = sticky('まで');
 // In 5月3日の振替, the date is part of a name.
 const NAME_GOES_ON = sticky('の|分|振替|\\)');
@@ -92,7 +98,7 @@ export function takeDate(cursor) {
 }
 
 // After a full date, the year and the month may be left out: 2027/12/29〜1/3.
-function takeFollowingDate(cursor, previous) {
+function takeFollowingDate(cursor, previous, monthsBack = 1) {
   const full = cursor.attempt(() => {
     const found = takeFullDate(cursor);
     return found?.parts === 'noYear' ? null : found;
@@ -101,7 +107,7 @@ function takeFollowingDate(cursor, previous) {
   const short = cursor.take(SHORT_DATE);
   if (!short) return null;
   const [month = monthNumberOf(previous), day] = short;
-  const year = yearOf(previous) + (month < monthNumberOf(previous) ? 1 : 0);
+  const year = yearOf(previous) + (monthNumberOf(previous) - month >= monthsBack ? 1 : 0);
   return finishDate(cursor, [year, month, day]);
 }
 
@@ -111,14 +117,28 @@ function takeSpan(cursor, first) {
   const last = cursor.attempt(() => {
     const start = cursor.position;
     if (!cursor.take(RANGE_SIGN)) return null;
-    isOpen = cursor.textSince(start).includes('~');
-    return takeFollowingDate(cursor, first.date);
+    isOpen = NEEDS_LAST_DAY.test(cursor.textSince(start));
+    return takeFollowingDate(cursor, first.date, MONTHS_BACK_OVER_NEW_YEAR);
   });
   if (!last) return isOpen ? { reason: 'openRange' } : { from: first.date, to: first.date };
   cursor.take(RANGE_CLOSE);
   if (last.reason) return last;
   return last.date < first.date ? { reason: 'backwards' } : { from: first.date, to: last.date };
 }
+
+// In `2027/8/13 14` and `2027/8/13 (4日間)`, the number may well mean more days.
+function hintsAtMoreDays(cursor, spans) {
+  const { from, to } = spans.at(-1);
+  if (!from || from !== to) return false;
+  return cursor.attempt(() => {
+    const [number, isCount] = cursor.take(DAY_OR_COUNT) ?? [];
+    return number > (isCount ? spans.length : dayOf(to));
+  });
+}
+
+// As in `13-16 August 2027`.
+const followsBareDay = (text, { 0: start, index }) =>
+  /^\d\d?$/.test(start) && /\d ?[-~&] ?$/.test(text.slice(Math.max(0, index - 4), index));
 
 // Finds the dates and ranges in a line of text, however people spell them. Each of `spans` is
 // `{ from, to }`, or the `{ reason }` why it cannot be read. `rest` is the text around them.
@@ -140,6 +160,9 @@ export function findWrittenDates(original) {
       next =
         span.to &&
         cursor.attempt(() => cursor.take(LIST_SIGN) && takeFollowingDate(cursor, span.to));
+    }
+    if (hintsAtMoreDays(cursor, spans) || followsBareDay(text, match)) {
+      spans.push({ reason: 'looseDay' });
     }
     rest.push(original.slice(restFrom, match.index));
     restFrom = cursor.position;

@@ -1,6 +1,7 @@
 import { fiscalYearOf } from '../calendar/fiscalYear.js';
 import { calendarEntries } from '../formats/export/calendarEntries.js';
 import { groupInto, sortedBy } from '../utils/collections.js';
+import { importedTypeId, SHARED_KEY } from './import/names.js';
 import { translatorOf } from './settings.js';
 import { shareFile } from './shareFile.js';
 import { problem } from './validation.js';
@@ -26,6 +27,14 @@ export const leaveByFiscalYear = ({ leave, settings }) =>
     ({ date }) => fiscalYearOf(date, settings.fiscalStartMonth),
   );
 
+// An imported one-off goes out under the title that it came with, not as "Imported".
+function itemOf(kind, record, { eventTypes }) {
+  const type = eventTypes.get(record.typeId);
+  if (type?.id !== importedTypeId(SHARED_KEY) || record.note === '') return { kind, record, type };
+  const [name, ...lines] = record.note.split('\n');
+  return { kind, record: { ...record, note: lines.join('\n') }, type: { ...type, name } };
+}
+
 // Gives `{ name }` or `{ error }`.
 async function shareText(app, name, mimeType, write) {
   try {
@@ -42,11 +51,7 @@ export async function exportCalendar(app, kinds = Object.keys(RECORDS_OF)) {
   const { data, today } = state;
   const t = translatorOf(state);
   const items = kinds.flatMap((kind) =>
-    RECORDS_OF[kind](data).map((record) => ({
-      kind,
-      record,
-      type: data.eventTypes.get(record.typeId),
-    })),
+    RECORDS_OF[kind](data).map((record) => itemOf(kind, record, data)),
   );
   const entries = calendarEntries(items, { data, today, t });
   // A calendar file must hold at least one event.

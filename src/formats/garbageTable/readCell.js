@@ -67,13 +67,22 @@ function takePattern(cursor) {
   return { reason: /^\d{5,}$/.test(cursor.textSince(start)) ? 'impossibleDate' : 'unknownWording' };
 }
 
+// Once 曜 has gone, 毎日曜 would read as every day, and 2・4日曜 as days of the month.
+const EVERY_WEEK = new RegExp(`毎(?=${DAY}(?:曜|(?:${AND})?${DAY}))`, 'g');
+const BARE_NTHS = new RegExp(`(^|[\\s・,、;/])((?:\\d[・,、]){0,4}\\d${DAY}曜)`, 'g');
+const DATE_AND_WEEKDAY = new RegExp(`(\\d{4}[-/.年]\\d+[-/.月]\\d+日?) ?(${DAY})曜日?`, 'g');
+
 const plainWording = (cell) =>
   cell
     .normalize('NFKC')
     .toLowerCase()
+    .replace(EVERY_WEEK, '毎週')
     .replace(/[*※]\d*|毎月/g, ' ')
-    .replace(/曜(日(?!曜))?/g, '')
     .replace(/[一二三四五]/g, (number) => KANJI_NUMBERS.indexOf(number) + 1)
+    .replace(DATE_AND_WEEKDAY, '$1($2)')
+    .replace(/第\s/g, '第')
+    .replace(BARE_NTHS, '$1第$2')
+    .replace(/曜(日(?!曜))?/g, '')
     .replace(/〜/g, '~')
     .replace(/\s+/g, ' ')
     .trim();

@@ -5,7 +5,7 @@ const EDGE = /^(begin|end): ?([a-z-]+)$/i;
 const USED_PROPERTIES = new Set(
   (
     'method uid sequence summary status dtstart dtend duration rrule rdate exdate exrule ' +
-    'recurrence-id tzid tzoffsetfrom tzoffsetto'
+    'description recurrence-id tzid tzoffsetfrom tzoffsetto'
   ).split(' '),
 );
 

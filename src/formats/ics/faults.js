@@ -17,6 +17,7 @@ export function createBudget() {
   const spendDates = allowance(IMPORT_LIMITS.dates, 'tooManyDates');
   return {
     search: allowance(IMPORT_LIMITS.daysSearched, 'tooManyRepeats'),
+    write: allowance(IMPORT_LIMITS.charactersInNotes, 'tooMuchText'),
     keep(dates) {
       spendDates(dates.length);
       return dates;

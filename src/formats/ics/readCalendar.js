@@ -8,6 +8,7 @@ import { readSeries } from './readSeries.js';
 import { zonesOf } from './zones.js';
 
 const titleOf = (event) => oneLine(textOf(event, 'summary'));
+const noteOf = (event) => textOf(event, 'description').trim();
 const revisionOf = (event) => Number.parseInt(valueOf(event, 'sequence'), 10) || 0;
 const replacedBy = (event) => textOf(event, 'recurrence-id');
 
@@ -22,13 +23,24 @@ const latestRevisions = (events) =>
     return revisions.filter((event) => revisionOf(event) === latest);
   });
 
-function readReplacement(event, { zoneNamed, budget }) {
+// What a changed occurrence leaves unsaid, it shares with its series.
+const wordsOf = (event, ofSeries = { title: '', note: '' }) => ({
+  title: titleOf(event) || ofSeries.title,
+  note: noteOf(event) || ofSeries.note,
+});
+
+function readChange(event, seriesWords, { zoneNamed, budget }) {
   const [[, { range }]] = propertiesOf(event, 'recurrence-id');
-  if (range) throw new UnusableEvent('changesLater');
+  if (range && !/^thisandfuture$/i.test(range)) throw new UnusableEvent('unknownRepeat');
   const [moment] = momentsOf(event, 'recurrence-id', zoneNamed);
-  if (isCancelled(event)) return { moment, title: '', days: [] };
-  const { start, daysFrom } = timesOf(event, zoneNamed);
-  return { moment, title: titleOf(event), days: budget.keep(daysFrom(start.date)) };
+  const times = isCancelled(event) ? null : timesOf(event, zoneNamed);
+  return {
+    moment,
+    times,
+    words: wordsOf(event, seriesWords),
+    days: times ? budget.keep(times.daysFrom(times.start.date)) : [],
+    isOnward: Boolean(range && seriesWords),
+  };
 }
 
 // Events that share a UID are a series and the occurrences of it that were changed.
@@ -47,28 +59,32 @@ function readRelated(uid, events, context, problems) {
   const running = series.filter((event) => !isCancelled(event));
   if (series.length > 0 && running.length === 0) return [];
 
-  // An occurrence that was given another title leaves its series for that title's group.
-  const stays = ({ title }) => series.length > 0 && (title === '' || title === titleOf(series[0]));
+  const seriesWords = series[0] && wordsOf(series[0]);
   const changes = events
     .filter(replacedBy)
-    .flatMap(orNamed((event) => readReplacement(event, context)));
-  const replacements = changes.map((change) => (stays(change) ? change : { ...change, days: [] }));
-  const readEntries = (event) =>
-    readSeries(event, replacements, context).map((part) => ({
-      title: titleOf(event),
-      uid,
-      ...part,
-    }));
+    .flatMap(orNamed((event) => readChange(event, seriesWords, context)));
+  const onward = changes.filter(({ isOnward }) => isOnward);
+  const single = changes.filter(({ isOnward }) => !isOnward);
+
+  // An occurrence that was given words of its own leaves its series, so that it can keep them.
+  const stays = ({ words }) =>
+    words.title === seriesWords?.title && words.note === seriesWords.note;
+  const replacements = single.map((change) => (stays(change) ? change : { ...change, days: [] }));
+  const readEntries = (event) => {
+    const words = wordsOf(event);
+    const parts = readSeries(event, { replacements, onward }, context);
+    return parts.map((part) => ({ ...words, uid, ...part }));
+  };
   return [
     ...running.flatMap(orNamed(readEntries)),
-    ...changes
+    ...single
       .filter((change) => !stays(change))
-      .map(({ title, days }) => ({ title, uid, dates: days })),
+      .map(({ words, days }) => ({ ...words, uid, dates: days })),
   ].filter((entry) => entry.schedule || entry.dates.length > 0);
 }
 
-// Gives `{ entries, problems }` or `{ refusal }`. An entry is `{ title, uid }` with a `schedule`,
-// or with `dates`. A repeat that had to become dates `isListed`, until `listedUntil` if it goes on.
+// Gives `{ entries, problems }` or `{ refusal }`. An entry is `{ title, note, uid }` with a `schedule`
+// or `dates`. A repeat that had to become dates `isListed`, until `listedUntil` if it goes on.
 export function readCalendar(text, today) {
   const components = readComponents(text);
   if (!components) return { refusal: 'cutOff' };
@@ -84,6 +100,10 @@ export function readCalendar(text, today) {
     ].flatMap((related) =>
       readRelated(textOf(related[0], 'uid'), latestRevisions(related), context, problems),
     );
+    // Each date becomes an event with its own copy of the words.
+    for (const { title, note, dates } of entries) {
+      budget.write((title.length + note.length) * (dates?.length ?? 1));
+    }
     return { entries, problems };
   } catch (error) {
     if (error instanceof PastLimit) return { refusal: error.message };

@@ -87,7 +87,7 @@ function shifted(pattern, offset) {
   }
   if (pattern.type === 'nthWeekday' || pattern.months.length > 0) return null;
   return pattern.type === 'weekly'
-    ? { ...pattern, weekdays: pattern.weekdays.map((weekday) => (weekday + offset + 7) % 7) }
+    ? { ...pattern, weekdays: pattern.weekdays.map((weekday) => (weekday + (offset % 7) + 7) % 7) }
     : { ...pattern, start: addDays(pattern.start, offset) };
 }
 

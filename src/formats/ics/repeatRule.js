@@ -114,8 +114,8 @@ function matches(rule, date) {
   );
 }
 
-// The first `count` dates of a rule, up to and including `last`.
-export function datesOfRule(rule, { last, count = Infinity }, budget) {
+// The first `count` dates of a rule between `first` and `last`, both included.
+export function datesOfRule(rule, { first = rule.start, last, count = Infinity }, budget) {
   const found = [];
   for (let period = 0; found.length < count; period += rule.interval) {
     const dates = PERIOD_AFTER[rule.freq](rule, period);
@@ -124,7 +124,7 @@ export function datesOfRule(rule, { last, count = Infinity }, budget) {
     const chosen = dates
       .filter((date) => matches(rule, date))
       .filter((_, index, all) => allows(rule.positions, () => placeAmong(index + 1, all.length)));
-    found.push(...chosen.filter((date) => date >= rule.start && date <= last));
+    found.push(...chosen.filter((date) => date >= rule.start && date >= first && date <= last));
   }
   return found.slice(0, count);
 }

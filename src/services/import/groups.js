@@ -1,15 +1,12 @@
 import { namesGarbage } from '../../formats/garbageTable/garbageNames.js';
 import { groupInto, sortedBy } from '../../utils/collections.js';
-import { nameKey } from './names.js';
+import { nameKey, SHARED_KEY } from './names.js';
 import { exportedRole } from './ownExport.js';
 
 // Further titles share a group, which keeps the preview and the list of event types short.
 const MOST_OWN_GROUPS = 30;
 // Joining repeats into one rule takes time in the square of their number.
 const MOST_JOINED_REPEATS = 200;
-
-// No title has a line break in it.
-const SHARED_KEY = '\n';
 
 const DUTY =
   /(当番|[当宿日]直|[夜日]勤|[早遅中]番|準夜|シフト|\bduty|\bshift|\bon.?call)[ \dA-Z]{0,2}$/i;

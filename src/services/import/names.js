@@ -25,6 +25,11 @@ export function importedId(...parts) {
   return `imported-${hashes.join('')}`;
 }
 
+// Of the group that one-off events share. No title has a line break in it.
+export const SHARED_KEY = '\n';
+
+export const importedTypeId = (key) => importedId('type', key);
+
 export function shortened(text, max) {
   const characters = [];
   for (const character of splitGraphemes(text)) {

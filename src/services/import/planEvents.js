@@ -1,26 +1,28 @@
 import { closuresFor } from '../../calendar/holidays.js';
 import { eventTypeLook } from '../../calendar/itemLook.js';
 import { nextDates } from '../../calendar/recurrence.js';
-import { LISTED_DAYS } from '../../formats/importLimits.js';
+import { IMPORT_LIMITS, LISTED_DAYS } from '../../formats/importLimits.js';
 import { put } from '../../store/changes.js';
 import { groupInto } from '../../utils/collections.js';
 import { addDays } from '../../utils/dates.js';
+import { remembering } from '../../utils/remembering.js';
 import { eventTypeDraft, markOf, MAX_NAME } from '../eventTypes.js';
+import { eventsInFile } from './fileEvents.js';
 import { updatedSchedule } from './mergeSchedules.js';
-import { importedId, nameKey, shortened } from './names.js';
+import { importedTypeId, nameKey, shortened } from './names.js';
 import { recordExportedAs } from './ownExport.js';
 import { datesOf } from './timeline.js';
 import { DATES_SHOWN, datesNear, soonest } from './upcoming.js';
 
 export const typeOfGroup = ({ eventTypes }, { key }) =>
-  eventTypes.get(importedId('type', key)) ??
+  eventTypes.get(importedTypeId(key)) ??
   eventTypes.all().find((type) => nameKey(type.name) === key);
 
 function newType({ key, title, isShared }, { data, choices, createdAt, t }) {
   const name = isShared ? t('importing.sharedType') : shortened(title, MAX_NAME);
   const mark = markOf({ name, mark: isShared ? t('importing.sharedMark') : '' });
   return {
-    id: importedId('type', key),
+    id: importedTypeId(key),
     ...eventTypeDraft(data),
     name,
     mark,
@@ -29,55 +31,29 @@ function newType({ key, title, isShared }, { data, choices, createdAt, t }) {
   };
 }
 
-// Gives the dates that already have an event of a title, as its note or as its type's name.
-export function datesByTitle({ events, eventTypes }, today) {
-  const known = new Map();
+// Gives the stored events of a title: their type's name, or the first line of their note.
+export function eventsByTitle({ events, eventTypes }) {
+  const titlesOf = [
+    ({ note }) => note.split('\n', 1)[0] || null,
+    ({ typeId }) => eventTypes.get(typeId)?.name,
+  ];
   let indexes;
   return (title) => {
-    indexes ??= [({ note }) => note || null, ({ typeId }) => eventTypes.get(typeId)?.name].map(
-      (titleOf) => groupInto(events.all(), titleOf),
-    );
-    if (!known.has(title)) {
-      const titled = indexes.flatMap((index) => index.get(title) ?? []);
-      const dates = titled.flatMap(({ date, schedule }) =>
-        schedule ? datesNear(schedule, today) : date,
-      );
-      known.set(title, new Set(dates));
-    }
-    return known.get(title);
+    indexes ??= titlesOf.map((titleOf) => groupInto(events.all(), titleOf));
+    return indexes.flatMap((index) => index.get(title) ?? []);
   };
 }
 
-// A repeat stays one event. Anything else is an event on each of its days.
-function eventsInFile(entries) {
-  const repeats = groupInto(
-    entries.filter(({ schedule }) => schedule),
-    ({ title, uid }) => importedId(title, uid),
-  );
-  const events = [
-    ...[...repeats].flatMap(([series, parts]) =>
-      parts.map(({ title, uid, schedule }, index) => ({
-        id: importedId(series, index, uid ? '' : schedule.first),
-        title,
-        uid,
-        date: schedule.first,
-        schedule,
-      })),
-    ),
-    ...entries.flatMap(({ title, uid, dates = [] }) =>
-      dates.map((date) => ({
-        id: importedId('event', title, date),
-        title,
-        uid,
-        date,
-        schedule: null,
-      })),
-    ),
-  ];
-  return [...new Map(events.map((event) => [event.id, event])).values()];
+// A series that this import ends no longer shows the dates that its successor takes over.
+function datesAfterUpdates(updates, { eventsTitled, today }) {
+  const updated = new Map(updates.map(({ event }) => [event.id, event]));
+  const datesOfEvent = ({ date, schedule }) => (schedule ? datesNear(schedule, today) : date);
+  const datesTitled = (title) =>
+    eventsTitled(title).flatMap((event) => datesOfEvent(updated.get(event.id) ?? event));
+  return remembering((title) => new Set(datesTitled(title)), IMPORT_LIMITS.events);
 }
 
-function isShownAlready({ id, title, uid, date, schedule }, { data, datesTitled, today }) {
+function isShownAlready({ id, title, uid, date, schedule }, datesTitled, { data, today }) {
   if (data.events.get(id) || recordExportedAs(uid, data)) return true;
   const shown = datesTitled(title);
   if (shown.size === 0) return false;
@@ -99,23 +75,24 @@ function updateOf({ id, schedule }, { data, changesFrom }) {
   return update ? [{ event: { ...stored, schedule: update.schedule }, lost: update.lost }] : [];
 }
 
-// A group as events of one type. A title that is not the type's name is kept as the note.
+// A group as events of one type. A title that is not the type's name opens the note.
 export function planEvents(group, context) {
   const { data, today, changesFrom, createdAt } = context;
   const storedType = typeOfGroup(data, group);
   const type = storedType ?? newType(group, context);
   const inFile = eventsInFile(group.entries);
+  const updates = inFile.flatMap((event) => updateOf(event, context));
+  const datesTitled = datesAfterUpdates(updates, context);
   const added = inFile
-    .filter((event) => !isShownAlready(event, context))
-    .map(({ id, title, date, schedule }) => ({
+    .filter((event) => !isShownAlready(event, datesTitled, context))
+    .map(({ id, title, note, date, schedule }) => ({
       id,
       date,
       schedule,
       typeId: type.id,
-      note: title === type.name ? '' : title,
+      note: [title !== type.name && title, note].filter(Boolean).join('\n'),
       createdAt,
     }));
-  const updates = inFile.flatMap((event) => updateOf(event, context));
   const lost = [...new Set(updates.flatMap((update) => update.lost))].sort();
   const addsType = !storedType && added.length > 0;
   const closures = closuresFor(data, 'event');

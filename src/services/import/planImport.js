@@ -1,8 +1,9 @@
-import { setting } from '../../store/changes.js';
+import { put, setting } from '../../store/changes.js';
 import { withChanges } from '../../store/data.js';
 import { NO_REMINDER } from '../../store/schemas/fields.js';
+import { eventsOfType } from '../eventTypes.js';
 import { translatorOf } from '../settings.js';
-import { datesByTitle, planEvents, typeOfGroup } from './planEvents.js';
+import { eventsByTitle, planEvents, typeOfGroup } from './planEvents.js';
 import { isAmongHolidays, planHolidays } from './planHolidays.js';
 import { planRule, ruleOfGroup } from './planRule.js';
 
@@ -49,7 +50,7 @@ export function planImport(state, groups, choices) {
     choices,
     t: translatorOf(state),
     changesFrom,
-    datesTitled: datesByTitle(state.data, today),
+    eventsTitled: eventsByTitle(state.data),
   };
 
   const now = Date.now();
@@ -71,8 +72,19 @@ export function planImport(state, groups, choices) {
   return { items, changesFrom, changes: [...settings, ...items.flatMap((item) => item.changes)] };
 }
 
+// An imported type stays once the user has put events of their own in it.
+function keepingUsedTypes(store, undo) {
+  const types = store.data().eventTypes.all();
+  undo();
+  const data = store.data();
+  const isMissed = ({ id }) => !data.eventTypes.get(id) && eventsOfType(data, id).length > 0;
+  store.commit(types.filter(isMissed).map((type) => put('eventTypes', type)));
+}
+
 // Plans again on the data as it is now, so that a second tap or another tab adds nothing.
 export function commitImport({ store }, groups, choices) {
   const { items, changes } = planImport(store.getState(), groups, choices);
-  return changes.length > 0 ? { items, undo: store.commit(changes) } : null;
+  if (changes.length === 0) return null;
+  const undo = store.commit(changes);
+  return { items, undo: () => keepingUsedTypes(store, undo) };
 }

@@ -28,6 +28,8 @@ test.each([
   ['tooManyEvents', () => calendarOf(Array(IMPORT_LIMITS.events + 1).fill([]))],
   ['tooManyDates', () => '2027/1/1〜12/31\n'.repeat(300)],
   ['tooManyDates', () => manyEvents(300, 'DURATION:P365D')],
+  ['tooMuchText', () => manyEvents(1, 'DURATION:P365D', `DESCRIPTION:${'a'.repeat(50_000)}`)],
+  ['garbled', () => '2027/8/13,夏季休暇\0'],
   ['tooManyRepeats', () => manyEvents(1000, 'RRULE:FREQ=MONTHLY;BYMONTH=2;BYMONTHDAY=30')],
 ])('a file is refused as %s, and let go of', async (refusal, content) => {
   const app = await startAppWith();

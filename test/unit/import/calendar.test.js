@@ -16,6 +16,7 @@ const club = (...lines) => ['UID:club', 'SUMMARY:Club', ...lines];
 const MONDAY = 'DTSTART;VALUE=DATE:20270301';
 const THREE_WEEKS = 'RRULE:FREQ=WEEKLY;COUNT=3';
 const SECOND_WEEK = 'RECURRENCE-ID;VALUE=DATE:20270308';
+const onwardFrom = (date) => `RECURRENCE-ID;RANGE=THISANDFUTURE;VALUE=DATE:${date}`;
 const EVENING = 'DTSTART;TZID=West Coast:20270301T190000';
 const repeating = (rule) => [club(MONDAY, `RRULE:${rule}`)];
 
@@ -80,6 +81,28 @@ describe.each(['event', 'duty'])('as %s', (role) => {
       'a cancelled occurrence',
       [club(MONDAY, THREE_WEEKS), club(SECOND_WEEK, 'STATUS:CANCELLED')],
       '03-01 03-15',
+    ],
+    [
+      'this and all later ones moved',
+      [
+        club(MONDAY, 'RRULE:FREQ=WEEKLY;COUNT=5', 'EXDATE:20270322'),
+        club(onwardFrom(20270308), 'DTSTART;VALUE=DATE:20270310'),
+      ],
+      '03-01 03-10 03-17 03-31',
+    ],
+    [
+      'this and all later ones moved back, lengthened and then cancelled',
+      [
+        club(MONDAY, 'RRULE:FREQ=MONTHLY;BYDAY=1MO'),
+        club(onwardFrom(20270607), 'STATUS:CANCELLED'),
+        club(onwardFrom(20270405), 'DTSTART;VALUE=DATE:20270327', 'DURATION:P2D'),
+      ],
+      '03-01 03-27 03-28 04-24 04-25',
+    ],
+    [
+      'several days, ending just before an occurrence',
+      [club(MONDAY, 'DURATION:P2D', 'RRULE:FREQ=WEEKLY;UNTIL=20270314')],
+      '03-01 03-02 03-08 03-09',
     ],
     [
       'a cancelled event',
@@ -259,7 +282,7 @@ test.each([
   [[MONDAY, 'RRULE:FREQ=FORTNIGHTLY'], 'damagedEvent'],
   [[MONDAY, 'RRULE:RSCALE=CHINESE;FREQ=YEARLY'], 'unknownRepeat'],
   [[MONDAY, 'DTEND;VALUE=DATE:20720301'], 'longRange'],
-  [[MONDAY, 'RECURRENCE-ID;RANGE=THISANDFUTURE:20270301'], 'changesLater'],
+  [[MONDAY, 'RECURRENCE-ID;RANGE=THISANDPRIOR:20270301'], 'unknownRepeat'],
   [['DTSTART;VALUE=DATE:20270230'], 'impossibleDate'],
   [[], 'noEventDate'],
 ])('%j is named as %s, and other events are read', async (lines, reason) => {
@@ -276,7 +299,7 @@ test('loose lines in a description do no harm', async () => {
   const { app } = await imported([
     club('DESCRIPTION:Agenda', 'Begin: 3 pm', 'End: late', 'Bye', MONDAY),
   ]);
-  expect(daysShowing(app, 'Club')).toEqual(['2027-03-01']);
+  expect(daysShowing(app, 'Club\nAgenda')).toEqual(['2027-03-01']);
 });
 
 test.each(['UTF8', 'SJIS'])('a line of %s reads whole wherever it is folded', (to) => {
@@ -293,4 +316,20 @@ test.each(['UTF8', 'SJIS'])('a line of %s reads whole wherever it is folded', (t
       problems: [{ line: 8 }],
     });
   }
+});
+
+test('descriptions become notes, and tell two events of one title and day apart', async () => {
+  const { app } = await imported([
+    club(MONDAY, THREE_WEEKS, 'DESCRIPTION:Room 2\\nBring shoes'),
+    club(SECOND_WEEK, 'DTSTART;VALUE=DATE:20270308', 'DESCRIPTION:Outdoors'),
+    allDay('Dentist', '2027-03-09', 'DESCRIPTION:Dr Sato'),
+    ...['Eyes', 'Knee', 'Knee'].map((note) =>
+      allDay('Clinic', '2027-03-10', `DESCRIPTION:${note}`),
+    ),
+  ]);
+  const notes = ['Room 2\nBring shoes', 'Outdoors', 'Dentist\nDr Sato', 'Eyes', 'Knee'];
+  expect(app.store.data().events.size).toBe(notes.length);
+  expect(notes.map((note) => daysShowing(app, note))).toEqual(
+    ['03-01 03-15', '03-08', '03-09', '03-10', '03-10'].map(in2027),
+  );
 });

@@ -1,7 +1,8 @@
 import Encoding from 'encoding-japanese';
 import { decodeText } from '../../../src/formats/decodeText.js';
 import { readHolidayList } from '../../../src/formats/holidayList/readHolidayList.js';
-import { readImportText } from '../../../src/formats/readImport.js';
+import { readImportBytes, readImportText } from '../../../src/formats/readImport.js';
+import { range } from '../../../src/utils/collections.js';
 import { datesBetween } from '../../../src/utils/dates.js';
 import { importFile, in2027, startAppWith } from '../../support/importing.js';
 
@@ -55,13 +56,18 @@ test.each([
   '2027/12/29～1/3',
   '2027-12-29 - 2028-01-03',
   '20271229~20280103',
+  '2027/12/29→2028/1/3',
+  '2027/12/29 -- 2028/1/3',
+  '2027/12/29...2028/1/3',
+  '2027/12/29 through 2028/1/3',
+  '2027/12/29より2028/1/3まで',
   '令和9年12月29日(水)から1月3日(月)まで',
 ])('%s is a range', (text) => {
   expect(datesIn(text)).toEqual(datesBetween('2027-12-29', '2028-01-03'));
 });
 
-test('days may follow a full date', () => {
-  expect(datesIn('2027年8月12日〜13日、16日 夏季休暇')).toEqual(in2027('08-12 08-13 08-16'));
+test.each(['、', 'と', '及び8月', '＆'])('days may follow a full date after %s', (sign) => {
+  expect(datesIn(`2027年8月12日〜13日${sign}16日 夏季休暇`)).toEqual(in2027('08-12 08-13 08-16'));
 });
 
 test.each(['5月3日の振替', '10周年', 'Summer, day one', '=ＡＢ {{x}} <b>'])(
@@ -79,7 +85,12 @@ test.each([
   ['2027/2/30', 'impossibleDate'],
   ['2027/8/13(月)', 'wrongWeekday'],
   ['2027/8/13〜', 'openRange'],
+  ['2027/8/13から4日間', 'openRange'],
+  ['2027/8/13 14 16', 'looseDay'],
+  ['2027/8/13 (4日間)', 'looseDay'],
+  ['13-16 August 2027', 'looseDay'],
   ['2027/8/13〜2027/8/1', 'backwards'],
+  ['2027/8/16〜7/18', 'backwards'],
   ['2027/8/13〜2072/8/16', 'longRange'],
   ['創立記念日', 'noDate'],
 ])('%s is named as %s, and the other rows are read', (title, reason) => {
@@ -114,4 +125,31 @@ test('importing keeps the names that the user gave, and says when it shortens on
   );
   expect(names).toEqual(['Mine', 'Summer', `${'祝'.repeat(29)}…`]);
   expect(items).toMatchObject([{ count: 2, added: 1 }, { shortenedTo: 30 }]);
+});
+
+test('further days after a comma are not taken for the name', () => {
+  expect(readHolidayList('2027年8月13日,14日').problems).toMatchObject([{ reason: 'looseDay' }]);
+});
+
+test('the characters that Windows adds to Shift_JIS read', () => {
+  const bytes = Buffer.from('2027/8/13\x81\x6014,\x87\x40\x87\x8A\xFB\xFC\xFA\xB1', 'latin1');
+  expect(readImportBytes(bytes).entries).toEqual(
+    in2027('08-13 08-14').map((date) => ({ title: '①㈱髙﨑', dates: [date] })),
+  );
+});
+
+test.each(['SJIS', 'UTF8', 'EUCJP'])('a control character in %s never garbles in silence', (to) => {
+  const text = '2027/8/13,夏季休暇\r\n';
+  const clean = readImportText(text);
+  for (const control of range(0, 31).map((code) => String.fromCharCode(code))) {
+    for (const spoilt of [control + text, text.replace('\r', `${control}\r`), text + control]) {
+      const bytes = Encoding.convert(Encoding.stringToCode(spoilt), { from: 'UNICODE', to });
+      expect([clean, { refusal: 'garbled' }]).toContainEqual(readImportBytes(Buffer.from(bytes)));
+    }
+  }
+});
+
+test('a file that ends in the middle of a letter is refused', () => {
+  const bytes = Buffer.from('2027/8/13,夏季休暇\n2027/8/16,お盆').subarray(0, -1);
+  expect(readImportBytes(bytes)).toEqual({ refusal: 'garbled' });
 });

@@ -1,4 +1,5 @@
 import { scheduleOf } from '../../../src/calendar/recurrence.js';
+import { toggleEventOn } from '../../../src/services/events.js';
 import { eventTypeDraft, saveEventType } from '../../../src/services/eventTypes.js';
 import { draftOfRule, saveRule, toggleRuleDate } from '../../../src/services/rules.js';
 import { put } from '../../../src/store/changes.js';
@@ -150,6 +151,30 @@ test('a series that was changed and ended is updated from today', async () => {
   await importFile(app, yoga('RRULE:FREQ=WEEKLY;BYDAY=SA;UNTIL=20270123', 'EXDATE:20270116'));
   expect(app.store.data().events.size).toBe(1);
   expect(daysShowing(app, 'Yoga')).toEqual(in2027('01-01 01-09 01-23'));
+});
+
+test('a series that its calendar split in two keeps every date', async () => {
+  const yoga = (uid, date, end = '') =>
+    allDay('Yoga', date, `UID:${uid}`, `RRULE:FREQ=WEEKLY${end}`);
+  const app = await startAppWith();
+  await importFile(app, calendarOf([yoga('a', '2027-01-01')]));
+  const fridays = daysShowing(app, 'Yoga');
+  await importFile(
+    app,
+    calendarOf([yoga('a', '2027-01-01', ';UNTIL=20270204'), yoga('b', '2027-02-05')]),
+  );
+  expect(daysShowing(app, 'Yoga')).toEqual(fridays);
+});
+
+test('Undo leaves an imported type that has been given an event by hand', async () => {
+  const app = await startAppWith();
+  const { undo } = await importFile(
+    app,
+    calendarOf([allDay('Yoga', '2027-01-01', 'RRULE:FREQ=WEEKLY')]),
+  );
+  toggleEventOn(app, app.store.data().eventTypes.all()[0].id, '2027-01-12');
+  undo();
+  expect(daysShowing(app, 'Yoga')).toEqual(['2027-01-12']);
 });
 
 test('events go into the user’s type of that name, beside those entered by hand', async () => {

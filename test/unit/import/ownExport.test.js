@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { exportCalendar } from '../../../src/services/exporting.js';
+import { allDay, calendarOf } from '../../support/calendarFiles.js';
 import { daysShowing, importFile, startAppWith } from '../../support/importing.js';
 import {
   aBirthday,
@@ -53,3 +54,18 @@ test('our own export gives the same dates in another app, and adds nothing in it
     }),
     { numRuns: 25 },
   ));
+
+test('notes survive an export, and an imported one-off goes out under its own title', async () => {
+  const type = anEventType();
+  const notes = ['Eyes, 9:00; 保険証\n2F', 'Knee'];
+  const events = notes.map((note) => anEvent({ typeId: type.id, note }));
+  const home = await startAppWith({ eventTypes: [type], events });
+  await importFile(home, calendarOf([allDay('Dentist', '2027-03-09', 'DESCRIPTION:Dr Sato')]));
+  const file = await exportOf(home);
+  expect(new TextDecoder().decode(file)).toContain('SUMMARY:Dentist\r\nDESCRIPTION:Dr Sato\r\n');
+
+  const other = await startAppWith();
+  await importFile(other, file);
+  const arrived = other.store.data().events.all();
+  expect(arrived.map(({ note }) => note).sort()).toEqual(['Dentist\nDr Sato', ...notes]);
+});

@@ -101,8 +101,7 @@ export default {
     tooFrequent: 'It repeats by the hour, minute or second. This calendar has whole days only.',
     neverOccurs: 'Its repeat never falls on any date.',
     unknownRepeat: 'This kind of repeat cannot be read.',
-    changesLater:
-      'A change to “this and all later events” cannot be read. The series keeps its first dates.',
+    looseDay: 'The number beside the date may mean more days. Write them like 2027/8/13〜16.',
   },
   refusals: {
     zip: 'This is a zip file. If it is a Tsukimekuri backup, restore it in Backup. If it is from Google Calendar, unzip it and choose the .ics file inside.',
@@ -112,6 +111,10 @@ export default {
       'A PDF or a picture cannot be read. Choose a CSV or .ics file, or paste the dates below.',
     webPage:
       'This is a web page, not the file that it shows. Use the page’s download button, and choose that file.',
+    garbled:
+      'A control character or a damaged letter garbles this file. Copy its text and paste it below, or download it again.',
+    tooMuchText:
+      'Its titles and notes come to more than {{charactersInNotes}} characters. Export a shorter period.',
     depotFile: 'This is the list of depots, center.csv. Choose area_days.csv instead.',
     noHeader: 'The row that names each kind of garbage is missing. Put it above the areas.',
     noAreas: 'The first column holds collection days. Put the names of the areas there.',
