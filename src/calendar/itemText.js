@@ -2,8 +2,11 @@ import { formatDate } from '../i18n/formatDate.js';
 import { holidayName } from './holidays.js';
 
 // An empty label stands for the type's own name, so it follows the language.
-export const ruleLabel = (rule, t) =>
-  rule.label || (rule.kind === 'duty' ? t('items.duty') : t(`items.garbage.${rule.garbageType}`));
+export function ruleLabel({ label, kind, garbageType, mark }, t) {
+  if (label) return label;
+  if (kind === 'garbage') return t(`items.garbage.${garbageType}`);
+  return mark ? `${t('items.duty')} ${mark}` : t('items.duty');
+}
 
 export function reminderText({ dayBefore, sameDay }, t) {
   if (dayBefore && sameDay) return t('items.reminder.both', { dayBefore, sameDay });

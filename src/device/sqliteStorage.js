@@ -42,5 +42,6 @@ export function createSqliteStorage(openDatabase) {
     // A phone runs one copy of the app, so nobody else writes.
     watch: () => () => {},
     exclusively: oneAtATime(),
+    isOpenElsewhere: async () => false,
   };
 }

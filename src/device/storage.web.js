@@ -1,72 +1,55 @@
-import { openDB } from 'idb';
 import { oneAtATime } from '../utils/oneAtATime.js';
+import { openRows, packRows, readAllRows, readRowsSince, writeRows } from './indexedRows.js';
 
 const NAME = 'tsukimekuri';
-// Each batch leaves the keys that it touched in a log, from which other tabs catch up.
-const LOG_LENGTH = 1000;
+const OPEN_TAB = `${NAME}-open`;
+const PACK_FROM_ROWS = 500;
 
-function upgrade(database) {
-  database.createObjectStore('records', { keyPath: ['kind', 'key'] });
-  database.createObjectStore('log', { keyPath: 'number', autoIncrement: true });
-}
+// Held until the tab closes, so that tabs can count each other.
+const countThisTab = () =>
+  new Promise((counted) => {
+    navigator.locks.request(OPEN_TAB, { mode: 'shared' }, () => new Promise(() => counted()));
+  });
 
+// Storage that several tabs share, each following the writes of the others.
 export function createStorage() {
   const otherTabs = new BroadcastChannel(NAME);
   const inTurn = oneAtATime();
-  const ownEntries = new Set();
+  const ownBatches = new Set();
+  const counted = countThisTab();
   let database;
   let lastSeen = 0;
+  let unpacked = 0;
   let onRows = null;
 
   async function load() {
-    database ??= await openDB(NAME, 1, { upgrade });
-    const transaction = database.transaction(['records', 'log']);
-    const [rows, newest] = await Promise.all([
-      transaction.objectStore('records').getAll(),
-      transaction.objectStore('log').openKeyCursor(null, 'prev'),
-      transaction.done,
-    ]);
-    lastSeen = newest?.key ?? 0;
+    database ??= await openRows(NAME);
+    const { rows, recentCount, lastNumber } = await readAllRows(database);
+    lastSeen = lastNumber;
+    unpacked = recentCount;
     return rows;
   }
 
   async function apply(rows) {
-    const transaction = database.transaction(['records', 'log'], 'readwrite');
-    const records = transaction.objectStore('records');
-    const log = transaction.objectStore('log');
-    const requests = [
-      log.add({ keys: rows.map(({ kind, key }) => [kind, key]) }),
-      log.delete(IDBKeyRange.upperBound(lastSeen - LOG_LENGTH)),
-      ...rows.map((row) =>
-        row.json === null ? records.delete([row.kind, row.key]) : records.put(row),
-      ),
-    ];
-    // Lets the write finish even when the tab is closing.
-    transaction.commit();
-    const [number] = await Promise.all([...requests, transaction.done]);
+    const number = await writeRows(database, rows, lastSeen);
     if (number === lastSeen + 1) lastSeen = number;
-    else ownEntries.add(number);
+    else ownBatches.add(number);
     otherTabs.postMessage(number);
+
+    unpacked += rows.length;
+    if (unpacked < PACK_FROM_ROWS) return;
+    unpacked = 0;
+    // The rows are safe either way.
+    await packRows(database).catch(() => {});
   }
 
   async function catchUp() {
     if (!onRows) return;
-    const transaction = database.transaction(['records', 'log']);
-    const unseen = IDBKeyRange.lowerBound(lastSeen, true);
-    const entries = await transaction.objectStore('log').getAll(unseen);
-    if (entries.length === 0) return;
-    // This tab slept through more than the log remembers.
-    if (entries.length >= LOG_LENGTH) return window.location.reload();
-
-    const keys = entries.flatMap((entry) => (ownEntries.delete(entry.number) ? [] : entry.keys));
-    const records = transaction.objectStore('records');
-    const rows = await Promise.all(
-      keys.map(
-        async ([kind, key]) => (await records.get([kind, key])) ?? { kind, key, json: null },
-      ),
-    );
-    lastSeen = entries.at(-1).number;
-    if (rows.length > 0) onRows?.(rows);
+    const isOwn = (number) => ownBatches.delete(number);
+    const { rows, lastNumber } = await readRowsSince(database, lastSeen, isOwn);
+    lastSeen = lastNumber;
+    if (rows === null) window.location.reload();
+    else if (rows.length > 0) onRows?.(rows);
   }
 
   otherTabs.onmessage = () => inTurn(catchUp);
@@ -88,5 +71,11 @@ export function createStorage() {
         await inTurn(catchUp);
         return task();
       }),
+
+    async isOpenElsewhere() {
+      await counted;
+      const { held } = await navigator.locks.query();
+      return held.filter(({ name }) => name === OPEN_TAB).length > 1;
+    },
   };
 }

@@ -1,36 +1,32 @@
-import { useEffect, useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { agenda } from '../calendar/agenda.js';
 import { dayCell } from '../calendar/dayCell.js';
 import { gridRange } from '../calendar/monthGrid.js';
-import { addMonths } from '../utils/dates.js';
-import { remembering } from '../utils/remembering.js';
+import { monthOf } from '../utils/dates.js';
 import { useCalendarData } from './useAgenda.js';
 import { useSetting, useToday } from './useApp.js';
 import { useT } from './useT.js';
 
-const MONTHS_KEPT = 12;
-const PREPARE_AFTER_MS = 100;
+function cellsOf({ month, data, weekStart, today, t }) {
+  const { from, to } = gridRange(month, weekStart);
+  return agenda(data, from, to).map((day) => ({
+    ...dayCell(day, today, t),
+    inMonth: monthOf(day.date) === month,
+  }));
+}
 
-// Gives `cellsOf(month)`. The months around the one on show are worked out before they are asked for.
-export function useMonthCells(monthOnShow) {
+// The 42 cells of a month. Unless it is on show, they start as null and follow each change
+// only when nothing more urgent is being drawn.
+export function useMonthCells(month, onShow) {
   const t = useT();
   const today = useToday();
   const data = useCalendarData();
   const weekStart = useSetting('weekStart');
-
-  const cellsOf = useMemo(() => {
-    function workOut(month) {
-      const { from, to } = gridRange(month, weekStart);
-      return agenda(data, from, to).map((day) => dayCell(day, today, t));
-    }
-    return remembering(workOut, MONTHS_KEPT);
-  }, [data, t, today, weekStart]);
-
-  useEffect(() => {
-    const prepare = () => [-1, 1].forEach((step) => cellsOf(addMonths(monthOnShow, step)));
-    const timer = setTimeout(prepare, PREPARE_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, [cellsOf, monthOnShow]);
-
-  return cellsOf;
+  const latest = useMemo(
+    () => ({ month, data, weekStart, today, t }),
+    [month, data, weekStart, today, t],
+  );
+  const deferred = useDeferredValue(latest, null);
+  const source = onShow ? latest : deferred;
+  return useMemo(() => source && cellsOf(source), [source]);
 }

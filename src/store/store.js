@@ -61,7 +61,8 @@ export function createStore(storage, passingState) {
     stopWatching = storage.watch(takeFromOtherTab);
   }
 
-  // Shows the changes at once and saves them together. Returns a function that undoes them.
+  // Shows the changes at once and saves them together. Returns a function that undoes them,
+  // except for records that have been changed again since.
   function commit(changes) {
     assertReady();
     assertStorable(changes);
@@ -72,7 +73,9 @@ export function createStore(storage, passingState) {
     }));
     queue.add(changes);
     show(changes);
-    return () => commit(before);
+    const after = data();
+    const isUntouched = ({ kind, key }) => data()[kind].get(key) === after[kind].get(key);
+    return () => commit(before.filter(isUntouched));
   }
 
   // Saves first and shows after. When it rejects, nothing has changed.

@@ -1,5 +1,5 @@
 // Keeps a pure function's results by `keyOf` its arguments, and starts afresh when it has too many.
-export function remembering(compute, limit, keyOf = (first) => first) {
+export function remembering(compute, limit, keyOf) {
   const results = new Map();
   return (...values) => {
     const key = keyOf(...values);

@@ -56,7 +56,7 @@ test('markers keep their order, three are shown, and the label names the hidden 
   expect(signs(cell)).toEqual(['flame', '夜', '有']);
   expect(cell.hiddenCount).toBe(4);
   expect(cell.label).toBe(
-    'Thursday, January 14, 2027, Burnable, Duty, Paid leave · Full day, Hospital · X-ray, ' +
+    'Thursday, January 14, 2027, Burnable, Duty 夜, Paid leave · Full day, Hospital · X-ray, ' +
       'Hana · friend · turns 34, Renew pass · To-do due, Photo',
   );
 });

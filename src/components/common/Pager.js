@@ -3,14 +3,24 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { sortedBy } from '../../utils/collections.js';
 
+const SLOTS = 3;
 const SLOP = 12;
 // A flick counts as far as it would travel in this time.
 const FLICK_SECONDS = 0.15;
 
-// Pages that follow the finger. `renderPage(step)` draws the page on show (0) and, only during
-// a swipe, its neighbours (-1 and 1). `onTurn(step)` must make that neighbour the page on show.
-export function Pager({ width, hasPrevious = true, hasNext = true, renderPage, onTurn }) {
+// Pages that follow the finger. `renderPage(step)` draws the page on show (0) and its neighbours
+// (-1 and 1), which wait out of sight, so a turn only moves what is already drawn.
+// `onTurn(step)` must move `index` by that step.
+export function Pager({
+  index = 0,
+  width,
+  hasPrevious = true,
+  hasNext = true,
+  renderPage,
+  onTurn,
+}) {
   const [swiping, setSwiping] = useState(false);
   // After a turn the page moves to where the track has stopped. Moving the track back instead
   // would flash, as it is drawn on another thread.
@@ -49,7 +59,9 @@ export function Pager({ width, hasPrevious = true, hasNext = true, renderPage, o
   );
 
   const moving = useAnimatedStyle(() => ({ transform: [{ translateX: -track.get() * width }] }));
-  const steps = [swiping && hasPrevious && -1, 0, swiping && hasNext && 1].filter(Number.isInteger);
+  // Slots keep their order, because moving one in the tree would lay its page out again.
+  const slotOf = (step) => (index + step + SLOTS) % SLOTS;
+  const steps = sortedBy([hasPrevious && -1, 0, hasNext && 1].filter(Number.isInteger), slotOf);
 
   return (
     <GestureDetector gesture={pan} touchAction="pan-y">
@@ -57,16 +69,16 @@ export function Pager({ width, hasPrevious = true, hasNext = true, renderPage, o
         <Animated.View style={[styles.track, { left: place * width }, moving]}>
           {steps.map((step) => (
             <View
-              key={place + step}
+              key={slotOf(step)}
               aria-hidden={step !== 0}
-              style={[styles.page, { left: step * width }]}
+              style={[styles.page, { transform: [{ translateX: step * width }] }]}
             >
               {renderPage(step)}
             </View>
           ))}
         </Animated.View>
         {/* Keeps the end of a mouse drag from counting as a click. */}
-        {swiping && <View style={StyleSheet.absoluteFill} />}
+        {swiping && <View collapsable={false} style={StyleSheet.absoluteFill} />}
       </View>
     </GestureDetector>
   );

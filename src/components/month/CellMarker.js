@@ -4,7 +4,13 @@ import { StyleSheet, Text } from 'react-native';
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 import { useLook } from '../../hooks/useLook.js';
 import { WEIGHTS } from '../../theme/fonts.js';
-import { MARKER_SIZE, SMALL_MARKER_SIZE } from './cellLayout.js';
+import {
+  isWideMark,
+  MARKER_GAP,
+  MARKER_SIZE,
+  SMALL_MARKER_SIZE,
+  WIDE_MARKER_WIDTH,
+} from './cellLayout.js';
 
 // A single Text, icon or not: a month has up to 126 of these.
 export const CellMarker = memo(function CellMarker({ icon, mark, colour, title, markerStyle }) {
@@ -21,7 +27,15 @@ export const CellMarker = memo(function CellMarker({ icon, mark, colour, title, 
     );
   }
   return (
-    <Text allowFontScaling={false} style={[style, face, styles[markerStyle]]}>
+    <Text
+      allowFontScaling={false}
+      style={[
+        style,
+        face,
+        styles[markerStyle],
+        markerStyle === 'tile' && isWideMark(mark) && styles.wideTile,
+      ]}
+    >
       {markerStyle === 'small' ? splitGraphemes(sign).next().value : sign}
     </Text>
   );
@@ -31,17 +45,22 @@ const styles = StyleSheet.create({
   marker: {
     height: MARKER_SIZE,
     lineHeight: MARKER_SIZE,
+    marginTop: MARKER_GAP,
+    marginHorizontal: MARKER_GAP / 2,
     borderRadius: 7,
     position: 'static',
     textAlign: 'center',
   },
   icon: { fontFamily: Ionicons.getFontFamily(), fontSize: 12 },
   mark: { ...WEIGHTS.bold, fontSize: 11 },
-  tile: { minWidth: MARKER_SIZE, paddingHorizontal: 2 },
+  tile: { width: MARKER_SIZE },
+  wideTile: { width: WIDE_MARKER_WIDTH },
   small: {
     width: SMALL_MARKER_SIZE,
     height: SMALL_MARKER_SIZE,
     lineHeight: SMALL_MARKER_SIZE,
+    marginTop: 0,
+    marginHorizontal: 0.25,
     fontSize: 10,
     borderRadius: 4,
   },

@@ -1,10 +1,11 @@
 import { memo } from 'react';
-import { Pressable, StyleSheet, Text, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { WEEKS_SHOWN } from '../../calendar/monthGrid.js';
 import { useLook } from '../../hooks/useLook.js';
-import { WEIGHTS } from '../../theme/fonts.js';
-import { RADIUS, TYPE } from '../../theme/tokens.js';
-import { CELL_PADDING, fitCell, MARKER_GAP, NAME_LINE, NUMBER_SIZE } from './cellLayout.js';
-import { CellMarker } from './CellMarker.js';
+import { RADIUS } from '../../theme/tokens.js';
+import { range } from '../../utils/collections.js';
+import { CellFace } from './CellFace.js';
+import { CELL_PADDING } from './cellLayout.js';
 
 // Any change of data works all cells out anew, but only those that came out different redraw.
 const isSameCell = (a, b) =>
@@ -12,108 +13,53 @@ const isSameCell = (a, b) =>
 const haveSameProps = (a, b) =>
   Object.keys(b).every((name) => (name === 'cell' ? isSameCell : Object.is)(a[name], b[name]));
 
-export const DayCell = memo(function DayCell({ ref, cell, size, inMonth, selected, onPress }) {
+export const DayCell = memo(function DayCell({ ref, place, cell, size, selected, onPress }) {
   const theme = useLook();
-  const { markerStyle, nameLines } = fitCell(cell, size);
-  const colour = cell.colour ?? (inMonth ? 'ink' : 'secondary');
-
   return (
     <Pressable
       ref={ref}
       testID={onPress && `day-${cell.date}`}
       role="button"
-      aria-label={cell.label}
+      aria-label={onPress && cell.label}
       aria-pressed={selected}
       accessibilityState={{ selected }}
       tabIndex={selected ? 0 : -1}
-      onPress={() => onPress(cell.date, selected)}
-      style={({ pressed }) => [styles.cell, pressed && theme.tint.accent]}
+      onPress={() => onPress?.(cell.date, selected)}
+      style={({ pressed }) => [
+        styles.cell,
+        places[place],
+        theme.edge.line,
+        pressed && theme.tint.accent,
+      ]}
     >
+      <CellFace cell={cell} size={size} />
       {selected && <View style={[styles.ring, theme.edge.accent]} />}
-      <Text
-        allowFontScaling={false}
-        style={[
-          styles.number,
-          inMonth ? styles.inMonth : styles.outside,
-          cell.isToday ? [theme.fill[colour], theme.text.onInk] : theme.text[colour],
-        ]}
-      >
-        {cell.number}
-      </Text>
-      {cell.names.map((name, index) => (
-        <Text
-          key={index}
-          allowFontScaling={false}
-          numberOfLines={index === 0 ? nameLines : 1}
-          style={[styles.name, theme.text.red]}
-        >
-          {name}
-        </Text>
-      ))}
-      <View style={[styles.markers, markerStyle === 'small' && styles.tight]}>
-        {cell.markers.map((marker, index) => (
-          <CellMarker
-            key={index}
-            icon={marker.icon}
-            mark={marker.mark}
-            colour={inMonth ? marker.colour : 'secondary'}
-            title={markerStyle === 'labelled' && marker.title}
-            markerStyle={markerStyle}
-          />
-        ))}
-      </View>
-      {cell.hiddenCount > 0 && (
-        <Text allowFontScaling={false} style={[styles.more, theme.text.secondary]}>
-          +{cell.hiddenCount}
-        </Text>
-      )}
     </Pressable>
   );
 }, haveSameProps);
 
+const share = (count, whole) => `${(100 * count) / whole}%`;
+
+// Each cell has a fixed place, so laying one out never involves the others.
+const places = StyleSheet.create({
+  ...range(0, 7 * WEEKS_SHOWN - 1).map((place) => ({
+    left: share(place % 7, 7),
+    top: share(Math.floor(place / 7), WEEKS_SHOWN),
+  })),
+});
+
 const styles = StyleSheet.create({
   cell: {
-    flex: 1,
-    alignItems: 'center',
-    paddingTop: CELL_PADDING,
-    borderRadius: RADIUS.tile,
-    userSelect: 'none',
-  },
-  ring: { position: 'absolute', inset: 0, borderWidth: 2, borderRadius: RADIUS.tile },
-  number: {
-    width: NUMBER_SIZE,
-    height: NUMBER_SIZE,
-    lineHeight: NUMBER_SIZE,
-    borderRadius: NUMBER_SIZE / 2,
-    position: 'static',
-    textAlign: 'center',
-  },
-  inMonth: { ...WEIGHTS.semibold, fontSize: TYPE.small.fontSize },
-  outside: { ...WEIGHTS.regular, fontSize: TYPE.caption.fontSize },
-  name: {
-    ...WEIGHTS.regular,
-    width: '100%',
-    fontSize: 9,
-    lineHeight: NAME_LINE,
-    letterSpacing: -0.3,
-    textAlign: 'center',
-  },
-  markers: {
-    position: 'static',
-    width: '100%',
+    position: 'absolute',
+    width: share(1, 7),
+    height: share(1, WEEKS_SHOWN),
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'flex-start',
+    alignItems: 'flex-start',
     justifyContent: 'center',
-    gap: MARKER_GAP,
-    paddingTop: MARKER_GAP,
+    paddingTop: CELL_PADDING,
+    borderTopWidth: 1,
   },
-  tight: { flexWrap: 'nowrap', gap: 0.5, paddingTop: 0 },
-  more: {
-    ...WEIGHTS.semibold,
-    position: 'absolute',
-    top: 4,
-    right: 3,
-    fontSize: 9,
-    letterSpacing: -0.5,
-  },
+  ring: { position: 'absolute', inset: 0, top: -1, borderWidth: 2, borderRadius: RADIUS.tile },
 });

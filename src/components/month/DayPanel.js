@@ -1,6 +1,5 @@
 import { useRouter } from 'expo-router';
 import { memo } from 'react';
-import { itemKey } from '../../calendar/agenda.js';
 import { itemLook } from '../../calendar/itemLook.js';
 import {
   holidayNames,
@@ -67,9 +66,9 @@ export const DayPanel = memo(function DayPanel({ date, onStamp }) {
       }
     >
       <Rows>
-        {day.items.map((item) => (
+        {day.items.map((item, index) => (
           <Row
-            key={itemKey(item)}
+            key={index}
             look={itemLook(item)}
             title={itemTitle(item, t)}
             detail={detailOrReminder(item, t)}

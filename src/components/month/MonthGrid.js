@@ -1,9 +1,15 @@
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { WEEKS_SHOWN } from '../../calendar/monthGrid.js';
-import { useMonthCells } from '../../hooks/useMonthCells.js';
 import { GAP } from '../../theme/tokens.js';
-import { addDays, addMonths, FIRST_DATE, LAST_DATE, monthOf } from '../../utils/dates.js';
+import {
+  addDays,
+  addMonths,
+  FIRST_DATE,
+  LAST_DATE,
+  monthNumberOf,
+  monthOf,
+} from '../../utils/dates.js';
 import { Card } from '../common/Card.js';
 import { Pager } from '../common/Pager.js';
 import { MIN_CELL_HEIGHT } from './cellLayout.js';
@@ -15,7 +21,6 @@ const MIN_WEEKS_HEIGHT = WEEKS_SHOWN * (MIN_CELL_HEIGHT + 1);
 
 export function MonthGrid({ position, onPressDay }) {
   const { month, selected, turn, showDate } = position;
-  const cellsOf = useMonthCells(month);
   const screen = useWindowDimensions();
   const [{ width, height }, setSize] = useState({ width: screen.width, height: MIN_WEEKS_HEIGHT });
   const cellSize = useMemo(
@@ -46,6 +51,7 @@ export function MonthGrid({ position, onPressDay }) {
       <WeekdayHeader />
       <View onLayout={measure} onKeyDown={moveByArrow} style={styles.weeks}>
         <Pager
+          index={monthNumberOf(month)}
           width={width}
           hasPrevious={month > monthOf(FIRST_DATE)}
           hasNext={month < monthOf(LAST_DATE)}
@@ -53,7 +59,6 @@ export function MonthGrid({ position, onPressDay }) {
           renderPage={(step) => (
             <MonthPage
               month={addMonths(month, step)}
-              cells={cellsOf(addMonths(month, step))}
               cellSize={cellSize}
               {...(step === 0 && { selected, selectedRef: selectedCell, onPressDay })}
             />

@@ -2,6 +2,7 @@ export const CELL_PADDING = 2;
 export const NUMBER_SIZE = 21;
 export const NAME_LINE = 10;
 export const MARKER_SIZE = 19;
+export const WIDE_MARKER_WIDTH = 26;
 export const SMALL_MARKER_SIZE = 13;
 export const MARKER_GAP = 2;
 
@@ -9,9 +10,10 @@ export const MARKER_GAP = 2;
 export const MIN_CELL_HEIGHT = NUMBER_SIZE + 2 * NAME_LINE + SMALL_MARKER_SIZE + CELL_PADDING;
 
 const LABELLED_FROM_WIDTH = 72;
-const WIDE_MARK_WIDTH = 28;
 
-const widthOf = ({ mark }) => (mark?.length > 1 ? WIDE_MARK_WIDTH : MARKER_SIZE) + MARKER_GAP;
+export const isWideMark = (mark) => mark?.length > 1;
+
+const widthOf = ({ mark }) => (isWideMark(mark) ? WIDE_MARKER_WIDTH : MARKER_SIZE) + MARKER_GAP;
 
 function rowsOf(markers, width) {
   let rows = 0;
