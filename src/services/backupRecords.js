@@ -3,7 +3,7 @@
 import { drop, put, setting } from '../store/changes.js';
 import { isValidRecord, keyOf, KINDS } from '../store/schemas/index.js';
 import { groupInto, sortedBy } from '../utils/collections.js';
-import { MAX_PHOTOS_A_DAY } from './photos.js';
+import { MAX_PHOTOS_A_DAY } from './photoSaving.js';
 
 const DEVICE_SETTINGS = ['lastBackupAt', 'pendingPhotoDate', 'openedReminders'];
 

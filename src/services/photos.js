@@ -1,63 +1,10 @@
 import { drop, put, setting } from '../store/changes.js';
-import { monthOf } from '../utils/dates.js';
-import { removeStrayPhotoFiles } from './strayPhotoFiles.js';
+import { isFull, savePhoto } from './photoSaving.js';
+import { removeStrayPhotoFiles, tidying } from './strayPhotoFiles.js';
 
-export const MAX_PHOTOS_A_DAY = 3;
+export { MAX_PHOTOS_A_DAY } from './photoSaving.js';
 
 const NO_PENDING_SHOT = setting('pendingPhotoDate', null);
-
-const isFull = ({ photos }, date) =>
-  photos.group(monthOf(date)).filter((photo) => photo.date === date).length >= MAX_PHOTOS_A_DAY;
-
-// The system clears its cache, and the next start sweeps the app's folder.
-const tidying = (task) => task.catch(() => {});
-
-async function addToCameraRoll({ cameraRoll }, shot) {
-  if (!cameraRoll) return { cameraRollId: null, outcome: 'saved' };
-  try {
-    const cameraRollId = await cameraRoll.add(shot.uri);
-    return { cameraRollId, outcome: cameraRollId === null ? 'cameraRollDenied' : 'saved' };
-  } catch {
-    return { cameraRollId: null, outcome: 'cameraRollFailed' };
-  }
-}
-
-// Gives the name of the app's copy, or null when it could not be written.
-async function keepCopy({ camera, photoFiles }, id, shot, isOnlyCopy) {
-  const scaled = isOnlyCopy ? null : await camera.scaledCopy(shot).catch(() => null);
-  const { uri, extension } = scaled ?? shot;
-  const fileName = `${id}.${extension}`;
-  try {
-    await photoFiles.copyIn(fileName, uri);
-    return fileName;
-  } catch {
-    await tidying(photoFiles.remove(fileName));
-    return null;
-  } finally {
-    if (scaled) await tidying(camera.discard(scaled));
-  }
-}
-
-async function addPhoto({ store, device }, date, shot) {
-  if (isFull(store.data(), date)) return 'dayFull';
-  const id = device.newId();
-  const takenAt = new Date().toISOString();
-  const { cameraRollId, outcome } = await addToCameraRoll(device, shot);
-  const fileName = await keepCopy(device, id, shot, cameraRollId === null);
-  if (!fileName) return cameraRollId === null ? 'notSaved' : 'onlyInCameraRoll';
-
-  store.commit([put('photos', { id, date, fileName, cameraRollId, caption: '', takenAt })]);
-  // Another tab counts this photo only once it is stored.
-  await store.flush();
-  return outcome;
-}
-
-// Resolves to 'saved', or to what the user must be told: a key of `photo.outcomes`.
-export async function savePhoto(app, date, shot) {
-  const outcome = await app.store.exclusively(() => addPhoto(app, date, shot));
-  await tidying(app.device.camera.discard(shot));
-  return outcome;
-}
 
 // Android may end the app behind the camera, so the date is stored before it opens.
 async function openCamera({ store, device: { camera } }, date) {

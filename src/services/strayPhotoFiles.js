@@ -1,3 +1,6 @@
+// The system clears its cache, and the next start sweeps the app's folder.
+export const tidying = (task) => task.catch(() => {});
+
 function straysAmong(names, { photos, setAside }) {
   const used = new Set(photos.all().map((photo) => photo.fileName));
   return names.filter(
@@ -19,5 +22,8 @@ export async function sweepPhotoFiles(app) {
   // A damaged photo record may have lost its file's name, so any file could be its own.
   const { setAside } = app.store.data();
   if (setAside.all().some(({ kind }) => kind === 'photos')) return;
-  await removeStrayPhotoFiles(app, await app.device.photoFiles.list());
+  const names = await app.device.photoFiles.list();
+  // Another tab may hold a photo whose record it has not managed to store.
+  if (await app.device.storage.isOpenElsewhere?.()) return;
+  await removeStrayPhotoFiles(app, names);
 }

@@ -17,11 +17,11 @@ const linesOf = (data) =>
     )
     .sort();
 
-// A restore gives every photo's file a new name.
+// A restore gives every photo's file a new name, and so does its arrival in the camera roll.
 const usersLinesOf = (data) =>
   linesOf(data)
     .filter((line) => !BOOKKEEPING.test(line))
-    .map((line) => (isPhoto(line) ? line.replace(/"fileName":"[^"]+"/, '') : line));
+    .map((line) => (isPhoto(line) ? line.replace(/"(fileName|cameraRollId)":[^,]+/g, '') : line));
 
 const areSame = (lines, others) => lines.join('\n') === others.join('\n');
 

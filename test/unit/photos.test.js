@@ -1,4 +1,5 @@
-import { captionPhoto, deletePhoto, savePhoto, takePhoto } from '../../src/services/photos.js';
+import { captionPhoto, deletePhoto, takePhoto } from '../../src/services/photos.js';
+import { savePhoto } from '../../src/services/photoSaving.js';
 import { SWEEP_AFTER_MS } from '../../src/services/photoUpkeep.js';
 import { put } from '../../src/store/changes.js';
 import { createFakeStorage } from '../fakes/storage.js';
@@ -89,6 +90,35 @@ describe('taking a photo', () => {
     const taking = takePhoto(app, DATE);
     expect(take).toHaveBeenCalledTimes(1);
     await taking;
+  });
+});
+
+describe('while the camera roll asks for permission', () => {
+  let allow;
+  let taking;
+  beforeEach(async () => {
+    app.device.cameraRoll.add = () => new Promise((resolve) => (allow = () => resolve('asset')));
+    taking = takePhoto(app, DATE);
+    await upkeep();
+  });
+
+  test('the shot survives the end of the app', async () => {
+    app.stop();
+    app = await startTestApp(app.device);
+    await upkeep();
+    expect(photosOf(app)).toMatchObject([{ date: DATE, cameraRollId: null }]);
+    expect(keptShots(app)).toEqual([ORIGINAL]);
+  });
+
+  test.each([
+    ['a caption', captionPhoto, [{ caption: 'Sunrise', cameraRollId: 'asset' }], [SCALED]],
+    ['a deletion', deletePhoto, [], []],
+  ])('%s still holds afterwards', async (_, change, photos, shots) => {
+    await change(app, photosOf(app)[0].id, 'Sunrise');
+    allow();
+    await taking;
+    expect(photosOf(app)).toMatchObject(photos);
+    expect(keptShots(app)).toEqual(shots);
   });
 });
 
@@ -191,6 +221,15 @@ describe('the sweep after a start', () => {
     await leave('stray.jpg');
     await upkeep();
     expect(fileNames(app)).toEqual([photosOf(app)[0].fileName]);
+  });
+
+  test('spares a photo whose record another tab has not been able to store', async () => {
+    app.device.storage.failsToWrite = true;
+    app.device.storage.isOpenElsewhere = async () => true;
+    await takePhoto(app, DATE);
+    await startTestApp(app.device);
+    await upkeep();
+    expect(fileNames(app)).toContain(photosOf(app)[0].fileName);
   });
 
   test('waits for a save whose file is there before its record', async () => {
