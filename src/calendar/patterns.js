@@ -1,4 +1,4 @@
-import { groupInto } from '../utils/collections.js';
+import { groupInto, sortedBy } from '../utils/collections.js';
 import {
   dayOf,
   daysBetween,
@@ -12,6 +12,9 @@ import {
 
 // As an nth weekday or a day of the month: the last one.
 export const LAST = -1;
+
+export const distinctInOrder = (values) =>
+  sortedBy(new Set(values), (value) => (value === LAST ? Infinity : value));
 
 const FIELDS = {
   weekly: ['weekdays', 'months'],

@@ -8,6 +8,7 @@ import {
   monthOf,
   twoDigits,
 } from '../utils/dates.js';
+import { stepAt } from '../utils/steps.js';
 import { dayTestFor, isDateList } from './patterns.js';
 
 export { LAST } from './patterns.js';
@@ -28,8 +29,7 @@ export function isInBreak(yearEndBreak, date) {
   return from <= to ? monthDay >= from && monthDay <= to : monthDay >= from || monthDay <= to;
 }
 
-export const periodOn = (schedule, date) =>
-  schedule.periods.findLast((period) => period.from === null || period.from <= date);
+export const periodOn = (schedule, date) => stepAt(schedule.periods, date);
 
 // The period to show and edit. In a gap between two imported years, that is the one to come.
 export function periodInUse(schedule, date) {
@@ -96,6 +96,11 @@ export function occurrences({ periods, first, last, exceptions }, from, to, clos
   return sortedBy(found.values(), (occurrence) => occurrence.date);
 }
 
+const NO_CLOSURES = { isHoliday: () => false, yearEndBreak: null };
+
+export const datesOf = (schedule, from, to, closures = NO_CLOSURES) =>
+  occurrences(schedule, from, to, closures).map(({ date }) => date);
+
 export const occursOn = (schedule, date, closures) =>
   occurrences(schedule, date, date, closures).length > 0;
 
@@ -104,7 +109,7 @@ export function nextDates(schedule, from, count, closures) {
   const dates = [];
   for (let start = from, days = 32; start <= LAST_DATE && dates.length < count; days *= 2) {
     const end = notAfter(addDays(start, days), LAST_DATE);
-    for (const { date } of occurrences(schedule, start, end, closures)) dates.push(date);
+    for (const date of datesOf(schedule, start, end, closures)) dates.push(date);
     start = addDays(end, 1);
   }
   return dates.slice(0, count);

@@ -10,7 +10,7 @@ const LAST_CALLS = 3;
 // How far to look past the plan for more. The first step nearly always finds one.
 const DAYS_BEYOND = [7, 35, 366];
 
-export const isReminderOn = (notify) => Boolean(notify.dayBefore ?? notify.sameDay);
+const isReminderOn = (notify) => Boolean(notify.dayBefore ?? notify.sameDay);
 
 export const wantsReminders = ({ rules, eventTypes, settings }) =>
   [settings.birthdayNotify, settings.todoNotify].some(isReminderOn) ||

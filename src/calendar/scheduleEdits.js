@@ -82,12 +82,15 @@ function withEditedDays(stored, edited, today, keepsPast) {
   return withDatesInTheirPeriods({ ...edited, periods }, [...kept, ...datesListedIn(period)]);
 }
 
-// A skip or a move goes when the edit takes its day away, but a day that has happened stays.
+const isWithinLimits = ({ first, last }, date) => date >= (first ?? date) && date <= (last ?? date);
+
+// An exception goes when the edit takes its day away, but a day that has happened stays.
 function exceptionsAfterEdit(stored, changed, today, closures) {
   const isRegular = (schedule, date) => occursOn({ ...schedule, exceptions: [] }, date, closures);
   return stored.exceptions.flatMap(({ from, to }) => {
-    if (from === null || isRegular(changed, from) || !isRegular(stored, from))
-      return [{ from, to }];
+    const hasItsDay = (schedule) =>
+      from === null ? isWithinLimits(schedule, to) : isRegular(schedule, from);
+    if (hasItsDay(changed) || !hasItsDay(stored)) return [{ from, to }];
     return to !== null && to < today ? [{ from: null, to }] : [];
   });
 }

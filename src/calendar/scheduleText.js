@@ -1,14 +1,13 @@
 import { formatDate, monthName, weekdayName } from '../i18n/formatDate.js';
-import { range, sortedBy } from '../utils/collections.js';
+import { range } from '../utils/collections.js';
 import { monthOf, weekdayOf, weekdaysFrom, yearOf } from '../utils/dates.js';
 import { joinDetails } from './itemText.js';
-import { LAST, periodInUse } from './recurrence.js';
+import { distinctInOrder, LAST } from './patterns.js';
+import { periodInUse } from './recurrence.js';
 
 const MONDAY = 1;
 
 const listOf = (values, nameOf, t) => values.map(nameOf).join(t('schedule.text.and'));
-
-const lastAtEnd = (positions) => sortedBy(positions, (each) => (each === LAST ? Infinity : each));
 
 // From Monday, so that a weekend reads "Sat, Sun".
 const weekdayList = (weekdays, t) =>
@@ -29,7 +28,7 @@ const PATTERN_TEXTS = {
     const nameOf = (each) =>
       each === LAST ? t('schedule.text.lastWeek') : t(`schedule.nth.${each}`);
     return t('schedule.text.nthWeekday', {
-      nth: listOf(lastAtEnd(nth), nameOf, t),
+      nth: listOf(distinctInOrder(nth), nameOf, t),
       weekdays: weekdayList(weekdays, t),
     });
   },
@@ -45,7 +44,7 @@ const PATTERN_TEXTS = {
       count === LAST
         ? t('schedule.text.lastDay')
         : t('schedule.text.day', { count, ordinal: true });
-    return t('schedule.text.monthDay', { days: listOf(lastAtEnd(days), nameOf, t) });
+    return t('schedule.text.monthDay', { days: listOf(distinctInOrder(days), nameOf, t) });
   },
   cycle({ start, length, on }, t) {
     const days = listOf(on, String, t);

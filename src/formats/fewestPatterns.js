@@ -1,8 +1,5 @@
-import { LAST } from '../calendar/patterns.js';
-import { groupInto, sortedBy } from '../utils/collections.js';
-
-export const distinctInOrder = (values) =>
-  sortedBy(new Set(values), (value) => (value === LAST ? Infinity : value));
+import { distinctInOrder } from '../calendar/patterns.js';
+import { groupInto } from '../utils/collections.js';
 
 // Joins the patterns that differ in nothing but this list.
 function joinedOn(field, patterns) {

@@ -31,13 +31,13 @@ export const newEventDraft = ({ eventTypes }, date) => ({
   schedule: null,
 });
 
-export const draftOfEvent = ({ id, typeId, date, note, schedule }) => ({
+export const draftOfEvent = ({ id, typeId, date, note, schedule }, today) => ({
   id,
   typeId,
   date: schedule?.first ?? date,
   note,
   repeats: schedule !== null,
-  schedule: schedule && editableSchedule(schedule),
+  schedule: schedule && editableSchedule(schedule, today),
 });
 
 // Until its days are chosen, a repeat is weekly on the event's own weekday. It starts on the

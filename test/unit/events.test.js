@@ -8,7 +8,7 @@ import {
   toggleEventOn,
 } from '../../src/services/events.js';
 import { deleteEventType } from '../../src/services/eventTypes.js';
-import { anEventType, changesOf, weekly } from '../support/records.js';
+import { anEvent, anEventType, changesOf, weekly } from '../support/records.js';
 import { restartTestApp, startTestApp } from '../support/testApp.js';
 
 const type = anEventType();
@@ -22,7 +22,8 @@ beforeEach(async () => {
 
 const add = (date, fields) =>
   saveEvent(app, { ...newEventDraft(app.store.data(), date), ...fields });
-const edit = (event, fields, scope) => saveEvent(app, { ...draftOfEvent(event), ...fields }, scope);
+const edit = (event, fields, scope) =>
+  saveEvent(app, { ...draftOfEvent(event, app.store.getState().today), ...fields }, scope);
 const stored = () => app.store.data().events.all();
 const januaryDays = () =>
   agenda(app.store.data(), '2027-01-01', '2027-01-31').flatMap(({ items }, index) =>
@@ -135,4 +136,15 @@ describe('stamping', () => {
   test('does nothing for a type that has gone', () => {
     expect([toggleEventOn(app, 'gone', '2027-01-20'), stored()]).toEqual([{}, []]);
   });
+});
+
+test('a new note leaves alone the days that an import changes from a later date', () => {
+  const periods = [
+    { from: null, patterns: [weekly(1)], onHolidays: 'keep' },
+    { from: '2027-01-20', patterns: [weekly(5)], onHolidays: 'keep' },
+  ];
+  const schedule = scheduleOf([], { periods, first: '2027-01-04' });
+  const event = anEvent({ typeId: type.id, schedule });
+  app.store.commit(changesOf({ events: [event] }));
+  expect(edit(event, { note: 'Room 2' }).event.schedule).toEqual(schedule);
 });

@@ -141,6 +141,14 @@ describe('changing the days', () => {
     expect(duty.januaryDays()).toEqual([4, 6, 11, 19, 26]);
   });
 
+  test('a last date also ends the extra days that were stamped beyond it', () => {
+    duty.set(scheduleOf([weekly(1)]));
+    for (const date of ['2027-01-16', '2027-01-23']) toggleRuleDate(app, duty.id, date);
+    const draft = draftOfRule(duty.record());
+    saveRule(app, { ...draft, schedule: { ...draft.schedule, last: '2027-01-20' } });
+    expect(duty.januaryDays()).toEqual([4, 11, 16, 18]);
+  });
+
   test('skips and moves go with their days, but what has happened stays', () => {
     const exceptions = [
       { from: '2027-01-18', to: '2027-01-13' },

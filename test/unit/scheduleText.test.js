@@ -1,5 +1,5 @@
-import { patternOfType } from '../../src/calendar/patterns.js';
-import { LAST, scheduleOf } from '../../src/calendar/recurrence.js';
+import { patternOfType, LAST } from '../../src/calendar/patterns.js';
+import { scheduleOf } from '../../src/calendar/recurrence.js';
 import { describeDates, describeSchedule } from '../../src/calendar/scheduleText.js';
 import { translatorFor } from '../../src/i18n/index.js';
 import { weekly } from '../support/records.js';

@@ -2,19 +2,14 @@
 // so a series differs from its plain RRULE exactly where the grid does.
 
 import { isDateList } from '../../calendar/patterns.js';
-import { occurrences, scheduleOf } from '../../calendar/recurrence.js';
+import { datesOf, scheduleOf } from '../../calendar/recurrence.js';
 import { groupInto, sortedBy } from '../../utils/collections.js';
 import { addDays, FIRST_YEAR, LAST_YEAR, toDate, yearOf } from '../../utils/dates.js';
 import { repeatOf } from './repeatOf.js';
 
 export const YEARS_AHEAD = 5;
 
-const NO_CLOSURES = { isHoliday: () => false, yearEndBreak: null };
-
 const inOrder = (...dates) => dates.filter(Boolean).sort();
-
-const datesOf = (schedule, { from, to }, closures) =>
-  occurrences(schedule, from, to, closures).map(({ date }) => date);
 
 // Whole years: last year to the horizon, widened to take in every date that the record names.
 function spanOf({ schedule, createdAt }, today) {
@@ -45,11 +40,7 @@ const plainSeriesOf = ({ periods, first, last }, span) =>
       .filter((pattern) => !isDateList(pattern))
       .flatMap((pattern, patternIndex) => {
         const { rule, runOf = () => 0 } = repeatOf(pattern);
-        const plainDates = datesOf(
-          scheduleOf([pattern]),
-          { from, to: until ?? span.to },
-          NO_CLOSURES,
-        );
+        const plainDates = datesOf(scheduleOf([pattern]), from, until ?? span.to);
         return [...groupInto(plainDates, runOf)].map(([run, dates]) => ({
           part: `${periodIndex}-${patternIndex}-${run}`,
           rule: { ...rule, ...(until && { until }) },
@@ -62,7 +53,7 @@ const plainSeriesOf = ({ periods, first, last }, span) =>
 // comes before every series is `{ part, start }` alone. `part` is the same in every export.
 export function scheduleSeries(record, today, closures) {
   const span = spanOf(record, today);
-  const unclaimed = new Set(datesOf(record.schedule, span, closures));
+  const unclaimed = new Set(datesOf(record.schedule, span.from, span.to, closures));
 
   const series = [];
   for (const { part, rule, dates } of plainSeriesOf(record.schedule, span)) {

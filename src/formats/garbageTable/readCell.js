@@ -1,7 +1,7 @@
-import { LAST } from '../../calendar/patterns.js';
+import { distinctInOrder, LAST } from '../../calendar/patterns.js';
 import { range } from '../../utils/collections.js';
 import { weekdayOf } from '../../utils/dates.js';
-import { distinctInOrder, fewestPatterns } from '../fewestPatterns.js';
+import { fewestPatterns } from '../fewestPatterns.js';
 import { createCursor, sticky } from '../textCursor.js';
 import { takeDate, WEEKDAY_KANJI } from '../writtenDates.js';
 

@@ -1,3 +1,4 @@
+import { distinctInOrder } from '../../calendar/patterns.js';
 import { range } from '../../utils/collections.js';
 import {
   addDays,
@@ -10,7 +11,6 @@ import {
   weekdayOf,
   yearOf,
 } from '../../utils/dates.js';
-import { distinctInOrder } from '../fewestPatterns.js';
 import { ICS_WEEKDAYS } from '../icsWeekdays.js';
 import { UnusableEvent } from './faults.js';
 

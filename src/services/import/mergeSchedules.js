@@ -1,10 +1,10 @@
-import { isDateList } from '../../calendar/patterns.js';
-import { occursOn, scheduleOf } from '../../calendar/recurrence.js';
+import { distinctInOrder, isDateList } from '../../calendar/patterns.js';
+import { datesOf, occursOn, scheduleOf } from '../../calendar/recurrence.js';
 import { datesListedIn, hasDateList } from '../../calendar/scheduleEdits.js';
 import { withToggled } from '../../calendar/scheduleExceptions.js';
-import { distinctInOrder, fewestPatterns } from '../../formats/fewestPatterns.js';
+import { fewestPatterns } from '../../formats/fewestPatterns.js';
 import { addDays } from '../../utils/dates.js';
-import { datesOf, inForce, scheduleAlong, turningPoints } from './timeline.js';
+import { inForce, scheduleAlong, turningPoints } from './timeline.js';
 
 const COMPARED_DAYS = 5 * 366;
 

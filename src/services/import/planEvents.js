@@ -1,6 +1,6 @@
 import { closuresFor } from '../../calendar/holidays.js';
 import { eventTypeLook } from '../../calendar/itemLook.js';
-import { nextDates } from '../../calendar/recurrence.js';
+import { datesOf, nextDates } from '../../calendar/recurrence.js';
 import { IMPORT_LIMITS, LISTED_DAYS } from '../../formats/importLimits.js';
 import { put } from '../../store/changes.js';
 import { groupInto } from '../../utils/collections.js';
@@ -11,7 +11,6 @@ import { eventsInFile } from './fileEvents.js';
 import { updatedSchedule } from './mergeSchedules.js';
 import { importedTypeId, nameKey, shortened } from './names.js';
 import { recordExportedAs } from './ownExport.js';
-import { datesOf } from './timeline.js';
 import { DATES_SHOWN, datesNear, soonest } from './upcoming.js';
 
 export const typeOfGroup = ({ eventTypes }, { key }) =>

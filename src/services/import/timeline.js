@@ -1,14 +1,10 @@
 import { isDateList } from '../../calendar/patterns.js';
-import { occurrences, periodOn, scheduleOf } from '../../calendar/recurrence.js';
+import { datesOf, periodOn, scheduleOf } from '../../calendar/recurrence.js';
 import { datesListedIn, hasDateList, withDateList } from '../../calendar/scheduleEdits.js';
 import { addDays, daysBetween, isDate } from '../../utils/dates.js';
 
 const BEFORE_ANY_DATE = '';
 const SHORT_PERIOD_DAYS = 62;
-const NO_CLOSURES = { isHoliday: () => false, yearEndBreak: null };
-
-export const datesOf = (schedule, from, to, closures = NO_CLOSURES) =>
-  occurrences(schedule, from, to, closures).map(({ date }) => date);
 
 // The dates on which what a schedule does may change.
 export const turningPoints = ({ periods, first, last }) => [

@@ -1,7 +1,7 @@
+import { datesOf } from '../../calendar/recurrence.js';
 import { LISTED_DAYS } from '../../formats/importLimits.js';
 import { addDays, FIRST_DATE, isDate, LAST_DATE } from '../../utils/dates.js';
 import { compareText, firstInOrder } from '../../utils/ordering.js';
-import { datesOf } from './timeline.js';
 
 export const DATES_SHOWN = 3;
 
