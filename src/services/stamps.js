@@ -1,12 +1,19 @@
 import { agenda } from '../calendar/agenda.js';
 import { eventTypeLook, FIXED_LOOKS, ruleLook } from '../calendar/itemLook.js';
-import { ruleLabel } from '../calendar/itemText.js';
+import { itemDetail, ruleLabel } from '../calendar/itemText.js';
+import { dayOffKind } from '../calendar/leave.js';
 import { sortedBy } from '../utils/collections.js';
 import { toggleCompanyHoliday } from './companyHolidays.js';
 import { toggleEventOn } from './events.js';
 import { eventTypesInOrder } from './eventTypes.js';
 import { toggleLeave } from './leave.js';
 import { toggleRuleDate } from './rules.js';
+
+// The stamp is a full day, so a half day is more than it can put back.
+function wordsOfLeave(items, t) {
+  const leave = items.find(({ kind }) => kind === 'leave');
+  return leave?.record.amount === 0.5 ? itemDetail(leave, t) : leave?.record.note;
+}
 
 // What can be put on a day, or taken off, with one tap. `wordsOn(day)` is the user's own text
 // that would go with it.
@@ -33,7 +40,7 @@ export function stampsOf({ rules, eventTypes }, t) {
       label: t('items.leave'),
       look: FIXED_LOOKS.leave,
       toggle: toggleLeave,
-      wordsOn: ({ items }) => items.find(({ kind }) => kind === 'leave')?.record.note,
+      wordsOn: ({ items }) => wordsOfLeave(items, t),
     },
     {
       id: 'companyHoliday',
@@ -46,7 +53,11 @@ export function stampsOf({ rules, eventTypes }, t) {
 }
 
 // A second tap puts a stamp back, but not its note or name. Those come back as `removedWords`.
+// `dayOff` warns of leave that was put on a weekend or holiday.
 export function stampDay(app, stamp, date) {
   const removedWords = stamp.wordsOn?.(agenda(app.store.data(), date, date)[0]);
-  return { ...stamp.toggle(app, date), removedWords };
+  const { undo } = stamp.toggle(app, date);
+  const data = app.store.data();
+  const dayOff = stamp.id === 'leave' && data.leave.get(date) ? dayOffKind(data, date) : null;
+  return { undo, removedWords, dayOff };
 }

@@ -24,6 +24,6 @@ export async function sweepPhotoFiles(app) {
   if (setAside.all().some(({ kind }) => kind === 'photos')) return;
   const names = await app.device.photoFiles.list();
   // Another tab may hold a photo whose record it has not managed to store.
-  if (await app.device.storage.isOpenElsewhere?.()) return;
+  if (await app.device.storage.isOpenElsewhere()) return;
   await removeStrayPhotoFiles(app, names);
 }

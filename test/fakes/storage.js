@@ -30,6 +30,7 @@ export function createFakeStorage(initialRows = []) {
 
     watch: () => () => {},
     exclusively: oneAtATime(),
+    isOpenElsewhere: async () => false,
   };
   return storage;
 }

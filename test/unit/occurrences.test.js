@@ -129,3 +129,10 @@ test('in any run of skips and moves, each changes only the days that it names', 
     }),
   );
 });
+
+test('undoing a skip does not bring back a rule that was deleted since', () => {
+  const { undo } = skip(18);
+  deleteRule(app, duty.id);
+  undo();
+  expect(duty.record()).toBeUndefined();
+});

@@ -166,6 +166,14 @@ test('a series that its calendar split in two keeps every date', async () => {
   expect(daysShowing(app, 'Yoga')).toEqual(fridays);
 });
 
+test('Undo leaves an imported rule that has been edited', async () => {
+  const app = await startAppWith();
+  const { undo } = await importFile(app, table('20270301'));
+  toggleRuleDate(app, app.store.data().rules.all()[0].id, '2027-03-02');
+  undo();
+  expect(daysShowing(app, BURNABLE)).toEqual(in2027('03-01 03-02'));
+});
+
 test('Undo leaves an imported type that has been given an event by hand', async () => {
   const app = await startAppWith();
   const { undo } = await importFile(

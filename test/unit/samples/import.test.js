@@ -22,9 +22,13 @@ describeWithSamples('the eight towns', () => {
     for (const town of TOWNS) {
       const source = await chooseFile(app, tableOf(town));
       let cellCount = 0;
-      for (const area of source.areas.keys()) {
-        const { problems, undo } = importSource(app, source, { area });
-        cellCount += app.store.data().rules.size + problems.length;
+      // Many areas share their days, and one import stands for all of those.
+      const alike = groupInto(source.areas.keys(), (area) =>
+        JSON.stringify(source.areas[area].read()),
+      );
+      for (const areas of alike.values()) {
+        const { problems, undo } = importSource(app, source, { area: areas[0] });
+        cellCount += areas.length * (app.store.data().rules.size + problems.length);
         faults.push(
           ...problems.map(
             ({ reason, text }) => `${town} ${reason === 'wrongWeekday' ? reason : text}`,
