@@ -49,7 +49,7 @@ function datesAfterUpdates(updates, { eventsTitled, today }) {
   const datesOfEvent = ({ date, schedule }) => (schedule ? datesNear(schedule, today) : date);
   const datesTitled = (title) =>
     eventsTitled(title).flatMap((event) => datesOfEvent(updated.get(event.id) ?? event));
-  return remembering((title) => new Set(datesTitled(title)), IMPORT_LIMITS.events);
+  return remembering((title) => new Set(datesTitled(title)), IMPORT_LIMITS.events, String);
 }
 
 function isShownAlready({ id, title, uid, date, schedule }, datesTitled, { data, today }) {
