@@ -10,7 +10,7 @@ import { ScreenList } from '../../src/components/common/ScreenList.js';
 import { useData, useToday } from '../../src/hooks/useApp.js';
 import { useT } from '../../src/hooks/useT.js';
 
-export default function BirthdaysScreen() {
+export default function BirthdaysRoute() {
   const t = useT();
   const router = useRouter();
   const today = useToday();

@@ -4,7 +4,7 @@ import { NotFound } from '../../src/components/common/NotFound.js';
 import { GrantForm } from '../../src/components/leave/GrantForm.js';
 import { useLeaveGrants } from '../../src/hooks/useLeaveGrants.js';
 
-export default function GrantFormScreen() {
+export default function GrantFormRoute() {
   const { id } = useLocalSearchParams();
   // As they were on opening, so that removing one does not flash "not found".
   const [grants] = useState(useLeaveGrants());

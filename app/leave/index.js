@@ -11,7 +11,7 @@ import { useT } from '../../src/hooks/useT.js';
 
 const VIEWS = ['balance', 'year'];
 
-export default function LeaveSummaryScreen() {
+export default function LeaveSummaryRoute() {
   const t = useT();
   const router = useRouter();
   const tracking = useSetting('leaveTracking');

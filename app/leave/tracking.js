@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { TrackingForm } from '../../src/components/leave/TrackingForm.js';
 
-export default function TrackingScreen() {
+export default function TrackingRoute() {
   const { start } = useLocalSearchParams();
   return <TrackingForm fromPayslip={start === 'payslip'} />;
 }

@@ -1,3 +1,4 @@
+import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { DialogHost } from '../../src/components/common/DialogHost.js';
 import { NotFound } from '../../src/components/common/NotFound.js';
@@ -12,6 +13,8 @@ export default function PhotoRoute() {
   if (!record) return <NotFound />;
   return (
     <LookContext value={THEMES.dark}>
+      {/* From iOS 26, a swipe to the previous photo would otherwise go back. */}
+      <Stack.Screen options={{ fullScreenGestureEnabled: false }} />
       <StatusBar style="light" />
       <DialogHost>
         <PhotoViewer key={record.id} opened={record} />

@@ -9,15 +9,15 @@ export default function FixedEventsRoute() {
   const t = useT();
   const router = useRouter();
   const isEmpty = useData((data) => data.rules.size === 0);
-  const add = () => router.navigate('/rule/form');
+  const add = { icon: 'add', label: t('rule.add'), onPress: () => router.navigate('/rule/form') };
   return (
-    <Screen title={t('rule.title')} addAction={{ label: t('rule.add'), onPress: add }}>
+    <Screen title={t('rule.title')} addAction={!isEmpty && add}>
       {isEmpty && (
         <EmptyState
           icon="repeat"
           title={t('rule.empty.title')}
           message={t('rule.empty.message')}
-          action={{ label: t('rule.empty.action'), onPress: add }}
+          action={add}
         />
       )}
       <RuleList />

@@ -6,7 +6,7 @@ import { Section } from '../../src/components/common/Section.js';
 import { LinkRow } from '../../src/components/settings/LinkRow.js';
 import { useT } from '../../src/hooks/useT.js';
 
-export default function AboutScreen() {
+export default function AboutRoute() {
   const t = useT();
   return (
     <Screen title={t('about.title')}>

@@ -3,14 +3,14 @@ import { Screen } from '../../src/components/common/Screen.js';
 import { Section } from '../../src/components/common/Section.js';
 import { HolidayDataRow } from '../../src/components/holidays/HolidayDataRow.js';
 import { PermissionBanner } from '../../src/components/reminders/PermissionBanner.js';
-import { RemindersRow } from '../../src/components/reminders/RemindersRow.js';
 import { DataSection } from '../../src/components/settings/DataSection.js';
 import { DisplaySection } from '../../src/components/settings/DisplaySection.js';
 import { ErrorReportingRow } from '../../src/components/settings/ErrorReportingRow.js';
 import { LinkRow } from '../../src/components/settings/LinkRow.js';
+import { RemindersRow } from '../../src/components/settings/RemindersRow.js';
 import { useT } from '../../src/hooks/useT.js';
 
-export default function SettingsScreen() {
+export default function SettingsRoute() {
   const t = useT();
   return (
     <Screen title={t('settings.title')}>

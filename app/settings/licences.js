@@ -7,7 +7,7 @@ import { ScreenList } from '../../src/components/common/ScreenList.js';
 import { useLicences } from '../../src/hooks/useLicences.js';
 import { useT } from '../../src/hooks/useT.js';
 
-export default function LicencesScreen() {
+export default function LicencesRoute() {
   const t = useT();
   const { licences, failed, retry } = useLicences();
   return (

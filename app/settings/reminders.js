@@ -13,7 +13,7 @@ import { useAppState } from '../../src/hooks/useApp.js';
 import { usePendingReminders } from '../../src/hooks/usePendingReminders.js';
 import { useT } from '../../src/hooks/useT.js';
 
-export default function RemindersScreen() {
+export default function RemindersRoute() {
   const t = useT();
   const pending = usePendingReminders();
   const hasFailed = useAppState((state) => state.lastRebuild?.complete === false);

@@ -1,21 +1,20 @@
 import { deletePhoto } from '../services/photos.js';
 import { useApp } from './useApp.js';
-import { useAnnounce, useAsk } from './useFeedback.js';
+import { useAnnounce, useConfirm } from './useFeedback.js';
 import { useT } from './useT.js';
 
 // Gives a function that asks, then deletes a photo. `onConfirmed` runs just before it goes.
 export function useDeletePhoto(onConfirmed) {
   const t = useT();
   const app = useApp();
-  const ask = useAsk();
+  const confirm = useConfirm();
   const announce = useAnnounce();
 
   return async (photo) => {
-    const confirmed = await ask({
-      icon: 'trash-outline',
+    const confirmed = await confirm({
       title: t('photo.delete.title'),
       message: photo.cameraRollId ? t('photo.delete.copyStays') : t('photo.delete.onlyCopy'),
-      actions: [{ label: t('photo.delete.action'), danger: true }],
+      action: t('photo.delete.action'),
     });
     if (!confirmed) return;
     onConfirmed();

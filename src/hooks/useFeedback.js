@@ -7,5 +7,12 @@ export const AnnounceContext = createContext(null);
 // It resolves to the chosen action's value (true when it has none), or to null on cancel.
 export const useAsk = () => use(AskContext);
 
+// confirm({ title, message, action }) asks before something is lost. `action` names the red button.
+export function useConfirm() {
+  const ask = useAsk();
+  return ({ action, ...question }) =>
+    ask({ icon: 'trash-outline', ...question, actions: [{ label: action, danger: true }] });
+}
+
 // announce(message, { undo }) shows a toast.
 export const useAnnounce = () => use(AnnounceContext);

@@ -131,7 +131,7 @@ test('a workbook, a backup and text without dates each say what to do instead', 
   await chooseFile(page, 'holidays.xlsx', zip);
   await expect(page.getByRole('alert')).toContainText('save it as CSV');
   await chooseFile(page, 'backup.zip', zip);
-  await expect(user.button('Open Backup')).toBeVisible();
+  await expect(user.button('Open Backup and restore')).toBeVisible();
   await user.field('Or paste a list').fill('Summer break');
   await user.button('Preview').click();
   await expect(user.text('No dates or collection days were found')).toBeVisible();

@@ -80,7 +80,7 @@ test('birthdays and due to-dos remind at the times chosen in Settings', async ({
   await user.turnWheels({ Hour: '21', Minute: '01' });
   await choose('Birthdays', 'Off');
   await choose('Birthdays', 'Both');
-  await choose('Due to-dos', 'Same day');
+  await choose('To-dos due', 'Same day');
   await expect
     .poll(() => pendingReminders(page))
     .toEqual([

@@ -80,7 +80,7 @@ test('Acceptance check 3: same day at 07:00 replaces the evening reminders', asy
 test('the year-end break takes New Year’s Day and its reminder away', async ({ page, user }) => {
   await skipTo(page, '2026-12-30T10:00:00+09:00');
   await user.open('/rule');
-  await user.button('Add garbage days').click();
+  await user.button('Add rule').click();
   await tick(page, 'Tue', 'Fri');
   await user.radio('Day before').click();
   await user.button('Save').click();

@@ -34,7 +34,7 @@ test('Acceptance check 5: a company holiday turns its date red, with "self-set"'
 
 test('a named range is added, edited, deleted and brought back', async ({ user, page }) => {
   await user.open('/settings/company-holidays');
-  await user.button('Add a date or a range').click();
+  await user.button('Add company holiday').click();
   await user.radio('Several days').click();
   await user.field('Name (optional)').fill('Stocktaking');
   await user.button(/^Last day/).click();
@@ -51,6 +51,10 @@ test('a named range is added, edited, deleted and brought back', async ({ user, 
   await user.button('Save').click();
 
   await user.button('Delete Jan 7 – Jan 11').click();
+  await expect(user.text('None in 2027')).toBeVisible();
+  await user.button('Undo').click();
+  await user.button(/^Stocktaking/).click();
+  await user.button('Delete').click();
   await expect(user.text('None in 2027')).toBeVisible();
   await user.button('Undo').click();
   await user.restart('/');

@@ -28,6 +28,23 @@ test('Japanese has every key that English has, and no other', () => {
   expect(keysOf(ja)).toEqual(keysOf(en));
 });
 
+test('both languages fill in the same values', () => {
+  // English may write "1" out, so a plural is judged by its general form.
+  const valuesOf = (tree) =>
+    Object.fromEntries(
+      entriesOf(tree)
+        .filter(([key]) => key === withoutPlural(key) || key.endsWith('_other'))
+        .map(([key, text]) => [key, new Set(text.match(/{{\w+}}/g))]),
+    );
+  expect(valuesOf(ja)).toEqual(valuesOf(en));
+});
+
+test('Japanese keeps to one word for each thing', () => {
+  const otherWords =
+    /ゴミ|有休|リマインダー|イベント|タスク|ルール|インポート|エクスポート|(?<!そ)他の|ファイルを選ぶ|下さい/;
+  expect(entriesOf(ja).filter(([, text]) => otherWords.test(text))).toEqual([]);
+});
+
 test('every key that the code names exists', () => {
   const keys = keysOf(en);
   expect(wholeKeys.length).toBeGreaterThan(50);

@@ -2,7 +2,7 @@ import { NotFound } from '../../../src/components/common/NotFound.js';
 import { CompanyHolidayForm } from '../../../src/components/holidays/CompanyHolidayForm.js';
 import { useRouteRecord } from '../../../src/hooks/useRouteRecord.js';
 
-export default function CompanyHolidayFormScreen() {
+export default function CompanyHolidayFormRoute() {
   const { record, isMissing } = useRouteRecord('companyHolidays');
-  return isMissing ? <NotFound /> : <CompanyHolidayForm holiday={record} />;
+  return isMissing ? <NotFound /> : <CompanyHolidayForm key={record?.date} holiday={record} />;
 }

@@ -13,13 +13,17 @@ import { useT } from '../../../src/hooks/useT.js';
 import { formatDate } from '../../../src/i18n/formatDate.js';
 import { toDate } from '../../../src/utils/dates.js';
 
-export default function CompanyHolidaysScreen() {
+export default function CompanyHolidaysRoute() {
   const t = useT();
   const router = useRouter();
   const table = useData((data) => data.companyHolidays);
   const [year, showYear] = useCompanyHolidayYear();
   const { breaks, dayCount } = useMemo(() => companyBreaksIn(table.all(), year), [table, year]);
-  const openForm = () => router.navigate('/settings/company-holidays/form');
+  const add = {
+    icon: 'add',
+    label: t('holidays.add'),
+    onPress: () => router.navigate('/settings/company-holidays/form'),
+  };
 
   return (
     <Screen
@@ -30,7 +34,7 @@ export default function CompanyHolidaysScreen() {
         label: t('holidays.importList'),
         onPress: () => router.navigate('/settings/import'),
       }}
-      addAction={{ label: t('holidays.add'), onPress: openForm }}
+      addAction={breaks.length > 0 && add}
     >
       <ScreenList
         data={breaks}
@@ -55,7 +59,7 @@ export default function CompanyHolidaysScreen() {
             icon="business-outline"
             title={t('holidays.empty', { year })}
             message={t('holidays.effect', { label: t('items.companyHoliday') })}
-            action={{ label: t('holidays.emptyAction'), onPress: openForm }}
+            action={add}
           />
         }
       />

@@ -1,18 +1,11 @@
 import { View } from 'react-native';
-import { FIXED_LOOKS } from '../../calendar/itemLook.js';
 import { useT } from '../../hooks/useT.js';
 import { Button } from '../common/Button.js';
+import { KIND_LOOKS } from '../common/kindLooks.js';
 import { Rows } from '../common/Rows.js';
 import { Sheet } from '../common/Sheet.js';
 import { SheetRow } from '../common/SheetRow.js';
 import { SwitchRow } from '../common/SwitchRow.js';
-
-const LOOKS = {
-  ...FIXED_LOOKS,
-  garbage: { icon: 'trash-bin', colour: 'orange' },
-  duty: { icon: 'briefcase', colour: 'ink' },
-  event: { icon: 'pricetag', colour: 'blue' },
-};
 
 export function IncludedKindsRow({ kinds, included, onToggle }) {
   const t = useT();
@@ -32,7 +25,7 @@ export function IncludedKindsRow({ kinds, included, onToggle }) {
               {kinds.map((kind) => (
                 <SwitchRow
                   key={kind}
-                  look={LOOKS[kind]}
+                  look={KIND_LOOKS[kind]}
                   title={t(`exporting.kinds.${kind}`)}
                   value={included.includes(kind)}
                   onChange={() => onToggle(kind)}

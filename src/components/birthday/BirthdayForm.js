@@ -1,5 +1,4 @@
 import { useApp } from '../../hooks/useApp.js';
-import { useAnnounce } from '../../hooks/useFeedback.js';
 import { useForm } from '../../hooks/useForm.js';
 import { useT } from '../../hooks/useT.js';
 import { birthdayDraft, deleteBirthday, saveBirthday } from '../../services/birthdays.js';
@@ -10,22 +9,10 @@ import { BirthDateField } from './BirthDateField.js';
 export function BirthdayForm({ birthday }) {
   const t = useT();
   const app = useApp();
-  const announce = useAnnounce();
   const form = useForm(birthdayDraft(birthday), (draft) => saveBirthday(app, draft));
-  const { draft, errors, change } = form;
-
-  const textField = (name) => ({
-    label: t(`birthday.form.${name}`),
-    initialText: draft[name],
-    error: errors[name],
-    onChangeText: (text) => change({ [name]: text }),
-  });
-
-  function remove() {
-    const deleted = deleteBirthday(app, birthday.id);
-    if (deleted) announce(t('birthday.deleted', { name: birthday.name }), deleted);
-    form.finish();
-  }
+  const textField = (name) => ({ label: t(`birthday.form.${name}`), ...form.text(name) });
+  const remove = () =>
+    form.finishWith(() => deleteBirthday(app, birthday.id), t('birthday.deleted'));
 
   return (
     <FormScreen
@@ -34,11 +21,7 @@ export function BirthdayForm({ birthday }) {
       onDelete={birthday && remove}
     >
       <TextField {...textField('name')} autoCapitalize="words" />
-      <BirthDateField
-        value={draft.born}
-        error={errors.born}
-        onChange={(born) => change({ born })}
-      />
+      <BirthDateField error={form.errors.born} {...form.control('born')} />
       <TextField
         {...textField('relation')}
         autoCapitalize="none"

@@ -6,7 +6,7 @@ import { Screen } from '../common/Screen.js';
 import { LeaveField } from '../leave/LeaveField.js';
 import { DayPhotos } from '../photo/DayPhotos.js';
 import { ExceptionRows } from '../schedule/ExceptionRows.js';
-import { DayHero } from './DayHero.js';
+import { DayBanner } from './DayBanner.js';
 import { DayPlans } from './DayPlans.js';
 
 export function DayScreen({ date }) {
@@ -15,7 +15,7 @@ export function DayScreen({ date }) {
   const day = useDay(date);
   return (
     <Screen title={formatDate(date, 'long', t)}>
-      <DayHero day={day} today={today} />
+      <DayBanner day={day} today={today} />
       <DayPlans day={day} />
       <ExceptionRows date={date} />
       <LeaveField date={date} />

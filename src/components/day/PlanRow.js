@@ -1,6 +1,8 @@
 import { useRouter } from 'expo-router';
 import { itemLook } from '../../calendar/itemLook.js';
 import { itemDetail, itemTitle, joinDetails } from '../../calendar/itemText.js';
+import { isDateList } from '../../calendar/patterns.js';
+import { periodOn } from '../../calendar/recurrence.js';
 import { describeSchedule } from '../../calendar/scheduleText.js';
 import { useT } from '../../hooks/useT.js';
 import { Row } from '../common/Row.js';
@@ -16,17 +18,25 @@ const EDITORS = {
   doneTodo: '/todo',
 };
 
+// An imported note can be pages long, and its editor has all of it.
+const DETAIL_LINES = 4;
+
+// How many dates a list has says nothing about this one.
+const repeatText = (schedule, date, t) =>
+  !periodOn(schedule, date).patterns.every(isDateList) && describeSchedule(schedule, t, date);
+
 // Opens the item's editor. One that repeats first offers to skip or move this day alone.
 export function PlanRow({ item }) {
   const t = useT();
   const router = useRouter();
   const { id, schedule } = item.record;
   const edit = () => router.navigate({ pathname: EDITORS[item.kind], params: { id } });
-  const sentence = schedule && describeSchedule(schedule, t, item.movedFrom ?? item.date);
+  const sentence = schedule && repeatText(schedule, item.movedFrom ?? item.date, t);
   const content = {
     look: itemLook(item),
     title: itemTitle(item, t),
     detail: joinDetails([itemDetail(item, t), sentence], t),
+    detailLines: DETAIL_LINES,
   };
 
   if (!schedule) return <Row {...content} onPress={edit} />;

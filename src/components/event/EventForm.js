@@ -1,4 +1,4 @@
-import { useApp } from '../../hooks/useApp.js';
+import { useApp, useToday } from '../../hooks/useApp.js';
 import { useAnnounce } from '../../hooks/useFeedback.js';
 import { useForm } from '../../hooks/useForm.js';
 import { useSaveWithScope } from '../../hooks/useSaveWithScope.js';
@@ -23,6 +23,7 @@ import { EventTypeField } from './EventTypeField.js';
 export function EventForm({ event, date }) {
   const t = useT();
   const app = useApp();
+  const today = useToday();
   const announce = useAnnounce();
 
   const save = useSaveWithScope((fields, scope) => {
@@ -34,14 +35,17 @@ export function EventForm({ event, date }) {
     }
     return result;
   });
-  const form = useForm(event ? draftOfEvent(event) : newEventDraft(app.store.data(), date), save);
+  const form = useForm(
+    () => (event ? draftOfEvent(event, today) : newEventDraft(app.store.data(), date)),
+    save,
+  );
   const { draft, errors, change } = form;
 
-  function remove() {
-    const { undo } = deleteEvent(app, event.id);
-    if (undo) announce(event.schedule ? t('event.repeatDeleted') : t('event.deleted'), { undo });
-    form.finish();
-  }
+  const remove = () =>
+    form.finishWith(
+      () => deleteEvent(app, event.id),
+      event.schedule ? t('event.repeatDeleted') : t('event.deleted'),
+    );
 
   return (
     <FormScreen
@@ -49,29 +53,19 @@ export function EventForm({ event, date }) {
       form={form}
       onDelete={event && remove}
     >
-      <EventTypeField
-        value={draft.typeId}
-        error={errors.typeId}
-        onChange={(typeId) => change({ typeId })}
-      />
+      <EventTypeField error={errors.typeId} {...form.control('typeId')} />
       <TextField
         multiline
         label={t('event.note')}
         placeholder={t('event.noteExample')}
-        initialText={draft.note}
-        onChangeText={(note) => change({ note })}
+        {...form.text('note')}
       />
       <RowGroup>
         <DateRow
           title={draft.repeats ? t('event.starts') : t('event.date')}
-          value={draft.date}
-          onChange={(chosen) => change({ date: chosen })}
+          {...form.control('date')}
         />
-        <SwitchRow
-          title={t('event.repeat')}
-          value={draft.repeats}
-          onChange={(repeats) => change({ repeats })}
-        />
+        <SwitchRow title={t('event.repeat')} {...form.control('repeats')} />
       </RowGroup>
       {draft.repeats && (
         <ScheduleEditor

@@ -1,5 +1,5 @@
 import { useApp } from '../../hooks/useApp.js';
-import { useAnnounce, useAsk } from '../../hooks/useFeedback.js';
+import { useConfirm } from '../../hooks/useFeedback.js';
 import { useForm } from '../../hooks/useForm.js';
 import { useT } from '../../hooks/useT.js';
 import {
@@ -19,26 +19,21 @@ import { ReminderField } from '../reminders/ReminderField.js';
 export function EventTypeForm({ type }) {
   const t = useT();
   const app = useApp();
-  const ask = useAsk();
-  const announce = useAnnounce();
+  const confirm = useConfirm();
   const form = useForm(eventTypeDraft(app.store.data(), type), (fields) =>
     saveEventType(app, { ...fields, id: type?.id }),
   );
-  const { draft, errors, change } = form;
+  const { draft, change } = form;
 
   async function confirmDelete() {
     const count = eventsOfType(app.store.data(), type.id).length;
-    const confirmed = await ask({
-      icon: 'trash-outline',
+    const confirmed = await confirm({
       title: t('event.types.delete.title', { name: type.name }),
       message:
         count > 0 ? t('event.types.delete.withEvents', { count }) : t('event.types.delete.unused'),
-      actions: [{ label: t('event.types.delete.action'), danger: true }],
+      action: t('event.types.delete.action'),
     });
-    if (!confirmed) return;
-    deleteEventType(app, type.id);
-    announce(t('event.types.delete.done'));
-    form.finish();
+    if (confirmed) form.finishWith(() => deleteEventType(app, type.id), t('event.types.deleted'));
   }
 
   return (
@@ -51,18 +46,14 @@ export function EventTypeForm({ type }) {
         label={t('event.types.name')}
         placeholder={t('event.types.nameExample')}
         autoFocus={!type}
-        initialText={draft.name}
-        error={errors.name}
-        onChangeText={(name) => change({ name })}
+        {...form.text('name')}
       />
       <TextField
         label={t('event.types.mark')}
         hint={t('event.types.markHint')}
         placeholder={markOf({ name: draft.name, mark: '' })}
         autoCorrect={false}
-        initialText={draft.mark}
-        error={errors.mark}
-        onChangeText={(mark) => change({ mark })}
+        {...form.text('mark')}
       />
       <RowGroup>
         <ColourRow
@@ -70,7 +61,7 @@ export function EventTypeForm({ type }) {
           onChange={(colour) => change({ colour })}
         />
       </RowGroup>
-      <ReminderField value={draft.notify} onChange={(notify) => change({ notify })} />
+      <ReminderField {...form.control('notify')} />
     </FormScreen>
   );
 }

@@ -14,7 +14,7 @@ export function EventTypeList() {
   const router = useRouter();
   const types = useEventTypes();
   const openForm = (params) => router.navigate({ pathname: '/event-type/form', params });
-  const add = { label: t('event.types.add'), onPress: () => openForm() };
+  const add = { icon: 'add', label: t('event.types.add'), onPress: () => openForm() };
 
   return (
     <Screen title={t('event.types.title')} addAction={types.length > 0 && add}>

@@ -1,4 +1,5 @@
 import { useRouter } from 'expo-router';
+import { joinDetails } from '../../calendar/itemText.js';
 import { useApp } from '../../hooks/useApp.js';
 import { useAnnounce } from '../../hooks/useFeedback.js';
 import { useT } from '../../hooks/useT.js';
@@ -28,7 +29,7 @@ export function CompanyBreakRow({ companyBreak }) {
     <Row
       look={{ mark: formatDate(from, 'monthShort', t), colour: 'red' }}
       title={name || span}
-      detail={[name && span, length].filter(Boolean).join(t('common.dot'))}
+      detail={joinDetails([name && span, length], t)}
       onPress={() => router.navigate(`/settings/company-holidays/form?id=${from}`)}
       action={
         <IconButton
@@ -36,12 +37,7 @@ export function CompanyBreakRow({ companyBreak }) {
           size={20}
           colour="secondary"
           label={t('holidays.delete', { span })}
-          onPress={() =>
-            announce(
-              t('holidays.deleted', { name: name || span }),
-              deleteCompanyHolidays(app, dates),
-            )
-          }
+          onPress={() => announce(t('holidays.deleted'), deleteCompanyHolidays(app, dates))}
         />
       }
     />

@@ -5,7 +5,7 @@ import { useCompanyHolidayYear } from '../../hooks/useCompanyHolidayYear.js';
 import { useAnnounce } from '../../hooks/useFeedback.js';
 import { useForm } from '../../hooks/useForm.js';
 import { useT } from '../../hooks/useT.js';
-import { saveCompanyHolidays } from '../../services/companyHolidays.js';
+import { deleteCompanyHolidays, saveCompanyHolidays } from '../../services/companyHolidays.js';
 import { addDays, daysBetween, toDate, yearOf } from '../../utils/dates.js';
 import { DateRow } from '../common/DateRow.js';
 import { FormScreen } from '../common/FormScreen.js';
@@ -43,9 +43,15 @@ export function CompanyHolidayForm({ holiday }) {
 
   // A first day that moves past the last takes it along.
   const changeFrom = (date) => change({ from: date, to: to && to < date ? addDays(date, 1) : to });
+  const remove = () =>
+    form.finishWith(() => deleteCompanyHolidays(app, opened.replacing), t('holidays.deleted'));
 
   return (
-    <FormScreen title={t(holiday ? 'holidays.form.edit' : 'holidays.form.new')} form={form}>
+    <FormScreen
+      title={t(holiday ? 'holidays.form.edit' : 'holidays.form.new')}
+      form={form}
+      onDelete={holiday && remove}
+    >
       <Segmented
         label={t('holidays.form.length')}
         options={[
@@ -78,9 +84,7 @@ export function CompanyHolidayForm({ holiday }) {
         label={t('holidays.form.name')}
         placeholder={t('holidays.form.nameExample')}
         hint={t('holidays.effect', { label: t('items.companyHoliday') })}
-        initialText={draft.name}
-        error={errors.name}
-        onChangeText={(name) => change({ name })}
+        {...form.text('name')}
       />
     </FormScreen>
   );

@@ -18,6 +18,9 @@ export function HolidayDataRow() {
   const announce = useAnnounce();
   const updatedAt = useSetting('holidaysUpdatedAt');
   const [checking, setChecking] = useState(false);
+  const lastUpdated = updatedAt
+    ? t('holidays.data.lastUpdated', { when: formatInstant(updatedAt, t) })
+    : t('holidays.data.neverUpdated');
 
   async function refresh() {
     setChecking(true);
@@ -27,17 +30,14 @@ export function HolidayDataRow() {
   }
 
   if (!app.device.holidayFeed.hasAddress) {
-    return <Row look={LOOK} title={t('holidays.data.title')} detail={t('holidays.data.builtIn')} />;
+    const detail = `${t('holidays.data.builtIn')}\n${lastUpdated}`;
+    return <Row look={LOOK} title={t('holidays.data.title')} detail={detail} />;
   }
   return (
     <Row
       look={LOOK}
       title={t('holidays.data.refresh')}
-      detail={
-        updatedAt
-          ? t('holidays.data.lastUpdated', { when: formatInstant(updatedAt, t) })
-          : t('holidays.data.neverUpdated')
-      }
+      detail={lastUpdated}
       aria-busy={checking}
       indicator={
         checking ? (

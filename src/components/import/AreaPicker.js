@@ -1,4 +1,5 @@
 import { useMemo, useState } from 'react';
+import { Keyboard } from 'react-native';
 import { useT } from '../../hooks/useT.js';
 import { areaSearch } from '../../services/import/areaSearch.js';
 import { CardSlice } from '../common/CardSlice.js';
@@ -21,6 +22,7 @@ export function AreaPicker({ areas, header, onPick }) {
       <ScreenList
         data={found}
         keyExtractor={({ line }) => String(line)}
+        onScrollBeginDrag={Keyboard.dismiss}
         ListHeaderComponent={
           <>
             {header}

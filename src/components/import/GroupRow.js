@@ -1,5 +1,4 @@
 import { StyleSheet, View } from 'react-native';
-import { FIXED_LOOKS } from '../../calendar/itemLook.js';
 import { useToday } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
 import { LEFT_OUT } from '../../services/import/planImport.js';
@@ -7,15 +6,14 @@ import { GAP } from '../../theme/tokens.js';
 import { AppText } from '../common/AppText.js';
 import { ChoiceSheet } from '../common/ChoiceSheet.js';
 import { Icon } from '../common/Icon.js';
+import { KIND_LOOKS } from '../common/kindLooks.js';
 import { Row } from '../common/Row.js';
 import { SheetRow } from '../common/SheetRow.js';
 import { groupTitle, itemNotes, itemSummary } from './importText.js';
 
 const ROLE_LOOKS = {
-  garbage: { icon: 'trash-bin', colour: 'orange' },
-  duty: { icon: 'briefcase', colour: 'ink' },
-  event: { icon: 'pricetag', colour: 'blue' },
-  holiday: FIXED_LOOKS.companyHoliday,
+  ...KIND_LOOKS,
+  holiday: KIND_LOOKS.companyHoliday,
   [LEFT_OUT]: { icon: 'remove', colour: 'grey' },
 };
 // Lines the notes up with the row's words.

@@ -9,6 +9,7 @@ import {
   LEFT_OUT,
   planImport,
 } from '../../services/import/planImport.js';
+import { sumOf } from '../../utils/sumOf.js';
 import { DateRow } from '../common/DateRow.js';
 import { Notice } from '../common/Notice.js';
 import { RowGroup } from '../common/RowGroup.js';
@@ -19,7 +20,7 @@ import { ReminderField } from '../reminders/ReminderField.js';
 import { YearEndBreakRow } from '../rule/YearEndBreakRow.js';
 import { GroupRow } from './GroupRow.js';
 import { ImportDone } from './ImportDone.js';
-import { grouped, totalOf } from './importText.js';
+import { grouped } from './importText.js';
 import { ProblemList } from './ProblemList.js';
 
 export function ImportPreview({ kind, entries, problems, header, onImported, onStartOver }) {
@@ -44,8 +45,8 @@ export function ImportPreview({ kind, entries, problems, header, onImported, onS
   const chooseRole = (index) => (role) =>
     choose('roles')(choices.roles.map((each, place) => (place === index ? role : each)));
   const totals = {
-    added: totalOf(items, 'added'),
-    updated: totalOf(items, 'updated'),
+    added: sumOf(items, 'added'),
+    updated: sumOf(items, 'updated'),
     unusable: problems.length,
   };
   const isAllKnown = changes.length === 0 && items.some(({ role }) => role !== LEFT_OUT);

@@ -77,9 +77,7 @@ export function SourceChooser({ form, onRead }) {
         label={t('importing.paste.label')}
         hint={t('importing.paste.hint')}
         placeholder={t('importing.paste.example')}
-        initialText={form.draft.text}
-        error={form.errors.text}
-        onChangeText={(text) => form.change({ text })}
+        {...form.text('text')}
       />
     </Screen>
   );

@@ -7,6 +7,7 @@ import { shortened } from '../../services/import/names.js';
 import { LEFT_OUT } from '../../services/import/planImport.js';
 import { DATES_SHOWN } from '../../services/import/upcoming.js';
 import { problem } from '../../services/validation.js';
+import { sumOf } from '../../utils/sumOf.js';
 
 const TITLES_SHOWN = 3;
 const QUOTED_LENGTH = 60;
@@ -32,7 +33,7 @@ export function groupTitle({ title, isShared, role }, t) {
   return role === 'holiday' ? t('importing.roles.holiday') : t('importing.otherEvents');
 }
 
-function daysText({ role, schedule, count }, today, t) {
+function extentOf({ role, schedule, count }, today, t) {
   if (!schedule)
     return counted(
       role === 'holiday' ? 'importing.counts.days' : 'importing.counts.events',
@@ -63,8 +64,10 @@ export function itemSummary(item, today, t) {
       ? [titles, becomes]
       : [
           titles,
-          joinDetails([group.roles.length > 1 && becomes, daysText(item, today, t)], t),
-          next.length > 0 && t('importing.next', { dates: describeDates(next, today, t) }),
+          joinDetails([group.roles.length > 1 && becomes, extentOf(item, today, t)], t),
+          !item.isOver &&
+            next.length > 0 &&
+            t('importing.next', { dates: describeDates(next, today, t) }),
         ];
   return lines.filter(Boolean).join('\n');
 }
@@ -107,11 +110,9 @@ export function itemNotes(item, today, t) {
   ];
 }
 
-export const totalOf = (items, field) => items.reduce((sum, item) => sum + item[field], 0);
-
 export function resultText(items, t) {
   const added = (...roles) =>
-    totalOf(
+    sumOf(
       items.filter(({ role }) => roles.includes(role)),
       'added',
     );
@@ -119,7 +120,7 @@ export function resultText(items, t) {
     rules: added('garbage', 'duty'),
     events: added('event'),
     holidays: added('holiday'),
-    updated: totalOf(items, 'updated'),
+    updated: sumOf(items, 'updated'),
   };
   return Object.entries(totals)
     .filter(([, count]) => count > 0)

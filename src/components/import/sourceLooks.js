@@ -1,7 +1,7 @@
-import { FIXED_LOOKS } from '../../calendar/itemLook.js';
+import { KIND_LOOKS } from '../common/kindLooks.js';
 
 export const SOURCE_LOOKS = {
-  garbageTable: { icon: 'trash-bin', colour: 'orange' },
+  garbageTable: KIND_LOOKS.garbage,
   calendar: { icon: 'calendar', colour: 'blue' },
-  holidayList: FIXED_LOOKS.companyHoliday,
+  holidayList: KIND_LOOKS.companyHoliday,
 };

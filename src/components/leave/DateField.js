@@ -7,11 +7,7 @@ export function DateField({ form, name, title, hint }) {
   return (
     <Section hint={hint} error={form.errors[name]}>
       <RowGroup>
-        <DateRow
-          title={title}
-          value={form.draft[name]}
-          onChange={(date) => form.change({ [name]: date })}
-        />
+        <DateRow title={title} {...form.control(name)} />
       </RowGroup>
     </Section>
   );

@@ -1,10 +1,11 @@
 import { useState } from 'react';
-import { fiscalYearOf } from '../../calendar/fiscalYear.js';
+import { fiscalYearName, fiscalYearOf, fiscalYearSpan } from '../../calendar/fiscalYear.js';
 import { leaveYear } from '../../calendar/leave.js';
 import { useData, useToday } from '../../hooks/useApp.js';
+import { useT } from '../../hooks/useT.js';
 import { RowGroup } from '../common/RowGroup.js';
+import { YearStepper } from '../common/YearStepper.js';
 import { BarLegend } from './BarLegend.js';
-import { FiscalYearStepper } from './FiscalYearStepper.js';
 import { LeaveMonthRow } from './LeaveMonthRow.js';
 import { YearSummary } from './YearSummary.js';
 
@@ -12,6 +13,7 @@ import { YearSummary } from './YearSummary.js';
 const SHORTEST_SCALE = 3;
 
 export function FiscalYearView() {
+  const t = useT();
   const today = useToday();
   const leave = useData((data) => data.leave);
   const settings = useData((data) => data.settings);
@@ -22,9 +24,12 @@ export function FiscalYearView() {
 
   return (
     <>
-      <FiscalYearStepper
+      <YearStepper
         year={year}
-        startMonth={settings.fiscalStartMonth}
+        title={fiscalYearName(year, t)}
+        detail={fiscalYearSpan(year, settings.fiscalStartMonth, t)}
+        previousLabel={t('leave.year.previous')}
+        nextLabel={t('leave.year.next')}
         onChange={setChosenYear}
       />
       <YearSummary year={year} summary={summary} />

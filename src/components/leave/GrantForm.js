@@ -1,6 +1,5 @@
 import { grantOrigin, grantState, lapseDateOf } from '../../calendar/leaveGrants.js';
 import { useApp, useSetting, useToday } from '../../hooks/useApp.js';
-import { useAnnounce } from '../../hooks/useFeedback.js';
 import { useForm } from '../../hooks/useForm.js';
 import { useT } from '../../hooks/useT.js';
 import { formatDate } from '../../i18n/formatDate.js';
@@ -14,19 +13,14 @@ export function GrantForm({ grant }) {
   const t = useT();
   const app = useApp();
   const today = useToday();
-  const announce = useAnnounce();
   const payslip = useSetting('leaveTracking')?.payslip;
   const form = useForm(grantDraft(grant, today), (draft) => saveGrant(app, draft));
-  const { draft, errors, change } = form;
+  const { draft } = form;
   const origin = grant && grantOrigin(grant);
   const written = (date) => formatDate(date, 'shortWithYear', t);
 
-  function finish(message, result) {
-    if (result) announce(message, result);
-    form.finish();
-  }
-  const remove = () => finish(t('leave.grant.removed'), removeGrant(app, grant));
-  const reset = () => finish(t('leave.grant.wasReset'), resetGrant(app, grant.id));
+  const remove = () => form.finishWith(() => removeGrant(app, grant), t('leave.grant.removed'));
+  const reset = () => form.finishWith(() => resetGrant(app, grant.id), t('leave.grant.wasReset'));
 
   return (
     <FormScreen
@@ -34,13 +28,7 @@ export function GrantForm({ grant }) {
       form={form}
       onDelete={grant && origin !== 'removed' ? remove : undefined}
     >
-      <TextField
-        label={t('leave.grant.days')}
-        error={errors.days}
-        inputMode="decimal"
-        initialText={draft.days}
-        onChangeText={(days) => change({ days })}
-      />
+      <TextField label={t('leave.grant.days')} inputMode="decimal" {...form.text('days')} />
       <DateField
         form={form}
         name="date"

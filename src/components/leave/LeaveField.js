@@ -1,8 +1,7 @@
-import { useState } from 'react';
 import { dayOffKind } from '../../calendar/leave.js';
 import { useApp, useData } from '../../hooks/useApp.js';
-import { useAutosave } from '../../hooks/useAutosave.js';
 import { useAnnounce } from '../../hooks/useFeedback.js';
+import { useStoredText } from '../../hooks/useStoredText.js';
 import { useT } from '../../hooks/useT.js';
 import { setLeave, setLeaveHalf, setLeaveNote } from '../../services/leave.js';
 import { ChipGroup } from '../common/ChipGroup.js';
@@ -19,21 +18,17 @@ export function LeaveField({ date }) {
   const announce = useAnnounce();
   const leave = useData((data) => data.leave.get(date));
   const dayOff = useData((data) => dayOffKind(data, date));
-  const autosave = useAutosave((note) => setLeaveNote(app, date, note));
-  // The field keeps its own text, so it starts over when Undo brings a note back.
-  const [undoCount, setUndoCount] = useState(0);
+  const storedNote = () => app.store.data().leave.get(date)?.note ?? '';
+  const note = useStoredText(leave?.note ?? '', (typed) => {
+    setLeaveNote(app, date, typed);
+    return { text: storedNote() };
+  });
 
   function chooseAmount(amount) {
-    const hasNote = autosave.isPending() || Boolean(leave?.note);
-    autosave.flush();
+    note.flush();
+    const losesNote = amount === 0 && storedNote() !== '';
     const { undo } = setLeave(app, date, amount);
-    if (amount > 0 || !hasNote) return;
-    announce(t('leave.field.removed'), {
-      undo() {
-        undo();
-        setUndoCount((count) => count + 1);
-      },
-    });
+    if (losesNote) announce(t('leave.field.removed'), { undo });
   }
 
   return (
@@ -64,13 +59,11 @@ export function LeaveField({ date }) {
       </Section>
       {leave && (
         <TextField
-          key={`${date}/${undoCount}`}
+          key={note.version}
           label={t('leave.field.note')}
           placeholder={t('leave.field.noteExample')}
-          initialText={leave.note}
           enterKeyHint="done"
-          onChangeText={autosave.change}
-          onBlur={autosave.flush}
+          {...note.field}
         />
       )}
     </>

@@ -7,26 +7,20 @@ import { DateField } from './DateField.js';
 
 export function PayslipFields({ form }) {
   const t = useT();
-  const { draft, errors, change } = form;
+  const { draft } = form;
   return (
     <>
       <Section hint={t('leave.tracking.fromPayslipHint')}>
         <RowGroup>
-          <SwitchRow
-            title={t('leave.tracking.fromPayslip')}
-            value={draft.fromPayslip}
-            onChange={(fromPayslip) => change({ fromPayslip })}
-          />
+          <SwitchRow title={t('leave.tracking.fromPayslip')} {...form.control('fromPayslip')} />
         </RowGroup>
       </Section>
       {draft.fromPayslip && (
         <>
           <TextField
             label={t('leave.tracking.payslipDays')}
-            error={errors.payslipDays}
             inputMode="decimal"
-            initialText={draft.payslipDays}
-            onChangeText={(payslipDays) => change({ payslipDays })}
+            {...form.text('payslipDays')}
           />
           <DateField
             form={form}

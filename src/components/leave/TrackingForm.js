@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useApp, useSetting, useToday } from '../../hooks/useApp.js';
-import { useAnnounce, useAsk } from '../../hooks/useFeedback.js';
+import { useConfirm } from '../../hooks/useFeedback.js';
 import { useForm } from '../../hooks/useForm.js';
 import { useT } from '../../hooks/useT.js';
 import {
@@ -23,24 +23,21 @@ const WORK_DAYS = range(1, FULL_TIME).map((value) => ({ value, label: String(val
 export function TrackingForm({ fromPayslip }) {
   const t = useT();
   const app = useApp();
-  const ask = useAsk();
-  const announce = useAnnounce();
+  const confirm = useConfirm();
   // As it was on opening, so that the form does not change shape on the way out.
   const [tracking] = useState(useSetting('leaveTracking'));
   const opened = { ...trackingDraft(tracking, useToday()), ...(fromPayslip && { fromPayslip }) };
   const form = useForm(opened, (draft) => saveTracking(app, draft));
-  const { draft, change } = form;
+  const { draft } = form;
 
   async function stop() {
-    const confirmed = await ask({
+    const confirmed = await confirm({
       icon: 'hourglass-outline',
       title: t('leave.stop.title'),
       message: t('leave.stop.message'),
-      actions: [{ label: t('leave.stop.confirm'), danger: true }],
+      action: t('leave.stop.confirm'),
     });
-    if (!confirmed) return;
-    announce(t('leave.stop.done'), stopTracking(app));
-    form.finish();
+    if (confirmed) form.finishWith(() => stopTracking(app), t('leave.stop.done'));
   }
 
   return (
@@ -53,8 +50,7 @@ export function TrackingForm({ fromPayslip }) {
         <Segmented
           label={t('leave.tracking.workDays')}
           options={WORK_DAYS}
-          value={draft.workDays}
-          onChange={(workDays) => change({ workDays })}
+          {...form.control('workDays')}
         />
       </Section>
       {tracking?.workWeeks.some(({ days }) => days !== draft.workDays) && (
@@ -68,8 +64,7 @@ export function TrackingForm({ fromPayslip }) {
               { value: false, label: t('leave.reach.future') },
               { value: true, label: t('leave.reach.all') },
             ]}
-            value={draft.correctsPast}
-            onChange={(correctsPast) => change({ correctsPast })}
+            {...form.control('correctsPast')}
           />
         </Section>
       )}

@@ -1,4 +1,4 @@
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useLook } from '../../hooks/useLook.js';
 import { useT } from '../../hooks/useT.js';
 import { GAP, RADIUS, TARGET } from '../../theme/tokens.js';
@@ -11,22 +11,26 @@ const ICON_SIZE = 24;
 export function CameraTile({ busy, full, onPress }) {
   const t = useT();
   const theme = useLook();
+  // A disabled Touchable fades, but this one's words must be read.
+  const Tile = full ? View : Touchable;
+  const state = full ? { accessible: true, 'aria-disabled': true } : { 'aria-busy': busy, onPress };
   return (
-    <Touchable
-      aria-busy={busy}
-      disabled={full}
-      onPress={onPress}
-      style={[styles.tile, theme.edge.border, full && styles.slim]}
-    >
+    <Tile role="button" {...state} style={[styles.tile, theme.edge.border, full && styles.slim]}>
       {busy ? (
         <ActivityIndicator aria-hidden color={theme.colours.accent} style={styles.spinner} />
       ) : (
-        <Icon name="camera-outline" size={ICON_SIZE} colour={full ? 'ink' : 'accent'} />
+        <Icon name="camera-outline" size={ICON_SIZE} colour={full ? 'secondary' : 'accent'} />
       )}
-      <AppText size="small" weight="semibold" centred style={styles.label}>
+      <AppText
+        size="small"
+        weight="semibold"
+        colour={full ? 'secondary' : 'ink'}
+        centred
+        style={styles.label}
+      >
         {full ? t('photo.limit') : t('photo.take')}
       </AppText>
-    </Touchable>
+    </Tile>
   );
 }
 

@@ -7,8 +7,8 @@ import { RADIUS, TARGET } from '../../theme/tokens.js';
 import { Touchable } from '../common/Touchable.js';
 import { PhotoImage } from './PhotoImage.js';
 
-// A square that opens the viewer. `style` gives it its width.
-export function PhotoThumb({ photo, style }) {
+// A square that opens the viewer.
+export function PhotoThumb({ photo }) {
   const t = useT();
   const theme = useLook();
   const router = useRouter();
@@ -16,7 +16,7 @@ export function PhotoThumb({ photo, style }) {
     <Touchable
       aria-label={joinDetails([t('items.photo'), photo.caption], t)}
       onPress={() => router.navigate({ pathname: '/photo/[id]', params: { id: photo.id } })}
-      style={[styles.thumb, theme.fill.track, style]}
+      style={[styles.thumb, theme.fill.track]}
     >
       <PhotoImage photo={photo} />
     </Touchable>

@@ -56,6 +56,7 @@ export function PhotoViewer({ opened }) {
       }}
     >
       <Pager
+        index={index}
         width={width}
         hasPrevious={index > 0}
         hasNext={index < photos.length - 1}

@@ -24,9 +24,11 @@ export function ViewerFooter({ photo, number, total, onTurn }) {
               disabled={number === 1}
               onPress={() => onTurn(-1)}
             />
-            <AppText aria-live="polite" size="small" weight="semibold">
-              {t('photo.position', { number, total })}
-            </AppText>
+            <View aria-live="polite">
+              <AppText size="small" weight="semibold">
+                {t('photo.position', { number, total })}
+              </AppText>
+            </View>
             <IconButton
               icon="chevron-forward"
               label={t('photo.next')}

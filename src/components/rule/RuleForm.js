@@ -1,7 +1,7 @@
 import { ruleLook } from '../../calendar/itemLook.js';
 import { ruleLabel } from '../../calendar/itemText.js';
 import { useApp, useToday } from '../../hooks/useApp.js';
-import { useAnnounce, useAsk } from '../../hooks/useFeedback.js';
+import { useConfirm } from '../../hooks/useFeedback.js';
 import { useForm } from '../../hooks/useForm.js';
 import { useSaveWithScope } from '../../hooks/useSaveWithScope.js';
 import { useT } from '../../hooks/useT.js';
@@ -27,45 +27,33 @@ export function RuleForm({ rule, kind }) {
   const t = useT();
   const app = useApp();
   const today = useToday();
-  const ask = useAsk();
-  const announce = useAnnounce();
+  const confirm = useConfirm();
   const save = useSaveWithScope((draft, scope) => saveRule(app, draft, scope));
   const form = useForm(() => (rule ? draftOfRule(rule, today) : newRuleDraft(kind)), save);
   const { draft, errors } = form;
   const appearance = appearanceOf(draft);
-  const setter = (field) => (value) => form.change({ [field]: value });
-  const typing = (field) => ({
-    initialText: draft[field],
-    error: errors[field],
-    onChangeText: setter(field),
-  });
 
   async function confirmDelete() {
-    const name = ruleLabel(rule, t);
-    const confirmed = await ask({
-      icon: 'trash-outline',
-      title: t('rule.delete.title', { name }),
+    const confirmed = await confirm({
+      title: t('rule.delete.title', { name: ruleLabel(rule, t) }),
       message: t('rule.delete.message'),
-      actions: [{ label: t('rule.delete.action'), danger: true }],
+      action: t('rule.delete.action'),
     });
-    if (!confirmed) return;
-    deleteRule(app, rule.id);
-    announce(t('rule.delete.done', { name }));
-    form.finish();
+    if (confirmed) form.finishWith(() => deleteRule(app, rule.id), t('rule.delete.done'));
   }
 
   const labelRow = (
     <TextRow
       label={t('rule.label')}
       placeholder={ruleLabel({ ...appearance, label: '' }, t)}
-      {...typing('label')}
+      {...form.text('label')}
     />
   );
 
   const reminderAndLook = (moreOptions) => (
-    <ReminderField value={draft.notify} onChange={setter('notify')}>
+    <ReminderField {...form.control('notify')}>
       {draft.kind === 'garbage' && labelRow}
-      <ColourRow look={ruleLook(appearance)} onChange={setter('colour')} />
+      <ColourRow look={ruleLook(appearance)} onChange={(colour) => form.change({ colour })} />
       {moreOptions}
     </ReminderField>
   );
@@ -79,22 +67,25 @@ export function RuleForm({ rule, kind }) {
       <Segmented
         label={t('rule.kind')}
         options={RULE_KINDS.map((value) => ({ value, label: t(`rule.kinds.${value}`) }))}
-        value={draft.kind}
-        onChange={setter('kind')}
+        {...form.control('kind')}
       />
       {draft.kind === 'garbage' ? (
-        <GarbageTypeField value={draft.garbageType} onChange={setter('garbageType')} />
+        <GarbageTypeField {...form.control('garbageType')} />
       ) : (
         <RowGroup>
           {labelRow}
-          <TextRow label={t('rule.mark')} placeholder={t('rule.markExample')} {...typing('mark')} />
+          <TextRow
+            label={t('rule.mark')}
+            placeholder={t('rule.markExample')}
+            {...form.text('mark')}
+          />
         </RowGroup>
       )}
       <ScheduleEditor
         kind={draft.kind}
-        value={draft.schedule}
+
         error={errors.schedule}
-        onChange={setter('schedule')}
+        {...form.control('schedule')}
         card={reminderAndLook}
       />
     </FormScreen>

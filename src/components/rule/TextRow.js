@@ -16,7 +16,7 @@ export function TextRow({ label, error, ...props }) {
           bare
           label={label}
           aria-invalid={Boolean(error)}
-          returnKeyType="done"
+          enterKeyHint="done"
           style={styles.input}
           {...props}
         />

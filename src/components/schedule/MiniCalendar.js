@@ -45,9 +45,11 @@ export function MiniCalendar({ around, chosen, onPress, single }) {
     <Card style={styles.card}>
       <View style={styles.header}>
         <IconButton icon="chevron-back" label={t('dates.previousMonth')} {...turning(-1)} />
-        <AppText weight="semibold" centred aria-live="polite" style={styles.title}>
-          {title}
-        </AppText>
+        <View aria-live="polite" style={styles.title}>
+          <AppText weight="semibold" centred>
+            {title}
+          </AppText>
+        </View>
         <IconButton icon="chevron-forward" label={t('dates.nextMonth')} {...turning(1)} />
       </View>
       <WeekdayHeader />

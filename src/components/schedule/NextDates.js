@@ -17,8 +17,8 @@ export function NextDates({ schedule, kind }) {
   const dates = useNextDates(schedule, kind, DATES_SHOWN);
   const whyNone = scheduleProblem(schedule) ? t('schedule.nextToCome') : t('schedule.noNext');
   return (
-    <View style={[styles.preview, theme.tint.accent]}>
-      <AppText testID="next-dates" aria-live="polite" size="small" colour="accent">
+    <View aria-live="polite" style={[styles.preview, theme.tint.accent]}>
+      <AppText testID="next-dates" size="small" colour="accent">
         {dates.length > 0 && (
           <AppText size="small" weight="bold" colour="accent">{`${t('schedule.next')} `}</AppText>
         )}

@@ -1,7 +1,7 @@
 export default {
   title: 'Birthdays',
   add: 'Add birthday',
-  deleted: 'Birthday of {{name}} deleted',
+  deleted: 'Birthday deleted',
   empty: {
     title: 'No birthdays yet',
     message: 'Add family and friends once, and their day shows on the calendar every year.',

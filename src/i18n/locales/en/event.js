@@ -31,7 +31,7 @@ export default {
       withEvents_one: 'Its {{count}} event and any reminders go with it. This cannot be undone.',
       withEvents_other: 'Its {{count}} events and any reminders go with it. This cannot be undone.',
       action: 'Delete type',
-      done: 'Event type deleted',
     },
+    deleted: 'Event type deleted',
   },
 };

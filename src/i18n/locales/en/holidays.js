@@ -2,7 +2,6 @@ export default {
   title: 'Company holidays',
   add: 'Add company holiday',
   empty: 'None in {{year}}',
-  emptyAction: 'Add a date or a range',
   importList: 'Import a list',
   effect: 'Company holidays are red and marked “{{label}}”.',
   previousYear: 'Previous year',
@@ -13,7 +12,7 @@ export default {
   total_one: '{{count}} day in all',
   total_other: '{{count}} days in all',
   delete: 'Delete {{span}}',
-  deleted: 'Deleted {{name}}',
+  deleted: 'Company holiday deleted',
   saved: 'Company holiday saved',
   form: {
     new: 'New company holiday',
@@ -37,7 +36,7 @@ export default {
     builtIn: 'Built into the app',
     refresh: 'Refresh holiday data',
     lastUpdated: 'Last updated: {{when}}',
-    neverUpdated: 'Last updated: with the app',
+    neverUpdated: 'Last updated: with this version',
     upToDate: 'National holidays are up to date',
   },
 };

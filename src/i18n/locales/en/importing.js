@@ -6,7 +6,7 @@ export default {
   reading: 'Reading…',
   preview: 'Preview',
   promise: 'You see a preview first. Nothing changes until you import.',
-  openBackup: 'Open Backup',
+  openBackup: 'Open Backup and restore',
   kinds: {
     garbageTable: 'Garbage table',
     calendar: 'Calendar',
@@ -39,7 +39,7 @@ export default {
   otherEvents: 'Other events',
   sharedType: 'Imported',
   sharedMark: 'Ev',
-  reminder: 'Reminder for all that is new',
+  reminder: 'Reminder for what is added',
   changesFrom: {
     label: 'Update from',
     hint: 'Earlier days stay as they are, and so do your skips, moves, colours and reminders.',
@@ -104,7 +104,7 @@ export default {
     looseDay: 'The number beside the date may mean more days. Write them like 2027/8/13〜16.',
   },
   refusals: {
-    zip: 'This is a zip file. If it is a Tsukimekuri backup, restore it in Backup. If it is from Google Calendar, unzip it and choose the .ics file inside.',
+    zip: 'This is a zip file. If it is a Tsukimekuri backup, use Backup and restore. If it is from Google Calendar, unzip it and choose the .ics file inside.',
     workbook:
       'This is a spreadsheet workbook. In Excel, save it as CSV and choose that, or copy its cells and paste them below.',
     picture:

@@ -55,7 +55,7 @@ export default {
     incomplete: 'Some reminders could not be set. The app will try again shortly.',
   },
   birthdays: 'Birthdays',
-  todos: 'Due to-dos',
+  todos: 'To-dos due',
   test: {
     send: 'Send a test notification',
     title: 'Test notification',

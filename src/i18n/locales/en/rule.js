@@ -14,14 +14,13 @@ export default {
   empty: {
     title: 'No fixed events yet',
     message: 'Enter garbage days and duty shifts once, and they appear on every month.',
-    action: 'Add garbage days',
   },
   delete: {
     title: 'Delete “{{name}}”?',
     message:
       'All its days, past ones too, leave the calendar, and its reminders are cancelled. To keep the past, set a last date under More options instead.',
     action: 'Delete rule',
-    done: 'Deleted “{{name}}”',
+    done: 'Rule deleted',
   },
   yearEnd: {
     title: 'Year-end break',

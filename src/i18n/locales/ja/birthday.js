@@ -1,7 +1,7 @@
 export default {
   title: '誕生日',
   add: '誕生日を追加',
-  deleted: '「{{name}}」の誕生日を削除しました',
+  deleted: '誕生日を削除しました',
   empty: {
     title: '誕生日はまだありません',
     message: '家族や友人の誕生日を登録すると、毎年カレンダーに表示されます。',
@@ -20,7 +20,7 @@ export default {
   },
   errors: {
     month: '月は1〜12で入力してください。',
-    day: 'この月の日は1〜{{lastDay}}で入力してください。',
+    day: '日は1〜{{lastDay}}で入力してください。',
     year: '年は{{first}}以降の西暦4桁で入力するか、空欄にしてください。',
     leapDay: '{{year}}年に2月29日はありません。',
     future: '未来の生年月日は登録できません。',

@@ -16,15 +16,15 @@ export default {
   colour: '色',
   colours: {
     orange: 'オレンジ',
-    gold: 'からし',
+    gold: 'からし色',
     green: '緑',
     teal: '青緑',
     blue: '青',
     violet: '紫',
-    plum: '梅',
+    plum: '梅紫',
     red: '赤',
     grey: 'グレー',
-    ink: '墨',
+    ink: '墨色',
   },
   errors: {
     required: '入力してください。',

@@ -1,5 +1,5 @@
 export default {
-  new: '新しい予定',
+  new: '予定を追加',
   edit: '予定を編集',
   type: '種類',
   note: 'メモ',
@@ -18,7 +18,7 @@ export default {
     howToPlace: 'カレンダーに予定を入れるには、日付を開いて「予定を追加」を選びます。',
     noReminder: '通知なし',
     add: '予定の種類を追加',
-    new: '新しい予定の種類',
+    new: '予定の種類を追加',
     edit: '予定の種類を編集',
     name: '名前',
     nameExample: '例：病院',
@@ -27,9 +27,9 @@ export default {
     delete: {
       title: '「{{name}}」を削除しますか？',
       unused: 'この種類の予定はありません。',
-      withEvents_other: 'この種類の予定{{count}}件と通知も削除されます。元に戻すことはできません。',
-      action: '種類を削除',
-      done: '予定の種類を削除しました',
+      withEvents_other: 'この種類の予定{{count}}件と通知も削除されます。この操作は元に戻せません。',
+      action: '削除する',
     },
+    deleted: '予定の種類を削除しました',
   },
 };

@@ -1,12 +1,12 @@
 export default {
   title: '取り込み',
   action: '取り込む',
-  chooseFile: 'ファイルを選ぶ',
-  chooseAnother: '別のファイルを選ぶ',
+  chooseFile: 'ファイルを選択',
+  chooseAnother: '別のファイルを選択',
   reading: '読み込み中…',
   preview: '内容を確認',
   promise: '先に内容を確認できます。取り込むまでカレンダーは変わりません。',
-  openBackup: 'バックアップを開く',
+  openBackup: 'バックアップと復元を開く',
   kinds: {
     garbageTable: 'ごみ収集日の表',
     calendar: 'カレンダー',
@@ -14,8 +14,8 @@ export default {
   },
   kindDetails: {
     garbageTable: '5374.jp 形式の area_days.csv',
-    calendar: '自治体、Google、Outlook、Apple の .ics',
-    holidayList: '日付と名前の CSV、TSV、テキスト',
+    calendar: '自治体、Google、Outlook、Appleの .ics',
+    holidayList: '日付と名前のCSV、TSV、テキスト',
   },
   paste: {
     label: 'または一覧を貼り付け',
@@ -31,7 +31,7 @@ export default {
     none: '該当する地区がありません',
     tryLess: '自治体の表記で、最初の数文字だけ入力してみてください。',
   },
-  totals: { added: '追加', updated: '更新', unusable: '読み取れず' },
+  totals: { added: '追加', updated: '更新', unusable: '読み取り不可' },
   contents: '取り込む内容',
   tapToChange: 'タップすると、取り込み先を変えたり除外したりできます。',
   allKnown: '新しく追加するものはありません。カレンダーはそのままです。',
@@ -39,10 +39,10 @@ export default {
   otherEvents: 'その他の予定',
   sharedType: '取り込んだ予定',
   sharedMark: '予',
-  reminder: '追加するものすべての通知',
+  reminder: '追加する予定の通知',
   changesFrom: {
     label: '更新の開始日',
-    hint: 'これより前の日と、自分で設定したお休み・振替・色・通知はそのまま残ります。',
+    hint: 'これより前の日と、自分で設定した休み・振替・色・通知はそのまま残ります。',
   },
   roles: {
     garbage: 'ごみ',
@@ -54,7 +54,7 @@ export default {
   counts: {
     days_other: '{{number}}日',
     events_other: '{{number}}件',
-    dates_other: '{{last}}までの{{count}}日',
+    dates_other: '{{last}}までの{{count}}日分',
   },
   notes: {
     nothingNew: '登録済みです',
@@ -79,18 +79,18 @@ export default {
     noDate: '日付が見つかりません。2027/8/13 のように書いてください。',
     ambiguous: '月と日のどちらが先か判断できません。2027/3/4 のように年から書いてください。',
     shortYear: '2桁の年は判断できません。2027/8/13 のように4桁で書いてください。',
-    dayNumber: 'Excel のシリアル値です。列の表示形式を日付にして保存し直してください。',
+    dayNumber: 'Excelのシリアル値です。列の表示形式を日付にして保存し直してください。',
     noYear: '年がありません。2027/8/13 のように書いてください。',
     impossibleDate: '1900〜2099年の正しい日付ではありません。',
     wrongWeekday: '日付と曜日が合っていません。',
-    openRange: '期間の最終日がありません。',
-    backwards: '期間の最終日が開始日より前です。',
+    openRange: '期間の終了日がありません。',
+    backwards: '期間の終了日が開始日より前です。',
     longRange: '期間が{{daysInRange}}日を超えています。',
     twoDates: '2つの日付か期間か判断できません。「〜」でつなぐか、1行ずつに分けてください。',
     unknownWording: '読み取れない書き方です。「月 木」「第1・第3水曜日」のように書いてください。',
-    noStart: '隔週には「隔月20270111」のように起点の日付が必要です。',
+    noStart: '隔週には「隔月20270111」（隔週の月曜日）のように起点の日付が必要です。',
     noHeading: 'この列には見出しがありません。',
-    damagedEvent: '予定の一部が壊れています。',
+    damagedEvent: '予定の一部が破損しています。',
     noEventDate: '予定に日付がありません。',
     tooFrequent: '時・分・秒ごとの繰り返しです。このカレンダーは1日単位の予定だけを扱います。',
     neverOccurs: '繰り返しに当てはまる日がありません。',
@@ -99,11 +99,11 @@ export default {
       '日付の横の数字がほかの日を指している可能性があります。2027/8/13〜16 のように書いてください。',
   },
   refusals: {
-    zip: 'zip ファイルです。月めくりのバックアップなら「バックアップ」から復元してください。Google カレンダーのものなら、展開して中の .ics ファイルを選んでください。',
+    zip: 'zipファイルです。月めくりのバックアップなら「バックアップと復元」で選んでください。Googleカレンダーのものなら、展開して中の .ics ファイルを選んでください。',
     workbook:
-      '表計算のブックです。Excel で CSV として保存して選ぶか、セルをコピーして下に貼り付けてください。',
+      '表計算のブックです。ExcelでCSVとして保存して選ぶか、セルをコピーして下に貼り付けてください。',
     picture:
-      'PDF や画像は読み取れません。CSV か .ics ファイルを選ぶか、日付を下に貼り付けてください。',
+      'PDFや画像は読み取れません。CSVか .ics ファイルを選ぶか、日付を下に貼り付けてください。',
     webPage:
       'ファイルそのものではなくウェブページです。ページのダウンロードボタンで保存したファイルを選んでください。',
     garbled:
@@ -118,11 +118,11 @@ export default {
     cutOff: 'カレンダーが途中で切れています。もう一度ダウンロードするか、書き出し直してください。',
     openQuote: '{{line}}行目の引用符（"）が閉じられていません。削除してからお試しください。',
     unreadable: '読み込めませんでした。もう一度試すか、端末に保存したコピーを選んでください。',
-    tooLarge: '{{megabytes}} MB を超えています。期間を短くして書き出すか、分割してください。',
+    tooLarge: '{{megabytes}}MBを超えています。期間を短くして書き出すか、分割してください。',
     longLine:
-      '{{line}}行目が{{charactersInRow}}文字を超えています。CSV か .ics のファイルか確認してください。',
+      '{{line}}行目が{{charactersInRow}}文字を超えています。CSVか .ics のファイルか確認してください。',
     tooManyRows: '{{rows}}行を超えています。分割して取り込んでください。',
-    tooManyCategories: 'ごみの種類が{{categories}}を超えています。不要な列を削除してください。',
+    tooManyCategories: 'ごみが{{categories}}種類を超えています。不要な列を削除してください。',
     tooManyEvents: '予定が{{events}}件を超えています。期間を短くして書き出してください。',
     tooManyDates: '日付が合計{{dates}}日を超えています。期間を短くしてください。',
     tooManyRepeats: '繰り返しが多すぎて計算できません。期間を短くして書き出してください。',

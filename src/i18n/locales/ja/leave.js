@@ -9,8 +9,8 @@ export default {
     noteExample: '帰省、市役所の手続きなど',
     removed: '有給休暇とメモを削除しました',
     dayOff: {
-      weekend: 'この日は土日です。有給休暇として集計されます。',
-      holiday: 'この日は休日です。有給休暇として集計されます。',
+      weekend: 'この日は週末ですが、有給休暇として集計されます。',
+      holiday: 'この日は休日ですが、有給休暇として集計されます。',
     },
   },
   title: '有給休暇の集計',
@@ -40,7 +40,7 @@ export default {
   balance: {
     today: '今日の残日数',
     carriedOver: '繰越日数',
-    planned_other: '取得予定の{{count}}日を引く前の日数',
+    planned_other: '取得予定の{{count}}日を引く前の日数です',
     overdrawn_other: '残日数を{{count}}日超えて取得しています。次回の付与から差し引かれます。',
     earlyRecords:
       'カレンダーにない休暇は未取得として計算されるため、残日数が実際より多い可能性があります。',
@@ -55,8 +55,8 @@ export default {
   lapses: {
     title: '失効予定',
     on_other: '{{date}}に{{count}}日分が失効',
-    leftFrom: '{{date}}分の残り',
-    afterPlans: '予定を取得すると{{days}}日',
+    leftFrom: '{{date}}付与分',
+    afterPlans: '取得予定を引くと{{days}}日',
     none: '失効する日数はありません',
     rule: '古い付与分から先に消化します。付与から2年で失効します。',
   },
@@ -90,7 +90,7 @@ export default {
     workDays: '週の勤務日数',
     workDaysHint: '週5日以上、または週30時間以上の場合は「5」を選んでください。',
     payslip: '給与明細の残日数',
-    fromPayslip: '給与明細の残日数から始める',
+    fromPayslip: '給与明細から始める',
     fromPayslipHint: '記録を始める前に休暇を取っている方におすすめです。',
     payslipDays: '明細に記載の残日数',
     payslipDate: '明細の締め日',

@@ -7,6 +7,6 @@ export default {
   placeholder: '文字数を気にせず書けます',
   savesItself: '自動で保存されます',
   edited: '{{date}} 更新',
-  cleared: 'クリアしました',
+  cleared: '本文をクリアしました',
   hideKeyboard: 'キーボードを閉じる',
 };

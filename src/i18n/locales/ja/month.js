@@ -22,7 +22,7 @@ export default {
   },
   stamp: {
     title: 'スタンプ入力',
-    hint: '日付をタップして付け外しします。',
+    hint: '日付をタップして追加・削除',
     companyHoliday: '会社の休日',
     newDuty: '当番を追加',
     removed: '「{{words}}」を削除しました',

@@ -44,7 +44,7 @@ export default {
   addCaption: 'ひとことを添える',
   unreadable: 'この写真のファイルを開けませんでした。',
   delete: {
-    action: '写真を削除',
+    action: '削除する',
     numbered: '{{number}}枚目の写真を削除',
     title: 'この写真を削除しますか？',
     copyStays: 'アプリからのみ削除されます。カメラロールの写真は残ります。',

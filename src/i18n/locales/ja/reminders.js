@@ -42,8 +42,8 @@ export default {
     allow: '通知を許可する',
   },
   pending: {
-    count: '予約中',
-    through: '最終予約日',
+    count: '予約中の通知',
+    through: 'この日まで予約済み',
     topUp: 'アプリを開くたびに、最大{{days}}日先までの通知を予約します。',
     list: 'これからの通知',
     when: '{{date}}{{time}}',

@@ -7,10 +7,10 @@ export default {
   moreOptions: '詳細設定',
   types: {
     weekly: '毎週',
-    nthWeekday: '第◯曜日',
+    nthWeekday: '第〇曜日',
     dates: '日付指定',
     everyWeeks: '隔週・数週ごと',
-    monthDay: '毎月◯日',
+    monthDay: '毎月〇日',
     cycle: 'ローテーション',
   },
   examples: {

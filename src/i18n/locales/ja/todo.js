@@ -20,6 +20,6 @@ export default {
   hint: 'タップで編集や期限の設定、\n左にスワイプで削除できます。',
   added: 'やることを追加しました',
   finished: '完了にしました',
-  deleted: '削除しました',
+  deleted: 'やることを削除しました',
   errors: { empty: 'やることを入力してください。' },
 };

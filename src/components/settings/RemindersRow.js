@@ -1,18 +1,16 @@
-import { useRouter } from 'expo-router';
 import { useNotificationPermission } from '../../hooks/useNotificationPermission.js';
 import { useT } from '../../hooks/useT.js';
-import { Row } from '../common/Row.js';
+import { LinkRow } from './LinkRow.js';
 
 export function RemindersRow() {
   const t = useT();
-  const router = useRouter();
   const permission = useNotificationPermission();
   return (
-    <Row
-      look={{ icon: permission === 'denied' ? 'notifications-off' : 'notifications' }}
+    <LinkRow
+      href="/settings/reminders"
+      icon={permission === 'denied' ? 'notifications-off' : 'notifications'}
       title={t('reminders.title')}
       detail={permission && t(`reminders.permission.${permission}`)}
-      onPress={() => router.navigate('/settings/reminders')}
     />
   );
 }

@@ -8,7 +8,7 @@ import { GAP, RADIUS, TYPE } from '../../theme/tokens.js';
 import { dayOf, yearOf } from '../../utils/dates.js';
 import { AppText } from '../common/AppText.js';
 
-export function DayHero({ day, today }) {
+export function DayBanner({ day, today }) {
   const t = useT();
   const { colours } = useLook();
   const { date } = day;
@@ -23,7 +23,7 @@ export function DayHero({ day, today }) {
       locations={[0.2, 1]}
       start={{ x: 0, y: 0 }}
       end={{ x: 1, y: 1 }}
-      style={styles.hero}
+      style={styles.banner}
     >
       <AppText weight="bold" colour="onSummary" allowFontScaling={false} style={styles.numeral}>
         {dayOf(date)}
@@ -54,7 +54,7 @@ export function DayHero({ day, today }) {
 }
 
 const styles = StyleSheet.create({
-  hero: {
+  banner: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: GAP.large,
