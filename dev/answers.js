@@ -9,11 +9,13 @@ export const POSSIBLE_ANSWERS = {
   feed: ['list', 'timeout', '500'],
 };
 
-// A browser keeps them over a reload, as a phone keeps its permissions.
+const defaults = () =>
+  Object.fromEntries(Object.entries(POSSIBLE_ANSWERS).map(([name, [first]]) => [name, first]));
+
+// A browser keeps them over a reload, as a phone keeps its permissions. A phone has no
+// localStorage, and of the stand-ins only the feed.
 export const answers = createStore(
-  persist(
-    () =>
-      Object.fromEntries(Object.entries(POSSIBLE_ANSWERS).map(([name, [first]]) => [name, first])),
-    { name: 'tsukimekuri-dev-answers' },
-  ),
+  globalThis.window?.localStorage
+    ? persist(defaults, { name: 'tsukimekuri-dev-answers' })
+    : defaults,
 );
