@@ -3,6 +3,7 @@
 import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
+import { assertBytes } from './bytes.js';
 
 let root = null;
 
@@ -36,7 +37,7 @@ function joinInSandbox([first, ...names]) {
 
 // A full disk takes what fits before it fails.
 function writeTo(descriptor, bytes, position) {
-  if (!ArrayBuffer.isView(bytes)) throw new TypeError('Cannot convert the value to bytes');
+  assertBytes(bytes);
   const length = Math.min(bytes.byteLength, disk.freeBytes);
   disk.freeBytes -= fs.writeSync(descriptor, bytes, 0, length, position);
   if (length < bytes.byteLength) throw new Error('ENOSPC (No space left on device)');

@@ -1,3 +1,5 @@
+import { assertBytes } from './bytes.js';
+
 const isPosition = (value) => Number.isSafeInteger(value) && value >= 0;
 
 // `choose(name, content)` sets what the next pick returns; without it the picker is cancelled.
@@ -65,7 +67,7 @@ export function createFakeFiles() {
       return {
         async write(bytes) {
           ensureOpen();
-          if (!ArrayBuffer.isView(bytes)) throw new TypeError('Only bytes can be written');
+          assertBytes(bytes);
           if (bytes.length > files.freeBytes) throw new Error('No space left on device');
           files.freeBytes -= bytes.length;
           parts.push(Buffer.from(bytes));

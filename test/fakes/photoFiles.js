@@ -1,3 +1,5 @@
+import { assertBytes } from './bytes.js';
+
 // Keeps bytes by name in `files`. Set `isDiskFull` to make writes fail, leaving half a file.
 // A shot that is copied in holds its own address as text, so a test can tell which was kept.
 export function createFakePhotoFiles() {
@@ -5,7 +7,7 @@ export function createFakePhotoFiles() {
 
   async function write(name, bytes) {
     if (!/^[\w-]+\.\w+$/.test(name)) throw new Error('Not a bare file name');
-    if (!ArrayBuffer.isView(bytes)) throw new TypeError('Expected a Uint8Array');
+    assertBytes(bytes);
     const length = photoFiles.isDiskFull ? Math.floor(bytes.length / 2) : bytes.length;
     files.set(name, new Uint8Array(bytes.subarray(0, length)));
     if (photoFiles.isDiskFull) throw new Error('No space left on device');
