@@ -1,6 +1,12 @@
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig } from 'eslint/config';
 import globals from 'globals';
+import {
+  MISSING_GLOBALS,
+  MISSING_ITERATOR_HELPERS,
+  MISSING_METHODS,
+  MISSING_STATICS,
+} from './scripts/hermesGaps.js';
 
 // Imports point down this list only.
 const LAYERS = [
@@ -19,11 +25,12 @@ const OUTSIDE_DEVICE = LAYERS.flat().filter((folder) => folder !== 'src/device')
 const zones = [
   ...LAYERS.slice(1).map((target, index) => ({ target, from: LAYERS.slice(0, index + 1).flat() })),
   { target: OUTSIDE_DEVICE, from: 'src/device', message: 'An entry point hands the device in.' },
+  { target: 'src/device', from: ['src/i18n', 'src/theme'] },
   { target: ['app', 'src', 'server', 'index.js'], from: ['dev', 'test', 'bench'] },
 ];
 
 const DEVICE_LIBRARIES = [
-  '@sentry/react-native',
+  '@sentry',
   'expo-background-task',
   'expo-crypto',
   'expo-document-picker',
@@ -39,36 +46,40 @@ const DEVICE_LIBRARIES = [
   'expo-task-manager',
   'idb',
 ];
+const DEVICE_LIBRARY = `^(${DEVICE_LIBRARIES.join('|')})\\b`;
+const ONLY_IN_DEVICE = 'Only src/device uses this library.';
+const LAZY_DEVICE_LIBRARY = {
+  selector: `ImportExpression[source.value=/${DEVICE_LIBRARY}/]`,
+  message: ONLY_IN_DEVICE,
+};
 
 const MISSING_ON_HERMES = [
-  ...[
-    'toSorted',
-    'isWellFormed',
-    'toWellFormed',
-    'intersection',
-    'difference',
-    'symmetricDifference',
-    'isSubsetOf',
-    'isSupersetOf',
-    'isDisjointFrom',
-  ].map((property) => ({ property })),
-  { property: 'union', allowObjects: ['v'] },
-  { object: 'Object', property: 'groupBy' },
-  { object: 'Map', property: 'groupBy' },
-  { object: 'Array', property: 'fromAsync' },
-  ...['Segmenter', 'PluralRules', 'RelativeTimeFormat', 'ListFormat', 'DisplayNames'].map(
-    (property) => ({ object: 'Intl', property }),
+  // Valibot has a `union` of its own.
+  ...Object.values(MISSING_METHODS)
+    .flat()
+    .map((property) => ({ property, allowObjects: ['v'] })),
+  ...Object.entries(MISSING_STATICS).flatMap(([object, names]) =>
+    names.map((property) => ({ object, property })),
   ),
 ].map((entry) => ({ ...entry, message: 'Hermes lacks it.' }));
 
 const ITERATOR_HELPER = {
   selector:
-    'MemberExpression[property.name=/^(map|filter|flatMap|reduce|forEach|some|every|find|take|drop|toArray)$/]' +
+    `MemberExpression[property.name=/^(${MISSING_ITERATOR_HELPERS.join('|')})$/]` +
     '[object.callee.property.name=/^(keys|values|entries|matchAll)$/]' +
     ':not([object.callee.object.name="Object"])',
   message: 'Hermes lacks iterator helpers. Spread into an array first.',
 };
-const GLOBALS_MISSING_ON_HERMES = ['crypto', 'Iterator'];
+
+const GLOBALS_MISSING_ON_PHONES = [
+  ...MISSING_GLOBALS,
+  'BroadcastChannel',
+  'document',
+  'indexedDB',
+  'localStorage',
+  'location',
+  'Worker',
+];
 
 export default defineConfig([
   { ignores: ['**/dist/', '**/.expo/', 'test-results/', 'ios/', 'android/'] },
@@ -95,15 +106,28 @@ export default defineConfig([
         { property: 'absoluteFillObject', message: 'Only the web has it. Use absoluteFill.' },
       ],
       'no-restricted-syntax': ['error', ITERATOR_HELPER],
-      'no-restricted-globals': ['error', ...GLOBALS_MISSING_ON_HERMES],
+      'no-restricted-globals': ['error', ...MISSING_GLOBALS],
     },
+  },
+  {
+    files: ['src/**'],
+    ignores: ['**/*.web.js'],
+    rules: { 'no-restricted-globals': ['error', ...GLOBALS_MISSING_ON_PHONES] },
   },
   {
     files: OUTSIDE_DEVICE.map((folder) => `${folder}/**`),
     rules: {
-      'no-restricted-imports': ['error', ...DEVICE_LIBRARIES],
-      'no-restricted-globals': ['error', 'fetch', ...GLOBALS_MISSING_ON_HERMES],
+      'no-restricted-imports': [
+        'error',
+        { patterns: [{ regex: DEVICE_LIBRARY, message: ONLY_IN_DEVICE }] },
+      ],
+      'no-restricted-syntax': ['error', ITERATOR_HELPER, LAZY_DEVICE_LIBRARY],
+      'no-restricted-globals': ['error', 'fetch', ...GLOBALS_MISSING_ON_PHONES],
     },
+  },
+  {
+    files: OUTSIDE_DEVICE.map((folder) => `${folder}/**/*.web.js`),
+    rules: { 'no-restricted-globals': ['error', 'fetch'] },
   },
   {
     // Node runs these layers as they are, and it needs the file extension.
