@@ -11,8 +11,6 @@ import {
 import { stepAt } from '../utils/steps.js';
 import { dayTestFor, isDateList } from './patterns.js';
 
-export { LAST } from './patterns.js';
-
 export const scheduleOf = (patterns, { onHolidays = 'keep', ...rest } = {}) => ({
   periods: [{ from: null, patterns, onHolidays }],
   first: null,

@@ -2,8 +2,6 @@ import { drop, put, setting } from '../store/changes.js';
 import { isFull, savePhoto } from './photoSaving.js';
 import { removeStrayPhotoFiles, tidying } from './strayPhotoFiles.js';
 
-export { MAX_PHOTOS_A_DAY } from './photoSaving.js';
-
 const NO_PENDING_SHOT = setting('pendingPhotoDate', null);
 
 // Android may end the app behind the camera, so the date is stored before it opens.
