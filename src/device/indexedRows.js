@@ -1,6 +1,7 @@
 // Rows in IndexedDB. A change puts only its own rows, into `recent`, where a deleted one stays as
 // a row without JSON. Reading thousands of values is slow, so now and then they are packed into one.
 import { openDB } from 'idb';
+import { groupInto } from '../utils/collections.js';
 
 const PACK = 'all';
 // Each batch leaves the keys that it touched in `log`, from which other tabs catch up.
@@ -8,6 +9,23 @@ const LOG_LENGTH = 1000;
 const STORES = ['packed', 'recent', 'log'];
 
 const idOf = ({ kind, key }) => `${kind}/${key}`;
+
+// A browser hands over a few long strings far faster than many objects. JSON holds no line break.
+const pack = (rows) =>
+  [...groupInto(rows, ({ kind }) => kind)].map(([kind, ofKind]) => ({
+    kind,
+    keys: JSON.stringify(ofKind.map(({ key }) => key)),
+    lines: ofKind.map(({ json }) => json).join('\n'),
+  }));
+
+function unpack(kinds = []) {
+  const rows = [];
+  for (const { kind, keys, lines } of kinds) {
+    const texts = lines.split('\n');
+    JSON.parse(keys).forEach((key, at) => rows.push({ kind, key, json: texts[at] }));
+  }
+  return rows;
+}
 
 function upgrade(database) {
   database.createObjectStore('packed');
@@ -26,10 +44,14 @@ async function inTransaction(database, mode, task) {
 }
 
 async function currentRows({ packed, recent }) {
-  const [packedRows = [], recentRows] = await Promise.all([packed.get(PACK), recent.getAll()]);
-  const replaced = new Set(recentRows.map(idOf));
-  const standing =
-    replaced.size === 0 ? packedRows : packedRows.filter((row) => !replaced.has(idOf(row)));
+  const [packedRows, recentRows] = await Promise.all([
+    packed.get(PACK).then(unpack),
+    recent.getAll(),
+  ]);
+  const recentByKey = groupInto(recentRows, ({ key }) => key);
+  const standing = packedRows.filter(
+    ({ kind, key }) => !recentByKey.get(key)?.some((row) => row.kind === kind),
+  );
   return standing.concat(recentRows.filter((row) => row.json !== null));
 }
 
@@ -59,7 +81,7 @@ export const writeRows = (database, rows, lastSeen) =>
 export const packRows = (database) =>
   inTransaction(database, 'readwrite', async (stores) => {
     const rows = await currentRows(stores);
-    await Promise.all([stores.packed.put(rows, PACK), stores.recent.clear()]);
+    await Promise.all([stores.packed.put(pack(rows), PACK), stores.recent.clear()]);
   });
 
 // The rows that others' batches have touched since `lastSeen`, as they are now.
@@ -76,7 +98,7 @@ export const readRowsSince = (database, lastSeen, isOwn) =>
       if (row) return row;
       packedById ??= packed
         .get(PACK)
-        .then((rows) => new Map(rows.map((each) => [idOf(each), each])));
+        .then((kinds) => new Map(unpack(kinds).map((each) => [idOf(each), each])));
       return (await packedById).get(idOf(place)) ?? { ...place, json: null };
     }
     const places = entries.flatMap((entry) => (isOwn(entry.number) ? [] : entry.keys));

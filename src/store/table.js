@@ -9,8 +9,11 @@ function draftOf(maps) {
   return {
     maps: draft,
     open(name) {
-      if (draft.get(name) === maps.get(name)) draft.set(name, new Map(maps.get(name)));
-      return draft.get(name);
+      const inner = draft.get(name);
+      if (inner !== maps.get(name)) return inner;
+      const copy = new Map(inner);
+      draft.set(name, copy);
+      return copy;
     },
   };
 }

@@ -5,6 +5,7 @@ import { WEIGHTS } from '../../theme/fonts.js';
 import { TYPE } from '../../theme/tokens.js';
 import { fitCell, NAME_LINE, NUMBER_SIZE } from './cellLayout.js';
 import { CellMarker } from './CellMarker.js';
+import { sameCellProps } from './sameCellProps.js';
 
 // Text here keeps its size whatever the system's is. The panel says the same in full, and scales.
 export const CellFace = memo(function CellFace({ cell, size }) {
@@ -62,7 +63,7 @@ export const CellFace = memo(function CellFace({ cell, size }) {
       )}
     </>
   );
-});
+}, sameCellProps);
 
 // A browser gives each positioned element a paint layer, so those that need none are static.
 const styles = StyleSheet.create({
@@ -85,5 +86,12 @@ const styles = StyleSheet.create({
     letterSpacing: -0.3,
     textAlign: 'center',
   },
-  more: { ...WEIGHTS.semibold, position: 'absolute', top: 5, right: 3, fontSize: 9 },
+  more: {
+    ...WEIGHTS.semibold,
+    position: 'absolute',
+    top: 2,
+    right: 3,
+    fontSize: 8,
+    letterSpacing: -0.5,
+  },
 });

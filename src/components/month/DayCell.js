@@ -2,16 +2,10 @@ import { memo } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { WEEKS_SHOWN } from '../../calendar/monthGrid.js';
 import { useLook } from '../../hooks/useLook.js';
-import { RADIUS } from '../../theme/tokens.js';
 import { range } from '../../utils/collections.js';
 import { CellFace } from './CellFace.js';
 import { CELL_PADDING } from './cellLayout.js';
-
-// Any change of data works all cells out anew, but only those that came out different redraw.
-const isSameCell = (a, b) =>
-  a === b || (a.label === b.label && JSON.stringify(a) === JSON.stringify(b));
-const haveSameProps = (a, b) =>
-  Object.keys(b).every((name) => (name === 'cell' ? isSameCell : Object.is)(a[name], b[name]));
+import { sameCellProps } from './sameCellProps.js';
 
 export const DayCell = memo(function DayCell({ ref, place, cell, size, selected, onPress }) {
   const theme = useLook();
@@ -36,7 +30,7 @@ export const DayCell = memo(function DayCell({ ref, place, cell, size, selected,
       {selected && <View style={[styles.ring, theme.edge.accent]} />}
     </Pressable>
   );
-}, haveSameProps);
+}, sameCellProps);
 
 const share = (count, whole) => `${(100 * count) / whole}%`;
 
@@ -61,5 +55,5 @@ const styles = StyleSheet.create({
     paddingTop: CELL_PADDING,
     borderTopWidth: 1,
   },
-  ring: { position: 'absolute', inset: 0, top: -1, borderWidth: 2, borderRadius: RADIUS.tile },
+  ring: { position: 'absolute', inset: 0, top: -1, borderWidth: 2, borderRadius: 9 },
 });

@@ -16,6 +16,9 @@ import { RowGroup } from '../common/RowGroup.js';
 import { Touchable } from '../common/Touchable.js';
 import { JournalPhotos } from './JournalPhotos.js';
 
+// An imported note can be pages long.
+const NOTE_LINES = 20;
+
 export function JournalDay({ day }) {
   const t = useT();
   const theme = useLook();
@@ -66,6 +69,7 @@ export function JournalDay({ day }) {
                 look={itemLook(item)}
                 title={itemTitle(item, t)}
                 detail={itemDetail(item, t)}
+                detailLines={NOTE_LINES}
                 {...opening}
               />
             ))}

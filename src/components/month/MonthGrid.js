@@ -22,7 +22,11 @@ const MIN_WEEKS_HEIGHT = WEEKS_SHOWN * (MIN_CELL_HEIGHT + 1);
 export function MonthGrid({ position, onPressDay }) {
   const { month, selected, turn, showDate } = position;
   const screen = useWindowDimensions();
-  const [{ width, height }, setSize] = useState({ width: screen.width, height: MIN_WEEKS_HEIGHT });
+  // A close guess, so that the markers rarely change shape once the grid has been measured.
+  const [{ width, height }, setSize] = useState({
+    width: screen.width,
+    height: Math.max(MIN_WEEKS_HEIGHT, 0.53 * screen.height),
+  });
   const cellSize = useMemo(
     () => ({ width: width / 7, height: height / WEEKS_SHOWN - 1 }),
     [width, height],
