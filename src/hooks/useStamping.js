@@ -17,8 +17,9 @@ export function useStamping() {
 
   const stamp = useCallback(
     (date) => {
-      const { undo, removedWords } = stampDay(app, chosen, date);
+      const { undo, removedWords, dayOff } = stampDay(app, chosen, date);
       if (removedWords) announce(t('month.stamp.removed', { words: removedWords }), { undo });
+      if (dayOff) announce(t(`leave.field.dayOff.${dayOff}`), { undo });
     },
     [announce, app, chosen, t],
   );

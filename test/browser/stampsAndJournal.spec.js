@@ -40,6 +40,15 @@ test('a stamp that takes a note with it offers Undo', async ({ user }) => {
   await expect(user.day('2027-01-20')).toHaveAccessibleName(/Hospital · Bring the card/);
 });
 
+test('leave stamped on a weekend counts, with a warning', async ({ user }) => {
+  await user.open();
+  await user.button('Stamp mode').click();
+  await user.radio('Paid leave').click();
+  await user.day('2027-01-09').click();
+  await expect(user.toast).toContainText('This is a weekend. The leave still counts.');
+  await expect(user.day('2027-01-09')).toHaveAccessibleName(/Paid leave/);
+});
+
 test('the panel suggests the year-end break on a garbage day at New Year', async ({ user }) => {
   await user.openWith({ rules: [aRule({ schedule: scheduleOf([weekly(2, 5)]) })] });
   await user.day('2027-01-05').click();

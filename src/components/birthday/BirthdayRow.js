@@ -1,6 +1,6 @@
 import { useRouter } from 'expo-router';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { FIXED_LOOKS } from '../../calendar/itemLook.js';
 import { joinDetails } from '../../calendar/itemText.js';
 import { useT } from '../../hooks/useT.js';
@@ -9,26 +9,35 @@ import { AppText } from '../common/AppText.js';
 import { Row } from '../common/Row.js';
 
 const TODAY_LOOK = { icon: 'gift', colour: FIXED_LOOKS.birthday.colour };
+// With less, as under large text, the date goes below the name.
+const TWO_COLUMNS_FROM_WIDTH = 300;
 
 export const BirthdayRow = memo(function BirthdayRow({ record, date, age, today }) {
   const t = useT();
   const router = useRouter();
+  const { width, fontScale } = useWindowDimensions();
+  const hasColumns = width / fontScale >= TWO_COLUMNS_FROM_WIDTH;
   const isToday = date === today;
+  const day = formatDate(date, 'short', t);
+  const countdown = relativeDay(date, today, t);
   return (
     <Row
       look={isToday ? TODAY_LOOK : FIXED_LOOKS.birthday}
       title={record.name}
       detail={joinDetails([record.relation, age > 0 && t('items.turns', { age }), record.memo], t)}
       detailLines={2}
+      value={!hasColumns && joinDetails([day, countdown], t)}
       indicator={
-        <View style={styles.when}>
-          <AppText size="small" weight="semibold" style={styles.line}>
-            {formatDate(date, 'short', t)}
-          </AppText>
-          <AppText size="caption" colour={isToday ? 'accent' : 'secondary'} style={styles.line}>
-            {relativeDay(date, today, t)}
-          </AppText>
-        </View>
+        hasColumns && (
+          <View style={styles.when}>
+            <AppText size="small" weight="semibold" style={styles.line}>
+              {day}
+            </AppText>
+            <AppText size="caption" colour={isToday ? 'accent' : 'secondary'} style={styles.line}>
+              {countdown}
+            </AppText>
+          </View>
+        )
       }
       onPress={() => router.navigate({ pathname: '/birthday/form', params: { id: record.id } })}
     />

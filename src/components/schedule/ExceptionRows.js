@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { itemKey } from '../../calendar/agenda.js';
 import { itemLook } from '../../calendar/itemLook.js';
 import { itemTitle } from '../../calendar/itemText.js';
@@ -9,6 +10,7 @@ import { useAnnounce } from '../../hooks/useFeedback.js';
 import { useT } from '../../hooks/useT.js';
 import { formatDate } from '../../i18n/formatDate.js';
 import { restoreOccurrence } from '../../services/occurrences.js';
+import { GAP } from '../../theme/tokens.js';
 import { Button } from '../common/Button.js';
 import { Row } from '../common/Row.js';
 import { RowGroup } from '../common/RowGroup.js';
@@ -34,27 +36,42 @@ export function ExceptionRows({ date }) {
     <Section label={t('schedule.occurrence.takenOff')}>
       <RowGroup>
         {items.map((item) => (
-          <Row
-            key={itemKey(item)}
-            look={{ ...itemLook(item), colour: 'grey' }}
-            title={itemTitle(item, t)}
-            titleColour="secondary"
-            detail={
-              item.movedTo
-                ? t('schedule.occurrence.movedTo', { date: inWords(item.movedTo) })
-                : t('schedule.occurrence.skipped')
-            }
-            action={
-              <Button
-                kind="outline"
-                label={t('schedule.occurrence.putBack')}
-                aria-label={t('schedule.occurrence.putBackNamed', { name: itemTitle(item, t) })}
-                onPress={() => putBack(item)}
+          <View key={itemKey(item)} style={styles.line}>
+            <View style={styles.item}>
+              <Row
+                look={{ ...itemLook(item), colour: 'grey' }}
+                title={itemTitle(item, t)}
+                titleColour="secondary"
+                detail={
+                  item.movedTo
+                    ? t('schedule.occurrence.movedTo', { date: inWords(item.movedTo) })
+                    : t('schedule.occurrence.skipped')
+                }
               />
-            }
-          />
+            </View>
+            <Button
+              kind="outline"
+              label={t('schedule.occurrence.putBack')}
+              aria-label={t('schedule.occurrence.putBackNamed', { name: itemTitle(item, t) })}
+              onPress={() => putBack(item)}
+              style={styles.putBack}
+            />
+          </View>
         ))}
       </RowGroup>
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: GAP.small,
+  },
+  // The button drops below before it squeezes the name any further.
+  item: { flexGrow: 1, flexBasis: 180 },
+  putBack: { marginVertical: GAP.small },
+});

@@ -3,7 +3,7 @@ export default {
   edit: 'Edit event',
   type: 'Type',
   note: 'Note',
-  noteExample: 'Where, who with, what to bring (optional)',
+  noteExample: 'Where, who with, what to bring…',
   date: 'Date',
   starts: 'Starts',
   repeat: 'Repeat',

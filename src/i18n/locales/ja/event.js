@@ -3,7 +3,7 @@ export default {
   edit: '予定を編集',
   type: '種類',
   note: 'メモ',
-  noteExample: '場所、相手、持ち物など（任意）',
+  noteExample: '場所、相手、持ち物など',
   date: '日付',
   starts: '開始日',
   repeat: '繰り返す',
