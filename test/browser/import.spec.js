@@ -29,7 +29,7 @@ test('a town is imported with a reminder and a year-end break, and a second time
 
   await expect(user.checkbox(/燃やすごみ/)).toContainText('Every Tue, Fri Next: Jan 8 · 12 · 15');
   await expect(user.text('有害ごみ · 隔金20270198')).toBeVisible();
-  await expect(user.text('Line 3 · This is not a real date')).toBeVisible();
+  await expect(user.text('Line 3 This is not a real date')).toBeVisible();
   await user.radio('Day before').click();
   await user.button(/Year-end break/).click();
   await user.turnWheels({});
@@ -103,7 +103,7 @@ test('pasted holidays are corrected, imported and undone', async ({ user }) => {
   const list = user.field('Or paste a list');
   await list.fill('令和9年8月13日〜16日 夏季休暇\n03/04/2027 創立記念日');
   await user.button('Preview').click();
-  await expect(user.text('Line 2 · This date is ambiguous')).toBeVisible();
+  await expect(user.text('Line 2 This date is ambiguous')).toBeVisible();
 
   await user.button('Back').click();
   await user.button('Keep editing').click();

@@ -23,13 +23,10 @@ export function ProblemList({ problems }) {
             key={index}
             look={{ icon: 'warning', colour: 'orange' }}
             title={quoted(joinDetails([title, text], t)) || t('importing.problems.untitled')}
-            detail={joinDetails(
-              [
-                t('importing.problems.line', { line }),
-                t(`importing.reasons.${reason}`, LIMITS_IN_WORDS),
-              ],
-              t,
-            )}
+            detail={[
+              t('importing.problems.line', { line }),
+              t(`importing.reasons.${reason}`, LIMITS_IN_WORDS),
+            ].join('\n')}
           />
         ))}
         {hidden > 0 && (

@@ -32,7 +32,7 @@ export default {
   },
   discard: {
     title: '変更を破棄しますか？',
-    message: '入力した内容はまだ保存されていません。',
+    message: '入力した内容は保存されません。',
     action: '破棄する',
     cancel: '編集を続ける',
   },

@@ -52,7 +52,7 @@ export default {
     leftOut: '取り込まない',
   },
   counts: {
-    days_other: '{{number}}日',
+    days_other: '{{number}}日間',
     events_other: '{{number}}件',
     dates_other: '{{last}}までの{{count}}日分',
   },

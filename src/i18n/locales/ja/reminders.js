@@ -20,7 +20,7 @@ export default {
   },
   permission: {
     granted: '許可されています',
-    denied: '端末の設定でオフになっています',
+    denied: '端末の設定でオフです',
     undetermined: 'まだ許可されていません',
     unavailable: 'ブラウザでは利用できません',
   },
@@ -44,7 +44,7 @@ export default {
   pending: {
     count: '予約中の通知',
     through: 'この日まで予約済み',
-    topUp: 'アプリを開くたびに、最大{{days}}日先までの通知を予約します。',
+    topUp: 'アプリを開くたびに、最大{{days}}日先まで予約します。',
     list: 'これからの通知',
     when: '{{date}}{{time}}',
     none: '予約中の通知はありません',
