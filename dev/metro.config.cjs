@@ -1,4 +1,2 @@
-const path = require('node:path');
-const { getDefaultConfig } = require('expo/metro-config');
-
-module.exports = { ...getDefaultConfig(__dirname), watchFolders: [path.dirname(__dirname)] };
+// With the root's Metro and Babel configs, both entry points compile alike and share one cache.
+module.exports = require('../metro.config.cjs');
