@@ -3,11 +3,14 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { DialogHost } from '../src/components/common/DialogHost.js';
 import { ToastHost } from '../src/components/common/ToastHost.js';
 import { CrashBoundary } from '../src/components/shell/CrashBoundary.js';
+import { RouteFrame } from '../src/components/shell/RouteFrame';
 import { useLook } from '../src/hooks/useLook.js';
 import { useReminderTaps } from '../src/hooks/useReminderTaps.js';
 
 // Puts Month beneath any route that is opened directly.
 export const unstable_settings = { anchor: 'index' };
+
+const framed = ({ children }) => <RouteFrame>{children}</RouteFrame>;
 
 export default function ScreenStack() {
   const theme = useLook();
@@ -18,7 +21,10 @@ export default function ScreenStack() {
     <CrashBoundary>
       <ToastHost>
         <DialogHost>
-          <Stack screenOptions={{ headerShown: false, animation, contentStyle: theme.fill.page }} />
+          <Stack
+            screenLayout={framed}
+            screenOptions={{ headerShown: false, animation, contentStyle: theme.fill.page }}
+          />
         </DialogHost>
       </ToastHost>
     </CrashBoundary>

@@ -20,7 +20,7 @@ export function Chip({ label, icon, mark, selected, role = 'checkbox', style, ..
       {...props}
     >
       {icon && <Icon name={icon} size={16} colour={colour} />}
-      {Boolean(mark) && mark !== label && (
+      {Boolean(mark) && !label.startsWith(mark) && (
         <AppText aria-hidden size="small" weight="bold" colour={colour}>
           {mark}
         </AppText>

@@ -2,6 +2,7 @@ import { useT } from '../../hooks/useT.js';
 import { ITEM_COLOURS } from '../../theme/colours.js';
 import { ChoiceRow } from './ChoiceRow.js';
 import { IconTile } from './IconTile.js';
+import { CHEVRON } from './Row.js';
 
 // `look` is the icon or mark to show in each colour.
 export function ColourRow({ look, onChange }) {
@@ -17,7 +18,12 @@ export function ColourRow({ look, onChange }) {
       options={options}
       value={look.colour}
       onChange={onChange}
-      indicator={<IconTile {...look} />}
+      indicator={
+        <>
+          <IconTile {...look} />
+          {CHEVRON}
+        </>
+      }
     />
   );
 }

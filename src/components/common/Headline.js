@@ -1,8 +1,15 @@
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useLook } from '../../hooks/useLook.js';
 import { GAP, RADIUS } from '../../theme/tokens.js';
 import { AppText } from './AppText.js';
 import { Icon } from './Icon.js';
+
+// Centred Japanese reads badly when a line breaks inside a word.
+const CENTRED = {
+  centred: true,
+  lineBreakStrategyIOS: 'push-out',
+  style: Platform.select({ web: { lineBreak: 'strict', wordBreak: 'auto-phrase' } }),
+};
 
 // A round icon over a centred title and sentence.
 export function Headline({ icon, colour = 'accent', title, message }) {
@@ -11,11 +18,11 @@ export function Headline({ icon, colour = 'accent', title, message }) {
       <View style={[styles.badge, useLook().tint[colour]]}>
         <Icon name={icon} size={28} colour={colour} />
       </View>
-      <AppText role="heading" aria-level={2} size="title" weight="semibold" centred>
+      <AppText role="heading" aria-level={2} size="title" weight="semibold" {...CENTRED}>
         {title}
       </AppText>
       {Boolean(message) && (
-        <AppText size="small" colour="secondary" centred>
+        <AppText size="small" colour="secondary" {...CENTRED}>
           {message}
         </AppText>
       )}

@@ -1,20 +1,32 @@
-import { useEffect } from 'react';
+import { usePathname } from 'expo-router';
+import { useEffect, useState } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLook } from '../../hooks/useLook.js';
 import { GAP } from '../../theme/tokens.js';
 import { KeyboardAvoidingView } from './keyboard';
+import { Scrim } from './Scrim.js';
 
-// What sheets and dialogs share. Modal holds the focus, gives it back, and closes on Escape
-// or Android's back button.
+// What sheets and dialogs share. Modal holds the focus, and closes on Escape or
+// Android's back button.
 export function Overlay({ label, onClose, placement, style, children }) {
   const theme = useLook();
   const insets = useSafeAreaInsets();
   const drop = useSharedValue(GAP.section);
   const rising = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }));
+  const pathname = usePathname();
+  const [opener] = useState(() => ({ pathname, control: globalThis.document?.activeElement }));
 
   useEffect(() => drop.set(withTiming(0, { duration: 160 })), [drop]);
+
+  // A tapped reminder or the browser's back button can change the screen beneath.
+  useEffect(() => {
+    if (pathname !== opener.pathname) onClose();
+  }, [pathname, opener, onClose]);
+
+  // A browser's Modal forgets where the focus came from when a field inside takes it at once.
+  useEffect(() => () => opener.control?.focus(), [opener]);
 
   return (
     <Modal
@@ -24,15 +36,7 @@ export function Overlay({ label, onClose, placement, style, children }) {
       aria-label={label}
       onRequestClose={onClose}
     >
-      <View
-        onStartShouldSetResponder={() => true}
-        onResponderRelease={(event) => {
-          // Stops a browser from clicking whatever lies beneath once this has gone.
-          event.preventDefault();
-          onClose();
-        }}
-        style={[StyleSheet.absoluteFill, theme.fill.scrim]}
-      />
+      <Scrim onPress={onClose} />
       <KeyboardAvoidingView behavior="padding" style={styles.passThrough}>
         <View style={[styles.passThrough, placement, { marginTop: insets.top + GAP.section }]}>
           <Animated.View

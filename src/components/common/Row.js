@@ -5,7 +5,7 @@ import { Icon } from './Icon.js';
 import { IconTile } from './IconTile.js';
 import { Touchable } from './Touchable.js';
 
-const CHEVRON = <Icon name="chevron-forward" size={18} colour="secondary" />;
+export const CHEVRON = <Icon name="chevron-forward" size={18} colour="secondary" />;
 
 // `look` is an IconTile's props. `indicator` replaces the chevron inside the pressable part,
 // while `action` is a control of its own beside it.

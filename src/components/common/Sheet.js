@@ -3,20 +3,26 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useT } from '../../hooks/useT.js';
 import { COLUMN, GAP, RADIUS } from '../../theme/tokens.js';
 import { AppText } from './AppText.js';
-import { DialogHost } from './DialogHost.js';
 import { IconButton } from './IconButton.js';
 import { Overlay } from './Overlay.js';
 import { RevealContext } from './ScreenScroll.js';
 
-// Open while it is mounted. iOS shows a second modal only inside the first, so a sheet hosts
-// its own dialogs, and a further sheet belongs among its children.
+// Open while it is mounted. iOS shows a second modal only inside the first, so a further
+// sheet belongs among its children, and a sheet closes before a dialog is asked for.
 export function Sheet({ title, onClose, children }) {
   const t = useT();
   const insets = useSafeAreaInsets();
   return (
     <Overlay label={title} onClose={onClose} placement={styles.placement} style={styles.sheet}>
       <View style={styles.header}>
-        <AppText role="heading" aria-level={2} size="title" weight="semibold" style={styles.title}>
+        <AppText
+          role="heading"
+          aria-level={2}
+          size="title"
+          weight="semibold"
+          numberOfLines={2}
+          style={styles.title}
+        >
           {title}
         </AppText>
         <IconButton icon="close" label={t('common.close')} colour="secondary" onPress={onClose} />
@@ -26,9 +32,7 @@ export function Sheet({ title, onClose, children }) {
         alwaysBounceVertical={false}
         contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + GAP.large }]}
       >
-        <RevealContext value={null}>
-          <DialogHost>{children}</DialogHost>
-        </RevealContext>
+        <RevealContext value={null}>{children}</RevealContext>
       </ScrollView>
     </Overlay>
   );

@@ -25,10 +25,13 @@ export function ToastHost({ children }) {
   }, []);
 
   useEffect(() => {
-    if (!toast) return undefined;
+    if (!toast || toast.isHeld) return undefined;
     const timer = setTimeout(() => setToast(null), toast.undo ? SHOWN_WITH_UNDO_MS : SHOWN_MS);
     return () => clearTimeout(timer);
   }, [toast]);
+
+  // Someone who has reached Undo by keyboard gets all the time that they need.
+  const hold = (isHeld) => () => setToast((shown) => shown && { ...shown, isHeld });
 
   function undo() {
     setToast(null);
@@ -41,11 +44,19 @@ export function ToastHost({ children }) {
       <KeyboardStickyView style={[styles.dock, { marginBottom: insets.bottom }]}>
         <View role="status" style={styles.region}>
           {toast && (
-            <View style={[styles.toast, theme.fill.ink]}>
+            <View style={[styles.toast, theme.fill.ink, theme.edge.page]}>
               <AppText size="small" colour="onInk" numberOfLines={3} style={styles.message}>
                 {toast.message}
               </AppText>
-              {toast.undo && <Button icon="arrow-undo" label={t('common.undo')} onPress={undo} />}
+              {toast.undo && (
+                <Button
+                  icon="arrow-undo"
+                  label={t('common.undo')}
+                  onPress={undo}
+                  onFocus={hold(true)}
+                  onBlur={hold(false)}
+                />
+              )}
             </View>
           )}
         </View>
@@ -67,6 +78,8 @@ const styles = StyleSheet.create({
     minHeight: TARGET,
     flexDirection: 'row',
     alignItems: 'center',
+    // Parts it from a dark button or card beneath.
+    borderWidth: 2,
     borderRadius: RADIUS.card,
   },
   message: { flexShrink: 1, paddingHorizontal: GAP.large, paddingVertical: GAP.small },

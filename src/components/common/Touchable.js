@@ -2,15 +2,6 @@ import { useRef } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { useApp } from '../../hooks/useApp.js';
 
-let lastPressed = null;
-
-// In a browser, a double click's second half lands on whatever its first half uncovered.
-function isStrayClick(event, control) {
-  if (event?.nativeEvent?.detail > 1 && control !== lastPressed) return true;
-  lastPressed = control;
-  return false;
-}
-
 // The base of every control. While an async `onPress` runs, further presses do nothing.
 // Anything but a button is a choice, and gives a haptic tick.
 export function Touchable({ role = 'button', onPress, disabled, style, ...props }) {
@@ -18,8 +9,8 @@ export function Touchable({ role = 'button', onPress, disabled, style, ...props 
   const running = useRef(false);
   const isChoice = role !== 'button';
 
-  async function press(event) {
-    if (running.current || isStrayClick(event, running)) return;
+  async function press() {
+    if (running.current) return;
     if (isChoice) device.hapticTick();
     const result = onPress();
     if (!result?.then) return;
@@ -42,10 +33,20 @@ export function Touchable({ role = 'button', onPress, disabled, style, ...props 
       disabled={disabled}
       onPress={press}
       onKeyDown={isChoice ? pressOnSpace : undefined}
-      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      style={({ pressed }) => [
+        styles.control,
+        style,
+        pressed && styles.pressed,
+        disabled && styles.disabled,
+      ]}
       {...props}
     />
   );
 }
 
-const styles = StyleSheet.create({ pressed: { opacity: 0.6 }, disabled: { opacity: 0.45 } });
+const styles = StyleSheet.create({
+  // Inside the control, the focus ring is not cut off by whatever scrolls or swipes around it.
+  control: { outlineOffset: -1 },
+  pressed: { opacity: 0.6 },
+  disabled: { opacity: 0.45 },
+});

@@ -1,9 +1,10 @@
-import { useEffect, useRef } from 'react';
+import { useLayoutEffect, useRef } from 'react';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useLook } from '../../hooks/useLook.js';
 import { RADIUS, TARGET } from '../../theme/tokens.js';
 import { AppText } from './AppText.js';
 
+const IS_WEB = Platform.OS === 'web';
 const ROWS_AROUND = 2;
 const STEPS = {
   ArrowUp: -1,
@@ -25,7 +26,8 @@ export function Wheel({ label, options, value, onChange }) {
   const within = (wanted) => Math.max(0, Math.min(options.length - 1, wanted));
   const centre = () => scroller.current?.scrollTo({ y: index * TARGET, animated: false });
 
-  useEffect(() => {
+  // Any later, and the next scroll event of a fling would be undone.
+  useLayoutEffect(() => {
     if (scrolledTo.current !== index) centre();
   });
 
@@ -41,23 +43,33 @@ export function Wheel({ label, options, value, onChange }) {
     onChange(options[within(index + distance)].value);
   }
 
+  const browserSlider = {
+    role: 'slider',
+    tabIndex: 0,
+    'aria-label': label,
+    'aria-orientation': 'vertical',
+    'aria-valuemin': 0,
+    'aria-valuemax': options.length - 1,
+    'aria-valuenow': index,
+    'aria-valuetext': options[index].label,
+    onKeyDown: step,
+  };
+  // Android gives a ScrollView no actions, and VoiceOver adjusts only what is 'adjustable'.
+  const phoneSlider = {
+    accessible: true,
+    accessibilityRole: 'adjustable',
+    accessibilityLabel: label,
+    accessibilityValue: { text: options[index].label },
+    accessibilityActions: [{ name: 'increment' }, { name: 'decrement' }],
+    onAccessibilityAction: step,
+  };
+
   return (
-    <View style={styles.wheel}>
+    <View {...(!IS_WEB && phoneSlider)} style={styles.wheel}>
       <View style={[styles.band, theme.tint.accent]} />
       <ScrollView
         ref={scroller}
-        accessible
-        role="slider"
-        tabIndex={0}
-        aria-label={label}
-        aria-orientation="vertical"
-        aria-valuemin={0}
-        aria-valuemax={options.length - 1}
-        aria-valuenow={index}
-        aria-valuetext={options[index].label}
-        accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-        onAccessibilityAction={step}
-        onKeyDown={step}
+        {...(IS_WEB ? browserSlider : { importantForAccessibility: 'no-hide-descendants' })}
         onScroll={followScroll}
         onContentSizeChange={centre}
         scrollEventThrottle={16}
@@ -99,13 +111,13 @@ const styles = StyleSheet.create({
   // A browser ignores snapToInterval.
   scroller: {
     borderRadius: RADIUS.field,
-    ...Platform.select({ web: { scrollSnapType: 'y mandatory' } }),
+    ...(IS_WEB && { scrollSnapType: 'y mandatory' }),
   },
   options: { paddingVertical: TARGET * ROWS_AROUND },
   option: {
     height: TARGET,
     paddingTop: 11,
     userSelect: 'none',
-    ...Platform.select({ web: { scrollSnapAlign: 'center' } }),
+    ...(IS_WEB && { scrollSnapAlign: 'center' }),
   },
 });

@@ -9,6 +9,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { useStore } from 'zustand';
 import { AppContext } from '../../hooks/useApp.js';
 import { LookContext } from '../../hooks/useLook.js';
+import { useStrayClickGuard } from '../../hooks/useStrayClickGuard';
 import { TranslatorContext } from '../../hooks/useT.js';
 import { translatorOf } from '../../services/settings.js';
 import { FONT_FILES } from '../../theme/fonts.js';
@@ -25,6 +26,7 @@ export function AppFrame({ app, children }) {
   const deviceTheme = useColorScheme();
   const theme = THEMES[chosenTheme] ?? THEMES[deviceTheme] ?? THEMES.light;
   const loaded = status !== 'loading' && (fontsLoaded || fontError !== null);
+  useStrayClickGuard();
 
   useEffect(() => {
     app.device.setPageLanguage(t.lng);
