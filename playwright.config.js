@@ -1,9 +1,17 @@
 import { defineConfig } from '@playwright/test';
 import { launchOptions } from './test/browser/support/chromium.js';
+import { DEV_SERVER, PRODUCTION_BUILD, STAND_IN_BUILD } from './test/browser/support/sites.js';
 
 // APP_URL points the tests at an app that is already running, such as `npm run dev`.
+// Nothing is built or started then.
 const APP_URL = process.env.APP_URL;
-const PORT = 8790;
+
+const SITES = [
+  { name: 'app', ...STAND_IN_BUILD, testIgnore: 'builds/*' },
+  { name: 'production', ...PRODUCTION_BUILD, testMatch: 'builds/production.spec.js' },
+  { name: 'dev server', ...DEV_SERVER, testMatch: 'builds/devServer.spec.js' },
+];
+const sites = APP_URL ? SITES.filter(({ name }) => name !== 'production') : SITES;
 
 export default defineConfig({
   testDir: 'test/browser',
@@ -14,18 +22,17 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   reporter: 'list',
   use: {
-    baseURL: APP_URL ?? `http://localhost:${PORT}`,
     viewport: { width: 390, height: 844 },
     locale: 'en-US',
     timezoneId: 'Asia/Tokyo',
     actionTimeout: 20_000,
     launchOptions,
   },
-  webServer: APP_URL
-    ? undefined
-    : {
-        command: `npm run -s build:dev && npx sirv dev/dist --single --quiet --port ${PORT}`,
-        port: PORT,
-        timeout: 300_000,
-      },
+  projects: sites.map(({ name, origin, testMatch, testIgnore }) => ({
+    name,
+    testMatch,
+    testIgnore,
+    use: { baseURL: APP_URL ?? origin },
+  })),
+  webServer: APP_URL ? [] : sites.map(({ server }) => ({ ...server, timeout: 400_000 })),
 });

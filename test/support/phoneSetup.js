@@ -1,3 +1,4 @@
+import { format } from 'node:util';
 import { stopTestApps } from './testApp.js';
 
 jest.mock('react-native-keyboard-controller', () =>
@@ -15,4 +16,17 @@ jest.mock('react-native-reanimated/mock', () => ({
   useReducedMotion: () => false,
 }));
 
-afterEach(stopTestApps);
+let complaints;
+
+// Every test fails on an error or a warning in the console.
+beforeEach(() => {
+  complaints = [];
+  for (const level of ['error', 'warn']) {
+    jest.spyOn(console, level).mockImplementation((...parts) => complaints.push(format(...parts)));
+  }
+});
+
+afterEach(() => {
+  stopTestApps();
+  expect(complaints).toEqual([]);
+});

@@ -12,6 +12,23 @@ function findChromium() {
   return found;
 }
 
+const UNWANTED_FEATURES = [
+  // These load two hidden pages for every window, which costs as much as a short test.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'SpareRendererForSitePerProcess',
+  // This list replaces Playwright's own, which keeps Chromium predictable and off the network.
+  'AimEnabled',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+
 export const launchOptions = {
   executablePath: findChromium(),
   args: [
@@ -19,5 +36,6 @@ export const launchOptions = {
     '--disable-component-update',
     '--disable-sync',
     '--disable-quic',
+    `--disable-features=${UNWANTED_FEATURES}`,
   ],
 };

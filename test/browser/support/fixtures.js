@@ -4,8 +4,24 @@ import { changesOf } from '../../support/records.js';
 // A Thursday morning.
 const DEFAULT_NOW = '2027-01-07T10:00:00+09:00';
 
+// Runs in the page. The changes go in as the store opens, before any screen has read it.
+function commitOnOpening(changes) {
+  Object.defineProperty(globalThis, 'dev', {
+    configurable: true,
+    set(dev) {
+      Object.defineProperty(globalThis, 'dev', { value: dev });
+      const stop = dev.app.store.subscribe(({ status }) => {
+        if (status !== 'ready') return;
+        stop();
+        dev.app.store.commit(changes);
+      });
+    },
+  });
+}
+
 function userOf(page) {
   const ready = () => page.getByRole('main').waitFor();
+  const flush = () => page.evaluate(() => globalThis.dev.app.store.flush());
   const named = (role) => (name) => page.getByRole(role, { name, exact: typeof name === 'string' });
 
   const user = {
@@ -13,6 +29,7 @@ function userOf(page) {
     radio: named('radio'),
     checkbox: named('checkbox'),
     field: named('textbox'),
+    heading: named('heading'),
     day: (date) => page.getByTestId(`day-${date}`),
     panel: page.getByTestId('panel'),
     toast: page.getByRole('status'),
@@ -25,18 +42,31 @@ function userOf(page) {
     },
 
     async restart(path) {
-      await page.evaluate(() => globalThis.dev.app.store.flush());
+      await flush();
       await user.open(path ?? page.url());
     },
 
-    // Stores records, as in `{ rules: [aRule()], settings: { weekStart: 1 } }`, then opens the path.
+    // Opens the path with records stored, as in `{ rules: [aRule()], settings: { weekStart: 1 } }`.
     async openWith(contents, path = '/') {
-      await user.open();
-      await page.evaluate(
-        (changes) => void globalThis.dev.app.store.commit(changes),
-        changesOf(contents),
-      );
-      if (path !== '/') await user.restart(path);
+      const seeding = await page.addInitScript(commitOnOpening, changesOf(contents));
+      await user.open(path);
+      await seeding.dispose();
+      await flush();
+    },
+
+    // Changes the address without loading the page again, as the browser's history does.
+    async goTo(path, heading) {
+      await page.evaluate((address) => {
+        history.pushState(null, '', address);
+        dispatchEvent(new PopStateEvent('popstate'));
+      }, path);
+      await expect(user.heading(heading)).toBeVisible();
+    },
+
+    // Goes to one of ROUTES, and waits for all of it.
+    async visit({ path, heading, lateText }) {
+      await user.goTo(path, heading);
+      if (lateText) await expect(user.text(lateText)).toBeVisible();
     },
 
     async openFromMenu(name) {

@@ -1,0 +1,173 @@
+// One file, because each further one loads the whole app again for both platforms.
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { readdirSync } from 'node:fs';
+import { BackHandler, DeviceEventEmitter, Modal, Platform } from 'react-native';
+import { changeSetting } from '../../src/services/settings.js';
+import { FORMAT } from '../../src/store/schemas/index.js';
+import { createFakeStorage } from '../fakes/storage.js';
+import { aRule } from '../support/records.js';
+import { renderApp, settle } from '../support/renderApp.js';
+import { ROUTE_RECORDS, ROUTES } from '../support/routes.js';
+
+const heading = (name) => screen.queryByRole('heading', { name });
+
+async function press(name, role = 'button') {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await settle();
+}
+
+describe('routes', () => {
+  test('the list names every file in app/', () => {
+    const files = readdirSync('app', { recursive: true })
+      .filter((file) => file.endsWith('.js') && file !== '_layout.js')
+      .map((file) => file.replaceAll('\\', '/'));
+    expect(ROUTES.map(({ file }) => `${file}.js`).sort()).toEqual(files.sort());
+  });
+
+  test.each(ROUTES)('$file shows "$heading"', async ({ file, path, heading: title, lateText }) => {
+    await renderApp(path, ROUTE_RECORDS);
+    expect(screen).toHaveSegments(file.split('/').filter((segment) => segment !== 'index'));
+    expect(screen.getAllByText(title)[0]).toBeVisible();
+    if (lateText) expect(screen.getByText(lateText)).toBeVisible();
+  });
+});
+
+test('tapping a day selects it, with a haptic tick, and fills the panel', async () => {
+  const hapticTick = jest.fn();
+  await renderApp('/', { rules: [aRule()] }, { hapticTick });
+  fireEvent.press(screen.getByLabelText('Monday, January 11, 2027, Coming of Age Day, Burnable'));
+
+  expect(screen.getByTestId('day-2027-01-11')).toBeSelected();
+  expect(await screen.findByText('Monday, January 11')).toBeVisible();
+  expect(hapticTick).toHaveBeenCalledTimes(1);
+});
+
+test('without a feed, Settings offers no refresh, and it tells of records set aside', async () => {
+  await renderApp('/settings', { setAside: [{ id: 'a', kind: 'todos', key: '1', text: '{' }] });
+  expect(screen.getByText(/^Built into the app/)).toBeVisible();
+  expect(screen.queryByText('Refresh holiday data')).toBeNull();
+  expect(screen.getByText(/^One record could not be read/)).toBeVisible();
+});
+
+test('a change of theme does not put back the text that a field opened with', async () => {
+  const app = await renderApp('/memo?page=2', ROUTE_RECORDS);
+  fireEvent.changeText(screen.getByLabelText('Memo text'), 'Typed since');
+  act(() => void changeSetting(app, 'theme', 'dark'));
+  await settle();
+  expect(screen.getByLabelText('Memo text')).toHaveProp('defaultValue', 'Typed since');
+});
+
+test('a screen reader can name and turn a wheel', async () => {
+  await renderApp('/');
+  await press('January 2027');
+  const wheel = screen.getByRole('adjustable', { name: 'Month' });
+  const increment = { nativeEvent: { actionName: 'increment' }, preventDefault() {} };
+  fireEvent(wheel, 'accessibilityAction', increment);
+  expect(wheel).toHaveAccessibilityValue({ text: 'Feb' });
+});
+
+describe('a sheet', () => {
+  test('closes on a tap outside it, but not on the second half of a double tap', async () => {
+    const tapOutside = () => fireEvent(screen.getByTestId('scrim'), 'responderRelease');
+    await renderApp('/rule/form');
+    fireEvent.press(screen.getByText('Colour'));
+    tapOutside();
+    await settle();
+    expect(heading('Colour')).toBeVisible();
+    tapOutside();
+    expect(heading('Colour')).toBeNull();
+  });
+
+  test('makes way for the day that a tapped reminder opens', async () => {
+    const app = await renderApp('/');
+    await press('Menu');
+    act(() => app.device.scheduler.tap({ id: 'reminder-1', date: '2027-01-11' }));
+    await settle();
+    expect(heading('January 11')).toBeVisible();
+    expect(screen.UNSAFE_queryByType(Modal)).toBeNull();
+  });
+});
+
+if (Platform.OS === 'android') {
+  describe("Android's back button", () => {
+    // Android hands the press to the topmost modal, and to the app only when none is open.
+    async function pressBack() {
+      const modal = screen.UNSAFE_queryAllByType(Modal).at(-1);
+      if (modal) fireEvent(modal, 'requestClose');
+      else act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+      await settle();
+    }
+
+    test('closes a sheet first, then asks about changes, and only then leaves', async () => {
+      await renderApp('/rule/form');
+      await press('Mon', 'checkbox');
+      await press('Colour');
+      expect(heading('Colour')).toBeVisible();
+      await pressBack();
+      expect(heading(/Colour|Discard changes/)).toBeNull();
+
+      await pressBack();
+      expect(heading('Discard changes?')).toBeVisible();
+      await pressBack();
+      expect(heading('Discard changes?')).toBeNull();
+      expect(screen.getByRole('checkbox', { name: 'Mon' })).toBeChecked();
+
+      await pressBack();
+      await press('Discard');
+      expect(screen).toHavePathname('/');
+    });
+
+    test('ends stamp mode before it leaves the app', async () => {
+      const exitApp = jest.spyOn(BackHandler, 'exitApp');
+      await renderApp('/');
+      await press('Stamp mode');
+      await pressBack();
+      expect(heading('Thursday, January 7')).toBeVisible();
+      expect(exitApp).not.toHaveBeenCalled();
+      await pressBack();
+      expect(exitApp).toHaveBeenCalledTimes(1);
+    });
+  });
+}
+
+describe('when something fails', () => {
+  test('data that cannot be read is not replaced, and a second try opens it', async () => {
+    const storage = Object.assign(createFakeStorage(), { failsToRead: true });
+    await renderApp('/', null, { storage });
+    await press('Try again');
+    expect(heading('Your data could not be opened')).toBeVisible();
+    expect(storage.batches).toEqual([]);
+
+    storage.failsToRead = false;
+    await press('Try again');
+    expect(screen.getByTestId('day-2027-01-07')).toBeVisible();
+  });
+
+  test('data from a newer version is left as it is', async () => {
+    const json = JSON.stringify({ format: FORMAT + 1 });
+    const storage = createFakeStorage([{ kind: 'stamp', key: 'stamp', json }]);
+    await renderApp('/', null, { storage });
+    await press('Try again');
+    expect(heading('Your data is from a newer version')).toBeVisible();
+    expect(storage.batches).toEqual([]);
+  });
+
+  test('a screen that crashes is reported, and leads back to the calendar', async () => {
+    const fault = new Error('cannot draw');
+    // React logs the error that it hands to the boundary.
+    console.error.mockImplementation(() => {});
+    const breaks = jest
+      .spyOn(require('../../src/calendar/companyBreaks.js'), 'companyBreaksIn')
+      .mockImplementation(() => {
+        throw fault;
+      });
+    const app = await renderApp('/settings');
+    await press('Company holidays');
+    breaks.mockRestore();
+    expect(heading('Something went wrong')).toBeVisible();
+    expect(app.device.errorReporter.sent).toEqual([fault]);
+
+    await press('Go to the calendar');
+    expect(screen.getByTestId('day-2027-01-07')).toBeVisible();
+  });
+});
