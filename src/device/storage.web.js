@@ -16,13 +16,14 @@ export function createStorage() {
   const otherTabs = new BroadcastChannel(NAME);
   const inTurn = oneAtATime();
   const ownBatches = new Set();
-  const counted = countThisTab();
+  let counted;
   let database;
   let lastSeen = 0;
   let unpacked = 0;
   let onRows = null;
 
   async function load() {
+    await (counted ??= countThisTab());
     database ??= await openRows(NAME);
     const { rows, recentCount, lastNumber } = await readAllRows(database);
     lastSeen = lastNumber;
@@ -73,7 +74,6 @@ export function createStorage() {
       }),
 
     async isOpenElsewhere() {
-      await counted;
       const { held } = await navigator.locks.query();
       return held.filter(({ name }) => name === OPEN_TAB).length > 1;
     },

@@ -24,3 +24,32 @@ test('many records, then edits and deletions, reach another tab and survive a re
   await user.restart();
   expect(await textsIn(user)).toEqual(['Changed', 'Item 3']);
 });
+
+// Runs in the page. This is how format 1 lies in a browser, so it must never be edited.
+function storeFormat1() {
+  const leave = (date, amount) => JSON.stringify({ date, amount, half: null, note: '' });
+  const dates = ['2027-01-18', '2027-01-19', '2027-01-20'];
+  indexedDB.open('tsukimekuri', 1).onupgradeneeded = ({ target: { result: database } }) => {
+    const lines = dates.map((date) => leave(date, 1)).join('\n');
+    database
+      .createObjectStore('packed')
+      .put([{ kind: 'leave', keys: JSON.stringify(dates), lines }], 'all');
+    const recent = database.createObjectStore('recent');
+    recent.put({ kind: 'leave', key: dates[1], json: leave(dates[1], 0.5) }, `leave/${dates[1]}`);
+    recent.put({ kind: 'leave', key: dates[2], json: null }, `leave/${dates[2]}`);
+    recent.put(
+      { kind: 'stamp', key: 'stamp', json: '{"format":1,"savedAt":"2027-01-07T01:00:00.000Z"}' },
+      'stamp/stamp',
+    );
+    database.createObjectStore('log', { keyPath: 'number', autoIncrement: true });
+    database.onversionchange = () => database.close();
+  };
+}
+
+test('a browser database of format 1 opens whole', async ({ page, user }) => {
+  await page.addInitScript(storeFormat1);
+  await user.open();
+  await expect(user.day('2027-01-18')).toHaveAccessibleName(/Paid leave · Full day/);
+  await expect(user.day('2027-01-19')).toHaveAccessibleName(/Paid leave · Half day/);
+  await expect(user.day('2027-01-20')).toHaveText('20');
+});

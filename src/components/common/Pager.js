@@ -13,14 +13,7 @@ const FLICK_SECONDS = 0.15;
 // Pages that follow the finger. `renderPage(step)` draws the page on show (0) and its neighbours
 // (-1 and 1), which wait out of sight, so a turn only moves what is already drawn.
 // `onTurn(step)` must move `index` by that step.
-export function Pager({
-  index = 0,
-  width,
-  hasPrevious = true,
-  hasNext = true,
-  renderPage,
-  onTurn,
-}) {
+export function Pager({ index, width, hasPrevious = true, hasNext = true, renderPage, onTurn }) {
   const [swiping, setSwiping] = useState(false);
   // After a turn the page moves to where the track has stopped. Moving the track back instead
   // would flash, as it is drawn on another thread.
@@ -77,7 +70,7 @@ export function Pager({
             </View>
           ))}
         </Animated.View>
-        {/* Keeps the end of a mouse drag from counting as a click. */}
+        {/* Takes taps while a page is still on its way. */}
         {swiping && <View collapsable={false} style={StyleSheet.absoluteFill} />}
       </View>
     </GestureDetector>
