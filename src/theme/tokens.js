@@ -5,6 +5,10 @@ export const RADIUS = { tile: 12, field: 16, card: 24, summary: 32, pill: 999 };
 export const TARGET = 44;
 export const MAIN_TARGET = 56;
 
+// On a dark control's very edge, a browser's focus ring cannot be seen. Inside it,
+// nothing that scrolls or swipes can cut the ring off.
+export const FOCUS_RING = { around: { outlineOffset: 2 }, inside: { outlineOffset: -4 } };
+
 export const READABLE_WIDTH = 640;
 export const WIDE_FROM = 800;
 export const NARROW_BELOW = 360;

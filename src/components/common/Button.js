@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { useLook } from '../../hooks/useLook.js';
-import { GAP, MAIN_TARGET, RADIUS, TARGET } from '../../theme/tokens.js';
+import { FOCUS_RING, GAP, MAIN_TARGET, RADIUS, TARGET } from '../../theme/tokens.js';
 import { AppText } from './AppText.js';
 import { Icon } from './Icon.js';
 import { Touchable } from './Touchable.js';
@@ -43,6 +43,7 @@ export function Button({ label, icon, kind = 'main', large, style, ...props }) {
 
 const styles = StyleSheet.create({
   button: {
+    ...FOCUS_RING.inside,
     minHeight: TARGET,
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { useLook } from '../../hooks/useLook.js';
-import { GAP, RADIUS, TARGET } from '../../theme/tokens.js';
+import { FOCUS_RING, GAP, RADIUS, TARGET } from '../../theme/tokens.js';
 import { AppText } from './AppText.js';
 import { Icon } from './Icon.js';
 import { Touchable } from './Touchable.js';
@@ -34,6 +34,7 @@ export function Chip({ label, icon, mark, selected, role = 'checkbox', style, ..
 
 const styles = StyleSheet.create({
   chip: {
+    ...FOCUS_RING.inside,
     minWidth: TARGET,
     maxWidth: '100%',
     minHeight: TARGET,

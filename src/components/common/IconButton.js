@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { useLook } from '../../hooks/useLook.js';
-import { RADIUS, TARGET } from '../../theme/tokens.js';
+import { FOCUS_RING, RADIUS, TARGET } from '../../theme/tokens.js';
 import { Icon } from './Icon.js';
 import { Touchable } from './Touchable.js';
 
@@ -15,6 +15,7 @@ export function IconButton({ icon, label, colour = 'ink', fill, size = 22, style
 
 const styles = StyleSheet.create({
   button: {
+    ...FOCUS_RING.inside,
     width: TARGET,
     height: TARGET,
     alignItems: 'center',

@@ -1,6 +1,7 @@
 import { useRef } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { useApp } from '../../hooks/useApp.js';
+import { FOCUS_RING } from '../../theme/tokens.js';
 
 // The base of every control. While an async `onPress` runs, further presses do nothing.
 // Anything but a button is a choice, and gives a haptic tick.
@@ -45,8 +46,7 @@ export function Touchable({ role = 'button', onPress, disabled, style, ...props 
 }
 
 const styles = StyleSheet.create({
-  // Inside the control, the focus ring is not cut off by whatever scrolls or swipes around it.
-  control: { outlineOffset: -1 },
+  control: FOCUS_RING.around,
   pressed: { opacity: 0.6 },
   disabled: { opacity: 0.45 },
 });
