@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 process.env.TZ = 'Asia/Tokyo';
 
 const phoneProject = (platform) => ({
@@ -15,6 +17,8 @@ const phoneProject = (platform) => ({
 });
 
 export default {
+  // Left to itself, Jest would use one of two cores.
+  maxWorkers: Math.min(4, availableParallelism()),
   testTimeout: 60_000,
   projects: [
     {

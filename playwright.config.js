@@ -6,10 +6,12 @@ import { DEV_SERVER, PRODUCTION_BUILD, STAND_IN_BUILD } from './test/browser/sup
 // Nothing is built or started then.
 const APP_URL = process.env.APP_URL;
 
+// In this order, the first build fills the cache for the second, and the dev server bundles
+// while other tests run.
 const SITES = [
-  { name: 'app', ...STAND_IN_BUILD, testIgnore: 'builds/*' },
   { name: 'production', ...PRODUCTION_BUILD, testMatch: 'builds/production.spec.js' },
   { name: 'dev server', ...DEV_SERVER, testMatch: 'builds/devServer.spec.js' },
+  { name: 'app', ...STAND_IN_BUILD, testIgnore: 'builds/*' },
 ];
 const sites = APP_URL ? SITES.filter(({ name }) => name !== 'production') : SITES;
 
@@ -26,7 +28,7 @@ export default defineConfig({
     locale: 'en-US',
     timezoneId: 'Asia/Tokyo',
     actionTimeout: 20_000,
-    launchOptions,
+    launchOptions: { ...launchOptions, args: [...launchOptions.args, '--disable-gpu'] },
   },
   projects: sites.map(({ name, origin, testMatch, testIgnore }) => ({
     name,
