@@ -4,6 +4,7 @@ import { Section } from '../../src/components/common/Section.js';
 import { Segmented } from '../../src/components/common/Segmented.js';
 import { Sheet } from '../../src/components/common/Sheet.js';
 import { useApp } from '../../src/hooks/useApp.js';
+import { askToRemind } from '../../src/services/reminders.js';
 import { answers, POSSIBLE_ANSWERS } from '../answers.js';
 import { loadSampleHousehold } from '../sampleHousehold.js';
 import { closePanel } from './panelState.js';
@@ -22,6 +23,7 @@ export function DevPanel() {
 
   async function loadSample() {
     await loadSampleHousehold(app);
+    await askToRemind(app);
     closePanel();
   }
 

@@ -3,7 +3,7 @@ import { StyleSheet, Text, View } from 'react-native';
 import { useLook } from '../../hooks/useLook.js';
 import { WEIGHTS } from '../../theme/fonts.js';
 import { TYPE } from '../../theme/tokens.js';
-import { fitCell, NAME_LINE, NUMBER_SIZE } from './cellLayout.js';
+import { fitCell, NAME_LINE, NUMBER_SIZE, roominessOf } from './cellLayout.js';
 import { CellMarker } from './CellMarker.js';
 import { sameCellProps } from './sameCellProps.js';
 
@@ -12,6 +12,7 @@ export const CellFace = memo(function CellFace({ cell, size }) {
   const theme = useLook();
   const { number, names, markers, hiddenCount, inMonth, isToday } = cell;
   const { markerStyle, nameLines } = fitCell(cell, size);
+  const smallPrint = styles[roominessOf(size.width)];
   const colour = cell.colour ?? (inMonth ? 'ink' : 'secondary');
   const numeral = (
     <Text
@@ -40,7 +41,7 @@ export const CellFace = memo(function CellFace({ cell, size }) {
           key={index}
           allowFontScaling={false}
           numberOfLines={index === 0 ? nameLines : 1}
-          style={[styles.name, theme.text.red]}
+          style={[styles.name, smallPrint, theme.text.red]}
         >
           {name}
         </Text>
@@ -57,7 +58,7 @@ export const CellFace = memo(function CellFace({ cell, size }) {
         />
       ))}
       {hiddenCount > 0 && (
-        <Text allowFontScaling={false} style={[styles.more, theme.text.secondary]}>
+        <Text allowFontScaling={false} style={[styles.more, smallPrint, theme.text.secondary]}>
           {`+${hiddenCount}`}
         </Text>
       )}
@@ -78,20 +79,9 @@ const styles = StyleSheet.create({
   outside: { ...WEIGHTS.regular, fontSize: TYPE.caption.fontSize },
   todayLine: { width: '100%', alignItems: 'center' },
   today: { width: NUMBER_SIZE, borderRadius: NUMBER_SIZE / 2 },
-  name: {
-    ...WEIGHTS.regular,
-    width: '100%',
-    fontSize: 9,
-    lineHeight: NAME_LINE,
-    letterSpacing: -0.3,
-    textAlign: 'center',
-  },
-  more: {
-    ...WEIGHTS.semibold,
-    position: 'absolute',
-    top: 2,
-    right: 3,
-    fontSize: 8,
-    letterSpacing: -0.5,
-  },
+  name: { ...WEIGHTS.regular, width: '100%', textAlign: 'center' },
+  more: { ...WEIGHTS.semibold, position: 'absolute', top: 3, right: '7%' },
+  cramped: { fontSize: 8, lineHeight: NAME_LINE.cramped, letterSpacing: -0.3 },
+  usual: { fontSize: 9, lineHeight: NAME_LINE.usual, letterSpacing: -0.3 },
+  roomy: { fontSize: 11, lineHeight: NAME_LINE.roomy },
 });

@@ -55,5 +55,5 @@ const styles = StyleSheet.create({
     paddingTop: CELL_PADDING,
     borderTopWidth: 1,
   },
-  ring: { position: 'absolute', inset: 0, top: -1, borderWidth: 2, borderRadius: 9 },
+  ring: { position: 'absolute', inset: 0, top: -1, borderWidth: 1.5, borderRadius: 9 },
 });

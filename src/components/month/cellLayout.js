@@ -1,15 +1,22 @@
 export const CELL_PADDING = 2;
 export const NUMBER_SIZE = 21;
-export const NAME_LINE = 10;
+export const NAME_LINE = { cramped: 10, usual: 10, roomy: 13 };
 export const MARKER_SIZE = 19;
 export const WIDE_MARKER_WIDTH = 26;
 export const SMALL_MARKER_SIZE = 13;
 export const MARKER_GAP = 2;
 
 // The worst cell has two holiday names and a row of small markers.
-export const MIN_CELL_HEIGHT = NUMBER_SIZE + 2 * NAME_LINE + SMALL_MARKER_SIZE + CELL_PADDING;
+export const MIN_CELL_HEIGHT =
+  NUMBER_SIZE + 2 * NAME_LINE.cramped + SMALL_MARKER_SIZE + 2 * CELL_PADDING;
 
-const LABELLED_FROM_WIDTH = 72;
+const ROOMY_FROM_WIDTH = 72;
+const CRAMPED_BELOW_WIDTH = 48;
+
+export function roominessOf(width) {
+  if (width >= ROOMY_FROM_WIDTH) return 'roomy';
+  return width < CRAMPED_BELOW_WIDTH ? 'cramped' : 'usual';
+}
 
 export const isWideMark = (mark) => mark?.length > 1;
 
@@ -31,11 +38,12 @@ function rowsOf(markers, width) {
 // Picks the richest marker style that fits. A holiday name gives up its second line first,
 // then the markers shrink; none is ever cut.
 export function fitCell({ names, markers }, { width, height }) {
-  const room = height - CELL_PADDING - NUMBER_SIZE - names.length * NAME_LINE;
+  const roominess = roominessOf(width);
+  const room = height - CELL_PADDING - NUMBER_SIZE - names.length * NAME_LINE[roominess];
   const rowHeight = MARKER_SIZE + MARKER_GAP;
   const [markerStyle, used] = [
-    ['labelled', width >= LABELLED_FROM_WIDTH ? markers.length * rowHeight : Infinity],
+    ['labelled', roominess === 'roomy' ? markers.length * rowHeight : Infinity],
     ['tile', rowsOf(markers, width) * rowHeight],
   ].find(([, needed]) => needed <= room) ?? ['small', SMALL_MARKER_SIZE];
-  return { markerStyle, nameLines: room - used >= NAME_LINE ? 2 : 1 };
+  return { markerStyle, nameLines: room - used >= NAME_LINE[roominess] ? 2 : 1 };
 }
