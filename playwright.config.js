@@ -6,14 +6,18 @@ import { DEV_SERVER, PRODUCTION_BUILD, STAND_IN_BUILD } from './test/browser/sup
 // Nothing is built or started then.
 const APP_URL = process.env.APP_URL;
 
-// In this order, the first build fills the cache for the second, and the dev server bundles
-// while other tests run.
-const SITES = [
-  { name: 'production', ...PRODUCTION_BUILD, testMatch: 'builds/production.spec.js' },
-  { name: 'dev server', ...DEV_SERVER, testMatch: 'builds/devServer.spec.js' },
-  { name: 'app', ...STAND_IN_BUILD, testIgnore: 'builds/*' },
-];
-const sites = APP_URL ? SITES.filter(({ name }) => name !== 'production') : SITES;
+const production = { name: 'production', ...PRODUCTION_BUILD, testMatch: 'production.spec.js' };
+const devServer = { name: 'dev server', ...DEV_SERVER, testMatch: 'devServer.spec.js' };
+const app = { name: 'app', ...STAND_IN_BUILD, testIgnore: 'builds/*' };
+
+function chooseSites() {
+  if (APP_URL) return [devServer, app];
+  // It compiles the whole app once more, so it runs only when asked for, and then alone.
+  if (process.env.TEST_DEV_SERVER) return [devServer];
+  // The first build fills the cache for the second.
+  return [production, app];
+}
+const sites = chooseSites();
 
 export default defineConfig({
   testDir: 'test/browser',
