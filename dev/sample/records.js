@@ -5,7 +5,7 @@ import { NO_REMINDER } from '../../src/store/schemas/fields.js';
 import {
   addDays,
   dayOf,
-  daysBetween,
+  daysApart,
   monthNumberOf,
   weekdayOf,
   yearOf,
@@ -32,7 +32,7 @@ export function sampleRecords(today, say) {
   const now = new Date().toISOString();
   // The grid's worst cell: a national and a company holiday, with six items or more.
   const crowdedDate = nextHoliday(today);
-  const crowded = daysBetween(monday, crowdedDate);
+  const crowded = daysApart(monday, crowdedDate);
   const garbage = (garbageType, schedule) => {
     const { colour } = GARBAGE_TYPES[garbageType];
     return { kind: 'garbage', garbageType, label: '', mark: '', colour, schedule, notify: EVENING };

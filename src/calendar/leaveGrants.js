@@ -2,7 +2,7 @@ import { sortedBy } from '../utils/collections.js';
 import {
   addMonths,
   dayOf,
-  daysBetween,
+  daysApart,
   firstOfMonth,
   lastOfMonth,
   monthOf,
@@ -41,7 +41,7 @@ export function grantsOf({ hiredOn, workWeeks }, stored, today) {
   const firstDate = monthsAfter(hiredOn, 6);
   // The nearest proposal, so that correcting the hire date does not double an edited grant.
   const indexOf = ({ replaces }) =>
-    replaces && Math.round(daysBetween(firstDate, replaces) / DAYS_A_YEAR);
+    replaces && Math.round(daysApart(firstDate, replaces) / DAYS_A_YEAR);
   const proposalAt = (index) => proposal(monthsAfter(firstDate, 12 * index), index, workWeeks);
 
   const grants = stored.map((grant) => {

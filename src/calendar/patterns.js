@@ -1,8 +1,8 @@
 import { groupInto, sortedBy } from '../utils/collections.js';
 import {
   dayOf,
-  daysBetween,
-  daysInMonth,
+  daysApart,
+  lengthOfMonth,
   firstOfMonth,
   monthNumberOf,
   monthOf,
@@ -73,7 +73,7 @@ const DAY_TESTS = {
     return (day) => days.includes(day) || (day === lastDay && days.includes(LAST));
   },
   cycle({ start, length, on }, month) {
-    const shift = daysBetween(start, firstOfMonth(month)) - 1;
+    const shift = daysApart(start, firstOfMonth(month)) - 1;
     return (day) => day + shift >= 0 && on.includes(((day + shift) % length) + 1);
   },
 };
@@ -81,7 +81,7 @@ const DAY_TESTS = {
 // Tells whether any of the patterns falls on a day number of the month.
 export function dayTestFor(patterns, month) {
   const monthNumber = monthNumberOf(month);
-  const lastDay = daysInMonth(yearOf(month), monthNumber);
+  const lastDay = lengthOfMonth(yearOf(month), monthNumber);
   const tests = patterns
     .filter(({ months }) => !months?.length || months.includes(monthNumber))
     .map((pattern) => DAY_TESTS[pattern.type](pattern, month, lastDay));

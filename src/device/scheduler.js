@@ -1,7 +1,7 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
-const CHANNEL_ID = 'reminders';
+const ANDROID_CHANNEL = 'reminders';
 const IOS_CAPACITY = 64;
 // Android allows an app 500 alarms in all, and its background work needs some of them.
 const ANDROID_CAPACITY = 490;
@@ -18,7 +18,7 @@ const SHOWN_IN_FOREGROUND = {
 const requestOf = ({ id, title, body, ...data }, trigger) => ({
   identifier: id,
   content: { title, body, data, sound: true },
-  trigger: { ...trigger, channelId: CHANNEL_ID },
+  trigger: { ...trigger, channelId: ANDROID_CHANNEL },
 });
 
 const reminderOf = ({ identifier, content: { title, body, data } }) => ({
@@ -29,7 +29,7 @@ const reminderOf = ({ identifier, content: { title, body, data } }) => ({
 });
 
 async function isChannelBlocked() {
-  const channel = await Notifications.getNotificationChannelAsync(CHANNEL_ID);
+  const channel = await Notifications.getNotificationChannelAsync(ANDROID_CHANNEL);
   return channel?.importance === Notifications.AndroidImportance.NONE;
 }
 
@@ -56,7 +56,7 @@ export function createScheduler() {
     async nameChannel(name) {
       if (!isAndroid) return;
       const importance = Notifications.AndroidImportance.HIGH;
-      await Notifications.setNotificationChannelAsync(CHANNEL_ID, { name, importance });
+      await Notifications.setNotificationChannelAsync(ANDROID_CHANNEL, { name, importance });
     },
 
     schedule: (reminder) =>

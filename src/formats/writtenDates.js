@@ -3,16 +3,16 @@ import { createCursor, sticky } from './textCursor.js';
 
 export const WEEKDAY_KANJI = '日月火水木金土';
 const WEEKDAY_NAMES = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'];
-const MONTH_NAMES = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
+const ENGLISH_MONTHS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
 const YEAR_BEFORE_ERA = { 令和: 2018, '㋿': 2018, r: 2018, 平成: 1988, h: 1988 };
 
 const ERA_YEAR = `(${Object.keys(YEAR_BEFORE_ERA).join('|')})\\.? ?(\\d{1,2}|元)`;
-const MONTH_NAME = `\\b(${MONTH_NAMES.join('|')})[a-z]{0,6}\\.?`;
+const MONTH_NAME = `\\b(${ENGLISH_MONTHS.join('|')})[a-z]{0,6}\\.?`;
 const ORDINAL_DAY = '(\\d{1,2})(?:st|nd|rd|th)?';
 const WEEKDAY_NAME = `\\b(${WEEKDAY_NAMES.join('|')})(?:[a-z]{0,3}day)?\\b\\.?`;
 
 const spelling = (source, read) => ({ pattern: sticky(`(?:${source})(?!\\d)`), read });
-const monthNamed = (name) => MONTH_NAMES.indexOf(name) + 1;
+const monthNamed = (name) => ENGLISH_MONTHS.indexOf(name) + 1;
 
 // Each reads its groups as `[year, month, day]`, or gives the reason why it cannot.
 const FULL_SPELLINGS = [

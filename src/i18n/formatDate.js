@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 import 'dayjs/locale/ja.js';
 import utc from 'dayjs/plugin/utc.js';
-import { addDays, daysBetween, localDate, localTime, toDate } from '../utils/dates.js';
+import { addDays, daysApart, localDate, localTime, toDate } from '../utils/dates.js';
 
 dayjs.extend(utc);
 
@@ -27,7 +27,7 @@ export function formatInstant(instant, t) {
 }
 
 export function relativeDay(date, today, t) {
-  const days = daysBetween(today, date);
+  const days = daysApart(today, date);
   if (days === 0) return t('dates.today');
   if (days === 1) return t('dates.tomorrow');
   if (days === -1) return t('dates.yesterday');

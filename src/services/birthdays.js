@@ -1,5 +1,5 @@
 import { drop, put } from '../store/changes.js';
-import { daysInMonth, FIRST_YEAR, toDate, yearOf } from '../utils/dates.js';
+import { lengthOfMonth, FIRST_YEAR, toDate, yearOf } from '../utils/dates.js';
 import { readNumber } from '../utils/numbers.js';
 import { errorsOf, problem, textProblem } from './validation.js';
 
@@ -35,12 +35,12 @@ function bornProblem(born, today) {
   const { year, month, day } = numbersOf(born);
   const inPart = (part, key, values) => ({ ...problem(key, values), part });
   if (!isWhole(month, 1, 12)) return inPart('month', 'birthday.errors.month');
-  const lastDay = daysInMonth(A_LEAP_YEAR, month);
+  const lastDay = lengthOfMonth(A_LEAP_YEAR, month);
   if (!isWhole(day, 1, lastDay)) return inPart('day', 'birthday.errors.day', { lastDay });
   if (born.year.trim() === '') return null;
   if (!isWhole(year, FIRST_YEAR))
     return inPart('year', 'birthday.errors.year', { first: FIRST_YEAR });
-  if (day > daysInMonth(year, month)) return inPart('day', 'birthday.errors.leapDay', { year });
+  if (day > lengthOfMonth(year, month)) return inPart('day', 'birthday.errors.leapDay', { year });
   const isFuture = year > yearOf(today) || toDate(year, month, day) > today;
   return isFuture ? inPart('year', 'birthday.errors.future') : null;
 }

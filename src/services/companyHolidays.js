@@ -1,5 +1,5 @@
 import { drop, put } from '../store/changes.js';
-import { datesBetween, daysBetween, isDate } from '../utils/dates.js';
+import { datesBetween, daysApart, isDate } from '../utils/dates.js';
 import { errorsOf, problem, textProblem } from './validation.js';
 
 export const COMPANY_HOLIDAY_NAME_MAX = 30;
@@ -10,7 +10,7 @@ const dateProblem = (date) => (isDate(date) ? null : problem('holidays.errors.no
 
 function lastDayProblem(from, to) {
   if (to < from) return problem('holidays.errors.endsEarly');
-  return daysBetween(from, to) < RANGE_MAX_DAYS
+  return daysApart(from, to) < RANGE_MAX_DAYS
     ? null
     : problem('holidays.errors.tooLong', { max: RANGE_MAX_DAYS });
 }

@@ -25,19 +25,19 @@ export const monthOf = (date) => date.slice(0, 7);
 
 const isLeapYear = (year) => year % 4 === 0 && (year % 100 !== 0 || year % 400 === 0);
 
-export const daysInMonth = (year, month) =>
+export const lengthOfMonth = (year, month) =>
   month === 2 && isLeapYear(year) ? 29 : MONTH_LENGTHS[month - 1];
 
 export function isDate(value) {
   if (typeof value !== 'string' || !/^\d{4}-\d\d-\d\d$/.test(value)) return false;
   if (value < FIRST_DATE || value > LAST_DATE) return false;
   const day = dayOf(value);
-  return day >= 1 && day <= daysInMonth(yearOf(value), monthNumberOf(value));
+  return day >= 1 && day <= lengthOfMonth(yearOf(value), monthNumberOf(value));
 }
 
 const utcMidnight = (date) => Date.UTC(yearOf(date), monthNumberOf(date) - 1, dayOf(date));
 
-export const daysBetween = (from, to) => (utcMidnight(to) - utcMidnight(from)) / DAY_MS;
+export const daysApart = (from, to) => (utcMidnight(to) - utcMidnight(from)) / DAY_MS;
 
 // Sunday is 0.
 export const weekdayOf = (date) => new Date(utcMidnight(date)).getUTCDay();
@@ -55,11 +55,11 @@ export function addMonths(month, count) {
 export const firstOfMonth = (month) => `${month}-01`;
 
 export const lastOfMonth = (month) =>
-  `${month}-${daysInMonth(yearOf(month), monthNumberOf(month))}`;
+  `${month}-${lengthOfMonth(yearOf(month), monthNumberOf(month))}`;
 
 // Both ends are included.
 export const datesBetween = (from, to) =>
-  Array.from({ length: daysBetween(from, to) + 1 }, (_, index) => addDays(from, index));
+  Array.from({ length: daysApart(from, to) + 1 }, (_, index) => addDays(from, index));
 
 // The date that the device's own zone shows at an instant.
 export const localDate = (instant = new Date()) =>

@@ -2,6 +2,7 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { readdirSync } from 'node:fs';
 import { BackHandler, DeviceEventEmitter, Modal, Platform } from 'react-native';
+import { DayCell } from '../../src/components/month/DayCell.js';
 import { changeSetting } from '../../src/services/settings.js';
 import { FORMAT } from '../../src/store/schemas/index.js';
 import { createFakeStorage } from '../fakes/storage.js';
@@ -40,6 +41,19 @@ test('tapping a day selects it, with a haptic tick, and fills the panel', async 
   expect(screen.getByTestId('day-2027-01-11')).toBeSelected();
   expect(await screen.findByText('Monday, January 11')).toBeVisible();
   expect(hapticTick).toHaveBeenCalledTimes(1);
+});
+
+test('selecting a day redraws two cells and no other', async () => {
+  await renderApp('/', { rules: [aRule()] });
+  // A cell that renders again gives its child new props.
+  const drawings = () =>
+    screen.UNSAFE_getAllByType(DayCell.type).map((cell) => cell.children[0].props);
+  const before = drawings();
+  fireEvent.press(screen.getByTestId('day-2027-01-20'));
+  await settle();
+
+  const redrawn = drawings().filter((drawing) => !before.includes(drawing));
+  expect(redrawn.map(({ testID }) => testID)).toEqual(['day-2027-01-07', 'day-2027-01-20']);
 });
 
 test('without a feed, Settings offers no refresh, and it tells of records set aside', async () => {

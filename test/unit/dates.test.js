@@ -5,7 +5,7 @@ import { translatorFor } from '../../src/i18n/index.js';
 import {
   addDays,
   addMonths,
-  daysBetween,
+  daysApart,
   isDate,
   localDate,
   weekdayOf,
@@ -21,7 +21,7 @@ test.each(['Asia/Tokyo', 'Pacific/Honolulu', 'Pacific/Kiritimati', 'America/New_
         const date = addDays('2000-01-01', days);
         expect(date).toBe(expected.format('YYYY-MM-DD'));
         expect(weekdayOf(date)).toBe(expected.day());
-        expect(daysBetween('2000-01-01', date)).toBe(days);
+        expect(daysApart('2000-01-01', date)).toBe(days);
         expect(isDate(date)).toBe(true);
       }),
     );

@@ -4,7 +4,7 @@ import { formatDate, monthName } from '../../i18n/formatDate.js';
 import { range } from '../../utils/collections.js';
 import {
   dayOf,
-  daysInMonth,
+  lengthOfMonth,
   FIRST_YEAR,
   LAST_YEAR,
   monthNumberOf,
@@ -31,7 +31,7 @@ export function DateSheet({ value, onPick, parts = ['year', 'month', 'day'], ...
     month: monthNumberOf(value),
     day: dayOf(value),
   });
-  const lastDay = daysInMonth(wanted.year, wanted.month);
+  const lastDay = lengthOfMonth(wanted.year, wanted.month);
   const chosen = { ...wanted, day: Math.min(wanted.day, lastDay) };
   const options = { ...allOptions, day: allOptions.day.slice(0, lastDay) };
 

@@ -6,7 +6,7 @@ import { useAnnounce } from '../../hooks/useFeedback.js';
 import { useForm } from '../../hooks/useForm.js';
 import { useT } from '../../hooks/useT.js';
 import { deleteCompanyHolidays, saveCompanyHolidays } from '../../services/companyHolidays.js';
-import { addDays, daysBetween, toDate, yearOf } from '../../utils/dates.js';
+import { addDays, daysApart, toDate, yearOf } from '../../utils/dates.js';
 import { DateRow } from '../common/DateRow.js';
 import { FormScreen } from '../common/FormScreen.js';
 import { RowGroup } from '../common/RowGroup.js';
@@ -63,7 +63,7 @@ export function CompanyHolidayForm({ holiday }) {
       />
       <Section
         error={errors.from ?? errors.to}
-        hint={to && to >= from && t('holidays.days', { count: daysBetween(from, to) + 1 })}
+        hint={to && to >= from && t('holidays.days', { count: daysApart(from, to) + 1 })}
       >
         <RowGroup>
           <DateRow

@@ -6,11 +6,11 @@ import { useToday } from '../../hooks/useApp.js';
 import { useNextDates } from '../../hooks/useNextDates.js';
 import { useT } from '../../hooks/useT.js';
 import { formatDate, relativeDay } from '../../i18n/formatDate.js';
-import { daysBetween, yearOf } from '../../utils/dates.js';
+import { daysApart, yearOf } from '../../utils/dates.js';
 import { Row } from '../common/Row.js';
 
 function nameOfDay(date, today, t) {
-  if (daysBetween(today, date) <= 1) return relativeDay(date, today, t);
+  if (daysApart(today, date) <= 1) return relativeDay(date, today, t);
   return formatDate(date, yearOf(date) === yearOf(today) ? 'shortWithWeekday' : 'shortFull', t);
 }
 

@@ -8,13 +8,13 @@ import { Sheet } from '../common/Sheet.js';
 import { SheetRow } from '../common/SheetRow.js';
 import { ToggleGrid } from './ToggleGrid.js';
 
-const MONTHS = range(1, 12);
+const WHOLE_YEAR = range(1, 12);
 
 export function MonthsRow({ pattern, onChange }) {
   const t = useT();
   const title = t('schedule.months.title');
   const choose = (months) => onChange({ ...pattern, months });
-  const hasAll = pattern.months.length === MONTHS.length;
+  const hasAll = pattern.months.length === WHOLE_YEAR.length;
   return (
     <SheetRow
       title={title}
@@ -25,7 +25,7 @@ export function MonthsRow({ pattern, onChange }) {
             <ToggleGrid
               label={title}
               columns={4}
-              cells={MONTHS.map((value) => ({ value, label: monthName(value, t) }))}
+              cells={WHOLE_YEAR.map((value) => ({ value, label: monthName(value, t) }))}
               chosen={pattern.months}
               onPress={(month) => choose(toggled(pattern.months, month))}
             />
@@ -33,7 +33,7 @@ export function MonthsRow({ pattern, onChange }) {
           <Button
             kind="outline"
             label={hasAll ? t('common.clear') : t('schedule.months.selectAll')}
-            onPress={() => choose(hasAll ? [] : MONTHS)}
+            onPress={() => choose(hasAll ? [] : WHOLE_YEAR)}
           />
           <Button large label={t('common.done')} onPress={close} />
         </Sheet>

@@ -1,4 +1,4 @@
-import { daysBetween, monthNumberOf } from '../../utils/dates.js';
+import { daysApart, monthNumberOf } from '../../utils/dates.js';
 import { ICS_WEEKDAYS } from '../icsWeekdays.js';
 
 const onlyIn = (months) => months.length > 0 && { bymonth: months };
@@ -24,7 +24,7 @@ const REPEAT_OF = {
       : { rule: { freq: 'MONTHLY', bymonthday: days } },
   cycle: ({ start, length, months }) => ({
     rule: { freq: 'DAILY', interval: length, ...onlyIn(months) },
-    runOf: (date) => daysBetween(start, date) % length,
+    runOf: (date) => daysApart(start, date) % length,
   }),
 };
 

@@ -17,7 +17,7 @@ const NTHS = `${NTH}(?:(?:${AND}|[ .])?${NTH}){0,5}`;
 const SAYS_NTH = '(?=第|最終|[\\d・,、 ]{1,12}[週回番])';
 
 const GAP = sticky('(?:[\\s・,、;/&と。]|及び|および)+');
-const MONTHS = sticky(' ?: ?((?:(?:1[0-2]|0?[1-9])(?!\\d)[ ,、・]{0,2}){1,24})');
+const MONTH_LIMIT = sticky(' ?: ?((?:(?:1[0-2]|0?[1-9])(?!\\d)[ ,、・]{0,2}){1,24})');
 const WORD = sticky('\\S{1,40}');
 const FORTNIGHTLY = sticky(`隔週? ?(${DAY}) ?`);
 
@@ -111,7 +111,7 @@ export function readCell(cell) {
     const start = cursor.position;
     const pattern = takePattern(cursor);
     if (pattern.reason) return { reason: pattern.reason, text: cursor.textSince(start) };
-    const months = cursor.take(MONTHS)?.[0].match(/\d+/g) ?? [];
+    const months = cursor.take(MONTH_LIMIT)?.[0].match(/\d+/g) ?? [];
     tokens.push({ pattern, months: distinctInOrder(months.map(Number)) });
   }
   return withMonths(tokens);

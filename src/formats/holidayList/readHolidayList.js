@@ -1,5 +1,5 @@
 import { sortedBy } from '../../utils/collections.js';
-import { datesBetween, daysBetween } from '../../utils/dates.js';
+import { datesBetween, daysApart } from '../../utils/dates.js';
 import { readDelimitedText } from '../delimitedText.js';
 import { IMPORT_LIMITS } from '../importLimits.js';
 import { findWrittenDates } from '../writtenDates.js';
@@ -32,7 +32,7 @@ function readFreely(cells) {
     spans.length === 2 &&
     rest[1].includes('\t') &&
     spans.every(({ from, to }) => from && from === to) &&
-    daysBetween(spans[0].to, spans[1].from) > 1;
+    daysApart(spans[0].to, spans[1].from) > 1;
   // Words in the date's own cell make it a sentence, whose commas are not columns.
   const isSentence = wordsAmong([rest.at(-1).split('\t')[0]]).length > 0;
   const words = wordsAmong(rest);
@@ -56,7 +56,7 @@ function faultOf(spans, { cells }) {
     return cells.some((cell) => EXCEL_DAY_NUMBER.test(cell)) ? 'dayNumber' : 'noDate';
   const unread = spans.find((span) => span.reason);
   if (unread) return unread.reason;
-  const isTooLong = ({ from, to }) => daysBetween(from, to) >= IMPORT_LIMITS.daysInRange;
+  const isTooLong = ({ from, to }) => daysApart(from, to) >= IMPORT_LIMITS.daysInRange;
   return spans.some(isTooLong) ? 'longRange' : null;
 }
 
@@ -80,7 +80,7 @@ export function holidaysInRows(rows) {
       continue;
     }
     for (const { from, to } of spans) {
-      dateCount += daysBetween(from, to) + 1;
+      dateCount += daysApart(from, to) + 1;
       if (dateCount > IMPORT_LIMITS.dates) return { refusal: 'tooManyDates' };
       for (const date of datesBetween(from, to)) names.set(date, names.get(date) || name);
     }

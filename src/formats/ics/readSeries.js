@@ -1,5 +1,5 @@
 import { scheduleOf } from '../../calendar/recurrence.js';
-import { addDays, daysBetween, LAST_DATE } from '../../utils/dates.js';
+import { addDays, daysApart, LAST_DATE } from '../../utils/dates.js';
 import { LISTED_DAYS } from '../importLimits.js';
 import { propertiesOf } from './components.js';
 import { lastStartBy, momentOf, momentsOf, onClockOf, timesOf } from './eventTimes.js';
@@ -14,7 +14,7 @@ const SEASONS = [0, 91, 182, 273];
 // on the device moves a UTC time across midnight for part of the year.
 function steadyOffsets(daysFrom, first) {
   const [offsets, ...later] = SEASONS.map((days) => addDays(first, days)).map((date) =>
-    daysFrom(date).map((day) => daysBetween(date, day)),
+    daysFrom(date).map((day) => daysApart(date, day)),
   );
   return offsets.length > 0 && later.every((each) => each.join() === offsets.join())
     ? offsets
@@ -34,7 +34,7 @@ function endOf(recur, rule, start, budget) {
 // Where occurrences share days, skipping one of them would cut into its neighbours.
 function overlapsItself(rule, length, budget) {
   const starts = length > 1 ? datesOfRule(rule, { last: LAST_DATE, count: 8 }, budget) : [];
-  return starts.slice(1).some((date, index) => daysBetween(starts[index], date) < length);
+  return starts.slice(1).some((date, index) => daysApart(starts[index], date) < length);
 }
 
 function readRepeat({ rule, end }, { from, until, daysFrom }, changed, { today, budget }) {

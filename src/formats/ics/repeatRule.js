@@ -4,8 +4,8 @@ import {
   addDays,
   addMonths,
   dayOf,
-  daysBetween,
-  daysInMonth,
+  daysApart,
+  lengthOfMonth,
   monthNumberOf,
   toDate,
   weekdayOf,
@@ -22,7 +22,7 @@ const MAX_INTERVAL = 1000;
 const listOf = (value) => [value ?? []].flat();
 
 const datesOfMonth = (year, month) =>
-  range(1, daysInMonth(year, month)).map((day) => toDate(year, month, day));
+  range(1, lengthOfMonth(year, month)).map((day) => toDate(year, month, day));
 
 export const weekBeginning = (date, weekStart) =>
   addDays(date, -((weekdayOf(date) - weekStart + 7) % 7));
@@ -79,9 +79,9 @@ export function repeatRuleOf(recur, start) {
 const placeAmong = (number, total) => [number, number - total - 1];
 
 const placeInMonth = (date) =>
-  placeAmong(dayOf(date), daysInMonth(yearOf(date), monthNumberOf(date)));
+  placeAmong(dayOf(date), lengthOfMonth(yearOf(date), monthNumberOf(date)));
 
-const placeBetween = (date, first, next) => [daysBetween(first, date) + 1, daysBetween(next, date)];
+const placeBetween = (date, first, next) => [daysApart(first, date) + 1, daysApart(next, date)];
 
 const placeInYear = (date) =>
   placeBetween(date, toDate(yearOf(date), 1, 1), toDate(yearOf(date) + 1, 1, 1));

@@ -1,10 +1,10 @@
 import { sortedBy } from '../../utils/collections.js';
-import { addDays, daysBetween, FIRST_DATE } from '../../utils/dates.js';
+import { addDays, daysApart, FIRST_DATE } from '../../utils/dates.js';
 
 function changedStretch({ moment, times, words }, dateOf) {
   const from = dateOf(moment);
   if (!times) return { from };
-  const shift = daysBetween(from, times.start.date);
+  const shift = daysApart(from, times.start.date);
   return { from, words, daysFrom: (date) => times.daysFrom(addDays(date, shift)) };
 }
 

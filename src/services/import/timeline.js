@@ -1,7 +1,7 @@
 import { isDateList } from '../../calendar/patterns.js';
 import { datesOf, periodOn, scheduleOf } from '../../calendar/recurrence.js';
 import { datesListedIn, hasDateList, withDateList } from '../../calendar/scheduleEdits.js';
-import { addDays, daysBetween, isDate } from '../../utils/dates.js';
+import { addDays, daysApart, isDate } from '../../utils/dates.js';
 
 const BEFORE_ANY_DATE = '';
 const SHORT_PERIOD_DAYS = 62;
@@ -30,7 +30,7 @@ function withOwnDates(period, end) {
 
 // Whether `other` gives the same days as a short period that lasts until `end`.
 function canStandIn(other, { from, patterns }, end) {
-  if (!from || !end || daysBetween(from, end) > SHORT_PERIOD_DAYS) return false;
+  if (!from || !end || daysApart(from, end) > SHORT_PERIOD_DAYS) return false;
   const daysOf = (each) => datesOf(scheduleOf(each), from, addDays(end, -1)).join();
   return daysOf(other.patterns) === daysOf(patterns);
 }

@@ -11,12 +11,12 @@ import * as rules from './rules.js';
 // Of the database and of backups alike. Raise it, with a migration, when a schema changes.
 export const FORMAT = 1;
 
-const FEATURES = [rules, events, photos, holidays, birthdays, leave, notes, general];
+const SCHEMA_FILES = [rules, events, photos, holidays, birthdays, leave, notes, general];
 
-export const SETTINGS = Object.assign({}, ...FEATURES.map((feature) => feature.settings));
+export const SETTINGS = Object.assign({}, ...SCHEMA_FILES.map((file) => file.settings));
 
 // For each kind of record: the field that is its `key`, its `schema`, and an optional `groupOf`.
-export const KINDS = Object.assign({}, ...FEATURES.map((feature) => feature.kinds), {
+export const KINDS = Object.assign({}, ...SCHEMA_FILES.map((file) => file.kinds), {
   // One record for each setting that was ever changed.
   preferences: {
     key: 'name',

@@ -8,12 +8,7 @@ const built = (script, folder, port) => ({
   },
 });
 
-// Left to itself, Metro would use one of two cores.
-export const PRODUCTION_BUILD = built(
-  'build -- --max-workers 2 --source-maps external',
-  'dist/web',
-  8791,
-);
+export const PRODUCTION_BUILD = built('build -- --source-maps external', 'dist/web', 8791);
 
 // The same code with the stand-ins handed in. Most tests use it.
 export const STAND_IN_BUILD = built('build:dev', 'dev/dist', 8790);
