@@ -1,7 +1,7 @@
 import { Hono } from 'hono';
 import { cors } from 'hono/cors';
 import { etag, RETAINED_304_HEADERS } from 'hono/etag';
-import { bundledHolidays } from '../src/calendar/bundledHolidays.js';
+import { bundledHolidays } from '../src/calendar/holidays/bundledHolidays.js';
 import { LAST_YEAR } from '../src/utils/dates.js';
 
 // The first whole year under the Act on National Holidays.

@@ -1,4 +1,4 @@
-import { namedInBothLanguages } from '../src/calendar/holidayNames.js';
+import { namedInBothLanguages } from '../src/calendar/holidays/holidayNames.js';
 import { decodeText, isGarbled } from '../src/formats/decodeText.js';
 import { readHolidayList } from '../src/formats/holidayList/readHolidayList.js';
 import { groupInto } from '../src/utils/collections.js';

@@ -1,6 +1,6 @@
-import { bundledHolidays } from '../../src/calendar/bundledHolidays.js';
+import { bundledHolidays } from '../../src/calendar/holidays/bundledHolidays.js';
 import { GARBAGE_TYPES } from '../../src/calendar/garbageTypes.js';
-import { scheduleOf } from '../../src/calendar/recurrence.js';
+import { scheduleOf } from '../../src/calendar/schedule/recurrence.js';
 import { NO_REMINDER } from '../../src/store/schemas/fields.js';
 import {
   addDays,

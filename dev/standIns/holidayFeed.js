@@ -1,4 +1,4 @@
-import { bundledHolidays } from '../../src/calendar/bundledHolidays.js';
+import { bundledHolidays } from '../../src/calendar/holidays/bundledHolidays.js';
 import { createHolidayFeed } from '../../src/device/holidayFeed.js';
 
 export const STAND_IN_ADDRESS = 'https://feed.invalid';

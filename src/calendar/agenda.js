@@ -1,8 +1,8 @@
 import { groupInto, sortedBy } from '../utils/collections.js';
 import { datesBetween, monthNumberOf, monthOf, yearOf } from '../utils/dates.js';
 import { birthdayIn } from './birthdays.js';
-import { closuresFor, nationalHolidayOn } from './holidays.js';
-import { occurrences } from './recurrence.js';
+import { closuresFor, nationalHolidayOn } from './holidays/holidays.js';
+import { occurrences } from './schedule/recurrence.js';
 
 // The store files repeating events under this name instead of a month.
 export const REPEATING = 'repeating';

@@ -1,6 +1,6 @@
 import { formatDate } from '../i18n/formatDate.js';
 import { dayOf } from '../utils/dates.js';
-import { holidayName } from './holidays.js';
+import { holidayName } from './holidays/holidays.js';
 import { itemLook } from './itemLook.js';
 import { holidayNames, itemDetail, itemTitle, joinDetails } from './itemText.js';
 import { dayColour, pickMarkers } from './monthGrid.js';

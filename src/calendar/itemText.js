@@ -1,5 +1,5 @@
 import { formatDate } from '../i18n/formatDate.js';
-import { holidayName } from './holidays.js';
+import { holidayName } from './holidays/holidays.js';
 
 // An empty label stands for the type's own name, so it follows the language.
 export function ruleLabel({ label, kind, garbageType, mark }, t) {

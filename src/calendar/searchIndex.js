@@ -1,8 +1,8 @@
 import { addDays, localDate } from '../utils/dates.js';
 import { searchable } from '../utils/searchText.js';
 import { nextBirthdays } from './birthdays.js';
-import { closuresFor } from './holidays.js';
-import { nextDates, occurrences } from './recurrence.js';
+import { closuresFor } from './holidays/holidays.js';
+import { nextDates, occurrences } from './schedule/recurrence.js';
 
 const NO_TEXT = searchable('');
 const FIRST_LOOK_BACK_DAYS = 32;

@@ -1,4 +1,4 @@
-import { distinctInOrder } from '../calendar/patterns.js';
+import { distinctInOrder } from '../calendar/schedule/patterns.js';
 import { groupInto } from '../utils/collections.js';
 
 // Joins the patterns that differ in nothing but this list.

@@ -1,4 +1,4 @@
-import { deletePhoto } from '../services/photos.js';
+import { deletePhoto } from '../services/photos/photos.js';
 import { useApp } from './useApp.js';
 import { useAnnounce, useConfirm } from './useFeedback.js';
 import { useT } from './useT.js';

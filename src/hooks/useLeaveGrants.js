@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { grantsOf } from '../calendar/leaveGrants.js';
+import { grantsOf } from '../calendar/leave/leaveGrants.js';
 import { useData, useSetting, useToday } from './useApp.js';
 
 // Null while grants are not tracked.

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
-import { closuresFor } from '../calendar/holidays.js';
-import { nextDates } from '../calendar/recurrence.js';
+import { closuresFor } from '../calendar/holidays/holidays.js';
+import { nextDates } from '../calendar/schedule/recurrence.js';
 import { useCalendarData } from './useAgenda.js';
 import { useToday } from './useApp.js';
 

@@ -1,7 +1,7 @@
 import { createStore } from '../store/store.js';
 import { followErrorReporting } from './errorReporting.js';
 import { followHolidayFeed } from './holidayRefresh.js';
-import { followPhotoFiles } from './photoUpkeep.js';
+import { followPhotoFiles } from './photos/photoUpkeep.js';
 import { followReminders, topUpReminders } from './reminderSync.js';
 import { followSurroundings, readSurroundings } from './surroundings.js';
 

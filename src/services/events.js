@@ -1,9 +1,9 @@
 import { agenda } from '../calendar/agenda.js';
-import { closuresFor } from '../calendar/holidays.js';
-import { patternOfType } from '../calendar/patterns.js';
-import { scheduleOf } from '../calendar/recurrence.js';
-import { datesListedIn, editableSchedule } from '../calendar/scheduleEdits.js';
-import { itemsTakenOff, withToggled } from '../calendar/scheduleExceptions.js';
+import { closuresFor } from '../calendar/holidays/holidays.js';
+import { patternOfType } from '../calendar/schedule/patterns.js';
+import { scheduleOf } from '../calendar/schedule/recurrence.js';
+import { datesListedIn, editableSchedule } from '../calendar/schedule/scheduleEdits.js';
+import { itemsTakenOff, withToggled } from '../calendar/schedule/scheduleExceptions.js';
 import { drop, put } from '../store/changes.js';
 import { weekdayOf } from '../utils/dates.js';
 import { scheduleProblem, settleSchedule } from './schedules.js';

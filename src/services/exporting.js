@@ -1,4 +1,4 @@
-import { fiscalYearOf } from '../calendar/fiscalYear.js';
+import { fiscalYearOf } from '../calendar/leave/fiscalYear.js';
 import { calendarEntries } from '../formats/export/calendarEntries.js';
 import { groupInto, sortedBy } from '../utils/collections.js';
 import { importedTypeId, SHARED_KEY } from './import/names.js';

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
-import { namedInBothLanguages } from '../calendar/holidayNames.js';
-import { nationalHolidaysOf } from '../calendar/holidays.js';
+import { namedInBothLanguages } from '../calendar/holidays/holidayNames.js';
+import { nationalHolidaysOf } from '../calendar/holidays/holidays.js';
 import { put, setting } from '../store/changes.js';
 import { date } from '../store/schemas/fields.js';
 import { groupInto, range, sortedBy } from '../utils/collections.js';

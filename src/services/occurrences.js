@@ -1,6 +1,6 @@
-import { closuresFor } from '../calendar/holidays.js';
-import { occursOn } from '../calendar/recurrence.js';
-import { withMoved, withRestored, withSkipped } from '../calendar/scheduleExceptions.js';
+import { closuresFor } from '../calendar/holidays/holidays.js';
+import { occursOn } from '../calendar/schedule/recurrence.js';
+import { withMoved, withRestored, withSkipped } from '../calendar/schedule/scheduleExceptions.js';
 import { put } from '../store/changes.js';
 import { problem } from './validation.js';
 

@@ -1,9 +1,9 @@
 import { GARBAGE_TYPES } from '../calendar/garbageTypes.js';
-import { closuresFor } from '../calendar/holidays.js';
-import { patternOfType } from '../calendar/patterns.js';
-import { scheduleOf } from '../calendar/recurrence.js';
-import { editableSchedule } from '../calendar/scheduleEdits.js';
-import { withToggled } from '../calendar/scheduleExceptions.js';
+import { closuresFor } from '../calendar/holidays/holidays.js';
+import { patternOfType } from '../calendar/schedule/patterns.js';
+import { scheduleOf } from '../calendar/schedule/recurrence.js';
+import { editableSchedule } from '../calendar/schedule/scheduleEdits.js';
+import { withToggled } from '../calendar/schedule/scheduleExceptions.js';
 import { drop, put } from '../store/changes.js';
 import { NO_REMINDER } from '../store/schemas/fields.js';
 import { scheduleProblem, settleSchedule } from './schedules.js';

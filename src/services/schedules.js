@@ -1,5 +1,9 @@
-import { closuresFor } from '../calendar/holidays.js';
-import { editableSchedule, withEdit, wouldRewritePast } from '../calendar/scheduleEdits.js';
+import { closuresFor } from '../calendar/holidays/holidays.js';
+import {
+  editableSchedule,
+  withEdit,
+  wouldRewritePast,
+} from '../calendar/schedule/scheduleEdits.js';
 import { problem } from './validation.js';
 
 const CHOICES = ['nth', 'weekdays', 'days', 'on', 'dates'];

@@ -1,12 +1,12 @@
 import { agenda } from '../calendar/agenda.js';
 import { eventTypeLook, FIXED_LOOKS, ruleLook } from '../calendar/itemLook.js';
 import { itemDetail, ruleLabel } from '../calendar/itemText.js';
-import { dayOffKind } from '../calendar/leave.js';
+import { dayOffKind } from '../calendar/leave/leave.js';
 import { sortedBy } from '../utils/collections.js';
 import { toggleCompanyHoliday } from './companyHolidays.js';
 import { toggleEventOn } from './events.js';
 import { eventTypesInOrder } from './eventTypes.js';
-import { toggleLeave } from './leave.js';
+import { toggleLeave } from './leave/leave.js';
 import { toggleRuleDate } from './rules.js';
 
 // The stamp is a full day, so a half day is more than it can put back.

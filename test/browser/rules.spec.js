@@ -1,4 +1,4 @@
-import { scheduleOf } from '../../src/calendar/recurrence.js';
+import { scheduleOf } from '../../src/calendar/schedule/recurrence.js';
 import { aRule, weekly } from '../support/records.js';
 import { expect, test } from './support/fixtures.js';
 import {

@@ -7,7 +7,7 @@ import {
   aTodo,
   weekly,
 } from '../support/records.js';
-import { scheduleOf } from '../../src/calendar/recurrence.js';
+import { scheduleOf } from '../../src/calendar/schedule/recurrence.js';
 import { expect, test } from './support/fixtures.js';
 
 const hospital = anEventType();

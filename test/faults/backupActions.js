@@ -1,5 +1,5 @@
-import { createBackup } from '../../src/services/backup.js';
-import { chooseBackup, restoreBackup } from '../../src/services/restore.js';
+import { createBackup } from '../../src/services/backup/backup.js';
+import { chooseBackup, restoreBackup } from '../../src/services/backup/restore.js';
 
 export async function backUp({ app, dice, phone, model, backups, count }) {
   const withPhotos = dice.chance(0.7);

@@ -1,4 +1,4 @@
-import { scheduleOf } from '../../src/calendar/recurrence.js';
+import { scheduleOf } from '../../src/calendar/schedule/recurrence.js';
 import { addDays, localDate } from '../../src/utils/dates.js';
 
 const TEXTS = [

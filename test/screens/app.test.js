@@ -171,7 +171,7 @@ describe('when something fails', () => {
     // React logs the error that it hands to the boundary.
     console.error.mockImplementation(() => {});
     const breaks = jest
-      .spyOn(require('../../src/calendar/companyBreaks.js'), 'companyBreaksIn')
+      .spyOn(require('../../src/calendar/holidays/companyBreaks.js'), 'companyBreaksIn')
       .mockImplementation(() => {
         throw fault;
       });

@@ -1,7 +1,7 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
-import { createBackup } from '../../src/services/backup.js';
-import { chooseBackup, restoreBackup } from '../../src/services/restore.js';
+import { createBackup } from '../../src/services/backup/backup.js';
+import { chooseBackup, restoreBackup } from '../../src/services/backup/restore.js';
 import { keyOf, KINDS } from '../../src/store/schemas/index.js';
 import { sortedBy } from '../../src/utils/collections.js';
 import { addDays } from '../../src/utils/dates.js';

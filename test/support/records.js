@@ -1,4 +1,4 @@
-import { scheduleOf } from '../../src/calendar/recurrence.js';
+import { scheduleOf } from '../../src/calendar/schedule/recurrence.js';
 import { put, setting } from '../../src/store/changes.js';
 import { EMPTY_DATA, withChanges } from '../../src/store/data.js';
 import { NO_REMINDER } from '../../src/store/schemas/fields.js';

@@ -1,5 +1,5 @@
-import { closuresFor } from '../../src/calendar/holidays.js';
-import { occurrences } from '../../src/calendar/recurrence.js';
+import { closuresFor } from '../../src/calendar/holidays/holidays.js';
+import { occurrences } from '../../src/calendar/schedule/recurrence.js';
 import { drop } from '../../src/store/changes.js';
 import { dayOf } from '../../src/utils/dates.js';
 import { aDuty, changesOf } from './records.js';

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { LAST } from '../../src/calendar/patterns.js';
+import { LAST } from '../../src/calendar/schedule/patterns.js';
 import { ON_HOLIDAYS } from '../../src/store/schemas/schedule.js';
 import { range } from '../../src/utils/collections.js';
 import { addDays, datesBetween } from '../../src/utils/dates.js';

@@ -1,4 +1,4 @@
-import { companyBreakOn, companyBreaksIn } from '../../src/calendar/companyBreaks.js';
+import { companyBreakOn, companyBreaksIn } from '../../src/calendar/holidays/companyBreaks.js';
 import {
   deleteCompanyHolidays,
   saveCompanyHolidays,

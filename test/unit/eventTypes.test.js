@@ -1,4 +1,4 @@
-import { scheduleOf } from '../../src/calendar/recurrence.js';
+import { scheduleOf } from '../../src/calendar/schedule/recurrence.js';
 import { deleteEventType, eventTypeDraft, saveEventType } from '../../src/services/eventTypes.js';
 import { syncReminders } from '../../src/services/reminderSync.js';
 import { anEvent, anEventType, changesOf, weekly } from '../support/records.js';

@@ -1,5 +1,5 @@
 import { agenda } from '../../src/calendar/agenda.js';
-import { scheduleOf } from '../../src/calendar/recurrence.js';
+import { scheduleOf } from '../../src/calendar/schedule/recurrence.js';
 import {
   deleteEvent,
   draftOfEvent,

@@ -1,5 +1,5 @@
 import { FEED_ANSWERS } from '../../dev/standIns/holidayFeed.js';
-import { nationalHolidayOn } from '../../src/calendar/holidays.js';
+import { nationalHolidayOn } from '../../src/calendar/holidays/holidays.js';
 import { refreshHolidays } from '../../src/services/holidayRefresh.js';
 import { createFakeHolidayFeed } from '../fakes/holidayFeed.js';
 import { restartTestApp, startTestApp } from '../support/testApp.js';

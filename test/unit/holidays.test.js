@@ -1,6 +1,6 @@
-import { bundledHolidays } from '../../src/calendar/bundledHolidays.js';
-import { namedInBothLanguages } from '../../src/calendar/holidayNames.js';
-import { isHolidayOn, nationalHolidayOn } from '../../src/calendar/holidays.js';
+import { bundledHolidays } from '../../src/calendar/holidays/bundledHolidays.js';
+import { namedInBothLanguages } from '../../src/calendar/holidays/holidayNames.js';
+import { isHolidayOn, nationalHolidayOn } from '../../src/calendar/holidays/holidays.js';
 import { range } from '../../src/utils/collections.js';
 import { addDays, FIRST_YEAR, LAST_YEAR, toDate, weekdayOf } from '../../src/utils/dates.js';
 import { dataOf } from '../support/records.js';
@@ -38,7 +38,7 @@ test.each([
   setTimeZone(zone);
   // The years are remembered once computed, so each zone starts afresh.
   jest.isolateModules(() => {
-    const inZone = require('../../src/calendar/bundledHolidays.js').bundledHolidays;
+    const inZone = require('../../src/calendar/holidays/bundledHolidays.js').bundledHolidays;
     for (const year of range(2022, 2052)) {
       expect(inZone(year).map(({ date }) => date)).toEqual(datesByLaw(year));
     }

@@ -3,11 +3,16 @@ import {
   fiscalYearOf,
   fiscalYearRange,
   fiscalYearSpan,
-} from '../../src/calendar/fiscalYear.js';
-import { dayOffKind, leaveYear } from '../../src/calendar/leave.js';
+} from '../../src/calendar/leave/fiscalYear.js';
+import { dayOffKind, leaveYear } from '../../src/calendar/leave/leave.js';
 import { translatorFor } from '../../src/i18n/index.js';
-import { setLeave, setLeaveHalf, setLeaveNote, toggleLeave } from '../../src/services/leave.js';
-import { removeAllowances, setAllowance } from '../../src/services/leaveAllowance.js';
+import {
+  setLeave,
+  setLeaveHalf,
+  setLeaveNote,
+  toggleLeave,
+} from '../../src/services/leave/leave.js';
+import { removeAllowances, setAllowance } from '../../src/services/leave/leaveAllowance.js';
 import { aLeaveDay, dataOf } from '../support/records.js';
 import { restartTestApp, startTestApp } from '../support/testApp.js';
 

@@ -1,6 +1,10 @@
 import fc from 'fast-check';
-import { fiveDayGoals, lacksEarlyRecords, leaveBalance } from '../../src/calendar/leaveBalance.js';
-import { grantsOf } from '../../src/calendar/leaveGrants.js';
+import {
+  fiveDayGoals,
+  lacksEarlyRecords,
+  leaveBalance,
+} from '../../src/calendar/leave/leaveBalance.js';
+import { grantsOf } from '../../src/calendar/leave/leaveGrants.js';
 import { addDays, datesBetween } from '../../src/utils/dates.js';
 import { aLeaveDay } from '../support/records.js';
 

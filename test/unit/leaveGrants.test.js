@@ -1,7 +1,16 @@
-import { grantOrigin, grantsOf, lapseDateOf } from '../../src/calendar/leaveGrants.js';
-import { setLeave } from '../../src/services/leave.js';
-import { grantDraft, removeGrant, resetGrant, saveGrant } from '../../src/services/leaveGrants.js';
-import { saveTracking, stopTracking, trackingDraft } from '../../src/services/leaveTracking.js';
+import { grantOrigin, grantsOf, lapseDateOf } from '../../src/calendar/leave/leaveGrants.js';
+import { setLeave } from '../../src/services/leave/leave.js';
+import {
+  grantDraft,
+  removeGrant,
+  resetGrant,
+  saveGrant,
+} from '../../src/services/leave/leaveGrants.js';
+import {
+  saveTracking,
+  stopTracking,
+  trackingDraft,
+} from '../../src/services/leave/leaveTracking.js';
 import { restartTestApp, startTestApp } from '../support/testApp.js';
 
 const TODAY = '2027-01-07';

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { agenda } from '../../src/calendar/agenda.js';
-import { scheduleOf } from '../../src/calendar/recurrence.js';
-import { itemsTakenOff } from '../../src/calendar/scheduleExceptions.js';
+import { scheduleOf } from '../../src/calendar/schedule/recurrence.js';
+import { itemsTakenOff } from '../../src/calendar/schedule/scheduleExceptions.js';
 import {
   moveOccurrence,
   restoreOccurrence,

@@ -1,6 +1,6 @@
-import { captionPhoto, deletePhoto, takePhoto } from '../../src/services/photos.js';
-import { savePhoto } from '../../src/services/photoSaving.js';
-import { SWEEP_AFTER_MS } from '../../src/services/photoUpkeep.js';
+import { captionPhoto, deletePhoto, takePhoto } from '../../src/services/photos/photos.js';
+import { savePhoto } from '../../src/services/photos/photoSaving.js';
+import { SWEEP_AFTER_MS } from '../../src/services/photos/photoUpkeep.js';
 import { put } from '../../src/store/changes.js';
 import { createFakeStorage } from '../fakes/storage.js';
 import { restartTestApp, startTestApp } from '../support/testApp.js';

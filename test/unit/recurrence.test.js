@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 import { agenda } from '../../src/calendar/agenda.js';
-import { closuresFor, nationalHolidayOn } from '../../src/calendar/holidays.js';
+import { closuresFor, nationalHolidayOn } from '../../src/calendar/holidays/holidays.js';
 import { gridRange } from '../../src/calendar/monthGrid.js';
-import { patternOfType, LAST } from '../../src/calendar/patterns.js';
-import { nextDates, occurrences, scheduleOf } from '../../src/calendar/recurrence.js';
+import { patternOfType, LAST } from '../../src/calendar/schedule/patterns.js';
+import { nextDates, occurrences, scheduleOf } from '../../src/calendar/schedule/recurrence.js';
 import { reminderPlan } from '../../src/calendar/reminderPlan.js';
-import { withEdit } from '../../src/calendar/scheduleEdits.js';
+import { withEdit } from '../../src/calendar/schedule/scheduleEdits.js';
 import { translatorFor } from '../../src/i18n/index.js';
 import { addDays, localDate, localInstant, localTime } from '../../src/utils/dates.js';
 import { aDuty, anEvent, anEventType, aRule, dataOf, weekly } from '../support/records.js';

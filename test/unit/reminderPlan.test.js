@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { agenda } from '../../src/calendar/agenda.js';
 import { itemTitle } from '../../src/calendar/itemText.js';
 import { gridRange } from '../../src/calendar/monthGrid.js';
-import { scheduleOf } from '../../src/calendar/recurrence.js';
+import { scheduleOf } from '../../src/calendar/schedule/recurrence.js';
 import { reminderPlan } from '../../src/calendar/reminderPlan.js';
 import { translatorFor } from '../../src/i18n/index.js';
 import { addDays, addMonths, localDate, localTime, monthOf } from '../../src/utils/dates.js';

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
-import { closuresFor } from '../../src/calendar/holidays.js';
-import { isDateList, patternOfType } from '../../src/calendar/patterns.js';
-import { scheduleOf } from '../../src/calendar/recurrence.js';
+import { closuresFor } from '../../src/calendar/holidays/holidays.js';
+import { isDateList, patternOfType } from '../../src/calendar/schedule/patterns.js';
+import { scheduleOf } from '../../src/calendar/schedule/recurrence.js';
 import {
   deleteRule,
   draftOfRule,

@@ -1,6 +1,6 @@
-import { patternOfType, LAST } from '../../src/calendar/patterns.js';
-import { scheduleOf } from '../../src/calendar/recurrence.js';
-import { describeDates, describeSchedule } from '../../src/calendar/scheduleText.js';
+import { patternOfType, LAST } from '../../src/calendar/schedule/patterns.js';
+import { scheduleOf } from '../../src/calendar/schedule/recurrence.js';
+import { describeDates, describeSchedule } from '../../src/calendar/schedule/scheduleText.js';
 import { translatorFor } from '../../src/i18n/index.js';
 import { weekly } from '../support/records.js';
 

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { scheduleOf } from '../../src/calendar/recurrence.js';
+import { scheduleOf } from '../../src/calendar/schedule/recurrence.js';
 import { search } from '../../src/calendar/search.js';
 import { createSearchIndex, SEARCHED_TABLES } from '../../src/calendar/searchIndex.js';
 import { put } from '../../src/store/changes.js';

@@ -1,5 +1,5 @@
 import { translatorFor } from '../../src/i18n/index.js';
-import { setLeave } from '../../src/services/leave.js';
+import { setLeave } from '../../src/services/leave/leave.js';
 import { stampDay, stampsOf } from '../../src/services/stamps.js';
 import { startTestApp } from '../support/testApp.js';
 

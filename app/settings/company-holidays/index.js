@@ -1,6 +1,6 @@
 import { useRouter } from 'expo-router';
 import { useMemo } from 'react';
-import { companyBreaksIn } from '../../../src/calendar/companyBreaks.js';
+import { companyBreaksIn } from '../../../src/calendar/holidays/companyBreaks.js';
 import { CardSlice } from '../../../src/components/common/CardSlice.js';
 import { EmptyState } from '../../../src/components/common/EmptyState.js';
 import { Screen } from '../../../src/components/common/Screen.js';

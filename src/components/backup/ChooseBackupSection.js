@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useApp } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
-import { chooseBackup } from '../../services/restore.js';
+import { chooseBackup } from '../../services/backup/restore.js';
 import { AppText } from '../common/AppText.js';
 import { Button } from '../common/Button.js';
 import { Card } from '../common/Card.js';

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useApp, useData } from '../../hooks/useApp.js';
 import { useAnnounce } from '../../hooks/useFeedback.js';
 import { useT } from '../../hooks/useT.js';
-import { createBackup } from '../../services/backup.js';
+import { createBackup } from '../../services/backup/backup.js';
 import { AppText } from '../common/AppText.js';
 import { Button } from '../common/Button.js';
 import { Card } from '../common/Card.js';

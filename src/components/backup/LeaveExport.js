@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { fiscalYearName, fiscalYearOf, fiscalYearSpan } from '../../calendar/fiscalYear.js';
+import { fiscalYearName, fiscalYearOf, fiscalYearSpan } from '../../calendar/leave/fiscalYear.js';
 import { FIXED_LOOKS } from '../../calendar/itemLook.js';
 import { joinDetails } from '../../calendar/itemText.js';
 import { useApp, useData, useToday } from '../../hooks/useApp.js';

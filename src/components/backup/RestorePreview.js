@@ -4,7 +4,7 @@ import { useAnnounce } from '../../hooks/useFeedback.js';
 import { useJob } from '../../hooks/useJob.js';
 import { useT } from '../../hooks/useT.js';
 import { formatInstant } from '../../i18n/formatDate.js';
-import { restoreBackup } from '../../services/restore.js';
+import { restoreBackup } from '../../services/backup/restore.js';
 import { translatorOf } from '../../services/settings.js';
 import { Button } from '../common/Button.js';
 import { Card } from '../common/Card.js';

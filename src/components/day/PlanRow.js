@@ -1,9 +1,9 @@
 import { useRouter } from 'expo-router';
 import { itemLook } from '../../calendar/itemLook.js';
 import { itemDetail, itemTitle, joinDetails } from '../../calendar/itemText.js';
-import { isDateList } from '../../calendar/patterns.js';
-import { periodOn } from '../../calendar/recurrence.js';
-import { describeSchedule } from '../../calendar/scheduleText.js';
+import { isDateList } from '../../calendar/schedule/patterns.js';
+import { periodOn } from '../../calendar/schedule/recurrence.js';
+import { describeSchedule } from '../../calendar/schedule/scheduleText.js';
 import { useT } from '../../hooks/useT.js';
 import { Row } from '../common/Row.js';
 import { SheetRow } from '../common/SheetRow.js';

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { companyBreakOn } from '../../calendar/companyBreaks.js';
+import { companyBreakOn } from '../../calendar/holidays/companyBreaks.js';
 import { useApp } from '../../hooks/useApp.js';
 import { useCompanyHolidayYear } from '../../hooks/useCompanyHolidayYear.js';
 import { useAnnounce } from '../../hooks/useFeedback.js';

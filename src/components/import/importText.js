@@ -1,6 +1,6 @@
 import { joinDetails } from '../../calendar/itemText.js';
-import { isDateList } from '../../calendar/patterns.js';
-import { describeDates, describeSchedule } from '../../calendar/scheduleText.js';
+import { isDateList } from '../../calendar/schedule/patterns.js';
+import { describeDates, describeSchedule } from '../../calendar/schedule/scheduleText.js';
 import { IMPORT_LIMITS } from '../../formats/importLimits.js';
 import { formatDate } from '../../i18n/formatDate.js';
 import { shortened } from '../../services/import/names.js';

@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { fiscalYearName } from '../../calendar/fiscalYear.js';
-import { hasAllowance } from '../../calendar/leave.js';
+import { fiscalYearName } from '../../calendar/leave/fiscalYear.js';
+import { hasAllowance } from '../../calendar/leave/leave.js';
 import { useApp, useSetting } from '../../hooks/useApp.js';
 import { useAnnounce } from '../../hooks/useFeedback.js';
 import { useT } from '../../hooks/useT.js';
-import { removeAllowances, setAllowance } from '../../services/leaveAllowance.js';
+import { removeAllowances, setAllowance } from '../../services/leave/leaveAllowance.js';
 import { stepsAfter } from '../../utils/steps.js';
 import { Button } from '../common/Button.js';
 import { Sheet } from '../common/Sheet.js';

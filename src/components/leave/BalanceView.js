@@ -1,5 +1,9 @@
 import { useRouter } from 'expo-router';
-import { fiveDayGoals, lacksEarlyRecords, leaveBalance } from '../../calendar/leaveBalance.js';
+import {
+  fiveDayGoals,
+  lacksEarlyRecords,
+  leaveBalance,
+} from '../../calendar/leave/leaveBalance.js';
 import { useData, useToday } from '../../hooks/useApp.js';
 import { useLeaveGrants } from '../../hooks/useLeaveGrants.js';
 import { useT } from '../../hooks/useT.js';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { fiscalYearName, fiscalYearOf, fiscalYearSpan } from '../../calendar/fiscalYear.js';
-import { leaveYear } from '../../calendar/leave.js';
+import { fiscalYearName, fiscalYearOf, fiscalYearSpan } from '../../calendar/leave/fiscalYear.js';
+import { leaveYear } from '../../calendar/leave/leave.js';
 import { useData, useToday } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
 import { RowGroup } from '../common/RowGroup.js';

@@ -1,5 +1,5 @@
 import { joinDetails } from '../../calendar/itemText.js';
-import { DAYS_TO_TAKE } from '../../calendar/leaveBalance.js';
+import { DAYS_TO_TAKE } from '../../calendar/leave/leaveBalance.js';
 import { useT } from '../../hooks/useT.js';
 import { formatDate } from '../../i18n/formatDate.js';
 import { AppText } from '../common/AppText.js';

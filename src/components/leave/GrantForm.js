@@ -1,9 +1,14 @@
-import { grantOrigin, grantState, lapseDateOf } from '../../calendar/leaveGrants.js';
+import { grantOrigin, grantState, lapseDateOf } from '../../calendar/leave/leaveGrants.js';
 import { useApp, useSetting, useToday } from '../../hooks/useApp.js';
 import { useForm } from '../../hooks/useForm.js';
 import { useT } from '../../hooks/useT.js';
 import { formatDate } from '../../i18n/formatDate.js';
-import { grantDraft, removeGrant, resetGrant, saveGrant } from '../../services/leaveGrants.js';
+import {
+  grantDraft,
+  removeGrant,
+  resetGrant,
+  saveGrant,
+} from '../../services/leave/leaveGrants.js';
 import { FormScreen } from '../common/FormScreen.js';
 import { Notice } from '../common/Notice.js';
 import { TextField } from '../common/TextField.js';

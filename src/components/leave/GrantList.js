@@ -1,7 +1,7 @@
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { joinDetails } from '../../calendar/itemText.js';
-import { grantOrigin, grantState } from '../../calendar/leaveGrants.js';
+import { grantOrigin, grantState } from '../../calendar/leave/leaveGrants.js';
 import { useToday } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
 import { formatDate } from '../../i18n/formatDate.js';

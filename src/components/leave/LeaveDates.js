@@ -2,7 +2,7 @@ import { useRouter } from 'expo-router';
 import { StyleSheet } from 'react-native';
 import { FIXED_LOOKS } from '../../calendar/itemLook.js';
 import { joinDetails, leaveLength } from '../../calendar/itemText.js';
-import { isPlanned } from '../../calendar/leave.js';
+import { isPlanned } from '../../calendar/leave/leave.js';
 import { useToday } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
 import { formatDate } from '../../i18n/formatDate.js';

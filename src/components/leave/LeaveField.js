@@ -1,9 +1,9 @@
-import { dayOffKind } from '../../calendar/leave.js';
+import { dayOffKind } from '../../calendar/leave/leave.js';
 import { useApp, useData } from '../../hooks/useApp.js';
 import { useAnnounce } from '../../hooks/useFeedback.js';
 import { useStoredText } from '../../hooks/useStoredText.js';
 import { useT } from '../../hooks/useT.js';
-import { setLeave, setLeaveHalf, setLeaveNote } from '../../services/leave.js';
+import { setLeave, setLeaveHalf, setLeaveNote } from '../../services/leave/leave.js';
 import { ChipGroup } from '../common/ChipGroup.js';
 import { Notice } from '../common/Notice.js';
 import { Section } from '../common/Section.js';

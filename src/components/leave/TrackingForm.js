@@ -8,7 +8,7 @@ import {
   saveTracking,
   stopTracking,
   trackingDraft,
-} from '../../services/leaveTracking.js';
+} from '../../services/leave/leaveTracking.js';
 import { range } from '../../utils/collections.js';
 import { AppText } from '../common/AppText.js';
 import { Button } from '../common/Button.js';

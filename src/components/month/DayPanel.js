@@ -8,7 +8,7 @@ import {
   joinDetails,
   reminderText,
 } from '../../calendar/itemText.js';
-import { hasYearEndGarbage } from '../../calendar/yearEnd.js';
+import { hasYearEndGarbage } from '../../calendar/schedule/yearEnd.js';
 import { useDay } from '../../hooks/useAgenda.js';
 import { useData, useSetting, useToday } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { useApp } from '../../hooks/useApp.js';
 import { useAutosave } from '../../hooks/useAutosave.js';
 import { useT } from '../../hooks/useT.js';
-import { captionPhoto } from '../../services/photos.js';
+import { captionPhoto } from '../../services/photos/photos.js';
 import { MAIN_TARGET } from '../../theme/tokens.js';
 import { Input } from '../common/Input.js';
 

@@ -1,7 +1,7 @@
 import { useRouter } from 'expo-router';
 import { ruleLook } from '../../calendar/itemLook.js';
 import { ruleLabel } from '../../calendar/itemText.js';
-import { describeSchedule } from '../../calendar/scheduleText.js';
+import { describeSchedule } from '../../calendar/schedule/scheduleText.js';
 import { useToday } from '../../hooks/useApp.js';
 import { useNextDates } from '../../hooks/useNextDates.js';
 import { useT } from '../../hooks/useT.js';

@@ -1,4 +1,4 @@
-import { describeMonthDay } from '../../calendar/scheduleText.js';
+import { describeMonthDay } from '../../calendar/schedule/scheduleText.js';
 import { useT } from '../../hooks/useT.js';
 import { SheetRow } from '../common/SheetRow.js';
 import { YearEndBreakSheet } from './YearEndBreakSheet.js';

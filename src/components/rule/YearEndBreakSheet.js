@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { describeMonthDay } from '../../calendar/scheduleText.js';
+import { describeMonthDay } from '../../calendar/schedule/scheduleText.js';
 import { useT } from '../../hooks/useT.js';
 import { GAP } from '../../theme/tokens.js';
 import { datesBetween } from '../../utils/dates.js';

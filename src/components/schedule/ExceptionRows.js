@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { itemKey } from '../../calendar/agenda.js';
 import { itemLook } from '../../calendar/itemLook.js';
 import { itemTitle } from '../../calendar/itemText.js';
-import { itemsTakenOff } from '../../calendar/scheduleExceptions.js';
+import { itemsTakenOff } from '../../calendar/schedule/scheduleExceptions.js';
 import { useCalendarData } from '../../hooks/useAgenda.js';
 import { useApp } from '../../hooks/useApp.js';
 import { useAnnounce } from '../../hooks/useFeedback.js';

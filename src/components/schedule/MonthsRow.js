@@ -1,4 +1,4 @@
-import { capitalised, describeMonths } from '../../calendar/scheduleText.js';
+import { capitalised, describeMonths } from '../../calendar/schedule/scheduleText.js';
 import { useT } from '../../hooks/useT.js';
 import { monthName } from '../../i18n/formatDate.js';
 import { range, toggled } from '../../utils/collections.js';

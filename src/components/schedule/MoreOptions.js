@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { describeSchedule } from '../../calendar/scheduleText.js';
+import { describeSchedule } from '../../calendar/schedule/scheduleText.js';
 import { useToday } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
 import { scheduleProblem } from '../../services/schedules.js';

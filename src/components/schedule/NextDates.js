@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { describeDates } from '../../calendar/scheduleText.js';
+import { describeDates } from '../../calendar/schedule/scheduleText.js';
 import { useToday } from '../../hooks/useApp.js';
 import { useLook } from '../../hooks/useLook.js';
 import { useNextDates } from '../../hooks/useNextDates.js';

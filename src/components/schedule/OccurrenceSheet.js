@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { itemTitle } from '../../calendar/itemText.js';
-import { arrivalOn } from '../../calendar/scheduleExceptions.js';
-import { describeSchedule } from '../../calendar/scheduleText.js';
+import { arrivalOn } from '../../calendar/schedule/scheduleExceptions.js';
+import { describeSchedule } from '../../calendar/schedule/scheduleText.js';
 import { useApp } from '../../hooks/useApp.js';
 import { useAnnounce } from '../../hooks/useFeedback.js';
 import { useT } from '../../hooks/useT.js';

@@ -1,4 +1,4 @@
-import { LAST } from '../../calendar/patterns.js';
+import { LAST } from '../../calendar/schedule/patterns.js';
 import { useSetting } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
 import { weekdayName } from '../../i18n/formatDate.js';

@@ -1,4 +1,4 @@
-import { describePattern } from '../../calendar/scheduleText.js';
+import { describePattern } from '../../calendar/schedule/scheduleText.js';
 import { useT } from '../../hooks/useT.js';
 import { Section } from '../common/Section.js';
 import { Segmented } from '../common/Segmented.js';

@@ -1,4 +1,4 @@
-import { PATTERN_TYPES } from '../../calendar/patterns.js';
+import { PATTERN_TYPES } from '../../calendar/schedule/patterns.js';
 import { useT } from '../../hooks/useT.js';
 import { ChoiceRow } from '../common/ChoiceRow.js';
 

@@ -1,6 +1,6 @@
 import { use, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { patternOfType } from '../../calendar/patterns.js';
+import { patternOfType } from '../../calendar/schedule/patterns.js';
 import { useToday } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
 import { GAP } from '../../theme/tokens.js';

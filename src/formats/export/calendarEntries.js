@@ -1,7 +1,7 @@
 import { birthdayIn } from '../../calendar/birthdays.js';
-import { closuresFor } from '../../calendar/holidays.js';
+import { closuresFor } from '../../calendar/holidays/holidays.js';
 import { itemDetail, itemTitle } from '../../calendar/itemText.js';
-import { LAST } from '../../calendar/patterns.js';
+import { LAST } from '../../calendar/schedule/patterns.js';
 import { yearOf } from '../../utils/dates.js';
 import { scheduleSeries } from './scheduleSeries.js';
 

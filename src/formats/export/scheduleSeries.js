@@ -1,8 +1,8 @@
 // Turns a schedule into series that iCalendar can say. Every date comes from `occurrences`,
 // so a series differs from its plain RRULE exactly where the grid does.
 
-import { isDateList } from '../../calendar/patterns.js';
-import { datesOf, scheduleOf } from '../../calendar/recurrence.js';
+import { isDateList } from '../../calendar/schedule/patterns.js';
+import { datesOf, scheduleOf } from '../../calendar/schedule/recurrence.js';
 import { groupInto, sortedBy } from '../../utils/collections.js';
 import { addDays, FIRST_YEAR, LAST_YEAR, toDate, yearOf } from '../../utils/dates.js';
 import { repeatOf } from './repeatOf.js';

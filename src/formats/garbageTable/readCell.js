@@ -1,4 +1,4 @@
-import { distinctInOrder, LAST } from '../../calendar/patterns.js';
+import { distinctInOrder, LAST } from '../../calendar/schedule/patterns.js';
 import { range } from '../../utils/collections.js';
 import { weekdayOf } from '../../utils/dates.js';
 import { fewestPatterns } from '../fewestPatterns.js';

@@ -1,4 +1,4 @@
-import { scheduleOf } from '../../calendar/recurrence.js';
+import { scheduleOf } from '../../calendar/schedule/recurrence.js';
 import { sortedBy } from '../../utils/collections.js';
 import { IMPORT_LIMITS } from '../importLimits.js';
 import { findWrittenDates } from '../writtenDates.js';

@@ -1,4 +1,4 @@
-import { scheduleOf } from '../../calendar/recurrence.js';
+import { scheduleOf } from '../../calendar/schedule/recurrence.js';
 import { addDays, daysApart, LAST_DATE } from '../../utils/dates.js';
 import { LISTED_DAYS } from '../importLimits.js';
 import { propertiesOf } from './components.js';

@@ -1,4 +1,4 @@
-import { LAST } from '../../calendar/patterns.js';
+import { LAST } from '../../calendar/schedule/patterns.js';
 import { range } from '../../utils/collections.js';
 import { addDays, isDate, monthNumberOf } from '../../utils/dates.js';
 import { fewestPatterns } from '../fewestPatterns.js';

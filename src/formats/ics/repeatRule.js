@@ -1,4 +1,4 @@
-import { distinctInOrder } from '../../calendar/patterns.js';
+import { distinctInOrder } from '../../calendar/schedule/patterns.js';
 import { range } from '../../utils/collections.js';
 import {
   addDays,

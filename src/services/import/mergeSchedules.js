@@ -1,7 +1,7 @@
-import { distinctInOrder, isDateList } from '../../calendar/patterns.js';
-import { datesOf, occursOn, scheduleOf } from '../../calendar/recurrence.js';
-import { datesListedIn, hasDateList } from '../../calendar/scheduleEdits.js';
-import { withToggled } from '../../calendar/scheduleExceptions.js';
+import { distinctInOrder, isDateList } from '../../calendar/schedule/patterns.js';
+import { datesOf, occursOn, scheduleOf } from '../../calendar/schedule/recurrence.js';
+import { datesListedIn, hasDateList } from '../../calendar/schedule/scheduleEdits.js';
+import { withToggled } from '../../calendar/schedule/scheduleExceptions.js';
 import { fewestPatterns } from '../../formats/fewestPatterns.js';
 import { addDays } from '../../utils/dates.js';
 import { inForce, scheduleAlong, turningPoints } from './timeline.js';

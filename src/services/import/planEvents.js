@@ -1,6 +1,6 @@
-import { closuresFor } from '../../calendar/holidays.js';
+import { closuresFor } from '../../calendar/holidays/holidays.js';
 import { eventTypeLook } from '../../calendar/itemLook.js';
-import { datesOf, nextDates } from '../../calendar/recurrence.js';
+import { datesOf, nextDates } from '../../calendar/schedule/recurrence.js';
 import { IMPORT_LIMITS, LISTED_DAYS } from '../../formats/importLimits.js';
 import { put } from '../../store/changes.js';
 import { groupInto } from '../../utils/collections.js';

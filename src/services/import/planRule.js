@@ -1,7 +1,7 @@
-import { closuresFor } from '../../calendar/holidays.js';
+import { closuresFor } from '../../calendar/holidays/holidays.js';
 import { ruleLook } from '../../calendar/itemLook.js';
 import { ruleLabel } from '../../calendar/itemText.js';
-import { nextDates } from '../../calendar/recurrence.js';
+import { nextDates } from '../../calendar/schedule/recurrence.js';
 import { garbageTypeOf } from '../../formats/garbageTable/garbageNames.js';
 import { translatorFor } from '../../i18n/index.js';
 import { put } from '../../store/changes.js';

@@ -1,6 +1,6 @@
-import { isDateList } from '../../calendar/patterns.js';
-import { datesOf, periodOn, scheduleOf } from '../../calendar/recurrence.js';
-import { datesListedIn, hasDateList, withDateList } from '../../calendar/scheduleEdits.js';
+import { isDateList } from '../../calendar/schedule/patterns.js';
+import { datesOf, periodOn, scheduleOf } from '../../calendar/schedule/recurrence.js';
+import { datesListedIn, hasDateList, withDateList } from '../../calendar/schedule/scheduleEdits.js';
 import { addDays, daysApart, isDate } from '../../utils/dates.js';
 
 const BEFORE_ANY_DATE = '';

@@ -1,4 +1,4 @@
-import { datesOf } from '../../calendar/recurrence.js';
+import { datesOf } from '../../calendar/schedule/recurrence.js';
 import { LISTED_DAYS } from '../../formats/importLimits.js';
 import { addDays, FIRST_DATE, isDate, LAST_DATE } from '../../utils/dates.js';
 import { compareText, firstInOrder } from '../../utils/ordering.js';

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { LAST } from '../../calendar/patterns.js';
+import { LAST } from '../../calendar/schedule/patterns.js';
 import { date, wholeNumber } from './fields.js';
 
 export const MAX_WEEKS_APART = 52;

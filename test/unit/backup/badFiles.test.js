@@ -1,7 +1,7 @@
 import { constants, deflateRawSync } from 'node:zlib';
 import fc from 'fast-check';
 import { strToU8, zipSync } from 'fflate';
-import { chooseBackup } from '../../../src/services/restore.js';
+import { chooseBackup } from '../../../src/services/backup/restore.js';
 import {
   backUp,
   belongingsOf,

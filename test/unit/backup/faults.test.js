@@ -1,9 +1,9 @@
 import { MAX_ENTRIES, MAX_ENTRY_BYTES } from '../../../src/formats/backup/limits.js';
 import { writeBackup } from '../../../src/formats/backup/writeBackup.js';
 import { createZipWriter, zipSizeOf } from '../../../src/formats/backup/zipWriter.js';
-import { createBackup } from '../../../src/services/backup.js';
-import { chooseBackup } from '../../../src/services/restore.js';
-import { sweepPhotoFiles } from '../../../src/services/strayPhotoFiles.js';
+import { createBackup } from '../../../src/services/backup/backup.js';
+import { chooseBackup } from '../../../src/services/backup/restore.js';
+import { sweepPhotoFiles } from '../../../src/services/photos/strayPhotoFiles.js';
 import { createProgress } from '../../../src/utils/progress.js';
 import { createFakeFiles } from '../../fakes/files.js';
 import { createFakeStorage } from '../../fakes/storage.js';

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { strFromU8, unzipSync, zipSync } from 'fflate';
-import { createBackup } from '../../../src/services/backup.js';
+import { createBackup } from '../../../src/services/backup/backup.js';
 import { KINDS } from '../../../src/store/schemas/index.js';
 import {
   backUp,

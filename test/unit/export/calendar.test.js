@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import ICAL from 'ical.js';
 import { agenda } from '../../../src/calendar/agenda.js';
-import { LAST } from '../../../src/calendar/patterns.js';
-import { scheduleOf } from '../../../src/calendar/recurrence.js';
+import { LAST } from '../../../src/calendar/schedule/patterns.js';
+import { scheduleOf } from '../../../src/calendar/schedule/recurrence.js';
 import { exportCalendar } from '../../../src/services/exporting.js';
 import { startAppWith } from '../../support/backups.js';
 import {

@@ -1,4 +1,4 @@
-import { occurrences, scheduleOf } from '../../../src/calendar/recurrence.js';
+import { occurrences, scheduleOf } from '../../../src/calendar/schedule/recurrence.js';
 import { garbageTypeOf, namesGarbage } from '../../../src/formats/garbageTable/garbageNames.js';
 import { readCell } from '../../../src/formats/garbageTable/readCell.js';
 import { readImportText } from '../../../src/formats/readImport.js';

@@ -1,4 +1,4 @@
-import { scheduleOf } from '../../../src/calendar/recurrence.js';
+import { scheduleOf } from '../../../src/calendar/schedule/recurrence.js';
 import { toggleEventOn } from '../../../src/services/events.js';
 import { eventTypeDraft, saveEventType } from '../../../src/services/eventTypes.js';
 import { draftOfRule, saveRule, toggleRuleDate } from '../../../src/services/rules.js';

@@ -1,6 +1,6 @@
 import { readOfficialHolidays } from '../../../server/officialHolidays.js';
-import { bundledHolidays } from '../../../src/calendar/bundledHolidays.js';
-import { nationalHolidayOn } from '../../../src/calendar/holidays.js';
+import { bundledHolidays } from '../../../src/calendar/holidays/bundledHolidays.js';
+import { nationalHolidayOn } from '../../../src/calendar/holidays/holidays.js';
 import { range } from '../../../src/utils/collections.js';
 import { datesBetween } from '../../../src/utils/dates.js';
 import { dataOf } from '../../support/records.js';

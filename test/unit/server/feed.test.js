@@ -1,5 +1,5 @@
 import { createFeed } from '../../../server/feed.js';
-import { bundledHolidays } from '../../../src/calendar/bundledHolidays.js';
+import { bundledHolidays } from '../../../src/calendar/holidays/bundledHolidays.js';
 import { range } from '../../../src/utils/collections.js';
 
 const feed = createFeed();

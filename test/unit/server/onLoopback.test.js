@@ -5,7 +5,7 @@ import { once } from 'node:events';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { nationalHolidayOn } from '../../../src/calendar/holidays.js';
+import { nationalHolidayOn } from '../../../src/calendar/holidays/holidays.js';
 import { createHolidayFeed } from '../../../src/device/holidayFeed.js';
 import { refreshHolidays } from '../../../src/services/holidayRefresh.js';
 import { startTestApp } from '../../support/testApp.js';

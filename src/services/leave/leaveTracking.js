@@ -1,11 +1,11 @@
-import { monthsAfter } from '../calendar/leaveGrants.js';
-import { drop, setting } from '../store/changes.js';
-import { addDays } from '../utils/dates.js';
-import { readNumber } from '../utils/numbers.js';
-import { withStep } from '../utils/steps.js';
+import { monthsAfter } from '../../calendar/leave/leaveGrants.js';
+import { drop, setting } from '../../store/changes.js';
+import { addDays } from '../../utils/dates.js';
+import { readNumber } from '../../utils/numbers.js';
+import { withStep } from '../../utils/steps.js';
 import { daysProblem } from './leaveDays.js';
-import { changeSetting } from './settings.js';
-import { errorsOf, problem } from './validation.js';
+import { changeSetting } from '../settings.js';
+import { errorsOf, problem } from '../validation.js';
 
 export const FULL_TIME = 5;
 

@@ -1,6 +1,6 @@
-import { sortedBy } from '../utils/collections.js';
-import { REPEATING } from './agenda.js';
-import { closuresFor } from './holidays.js';
+import { sortedBy } from '../../utils/collections.js';
+import { REPEATING } from '../agenda.js';
+import { closuresFor } from '../holidays/holidays.js';
 import { occursOn, periodOn } from './recurrence.js';
 import { datesListedIn, hasDateList, withDateList } from './scheduleEdits.js';
 

@@ -1,4 +1,4 @@
-import { drop, put } from '../store/changes.js';
+import { drop, put } from '../../store/changes.js';
 
 const leaveOn = (app, date) => app.store.data().leave.get(date);
 

@@ -1,6 +1,6 @@
-import { sortedBy } from '../utils/collections.js';
-import { addDays } from '../utils/dates.js';
-import { sumOf } from '../utils/sumOf.js';
+import { sortedBy } from '../../utils/collections.js';
+import { addDays } from '../../utils/dates.js';
+import { sumOf } from '../../utils/sumOf.js';
 import { tally } from './leave.js';
 import { lapseDateOf, monthsAfter } from './leaveGrants.js';
 

@@ -1,7 +1,7 @@
-import { drop, put } from '../store/changes.js';
-import { readNumber } from '../utils/numbers.js';
+import { drop, put } from '../../store/changes.js';
+import { readNumber } from '../../utils/numbers.js';
 import { daysProblem } from './leaveDays.js';
-import { errorsOf, problem } from './validation.js';
+import { errorsOf, problem } from '../validation.js';
 
 export const grantDraft = (grant, today) => ({
   id: grant?.id ?? null,

@@ -1,4 +1,4 @@
-import { groupInto, sortedBy } from '../utils/collections.js';
+import { groupInto, sortedBy } from '../../utils/collections.js';
 import {
   dayOf,
   daysApart,
@@ -8,7 +8,7 @@ import {
   monthOf,
   weekdayOf,
   yearOf,
-} from '../utils/dates.js';
+} from '../../utils/dates.js';
 
 // As an nth weekday or a day of the month: the last one.
 export const LAST = -1;

@@ -1,8 +1,8 @@
-import { refuseUnless } from '../formats/backup/refusal.js';
-import { FORMAT } from '../store/schemas/index.js';
+import { refuseUnless } from '../../formats/backup/refusal.js';
+import { FORMAT } from '../../store/schemas/index.js';
 import { loadBackupFormat, runBackupJob } from './backupJob.js';
 import { areSoundRecords, changesToRestore, renamedFile } from './backupRecords.js';
-import { removeStrayPhotoFiles } from './strayPhotoFiles.js';
+import { removeStrayPhotoFiles } from '../photos/strayPhotoFiles.js';
 
 async function check(file, progress) {
   const { openBackup } = await loadBackupFormat();

@@ -1,6 +1,6 @@
 // Gives a holiday that arrives named in one language its name in the other.
 
-import { yearOf } from '../utils/dates.js';
+import { yearOf } from '../../utils/dates.js';
 import { bundledHolidays, ENGLISH_HOLIDAY_NAMES } from './bundledHolidays.js';
 
 const UNKNOWN = { name: 'National Holiday', nameJa: '祝日' };

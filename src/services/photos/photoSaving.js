@@ -1,5 +1,5 @@
-import { put } from '../store/changes.js';
-import { monthOf } from '../utils/dates.js';
+import { put } from '../../store/changes.js';
+import { monthOf } from '../../utils/dates.js';
 import { removeStrayPhotoFiles, tidying } from './strayPhotoFiles.js';
 
 export const MAX_PHOTOS_A_DAY = 3;

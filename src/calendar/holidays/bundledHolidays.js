@@ -1,5 +1,5 @@
 import japaneseHolidays from 'japanese-holidays';
-import { toDate } from '../utils/dates.js';
+import { toDate } from '../../utils/dates.js';
 
 export const ENGLISH_HOLIDAY_NAMES = {
   元日: "New Year's Day",

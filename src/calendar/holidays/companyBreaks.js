@@ -1,5 +1,5 @@
-import { sortedBy } from '../utils/collections.js';
-import { addDays, yearOf } from '../utils/dates.js';
+import { sortedBy } from '../../utils/collections.js';
+import { addDays, yearOf } from '../../utils/dates.js';
 
 // Joins consecutive company holidays of one name into `{ from, to, name, dates }`, in date order.
 function companyBreaks(companyHolidays) {

@@ -1,5 +1,5 @@
-import { formatDate } from '../i18n/formatDate.js';
-import { range } from '../utils/collections.js';
+import { formatDate } from '../../i18n/formatDate.js';
+import { range } from '../../utils/collections.js';
 import {
   addMonths,
   firstOfMonth,
@@ -7,7 +7,7 @@ import {
   monthNumberOf,
   toMonth,
   yearOf,
-} from '../utils/dates.js';
+} from '../../utils/dates.js';
 
 // A fiscal year is named after the calendar year in which it starts.
 export const fiscalYearOf = (date, startMonth) =>

@@ -1,9 +1,9 @@
-import { hasAllowance } from '../calendar/leave.js';
-import { readNumber } from '../utils/numbers.js';
-import { stepAt, withStep } from '../utils/steps.js';
+import { hasAllowance } from '../../calendar/leave/leave.js';
+import { readNumber } from '../../utils/numbers.js';
+import { stepAt, withStep } from '../../utils/steps.js';
 import { daysProblem } from './leaveDays.js';
-import { changeSetting } from './settings.js';
-import { errorsOf } from './validation.js';
+import { changeSetting } from '../settings.js';
+import { errorsOf } from '../validation.js';
 
 const everyYear = (days) => [{ from: null, days }];
 

@@ -1,5 +1,5 @@
-import { groupInto } from '../utils/collections.js';
-import { LAST_DATE } from '../utils/dates.js';
+import { groupInto } from '../../utils/collections.js';
+import { LAST_DATE } from '../../utils/dates.js';
 import { isDateList } from './patterns.js';
 import { occursOn, periodInUse, periodOn } from './recurrence.js';
 

@@ -1,4 +1,4 @@
-import { sortedBy } from '../utils/collections.js';
+import { sortedBy } from '../../utils/collections.js';
 import {
   addDays,
   addMonths,
@@ -7,8 +7,8 @@ import {
   lastOfMonth,
   monthOf,
   twoDigits,
-} from '../utils/dates.js';
-import { stepAt } from '../utils/steps.js';
+} from '../../utils/dates.js';
+import { stepAt } from '../../utils/steps.js';
 import { dayTestFor, isDateList } from './patterns.js';
 
 export const scheduleOf = (patterns, { onHolidays = 'keep', ...rest } = {}) => ({

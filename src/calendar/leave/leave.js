@@ -1,9 +1,9 @@
-import { sortedBy } from '../utils/collections.js';
-import { weekdayOf } from '../utils/dates.js';
-import { stepAt } from '../utils/steps.js';
-import { sumOf } from '../utils/sumOf.js';
+import { sortedBy } from '../../utils/collections.js';
+import { weekdayOf } from '../../utils/dates.js';
+import { stepAt } from '../../utils/steps.js';
+import { sumOf } from '../../utils/sumOf.js';
 import { fiscalMonths } from './fiscalYear.js';
-import { isHolidayOn } from './holidays.js';
+import { isHolidayOn } from '../holidays/holidays.js';
 
 const WEEKEND = [6, 0];
 

@@ -1,8 +1,8 @@
-import { Refusal } from '../formats/backup/refusal.js';
-import { createProgress } from '../utils/progress.js';
-import { problem } from './validation.js';
+import { Refusal } from '../../formats/backup/refusal.js';
+import { createProgress } from '../../utils/progress.js';
+import { problem } from '../validation.js';
 
-export const loadBackupFormat = () => import('../formats/backup/index.js');
+export const loadBackupFormat = () => import('../../formats/backup/index.js');
 
 // `watcher` is an optional `{ signal, onProgress(fraction) }`. Resolves to what `work` gives, to
 // `{ cancelled }`, or to `{ error }`. The systems name a full disk in too many ways to tell it

@@ -1,9 +1,9 @@
 // Which records go into a backup, which may come out of one, and what a restore changes.
 
-import { drop, put, setting } from '../store/changes.js';
-import { isValidRecord, keyOf, KINDS } from '../store/schemas/index.js';
-import { groupInto, sortedBy } from '../utils/collections.js';
-import { MAX_PHOTOS_A_DAY } from './photoSaving.js';
+import { drop, put, setting } from '../../store/changes.js';
+import { isValidRecord, keyOf, KINDS } from '../../store/schemas/index.js';
+import { groupInto, sortedBy } from '../../utils/collections.js';
+import { MAX_PHOTOS_A_DAY } from '../photos/photoSaving.js';
 
 const DEVICE_SETTINGS = ['lastBackupAt', 'pendingPhotoDate', 'openedReminders'];
 

@@ -1,4 +1,4 @@
-import { yearOf } from '../utils/dates.js';
+import { yearOf } from '../../utils/dates.js';
 import { bundledHolidays } from './bundledHolidays.js';
 
 export const nationalHolidaysOf = (data, year) =>

@@ -1,7 +1,7 @@
-import { formatDate, monthName, weekdayName } from '../i18n/formatDate.js';
-import { range } from '../utils/collections.js';
-import { monthOf, weekdayOf, weekdaysFrom, yearOf } from '../utils/dates.js';
-import { joinDetails } from './itemText.js';
+import { formatDate, monthName, weekdayName } from '../../i18n/formatDate.js';
+import { range } from '../../utils/collections.js';
+import { monthOf, weekdayOf, weekdaysFrom, yearOf } from '../../utils/dates.js';
+import { joinDetails } from '../itemText.js';
 import { distinctInOrder, LAST } from './patterns.js';
 import { periodInUse } from './recurrence.js';
 

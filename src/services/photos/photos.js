@@ -1,4 +1,4 @@
-import { drop, put, setting } from '../store/changes.js';
+import { drop, put, setting } from '../../store/changes.js';
 import { isFull, savePhoto } from './photoSaving.js';
 import { removeStrayPhotoFiles, tidying } from './strayPhotoFiles.js';
 

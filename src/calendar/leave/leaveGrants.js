@@ -1,4 +1,4 @@
-import { sortedBy } from '../utils/collections.js';
+import { sortedBy } from '../../utils/collections.js';
 import {
   addMonths,
   dayOf,
@@ -7,8 +7,8 @@ import {
   lastOfMonth,
   monthOf,
   twoDigits,
-} from '../utils/dates.js';
-import { stepAt } from '../utils/steps.js';
+} from '../../utils/dates.js';
+import { stepAt } from '../../utils/steps.js';
 
 // The legal minimums by working days a week, after 0.5, 1.5 … 6.5 or more years of service.
 const STATUTORY_DAYS = {
