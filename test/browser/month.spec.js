@@ -27,6 +27,7 @@ test('arrows, a swipe, the title and Today all change the month', async ({ page,
   await user.open();
   await user.button('Previous month').click();
   await expect(user.button('December 2026')).toBeVisible();
+  await expect(cells(page)).toHaveCount(42);
 
   const cell = user.day('2026-12-18');
   const before = await cell.boundingBox();

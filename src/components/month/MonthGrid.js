@@ -64,7 +64,10 @@ export function MonthGrid({ position, onPressDay }) {
             <MonthPage
               month={addMonths(month, step)}
               cellSize={cellSize}
-              {...(step === 0 && { selected, selectedRef: selectedCell, onPressDay })}
+              step={step}
+              selected={step === 0 ? selected : null}
+              selectedRef={selectedCell}
+              onPressDay={onPressDay}
             />
           )}
         />
