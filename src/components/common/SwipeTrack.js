@@ -22,6 +22,8 @@ export const SwipeTrack = memo(function SwipeTrack({
   // would flash, as it is drawn on another thread.
   const [place, setPlace] = useState(0);
   const track = useSharedValue(0);
+  // The gesture's own copy of `place`, which would reach it too late for a quick second swipe.
+  const origin = useSharedValue(0);
   const settling = useSharedValue(false);
 
   const settle = useCallback(
@@ -41,17 +43,19 @@ export const SwipeTrack = memo(function SwipeTrack({
         .failOffsetY([-2 * SLOP, 2 * SLOP])
         .onStart(() => scheduleOnRN(setSwiping, true))
         .onUpdate(({ translationX }) => {
-          if (!settling.get()) track.set(place - translationX / width);
+          if (!settling.get()) track.set(origin.get() - translationX / width);
         })
         .onEnd(({ translationX, velocityX }) => {
-          if (settling.get()) return;
+          if (settling.get()) return scheduleOnRN(setSwiping, false);
           const pages = -(translationX + velocityX * FLICK_SECONDS) / width;
           const turns = Math.abs(pages) > 0.25 && (pages > 0 ? hasNext : hasPrevious);
           const step = turns ? Math.sign(pages) : 0;
           settling.set(true);
-          track.set(withTiming(place + step, { duration: 160 }, () => scheduleOnRN(settle, step)));
+          const target = origin.get() + step;
+          origin.set(target);
+          track.set(withTiming(target, { duration: 160 }, () => scheduleOnRN(settle, step)));
         }),
-    [hasNext, hasPrevious, place, settle, settling, track, width],
+    [hasNext, hasPrevious, origin, settle, settling, track, width],
   );
 
   const moving = useAnimatedStyle(() => ({ transform: [{ translateX: -track.get() * width }] }));
