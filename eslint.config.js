@@ -90,7 +90,6 @@ export default defineConfig([
       eqeqeq: 'error',
       'prefer-const': 'error',
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
-      'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': ['error', { zones }],
       // The resolver predates package exports; the bundler and Node check those imports.
       'import/no-unresolved': ['error', { ignore: ['^[^.]'] }],
@@ -128,6 +127,11 @@ export default defineConfig([
   {
     files: OUTSIDE_DEVICE.map((folder) => `${folder}/**/*.web.js`),
     rules: { 'no-restricted-globals': ['error', 'fetch'] },
+  },
+  {
+    // Nothing imports a test file, and walking the graph from each is the slowest part of linting.
+    ignores: ['**/*.{test,spec}.js'],
+    rules: { 'import/no-cycle': ['error', { ignoreExternal: true }] },
   },
   {
     // Node runs these layers as they are, and it needs the file extension.

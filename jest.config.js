@@ -1,3 +1,4 @@
+import preset from 'jest-expo/jest-preset.js';
 import { availableParallelism } from 'node:os';
 
 process.env.TZ = 'Asia/Tokyo';
@@ -12,6 +13,8 @@ const phoneProject = (platform) => ({
     '^react-native-gesture-handler/ReanimatedSwipeable$':
       'react-native-gesture-handler/src/components/ReanimatedSwipeable',
   },
+  // The router ships compiled, and compiling it again would be a fifth of a cold run.
+  transformIgnorePatterns: [...preset.transformIgnorePatterns, '/expo-router/build/'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/support/phoneSetup.js'],
 });

@@ -1,6 +1,9 @@
 import { format } from 'node:util';
 import { stopTestApps } from './testApp.js';
 
+// Babel would write this into the router, which Jest loads as it is.
+Object.assign(process.env, { EXPO_OS: process.env.EXPO_OS });
+
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );

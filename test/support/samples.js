@@ -7,6 +7,6 @@ const SAMPLES_DIR = process.env.SAMPLES_DIR;
 // Jest runs the body of a skipped block too, so read samples inside its tests.
 export const describeWithSamples = SAMPLES_DIR ? describe : describe.skip;
 
-export const samplePath = (...parts) => path.join(SAMPLES_DIR, ...parts);
+const samplePath = (...parts) => path.join(SAMPLES_DIR, ...parts);
 
 export const readSample = (...parts) => readFileSync(samplePath(...parts));
