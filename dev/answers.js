@@ -6,7 +6,7 @@ export const POSSIBLE_ANSWERS = {
   notifications: ['granted', 'denied'],
   camera: ['granted', 'denied'],
   cameraRoll: ['granted', 'denied'],
-  feed: ['list', 'timeout', '500'],
+  feed: ['list', 'timeout', '500', 'offline'],
 };
 
 const defaults = () =>

@@ -17,7 +17,11 @@ export const FEED_ANSWERS = {
   offline: () => Promise.reject(new TypeError('Network request failed')),
 };
 
+// A browser's offline switch counts as airplane mode. A computer that never had a network does not.
+const startedOnline = globalThis.navigator?.onLine;
+const wentOffline = () => startedOnline && !globalThis.navigator.onLine;
+
 export const createStandInFeed = (answer) =>
   createHolidayFeed(STAND_IN_ADDRESS, (url, options) =>
-    FEED_ANSWERS[globalThis.navigator?.onLine === false ? 'offline' : answer()](url, options),
+    FEED_ANSWERS[wentOffline() ? 'offline' : answer()](url, options),
   );

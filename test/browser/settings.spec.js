@@ -74,12 +74,14 @@ test('Acceptance check 10: a refresh in airplane mode keeps the holidays and the
 
   await page.clock.setSystemTime(new Date('2027-01-09T10:00:00+09:00'));
   await context.setOffline(true);
+  await user.setAnswers({ feed: 'offline' });
   await refresh.click();
   await expect(refresh).toHaveAttribute('aria-busy', 'false');
   await expect(refresh).toContainText('Last updated: Jan 7, 2027');
   await expect(user.toast).toBeEmpty();
   await expect(page.getByRole('alert')).toHaveCount(0);
   await context.setOffline(false);
+  await user.setAnswers({ feed: 'list' });
   await user.button('Back').click();
   await expect(user.day('2027-01-11')).toContainText('Coming of Age Day');
 
