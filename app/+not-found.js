@@ -1,1 +1,1 @@
-export { NotFound as default } from '../src/components/common/NotFound.js';
+export { NotFound as default } from '../src/components/common/screens/NotFound.js';

@@ -1,11 +1,11 @@
 import { Stack } from 'expo-router';
 import { useReducedMotion } from 'react-native-reanimated';
-import { DialogHost } from '../src/components/common/DialogHost.js';
-import { ToastHost } from '../src/components/common/ToastHost.js';
+import { DialogHost } from '../src/components/common/overlays/DialogHost.js';
+import { ToastHost } from '../src/components/common/overlays/ToastHost.js';
 import { CrashBoundary } from '../src/components/shell/CrashBoundary.js';
 import { RouteFrame } from '../src/components/shell/RouteFrame';
-import { useLook } from '../src/hooks/useLook.js';
-import { useReminderTaps } from '../src/hooks/useReminderTaps.js';
+import { useTheme } from '../src/hooks/useTheme.js';
+import { useReminderTaps } from '../src/components/reminders/useReminderTaps.js';
 
 // Puts Month beneath any route that is opened directly.
 export const unstable_settings = { anchor: 'index' };
@@ -13,7 +13,7 @@ export const unstable_settings = { anchor: 'index' };
 const framed = ({ children }) => <RouteFrame>{children}</RouteFrame>;
 
 export default function ScreenStack() {
-  const theme = useLook();
+  const theme = useTheme();
   const animation = useReducedMotion() ? 'none' : 'slide_from_right';
   useReminderTaps();
 

@@ -1,6 +1,6 @@
 import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { useEffect } from 'react';
-import { NotFound } from '../src/components/common/NotFound.js';
+import { NotFound } from '../src/components/common/screens/NotFound.js';
 import { MonthScreen } from '../src/components/month/MonthScreen.js';
 import { isDate } from '../src/utils/dates.js';
 

@@ -1,5 +1,5 @@
 import { BirthdayForm } from '../../src/components/birthday/BirthdayForm.js';
-import { NotFound } from '../../src/components/common/NotFound.js';
+import { NotFound } from '../../src/components/common/screens/NotFound.js';
 import { useRouteRecord } from '../../src/hooks/useRouteRecord.js';
 
 export default function BirthdayFormRoute() {

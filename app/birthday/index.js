@@ -3,10 +3,10 @@ import { useMemo } from 'react';
 import { nextBirthdays } from '../../src/calendar/birthdays.js';
 import { BirthdayRow } from '../../src/components/birthday/BirthdayRow.js';
 import { BirthdaySummary } from '../../src/components/birthday/BirthdaySummary.js';
-import { CardSlice } from '../../src/components/common/CardSlice.js';
-import { EmptyState } from '../../src/components/common/EmptyState.js';
-import { Screen } from '../../src/components/common/Screen.js';
-import { ScreenList } from '../../src/components/common/ScreenList.js';
+import { CardSlice } from '../../src/components/common/display/CardSlice.js';
+import { EmptyState } from '../../src/components/common/display/EmptyState.js';
+import { Screen } from '../../src/components/common/screens/Screen.js';
+import { ScreenList } from '../../src/components/common/screens/ScreenList.js';
 import { useData, useToday } from '../../src/hooks/useApp.js';
 import { useT } from '../../src/hooks/useT.js';
 

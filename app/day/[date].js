@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { NotFound } from '../../src/components/common/NotFound.js';
+import { NotFound } from '../../src/components/common/screens/NotFound.js';
 import { DayScreen } from '../../src/components/day/DayScreen.js';
 import { isDate } from '../../src/utils/dates.js';
 

@@ -1,4 +1,4 @@
-import { NotFound } from '../../src/components/common/NotFound.js';
+import { NotFound } from '../../src/components/common/screens/NotFound.js';
 import { EventTypeForm } from '../../src/components/event/EventTypeForm.js';
 import { useRouteRecord } from '../../src/hooks/useRouteRecord.js';
 

@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { NotFound } from '../../src/components/common/NotFound.js';
+import { NotFound } from '../../src/components/common/screens/NotFound.js';
 import { EventForm } from '../../src/components/event/EventForm.js';
 import { useToday } from '../../src/hooks/useApp.js';
 import { useRouteRecord } from '../../src/hooks/useRouteRecord.js';

@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { NotFound } from '../../src/components/common/NotFound.js';
+import { NotFound } from '../../src/components/common/screens/NotFound.js';
 import { GrantForm } from '../../src/components/leave/GrantForm.js';
-import { useLeaveGrants } from '../../src/hooks/useLeaveGrants.js';
+import { useLeaveGrants } from '../../src/components/leave/useLeaveGrants.js';
 
 export default function GrantFormRoute() {
   const { id } = useLocalSearchParams();

@@ -1,9 +1,9 @@
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
-import { Row } from '../../src/components/common/Row.js';
-import { RowGroup } from '../../src/components/common/RowGroup.js';
-import { Screen } from '../../src/components/common/Screen.js';
-import { Segmented } from '../../src/components/common/Segmented.js';
+import { Row } from '../../src/components/common/rows/Row.js';
+import { RowGroup } from '../../src/components/common/rows/RowGroup.js';
+import { Screen } from '../../src/components/common/screens/Screen.js';
+import { Segmented } from '../../src/components/common/controls/Segmented.js';
 import { BalanceView } from '../../src/components/leave/BalanceView.js';
 import { FiscalYearView } from '../../src/components/leave/FiscalYearView.js';
 import { useSetting } from '../../src/hooks/useApp.js';

@@ -1,6 +1,6 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import { MEMO_INDEXES } from '../../src/calendar/memos.js';
-import { NotFound } from '../../src/components/common/NotFound.js';
+import { NotFound } from '../../src/components/common/screens/NotFound.js';
 import { MemoScreen } from '../../src/components/memo/MemoScreen.js';
 
 export default function MemoRoute() {

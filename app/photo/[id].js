@@ -1,9 +1,9 @@
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { DialogHost } from '../../src/components/common/DialogHost.js';
-import { NotFound } from '../../src/components/common/NotFound.js';
+import { DialogHost } from '../../src/components/common/overlays/DialogHost.js';
+import { NotFound } from '../../src/components/common/screens/NotFound.js';
 import { PhotoViewer } from '../../src/components/photo/PhotoViewer.js';
-import { LookContext } from '../../src/hooks/useLook.js';
+import { ThemeContext } from '../../src/hooks/useTheme.js';
 import { useRouteRecord } from '../../src/hooks/useRouteRecord.js';
 import { THEMES } from '../../src/theme/themes.js';
 
@@ -12,13 +12,13 @@ export default function PhotoRoute() {
   const { record } = useRouteRecord('photos');
   if (!record) return <NotFound />;
   return (
-    <LookContext value={THEMES.dark}>
+    <ThemeContext value={THEMES.dark}>
       {/* From iOS 26, a swipe to the previous photo would otherwise go back. */}
       <Stack.Screen options={{ fullScreenGestureEnabled: false }} />
       <StatusBar style="light" />
       <DialogHost>
         <PhotoViewer key={record.id} opened={record} />
       </DialogHost>
-    </LookContext>
+    </ThemeContext>
   );
 }

@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { NotFound } from '../../src/components/common/NotFound.js';
+import { NotFound } from '../../src/components/common/screens/NotFound.js';
 import { RuleForm } from '../../src/components/rule/RuleForm.js';
 import { useRouteRecord } from '../../src/hooks/useRouteRecord.js';
 

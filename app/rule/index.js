@@ -1,6 +1,6 @@
 import { useRouter } from 'expo-router';
-import { EmptyState } from '../../src/components/common/EmptyState.js';
-import { Screen } from '../../src/components/common/Screen.js';
+import { EmptyState } from '../../src/components/common/display/EmptyState.js';
+import { Screen } from '../../src/components/common/screens/Screen.js';
 import { RuleList } from '../../src/components/rule/RuleList.js';
 import { useData } from '../../src/hooks/useApp.js';
 import { useT } from '../../src/hooks/useT.js';

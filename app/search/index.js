@@ -1,4 +1,4 @@
-import { Screen } from '../../src/components/common/Screen.js';
+import { Screen } from '../../src/components/common/screens/Screen.js';
 import { Search } from '../../src/components/search/Search.js';
 import { useT } from '../../src/hooks/useT.js';
 

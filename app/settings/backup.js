@@ -4,7 +4,7 @@ import { CreateBackupSection } from '../../src/components/backup/CreateBackupSec
 import { LastBackupCard } from '../../src/components/backup/LastBackupCard.js';
 import { RestoredNotice } from '../../src/components/backup/RestoredNotice.js';
 import { RestorePreview } from '../../src/components/backup/RestorePreview.js';
-import { Screen } from '../../src/components/common/Screen.js';
+import { Screen } from '../../src/components/common/screens/Screen.js';
 import { useJob } from '../../src/hooks/useJob.js';
 import { useT } from '../../src/hooks/useT.js';
 

@@ -1,6 +1,6 @@
 import { CalendarExport } from '../../src/components/backup/CalendarExport.js';
 import { LeaveExport } from '../../src/components/backup/LeaveExport.js';
-import { Screen } from '../../src/components/common/Screen.js';
+import { Screen } from '../../src/components/common/screens/Screen.js';
 import { useT } from '../../src/hooks/useT.js';
 
 export default function ExportRoute() {

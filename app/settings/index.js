@@ -1,12 +1,12 @@
-import { RowGroup } from '../../src/components/common/RowGroup.js';
-import { Screen } from '../../src/components/common/Screen.js';
-import { Section } from '../../src/components/common/Section.js';
+import { RowGroup } from '../../src/components/common/rows/RowGroup.js';
+import { Screen } from '../../src/components/common/screens/Screen.js';
+import { Section } from '../../src/components/common/rows/Section.js';
 import { HolidayDataRow } from '../../src/components/holidays/HolidayDataRow.js';
 import { PermissionBanner } from '../../src/components/reminders/PermissionBanner.js';
 import { DataSection } from '../../src/components/settings/DataSection.js';
 import { DisplaySection } from '../../src/components/settings/DisplaySection.js';
 import { ErrorReportingRow } from '../../src/components/settings/ErrorReportingRow.js';
-import { LinkRow } from '../../src/components/settings/LinkRow.js';
+import { LinkRow } from '../../src/components/common/rows/LinkRow.js';
 import { RemindersRow } from '../../src/components/settings/RemindersRow.js';
 import { useT } from '../../src/hooks/useT.js';
 

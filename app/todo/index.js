@@ -1,5 +1,5 @@
-import { NotFound } from '../../src/components/common/NotFound.js';
-import { Screen } from '../../src/components/common/Screen.js';
+import { NotFound } from '../../src/components/common/screens/NotFound.js';
+import { Screen } from '../../src/components/common/screens/Screen.js';
 import { QuickEntry } from '../../src/components/todo/QuickEntry.js';
 import { TodoList } from '../../src/components/todo/TodoList.js';
 import { useRouteRecord } from '../../src/hooks/useRouteRecord.js';

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import { createStore, useStore } from 'zustand';
-import { IconButton } from '../../src/components/common/IconButton.js';
-import { Row } from '../../src/components/common/Row.js';
-import { RowGroup } from '../../src/components/common/RowGroup.js';
+import { IconButton } from '../../src/components/common/controls/IconButton.js';
+import { Row } from '../../src/components/common/rows/Row.js';
+import { RowGroup } from '../../src/components/common/rows/RowGroup.js';
 import { useApp } from '../../src/hooks/useApp.js';
-import { useLook } from '../../src/hooks/useLook.js';
+import { useTheme } from '../../src/hooks/useTheme.js';
 import { COLUMN, GAP } from '../../src/theme/tokens.js';
 
 // A real phone shows its notifications itself.
@@ -12,7 +12,7 @@ const NOTHING_RECORDED = createStore(() => ({ delivered: [] }));
 
 // Shows the newest one above the screens, which move down for it, so it covers no control.
 export function DeliveredReminders() {
-  const theme = useLook();
+  const theme = useTheme();
   const { scheduler } = useApp().device;
   const delivered = useStore(scheduler.phone ?? NOTHING_RECORDED, (phone) => phone.delivered);
   const newest = delivered.at(-1);

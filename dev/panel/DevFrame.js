@@ -1,16 +1,16 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
-import { AppText } from '../../src/components/common/AppText.js';
-import { Touchable } from '../../src/components/common/Touchable.js';
-import { useLook } from '../../src/hooks/useLook.js';
+import { AppText } from '../../src/components/common/display/AppText.js';
+import { Touchable } from '../../src/components/common/controls/Touchable.js';
+import { useTheme } from '../../src/hooks/useTheme.js';
 import { DeliveredReminders } from './DeliveredReminders.js';
 import { DevPanel } from './DevPanel.js';
 import { openPanel, panelState } from './panelState.js';
 
 // The strip has a place of its own below the screens, so it covers no control.
 export function DevFrame({ children }) {
-  const theme = useLook();
+  const theme = useTheme();
   const insets = useSafeAreaInsets();
   const { open } = useStore(panelState);
   return (

@@ -1,9 +1,9 @@
-import { Rows } from '../../src/components/common/Rows.js';
-import { Section } from '../../src/components/common/Section.js';
+import { Rows } from '../../src/components/common/rows/RowGroup.js';
+import { Section } from '../../src/components/common/rows/Section.js';
 import { PendingRow } from '../../src/components/reminders/PendingRow.js';
 import { PermissionBanner } from '../../src/components/reminders/PermissionBanner.js';
-import { useNotificationPermission } from '../../src/hooks/useNotificationPermission.js';
-import { usePendingReminders } from '../../src/hooks/usePendingReminders.js';
+import { useNotificationPermission } from '../../src/hooks/useApp.js';
+import { usePendingReminders } from '../../src/components/reminders/usePendingReminders.js';
 
 export function PendingReminders() {
   const pending = usePendingReminders() ?? [];

@@ -1,14 +1,12 @@
 // Rows in IndexedDB. A change puts only its own rows, into `recent`, where a deleted one stays as
 // a row without JSON. Reading thousands of values is slow, so now and then they are packed into one.
 import { openDB } from 'idb';
-import { groupInto } from '../utils/collections.js';
+import { groupInto, rowId } from '../utils/collections.js';
 
 const PACK = 'all';
 // Each batch leaves the keys that it touched in `log`, from which other tabs catch up.
 const LOG_LENGTH = 1000;
 const STORES = ['packed', 'recent', 'log'];
-
-const idOf = ({ kind, key }) => `${kind}/${key}`;
 
 // A browser hands over a few long strings far faster than many objects. JSON holds no line break.
 const pack = (rows) =>
@@ -71,7 +69,7 @@ export const writeRows = (database, rows, lastSeen) =>
     const requests = [
       log.add({ keys: rows.map(({ kind, key }) => ({ kind, key })) }),
       log.delete(IDBKeyRange.upperBound(lastSeen - LOG_LENGTH)),
-      ...rows.map((row) => recent.put(row, idOf(row))),
+      ...rows.map((row) => recent.put(row, rowId(row))),
     ];
     // Lets the write finish even when the tab is closing.
     transaction.commit();
@@ -94,12 +92,12 @@ export const readRowsSince = (database, lastSeen, isOwn) =>
 
     let packedById;
     async function rowAt(place) {
-      const row = await recent.get(idOf(place));
+      const row = await recent.get(rowId(place));
       if (row) return row;
       packedById ??= packed
         .get(PACK)
-        .then((kinds) => new Map(unpack(kinds).map((each) => [idOf(each), each])));
-      return (await packedById).get(idOf(place)) ?? { ...place, json: null };
+        .then((kinds) => new Map(unpack(kinds).map((each) => [rowId(each), each])));
+      return (await packedById).get(rowId(place)) ?? { ...place, json: null };
     }
     const places = entries.flatMap((entry) => (isOwn(entry.number) ? [] : entry.keys));
     return { rows: await Promise.all(places.map(rowAt)), lastNumber };

@@ -8,18 +8,18 @@ export const readSurroundings = (device) => ({
   deviceLanguage: device.language(),
 });
 
-// Looks on every full minute rather than at midnight, as the clock or the zone may be changed.
+// Checks on every full minute rather than at midnight, as the clock or the zone may be changed.
 export function followSurroundings({ store, device }) {
   let timer;
-  function look() {
+  function check() {
     const seen = readSurroundings(device);
     const known = store.getState();
     if (Object.keys(seen).some((name) => seen[name] !== known[name])) store.setState(seen);
     clearTimeout(timer);
-    timer = setTimeout(look, MINUTE_MS - (Date.now() % MINUTE_MS));
+    timer = setTimeout(check, MINUTE_MS - (Date.now() % MINUTE_MS));
   }
-  look();
-  const stopListening = device.lifecycle.onForeground(look);
+  check();
+  const stopListening = device.lifecycle.onForeground(check);
   return () => {
     stopListening();
     clearTimeout(timer);

@@ -1,5 +1,5 @@
 import { groupInto } from '../utils/collections.js';
-import { KINDS, SETTINGS } from './schemas/index.js';
+import { TABLES, SETTINGS } from './schemas/index.js';
 import { createTable } from './table.js';
 
 function settingsFrom(preferences) {
@@ -12,7 +12,7 @@ function settingsFrom(preferences) {
 // All that the user has stored: a table for each kind, and `settings` as plain values.
 export const EMPTY_DATA = {
   ...Object.fromEntries(
-    Object.entries(KINDS).map(([kind, { groupOf }]) => [kind, createTable(groupOf)]),
+    Object.entries(TABLES).map(([kind, { groupOf }]) => [kind, createTable(groupOf)]),
   ),
   settings: settingsFrom([]),
 };

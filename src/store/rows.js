@@ -4,8 +4,6 @@ import { FORMAT, isValidRecord, keyOf } from './schemas/index.js';
 
 const STAMP = 'stamp';
 
-export const rowId = ({ kind, key }) => `${kind}/${key}`;
-
 export const toRow = ({ kind, key, record }) => ({
   kind,
   key,

@@ -1,7 +1,8 @@
 import { createStore as createZustandStore } from 'zustand/vanilla';
+import { rowId } from '../utils/collections.js';
 import { drop, put } from './changes.js';
 import { EMPTY_DATA, withChanges } from './data.js';
-import { readRows, rowId } from './rows.js';
+import { readRows } from './rows.js';
 import { isValidRecord } from './schemas/index.js';
 import { createWriteQueue } from './writeQueue.js';
 

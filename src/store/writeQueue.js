@@ -1,5 +1,6 @@
+import { rowId } from '../utils/collections.js';
 import { oneAtATime } from '../utils/oneAtATime.js';
-import { rowId, stampRow, toRow } from './rows.js';
+import { stampRow, toRow } from './rows.js';
 
 const RETRY_MS = 5000;
 

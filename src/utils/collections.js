@@ -30,3 +30,8 @@ export const toggled = (values, value) =>
   values.includes(value)
     ? values.filter((each) => each !== value)
     : sortedBy([...values, value], (each) => each);
+
+export const sumOf = (items, field) => items.reduce((sum, item) => sum + item[field], 0);
+
+// Tells a stored row, or a change to one, from those of every other table.
+export const rowId = ({ kind, key }) => `${kind}/${key}`;

@@ -1,4 +1,4 @@
-import { rowId } from '../../src/store/rows.js';
+import { rowId } from '../../src/utils/collections.js';
 import { oneAtATime } from '../../src/utils/oneAtATime.js';
 
 // Keeps rows in a plain object. Set `failsToRead` or `failsToWrite` to make it refuse.

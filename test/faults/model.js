@@ -1,6 +1,6 @@
 import { EMPTY_DATA, withChanges } from '../../src/store/data.js';
 import { readRows } from '../../src/store/rows.js';
-import { KINDS } from '../../src/store/schemas/index.js';
+import { TABLES } from '../../src/store/schemas/index.js';
 
 // What the app notes down by itself, and so is no part of a user's action.
 const BOOKKEEPING =
@@ -11,7 +11,7 @@ const isPhoto = (line) => line.startsWith('photos ');
 const lineOf = ({ kind, json }) => `${kind} ${json}`;
 
 const linesOf = (data) =>
-  Object.keys(KINDS)
+  Object.keys(TABLES)
     .flatMap((kind) =>
       data[kind].all().map((record) => lineOf({ kind, json: JSON.stringify(record) })),
     )
@@ -76,7 +76,7 @@ export function createModel() {
     },
 
     expectAllStored(rows) {
-      const stored = rows.filter(({ kind }) => kind in KINDS).map(lineOf);
+      const stored = rows.filter(({ kind }) => kind in TABLES).map(lineOf);
       expect(stored.sort()).toEqual(linesOf(moments.at(-1)));
     },
 

@@ -2,7 +2,7 @@ import { createHash, randomUUID } from 'node:crypto';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { createBackup } from '../../src/services/backup/backup.js';
 import { chooseBackup, restoreBackup } from '../../src/services/backup/restore.js';
-import { keyOf, KINDS } from '../../src/store/schemas/index.js';
+import { keyOf, TABLES } from '../../src/store/schemas/index.js';
 import { sortedBy } from '../../src/utils/collections.js';
 import { addDays } from '../../src/utils/dates.js';
 import { aPhoto, aRule, aTodo, changesOf } from './records.js';
@@ -59,7 +59,7 @@ export const failed = (step) => ({ error: { key: `backup.failures.${step}` } });
 
 export const tablesOf = (data) =>
   Object.fromEntries(
-    Object.keys(KINDS).map((kind) => [
+    Object.keys(TABLES).map((kind) => [
       kind,
       sortedBy(data[kind].all(), (each) => keyOf(kind, each)),
     ]),

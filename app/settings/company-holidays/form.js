@@ -1,4 +1,4 @@
-import { NotFound } from '../../../src/components/common/NotFound.js';
+import { NotFound } from '../../../src/components/common/screens/NotFound.js';
 import { CompanyHolidayForm } from '../../../src/components/holidays/CompanyHolidayForm.js';
 import { useRouteRecord } from '../../../src/hooks/useRouteRecord.js';
 

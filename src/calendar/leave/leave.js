@@ -1,7 +1,6 @@
-import { sortedBy } from '../../utils/collections.js';
+import { sortedBy, sumOf } from '../../utils/collections.js';
 import { weekdayOf } from '../../utils/dates.js';
 import { stepAt } from '../../utils/steps.js';
-import { sumOf } from '../../utils/sumOf.js';
 import { fiscalMonths } from './fiscalYear.js';
 import { isHolidayOn } from '../holidays/holidays.js';
 

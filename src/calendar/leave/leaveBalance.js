@@ -1,6 +1,5 @@
-import { sortedBy } from '../../utils/collections.js';
+import { sortedBy, sumOf } from '../../utils/collections.js';
 import { addDays } from '../../utils/dates.js';
-import { sumOf } from '../../utils/sumOf.js';
 import { tally } from './leave.js';
 import { lapseDateOf, monthsAfter } from './leaveGrants.js';
 

@@ -10,6 +10,7 @@ import {
 } from '../../utils/dates.js';
 import { stepAt } from '../../utils/steps.js';
 import { dayTestFor, isDateList } from './patterns.js';
+import { isInBreak } from './yearEnd.js';
 
 export const scheduleOf = (patterns, { onHolidays = 'keep', ...rest } = {}) => ({
   periods: [{ from: null, patterns, onHolidays }],
@@ -18,14 +19,6 @@ export const scheduleOf = (patterns, { onHolidays = 'keep', ...rest } = {}) => (
   exceptions: [],
   ...rest,
 });
-
-// A break is a pair of MM-DD, both included. It may span New Year.
-export function isInBreak(yearEndBreak, date) {
-  if (!yearEndBreak) return false;
-  const { from, to } = yearEndBreak;
-  const monthDay = date.slice(5);
-  return from <= to ? monthDay >= from && monthDay <= to : monthDay >= from || monthDay <= to;
-}
 
 export const periodOn = (schedule, date) => stepAt(schedule.periods, date);
 

@@ -1,4 +1,10 @@
-import { isInBreak } from './recurrence.js';
+// A break is a pair of MM-DD, both included. It may span New Year.
+export function isInBreak(yearEndBreak, date) {
+  if (!yearEndBreak) return false;
+  const { from, to } = yearEndBreak;
+  const monthDay = date.slice(5);
+  return from <= to ? monthDay >= from && monthDay <= to : monthDay >= from || monthDay <= to;
+}
 
 const USUALLY_CLOSED = { from: '12-29', to: '01-03' };
 

@@ -2,7 +2,7 @@ import Constants from 'expo-constants';
 import { Image, StyleSheet, View } from 'react-native';
 import { useT } from '../../hooks/useT.js';
 import { GAP } from '../../theme/tokens.js';
-import { AppText } from '../common/AppText.js';
+import { AppText } from '../common/display/AppText.js';
 
 const BADGE = require('../../../assets/badge.png');
 

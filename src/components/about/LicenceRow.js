@@ -1,8 +1,8 @@
 import { useT } from '../../hooks/useT.js';
-import { AppText } from '../common/AppText.js';
-import { Button } from '../common/Button.js';
-import { Sheet } from '../common/Sheet.js';
-import { SheetRow } from '../common/SheetRow.js';
+import { AppText } from '../common/display/AppText.js';
+import { Button } from '../common/controls/Button.js';
+import { Sheet } from '../common/overlays/Sheet.js';
+import { SheetRow } from '../common/rows/SheetRow.js';
 
 export function LicenceRow({ name, licence, paragraphs }) {
   const t = useT();
@@ -17,7 +17,7 @@ export function LicenceRow({ name, licence, paragraphs }) {
               {paragraph}
             </AppText>
           ))}
-          <Button kind="outline" label={t('common.done')} onPress={close} />
+          <Button variant="outline" label={t('common.done')} onPress={close} />
         </Sheet>
       )}
     />

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { useT } from '../../hooks/useT.js';
 import { GAP } from '../../theme/tokens.js';
-import { AppText } from '../common/AppText.js';
-import { Row } from '../common/Row.js';
-import { RowGroup } from '../common/RowGroup.js';
+import { AppText } from '../common/display/AppText.js';
+import { Row } from '../common/rows/Row.js';
+import { RowGroup } from '../common/rows/RowGroup.js';
 
 const TOPIC_ICONS = { device: 'phone-portrait', holidays: 'sunny', reports: 'bug' };
 

@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { useApp } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
 import { chooseBackup } from '../../services/backup/restore.js';
-import { AppText } from '../common/AppText.js';
-import { Button } from '../common/Button.js';
-import { Card } from '../common/Card.js';
-import { Section } from '../common/Section.js';
-import { JobProgress } from './JobProgress.js';
+import { AppText } from '../common/display/AppText.js';
+import { Button } from '../common/controls/Button.js';
+import { Card } from '../common/display/Card.js';
+import { Section } from '../common/rows/Section.js';
+import { JobProgress } from '../common/display/JobProgress.js';
 
 // `job` comes from useJob.
 export function ChooseBackupSection({ job: { running, run }, onChosen }) {
@@ -29,7 +29,7 @@ export function ChooseBackupSection({ job: { running, run }, onChosen }) {
           <JobProgress label={t('backup.choose.working')} running={running} />
         ) : (
           <Button
-            kind="outline"
+            variant="outline"
             icon="folder-open-outline"
             label={t('backup.choose.action')}
             disabled={running !== null}

@@ -3,11 +3,11 @@ import { StyleSheet } from 'react-native';
 import { useAnnounce } from '../../hooks/useFeedback.js';
 import { useT } from '../../hooks/useT.js';
 import { GAP } from '../../theme/tokens.js';
-import { AppText } from '../common/AppText.js';
-import { Button } from '../common/Button.js';
-import { Card } from '../common/Card.js';
-import { Row } from '../common/Row.js';
-import { Section } from '../common/Section.js';
+import { AppText } from '../common/display/AppText.js';
+import { Button } from '../common/controls/Button.js';
+import { Card } from '../common/display/Card.js';
+import { Row } from '../common/rows/Row.js';
+import { Section } from '../common/rows/Section.js';
 
 // `heading` is a Row's props. An `emptyMessage` takes the place of the choices and the button.
 export function ExportCard({ heading, hint, emptyMessage, actionLabel, onExport, children }) {

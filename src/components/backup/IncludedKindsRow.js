@@ -1,11 +1,11 @@
 import { View } from 'react-native';
 import { useT } from '../../hooks/useT.js';
-import { Button } from '../common/Button.js';
+import { Button } from '../common/controls/Button.js';
 import { KIND_LOOKS } from '../common/kindLooks.js';
-import { Rows } from '../common/Rows.js';
-import { Sheet } from '../common/Sheet.js';
-import { SheetRow } from '../common/SheetRow.js';
-import { SwitchRow } from '../common/SwitchRow.js';
+import { Rows } from '../common/rows/RowGroup.js';
+import { Sheet } from '../common/overlays/Sheet.js';
+import { SheetRow } from '../common/rows/SheetRow.js';
+import { SwitchRow } from '../common/rows/SwitchRow.js';
 
 export function IncludedKindsRow({ kinds, included, onToggle }) {
   const t = useT();

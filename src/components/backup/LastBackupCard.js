@@ -2,8 +2,8 @@ import { useSetting, useToday } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
 import { formatInstant, relativeDay } from '../../i18n/formatDate.js';
 import { localDate } from '../../utils/dates.js';
-import { AppText } from '../common/AppText.js';
-import { SummaryCard } from '../common/SummaryCard.js';
+import { AppText } from '../common/display/AppText.js';
+import { SummaryCard } from '../common/display/SummaryCard.js';
 
 export function LastBackupCard() {
   const t = useT();

@@ -5,8 +5,8 @@ import { joinDetails } from '../../calendar/itemText.js';
 import { useApp, useData, useToday } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
 import { exportLeave, leaveByFiscalYear } from '../../services/exporting.js';
-import { sumOf } from '../../utils/sumOf.js';
-import { ChoiceRow } from '../common/ChoiceRow.js';
+import { sumOf } from '../../utils/collections.js';
+import { ChoiceRow } from '../common/rows/ChoiceRow.js';
 import { ExportCard } from './ExportCard.js';
 
 export function LeaveExport() {

@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import { useData } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
 import { GAP } from '../../theme/tokens.js';
-import { AppText } from '../common/AppText.js';
-import { RowGroup } from '../common/RowGroup.js';
+import { AppText } from '../common/display/AppText.js';
+import { RowGroup } from '../common/rows/RowGroup.js';
 
 const COUNTED_KINDS = [
   'rules',

@@ -6,14 +6,14 @@ import { useT } from '../../hooks/useT.js';
 import { formatInstant } from '../../i18n/formatDate.js';
 import { restoreBackup } from '../../services/backup/restore.js';
 import { translatorOf } from '../../services/settings.js';
-import { Button } from '../common/Button.js';
-import { Card } from '../common/Card.js';
-import { Notice } from '../common/Notice.js';
-import { Row } from '../common/Row.js';
-import { RowGroup } from '../common/RowGroup.js';
-import { Screen } from '../common/Screen.js';
-import { Section } from '../common/Section.js';
-import { JobProgress } from './JobProgress.js';
+import { Button } from '../common/controls/Button.js';
+import { Card } from '../common/display/Card.js';
+import { Notice } from '../common/display/Notice.js';
+import { Row } from '../common/rows/Row.js';
+import { RowGroup } from '../common/rows/RowGroup.js';
+import { Screen } from '../common/screens/Screen.js';
+import { Section } from '../common/rows/Section.js';
+import { JobProgress } from '../common/display/JobProgress.js';
 import { RecordComparison } from './RecordComparison.js';
 
 // `backup` comes from chooseBackup.
@@ -39,7 +39,7 @@ export function RestorePreview({ backup, onRestored, onCancel }) {
     <Screen
       title={t('backup.preview.title')}
       mainAction={{
-        kind: 'danger',
+        variant: 'danger',
         label: t('backup.restore.action'),
         disabled: running !== null,
         onPress: restore,
@@ -69,7 +69,7 @@ export function RestorePreview({ backup, onRestored, onCancel }) {
           {missingPhotos.length > 0 && (
             <Notice message={t('backup.missingPhotos', { count: missingPhotos.length })} />
           )}
-          <Button kind="quiet" label={t('common.cancel')} onPress={onCancel} />
+          <Button variant="quiet" label={t('common.cancel')} onPress={onCancel} />
         </>
       )}
     </Screen>

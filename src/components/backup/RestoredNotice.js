@@ -1,6 +1,6 @@
 import { useT } from '../../hooks/useT.js';
 import { formatInstant } from '../../i18n/formatDate.js';
-import { Notice } from '../common/Notice.js';
+import { Notice } from '../common/display/Notice.js';
 import { PermissionBanner } from '../reminders/PermissionBanner.js';
 
 // A new phone has the reminders back, but has not yet been asked to allow them.

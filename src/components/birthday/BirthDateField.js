@@ -1,16 +1,16 @@
 import { StyleSheet, View } from 'react-native';
-import { useLook } from '../../hooks/useLook.js';
+import { useTheme } from '../../hooks/useTheme.js';
 import { useT } from '../../hooks/useT.js';
 import { GAP } from '../../theme/tokens.js';
-import { Input } from '../common/Input.js';
-import { Section } from '../common/Section.js';
+import { Input } from '../common/controls/Input.js';
+import { Section } from '../common/rows/Section.js';
 
 const ORDER = { en: ['month', 'day', 'year'], ja: ['year', 'month', 'day'] };
 
 // Typed, because a birth year lies too far back for a wheel and may not be known.
 export function BirthDateField({ value, error, onChange }) {
   const t = useT();
-  const theme = useLook();
+  const theme = useTheme();
   return (
     <Section hint={t('birthday.form.yearHint')} error={error}>
       <View role="group" aria-label={t('items.birthday')} style={styles.parts}>

@@ -2,8 +2,8 @@ import { useApp } from '../../hooks/useApp.js';
 import { useForm } from '../../hooks/useForm.js';
 import { useT } from '../../hooks/useT.js';
 import { birthdayDraft, deleteBirthday, saveBirthday } from '../../services/birthdays.js';
-import { FormScreen } from '../common/FormScreen.js';
-import { TextField } from '../common/TextField.js';
+import { FormScreen } from '../common/screens/FormScreen.js';
+import { TextField } from '../common/controls/TextField.js';
 import { BirthDateField } from './BirthDateField.js';
 
 export function BirthdayForm({ birthday }) {

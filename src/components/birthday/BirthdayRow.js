@@ -5,8 +5,8 @@ import { FIXED_LOOKS } from '../../calendar/itemLook.js';
 import { joinDetails } from '../../calendar/itemText.js';
 import { useT } from '../../hooks/useT.js';
 import { formatDate, relativeDay } from '../../i18n/formatDate.js';
-import { AppText } from '../common/AppText.js';
-import { Row } from '../common/Row.js';
+import { AppText } from '../common/display/AppText.js';
+import { Row } from '../common/rows/Row.js';
 
 const TODAY_LOOK = { icon: 'gift', colour: FIXED_LOOKS.birthday.colour };
 // With less, as under large text, the date goes below the name.

@@ -1,7 +1,7 @@
 import { useT } from '../../hooks/useT.js';
 import { formatDate } from '../../i18n/formatDate.js';
 import { monthNumberOf } from '../../utils/dates.js';
-import { SummaryCard } from '../common/SummaryCard.js';
+import { SummaryCard } from '../common/display/SummaryCard.js';
 
 export function BirthdaySummary({ upcoming, today }) {
   const t = useT();

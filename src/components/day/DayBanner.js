@@ -1,16 +1,16 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 import { holidayNames, joinDetails } from '../../calendar/itemText.js';
-import { useLook } from '../../hooks/useLook.js';
+import { useTheme } from '../../hooks/useTheme.js';
 import { useT } from '../../hooks/useT.js';
 import { formatDate } from '../../i18n/formatDate.js';
 import { GAP, RADIUS, TYPE } from '../../theme/tokens.js';
 import { dayOf, yearOf } from '../../utils/dates.js';
-import { AppText } from '../common/AppText.js';
+import { AppText } from '../common/display/AppText.js';
 
 export function DayBanner({ day, today }) {
   const t = useT();
-  const { colours } = useLook();
+  const { colours } = useTheme();
   const { date } = day;
   const holidays = joinDetails(holidayNames(day, t), t);
   const otherYear = yearOf(date) !== yearOf(today) && formatDate(date, 'monthWithYear', t);

@@ -1,9 +1,9 @@
 import { useRouter } from 'expo-router';
 import { itemKey } from '../../calendar/agenda.js';
 import { useT } from '../../hooks/useT.js';
-import { AddRow } from '../common/AddRow.js';
-import { RowGroup } from '../common/RowGroup.js';
-import { Section } from '../common/Section.js';
+import { AddRow } from '../common/rows/AddRow.js';
+import { RowGroup } from '../common/rows/RowGroup.js';
+import { Section } from '../common/rows/Section.js';
 import { PlanRow } from './PlanRow.js';
 
 const WITH_OWN_SECTION = ['leave', 'photo'];

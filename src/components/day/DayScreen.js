@@ -2,7 +2,7 @@ import { useDay } from '../../hooks/useAgenda.js';
 import { useToday } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
 import { formatDate } from '../../i18n/formatDate.js';
-import { Screen } from '../common/Screen.js';
+import { Screen } from '../common/screens/Screen.js';
 import { LeaveField } from '../leave/LeaveField.js';
 import { DayPhotos } from '../photo/DayPhotos.js';
 import { ExceptionRows } from '../schedule/ExceptionRows.js';

@@ -5,8 +5,8 @@ import { isDateList } from '../../calendar/schedule/patterns.js';
 import { periodOn } from '../../calendar/schedule/recurrence.js';
 import { describeSchedule } from '../../calendar/schedule/scheduleText.js';
 import { useT } from '../../hooks/useT.js';
-import { Row } from '../common/Row.js';
-import { SheetRow } from '../common/SheetRow.js';
+import { Row } from '../common/rows/Row.js';
+import { SheetRow } from '../common/rows/SheetRow.js';
 import { OccurrenceSheet } from '../schedule/OccurrenceSheet.js';
 
 const EDITORS = {

@@ -1,7 +1,7 @@
 import { useApp, useToday } from '../../hooks/useApp.js';
 import { useAnnounce } from '../../hooks/useFeedback.js';
 import { useForm } from '../../hooks/useForm.js';
-import { useSaveWithScope } from '../../hooks/useSaveWithScope.js';
+import { useSaveWithScope } from '../schedule/useSaveWithScope.js';
 import { useT } from '../../hooks/useT.js';
 import { formatDate } from '../../i18n/formatDate.js';
 import {
@@ -11,11 +11,11 @@ import {
   saveEvent,
   scheduleOfDraft,
 } from '../../services/events.js';
-import { DateRow } from '../common/DateRow.js';
-import { FormScreen } from '../common/FormScreen.js';
-import { RowGroup } from '../common/RowGroup.js';
-import { SwitchRow } from '../common/SwitchRow.js';
-import { TextField } from '../common/TextField.js';
+import { DateRow } from '../common/rows/DateRow.js';
+import { FormScreen } from '../common/screens/FormScreen.js';
+import { RowGroup } from '../common/rows/RowGroup.js';
+import { SwitchRow } from '../common/rows/SwitchRow.js';
+import { TextField } from '../common/controls/TextField.js';
 import { ScheduleEditor } from '../schedule/ScheduleEditor.js';
 import { EventTypeField } from './EventTypeField.js';
 

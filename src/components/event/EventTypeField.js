@@ -1,13 +1,13 @@
 import { useFocusEffect, useRouter } from 'expo-router';
 import { useCallback, useRef } from 'react';
 import { StyleSheet } from 'react-native';
-import { useEventTypes } from '../../hooks/useEventTypes.js';
+import { useEventTypes } from './useEventTypes.js';
 import { useT } from '../../hooks/useT.js';
 import { GAP } from '../../theme/tokens.js';
-import { Button } from '../common/Button.js';
-import { ChipGroup } from '../common/ChipGroup.js';
-import { Notice } from '../common/Notice.js';
-import { Section } from '../common/Section.js';
+import { Button } from '../common/controls/Button.js';
+import { ChipGroup } from '../common/controls/ChipGroup.js';
+import { Notice } from '../common/display/Notice.js';
+import { Section } from '../common/rows/Section.js';
 
 // Chooses a type. One that is made from here is chosen on the way back.
 export function EventTypeField({ value, error, onChange }) {
@@ -51,7 +51,7 @@ export function EventTypeField({ value, error, onChange }) {
             value={value}
             onChange={onChange}
           />
-          <Button kind="quiet" style={styles.add} {...add} />
+          <Button variant="quiet" style={styles.add} {...add} />
         </>
       )}
     </Section>

@@ -9,10 +9,10 @@ import {
   markOf,
   saveEventType,
 } from '../../services/eventTypes.js';
-import { ColourRow } from '../common/ColourRow.js';
-import { FormScreen } from '../common/FormScreen.js';
-import { RowGroup } from '../common/RowGroup.js';
-import { TextField } from '../common/TextField.js';
+import { ColourRow } from '../common/rows/ColourRow.js';
+import { FormScreen } from '../common/screens/FormScreen.js';
+import { RowGroup } from '../common/rows/RowGroup.js';
+import { TextField } from '../common/controls/TextField.js';
 import { ReminderField } from '../reminders/ReminderField.js';
 
 // Without a `type` it adds one.

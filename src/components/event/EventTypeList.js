@@ -1,13 +1,13 @@
 import { useRouter } from 'expo-router';
 import { eventTypeLook } from '../../calendar/itemLook.js';
 import { reminderText } from '../../calendar/itemText.js';
-import { useEventTypes } from '../../hooks/useEventTypes.js';
+import { useEventTypes } from './useEventTypes.js';
 import { useT } from '../../hooks/useT.js';
-import { EmptyState } from '../common/EmptyState.js';
-import { Row } from '../common/Row.js';
-import { RowGroup } from '../common/RowGroup.js';
-import { Screen } from '../common/Screen.js';
-import { Section } from '../common/Section.js';
+import { EmptyState } from '../common/display/EmptyState.js';
+import { Row } from '../common/rows/Row.js';
+import { RowGroup } from '../common/rows/RowGroup.js';
+import { Screen } from '../common/screens/Screen.js';
+import { Section } from '../common/rows/Section.js';
 
 export function EventTypeList() {
   const t = useT();

@@ -6,8 +6,8 @@ import { useT } from '../../hooks/useT.js';
 import { formatDate } from '../../i18n/formatDate.js';
 import { deleteCompanyHolidays } from '../../services/companyHolidays.js';
 import { yearOf } from '../../utils/dates.js';
-import { IconButton } from '../common/IconButton.js';
-import { Row } from '../common/Row.js';
+import { IconButton } from '../common/controls/IconButton.js';
+import { Row } from '../common/rows/Row.js';
 
 function spanText({ from, to }, t) {
   if (from === to) return formatDate(from, 'shortWithWeekday', t);

@@ -1,18 +1,18 @@
 import { useState } from 'react';
 import { companyBreakOn } from '../../calendar/holidays/companyBreaks.js';
 import { useApp } from '../../hooks/useApp.js';
-import { useCompanyHolidayYear } from '../../hooks/useCompanyHolidayYear.js';
+import { useCompanyHolidayYear } from './useCompanyHolidayYear.js';
 import { useAnnounce } from '../../hooks/useFeedback.js';
 import { useForm } from '../../hooks/useForm.js';
 import { useT } from '../../hooks/useT.js';
 import { deleteCompanyHolidays, saveCompanyHolidays } from '../../services/companyHolidays.js';
 import { addDays, daysApart, toDate, yearOf } from '../../utils/dates.js';
-import { DateRow } from '../common/DateRow.js';
-import { FormScreen } from '../common/FormScreen.js';
-import { RowGroup } from '../common/RowGroup.js';
-import { Section } from '../common/Section.js';
-import { Segmented } from '../common/Segmented.js';
-import { TextField } from '../common/TextField.js';
+import { DateRow } from '../common/rows/DateRow.js';
+import { FormScreen } from '../common/screens/FormScreen.js';
+import { RowGroup } from '../common/rows/RowGroup.js';
+import { Section } from '../common/rows/Section.js';
+import { Segmented } from '../common/controls/Segmented.js';
+import { TextField } from '../common/controls/TextField.js';
 
 function draftFor({ data, today }, holiday, shownYear) {
   if (!holiday) {

@@ -2,19 +2,19 @@ import { useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { useApp, useSetting } from '../../hooks/useApp.js';
 import { useAnnounce } from '../../hooks/useFeedback.js';
-import { useLook } from '../../hooks/useLook.js';
+import { useTheme } from '../../hooks/useTheme.js';
 import { useT } from '../../hooks/useT.js';
 import { formatInstant } from '../../i18n/formatDate.js';
 import { refreshHolidays } from '../../services/holidayRefresh.js';
-import { Icon } from '../common/Icon.js';
-import { Row } from '../common/Row.js';
+import { Icon } from '../common/display/Icon.js';
+import { Row } from '../common/rows/Row.js';
 
 const LOOK = { icon: 'sunny' };
 
 export function HolidayDataRow() {
   const t = useT();
   const app = useApp();
-  const theme = useLook();
+  const theme = useTheme();
   const announce = useAnnounce();
   const updatedAt = useSetting('holidaysUpdatedAt');
   const [checking, setChecking] = useState(false);

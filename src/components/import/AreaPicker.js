@@ -2,13 +2,13 @@ import { useMemo, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useT } from '../../hooks/useT.js';
 import { areaSearch } from '../../services/import/areaSearch.js';
-import { CardSlice } from '../common/CardSlice.js';
-import { EmptyState } from '../common/EmptyState.js';
-import { Row } from '../common/Row.js';
-import { Screen } from '../common/Screen.js';
-import { ScreenList } from '../common/ScreenList.js';
-import { SearchField } from '../common/SearchField.js';
-import { Section } from '../common/Section.js';
+import { CardSlice } from '../common/display/CardSlice.js';
+import { EmptyState } from '../common/display/EmptyState.js';
+import { Row } from '../common/rows/Row.js';
+import { Screen } from '../common/screens/Screen.js';
+import { ScreenList } from '../common/screens/ScreenList.js';
+import { SearchField } from '../common/controls/SearchField.js';
+import { Section } from '../common/rows/Section.js';
 import { areaName } from './importText.js';
 
 export function AreaPicker({ areas, header, onPick }) {

@@ -3,12 +3,12 @@ import { useToday } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
 import { LEFT_OUT } from '../../services/import/planImport.js';
 import { GAP } from '../../theme/tokens.js';
-import { AppText } from '../common/AppText.js';
-import { ChoiceSheet } from '../common/ChoiceSheet.js';
-import { Icon } from '../common/Icon.js';
+import { AppText } from '../common/display/AppText.js';
+import { ChoiceSheet } from '../common/overlays/ChoiceSheet.js';
+import { Icon } from '../common/display/Icon.js';
 import { KIND_LOOKS } from '../common/kindLooks.js';
-import { Row } from '../common/Row.js';
-import { SheetRow } from '../common/SheetRow.js';
+import { Row } from '../common/rows/Row.js';
+import { SheetRow } from '../common/rows/SheetRow.js';
 import { groupTitle, itemNotes, itemSummary } from './importText.js';
 
 const ROLE_LOOKS = {

@@ -4,9 +4,9 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useAnnounce } from '../../hooks/useFeedback.js';
 import { useT } from '../../hooks/useT.js';
 import { GAP } from '../../theme/tokens.js';
-import { Button } from '../common/Button.js';
-import { Headline } from '../common/Headline.js';
-import { Screen } from '../common/Screen.js';
+import { Button } from '../common/controls/Button.js';
+import { Headline } from '../common/display/Headline.js';
+import { Screen } from '../common/screens/Screen.js';
 import { resultText } from './importText.js';
 
 export function ImportDone({ items, undo, onUndone, onStartOver }) {
@@ -39,8 +39,8 @@ export function ImportDone({ items, undo, onUndone, onStartOver }) {
       <View role="alert" style={styles.result}>
         <Headline icon="checkmark" colour="green" title={title} message={resultText(items, t)} />
       </View>
-      <Button large kind="outline" label={t('importing.done.again')} onPress={onStartOver} />
-      <Button kind="quiet" icon="arrow-undo" label={t('common.undo')} onPress={takeBack} />
+      <Button large variant="outline" label={t('importing.done.again')} onPress={onStartOver} />
+      <Button variant="quiet" icon="arrow-undo" label={t('common.undo')} onPress={takeBack} />
     </Screen>
   );
 }

@@ -9,13 +9,13 @@ import {
   LEFT_OUT,
   planImport,
 } from '../../services/import/planImport.js';
-import { sumOf } from '../../utils/sumOf.js';
-import { DateRow } from '../common/DateRow.js';
-import { Notice } from '../common/Notice.js';
-import { RowGroup } from '../common/RowGroup.js';
-import { Screen } from '../common/Screen.js';
-import { Section } from '../common/Section.js';
-import { SummaryCard } from '../common/SummaryCard.js';
+import { sumOf } from '../../utils/collections.js';
+import { DateRow } from '../common/rows/DateRow.js';
+import { Notice } from '../common/display/Notice.js';
+import { RowGroup } from '../common/rows/RowGroup.js';
+import { Screen } from '../common/screens/Screen.js';
+import { Section } from '../common/rows/Section.js';
+import { SummaryCard } from '../common/display/SummaryCard.js';
 import { ReminderField } from '../reminders/ReminderField.js';
 import { YearEndBreakRow } from '../rule/YearEndBreakRow.js';
 import { GroupRow } from './GroupRow.js';

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { joinDetails } from '../../calendar/itemText.js';
 import { useT } from '../../hooks/useT.js';
-import { Button } from '../common/Button.js';
-import { Row } from '../common/Row.js';
-import { RowGroup } from '../common/RowGroup.js';
-import { Section } from '../common/Section.js';
+import { Button } from '../common/controls/Button.js';
+import { Row } from '../common/rows/Row.js';
+import { RowGroup } from '../common/rows/RowGroup.js';
+import { Section } from '../common/rows/Section.js';
 import { grouped, LIMITS_IN_WORDS, quoted } from './importText.js';
 
 const SHOWN_AT_FIRST = 10;
@@ -31,7 +31,7 @@ export function ProblemList({ problems }) {
         ))}
         {hidden > 0 && (
           <Button
-            kind="quiet"
+            variant="quiet"
             label={t('importing.problems.more', { number: grouped(hidden) })}
             onPress={() => setShown(shown + SHOWN_PER_PRESS)}
           />

@@ -3,13 +3,13 @@ import { useState } from 'react';
 import { useApp } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
 import { readChosenFile } from '../../services/import/sources.js';
-import { Button } from '../common/Button.js';
-import { Notice } from '../common/Notice.js';
-import { Row } from '../common/Row.js';
-import { RowGroup } from '../common/RowGroup.js';
-import { Screen } from '../common/Screen.js';
-import { Section } from '../common/Section.js';
-import { TextField } from '../common/TextField.js';
+import { Button } from '../common/controls/Button.js';
+import { Notice } from '../common/display/Notice.js';
+import { Row } from '../common/rows/Row.js';
+import { RowGroup } from '../common/rows/RowGroup.js';
+import { Screen } from '../common/screens/Screen.js';
+import { Section } from '../common/rows/Section.js';
+import { TextField } from '../common/controls/TextField.js';
 import { refusalProblem } from './importText.js';
 import { SOURCE_LOOKS } from './sourceLooks.js';
 
@@ -64,7 +64,7 @@ export function SourceChooser({ form, onRead }) {
       <Button
         large
         icon="folder-open-outline"
-        kind={isBlank ? 'main' : 'outline'}
+        variant={isBlank ? 'main' : 'outline'}
         label={isReading ? t('importing.reading') : t('importing.chooseFile')}
         disabled={isReading}
         onPress={chooseFile}

@@ -1,7 +1,7 @@
 import { useT } from '../../hooks/useT.js';
-import { IconButton } from '../common/IconButton.js';
-import { Row } from '../common/Row.js';
-import { RowGroup } from '../common/RowGroup.js';
+import { IconButton } from '../common/controls/IconButton.js';
+import { Row } from '../common/rows/Row.js';
+import { RowGroup } from '../common/rows/RowGroup.js';
 import { areaName } from './importText.js';
 import { SOURCE_LOOKS } from './sourceLooks.js';
 

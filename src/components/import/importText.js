@@ -7,7 +7,7 @@ import { shortened } from '../../services/import/names.js';
 import { LEFT_OUT } from '../../services/import/planImport.js';
 import { DATES_SHOWN } from '../../services/import/upcoming.js';
 import { problem } from '../../services/validation.js';
-import { sumOf } from '../../utils/sumOf.js';
+import { sumOf } from '../../utils/collections.js';
 
 const TITLES_SHOWN = 3;
 const QUOTED_LENGTH = 60;

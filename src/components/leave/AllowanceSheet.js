@@ -6,9 +6,9 @@ import { useAnnounce } from '../../hooks/useFeedback.js';
 import { useT } from '../../hooks/useT.js';
 import { removeAllowances, setAllowance } from '../../services/leave/leaveAllowance.js';
 import { stepsAfter } from '../../utils/steps.js';
-import { Button } from '../common/Button.js';
-import { Sheet } from '../common/Sheet.js';
-import { TextField } from '../common/TextField.js';
+import { Button } from '../common/controls/Button.js';
+import { Sheet } from '../common/overlays/Sheet.js';
+import { TextField } from '../common/controls/TextField.js';
 
 // Says which years a change would reach.
 function reachOfChange(allowances, year, t) {
@@ -54,7 +54,7 @@ export function AllowanceSheet({ year, days, onClose }) {
       <Button large label={t('common.save')} onPress={save} />
       {hasAllowance(allowances) && (
         <Button
-          kind="quietDanger"
+          variant="quietDanger"
           label={t('leave.allowance.remove')}
           onPress={() => finish(t('leave.allowance.removed'), removeAllowances(app))}
         />

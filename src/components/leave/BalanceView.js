@@ -5,11 +5,11 @@ import {
   leaveBalance,
 } from '../../calendar/leave/leaveBalance.js';
 import { useData, useToday } from '../../hooks/useApp.js';
-import { useLeaveGrants } from '../../hooks/useLeaveGrants.js';
+import { useLeaveGrants } from './useLeaveGrants.js';
 import { useT } from '../../hooks/useT.js';
-import { AppText } from '../common/AppText.js';
-import { Notice } from '../common/Notice.js';
-import { SummaryCard } from '../common/SummaryCard.js';
+import { AppText } from '../common/display/AppText.js';
+import { Notice } from '../common/display/Notice.js';
+import { SummaryCard } from '../common/display/SummaryCard.js';
 import { FiveDayGoal } from './FiveDayGoal.js';
 import { GrantList } from './GrantList.js';
 import { LapseList } from './LapseList.js';

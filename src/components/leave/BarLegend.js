@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useT } from '../../hooks/useT.js';
 import { GAP } from '../../theme/tokens.js';
-import { AppText } from '../common/AppText.js';
+import { AppText } from '../common/display/AppText.js';
 import { LeaveBar } from './LeaveBar.js';
 
 const SAMPLES = { taken: { taken: 1, planned: 0 }, planned: { taken: 0, planned: 1 } };

@@ -1,6 +1,6 @@
-import { DateRow } from '../common/DateRow.js';
-import { RowGroup } from '../common/RowGroup.js';
-import { Section } from '../common/Section.js';
+import { DateRow } from '../common/rows/DateRow.js';
+import { RowGroup } from '../common/rows/RowGroup.js';
+import { Section } from '../common/rows/Section.js';
 
 // The date called `name` in a form's draft, on a card of its own with its hint or error below.
 export function DateField({ form, name, title, hint }) {

@@ -3,8 +3,8 @@ import { fiscalYearName, fiscalYearOf, fiscalYearSpan } from '../../calendar/lea
 import { leaveYear } from '../../calendar/leave/leave.js';
 import { useData, useToday } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
-import { RowGroup } from '../common/RowGroup.js';
-import { YearStepper } from '../common/YearStepper.js';
+import { RowGroup } from '../common/rows/RowGroup.js';
+import { YearStepper } from '../common/controls/YearStepper.js';
 import { BarLegend } from './BarLegend.js';
 import { LeaveMonthRow } from './LeaveMonthRow.js';
 import { YearSummary } from './YearSummary.js';

@@ -2,9 +2,9 @@ import { joinDetails } from '../../calendar/itemText.js';
 import { DAYS_TO_TAKE } from '../../calendar/leave/leaveBalance.js';
 import { useT } from '../../hooks/useT.js';
 import { formatDate } from '../../i18n/formatDate.js';
-import { AppText } from '../common/AppText.js';
-import { Card } from '../common/Card.js';
-import { Section } from '../common/Section.js';
+import { AppText } from '../common/display/AppText.js';
+import { Card } from '../common/display/Card.js';
+import { Section } from '../common/rows/Section.js';
 import { LeaveBar } from './LeaveBar.js';
 
 export function FiveDayGoal({ grant, lastDay, taken, planned, short }) {

@@ -5,11 +5,11 @@ import { grantOrigin, grantState } from '../../calendar/leave/leaveGrants.js';
 import { useToday } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
 import { formatDate } from '../../i18n/formatDate.js';
-import { AddRow } from '../common/AddRow.js';
-import { Icon } from '../common/Icon.js';
-import { Row } from '../common/Row.js';
-import { RowGroup } from '../common/RowGroup.js';
-import { Section } from '../common/Section.js';
+import { AddRow } from '../common/rows/AddRow.js';
+import { Icon } from '../common/display/Icon.js';
+import { Row } from '../common/rows/Row.js';
+import { RowGroup } from '../common/rows/RowGroup.js';
+import { Section } from '../common/rows/Section.js';
 
 export function GrantList({ grants, payslip }) {
   const t = useT();

@@ -1,14 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import { FIXED_LOOKS } from '../../calendar/itemLook.js';
-import { useLook } from '../../hooks/useLook.js';
+import { useTheme } from '../../hooks/useTheme.js';
 import { RADIUS } from '../../theme/tokens.js';
-import { Bar } from '../common/Bar.js';
+import { Bar } from '../common/display/Bar.js';
 
 const { colour } = FIXED_LOOKS.leave;
 
 // Taken leave is solid and planned leave is hollow. `scale` days fill the width.
 export function LeaveBar({ taken, planned, scale, label }) {
-  const theme = useLook();
+  const theme = useTheme();
   const width = `${100 * Math.min(1, (taken + planned) / scale)}%`;
   return (
     <View>

@@ -7,8 +7,8 @@ import { useToday } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
 import { formatDate } from '../../i18n/formatDate.js';
 import { GAP } from '../../theme/tokens.js';
-import { AppText } from '../common/AppText.js';
-import { Row } from '../common/Row.js';
+import { AppText } from '../common/display/AppText.js';
+import { Row } from '../common/rows/Row.js';
 
 export function LeaveDates({ days }) {
   const t = useT();

@@ -4,11 +4,11 @@ import { useAnnounce } from '../../hooks/useFeedback.js';
 import { useStoredText } from '../../hooks/useStoredText.js';
 import { useT } from '../../hooks/useT.js';
 import { setLeave, setLeaveHalf, setLeaveNote } from '../../services/leave/leave.js';
-import { ChipGroup } from '../common/ChipGroup.js';
-import { Notice } from '../common/Notice.js';
-import { Section } from '../common/Section.js';
-import { Segmented } from '../common/Segmented.js';
-import { TextField } from '../common/TextField.js';
+import { ChipGroup } from '../common/controls/ChipGroup.js';
+import { Notice } from '../common/display/Notice.js';
+import { Section } from '../common/rows/Section.js';
+import { Segmented } from '../common/controls/Segmented.js';
+import { TextField } from '../common/controls/TextField.js';
 
 const HALVES = ['morning', 'afternoon'];
 

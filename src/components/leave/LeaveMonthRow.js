@@ -3,9 +3,9 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useT } from '../../hooks/useT.js';
 import { formatDate } from '../../i18n/formatDate.js';
 import { GAP, TARGET } from '../../theme/tokens.js';
-import { AppText } from '../common/AppText.js';
-import { Icon } from '../common/Icon.js';
-import { Touchable } from '../common/Touchable.js';
+import { AppText } from '../common/display/AppText.js';
+import { Icon } from '../common/display/Icon.js';
+import { Touchable } from '../common/controls/Touchable.js';
 import { LeaveBar } from './LeaveBar.js';
 import { LeaveDates } from './LeaveDates.js';
 

@@ -1,8 +1,8 @@
 import { useT } from '../../hooks/useT.js';
-import { RowGroup } from '../common/RowGroup.js';
-import { Section } from '../common/Section.js';
-import { SwitchRow } from '../common/SwitchRow.js';
-import { TextField } from '../common/TextField.js';
+import { RowGroup } from '../common/rows/RowGroup.js';
+import { Section } from '../common/rows/Section.js';
+import { SwitchRow } from '../common/rows/SwitchRow.js';
+import { TextField } from '../common/controls/TextField.js';
 import { DateField } from './DateField.js';
 
 export function PayslipFields({ form }) {

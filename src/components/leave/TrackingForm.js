@@ -10,11 +10,11 @@ import {
   trackingDraft,
 } from '../../services/leave/leaveTracking.js';
 import { range } from '../../utils/collections.js';
-import { AppText } from '../common/AppText.js';
-import { Button } from '../common/Button.js';
-import { FormScreen } from '../common/FormScreen.js';
-import { Section } from '../common/Section.js';
-import { Segmented } from '../common/Segmented.js';
+import { AppText } from '../common/display/AppText.js';
+import { Button } from '../common/controls/Button.js';
+import { FormScreen } from '../common/screens/FormScreen.js';
+import { Section } from '../common/rows/Section.js';
+import { Segmented } from '../common/controls/Segmented.js';
 import { DateField } from './DateField.js';
 import { PayslipFields } from './PayslipFields.js';
 
@@ -69,7 +69,7 @@ export function TrackingForm({ fromPayslip }) {
         </Section>
       )}
       <PayslipFields form={form} />
-      {tracking && <Button kind="quietDanger" label={t('leave.stop.action')} onPress={stop} />}
+      {tracking && <Button variant="quietDanger" label={t('leave.stop.action')} onPress={stop} />}
     </FormScreen>
   );
 }

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useT } from '../../hooks/useT.js';
-import { AppText } from '../common/AppText.js';
-import { SummaryCard } from '../common/SummaryCard.js';
+import { AppText } from '../common/display/AppText.js';
+import { SummaryCard } from '../common/display/SummaryCard.js';
 import { AllowanceSheet } from './AllowanceSheet.js';
 
 export function YearSummary({ year, summary }) {

@@ -2,22 +2,22 @@ import { StyleSheet, View } from 'react-native';
 import { defaultMemoTitle, memoPage } from '../../calendar/memos.js';
 import { useApp, useData } from '../../hooks/useApp.js';
 import { useAnnounce } from '../../hooks/useFeedback.js';
-import { useLook } from '../../hooks/useLook.js';
+import { useTheme } from '../../hooks/useTheme.js';
 import { useStoredText } from '../../hooks/useStoredText.js';
 import { useT } from '../../hooks/useT.js';
 import { formatInstant } from '../../i18n/formatDate.js';
 import { clearMemo, renameMemo, writeMemo } from '../../services/memos.js';
 import { WEIGHTS } from '../../theme/fonts.js';
 import { GAP, MAIN_TARGET, TYPE } from '../../theme/tokens.js';
-import { AppText } from '../common/AppText.js';
-import { Button } from '../common/Button.js';
-import { Card } from '../common/Card.js';
-import { Input } from '../common/Input.js';
+import { AppText } from '../common/display/AppText.js';
+import { Button } from '../common/controls/Button.js';
+import { Card } from '../common/display/Card.js';
+import { Input } from '../common/controls/Input.js';
 
 export function MemoPage({ index }) {
   const t = useT();
   const app = useApp();
-  const theme = useLook();
+  const theme = useTheme();
   const announce = useAnnounce();
   const page = useData((data) => memoPage(data, index));
   const title = useStoredText(page.title, (text) => renameMemo(app, index, text));
@@ -64,7 +64,7 @@ export function MemoPage({ index }) {
             ? t('memo.edited', { date: formatInstant(page.updatedAt, t) })
             : t('memo.savesItself')}
         </AppText>
-        <Button kind="quiet" label={t('common.clear')} onPress={clear} />
+        <Button variant="quiet" label={t('common.clear')} onPress={clear} />
       </View>
     </Card>
   );

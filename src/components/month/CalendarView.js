@@ -3,12 +3,12 @@ import { useCallback, useDeferredValue } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useApp } from '../../hooks/useApp.js';
-import { useStamping } from '../../hooks/useStamping.js';
+import { useStamping } from '../stamp/useStamping.js';
 import { GAP, WIDE_FROM } from '../../theme/tokens.js';
 import { isDate } from '../../utils/dates.js';
-import { DayPanel } from './DayPanel.js';
+import { DayPanel } from '../panel/DayPanel.js';
 import { MonthGrid } from './MonthGrid.js';
-import { StampPanel } from './StampPanel.js';
+import { StampPanel } from '../stamp/StampPanel.js';
 
 export function CalendarView({ position }) {
   const { device } = useApp();

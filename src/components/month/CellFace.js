@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import { useLook } from '../../hooks/useLook.js';
+import { useTheme } from '../../hooks/useTheme.js';
 import { WEIGHTS } from '../../theme/fonts.js';
 import { TYPE } from '../../theme/tokens.js';
 import { fitCell, NAME_LINE, NUMBER_SIZE, roominessOf } from './cellLayout.js';
@@ -9,7 +9,7 @@ import { sameCellProps } from './sameCellProps.js';
 
 // Text here keeps its size whatever the system's is. The panel says the same in full, and scales.
 export const CellFace = memo(function CellFace({ cell, size }) {
-  const theme = useLook();
+  const theme = useTheme();
   const { number, names, markers, hiddenCount, inMonth, isToday } = cell;
   const { markerStyle, nameLines } = fitCell(cell, size);
   const smallPrint = styles[roominessOf(size.width)];

@@ -2,7 +2,7 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import { memo } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
-import { useLook } from '../../hooks/useLook.js';
+import { useTheme } from '../../hooks/useTheme.js';
 import { WEIGHTS } from '../../theme/fonts.js';
 import {
   isWideMark,
@@ -14,7 +14,7 @@ import {
 
 // A single Text, icon or not: a month has up to 126 of these.
 export const CellMarker = memo(function CellMarker({ icon, mark, colour, title, markerStyle }) {
-  const theme = useLook();
+  const theme = useTheme();
   const style = [styles.marker, theme.text[colour], theme.tint[colour]];
   const face = icon ? styles.icon : styles.mark;
   const sign = icon ? String.fromCodePoint(Ionicons.glyphMap[icon]) : mark;

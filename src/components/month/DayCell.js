@@ -1,14 +1,14 @@
 import { memo } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { WEEKS_SHOWN } from '../../calendar/monthGrid.js';
-import { useLook } from '../../hooks/useLook.js';
+import { useTheme } from '../../hooks/useTheme.js';
 import { range } from '../../utils/collections.js';
 import { CellFace } from './CellFace.js';
 import { CELL_PADDING } from './cellLayout.js';
 import { sameCellProps } from './sameCellProps.js';
 
 export const DayCell = memo(function DayCell({ ref, place, cell, size, selected, onPress }) {
-  const theme = useLook();
+  const theme = useTheme();
   return (
     <Pressable
       ref={ref}

@@ -4,8 +4,8 @@ import { useToday } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
 import { GAP } from '../../theme/tokens.js';
 import { monthOf } from '../../utils/dates.js';
-import { Button } from '../common/Button.js';
-import { IconButton } from '../common/IconButton.js';
+import { Button } from '../common/controls/Button.js';
+import { IconButton } from '../common/controls/IconButton.js';
 import { MonthMenu } from './MonthMenu.js';
 
 export const MonthControls = memo(function MonthControls({ onTurn, onJump }) {
@@ -16,7 +16,7 @@ export const MonthControls = memo(function MonthControls({ onTurn, onJump }) {
     <>
       <IconButton icon="chevron-back" label={t('dates.previousMonth')} onPress={() => onTurn(-1)} />
       <Button
-        kind="outline"
+        variant="outline"
         label={t('dates.today')}
         onPress={() => onJump(monthOf(today))}
         style={styles.today}

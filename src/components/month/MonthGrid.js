@@ -10,8 +10,8 @@ import {
   monthNumberOf,
   monthOf,
 } from '../../utils/dates.js';
-import { Card } from '../common/Card.js';
-import { Pager } from '../common/Pager.js';
+import { Card } from '../common/display/Card.js';
+import { Pager } from '../common/screens/Pager.js';
 import { MIN_CELL_HEIGHT } from './cellLayout.js';
 import { MonthPage } from './MonthPage.js';
 import { WEEKDAY_HEADER_HEIGHT, WeekdayHeader } from './WeekdayHeader.js';

@@ -3,10 +3,10 @@ import { View } from 'react-native';
 import { useApp, useSetting } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
 import { changeSetting } from '../../services/settings.js';
-import { Row } from '../common/Row.js';
-import { Rows } from '../common/Rows.js';
-import { Segmented } from '../common/Segmented.js';
-import { Sheet } from '../common/Sheet.js';
+import { Row } from '../common/rows/Row.js';
+import { Rows } from '../common/rows/RowGroup.js';
+import { Segmented } from '../common/controls/Segmented.js';
+import { Sheet } from '../common/overlays/Sheet.js';
 
 const PLACES = {
   search: { icon: 'search', colour: 'teal' },

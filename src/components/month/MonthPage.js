@@ -1,5 +1,5 @@
 import { memo, useDeferredValue } from 'react';
-import { useMonthCells } from '../../hooks/useMonthCells.js';
+import { useMonthCells } from './useMonthCells.js';
 import { DayCell } from './DayCell.js';
 
 // Neighbouring grids have at most two weeks in common.

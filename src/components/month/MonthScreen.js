@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSetting } from '../../hooks/useApp.js';
-import { useMonthPosition } from '../../hooks/useMonthPosition.js';
+import { useMonthPosition } from './useMonthPosition.js';
 import { GAP } from '../../theme/tokens.js';
 import { CalendarView } from './CalendarView.js';
-import { Journal } from './Journal.js';
+import { Journal } from '../journal/Journal.js';
 import { MonthControls } from './MonthControls.js';
 import { MonthTitle } from './MonthTitle.js';
 

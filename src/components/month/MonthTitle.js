@@ -4,9 +4,9 @@ import { useT } from '../../hooks/useT.js';
 import { formatDate } from '../../i18n/formatDate.js';
 import { TARGET } from '../../theme/tokens.js';
 import { firstOfMonth, monthOf } from '../../utils/dates.js';
-import { AppText } from '../common/AppText.js';
-import { DateSheet } from '../common/DateSheet.js';
-import { Touchable } from '../common/Touchable.js';
+import { AppText } from '../common/display/AppText.js';
+import { DateSheet } from '../common/overlays/DateSheet.js';
+import { Touchable } from '../common/controls/Touchable.js';
 
 // What "September 2027" needs beside the four buttons.
 const FULL_NAME_FROM_WIDTH = 375;

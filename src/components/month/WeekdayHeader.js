@@ -5,7 +5,7 @@ import { useSetting } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
 import { weekdayName } from '../../i18n/formatDate.js';
 import { weekdaysFrom } from '../../utils/dates.js';
-import { AppText } from '../common/AppText.js';
+import { AppText } from '../common/display/AppText.js';
 
 export const WEEKDAY_HEADER_HEIGHT = 28;
 

@@ -1,16 +1,16 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { useLook } from '../../hooks/useLook.js';
+import { useTheme } from '../../hooks/useTheme.js';
 import { useT } from '../../hooks/useT.js';
 import { GAP, RADIUS, TARGET } from '../../theme/tokens.js';
-import { AppText } from '../common/AppText.js';
-import { Icon } from '../common/Icon.js';
-import { Touchable } from '../common/Touchable.js';
+import { AppText } from '../common/display/AppText.js';
+import { Icon } from '../common/display/Icon.js';
+import { Touchable } from '../common/controls/Touchable.js';
 
 const ICON_SIZE = 24;
 
 export function CameraTile({ busy, full, onPress }) {
   const t = useT();
-  const theme = useLook();
+  const theme = useTheme();
   // A disabled Touchable fades, but this one's words must be read.
   const Tile = full ? View : Touchable;
   const state = full ? { accessible: true, 'aria-disabled': true } : { 'aria-busy': busy, onPress };

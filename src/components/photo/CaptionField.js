@@ -4,7 +4,7 @@ import { useAutosave } from '../../hooks/useAutosave.js';
 import { useT } from '../../hooks/useT.js';
 import { captionPhoto } from '../../services/photos/photos.js';
 import { MAIN_TARGET } from '../../theme/tokens.js';
-import { Input } from '../common/Input.js';
+import { Input } from '../common/controls/Input.js';
 
 export function CaptionField({ photo }) {
   const t = useT();

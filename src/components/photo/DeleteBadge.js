@@ -1,14 +1,14 @@
 import { StyleSheet, View } from 'react-native';
-import { useLook } from '../../hooks/useLook.js';
+import { useTheme } from '../../hooks/useTheme.js';
 import { GAP, RADIUS, TARGET } from '../../theme/tokens.js';
-import { Icon } from '../common/Icon.js';
-import { Touchable } from '../common/Touchable.js';
+import { Icon } from '../common/display/Icon.js';
+import { Touchable } from '../common/controls/Touchable.js';
 
 // Lies over a thumbnail's corner. It is drawn smaller than its target, to hide little of the photo.
 export function DeleteBadge({ label, onPress }) {
   return (
     <Touchable aria-label={label} onPress={onPress} style={styles.target}>
-      <View style={[styles.badge, useLook().fill.card]}>
+      <View style={[styles.badge, useTheme().fill.card]}>
         <Icon name="trash-outline" size={16} />
       </View>
     </Touchable>

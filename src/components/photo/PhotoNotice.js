@@ -2,8 +2,8 @@ import { use, useEffect, useRef } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useApp } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
-import { Notice } from '../common/Notice.js';
-import { RevealContext } from '../common/ScreenScroll.js';
+import { Notice } from '../common/display/Notice.js';
+import { RevealContext } from '../common/screens/ScreenScroll.js';
 
 const NOTICES = {
   cameraDenied: { tone: 'warning', mendedInSettings: true },

@@ -1,16 +1,16 @@
 import { useRouter } from 'expo-router';
 import { StyleSheet } from 'react-native';
 import { joinDetails } from '../../calendar/itemText.js';
-import { useLook } from '../../hooks/useLook.js';
+import { useTheme } from '../../hooks/useTheme.js';
 import { useT } from '../../hooks/useT.js';
 import { RADIUS, TARGET } from '../../theme/tokens.js';
-import { Touchable } from '../common/Touchable.js';
+import { Touchable } from '../common/controls/Touchable.js';
 import { PhotoImage } from './PhotoImage.js';
 
 // A square that opens the viewer.
 export function PhotoThumb({ photo }) {
   const t = useT();
-  const theme = useLook();
+  const theme = useTheme();
   const router = useRouter();
   return (
     <Touchable

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useDeletePhoto } from '../../hooks/useDeletePhoto.js';
+import { useDeletePhoto } from './useDeletePhoto.js';
 import { useGoBack } from '../../hooks/useGoBack.js';
-import { usePhotosOn } from '../../hooks/usePhotosOn.js';
+import { usePhotosOn } from './usePhotosOn.js';
 import { useT } from '../../hooks/useT.js';
 import { formatDate } from '../../i18n/formatDate.js';
-import { EmptyState } from '../common/EmptyState.js';
-import { Pager } from '../common/Pager.js';
-import { Screen } from '../common/Screen.js';
+import { EmptyState } from '../common/display/EmptyState.js';
+import { Pager } from '../common/screens/Pager.js';
+import { Screen } from '../common/screens/Screen.js';
 import { PhotoImage } from './PhotoImage.js';
 import { ViewerFooter } from './ViewerFooter.js';
 

@@ -1,16 +1,16 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useLook } from '../../hooks/useLook.js';
+import { useTheme } from '../../hooks/useTheme.js';
 import { useT } from '../../hooks/useT.js';
 import { COLUMN, GAP } from '../../theme/tokens.js';
-import { AppText } from '../common/AppText.js';
-import { IconButton } from '../common/IconButton.js';
+import { AppText } from '../common/display/AppText.js';
+import { IconButton } from '../common/controls/IconButton.js';
 import { CaptionField } from './CaptionField.js';
-import { KeyboardStickyView } from '../common/keyboard';
+import { KeyboardStickyView } from '../common/screens/keyboard';
 
 export function ViewerFooter({ photo, number, total, onTurn }) {
   const t = useT();
-  const theme = useLook();
+  const theme = useTheme();
   const { bottom } = useSafeAreaInsets();
   return (
     <KeyboardStickyView offset={{ opened: bottom }} style={theme.fill.page}>

@@ -1,9 +1,8 @@
 import { useRouter } from 'expo-router';
 import { PLAN_DAYS, wantsReminders } from '../../calendar/reminderPlan.js';
-import { useData } from '../../hooks/useApp.js';
-import { useNotificationPermission } from '../../hooks/useNotificationPermission.js';
+import { useData, useNotificationPermission } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
-import { EmptyState } from '../common/EmptyState.js';
+import { EmptyState } from '../common/display/EmptyState.js';
 
 export function NothingPending() {
   const t = useT();

@@ -1,7 +1,7 @@
 import { useT } from '../../hooks/useT.js';
 import { formatDate } from '../../i18n/formatDate.js';
 import { localDate, localTime } from '../../utils/dates.js';
-import { Row } from '../common/Row.js';
+import { Row } from '../common/rows/Row.js';
 
 // When a reminder will ring, and what it will say.
 export function PendingRow({ reminder }) {

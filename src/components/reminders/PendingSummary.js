@@ -2,8 +2,8 @@ import { PLAN_DAYS } from '../../calendar/reminderPlan.js';
 import { useT } from '../../hooks/useT.js';
 import { formatDate } from '../../i18n/formatDate.js';
 import { localDate } from '../../utils/dates.js';
-import { AppText } from '../common/AppText.js';
-import { SummaryCard } from '../common/SummaryCard.js';
+import { AppText } from '../common/display/AppText.js';
+import { SummaryCard } from '../common/display/SummaryCard.js';
 
 const NO_FIGURE = '–';
 

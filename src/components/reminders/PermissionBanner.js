@@ -1,9 +1,8 @@
 import { wantsReminders } from '../../calendar/reminderPlan.js';
-import { useApp, useData } from '../../hooks/useApp.js';
-import { useNotificationPermission } from '../../hooks/useNotificationPermission.js';
+import { useApp, useData, useNotificationPermission } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
 import { askToRemind } from '../../services/reminders.js';
-import { Notice } from '../common/Notice.js';
+import { Notice } from '../common/display/Notice.js';
 
 // Says why reminders cannot ring, and how to change that.
 export function PermissionBanner() {

@@ -1,13 +1,12 @@
 import { useState } from 'react';
-import { useApp } from '../../hooks/useApp.js';
-import { useNotificationPermission } from '../../hooks/useNotificationPermission.js';
+import { useApp, useNotificationPermission, useSettingControl } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
 import { askToRemind } from '../../services/reminders.js';
-import { RowGroup } from '../common/RowGroup.js';
-import { Section } from '../common/Section.js';
-import { Segmented } from '../common/Segmented.js';
-import { SheetRow } from '../common/SheetRow.js';
-import { TimeSheet } from '../common/TimeSheet.js';
+import { RowGroup } from '../common/rows/RowGroup.js';
+import { Section } from '../common/rows/Section.js';
+import { Segmented } from '../common/controls/Segmented.js';
+import { SheetRow } from '../common/rows/SheetRow.js';
+import { TimeSheet } from '../common/overlays/TimeSheet.js';
 
 const DEFAULT_TIMES = { dayBefore: '20:00', sameDay: '07:00' };
 const DAYS_OF_MODE = {
@@ -81,4 +80,8 @@ export function ReminderField({ label, value, onChange, children }) {
       )}
     </Section>
   );
+}
+
+export function ReminderSetting({ name, label }) {
+  return <ReminderField label={label} {...useSettingControl(name)} />;
 }

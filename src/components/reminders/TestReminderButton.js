@@ -1,9 +1,8 @@
-import { useApp } from '../../hooks/useApp.js';
+import { useApp, useNotificationPermission } from '../../hooks/useApp.js';
 import { useAnnounce } from '../../hooks/useFeedback.js';
-import { useNotificationPermission } from '../../hooks/useNotificationPermission.js';
 import { useT } from '../../hooks/useT.js';
 import { sendTestReminder } from '../../services/reminders.js';
-import { Button } from '../common/Button.js';
+import { Button } from '../common/controls/Button.js';
 
 export function TestReminderButton() {
   const t = useT();
@@ -18,7 +17,7 @@ export function TestReminderButton() {
 
   return (
     <Button
-      kind="outline"
+      variant="outline"
       icon="paper-plane-outline"
       label={t('reminders.test.send')}
       onPress={send}

@@ -3,9 +3,9 @@ import { StyleSheet } from 'react-native';
 import { GARBAGE_TYPES } from '../../calendar/garbageTypes.js';
 import { useT } from '../../hooks/useT.js';
 import { GAP } from '../../theme/tokens.js';
-import { Button } from '../common/Button.js';
-import { ChipGroup } from '../common/ChipGroup.js';
-import { Section } from '../common/Section.js';
+import { Button } from '../common/controls/Button.js';
+import { ChipGroup } from '../common/controls/ChipGroup.js';
+import { Section } from '../common/rows/Section.js';
 
 const ALL_TYPES = Object.keys(GARBAGE_TYPES);
 const COMMON_TYPES = ALL_TYPES.slice(0, ALL_TYPES.indexOf('other') + 1);
@@ -23,7 +23,7 @@ export function GarbageTypeField({ value, onChange }) {
       <ChipGroup label={t('rule.type')} options={options} value={value} onChange={onChange} />
       {!showsAll && (
         <Button
-          kind="quiet"
+          variant="quiet"
           icon="chevron-down"
           label={t('rule.moreTypes')}
           onPress={() => setShowsAll(true)}

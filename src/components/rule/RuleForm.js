@@ -3,7 +3,7 @@ import { ruleLabel } from '../../calendar/itemText.js';
 import { useApp, useToday } from '../../hooks/useApp.js';
 import { useConfirm } from '../../hooks/useFeedback.js';
 import { useForm } from '../../hooks/useForm.js';
-import { useSaveWithScope } from '../../hooks/useSaveWithScope.js';
+import { useSaveWithScope } from '../schedule/useSaveWithScope.js';
 import { useT } from '../../hooks/useT.js';
 import {
   appearanceOf,
@@ -13,10 +13,10 @@ import {
   saveRule,
 } from '../../services/rules.js';
 import { RULE_KINDS } from '../../store/schemas/rules.js';
-import { ColourRow } from '../common/ColourRow.js';
-import { FormScreen } from '../common/FormScreen.js';
-import { RowGroup } from '../common/RowGroup.js';
-import { Segmented } from '../common/Segmented.js';
+import { ColourRow } from '../common/rows/ColourRow.js';
+import { FormScreen } from '../common/screens/FormScreen.js';
+import { RowGroup } from '../common/rows/RowGroup.js';
+import { Segmented } from '../common/controls/Segmented.js';
 import { ReminderField } from '../reminders/ReminderField.js';
 import { ScheduleEditor } from '../schedule/ScheduleEditor.js';
 import { GarbageTypeField } from './GarbageTypeField.js';

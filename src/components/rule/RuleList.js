@@ -1,5 +1,5 @@
-import { useSettingControl } from '../../hooks/useSettingControl.js';
-import { RowGroup } from '../common/RowGroup.js';
+import { useSettingControl } from '../../hooks/useApp.js';
+import { RowGroup } from '../common/rows/RowGroup.js';
 import { PermissionBanner } from '../reminders/PermissionBanner.js';
 import { RuleSection } from './RuleSection.js';
 import { YearEndBreakRow } from './YearEndBreakRow.js';

@@ -3,11 +3,11 @@ import { ruleLook } from '../../calendar/itemLook.js';
 import { ruleLabel } from '../../calendar/itemText.js';
 import { describeSchedule } from '../../calendar/schedule/scheduleText.js';
 import { useToday } from '../../hooks/useApp.js';
-import { useNextDates } from '../../hooks/useNextDates.js';
+import { useNextDates } from '../schedule/useNextDates.js';
 import { useT } from '../../hooks/useT.js';
 import { formatDate, relativeDay } from '../../i18n/formatDate.js';
 import { daysApart, yearOf } from '../../utils/dates.js';
-import { Row } from '../common/Row.js';
+import { Row } from '../common/rows/Row.js';
 
 function nameOfDay(date, today, t) {
   if (daysApart(today, date) <= 1) return relativeDay(date, today, t);

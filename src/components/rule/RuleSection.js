@@ -1,8 +1,8 @@
 import { useData } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
 import { sortedBy } from '../../utils/collections.js';
-import { RowGroup } from '../common/RowGroup.js';
-import { Section } from '../common/Section.js';
+import { RowGroup } from '../common/rows/RowGroup.js';
+import { Section } from '../common/rows/Section.js';
 import { RuleRow } from './RuleRow.js';
 
 export function RuleSection({ kind }) {

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { GAP, TARGET } from '../../theme/tokens.js';
-import { AppText } from '../common/AppText.js';
-import { FieldError } from '../common/FieldError.js';
-import { Input } from '../common/Input.js';
+import { AppText } from '../common/display/AppText.js';
+import { FieldError } from '../common/controls/FieldError.js';
+import { Input } from '../common/controls/Input.js';
 
 // A short text that is typed straight into a card's row.
 export function TextRow({ label, error, ...props }) {

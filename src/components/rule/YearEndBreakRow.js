@@ -1,6 +1,6 @@
 import { describeMonthDay } from '../../calendar/schedule/scheduleText.js';
 import { useT } from '../../hooks/useT.js';
-import { SheetRow } from '../common/SheetRow.js';
+import { SheetRow } from '../common/rows/SheetRow.js';
 import { YearEndBreakSheet } from './YearEndBreakSheet.js';
 
 export function YearEndBreakRow({ value, onChange }) {

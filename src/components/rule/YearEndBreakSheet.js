@@ -4,10 +4,10 @@ import { describeMonthDay } from '../../calendar/schedule/scheduleText.js';
 import { useT } from '../../hooks/useT.js';
 import { GAP } from '../../theme/tokens.js';
 import { datesBetween } from '../../utils/dates.js';
-import { AppText } from '../common/AppText.js';
-import { Icon } from '../common/Icon.js';
-import { Wheel } from '../common/Wheel.js';
-import { WheelSheet } from '../common/WheelSheet.js';
+import { AppText } from '../common/display/AppText.js';
+import { Icon } from '../common/display/Icon.js';
+import { Wheel } from '../common/controls/Wheel.js';
+import { WheelSheet } from '../common/overlays/WheelSheet.js';
 
 const SUGGESTED = { from: '12-31', to: '01-03' };
 

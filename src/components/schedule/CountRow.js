@@ -1,4 +1,4 @@
-import { SheetRow } from '../common/SheetRow.js';
+import { SheetRow } from '../common/rows/SheetRow.js';
 import { CountSheet } from './CountSheet.js';
 
 // A whole number from 1 to `max`, which `labelOf` puts into words.

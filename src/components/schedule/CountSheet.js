@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { range } from '../../utils/collections.js';
-import { Wheel } from '../common/Wheel.js';
-import { WheelSheet } from '../common/WheelSheet.js';
+import { Wheel } from '../common/controls/Wheel.js';
+import { WheelSheet } from '../common/overlays/WheelSheet.js';
 
 export function CountSheet({ title, value, max, labelOf, onChange, onClose }) {
   const [count, setCount] = useState(value);

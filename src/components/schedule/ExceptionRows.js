@@ -11,10 +11,10 @@ import { useT } from '../../hooks/useT.js';
 import { formatDate } from '../../i18n/formatDate.js';
 import { restoreOccurrence } from '../../services/occurrences.js';
 import { GAP } from '../../theme/tokens.js';
-import { Button } from '../common/Button.js';
-import { Row } from '../common/Row.js';
-import { RowGroup } from '../common/RowGroup.js';
-import { Section } from '../common/Section.js';
+import { Button } from '../common/controls/Button.js';
+import { Row } from '../common/rows/Row.js';
+import { RowGroup } from '../common/rows/RowGroup.js';
+import { Section } from '../common/rows/Section.js';
 
 // What was skipped on a date or moved away from it.
 export function ExceptionRows({ date }) {
@@ -50,7 +50,7 @@ export function ExceptionRows({ date }) {
               />
             </View>
             <Button
-              kind="outline"
+              variant="outline"
               label={t('schedule.occurrence.putBack')}
               aria-label={t('schedule.occurrence.putBackNamed', { name: itemTitle(item, t) })}
               onPress={() => putBack(item)}

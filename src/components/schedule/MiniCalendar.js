@@ -7,9 +7,9 @@ import { useT } from '../../hooks/useT.js';
 import { formatDate } from '../../i18n/formatDate.js';
 import { GAP } from '../../theme/tokens.js';
 import { addMonths, dayOf, firstOfMonth, isDate, monthOf } from '../../utils/dates.js';
-import { AppText } from '../common/AppText.js';
-import { Card } from '../common/Card.js';
-import { IconButton } from '../common/IconButton.js';
+import { AppText } from '../common/display/AppText.js';
+import { Card } from '../common/display/Card.js';
+import { IconButton } from '../common/controls/IconButton.js';
 import { WeekdayHeader } from '../month/WeekdayHeader.js';
 import { ToggleGrid } from './ToggleGrid.js';
 

@@ -2,10 +2,10 @@ import { capitalised, describeMonths } from '../../calendar/schedule/scheduleTex
 import { useT } from '../../hooks/useT.js';
 import { monthName } from '../../i18n/formatDate.js';
 import { range, toggled } from '../../utils/collections.js';
-import { Button } from '../common/Button.js';
-import { Section } from '../common/Section.js';
-import { Sheet } from '../common/Sheet.js';
-import { SheetRow } from '../common/SheetRow.js';
+import { Button } from '../common/controls/Button.js';
+import { Section } from '../common/rows/Section.js';
+import { Sheet } from '../common/overlays/Sheet.js';
+import { SheetRow } from '../common/rows/SheetRow.js';
 import { ToggleGrid } from './ToggleGrid.js';
 
 const WHOLE_YEAR = range(1, 12);
@@ -31,7 +31,7 @@ export function MonthsRow({ pattern, onChange }) {
             />
           </Section>
           <Button
-            kind="outline"
+            variant="outline"
             label={hasAll ? t('common.clear') : t('schedule.months.selectAll')}
             onPress={() => choose(hasAll ? [] : WHOLE_YEAR)}
           />

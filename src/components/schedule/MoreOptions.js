@@ -4,13 +4,12 @@ import { useToday } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
 import { scheduleProblem } from '../../services/schedules.js';
 import { ON_HOLIDAYS } from '../../store/schemas/schedule.js';
-import { ChoiceRow } from '../common/ChoiceRow.js';
-import { DateRow } from '../common/DateRow.js';
-import { Icon } from '../common/Icon.js';
-import { Row } from '../common/Row.js';
-import { RowGroup } from '../common/RowGroup.js';
-import { Rows } from '../common/Rows.js';
-import { Section } from '../common/Section.js';
+import { ChoiceRow } from '../common/rows/ChoiceRow.js';
+import { DateRow } from '../common/rows/DateRow.js';
+import { Icon } from '../common/display/Icon.js';
+import { Row } from '../common/rows/Row.js';
+import { RowGroup, Rows } from '../common/rows/RowGroup.js';
+import { Section } from '../common/rows/Section.js';
 
 const usesOptions = ({ periods: [{ patterns, onHolidays }], first, last }, kind) =>
   onHolidays !== 'keep' ||

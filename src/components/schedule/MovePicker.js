@@ -3,8 +3,8 @@ import { useApp } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
 import { formatDate } from '../../i18n/formatDate.js';
 import { moveOccurrence } from '../../services/occurrences.js';
-import { Button } from '../common/Button.js';
-import { Section } from '../common/Section.js';
+import { Button } from '../common/controls/Button.js';
+import { Section } from '../common/rows/Section.js';
 import { MiniCalendar } from './MiniCalendar.js';
 
 // `onMoved(message, result)` follows a move that went through.

@@ -1,18 +1,18 @@
 import { StyleSheet, View } from 'react-native';
 import { describeDates } from '../../calendar/schedule/scheduleText.js';
 import { useToday } from '../../hooks/useApp.js';
-import { useLook } from '../../hooks/useLook.js';
-import { useNextDates } from '../../hooks/useNextDates.js';
+import { useTheme } from '../../hooks/useTheme.js';
+import { useNextDates } from './useNextDates.js';
 import { useT } from '../../hooks/useT.js';
 import { scheduleProblem } from '../../services/schedules.js';
 import { GAP, RADIUS } from '../../theme/tokens.js';
-import { AppText } from '../common/AppText.js';
+import { AppText } from '../common/display/AppText.js';
 
 const DATES_SHOWN = 5;
 
 export function NextDates({ schedule, kind }) {
   const t = useT();
-  const theme = useLook();
+  const theme = useTheme();
   const today = useToday();
   const dates = useNextDates(schedule, kind, DATES_SHOWN);
   const whyNone = scheduleProblem(schedule) ? t('schedule.nextToCome') : t('schedule.noNext');

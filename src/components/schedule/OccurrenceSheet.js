@@ -8,10 +8,10 @@ import { useAnnounce } from '../../hooks/useFeedback.js';
 import { useT } from '../../hooks/useT.js';
 import { formatDate } from '../../i18n/formatDate.js';
 import { restoreOccurrence, skipOccurrence } from '../../services/occurrences.js';
-import { AppText } from '../common/AppText.js';
-import { Row } from '../common/Row.js';
-import { Rows } from '../common/Rows.js';
-import { Sheet } from '../common/Sheet.js';
+import { AppText } from '../common/display/AppText.js';
+import { Row } from '../common/rows/Row.js';
+import { Rows } from '../common/rows/RowGroup.js';
+import { Sheet } from '../common/overlays/Sheet.js';
 import { MovePicker } from './MovePicker.js';
 
 // What can be done with one day of a rule or of a repeating event.

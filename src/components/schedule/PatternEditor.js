@@ -1,7 +1,7 @@
 import { describePattern } from '../../calendar/schedule/scheduleText.js';
 import { useT } from '../../hooks/useT.js';
-import { Section } from '../common/Section.js';
-import { Segmented } from '../common/Segmented.js';
+import { Section } from '../common/rows/Section.js';
+import { Segmented } from '../common/controls/Segmented.js';
 import { PatternDays } from './PatternDays.js';
 import { PatternRows } from './PatternRows.js';
 

@@ -1,6 +1,6 @@
 import { PATTERN_TYPES } from '../../calendar/schedule/patterns.js';
 import { useT } from '../../hooks/useT.js';
-import { ChoiceRow } from '../common/ChoiceRow.js';
+import { ChoiceRow } from '../common/rows/ChoiceRow.js';
 
 export function PatternTypeRow(props) {
   const t = useT();

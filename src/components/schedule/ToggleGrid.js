@@ -1,8 +1,8 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useLook } from '../../hooks/useLook.js';
+import { useTheme } from '../../hooks/useTheme.js';
 import { NARROW_BELOW, RADIUS, TARGET } from '../../theme/tokens.js';
-import { AppText } from '../common/AppText.js';
-import { Touchable } from '../common/Touchable.js';
+import { AppText } from '../common/display/AppText.js';
+import { Touchable } from '../common/controls/Touchable.js';
 
 const INSET = 3;
 // Seven full-size targets fit the narrowest phone only by reaching into the page's margins.
@@ -12,7 +12,7 @@ const ROOMY_COLUMNS = 4;
 // Round choices in even columns. `cells` are `{ value, label, name, colour, ringed, span }`.
 // A screen reader says `name`, and a cell without a label is a gap. `plain` suits a card.
 export function ToggleGrid({ label, cells, chosen, onPress, columns = 7, single, plain }) {
-  const theme = useLook();
+  const theme = useTheme();
   const narrow = useWindowDimensions().width < NARROW_BELOW && columns > ROOMY_COLUMNS;
   const resting = !plain && [styles.outlined, theme.fill.card, theme.edge.border];
 

@@ -1,11 +1,11 @@
 import { StyleSheet, Text } from 'react-native';
-import { useLook } from '../../hooks/useLook.js';
+import { useTheme } from '../../hooks/useTheme.js';
 import { WEIGHTS } from '../../theme/fonts.js';
 import { excerpt } from '../../utils/excerpt.js';
-import { AppText } from '../common/AppText.js';
+import { AppText } from '../common/display/AppText.js';
 
 export function Excerpt({ source, words, ...props }) {
-  const theme = useLook();
+  const theme = useTheme();
   const highlight = [styles.match, theme.text.accent, theme.tint.accent];
   return (
     <AppText numberOfLines={2} {...props}>

@@ -1,5 +1,5 @@
 import { useT } from '../../hooks/useT.js';
-import { EmptyState } from '../common/EmptyState.js';
+import { EmptyState } from '../common/display/EmptyState.js';
 
 // `onWiden` is given while a filter is on.
 export function NoResults({ hasQuery, onWiden }) {

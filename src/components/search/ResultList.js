@@ -1,10 +1,10 @@
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useT } from '../../hooks/useT.js';
 import { GAP } from '../../theme/tokens.js';
-import { Button } from '../common/Button.js';
-import { CardSlice } from '../common/CardSlice.js';
-import { ScreenList } from '../common/ScreenList.js';
-import { Section } from '../common/Section.js';
+import { Button } from '../common/controls/Button.js';
+import { CardSlice } from '../common/display/CardSlice.js';
+import { ScreenList } from '../common/screens/ScreenList.js';
+import { Section } from '../common/rows/Section.js';
 import { ResultRow } from './ResultRow.js';
 
 function rowsOf(section) {
@@ -34,7 +34,7 @@ export function ResultList({ ref, sections, words, empty, onExpand }) {
       return (
         <CardSlice last>
           <Button
-            kind="quiet"
+            variant="quiet"
             label={t('search.showAll', { total: section.total })}
             onPress={() => onExpand(section.name)}
           />

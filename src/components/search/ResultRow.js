@@ -9,9 +9,9 @@ import { useToday } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
 import { formatDate, relativeDay } from '../../i18n/formatDate.js';
 import { GAP } from '../../theme/tokens.js';
-import { AppText } from '../common/AppText.js';
-import { IconTile } from '../common/IconTile.js';
-import { Touchable } from '../common/Touchable.js';
+import { AppText } from '../common/display/AppText.js';
+import { IconTile } from '../common/display/IconTile.js';
+import { Touchable } from '../common/controls/Touchable.js';
 import { Excerpt } from './Excerpt.js';
 
 const MEMO_LOOK = { icon: 'document-text', colour: 'gold' };

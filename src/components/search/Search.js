@@ -2,7 +2,7 @@ import { useCallback, useRef, useState } from 'react';
 import { search } from '../../calendar/search.js';
 import { SEARCHED_TABLES } from '../../calendar/searchIndex.js';
 import { useToday } from '../../hooks/useApp.js';
-import { useSearchIndex } from '../../hooks/useSearchIndex.js';
+import { useSearchIndex } from './useSearchIndex.js';
 import { wordsOf } from '../../utils/searchText.js';
 import { NoResults } from './NoResults.js';
 import { ResultList } from './ResultList.js';

@@ -3,8 +3,8 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { SEARCHED_TABLES } from '../../calendar/searchIndex.js';
 import { useT } from '../../hooks/useT.js';
 import { COLUMN, GAP, WIDE_FROM } from '../../theme/tokens.js';
-import { ChipGroup } from '../common/ChipGroup.js';
-import { SearchField } from '../common/SearchField.js';
+import { ChipGroup } from '../common/controls/ChipGroup.js';
+import { SearchField } from '../common/controls/SearchField.js';
 
 export const SearchControls = memo(function SearchControls({ scope, onChange }) {
   const t = useT();

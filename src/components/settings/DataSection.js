@@ -1,10 +1,10 @@
 import { useAppState, useData } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
 import { formatInstant } from '../../i18n/formatDate.js';
-import { Notice } from '../common/Notice.js';
-import { RowGroup } from '../common/RowGroup.js';
-import { Section } from '../common/Section.js';
-import { LinkRow } from './LinkRow.js';
+import { Notice } from '../common/display/Notice.js';
+import { RowGroup } from '../common/rows/RowGroup.js';
+import { Section } from '../common/rows/Section.js';
+import { LinkRow } from '../common/rows/LinkRow.js';
 
 export function DataSection() {
   const t = useT();

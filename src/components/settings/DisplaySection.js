@@ -1,11 +1,11 @@
-import { useSettingControl } from '../../hooks/useSettingControl.js';
+import { useSettingControl } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
 import { monthName, weekdayName } from '../../i18n/formatDate.js';
 import { translatorFor } from '../../i18n/index.js';
 import { range } from '../../utils/collections.js';
-import { ChoiceRow } from '../common/ChoiceRow.js';
-import { RowGroup } from '../common/RowGroup.js';
-import { Section } from '../common/Section.js';
+import { ChoiceRow } from '../common/rows/ChoiceRow.js';
+import { RowGroup } from '../common/rows/RowGroup.js';
+import { Section } from '../common/rows/Section.js';
 
 const optionsOf = (values, labelOf) => values.map((value) => ({ value, label: labelOf(value) }));
 

@@ -1,6 +1,6 @@
-import { useSettingControl } from '../../hooks/useSettingControl.js';
+import { useSettingControl } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
-import { SwitchRow } from '../common/SwitchRow.js';
+import { SwitchRow } from '../common/rows/SwitchRow.js';
 
 export function ErrorReportingRow() {
   const t = useT();

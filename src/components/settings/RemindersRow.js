@@ -1,6 +1,6 @@
-import { useNotificationPermission } from '../../hooks/useNotificationPermission.js';
+import { useNotificationPermission } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
-import { LinkRow } from './LinkRow.js';
+import { LinkRow } from '../common/rows/LinkRow.js';
 
 export function RemindersRow() {
   const t = useT();

@@ -8,14 +8,14 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { AppContext } from '../../hooks/useApp.js';
-import { LookContext } from '../../hooks/useLook.js';
-import { useStrayClickGuard } from '../../hooks/useStrayClickGuard';
+import { ThemeContext } from '../../hooks/useTheme.js';
+import { useStrayClickGuard } from './useStrayClickGuard';
 import { TranslatorContext } from '../../hooks/useT.js';
 import { translatorOf } from '../../services/settings.js';
 import { FONT_FILES } from '../../theme/fonts.js';
 import { THEMES } from '../../theme/themes.js';
 import { DataUnavailable } from './DataUnavailable.js';
-import { KeyboardProvider } from '../common/keyboard';
+import { KeyboardProvider } from '../common/screens/keyboard';
 
 // Gives everything below it the app, the theme and the language, once data and fonts are there.
 export function AppFrame({ app, children }) {
@@ -38,7 +38,7 @@ export function AppFrame({ app, children }) {
 
   return (
     <AppContext value={app}>
-      <LookContext value={theme}>
+      <ThemeContext value={theme}>
         <TranslatorContext value={t}>
           <GestureHandlerRootView style={[styles.frame, theme.fill.page]}>
             <SafeAreaProvider initialMetrics={initialWindowMetrics}>
@@ -49,7 +49,7 @@ export function AppFrame({ app, children }) {
             <StatusBar style={theme.scheme === 'dark' ? 'light' : 'dark'} />
           </GestureHandlerRootView>
         </TranslatorContext>
-      </LookContext>
+      </ThemeContext>
     </AppContext>
   );
 }

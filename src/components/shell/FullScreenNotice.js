@@ -1,11 +1,11 @@
 import { ScrollView, StyleSheet } from 'react-native';
-import { useLook } from '../../hooks/useLook.js';
-import { EmptyState } from '../common/EmptyState.js';
+import { useTheme } from '../../hooks/useTheme.js';
+import { EmptyState } from '../common/display/EmptyState.js';
 
 // Stands in place of the screens when they cannot be shown. Takes an EmptyState's props.
 export function FullScreenNotice(props) {
   return (
-    <ScrollView role="main" style={useLook().fill.page} contentContainerStyle={styles.centred}>
+    <ScrollView role="main" style={useTheme().fill.page} contentContainerStyle={styles.centred}>
       <EmptyState {...props} />
     </ScrollView>
   );

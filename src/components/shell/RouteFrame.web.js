@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { useBrowserExits } from '../../hooks/useBrowserExits.web.js';
-import { useFirstHistoryEntry } from '../../hooks/useFirstHistoryEntry.web.js';
-import { useScreenFocus } from '../../hooks/useScreenFocus.web.js';
+import { useBrowserExits } from './useBrowserExits.web.js';
+import { useFirstHistoryEntry } from './useFirstHistoryEntry.web.js';
+import { useScreenFocus } from './useScreenFocus.web.js';
 
 export function RouteFrame({ children }) {
   useFirstHistoryEntry();

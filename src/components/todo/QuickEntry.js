@@ -4,20 +4,20 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useApp } from '../../hooks/useApp.js';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
 import { useAnnounce } from '../../hooks/useFeedback.js';
-import { useLook } from '../../hooks/useLook.js';
+import { useTheme } from '../../hooks/useTheme.js';
 import { useT } from '../../hooks/useT.js';
 import { addTodo } from '../../services/todos.js';
 import { COLUMN, GAP, MAIN_TARGET, RADIUS } from '../../theme/tokens.js';
-import { FieldError } from '../common/FieldError.js';
-import { IconButton } from '../common/IconButton.js';
-import { Input } from '../common/Input.js';
-import { KeyboardStickyView } from '../common/keyboard';
+import { FieldError } from '../common/controls/FieldError.js';
+import { IconButton } from '../common/controls/IconButton.js';
+import { Input } from '../common/controls/Input.js';
+import { KeyboardStickyView } from '../common/screens/keyboard';
 
 // Rides on the keyboard and keeps it up, so that several to-dos can be typed in a row.
 export function QuickEntry() {
   const t = useT();
   const app = useApp();
-  const theme = useLook();
+  const theme = useTheme();
   const announce = useAnnounce();
   const insets = useSafeAreaInsets();
   const input = useRef(null);

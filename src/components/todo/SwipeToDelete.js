@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { useLook } from '../../hooks/useLook.js';
+import { useTheme } from '../../hooks/useTheme.js';
 import { GAP, RADIUS, TARGET } from '../../theme/tokens.js';
-import { Icon } from '../common/Icon.js';
+import { Icon } from '../common/display/Icon.js';
 
 // A swipe to the right belongs to the stack, which goes back with it.
 const NEVER = Number.MAX_SAFE_INTEGER;
@@ -11,7 +11,7 @@ const NEVER = Number.MAX_SAFE_INTEGER;
 // A row of a CardSlice that is deleted by a swipe to the left. A mouse drag ends in a click,
 // so `children(swiping)` is told until just after it to ignore presses.
 export function SwipeToDelete({ enabled, onDelete, children }) {
-  const theme = useLook();
+  const theme = useTheme();
   const [swiping, setSwiping] = useState(false);
 
   return (

@@ -7,10 +7,10 @@ import { useT } from '../../hooks/useT.js';
 import { formatDate } from '../../i18n/formatDate.js';
 import { rewordTodo, setTodoDue, todoTextProblem } from '../../services/todos.js';
 import { GAP } from '../../theme/tokens.js';
-import { Button } from '../common/Button.js';
-import { DateSheet } from '../common/DateSheet.js';
-import { FieldError } from '../common/FieldError.js';
-import { IconButton } from '../common/IconButton.js';
+import { Button } from '../common/controls/Button.js';
+import { DateSheet } from '../common/overlays/DateSheet.js';
+import { FieldError } from '../common/controls/FieldError.js';
+import { IconButton } from '../common/controls/IconButton.js';
 import { TodoLine } from './TodoLine.js';
 import { WrappingInput } from './WrappingInput.js';
 
@@ -57,7 +57,7 @@ export function TodoEditor({ todo, error, onError, onDelete, onClose }) {
         {error && <FieldError error={error} />}
         <View style={styles.actions}>
           <Button
-            kind="outline"
+            variant="outline"
             icon="calendar-outline"
             label={
               todo.due

@@ -4,7 +4,7 @@ import { useAnnounce } from '../../hooks/useFeedback.js';
 import { useT } from '../../hooks/useT.js';
 import { setTodoDone, setTodoImportant } from '../../services/todos.js';
 import { GAP } from '../../theme/tokens.js';
-import { IconButton } from '../common/IconButton.js';
+import { IconButton } from '../common/controls/IconButton.js';
 
 // The done checkbox and the star, with the text or its field between them.
 export function TodoLine({ todo: { id, text, done, important }, swiping, children }) {

@@ -1,15 +1,15 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useT } from '../../hooks/useT.js';
-import { useTodoOrder } from '../../hooks/useTodoOrder.js';
+import { useTodoOrder } from './useTodoOrder.js';
 import { GAP, MAIN_TARGET, TARGET } from '../../theme/tokens.js';
-import { AppText } from '../common/AppText.js';
-import { EmptyState } from '../common/EmptyState.js';
-import { ScreenList } from '../common/ScreenList.js';
-import { Section } from '../common/Section.js';
+import { AppText } from '../common/display/AppText.js';
+import { EmptyState } from '../common/display/EmptyState.js';
+import { ScreenList } from '../common/screens/ScreenList.js';
+import { Section } from '../common/rows/Section.js';
 import { TodoRow } from './TodoRow.js';
 import { TodoSummary } from './TodoSummary.js';
-import { KeyboardAwareScrollView } from '../common/keyboard';
+import { KeyboardAwareScrollView } from '../common/screens/keyboard';
 
 // Keeps the row being edited, with its buttons, above the keyboard and the quick entry.
 const renderScroller = (props) => (

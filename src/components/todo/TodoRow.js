@@ -3,7 +3,7 @@ import { useApp, useData } from '../../hooks/useApp.js';
 import { useAnnounce } from '../../hooks/useFeedback.js';
 import { useT } from '../../hooks/useT.js';
 import { deleteTodo } from '../../services/todos.js';
-import { CardSlice } from '../common/CardSlice.js';
+import { CardSlice } from '../common/display/CardSlice.js';
 import { SwipeToDelete } from './SwipeToDelete.js';
 import { TodoEditor } from './TodoEditor.js';
 import { TodoLine } from './TodoLine.js';

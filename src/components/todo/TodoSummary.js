@@ -1,7 +1,7 @@
 import { countTodos } from '../../calendar/todos.js';
 import { useData, useToday } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
-import { SummaryCard } from '../common/SummaryCard.js';
+import { SummaryCard } from '../common/display/SummaryCard.js';
 
 export function TodoSummary() {
   const t = useT();

@@ -3,8 +3,8 @@ import { todoDateLine } from '../../calendar/todos.js';
 import { useToday } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
 import { GAP, TARGET } from '../../theme/tokens.js';
-import { AppText } from '../common/AppText.js';
-import { Touchable } from '../common/Touchable.js';
+import { AppText } from '../common/display/AppText.js';
+import { Touchable } from '../common/controls/Touchable.js';
 
 export function TodoText({ todo, onPress }) {
   const dateLine = todoDateLine(todo, useToday(), useT());

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import { useLook } from '../../hooks/useLook.js';
+import { useTheme } from '../../hooks/useTheme.js';
 import { GAP, RADIUS, TARGET, TYPE } from '../../theme/tokens.js';
-import { Input } from '../common/Input.js';
+import { Input } from '../common/controls/Input.js';
 
 // One line of text that wraps. It opens with the caret at the end, and Enter submits.
 export function WrappingInput({ initialText, invalid, ...props }) {
-  const theme = useLook();
+  const theme = useTheme();
   // A phone's field grows with its text, but a browser's does not.
   const [textHeight, setTextHeight] = useState(TARGET);
   const [selection, setSelection] = useState({

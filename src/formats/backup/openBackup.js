@@ -1,4 +1,4 @@
-import { sumOf } from '../../utils/sumOf.js';
+import { sumOf } from '../../utils/collections.js';
 import { CONTENTS_ENTRY, decodeContents, photoEntryName } from './contents.js';
 import { maxPhotoBytesIn } from './limits.js';
 import { refuseUnless } from './refusal.js';

@@ -1,4 +1,4 @@
-import { sumOf } from '../../utils/sumOf.js';
+import { sumOf } from '../../utils/collections.js';
 import { CONTENTS_ENTRY, encodeContents, photoEntryName } from './contents.js';
 import { MAX_ENTRIES, MAX_ENTRY_BYTES, MAX_ZIP_BYTES } from './limits.js';
 import { refuseUnless } from './refusal.js';

@@ -1,7 +1,7 @@
 // Which records go into a backup, which may come out of one, and what a restore changes.
 
 import { drop, put, setting } from '../../store/changes.js';
-import { isValidRecord, keyOf, KINDS } from '../../store/schemas/index.js';
+import { isValidRecord, keyOf, TABLES } from '../../store/schemas/index.js';
 import { groupInto, sortedBy } from '../../utils/collections.js';
 import { MAX_PHOTOS_A_DAY } from '../photos/photoSaving.js';
 
@@ -27,19 +27,19 @@ export const photosToBackUp = (data) =>
 
 export const recordsToBackUp = (data) =>
   Object.fromEntries(
-    Object.keys(KINDS).map((kind) => [
+    Object.keys(TABLES).map((kind) => [
       kind,
       data[kind].all().filter((record) => !belongsToDevice(kind, record)),
     ]),
   );
 
 const isSoundTable = ([kind, records]) =>
-  Object.hasOwn(KINDS, kind) &&
+  Object.hasOwn(TABLES, kind) &&
   records.every((record) => isValidRecord(kind, record)) &&
   areUnique(records.map((record) => keyOf(kind, record)));
 
 export const areSoundRecords = ({ records, withPhotos }) =>
-  Object.keys(KINDS).every((kind) => kind in records) &&
+  Object.keys(TABLES).every((kind) => kind in records) &&
   Object.entries(records).every(isSoundTable) &&
   (withPhotos || records.photos.length === 0) &&
   areUnique(records.photos.map(({ fileName }) => fileName)) &&
@@ -58,7 +58,7 @@ export function changesToRestore(data, { records, withPhotos, createdAt }) {
   const keptKinds = withPhotos ? ['setAside'] : ['setAside', 'photos'];
   const { reportErrors, lastBackupAt } = data.settings;
   return [
-    ...Object.keys(KINDS).flatMap((kind) =>
+    ...Object.keys(TABLES).flatMap((kind) =>
       replacementOf(kind, keptKinds.includes(kind) ? [] : data[kind].all(), records[kind]),
     ),
     ...(reportErrors ? [] : [setting('reportErrors', false)]),

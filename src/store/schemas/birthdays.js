@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { FIRST_YEAR, LAST_YEAR } from '../../utils/dates.js';
 import { id, NO_REMINDER, notify, wholeNumber } from './fields.js';
 
-export const kinds = {
+export const tables = {
   birthdays: {
     key: 'id',
     groupOf: (birthday) => birthday.month,

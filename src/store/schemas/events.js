@@ -4,7 +4,7 @@ import { monthOf } from '../../utils/dates.js';
 import { colour, date, id, instant, notify } from './fields.js';
 import { schedule } from './schedule.js';
 
-export const kinds = {
+export const tables = {
   eventTypes: {
     key: 'id',
     schema: v.strictObject({

@@ -16,7 +16,7 @@ const SCHEMA_FILES = [rules, events, photos, holidays, birthdays, leave, notes, 
 export const SETTINGS = Object.assign({}, ...SCHEMA_FILES.map((file) => file.settings));
 
 // For each kind of record: the field that is its `key`, its `schema`, and an optional `groupOf`.
-export const KINDS = Object.assign({}, ...SCHEMA_FILES.map((file) => file.kinds), {
+export const TABLES = Object.assign({}, ...SCHEMA_FILES.map((file) => file.tables), {
   // One record for each setting that was ever changed.
   preferences: {
     key: 'name',
@@ -35,6 +35,6 @@ export const KINDS = Object.assign({}, ...SCHEMA_FILES.map((file) => file.kinds)
 });
 
 export const isValidRecord = (kind, record) =>
-  Object.hasOwn(KINDS, kind) && v.is(KINDS[kind].schema, record);
+  Object.hasOwn(TABLES, kind) && v.is(TABLES[kind].schema, record);
 
-export const keyOf = (kind, record) => String(record[KINDS[kind].key]);
+export const keyOf = (kind, record) => String(record[TABLES[kind].key]);

@@ -19,7 +19,7 @@ const steps = (from, value) =>
     ),
   );
 
-export const kinds = {
+export const tables = {
   leave: {
     key: 'date',
     groupOf: (leave) => monthOf(leave.date),

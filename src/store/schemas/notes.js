@@ -3,7 +3,7 @@ import { MEMO_INDEXES } from '../../calendar/memos.js';
 import { monthOf } from '../../utils/dates.js';
 import { date, id, instant, NO_REMINDER, notify } from './fields.js';
 
-export const kinds = {
+export const tables = {
   todos: {
     key: 'id',
     groupOf: (todo) => monthOf((todo.done ? todo.doneOn : todo.due) ?? ''),

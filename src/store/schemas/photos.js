@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { monthOf } from '../../utils/dates.js';
 import { date, id, instant } from './fields.js';
 
-export const kinds = {
+export const tables = {
   photos: {
     key: 'id',
     groupOf: (photo) => monthOf(photo.date),

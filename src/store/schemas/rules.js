@@ -6,7 +6,7 @@ import { schedule } from './schedule.js';
 
 export const RULE_KINDS = ['garbage', 'duty'];
 
-export const kinds = {
+export const tables = {
   rules: {
     key: 'id',
     schema: v.pipe(

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { strFromU8, unzipSync, zipSync } from 'fflate';
 import { createBackup } from '../../../src/services/backup/backup.js';
-import { KINDS } from '../../../src/store/schemas/index.js';
+import { TABLES } from '../../../src/store/schemas/index.js';
 import {
   backUp,
   belongingsOf,
@@ -27,7 +27,7 @@ const anyPicture = fc
 
 describe('backup, then restore', () => {
   it('is tried on every kind of record', () => {
-    expect(Object.keys(everyKind({})).sort()).toEqual(Object.keys(KINDS).sort());
+    expect(Object.keys(everyKind({})).sort()).toEqual(Object.keys(TABLES).sort());
   });
 
   it('is the identity, whatever the text and the photo bytes', () =>

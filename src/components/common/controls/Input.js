@@ -1,0 +1,54 @@
+import { useLayoutEffect, useRef, useState } from 'react';
+import { StyleSheet, TextInput, useWindowDimensions } from 'react-native';
+import { useTheme } from '../../../hooks/useTheme.js';
+import { WEIGHTS } from '../../../theme/fonts.js';
+import { GAP, RADIUS, TYPE } from '../../../theme/tokens.js';
+
+// The field keeps its own text, because a value written back breaks Japanese composition.
+// To start over, give it a new `key` or call `clear()` on its ref. `bare` drops the box.
+export function Input({ label, initialText = '', bare, style, onChangeText, ...props }) {
+  const theme = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const [defaultValue, setDefaultValue] = useState(initialText);
+  const typed = useRef(initialText);
+
+  // A phone writes a default that is not empty back into the field when its colour or size changes.
+  useLayoutEffect(() => setDefaultValue((text) => text && typed.current), [theme, fontScale]);
+
+  function change(text) {
+    typed.current = text;
+    onChangeText(text);
+  }
+
+  return (
+    <TextInput
+      aria-label={label}
+      defaultValue={defaultValue}
+      onChangeText={change}
+      maxFontSizeMultiplier={2}
+      placeholderTextColor={theme.colours.secondary}
+      cursorColor={theme.colours.accent}
+      keyboardAppearance={theme.scheme}
+      style={[
+        styles.input,
+        theme.text.ink,
+        !bare && [styles.box, theme.fill.card, theme.edge.border],
+        !bare && props.multiline && styles.tall,
+        style,
+      ]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { ...WEIGHTS.regular, fontSize: TYPE.body.fontSize, minWidth: 0 },
+  box: {
+    minHeight: 52,
+    paddingHorizontal: GAP.large,
+    paddingVertical: GAP.medium,
+    borderWidth: 1,
+    borderRadius: RADIUS.field,
+  },
+  tall: { minHeight: 96, textAlignVertical: 'top' },
+});

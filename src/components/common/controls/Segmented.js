@@ -1,0 +1,57 @@
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../../../hooks/useTheme.js';
+import { GAP, RADIUS, TARGET } from '../../../theme/tokens.js';
+import { AppText } from '../display/AppText.js';
+import { Touchable } from './Touchable.js';
+
+// `options` are `{ value, label }`. With `tabs` it switches pages instead of setting a value.
+export function Segmented({ label, options, value, onChange, tabs }) {
+  const theme = useTheme();
+  return (
+    <View
+      role={tabs ? 'tablist' : 'radiogroup'}
+      aria-label={label}
+      style={[styles.track, theme.fill.track]}
+    >
+      {options.map((option) => {
+        const chosen = option.value === value;
+        const state = tabs
+          ? { role: 'tab', 'aria-selected': chosen }
+          : { role: 'radio', 'aria-checked': chosen };
+        return (
+          <Touchable
+            key={option.value}
+            {...state}
+            onPress={() => onChange(option.value)}
+            style={[styles.segment, tabs && styles.evenSegment]}
+          >
+            <View style={[styles.pill, tabs && styles.tabPill, chosen && theme.fill.accent]}>
+              <AppText
+                size="small"
+                weight="semibold"
+                colour={chosen ? 'onInk' : 'ink'}
+                numberOfLines={tabs ? 1 : undefined}
+                centred
+              >
+                {option.label}
+              </AppText>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: RADIUS.card },
+  segment: { flexGrow: 1, maxWidth: '100%', minHeight: TARGET, padding: 3 },
+  tabPill: { paddingHorizontal: GAP.medium },
+  evenSegment: { flexBasis: 0 },
+  pill: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: GAP.hair,
+    borderRadius: RADIUS.pill,
+  },
+});

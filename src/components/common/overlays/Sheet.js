@@ -1,0 +1,52 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useT } from '../../../hooks/useT.js';
+import { COLUMN, GAP, RADIUS } from '../../../theme/tokens.js';
+import { AppText } from '../display/AppText.js';
+import { IconButton } from '../controls/IconButton.js';
+import { Overlay } from './Overlay.js';
+import { RevealContext } from '../screens/ScreenScroll.js';
+
+// Open while it is mounted. iOS shows a second modal only inside the first, so a further
+// sheet belongs among its children, and a sheet closes before a dialog is asked for.
+export function Sheet({ title, onClose, children }) {
+  const t = useT();
+  const insets = useSafeAreaInsets();
+  return (
+    <Overlay label={title} onClose={onClose} placement={styles.placement} style={styles.sheet}>
+      <View style={styles.header}>
+        <AppText
+          role="heading"
+          aria-level={2}
+          size="title"
+          weight="semibold"
+          numberOfLines={2}
+          style={styles.title}
+        >
+          {title}
+        </AppText>
+        <IconButton icon="close" label={t('common.close')} colour="secondary" onPress={onClose} />
+      </View>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        alwaysBounceVertical={false}
+        contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + GAP.large }]}
+      >
+        <RevealContext value={null}>{children}</RevealContext>
+      </ScrollView>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  placement: { justifyContent: 'flex-end' },
+  sheet: { ...COLUMN, borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: GAP.small,
+    paddingLeft: GAP.large,
+  },
+  title: { flex: 1 },
+  content: { paddingHorizontal: GAP.large, paddingTop: GAP.hair, gap: GAP.medium },
+});

@@ -1,0 +1,73 @@
+import { StyleSheet, View } from 'react-native';
+import { GAP } from '../../../theme/tokens.js';
+import { AppText } from '../display/AppText.js';
+import { Icon } from '../display/Icon.js';
+import { IconTile } from '../display/IconTile.js';
+import { Touchable } from '../controls/Touchable.js';
+
+export const CHEVRON = <Icon name="chevron-forward" size={18} colour="secondary" />;
+
+// `look` is an IconTile's props. `indicator` replaces the chevron inside the pressable part,
+// while `action` is a control of its own beside it.
+export function Row({
+  look,
+  title,
+  titleColour,
+  detail,
+  detailLines,
+  value,
+  onPress,
+  action,
+  indicator = onPress && !action && CHEVRON,
+  ...props
+}) {
+  const Body = onPress ? Touchable : View;
+  return (
+    <View style={styles.row}>
+      <Body onPress={onPress} style={styles.body} {...props}>
+        {look && <IconTile {...look} />}
+        <View style={styles.words}>
+          <View style={styles.heading}>
+            <AppText weight="semibold" colour={titleColour}>
+              {title}
+            </AppText>
+            {Boolean(detail) && (
+              <AppText size="caption" colour="secondary" numberOfLines={detailLines}>
+                {detail}
+              </AppText>
+            )}
+          </View>
+          {Boolean(value) && (
+            <AppText size="small" style={styles.value}>
+              {value}
+            </AppText>
+          )}
+        </View>
+        {indicator}
+      </Body>
+      {action}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  body: {
+    flex: 1,
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: GAP.medium,
+    paddingVertical: GAP.small,
+  },
+  // A value that does not fit beside the title drops below it.
+  words: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: GAP.small,
+  },
+  heading: { flexGrow: 1, maxWidth: '100%' },
+  value: { maxWidth: '100%' },
+});

@@ -1,0 +1,8 @@
+import { useMemo } from 'react';
+import { eventTypesInOrder } from '../../services/eventTypes.js';
+import { useData } from '../../hooks/useApp.js';
+
+export function useEventTypes() {
+  const table = useData((data) => data.eventTypes);
+  return useMemo(() => eventTypesInOrder(table), [table]);
+}

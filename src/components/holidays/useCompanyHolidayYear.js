@@ -1,0 +1,9 @@
+import { yearOf } from '../../utils/dates.js';
+import { useApp, useAppState } from '../../hooks/useApp.js';
+
+// The year that the list shows. The form turns it to the year that it has saved to.
+export function useCompanyHolidayYear() {
+  const { store } = useApp();
+  const year = useAppState((state) => state.companyHolidayYear ?? yearOf(state.today));
+  return [year, (companyHolidayYear) => store.setState({ companyHolidayYear })];
+}

@@ -1,0 +1,89 @@
+import { useRouter } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+import { itemKey } from '../../calendar/agenda.js';
+import { itemLook } from '../../calendar/itemLook.js';
+import { holidayNames, itemDetail, itemTitle } from '../../calendar/itemText.js';
+import { dayColour } from '../../calendar/monthGrid.js';
+import { useToday } from '../../hooks/useApp.js';
+import { useTheme } from '../../hooks/useTheme.js';
+import { useT } from '../../hooks/useT.js';
+import { formatDate } from '../../i18n/formatDate.js';
+import { GAP, RADIUS, TARGET } from '../../theme/tokens.js';
+import { dayOf } from '../../utils/dates.js';
+import { AppText } from '../common/display/AppText.js';
+import { Row } from '../common/rows/Row.js';
+import { RowGroup } from '../common/rows/RowGroup.js';
+import { Touchable } from '../common/controls/Touchable.js';
+import { JournalPhotos } from './JournalPhotos.js';
+
+// An imported note can be pages long.
+const NOTE_LINES = 20;
+
+export function JournalDay({ day }) {
+  const t = useT();
+  const theme = useTheme();
+  const router = useRouter();
+  const isToday = day.date === useToday();
+  const colour = dayColour(day) ?? 'ink';
+  const dateText = {
+    colour: isToday ? 'onInk' : colour,
+    maxFontSizeMultiplier: 1.3,
+    centred: true,
+  };
+  const photos = day.items.filter(({ kind }) => kind === 'photo').map(({ record }) => record);
+  const opening = { indicator: null, onPress: () => router.navigate(`/day/${day.date}`) };
+
+  return (
+    <View testID={`journal-${day.date}`} style={styles.entry}>
+      <View style={styles.rail}>
+        <Touchable
+          aria-label={formatDate(day.date, 'longFull', t)}
+          onPress={opening.onPress}
+          style={[styles.date, isToday && theme.fill[colour]]}
+        >
+          <AppText size="title" weight="bold" {...dateText}>
+            {dayOf(day.date)}
+          </AppText>
+          <AppText size="caption" {...dateText}>
+            {formatDate(day.date, 'weekdayShort', t)}
+          </AppText>
+        </Touchable>
+        <View style={[styles.thread, theme.fill.track]} />
+      </View>
+      <View style={styles.card}>
+        <RowGroup>
+          {holidayNames(day, t).map((name) => (
+            <Row
+              key={name}
+              look={{ icon: 'flag', colour: 'red' }}
+              title={name}
+              titleColour="red"
+              {...opening}
+            />
+          ))}
+          {day.items
+            .filter(({ kind }) => kind !== 'photo')
+            .map((item) => (
+              <Row
+                key={itemKey(item)}
+                look={itemLook(item)}
+                title={itemTitle(item, t)}
+                detail={itemDetail(item, t)}
+                detailLines={NOTE_LINES}
+                {...opening}
+              />
+            ))}
+          {photos.length > 0 && <JournalPhotos photos={photos} />}
+        </RowGroup>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  entry: { flexDirection: 'row', gap: GAP.small },
+  rail: { alignItems: 'center', gap: GAP.hair, paddingTop: GAP.hair },
+  date: { width: TARGET, paddingVertical: GAP.hair, borderRadius: RADIUS.field },
+  thread: { flex: 1, width: 2 },
+  card: { flex: 1, paddingBottom: GAP.medium },
+});

@@ -1,0 +1,37 @@
+import { useCallback, useState } from 'react';
+import { addMonths, firstOfMonth, isDate, monthOf } from '../../utils/dates.js';
+import { useToday } from '../../hooks/useApp.js';
+
+const at = (date) => ({ month: monthOf(date), selected: date });
+
+// The month on show and the selected day. `linkedDate` comes from the address.
+export function useMonthPosition(linkedDate) {
+  const today = useToday();
+  const [position, setPosition] = useState(() => at(linkedDate ?? today));
+  const [seen, setSeen] = useState({ linkedDate, today });
+
+  if (seen.linkedDate !== linkedDate || seen.today !== today) {
+    setSeen({ linkedDate, today });
+    if (linkedDate && seen.linkedDate !== linkedDate) setPosition(at(linkedDate));
+    // Someone who is looking at today still is after midnight.
+    else if (position.selected === seen.today) setPosition(at(today));
+  }
+
+  const showMonth = useCallback(
+    (monthFrom) =>
+      setPosition((current) => {
+        const month = monthFrom(current.month);
+        const date = month === monthOf(today) ? today : firstOfMonth(month);
+        return isDate(date) ? at(date) : current;
+      }),
+    [today],
+  );
+
+  return {
+    ...position,
+    turn: useCallback((months) => showMonth((month) => addMonths(month, months)), [showMonth]),
+    jumpTo: useCallback((month) => showMonth(() => month), [showMonth]),
+    showDate: useCallback((date) => isDate(date) && setPosition(at(date)), []),
+    select: useCallback((selected) => setPosition(({ month }) => ({ month, selected })), []),
+  };
+}

@@ -1,0 +1,13 @@
+import { useRouter } from 'expo-router';
+import { useEffect } from 'react';
+import { followReminderTaps } from '../../services/reminders.js';
+import { useApp } from '../../hooks/useApp.js';
+
+export function useReminderTaps() {
+  const app = useApp();
+  const router = useRouter();
+  useEffect(
+    () => followReminderTaps(app, (date) => router.navigate(`/day/${date}`)),
+    [app, router],
+  );
+}

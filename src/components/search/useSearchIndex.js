@@ -1,0 +1,33 @@
+import { useIsFocused } from 'expo-router';
+import { useEffect, useMemo, useState } from 'react';
+import { createSearchIndex, SEARCHED_TABLES } from '../../calendar/searchIndex.js';
+import { useApp, useData, useToday } from '../../hooks/useApp.js';
+
+// Search stays mounted beneath a result that was opened, and must not follow each change there.
+function useDataWhileFocused() {
+  const { store } = useApp();
+  const isFocused = useIsFocused();
+  const [held, setHeld] = useState(store.data);
+  const data = useData((current) => (isFocused ? current : held));
+  if (data !== held) setHeld(data);
+  return data;
+}
+
+export function useSearchIndex() {
+  const data = useDataWhileFocused();
+  const today = useToday();
+  const entriesOf = useMemo(() => createSearchIndex(data, today), [data, today]);
+
+  // A table at a time while the keyboard rises, so the first keystroke finds the work done.
+  useEffect(() => {
+    let timer;
+    function prepare([table, ...rest]) {
+      entriesOf(table);
+      if (rest.length > 0) timer = setTimeout(prepare, 0, rest);
+    }
+    timer = setTimeout(prepare, 0, SEARCHED_TABLES);
+    return () => clearTimeout(timer);
+  }, [entriesOf]);
+
+  return entriesOf;
+}

@@ -1,8 +1,0 @@
-import { useMemo } from 'react';
-import { eventTypesInOrder } from '../services/eventTypes.js';
-import { useData } from './useApp.js';
-
-export function useEventTypes() {
-  const table = useData((data) => data.eventTypes);
-  return useMemo(() => eventTypesInOrder(table), [table]);
-}

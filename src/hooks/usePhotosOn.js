@@ -1,5 +1,0 @@
-import { useDay } from './useAgenda.js';
-
-// In the order that they were taken.
-export const usePhotosOn = (date) =>
-  useDay(date).items.flatMap(({ kind, record }) => (kind === 'photo' ? [record] : []));
