@@ -1,7 +1,7 @@
 import { bundledHolidays } from '../../src/calendar/holidays/bundledHolidays.js';
 import { GARBAGE_TYPES } from '../../src/calendar/garbageTypes.js';
+import { NO_REMINDER } from '../../src/calendar/notify.js';
 import { scheduleOf } from '../../src/calendar/schedule/recurrence.js';
-import { NO_REMINDER } from '../../src/store/schemas/fields.js';
 import {
   addDays,
   dayOf,

@@ -1,8 +1,8 @@
 import { formatDate } from '../i18n/formatDate.js';
+import { joinDetails } from '../i18n/sentences.js';
 import { dayOf } from '../utils/dates.js';
-import { holidayName } from './holidays/holidays.js';
-import { itemLook } from './itemLook.js';
-import { holidayNames, itemDetail, itemTitle, joinDetails } from './itemText.js';
+import { holidayName, holidayNames } from './holidays/holidays.js';
+import { itemDetail, itemLook, itemTitle } from './items.js';
 import { dayColour, pickMarkers } from './monthGrid.js';
 
 // All that a grid cell shows and says, worked out apart from drawing it.

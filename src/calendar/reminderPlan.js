@@ -1,8 +1,10 @@
 import { formatDate } from '../i18n/formatDate.js';
 import { groupInto, sortedBy } from '../utils/collections.js';
 import { addDays, localDate, localInstant } from '../utils/dates.js';
-import { agenda, calendarTables } from './agenda.js';
-import { itemTitle } from './itemText.js';
+import { agenda, agendaSources } from './agenda.js';
+import { itemNotify, kindOf } from './items.js';
+import { KINDS, kindsWith } from './kinds/index.js';
+import { isReminderOn, NO_REMINDER } from './notify.js';
 
 export const PLAN_DAYS = 60;
 const DAY_MS = 86_400_000;
@@ -10,34 +12,24 @@ const LAST_CALLS = 3;
 // How far to look past the plan for more. The first step nearly always finds one.
 const DAYS_BEYOND = [7, 35, 366];
 
-const isReminderOn = (notify) => Boolean(notify.dayBefore ?? notify.sameDay);
+function kindsThatRing(data) {
+  return kindsWith('reminder').filter((kind) => {
+    const { setting, isWanted } = KINDS[kind].reminder;
+    return setting ? isReminderOn(data.settings[setting]) : isWanted(data);
+  });
+}
 
-export const wantsReminders = ({ rules, eventTypes, settings }) =>
-  [settings.birthdayNotify, settings.todoNotify].some(isReminderOn) ||
-  [...rules.all(), ...eventTypes.all()].some(({ notify }) => isReminderOn(notify));
+export const wantsReminders = (data) => kindsThatRing(data).length > 0;
 
 // While all of these stay the same objects, no change to the data can have altered the plan.
-export function planSources(data) {
-  const { leave, photos, birthdays, todos, ...tables } = calendarTables(data);
-  const { yearEndBreak, birthdayNotify, todoNotify } = data.settings;
-  return {
-    ...tables,
-    yearEndBreak,
-    birthdayNotify,
-    todoNotify,
-    birthdays: isReminderOn(birthdayNotify) && birthdays,
-    todos: isReminderOn(todoNotify) && todos,
-  };
-}
-
-function notifyOf({ kind, record, type }, settings) {
-  if (kind === 'birthday') return settings.birthdayNotify;
-  if (kind === 'todo') return settings.todoNotify;
-  return (type ?? record).notify ?? {};
-}
+export const planSources = (data) =>
+  kindsWith('reminder').flatMap((kind) => {
+    const forAll = data.settings[KINDS[kind].reminder.setting];
+    return forAll && !isReminderOn(forAll) ? [] : [forAll, ...agendaSources(data, [kind])];
+  });
 
 function triggersOf(item, settings) {
-  const { dayBefore, sameDay } = notifyOf(item, settings);
+  const { dayBefore, sameDay } = itemNotify(item, settings) ?? NO_REMINDER;
   return [
     dayBefore && localInstant(addDays(item.date, -1), dayBefore),
     sameDay && localInstant(item.date, sameDay),
@@ -47,16 +39,17 @@ function triggersOf(item, settings) {
 }
 
 const triggersBetween = (data, after, until) =>
-  agenda(data, localDate(new Date(after)), addDays(localDate(new Date(until)), 1))
+  agenda(
+    data,
+    localDate(new Date(after)),
+    addDays(localDate(new Date(until)), 1),
+    kindsThatRing(data),
+  )
     .flatMap((day) => day.items)
     .flatMap((item) => triggersOf(item, data.settings))
     .filter(({ at }) => at > after && at <= until);
 
-function nameOf(item, t) {
-  const name = itemTitle(item, t);
-  if (item.kind === 'birthday') return t('reminders.text.birthday', { name });
-  return item.kind === 'todo' ? t('reminders.text.due', { name }) : name;
-}
+const nameOf = (item, t) => kindOf(item).reminder.name(item, t);
 
 function reminderAt(at, items, t) {
   const ringsOn = localDate(new Date(at));

@@ -1,4 +1,5 @@
 import { compareText, firstInOrder } from '../utils/ordering.js';
+import { KINDS, kindsWith } from './kinds/index.js';
 
 const byKind = (left, right) => compareText(left.kind, right.kind);
 const byDate = (left, right) => compareText(left.date, right.date);
@@ -17,19 +18,27 @@ const ORDER_BY_SECTION = {
 const FIRST_ROWS = 9;
 
 function sectionOf({ kind, date }, today) {
-  if (kind === 'todo' || kind === 'memo') return 'notes';
+  if (KINDS[kind].search?.dateLine) return 'notes';
   return date <= today ? 'past' : 'upcoming';
+}
+
+export const SEARCHED_KINDS = kindsWith('search');
+
+// Gives `entriesOf(kind)`, which does its work on the first call.
+export function createSearchIndex(data, today) {
+  const built = {};
+  return (kind) => (built[kind] ??= KINDS[kind].search.entries(data, today));
 }
 
 const hasAll = ({ title, note }, words) =>
   words.every((word) => title.folded.includes(word) || note.folded.includes(word));
 
 // Gives `{ name, total, entries }` for each section that has a match for all of the folded `words`.
-export function search(entriesOf, { words, tables, today, expanded = [] }) {
+export function search(entriesOf, { words, kinds, today, expanded = [] }) {
   if (words.length === 0) return [];
   const matches = { past: [], upcoming: [], notes: [] };
-  for (const table of tables) {
-    for (const entry of entriesOf(table)) {
+  for (const kind of kinds) {
+    for (const entry of entriesOf(kind)) {
       if (hasAll(entry, words)) matches[sectionOf(entry, today)].push(entry);
     }
   }

@@ -1,13 +1,13 @@
 import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
-import { agenda, calendarTables } from '../calendar/agenda.js';
-import { useData, useSetting } from './useApp.js';
+import { agenda, agendaSources } from '../calendar/agenda.js';
+import { useApp, useData } from './useApp.js';
 
-// The part of the data that the calendar depends on. Saving a memo does not change it.
+// The data as it was when something on the calendar last changed. Saving a memo does not renew it.
 export function useCalendarData() {
-  const tables = useData(useShallow(calendarTables));
-  const yearEndBreak = useSetting('yearEndBreak');
-  return useMemo(() => ({ ...tables, settings: { yearEndBreak } }), [tables, yearEndBreak]);
+  const { store } = useApp();
+  const sources = useData(useShallow(agendaSources));
+  return useMemo(() => sources && store.data(), [sources, store]);
 }
 
 export function useAgenda(from, to) {

@@ -1,7 +1,6 @@
 import { createInstance } from 'i18next';
 import { remembering } from '../utils/remembering.js';
-import * as en from './locales/en/index.js';
-import * as ja from './locales/ja/index.js';
+import { textsIn } from './locales/index.js';
 
 // i18next would read {{braces}} and $t() in a user's text as its own. Each value goes in
 // with those signs masked, and the finished sentence is unmasked.
@@ -16,7 +15,7 @@ const unmask = {
 
 const i18n = createInstance().use(unmask);
 i18n.init({
-  resources: { en: { translation: { ...en } }, ja: { translation: { ...ja } } },
+  resources: { en: { translation: textsIn('en') }, ja: { translation: textsIn('ja') } },
   lng: 'en',
   fallbackLng: false,
   initAsync: false,

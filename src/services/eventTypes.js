@@ -1,6 +1,6 @@
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
+import { NO_REMINDER } from '../calendar/notify.js';
 import { drop, put } from '../store/changes.js';
-import { NO_REMINDER } from '../store/schemas/fields.js';
 import { sortedBy } from '../utils/collections.js';
 import { errorsOf, textProblem } from './validation.js';
 

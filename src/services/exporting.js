@@ -1,3 +1,4 @@
+import { KINDS, kindsWith } from '../calendar/kinds/index.js';
 import { fiscalYearOf } from '../calendar/leave/fiscalYear.js';
 import { calendarEntries } from '../formats/export/calendarEntries.js';
 import { groupInto, sortedBy } from '../utils/collections.js';
@@ -7,18 +8,10 @@ import { shareFile } from './shareFile.js';
 import { problem } from './validation.js';
 
 // National holidays are left out, as every calendar app has its own.
-const RECORDS_OF = {
-  garbage: ({ rules }) => rules.all().filter(({ kind }) => kind === 'garbage'),
-  duty: ({ rules }) => rules.all().filter(({ kind }) => kind === 'duty'),
-  event: ({ events, eventTypes }) => events.all().filter(({ typeId }) => eventTypes.get(typeId)),
-  leave: ({ leave }) => leave.all(),
-  companyHoliday: ({ companyHolidays }) => companyHolidays.all(),
-  birthday: ({ birthdays }) => birthdays.all(),
-  todo: ({ todos }) => todos.all().filter(({ done, due }) => !done && due),
-};
+const EXPORTED_KINDS = kindsWith('exported');
 
 export const exportableKinds = (data) =>
-  Object.keys(RECORDS_OF).filter((kind) => RECORDS_OF[kind](data).length > 0);
+  EXPORTED_KINDS.filter((kind) => KINDS[kind].exported.items(data).length > 0);
 
 // The leave of each fiscal year that has any, in date order.
 export const leaveByFiscalYear = ({ leave, settings }) =>
@@ -28,9 +21,9 @@ export const leaveByFiscalYear = ({ leave, settings }) =>
   );
 
 // An imported one-off goes out under the title that it came with, not as "Imported".
-function itemOf(kind, record, { eventTypes }) {
-  const type = eventTypes.get(record.typeId);
-  if (type?.id !== importedTypeId(SHARED_KEY) || record.note === '') return { kind, record, type };
+function underOwnTitle(item) {
+  const { kind, record, type } = item;
+  if (type?.id !== importedTypeId(SHARED_KEY) || record.note === '') return item;
   const [name, ...lines] = record.note.split('\n');
   return { kind, record: { ...record, note: lines.join('\n') }, type: { ...type, name } };
 }
@@ -46,13 +39,11 @@ async function shareText(app, name, mimeType, write) {
   }
 }
 
-export async function exportCalendar(app, kinds = Object.keys(RECORDS_OF)) {
+export async function exportCalendar(app, kinds = EXPORTED_KINDS) {
   const state = app.store.getState();
   const { data, today } = state;
   const t = translatorOf(state);
-  const items = kinds.flatMap((kind) =>
-    RECORDS_OF[kind](data).map((record) => itemOf(kind, record, data)),
-  );
+  const items = kinds.flatMap((kind) => KINDS[kind].exported.items(data).map(underOwnTitle));
   const entries = calendarEntries(items, { data, today, t });
   // A calendar file must hold at least one event.
   if (entries.length === 0) return { error: problem('exporting.errors.nothing') };

@@ -11,12 +11,12 @@ const TOO_CLOSE_MS = 5000;
 
 const syncOfApp = new WeakMap();
 
-const sourcesOf = (state) => ({
+const sourcesOf = (state) => [
   ...planSources(state.data),
-  today: state.today,
-  utcOffset: state.utcOffset,
-  t: translatorOf(state),
-});
+  state.today,
+  state.utcOffset,
+  translatorOf(state),
+];
 
 // Resolves to whether the scheduler took every reminder.
 async function replacePending(scheduler, plan) {

@@ -1,11 +1,11 @@
 import { GARBAGE_TYPES } from '../calendar/garbageTypes.js';
 import { closuresFor } from '../calendar/holidays/holidays.js';
+import { NO_REMINDER } from '../calendar/notify.js';
 import { patternOfType } from '../calendar/schedule/patterns.js';
 import { scheduleOf } from '../calendar/schedule/recurrence.js';
 import { editableSchedule } from '../calendar/schedule/scheduleEdits.js';
 import { withToggled } from '../calendar/schedule/scheduleExceptions.js';
 import { drop, put } from '../store/changes.js';
-import { NO_REMINDER } from '../store/schemas/fields.js';
 import { scheduleProblem, settleSchedule } from './schedules.js';
 import { errorsOf, textProblem } from './validation.js';
 

@@ -1,7 +1,9 @@
 import { agenda } from '../calendar/agenda.js';
-import { eventTypeLook, FIXED_LOOKS, ruleLook } from '../calendar/itemLook.js';
-import { itemDetail, ruleLabel } from '../calendar/itemText.js';
+import { eventTypeLook } from '../calendar/events.js';
+import { itemDetail } from '../calendar/items.js';
+import { KINDS } from '../calendar/kinds/index.js';
 import { dayOffKind } from '../calendar/leave/leave.js';
+import { ruleLabel, ruleLook } from '../calendar/rules.js';
 import { sortedBy } from '../utils/collections.js';
 import { toggleCompanyHoliday } from './companyHolidays.js';
 import { toggleEventOn } from './events.js';
@@ -38,14 +40,15 @@ export function stampsOf({ rules, eventTypes }, t) {
     {
       id: 'leave',
       label: t('items.leave'),
-      look: FIXED_LOOKS.leave,
+      look: KINDS.leave.look,
       toggle: toggleLeave,
       wordsOn: ({ items }) => wordsOfLeave(items, t),
+      dayOffOn: (data, date) => data.leave.get(date) && dayOffKind(data, date),
     },
     {
       id: 'companyHoliday',
       label: t('month.stamp.companyHoliday'),
-      look: FIXED_LOOKS.companyHoliday,
+      look: KINDS.companyHoliday.look,
       toggle: toggleCompanyHoliday,
       wordsOn: ({ company }) => company?.name,
     },
@@ -57,7 +60,6 @@ export function stampsOf({ rules, eventTypes }, t) {
 export function stampDay(app, stamp, date) {
   const removedWords = stamp.wordsOn?.(agenda(app.store.data(), date, date)[0]);
   const { undo } = stamp.toggle(app, date);
-  const data = app.store.data();
-  const dayOff = stamp.id === 'leave' && data.leave.get(date) ? dayOffKind(data, date) : null;
+  const dayOff = stamp.dayOffOn?.(app.store.data(), date) ?? null;
   return { undo, removedWords, dayOff };
 }

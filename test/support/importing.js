@@ -1,5 +1,5 @@
 import { agenda } from '../../src/calendar/agenda.js';
-import { itemTitle } from '../../src/calendar/itemText.js';
+import { itemTitle } from '../../src/calendar/items.js';
 import { groupsOf } from '../../src/services/import/groups.js';
 import { commitImport, initialChoices, planImport } from '../../src/services/import/planImport.js';
 import { readChosenFile } from '../../src/services/import/sources.js';

@@ -1,7 +1,7 @@
+import { NO_REMINDER } from '../../src/calendar/notify.js';
 import { scheduleOf } from '../../src/calendar/schedule/recurrence.js';
 import { put, setting } from '../../src/store/changes.js';
 import { EMPTY_DATA, withChanges } from '../../src/store/data.js';
-import { NO_REMINDER } from '../../src/store/schemas/fields.js';
 
 const createdAt = '2027-01-01T00:00:00.000Z';
 let made = 0;

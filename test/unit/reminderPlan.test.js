@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { agenda } from '../../src/calendar/agenda.js';
-import { itemTitle } from '../../src/calendar/itemText.js';
+import { itemTitle } from '../../src/calendar/items.js';
 import { gridRange } from '../../src/calendar/monthGrid.js';
 import { scheduleOf } from '../../src/calendar/schedule/recurrence.js';
 import { reminderPlan } from '../../src/calendar/reminderPlan.js';

@@ -1,7 +1,6 @@
 import fc from 'fast-check';
 import { scheduleOf } from '../../src/calendar/schedule/recurrence.js';
-import { search } from '../../src/calendar/search.js';
-import { createSearchIndex, SEARCHED_TABLES } from '../../src/calendar/searchIndex.js';
+import { createSearchIndex, search, SEARCHED_KINDS } from '../../src/calendar/search.js';
 import { put } from '../../src/store/changes.js';
 import { withChanges } from '../../src/store/data.js';
 import { addDays } from '../../src/utils/dates.js';
@@ -25,7 +24,7 @@ function find(contents, query, options) {
   const index = createSearchIndex(dataOf({ eventTypes: [dentist], ...contents }), today);
   const sections = search(index, {
     words: wordsOf(query),
-    tables: SEARCHED_TABLES,
+    kinds: SEARCHED_KINDS,
     today,
     ...options,
   });
@@ -67,7 +66,7 @@ test.each(['ﾊﾟｽ', 'ぱす', 'パス'])(
 );
 
 test('a filter keeps one kind, and a blank query finds nothing', () => {
-  expect(find(ONE_OF_EACH, 'パス', { tables: ['photos'] })).toEqual({ past: ['photo 2026-12-01'] });
+  expect(find(ONE_OF_EACH, 'パス', { kinds: ['photo'] })).toEqual({ past: ['photo 2026-12-01'] });
   expect(find(ONE_OF_EACH, '　')).toEqual({});
 });
 

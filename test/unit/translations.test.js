@@ -2,8 +2,9 @@ import fc from 'fast-check';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { translatorFor } from '../../src/i18n/index.js';
-import * as en from '../../src/i18n/locales/en/index.js';
-import * as ja from '../../src/i18n/locales/ja/index.js';
+import { textsIn } from '../../src/i18n/locales/index.js';
+
+const [en, ja] = ['en', 'ja'].map(textsIn);
 
 const entriesOf = (tree, prefix = '') =>
   Object.entries(tree).flatMap(([name, value]) =>

@@ -20,3 +20,11 @@ export const closuresFor = (data, kind) =>
         yearEndBreak: data.settings.yearEndBreak,
       }
     : { isHoliday: (date) => isHolidayOn(data, date), yearEndBreak: null };
+
+// A company holiday on a national holiday gives both names.
+export function holidayNames({ national, company }, t) {
+  const companyName = company?.name
+    ? t('items.namedCompanyHoliday', { name: company.name })
+    : company && t('items.companyHoliday');
+  return [national && holidayName(national, t), companyName].filter(Boolean);
+}

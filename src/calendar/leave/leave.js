@@ -39,3 +39,6 @@ export function leaveYear({ leave, settings }, year, today) {
   const remaining = allowance === null ? null : allowance - totals.total;
   return { months, ...totals, allowance, remaining };
 }
+
+export const leaveLength = ({ amount, half }, t) =>
+  t(`items.leaveLength.${amount === 1 ? 'full' : (half ?? 'half')}`);

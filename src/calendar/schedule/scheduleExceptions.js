@@ -1,5 +1,5 @@
 import { sortedBy } from '../../utils/collections.js';
-import { REPEATING } from '../agenda.js';
+import { REPEATING, withTypes } from '../events.js';
 import { closuresFor } from '../holidays/holidays.js';
 import { occursOn, periodOn } from './recurrence.js';
 import { datesListedIn, hasDateList, withDateList } from './scheduleEdits.js';
@@ -66,10 +66,7 @@ export function withToggled(schedule, date, closures) {
 export function itemsTakenOff(data, date) {
   const candidates = [
     ...data.rules.all().map((record) => ({ kind: record.kind, record })),
-    ...data.events
-      .group(REPEATING)
-      .map((record) => ({ kind: 'event', record, type: data.eventTypes.get(record.typeId) }))
-      .filter(({ type }) => type),
+    ...withTypes(data, data.events.group(REPEATING)),
   ];
   const items = candidates.flatMap((item) => {
     const { schedule } = item.record;

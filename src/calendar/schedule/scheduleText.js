@@ -1,7 +1,7 @@
 import { formatDate, monthName, weekdayName } from '../../i18n/formatDate.js';
+import { capitalised, joinDetails } from '../../i18n/sentences.js';
 import { range } from '../../utils/collections.js';
 import { monthOf, weekdayOf, weekdaysFrom, yearOf } from '../../utils/dates.js';
-import { joinDetails } from '../itemText.js';
 import { distinctInOrder, LAST } from './patterns.js';
 import { periodInUse } from './recurrence.js';
 
@@ -65,8 +65,6 @@ export function describeMonths(months, t) {
     ? t('schedule.text.exceptMonths', { months: names(false) })
     : t('schedule.text.onlyMonths', { months: names(true) });
 }
-
-export const capitalised = (text) => text.charAt(0).toUpperCase() + text.slice(1);
 
 export function describePattern(pattern, t) {
   const days = capitalised(PATTERN_TEXTS[pattern.type](pattern, t));

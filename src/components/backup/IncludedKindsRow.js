@@ -1,7 +1,7 @@
 import { View } from 'react-native';
+import { KINDS } from '../../calendar/kinds/index.js';
 import { useT } from '../../hooks/useT.js';
 import { Button } from '../common/controls/Button.js';
-import { KIND_LOOKS } from '../common/kindLooks.js';
 import { Rows } from '../common/rows/RowGroup.js';
 import { Sheet } from '../common/overlays/Sheet.js';
 import { SheetRow } from '../common/rows/SheetRow.js';
@@ -25,8 +25,8 @@ export function IncludedKindsRow({ kinds, included, onToggle }) {
               {kinds.map((kind) => (
                 <SwitchRow
                   key={kind}
-                  look={KIND_LOOKS[kind]}
-                  title={t(`exporting.kinds.${kind}`)}
+                  look={KINDS[kind].look}
+                  title={t(KINDS[kind].label)}
                   value={included.includes(kind)}
                   onChange={() => onToggle(kind)}
                 />

@@ -1,9 +1,9 @@
 import { useMemo, useState } from 'react';
+import { KINDS } from '../../calendar/kinds/index.js';
 import { fiscalYearName, fiscalYearOf, fiscalYearSpan } from '../../calendar/leave/fiscalYear.js';
-import { FIXED_LOOKS } from '../../calendar/itemLook.js';
-import { joinDetails } from '../../calendar/itemText.js';
 import { useApp, useData, useToday } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
+import { joinDetails } from '../../i18n/sentences.js';
 import { exportLeave, leaveByFiscalYear } from '../../services/exporting.js';
 import { sumOf } from '../../utils/collections.js';
 import { ChoiceRow } from '../common/rows/ChoiceRow.js';
@@ -33,7 +33,7 @@ export function LeaveExport() {
   return (
     <ExportCard
       heading={{
-        look: FIXED_LOOKS.leave,
+        look: KINDS.leave.look,
         title: t('exporting.leave.title'),
         detail: t('exporting.leave.about'),
       }}

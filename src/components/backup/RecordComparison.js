@@ -1,28 +1,19 @@
 import { StyleSheet, View } from 'react-native';
 import { useData } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
+import { TABLES } from '../../store/schemas/index.js';
 import { GAP } from '../../theme/tokens.js';
 import { AppText } from '../common/display/AppText.js';
 import { RowGroup } from '../common/rows/RowGroup.js';
 
-const COUNTED_KINDS = [
-  'rules',
-  'eventTypes',
-  'events',
-  'photos',
-  'leave',
-  'companyHolidays',
-  'birthdays',
-  'todos',
-  'memos',
-];
+const COUNTED = Object.keys(TABLES).filter((name) => TABLES[name].label);
 
 // How many records of each kind are here now, beside how many the backup holds.
 export function RecordComparison({ contents: { records, withPhotos } }) {
   const t = useT();
   const data = useData((all) => all);
-  const lines = COUNTED_KINDS.filter((kind) => withPhotos || kind !== 'photos').map((kind) => ({
-    kind: t(`backup.kinds.${kind}`),
+  const lines = COUNTED.filter((kind) => withPhotos || kind !== 'photos').map((kind) => ({
+    kind: t(TABLES[kind].label),
     now: data[kind].size,
     restored: records[kind].length,
   }));

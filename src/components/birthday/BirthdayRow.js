@@ -1,14 +1,13 @@
 import { useRouter } from 'expo-router';
 import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { FIXED_LOOKS } from '../../calendar/itemLook.js';
-import { joinDetails } from '../../calendar/itemText.js';
+import { KINDS } from '../../calendar/kinds/index.js';
 import { useT } from '../../hooks/useT.js';
 import { formatDate, relativeDay } from '../../i18n/formatDate.js';
+import { joinDetails } from '../../i18n/sentences.js';
 import { AppText } from '../common/display/AppText.js';
 import { Row } from '../common/rows/Row.js';
 
-const TODAY_LOOK = { icon: 'gift', colour: FIXED_LOOKS.birthday.colour };
 // With less, as under large text, the date goes below the name.
 const TWO_COLUMNS_FROM_WIDTH = 300;
 
@@ -22,7 +21,7 @@ export const BirthdayRow = memo(function BirthdayRow({ record, date, age, today 
   const countdown = relativeDay(date, today, t);
   return (
     <Row
-      look={isToday ? TODAY_LOOK : FIXED_LOOKS.birthday}
+      look={isToday ? KINDS.birthday.look : KINDS.birthday.lookOf()}
       title={record.name}
       detail={joinDetails([record.relation, age > 0 && t('items.turns', { age }), record.memo], t)}
       detailLines={2}

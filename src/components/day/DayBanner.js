@@ -1,9 +1,10 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
-import { holidayNames, joinDetails } from '../../calendar/itemText.js';
+import { holidayNames } from '../../calendar/holidays/holidays.js';
 import { useTheme } from '../../hooks/useTheme.js';
 import { useT } from '../../hooks/useT.js';
 import { formatDate } from '../../i18n/formatDate.js';
+import { joinDetails } from '../../i18n/sentences.js';
 import { GAP, RADIUS, TYPE } from '../../theme/tokens.js';
 import { dayOf, yearOf } from '../../utils/dates.js';
 import { AppText } from '../common/display/AppText.js';

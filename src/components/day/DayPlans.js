@@ -1,5 +1,5 @@
 import { useRouter } from 'expo-router';
-import { itemKey } from '../../calendar/agenda.js';
+import { itemKey } from '../../calendar/items.js';
 import { useT } from '../../hooks/useT.js';
 import { AddRow } from '../common/rows/AddRow.js';
 import { RowGroup } from '../common/rows/RowGroup.js';

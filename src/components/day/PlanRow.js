@@ -1,22 +1,13 @@
 import { useRouter } from 'expo-router';
-import { itemLook } from '../../calendar/itemLook.js';
-import { itemDetail, itemTitle, joinDetails } from '../../calendar/itemText.js';
+import { itemDetail, itemLink, itemLook, itemTitle } from '../../calendar/items.js';
 import { isDateList } from '../../calendar/schedule/patterns.js';
 import { periodOn } from '../../calendar/schedule/recurrence.js';
 import { describeSchedule } from '../../calendar/schedule/scheduleText.js';
 import { useT } from '../../hooks/useT.js';
+import { joinDetails } from '../../i18n/sentences.js';
 import { Row } from '../common/rows/Row.js';
 import { SheetRow } from '../common/rows/SheetRow.js';
 import { OccurrenceSheet } from '../schedule/OccurrenceSheet.js';
-
-const EDITORS = {
-  garbage: '/rule/form',
-  duty: '/rule/form',
-  event: '/event/form',
-  birthday: '/birthday/form',
-  todo: '/todo',
-  doneTodo: '/todo',
-};
 
 // An imported note can be pages long, and its editor has all of it.
 const DETAIL_LINES = 4;
@@ -29,8 +20,8 @@ const repeatText = (schedule, date, t) =>
 export function PlanRow({ item }) {
   const t = useT();
   const router = useRouter();
-  const { id, schedule } = item.record;
-  const edit = () => router.navigate({ pathname: EDITORS[item.kind], params: { id } });
+  const { schedule } = item.record;
+  const edit = () => router.navigate(itemLink(item));
   const sentence = schedule && repeatText(schedule, item.movedFrom ?? item.date, t);
   const content = {
     look: itemLook(item),

@@ -1,9 +1,9 @@
 import { useRouter } from 'expo-router';
-import { joinDetails } from '../../calendar/itemText.js';
 import { useApp } from '../../hooks/useApp.js';
 import { useAnnounce } from '../../hooks/useFeedback.js';
 import { useT } from '../../hooks/useT.js';
 import { formatDate } from '../../i18n/formatDate.js';
+import { joinDetails } from '../../i18n/sentences.js';
 import { deleteCompanyHolidays } from '../../services/companyHolidays.js';
 import { yearOf } from '../../utils/dates.js';
 import { IconButton } from '../common/controls/IconButton.js';

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { KINDS } from '../../calendar/kinds/index.js';
 import { useToday } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
 import { LEFT_OUT } from '../../services/import/planImport.js';
@@ -6,14 +7,15 @@ import { GAP } from '../../theme/tokens.js';
 import { AppText } from '../common/display/AppText.js';
 import { ChoiceSheet } from '../common/overlays/ChoiceSheet.js';
 import { Icon } from '../common/display/Icon.js';
-import { KIND_LOOKS } from '../common/kindLooks.js';
 import { Row } from '../common/rows/Row.js';
 import { SheetRow } from '../common/rows/SheetRow.js';
 import { groupTitle, itemNotes, itemSummary } from './importText.js';
 
 const ROLE_LOOKS = {
-  ...KIND_LOOKS,
-  holiday: KIND_LOOKS.companyHoliday,
+  garbage: KINDS.garbage.look,
+  duty: KINDS.duty.look,
+  event: KINDS.event.look,
+  holiday: KINDS.companyHoliday.look,
   [LEFT_OUT]: { icon: 'remove', colour: 'grey' },
 };
 // Lines the notes up with the row's words.

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { joinDetails } from '../../calendar/itemText.js';
 import { useT } from '../../hooks/useT.js';
+import { joinDetails } from '../../i18n/sentences.js';
 import { Button } from '../common/controls/Button.js';
 import { Row } from '../common/rows/Row.js';
 import { RowGroup } from '../common/rows/RowGroup.js';

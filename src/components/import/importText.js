@@ -1,8 +1,8 @@
-import { joinDetails } from '../../calendar/itemText.js';
 import { isDateList } from '../../calendar/schedule/patterns.js';
 import { describeDates, describeSchedule } from '../../calendar/schedule/scheduleText.js';
 import { IMPORT_LIMITS } from '../../formats/importLimits.js';
 import { formatDate } from '../../i18n/formatDate.js';
+import { joinDetails } from '../../i18n/sentences.js';
 import { shortened } from '../../services/import/names.js';
 import { LEFT_OUT } from '../../services/import/planImport.js';
 import { DATES_SHOWN } from '../../services/import/upcoming.js';

@@ -1,7 +1,7 @@
-import { KIND_LOOKS } from '../common/kindLooks.js';
+import { KINDS } from '../../calendar/kinds/index.js';
 
 export const SOURCE_LOOKS = {
-  garbageTable: KIND_LOOKS.garbage,
+  garbageTable: KINDS.garbage.look,
   calendar: { icon: 'calendar', colour: 'blue' },
-  holidayList: KIND_LOOKS.companyHoliday,
+  holidayList: KINDS.companyHoliday.look,
 };

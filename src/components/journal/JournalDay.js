@@ -1,8 +1,7 @@
 import { useRouter } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
-import { itemKey } from '../../calendar/agenda.js';
-import { itemLook } from '../../calendar/itemLook.js';
-import { holidayNames, itemDetail, itemTitle } from '../../calendar/itemText.js';
+import { holidayNames } from '../../calendar/holidays/holidays.js';
+import { itemDetail, itemKey, itemLook, itemTitle } from '../../calendar/items.js';
 import { dayColour } from '../../calendar/monthGrid.js';
 import { useToday } from '../../hooks/useApp.js';
 import { useTheme } from '../../hooks/useTheme.js';

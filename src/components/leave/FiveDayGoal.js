@@ -1,7 +1,7 @@
-import { joinDetails } from '../../calendar/itemText.js';
 import { DAYS_TO_TAKE } from '../../calendar/leave/leaveBalance.js';
 import { useT } from '../../hooks/useT.js';
 import { formatDate } from '../../i18n/formatDate.js';
+import { joinDetails } from '../../i18n/sentences.js';
 import { AppText } from '../common/display/AppText.js';
 import { Card } from '../common/display/Card.js';
 import { Section } from '../common/rows/Section.js';

@@ -1,10 +1,10 @@
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
-import { joinDetails } from '../../calendar/itemText.js';
 import { grantOrigin, grantState } from '../../calendar/leave/leaveGrants.js';
 import { useToday } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
 import { formatDate } from '../../i18n/formatDate.js';
+import { joinDetails } from '../../i18n/sentences.js';
 import { AddRow } from '../common/rows/AddRow.js';
 import { Icon } from '../common/display/Icon.js';
 import { Row } from '../common/rows/Row.js';

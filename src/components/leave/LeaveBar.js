@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-import { FIXED_LOOKS } from '../../calendar/itemLook.js';
+import { KINDS } from '../../calendar/kinds/index.js';
 import { useTheme } from '../../hooks/useTheme.js';
 import { RADIUS } from '../../theme/tokens.js';
 import { Bar } from '../common/display/Bar.js';
 
-const { colour } = FIXED_LOOKS.leave;
+const { colour } = KINDS.leave.look;
 
 // Taken leave is solid and planned leave is hollow. `scale` days fill the width.
 export function LeaveBar({ taken, planned, scale, label }) {

@@ -1,11 +1,11 @@
 import { useRouter } from 'expo-router';
 import { StyleSheet } from 'react-native';
-import { FIXED_LOOKS } from '../../calendar/itemLook.js';
-import { joinDetails, leaveLength } from '../../calendar/itemText.js';
-import { isPlanned } from '../../calendar/leave/leave.js';
+import { KINDS } from '../../calendar/kinds/index.js';
+import { isPlanned, leaveLength } from '../../calendar/leave/leave.js';
 import { useToday } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
 import { formatDate } from '../../i18n/formatDate.js';
+import { joinDetails } from '../../i18n/sentences.js';
 import { GAP } from '../../theme/tokens.js';
 import { AppText } from '../common/display/AppText.js';
 import { Row } from '../common/rows/Row.js';
@@ -24,7 +24,7 @@ export function LeaveDates({ days }) {
   return days.map((leave) => (
     <Row
       key={leave.date}
-      look={FIXED_LOOKS.leave}
+      look={KINDS.leave.look}
       title={formatDate(leave.date, 'shortWithWeekday', t)}
       detail={joinDetails(
         [isPlanned(leave, today) && t('leave.states.planned'), leaveLength(leave, t), leave.note],

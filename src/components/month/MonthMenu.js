@@ -1,5 +1,6 @@
 import { useRouter } from 'expo-router';
 import { View } from 'react-native';
+import { KINDS, kindsWith } from '../../calendar/kinds/index.js';
 import { useApp, useSetting } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
 import { changeSetting } from '../../services/settings.js';
@@ -8,14 +9,11 @@ import { Rows } from '../common/rows/RowGroup.js';
 import { Segmented } from '../common/controls/Segmented.js';
 import { Sheet } from '../common/overlays/Sheet.js';
 
-const PLACES = {
-  search: { icon: 'search', colour: 'teal' },
-  todo: { icon: 'checkbox', colour: 'blue' },
-  memo: { icon: 'document-text', colour: 'gold' },
-  birthday: { icon: 'gift', colour: 'plum' },
-  leave: { icon: 'sunny', colour: 'green' },
-  settings: { icon: 'settings', colour: 'grey' },
-};
+const PLACES = [
+  { label: 'search.title', href: '/search', look: { icon: 'search', colour: 'teal' } },
+  ...kindsWith('home').map((kind) => ({ ...KINDS[kind].home, look: KINDS[kind].look })),
+  { label: 'settings.title', href: '/settings', look: { icon: 'settings', colour: 'grey' } },
+];
 
 export function MonthMenu({ onClose }) {
   const t = useT();
@@ -36,14 +34,14 @@ export function MonthMenu({ onClose }) {
       />
       <View>
         <Rows>
-          {Object.entries(PLACES).map(([place, look]) => (
+          {PLACES.map(({ label, href, look }) => (
             <Row
-              key={place}
+              key={href}
               look={look}
-              title={t(`month.menu.${place}`)}
+              title={t(label)}
               onPress={() => {
                 onClose();
-                router.navigate(`/${place}`);
+                router.navigate(href);
               }}
             />
           ))}

@@ -1,18 +1,14 @@
 import { useRouter } from 'expo-router';
 import { memo } from 'react';
-import { itemLook } from '../../calendar/itemLook.js';
-import {
-  holidayNames,
-  itemDetail,
-  itemTitle,
-  joinDetails,
-  reminderText,
-} from '../../calendar/itemText.js';
+import { holidayNames } from '../../calendar/holidays/holidays.js';
+import { itemDetail, itemLook, itemTitle } from '../../calendar/items.js';
+import { reminderText } from '../../calendar/notify.js';
 import { hasYearEndGarbage } from '../../calendar/schedule/yearEnd.js';
 import { useDay } from '../../hooks/useAgenda.js';
 import { useData, useSetting, useToday } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
 import { formatDate, relativeDay } from '../../i18n/formatDate.js';
+import { joinDetails } from '../../i18n/sentences.js';
 import { AppText } from '../common/display/AppText.js';
 import { IconButton } from '../common/controls/IconButton.js';
 import { Row } from '../common/rows/Row.js';

@@ -1,8 +1,8 @@
 import { useRouter } from 'expo-router';
 import { StyleSheet } from 'react-native';
-import { joinDetails } from '../../calendar/itemText.js';
 import { useTheme } from '../../hooks/useTheme.js';
 import { useT } from '../../hooks/useT.js';
+import { joinDetails } from '../../i18n/sentences.js';
 import { RADIUS, TARGET } from '../../theme/tokens.js';
 import { Touchable } from '../common/controls/Touchable.js';
 import { PhotoImage } from './PhotoImage.js';

@@ -1,5 +1,4 @@
-import { ruleLook } from '../../calendar/itemLook.js';
-import { ruleLabel } from '../../calendar/itemText.js';
+import { ruleLabel, ruleLook } from '../../calendar/rules.js';
 import { useApp, useToday } from '../../hooks/useApp.js';
 import { useConfirm } from '../../hooks/useFeedback.js';
 import { useForm } from '../../hooks/useForm.js';

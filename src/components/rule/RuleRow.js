@@ -1,6 +1,5 @@
 import { useRouter } from 'expo-router';
-import { ruleLook } from '../../calendar/itemLook.js';
-import { ruleLabel } from '../../calendar/itemText.js';
+import { ruleLabel, ruleLook } from '../../calendar/rules.js';
 import { describeSchedule } from '../../calendar/schedule/scheduleText.js';
 import { useToday } from '../../hooks/useApp.js';
 import { useNextDates } from '../schedule/useNextDates.js';

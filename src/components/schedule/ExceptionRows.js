@@ -1,8 +1,6 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { itemKey } from '../../calendar/agenda.js';
-import { itemLook } from '../../calendar/itemLook.js';
-import { itemTitle } from '../../calendar/itemText.js';
+import { itemKey, itemLook, itemTitle } from '../../calendar/items.js';
 import { itemsTakenOff } from '../../calendar/schedule/scheduleExceptions.js';
 import { useCalendarData } from '../../hooks/useAgenda.js';
 import { useApp } from '../../hooks/useApp.js';

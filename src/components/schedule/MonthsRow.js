@@ -1,6 +1,7 @@
-import { capitalised, describeMonths } from '../../calendar/schedule/scheduleText.js';
+import { describeMonths } from '../../calendar/schedule/scheduleText.js';
 import { useT } from '../../hooks/useT.js';
 import { monthName } from '../../i18n/formatDate.js';
+import { capitalised } from '../../i18n/sentences.js';
 import { range, toggled } from '../../utils/collections.js';
 import { Button } from '../common/controls/Button.js';
 import { Section } from '../common/rows/Section.js';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { itemTitle } from '../../calendar/itemText.js';
+import { itemTitle } from '../../calendar/items.js';
 import { arrivalOn } from '../../calendar/schedule/scheduleExceptions.js';
 import { describeSchedule } from '../../calendar/schedule/scheduleText.js';
 import { useApp } from '../../hooks/useApp.js';

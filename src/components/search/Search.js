@@ -1,6 +1,5 @@
 import { useCallback, useRef, useState } from 'react';
-import { search } from '../../calendar/search.js';
-import { SEARCHED_TABLES } from '../../calendar/searchIndex.js';
+import { search, SEARCHED_KINDS } from '../../calendar/search.js';
 import { useToday } from '../../hooks/useApp.js';
 import { useSearchIndex } from './useSearchIndex.js';
 import { wordsOf } from '../../utils/searchText.js';
@@ -25,14 +24,14 @@ export function Search() {
   }, []);
 
   const words = wordsOf(query);
-  const tables = scope === 'all' ? SEARCHED_TABLES : [scope];
+  const kinds = scope === 'all' ? SEARCHED_KINDS : [scope];
 
   return (
     <>
       <SearchControls scope={scope} onChange={ask} />
       <ResultList
         ref={list}
-        sections={search(entriesOf, { words, tables, today, expanded })}
+        sections={search(entriesOf, { words, kinds, today, expanded })}
         words={words}
         onExpand={(name) => setAsked({ query, scope, expanded: [...expanded, name] })}
         empty={

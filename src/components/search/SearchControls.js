@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { SEARCHED_TABLES } from '../../calendar/searchIndex.js';
+import { KINDS } from '../../calendar/kinds/index.js';
+import { SEARCHED_KINDS } from '../../calendar/search.js';
 import { useT } from '../../hooks/useT.js';
 import { COLUMN, GAP, WIDE_FROM } from '../../theme/tokens.js';
 import { ChipGroup } from '../common/controls/ChipGroup.js';
@@ -10,9 +11,9 @@ export const SearchControls = memo(function SearchControls({ scope, onChange }) 
   const t = useT();
   // A wide screen has room to wrap the chips, and often a mouse that cannot scroll sideways.
   const isWide = useWindowDimensions().width >= WIDE_FROM;
-  const options = ['all', ...SEARCHED_TABLES].map((value) => ({
+  const options = ['all', ...SEARCHED_KINDS].map((value) => ({
     value,
-    label: t(`search.scopes.${value}`),
+    label: t(value === 'all' ? 'search.all' : KINDS[value].label),
   }));
   return (
     <View style={styles.controls}>

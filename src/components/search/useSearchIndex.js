@@ -1,6 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useMemo, useState } from 'react';
-import { createSearchIndex, SEARCHED_TABLES } from '../../calendar/searchIndex.js';
+import { createSearchIndex, SEARCHED_KINDS } from '../../calendar/search.js';
 import { useApp, useData, useToday } from '../../hooks/useApp.js';
 
 // Search stays mounted beneath a result that was opened, and must not follow each change there.
@@ -18,14 +18,14 @@ export function useSearchIndex() {
   const today = useToday();
   const entriesOf = useMemo(() => createSearchIndex(data, today), [data, today]);
 
-  // A table at a time while the keyboard rises, so the first keystroke finds the work done.
+  // A kind at a time while the keyboard rises, so the first keystroke finds the work done.
   useEffect(() => {
     let timer;
-    function prepare([table, ...rest]) {
-      entriesOf(table);
+    function prepare([kind, ...rest]) {
+      entriesOf(kind);
       if (rest.length > 0) timer = setTimeout(prepare, 0, rest);
     }
-    timer = setTimeout(prepare, 0, SEARCHED_TABLES);
+    timer = setTimeout(prepare, 0, SEARCHED_KINDS);
     return () => clearTimeout(timer);
   }, [entriesOf]);
 

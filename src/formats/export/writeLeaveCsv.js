@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import { leaveLength } from '../../calendar/itemText.js';
+import { leaveLength } from '../../calendar/leave/leave.js';
 import { formatDate } from '../../i18n/formatDate.js';
 
 // Without it, Japanese Excel reads the file as Shift_JIS.

@@ -1,5 +1,5 @@
+import { eventTypeLook } from '../../calendar/events.js';
 import { closuresFor } from '../../calendar/holidays/holidays.js';
-import { eventTypeLook } from '../../calendar/itemLook.js';
 import { datesOf, nextDates } from '../../calendar/schedule/recurrence.js';
 import { IMPORT_LIMITS, LISTED_DAYS } from '../../formats/importLimits.js';
 import { put } from '../../store/changes.js';

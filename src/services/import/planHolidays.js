@@ -1,4 +1,4 @@
-import { FIXED_LOOKS } from '../../calendar/itemLook.js';
+import { KINDS } from '../../calendar/kinds/index.js';
 import { LISTED_DAYS } from '../../formats/importLimits.js';
 import { put } from '../../store/changes.js';
 import { addDays, LAST_DATE } from '../../utils/dates.js';
@@ -28,7 +28,7 @@ export function planHolidays({ entries }, { data, today }) {
   return {
     added: added.length,
     count: dates.length,
-    look: FIXED_LOOKS.companyHoliday,
+    look: KINDS.companyHoliday.look,
     next: soonest(dates, today),
     listedUntil: goesOn ? dates.sort().at(-1) : null,
     shortenedTo: added.some(([, title]) => nameOf(title) !== title)

@@ -1,6 +1,6 @@
+import { NO_REMINDER } from '../../calendar/notify.js';
 import { put, setting } from '../../store/changes.js';
 import { withChanges } from '../../store/data.js';
-import { NO_REMINDER } from '../../store/schemas/fields.js';
 import { eventsOfType } from '../eventTypes.js';
 import { translatorOf } from '../settings.js';
 import { eventsByTitle, planEvents, typeOfGroup } from './planEvents.js';

@@ -1,6 +1,5 @@
 import { closuresFor } from '../../calendar/holidays/holidays.js';
-import { ruleLook } from '../../calendar/itemLook.js';
-import { ruleLabel } from '../../calendar/itemText.js';
+import { ruleLabel, ruleLook } from '../../calendar/rules.js';
 import { nextDates } from '../../calendar/schedule/recurrence.js';
 import { garbageTypeOf } from '../../formats/garbageTable/garbageNames.js';
 import { translatorFor } from '../../i18n/index.js';

@@ -1,9 +1,11 @@
 import * as v from 'valibot';
+import { NO_REMINDER } from '../../calendar/notify.js';
 import { FIRST_YEAR, LAST_YEAR } from '../../utils/dates.js';
-import { id, NO_REMINDER, notify, wholeNumber } from './fields.js';
+import { id, notify, wholeNumber } from './fields.js';
 
 export const tables = {
   birthdays: {
+    label: 'birthday.title',
     key: 'id',
     groupOf: (birthday) => birthday.month,
     schema: v.strictObject({

@@ -1,11 +1,12 @@
 import * as v from 'valibot';
-import { REPEATING } from '../../calendar/agenda.js';
+import { REPEATING } from '../../calendar/events.js';
 import { monthOf } from '../../utils/dates.js';
 import { colour, date, id, instant, notify } from './fields.js';
 import { schedule } from './schedule.js';
 
 export const tables = {
   eventTypes: {
+    label: 'items.kinds.eventTypes',
     key: 'id',
     schema: v.strictObject({
       id,
@@ -17,6 +18,7 @@ export const tables = {
     }),
   },
   events: {
+    label: 'items.kinds.events',
     key: 'id',
     groupOf: (event) => (event.schedule ? REPEATING : monthOf(event.date)),
     schema: v.strictObject({

@@ -12,4 +12,3 @@ export const wholeNumber = (min, max) =>
 
 const timeOrOff = v.nullable(v.pipe(v.string(), v.isoTime()));
 export const notify = v.strictObject({ dayBefore: timeOrOff, sameDay: timeOrOff });
-export const NO_REMINDER = { dayBefore: null, sameDay: null };

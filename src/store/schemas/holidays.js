@@ -3,7 +3,11 @@ import { FIRST_YEAR, LAST_YEAR } from '../../utils/dates.js';
 import { date, instant, wholeNumber } from './fields.js';
 
 export const tables = {
-  companyHolidays: { key: 'date', schema: v.strictObject({ date, name: v.string() }) },
+  companyHolidays: {
+    label: 'items.kinds.companyHolidays',
+    key: 'date',
+    schema: v.strictObject({ date, name: v.string() }),
+  },
   // A year that the feed has replaced. All other years come from the bundled holidays.
   holidayYears: {
     key: 'year',

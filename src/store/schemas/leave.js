@@ -21,6 +21,7 @@ const steps = (from, value) =>
 
 export const tables = {
   leave: {
+    label: 'items.leave',
     key: 'date',
     groupOf: (leave) => monthOf(leave.date),
     schema: v.strictObject({

@@ -1,10 +1,12 @@
 import * as v from 'valibot';
 import { MEMO_INDEXES } from '../../calendar/memos.js';
+import { NO_REMINDER } from '../../calendar/notify.js';
 import { monthOf } from '../../utils/dates.js';
-import { date, id, instant, NO_REMINDER, notify } from './fields.js';
+import { date, id, instant, notify } from './fields.js';
 
 export const tables = {
   todos: {
+    label: 'items.kinds.todos',
     key: 'id',
     groupOf: (todo) => monthOf((todo.done ? todo.doneOn : todo.due) ?? ''),
     schema: v.strictObject({
@@ -20,6 +22,7 @@ export const tables = {
     }),
   },
   memos: {
+    label: 'items.kinds.memos',
     key: 'index',
     schema: v.strictObject({
       index: v.picklist(MEMO_INDEXES),

@@ -4,6 +4,7 @@ import { date, id, instant } from './fields.js';
 
 export const tables = {
   photos: {
+    label: 'items.kinds.photos',
     key: 'id',
     groupOf: (photo) => monthOf(photo.date),
     schema: v.strictObject({

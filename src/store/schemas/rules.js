@@ -8,6 +8,7 @@ export const RULE_KINDS = ['garbage', 'duty'];
 
 export const tables = {
   rules: {
+    label: 'items.kinds.rules',
     key: 'id',
     schema: v.pipe(
       v.strictObject({

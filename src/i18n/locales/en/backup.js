@@ -40,17 +40,6 @@ export default {
     keepsPhotos:
       'Records and settings go back to those in the backup. It cannot be undone. The backup has no photos, so those on this device stay.',
   },
-  kinds: {
-    rules: 'Fixed events',
-    eventTypes: 'Event types',
-    events: 'Events',
-    photos: 'Photos',
-    leave: 'Paid leave',
-    companyHolidays: 'Company holidays',
-    birthdays: 'Birthdays',
-    todos: 'To-dos',
-    memos: 'Memos',
-  },
   restore: {
     action: 'Restore',
     working: 'Restoring…',

@@ -10,15 +10,6 @@ export default {
     hint: 'Repeats allow for holidays and breaks until the end of {{year}}. Later changes here need a new export.',
     empty: 'Once your calendar has fixed events, events or birthdays, you can export them here.',
   },
-  kinds: {
-    garbage: 'Garbage',
-    duty: 'Duty',
-    event: 'Events',
-    leave: 'Paid leave',
-    companyHoliday: 'Company holidays',
-    birthday: 'Birthdays',
-    todo: 'To-dos due',
-  },
   leave: {
     title: 'Paid leave (.csv)',
     about: 'A row for each day, ready for Excel',

@@ -1,4 +1,14 @@
 export default {
+  kinds: {
+    garbage: 'Garbage',
+    events: 'Events',
+    todos: 'To-dos',
+    photos: 'Photos',
+    companyHolidays: 'Company holidays',
+    memos: 'Memos',
+    rules: 'Fixed events',
+    eventTypes: 'Event types',
+  },
   garbage: {
     burnable: 'Burnable',
     landfill: 'Landfill',

@@ -7,15 +7,7 @@ export default {
     detail: 'See what goes out, and get a reminder the evening before.',
   },
   view: { label: 'View', grid: 'Calendar', journal: 'Journal' },
-  menu: {
-    title: 'Menu',
-    search: 'Search',
-    todo: 'To-do',
-    memo: 'Memo',
-    birthday: 'Birthdays',
-    leave: 'Leave summary',
-    settings: 'Settings',
-  },
+  menu: { title: 'Menu' },
   yearEnd: {
     title: 'Set the year-end break',
     detail: 'Most towns collect nothing around New Year.',

@@ -36,17 +36,6 @@ export default {
     keepsPhotos:
       '記録と設定がバックアップの内容に置き換わります。この操作は元に戻せません。写真を含まないバックアップなので、この端末の写真はそのまま残ります。',
   },
-  kinds: {
-    rules: '定期予定',
-    eventTypes: '予定の種類',
-    events: '予定',
-    photos: '写真',
-    leave: '有給休暇',
-    companyHolidays: '会社の休日',
-    birthdays: '誕生日',
-    todos: 'やること',
-    memos: 'メモ',
-  },
   restore: {
     action: '復元する',
     working: '復元しています…',

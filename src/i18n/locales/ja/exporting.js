@@ -10,15 +10,6 @@ export default {
     hint: '繰り返しの予定には、{{year}}年末までの祝日や休みを反映します。予定を変更したときは、もう一度書き出してください。',
     empty: '定期予定や予定、誕生日を登録すると、ここから書き出せます。',
   },
-  kinds: {
-    garbage: 'ごみ',
-    duty: '当番',
-    event: '予定',
-    leave: '有給休暇',
-    companyHoliday: '会社の休日',
-    birthday: '誕生日',
-    todo: 'やることの期限',
-  },
   leave: {
     title: '有給休暇（.csv）',
     about: 'Excelなどで開ける、1日1行の一覧',

@@ -1,4 +1,14 @@
 export default {
+  kinds: {
+    garbage: 'ごみ',
+    events: '予定',
+    todos: 'やること',
+    photos: '写真',
+    companyHolidays: '会社の休日',
+    memos: 'メモ',
+    rules: '定期予定',
+    eventTypes: '予定の種類',
+  },
   garbage: {
     burnable: '燃えるごみ',
     landfill: '埋立ごみ',

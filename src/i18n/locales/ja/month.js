@@ -7,15 +7,7 @@ export default {
     detail: '収集日をカレンダーに表示し、前日の夜にお知らせします。',
   },
   view: { label: '表示', grid: 'カレンダー', journal: '日誌' },
-  menu: {
-    title: 'メニュー',
-    search: '検索',
-    todo: 'やること',
-    memo: 'メモ',
-    birthday: '誕生日',
-    leave: '有給休暇の集計',
-    settings: '設定',
-  },
+  menu: { title: 'メニュー' },
   yearEnd: {
     title: '年末年始の休みを設定',
     detail: '年末年始は、多くの自治体で収集がお休みです。',

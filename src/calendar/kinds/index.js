@@ -1,0 +1,48 @@
+// Each kind of thing that a user records is described once, in a file beside this one. A
+// description has all of these fields, and null for what the kind never does.
+//
+//   label             Translation key of the kind's name, as a filter or a switch says it
+//   look              How the kind as a whole is drawn: `{ icon or mark, colour }`
+//   reads             `{ tables, settings }`: the names of all that `itemsIn` reads
+//   itemsIn           (data, { from, to, months }) gives its items. Any outside the range are dropped
+//   lookOf            (item) gives that item's look
+//   title             (item, t) gives its name
+//   details           (item, t) gives the parts of the line below. Empty ones are dropped
+//   link              (item) gives the route that a tap opens
+//   reminder.setting  The name of the one setting that reminds of them all, if there is one
+//   reminder.notifyOf (item), or else gives the item's own `{ dayBefore, sameDay }`, or null
+//   reminder.isWanted (data), with `notifyOf`, tells whether any of them has a reminder
+//   reminder.name     (item, t) gives what a reminder calls it
+//   search.entries    (data, today) gives items with a searchable `title` and `note`, and a
+//                     `link` where a result leads elsewhere than a tap on the item
+//   search.dateLine   (entry, today, t), for a kind that is not listed under its date
+//   exported.items    (data) gives one item for each record that a calendar file holds
+//   exported.entry    (item, { today, t }) gives whichever of `{ title, detail, start, rule }`
+//                     differ from the item's own words and date, if any do
+//   home              `{ label, href }` of its own screen, for the menu
+
+import { birthday } from './birthday.js';
+import { companyHoliday } from './companyHoliday.js';
+import { duty } from './duty.js';
+import { event } from './event.js';
+import { garbage } from './garbage.js';
+import { leave } from './leave.js';
+import { memo } from './memo.js';
+import { photo } from './photo.js';
+import { doneTodo, todo } from './todo.js';
+
+// In the order that a day lists them.
+export const KINDS = {
+  garbage,
+  duty,
+  leave,
+  event,
+  birthday,
+  todo,
+  photo,
+  doneTodo,
+  companyHoliday,
+  memo,
+};
+
+export const kindsWith = (field) => Object.keys(KINDS).filter((name) => KINDS[name][field]);

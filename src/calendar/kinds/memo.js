@@ -1,0 +1,35 @@
+import { formatDate } from '../../i18n/formatDate.js';
+import { localDate } from '../../utils/dates.js';
+import { memoTitle } from '../memos.js';
+import { foldedOnce, searchEntry } from './parts.js';
+
+const look = { icon: 'document-text', colour: 'gold' };
+const titleOf = foldedOnce((record) => record.title);
+const bodyOf = foldedOnce((record) => record.body);
+
+const entryOf = (record) =>
+  searchEntry({
+    kind: 'memo',
+    record,
+    date: localDate(new Date(record.updatedAt)),
+    title: titleOf(record),
+    note: bodyOf(record),
+  });
+
+export const memo = {
+  label: 'items.kinds.memos',
+  look,
+  reads: null,
+  itemsIn: null,
+  lookOf: () => look,
+  title: ({ record }, t) => memoTitle(record, t),
+  details: () => [],
+  link: ({ record }) => `/memo?page=${record.index + 1}`,
+  reminder: null,
+  search: {
+    entries: ({ memos }) => memos.all().map(entryOf),
+    dateLine: ({ date }, _, t) => t('memo.edited', { date: formatDate(date, 'shortWithYear', t) }),
+  },
+  exported: null,
+  home: { label: 'memo.title', href: '/memo' },
+};

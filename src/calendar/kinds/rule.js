@@ -1,0 +1,26 @@
+import { isReminderOn } from '../notify.js';
+import { ruleLabel, ruleLook, rulesOfKind } from '../rules.js';
+import { linkToRecord, movedFromText, repeatedItems } from './parts.js';
+
+const title = ({ record }, t) => ruleLabel(record, t);
+
+// What garbage and duty have in common.
+export function ruleKind(kind) {
+  const seriesIn = (data) => rulesOfKind(data, kind).map((record) => ({ kind, record }));
+  return {
+    reads: { tables: ['rules'], settings: ['yearEndBreak'] },
+    itemsIn: (data, range) => seriesIn(data).flatMap((each) => repeatedItems(each, data, range)),
+    lookOf: ({ record }) => ruleLook(record),
+    title,
+    details: (item, t) => [item.record.note, movedFromText(item, t)],
+    link: linkToRecord('/rule/form'),
+    reminder: {
+      notifyOf: ({ record }) => record.notify,
+      isWanted: (data) => rulesOfKind(data, kind).some(({ notify }) => isReminderOn(notify)),
+      name: title,
+    },
+    search: null,
+    exported: { items: seriesIn },
+    home: null,
+  };
+}

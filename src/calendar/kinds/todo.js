@@ -1,0 +1,67 @@
+import { formatDate } from '../../i18n/formatDate.js';
+import { localDate } from '../../utils/dates.js';
+import { todoDateLine } from '../todos.js';
+import { foldedOnce, linkToRecord, searchEntry } from './parts.js';
+
+const textOf = foldedOnce((record) => record.text);
+
+// An open to-do is on the day that it is due, and a finished one on the day that it was ticked.
+const itemOf = (record) =>
+  record.done
+    ? { kind: 'doneTodo', date: record.doneOn, record }
+    : { kind: 'todo', date: record.due, record };
+
+function entryOf(record) {
+  const item = itemOf(record);
+  const date = item.date ?? localDate(new Date(record.createdAt));
+  return searchEntry({ ...item, date, title: textOf(record) });
+}
+
+const todoKind = (isOfKind) => ({
+  reads: { tables: ['todos'], settings: [] },
+  itemsIn: ({ todos }, { months }) =>
+    months.flatMap((month) => todos.group(month).filter(isOfKind).map(itemOf)),
+  title: ({ record }) => record.text,
+  link: linkToRecord('/todo'),
+});
+
+export const todo = {
+  ...todoKind(({ done }) => !done),
+  label: 'items.kinds.todos',
+  look: { icon: 'checkbox', colour: 'blue' },
+  lookOf: () => ({ mark: '✓', colour: 'grey' }),
+  details: (_, t) => [t('items.due')],
+  reminder: {
+    setting: 'todoNotify',
+    name: ({ record }, t) => t('reminders.text.due', { name: record.text }),
+  },
+  search: {
+    // Finished ones too, so that one filter finds both.
+    entries: ({ todos }) => todos.all().map(entryOf),
+    dateLine: ({ record, date }, today, t) =>
+      todoDateLine(record, today, t)?.text ??
+      t('search.added', { date: formatDate(date, 'shortWithYear', t) }),
+  },
+  exported: {
+    items: ({ todos }) =>
+      todos
+        .all()
+        .filter(({ done, due }) => !done && due)
+        .map(itemOf),
+  },
+  home: { label: 'todo.title', href: '/todo' },
+};
+
+const DONE_LOOK = { icon: 'checkmark-done', colour: 'green' };
+
+export const doneTodo = {
+  ...todoKind(({ done }) => done),
+  label: 'items.done',
+  look: DONE_LOOK,
+  lookOf: () => DONE_LOOK,
+  details: (_, t) => [t('items.done')],
+  reminder: null,
+  search: null,
+  exported: null,
+  home: null,
+};

@@ -1,0 +1,69 @@
+import aboutEn from './en/about.js';
+import aboutJa from './ja/about.js';
+import backupEn from './en/backup.js';
+import backupJa from './ja/backup.js';
+import birthdayEn from './en/birthday.js';
+import birthdayJa from './ja/birthday.js';
+import commonEn from './en/common.js';
+import commonJa from './ja/common.js';
+import datesEn from './en/dates.js';
+import datesJa from './ja/dates.js';
+import dayEn from './en/day.js';
+import dayJa from './ja/day.js';
+import eventEn from './en/event.js';
+import eventJa from './ja/event.js';
+import exportingEn from './en/exporting.js';
+import exportingJa from './ja/exporting.js';
+import holidaysEn from './en/holidays.js';
+import holidaysJa from './ja/holidays.js';
+import importingEn from './en/importing.js';
+import importingJa from './ja/importing.js';
+import itemsEn from './en/items.js';
+import itemsJa from './ja/items.js';
+import leaveEn from './en/leave.js';
+import leaveJa from './ja/leave.js';
+import memoEn from './en/memo.js';
+import memoJa from './ja/memo.js';
+import monthEn from './en/month.js';
+import monthJa from './ja/month.js';
+import photoEn from './en/photo.js';
+import photoJa from './ja/photo.js';
+import remindersEn from './en/reminders.js';
+import remindersJa from './ja/reminders.js';
+import ruleEn from './en/rule.js';
+import ruleJa from './ja/rule.js';
+import scheduleEn from './en/schedule.js';
+import scheduleJa from './ja/schedule.js';
+import searchEn from './en/search.js';
+import searchJa from './ja/search.js';
+import settingsEn from './en/settings.js';
+import settingsJa from './ja/settings.js';
+import todoEn from './en/todo.js';
+import todoJa from './ja/todo.js';
+
+const TEXTS = {
+  about: { en: aboutEn, ja: aboutJa },
+  backup: { en: backupEn, ja: backupJa },
+  birthday: { en: birthdayEn, ja: birthdayJa },
+  common: { en: commonEn, ja: commonJa },
+  dates: { en: datesEn, ja: datesJa },
+  day: { en: dayEn, ja: dayJa },
+  event: { en: eventEn, ja: eventJa },
+  exporting: { en: exportingEn, ja: exportingJa },
+  holidays: { en: holidaysEn, ja: holidaysJa },
+  importing: { en: importingEn, ja: importingJa },
+  items: { en: itemsEn, ja: itemsJa },
+  leave: { en: leaveEn, ja: leaveJa },
+  memo: { en: memoEn, ja: memoJa },
+  month: { en: monthEn, ja: monthJa },
+  photo: { en: photoEn, ja: photoJa },
+  reminders: { en: remindersEn, ja: remindersJa },
+  rule: { en: ruleEn, ja: ruleJa },
+  schedule: { en: scheduleEn, ja: scheduleJa },
+  search: { en: searchEn, ja: searchJa },
+  settings: { en: settingsEn, ja: settingsJa },
+  todo: { en: todoEn, ja: todoJa },
+};
+
+export const textsIn = (language) =>
+  Object.fromEntries(Object.entries(TEXTS).map(([topic, texts]) => [topic, texts[language]]));
