@@ -71,6 +71,12 @@ const ITERATOR_HELPER = {
   message: 'Hermes lacks iterator helpers. Spread into an array first.',
 };
 
+const DROPPED_ERROR = {
+  selector:
+    'CatchClause[param=null], CallExpression[callee.property.name="catch"] > :function[params.length=0]',
+  message: 'Hand the error to app.report, or say why it is expected.',
+};
+
 const GLOBALS_MISSING_ON_PHONES = [
   ...MISSING_GLOBALS,
   'BroadcastChannel',
@@ -122,6 +128,12 @@ export default defineConfig([
       ],
       'no-restricted-syntax': ['error', ITERATOR_HELPER, LAZY_DEVICE_LIBRARY],
       'no-restricted-globals': ['error', 'fetch', ...GLOBALS_MISSING_ON_PHONES],
+    },
+  },
+  {
+    files: ['app/**', 'src/{components,hooks,services,store}/**'],
+    rules: {
+      'no-restricted-syntax': ['error', ITERATOR_HELPER, LAZY_DEVICE_LIBRARY, DROPPED_ERROR],
     },
   },
   {

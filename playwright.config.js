@@ -31,6 +31,8 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     locale: 'en-US',
     timezoneId: 'Asia/Tokyo',
+    // Nothing slides, so no test can race it. Those that are about motion turn it back on.
+    contextOptions: { reducedMotion: 'reduce' },
     actionTimeout: 20_000,
     launchOptions: { ...launchOptions, args: [...launchOptions.args, '--disable-gpu'] },
   },

@@ -26,7 +26,7 @@ export default function BackupRoute() {
   }
   return (
     <Screen title={t('backup.title')}>
-      {restoredFrom && <RestoredNotice createdAt={restoredFrom} />}
+      <RestoredNotice createdAt={restoredFrom} onUndone={() => setStage({})} />
       <LastBackupCard />
       <CreateBackupSection job={job} />
       <ChooseBackupSection job={job} onChosen={(backup) => setStage({ chosen: backup })} />

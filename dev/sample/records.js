@@ -35,13 +35,23 @@ export function sampleRecords(today, say) {
   const crowded = daysApart(monday, crowdedDate);
   const garbage = (garbageType, schedule) => {
     const { colour } = GARBAGE_TYPES[garbageType];
-    return { kind: 'garbage', garbageType, label: '', mark: '', colour, schedule, notify: EVENING };
+    return {
+      kind: 'garbage',
+      garbageType,
+      label: '',
+      mark: '',
+      note: '',
+      colour,
+      schedule,
+      notify: EVENING,
+    };
   };
   const duty = (label, mark, colour, schedule) => ({
     kind: 'duty',
     garbageType: null,
     label,
     mark,
+    note: '',
     colour,
     schedule,
     notify: MORNING,

@@ -31,7 +31,7 @@ function upgrade(database) {
   database.createObjectStore('log', { keyPath: 'number', autoIncrement: true });
 }
 
-export const openRows = (name) => openDB(name, 1, { upgrade });
+export const openRowDatabase = (name) => openDB(name, 1, { upgrade });
 
 // Runs the task on the three stores, and settles when the transaction does.
 async function inTransaction(database, mode, task) {
@@ -67,13 +67,13 @@ export const readAllRows = (database) =>
 export const writeRows = (database, rows, lastSeen) =>
   inTransaction(database, 'readwrite', async ({ recent, log }, transaction) => {
     const requests = [
-      log.add({ keys: rows.map(({ kind, key }) => ({ kind, key })) }),
       log.delete(IDBKeyRange.upperBound(lastSeen - LOG_LENGTH)),
+      log.add({ keys: rows.map(({ kind, key }) => ({ kind, key })) }),
       ...rows.map((row) => recent.put(row, rowId(row))),
     ];
     // Lets the write finish even when the tab is closing.
     transaction.commit();
-    return (await Promise.all(requests))[0];
+    return (await Promise.all(requests))[1];
   });
 
 export const packRows = (database) =>

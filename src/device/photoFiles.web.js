@@ -1,4 +1,5 @@
 import { openDB } from 'idb';
+import { keepConnected } from './indexedConnection.js';
 
 const FILES = 'files';
 
@@ -7,18 +8,17 @@ const open = () =>
   openDB('tsukimekuri-photos', 1, { upgrade: (database) => database.createObjectStore(FILES) });
 
 export function createPhotoFiles() {
-  let opened;
-  const database = async () => (opened ??= await open());
-  const get = async (name) => (await database()).get(FILES, name);
+  const withDatabase = keepConnected(open);
+  const get = (name) => withDatabase((database) => database.get(FILES, name));
 
   // As a Blob, the bytes can be measured and shown without being loaded.
   async function write(name, bytes) {
     const blob = new Blob([bytes]);
-    await (await database()).put(FILES, blob, name);
+    await withDatabase((database) => database.put(FILES, blob, name));
   }
 
   return {
-    list: async () => (await database()).getAllKeys(FILES),
+    list: () => withDatabase((database) => database.getAllKeys(FILES)),
     size: async (name) => (await get(name))?.size ?? null,
 
     async read(name) {
@@ -29,7 +29,7 @@ export function createPhotoFiles() {
 
     write,
     copyIn: async (name, uri) => write(name, await (await fetch(uri)).arrayBuffer()),
-    remove: async (name) => (await database()).delete(FILES, name),
+    remove: (name) => withDatabase((database) => database.delete(FILES, name)),
 
     async borrow(name) {
       const blob = await get(name);

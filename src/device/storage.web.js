@@ -1,5 +1,6 @@
 import { oneAtATime } from '../utils/oneAtATime.js';
-import { openRows, packRows, readAllRows, readRowsSince, writeRows } from './indexedRows.js';
+import { keepConnected } from './indexedConnection.js';
+import { openRowDatabase, packRows, readAllRows, readRowsSince, writeRows } from './indexedRows.js';
 
 const NAME = 'tsukimekuri';
 const OPEN_TAB = `${NAME}-open`;
@@ -15,25 +16,29 @@ const countThisTab = () =>
 export function createStorage() {
   const otherTabs = new BroadcastChannel(NAME);
   const inTurn = oneAtATime();
+  const withDatabase = keepConnected(() => openRowDatabase(NAME));
   const ownBatches = new Set();
   let counted;
-  let database;
   let lastSeen = 0;
   let unpacked = 0;
-  let onRows = null;
+  let persisted;
+  let watcher = null;
 
   async function load() {
     await (counted ??= countThisTab());
-    database ??= await openRows(NAME);
-    const { rows, recentCount, lastNumber } = await readAllRows(database);
+    const { rows, recentCount, lastNumber } = await withDatabase(readAllRows);
     lastSeen = lastNumber;
     unpacked = recentCount;
     return rows;
   }
 
   async function apply(rows) {
-    const number = await writeRows(database, rows, lastSeen);
-    if (number === lastSeen + 1) lastSeen = number;
+    // Without it, a browser that is short of space may clear the records by itself.
+    persisted ??= navigator.storage.persist?.();
+    const number = await withDatabase((database) => writeRows(database, rows, lastSeen));
+    // The log has started again, so the database was cleared beneath this tab.
+    if (number <= lastSeen) watcher?.onEmptied();
+    if (number <= lastSeen + 1) lastSeen = number;
     else ownBatches.add(number);
     otherTabs.postMessage(number);
 
@@ -41,29 +46,32 @@ export function createStorage() {
     if (unpacked < PACK_FROM_ROWS) return;
     unpacked = 0;
     // The rows are safe either way.
-    await packRows(database).catch(() => {});
+    await withDatabase(packRows).catch((error) => watcher?.onError(error));
   }
 
   async function catchUp() {
-    if (!onRows) return;
+    if (!watcher) return;
     const isOwn = (number) => ownBatches.delete(number);
-    const { rows, lastNumber } = await readRowsSince(database, lastSeen, isOwn);
+    const { rows, lastNumber } = await withDatabase((database) =>
+      readRowsSince(database, lastSeen, isOwn),
+    );
     lastSeen = lastNumber;
     if (rows === null) window.location.reload();
-    else if (rows.length > 0) onRows?.(rows);
+    else if (rows.length > 0) watcher?.onRows(rows);
   }
 
-  otherTabs.onmessage = () => inTurn(catchUp);
+  const followOthers = () => inTurn(catchUp).catch((error) => watcher?.onError(error));
+  otherTabs.onmessage = followOthers;
 
   return {
     load,
     apply: (rows) => inTurn(() => apply(rows)),
 
-    watch(listener) {
-      onRows = listener;
-      inTurn(catchUp);
+    watch(listeners) {
+      watcher = listeners;
+      followOthers();
       return () => {
-        onRows = null;
+        watcher = null;
       };
     },
 

@@ -1,20 +1,25 @@
 import { useRef, useState } from 'react';
+import { isSame, withEdits } from '../utils/merging.js';
+import { useApp } from './useApp.js';
 import { useDiscardGuard } from './useDiscardGuard.js';
 import { useAnnounce } from './useFeedback.js';
 import { useGoBack } from './useGoBack.js';
 
 // Holds a form screen's draft, saves it once, and asks before changes are discarded.
-// `save(draft)` gives `{ errors }` or null to stay on the screen, and any other object to leave.
-export function useForm(initialDraft, save) {
+//   read     (data) gives what is being edited, or nothing for a new record
+//   draftOf  (stored, data) gives the draft to start from
+//   save     (draft, opened) gives `{ errors }` or `{ cancelled }` to stay on the screen
+export function useForm({ read = () => undefined, draftOf, save }) {
+  const { store } = useApp();
   const goBack = useGoBack();
   const announce = useAnnounce();
-  const [opened] = useState(initialDraft);
+  const [original] = useState(() => read(store.data()));
+  const [opened] = useState(() => draftOf(original, store.data()));
   const [draft, setDraft] = useState(opened);
   const [errors, setErrors] = useState({});
   const phase = useRef('editing');
 
-  const isChanged = JSON.stringify(draft) !== JSON.stringify(opened);
-  useDiscardGuard(isChanged, () => phase.current === 'finished');
+  useDiscardGuard(!isSame(draft, opened), () => phase.current === 'finished');
 
   function change(fields) {
     setDraft((current) => ({ ...current, ...fields }));
@@ -31,17 +36,24 @@ export function useForm(initialDraft, save) {
   // Leaves by another action than saving, such as a deletion. A second tap does nothing.
   function finishWith(act, message) {
     if (phase.current !== 'editing') return;
-    announce(message, { undo: act()?.undo });
+    announce(message, { undo: act().undo });
     finish();
+  }
+
+  // Another tab may have changed the record since, and only the user's own changes go on top.
+  function draftToSave() {
+    const latest = read(store.data());
+    if (!latest || latest === original) return draft;
+    return withEdits(draftOf(latest, store.data()), opened, draft);
   }
 
   async function submit() {
     if (phase.current !== 'editing') return;
     phase.current = 'saving';
     try {
-      const result = await save(draft);
-      if (result?.errors) setErrors(result.errors);
-      else if (result) finish();
+      const result = await save(draftToSave(), opened);
+      if (result.errors) setErrors(result.errors);
+      else if (!result.cancelled) finish();
     } finally {
       if (phase.current === 'saving') phase.current = 'editing';
     }

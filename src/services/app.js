@@ -1,5 +1,6 @@
 import { createStore } from '../store/store.js';
-import { followErrorReporting } from './errorReporting.js';
+import { followRestores } from './backup/beforeRestore.js';
+import { createErrorReporting } from './errorReporting.js';
 import { followHolidayFeed } from './holidayRefresh.js';
 import { followPhotoFiles } from './photos/photoUpkeep.js';
 import { followReminders, topUpReminders } from './reminderSync.js';
@@ -11,15 +12,15 @@ const saveOnBackground = ({ store, device }) => device.lifecycle.onBackground(st
 const FOLLOWERS = [
   followSurroundings,
   saveOnBackground,
-  followErrorReporting,
   followReminders,
   followHolidayFeed,
   followPhotoFiles,
+  followRestores,
 ];
 
 // The running app, which every service takes as its first argument.
 export function createApp(device) {
-  const store = createStore(device.storage, readSurroundings(device));
+  const store = createStore(device.storage, readSurroundings(device), (error) => app.report(error));
   let starting = null;
   let stops = [];
 
@@ -32,6 +33,7 @@ export function createApp(device) {
   const app = {
     device,
     store,
+    report: createErrorReporting(store, device.errorReporter),
     // Loads once, however often it is called. After a failed read it tries again.
     start: () => (starting ??= load()),
     stop() {

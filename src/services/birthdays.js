@@ -1,7 +1,7 @@
 import { drop, put } from '../store/changes.js';
 import { lengthOfMonth, FIRST_YEAR, toDate, yearOf } from '../utils/dates.js';
 import { readNumber } from '../utils/numbers.js';
-import { errorsOf, problem, textProblem } from './validation.js';
+import { errorsOf, problem, textProblem } from './results.js';
 
 const MAX_NAME = 50;
 const MAX_RELATION = 30;
@@ -61,6 +61,5 @@ export function saveBirthday({ store, device }, draft) {
   return { birthday };
 }
 
-// Gives null when it has already gone, so that a second tap keeps the first one's Undo.
 export const deleteBirthday = ({ store }, id) =>
-  store.data().birthdays.get(id) ? { undo: store.commit([drop('birthdays', id)]) } : null;
+  store.data().birthdays.get(id) ? { undo: store.commit([drop('birthdays', id)]) } : {};

@@ -1,6 +1,6 @@
 import { drop, put } from '../store/changes.js';
 import { datesBetween, daysApart, isDate } from '../utils/dates.js';
-import { errorsOf, problem, textProblem } from './validation.js';
+import { errorsOf, problem, textProblem } from './results.js';
 
 export const COMPANY_HOLIDAY_NAME_MAX = 30;
 // Anything longer is a slip of the year wheel, not a holiday.
@@ -38,7 +38,8 @@ export function saveCompanyHolidays(app, { from, to, name: typed = '', replacing
   return { undo: app.store.commit([...dropsOf(left), ...saved]) };
 }
 
-export const deleteCompanyHolidays = (app, dates) => ({ undo: app.store.commit(dropsOf(dates)) });
+export const deleteCompanyHolidays = ({ store }, dates) =>
+  dates.some(store.data().companyHolidays.get) ? { undo: store.commit(dropsOf(dates)) } : {};
 
 export const toggleCompanyHoliday = (app, date) =>
   app.store.data().companyHolidays.get(date)

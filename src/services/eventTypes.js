@@ -1,13 +1,11 @@
-import { splitGraphemes } from 'unicode-segmenter/grapheme';
+import { leastUsedColour, markOf } from '../calendar/automaticLook.js';
 import { NO_REMINDER } from '../calendar/notify.js';
 import { drop, put } from '../store/changes.js';
 import { sortedBy } from '../utils/collections.js';
-import { errorsOf, textProblem } from './validation.js';
+import { errorsOf, textProblem } from './results.js';
 
 export const MAX_NAME = 20;
 const MAX_MARK = 2;
-// Leave is green, birthdays are plum and burnable waste is orange, so those come last.
-const SUGGESTED_COLOURS = ['blue', 'violet', 'teal', 'gold', 'red', 'orange', 'plum', 'green'];
 
 export const eventTypesInOrder = (eventTypes) =>
   sortedBy(
@@ -16,16 +14,9 @@ export const eventTypesInOrder = (eventTypes) =>
     (type) => type.id,
   );
 
-// An empty mark stands for the name's first character.
-export function markOf({ name, mark }) {
-  const [initial = ''] = splitGraphemes(name.trim());
-  return mark.trim() || initial;
-}
-
-export function eventTypeDraft({ eventTypes }, type) {
+export function eventTypeDraft(data, type) {
   if (type) return { name: type.name, mark: type.mark, colour: type.colour, notify: type.notify };
-  const uses = (colour) => eventTypes.all().filter((each) => each.colour === colour).length;
-  return { name: '', mark: '', colour: sortedBy(SUGGESTED_COLOURS, uses)[0], notify: NO_REMINDER };
+  return { name: '', mark: '', colour: leastUsedColour(data), notify: NO_REMINDER };
 }
 
 // With an `id` it changes that type.
@@ -49,6 +40,12 @@ export function saveEventType({ store, device }, { id, colour, notify, ...typed 
 export const eventsOfType = ({ events }, id) => events.all().filter(({ typeId }) => typeId === id);
 
 export function deleteEventType({ store }, id) {
+  if (!store.data().eventTypes.get(id)) return {};
   const events = eventsOfType(store.data(), id);
-  store.commit([drop('eventTypes', id), ...events.map((event) => drop('events', event.id))]);
+  return {
+    undo: store.commit([
+      drop('eventTypes', id),
+      ...events.map((event) => drop('events', event.id)),
+    ]),
+  };
 }

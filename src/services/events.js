@@ -5,9 +5,10 @@ import { scheduleOf } from '../calendar/schedule/recurrence.js';
 import { datesListedIn, editableSchedule } from '../calendar/schedule/scheduleEdits.js';
 import { itemsTakenOff, withToggled } from '../calendar/schedule/scheduleExceptions.js';
 import { drop, put } from '../store/changes.js';
+import { undoWhile } from '../store/undo.js';
 import { weekdayOf } from '../utils/dates.js';
 import { scheduleProblem, settleSchedule } from './schedules.js';
-import { errorsOf, problem } from './validation.js';
+import { errorsOf, problem } from './results.js';
 
 const newEvent = (app, fields) => ({
   id: app.device.newId(),
@@ -19,8 +20,7 @@ const newEvent = (app, fields) => ({
 
 // The type can be deleted while Undo is on offer, and no event may outlive its type.
 function commitUndoably({ store }, typeId, changes) {
-  const undo = store.commit(changes);
-  return { undo: () => store.data().eventTypes.get(typeId) && undo() };
+  return { undo: undoWhile(() => store.data().eventTypes.get(typeId), store.commit(changes)) };
 }
 
 export const newEventDraft = ({ eventTypes }, date) => ({

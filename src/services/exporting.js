@@ -5,7 +5,7 @@ import { groupInto, sortedBy } from '../utils/collections.js';
 import { importedTypeId, SHARED_KEY } from './import/names.js';
 import { translatorOf } from './settings.js';
 import { shareFile } from './shareFile.js';
-import { problem } from './validation.js';
+import { failure } from './results.js';
 
 // National holidays are left out, as every calendar app has its own.
 const EXPORTED_KINDS = kindsWith('exported');
@@ -28,14 +28,15 @@ function underOwnTitle(item) {
   return { kind, record: { ...record, note: lines.join('\n') }, type: { ...type, name } };
 }
 
-// Gives `{ name }` or `{ error }`.
+// Gives the file's `name`.
 async function shareText(app, name, mimeType, write) {
   try {
     const bytes = new TextEncoder().encode(await write());
     await shareFile(app, name, mimeType, (file) => file.write(bytes));
     return { name };
-  } catch {
-    return { error: problem('exporting.errors.failed') };
+  } catch (error) {
+    app.report(error);
+    return failure('exporting.errors.failed');
   }
 }
 
@@ -46,7 +47,7 @@ export async function exportCalendar(app, kinds = EXPORTED_KINDS) {
   const items = kinds.flatMap((kind) => KINDS[kind].exported.items(data).map(underOwnTitle));
   const entries = calendarEntries(items, { data, today, t });
   // A calendar file must hold at least one event.
-  if (entries.length === 0) return { error: problem('exporting.errors.nothing') };
+  if (entries.length === 0) return failure('exporting.errors.nothing');
 
   return shareText(app, `tsukimekuri-${today}.ics`, 'text/calendar', async () => {
     const { writeIcs } = await import('../formats/textFormats.js');

@@ -16,11 +16,15 @@ const REPLY = v.array(
 );
 
 // A fetch that fails in any way, a single bad record included, gives no holidays.
-async function fetchHolidays({ store, device }) {
+async function fetchHolidays({ store, device, report }) {
   const year = yearOf(store.getState().today);
   const years = range(year - YEARS_EITHER_SIDE, year + YEARS_EITHER_SIDE);
-  const reply = v.safeParse(REPLY, await device.holidayFeed.fetchYears(years).catch(() => null));
-  return reply.success ? reply.output.map(namedInBothLanguages) : [];
+  // eslint-disable-next-line no-restricted-syntax -- Being offline is no fault of the app's.
+  const fetched = await device.holidayFeed.fetchYears(years).catch(() => []);
+  const reply = v.safeParse(REPLY, fetched);
+  if (reply.success) return reply.output.map(namedInBothLanguages);
+  report(new Error('The holiday feed gave something other than holidays'));
+  return [];
 }
 
 // Nearly every refresh brings what is already shown, and that should redraw nothing.

@@ -2,7 +2,7 @@ import { closuresFor } from '../calendar/holidays/holidays.js';
 import { occursOn } from '../calendar/schedule/recurrence.js';
 import { withMoved, withRestored, withSkipped } from '../calendar/schedule/scheduleExceptions.js';
 import { put } from '../store/changes.js';
-import { problem } from './validation.js';
+import { problem } from './results.js';
 
 // An agenda item may be out of date, so its rule or event is read again.
 function seriesOf(app, { kind, record: { id } }) {

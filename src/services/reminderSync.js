@@ -19,7 +19,7 @@ const sourcesOf = (state) => [
 ];
 
 // Resolves to whether the scheduler took every reminder.
-async function replacePending(scheduler, plan) {
+async function replacePending({ device: { scheduler }, report }, plan) {
   const soonest = Date.now() + TOO_CLOSE_MS;
   const imminent = plan.find(({ at }) => at < soonest);
   // It cannot be set again once cancelled, so it rings a few seconds early instead of never.
@@ -31,7 +31,9 @@ async function replacePending(scheduler, plan) {
     ringsNow && scheduler.showNow(imminent),
     ...plan.filter((each) => each !== imminent).map((each) => scheduler.schedule(each)),
   ]);
-  return results.every(({ status }) => status === 'fulfilled');
+  const refusals = results.filter(({ status }) => status === 'rejected');
+  for (const { reason } of refusals) report(reason);
+  return refusals.length === 0;
 }
 
 // Keeps the pending reminders equal to the plan. It tells the screens what it finds through
@@ -64,9 +66,9 @@ export function followReminders(app) {
     if (granted) {
       await scheduler.nameChannel(t('reminders.title'));
       // Only a bonus, so its failure changes nothing.
-      device.backgroundTask.register().catch(() => {});
+      device.backgroundTask.register().catch(app.report);
     }
-    finish((await replacePending(scheduler, plan)) ? wanted : null);
+    finish((await replacePending(app, plan)) ? wanted : null);
   }
 
   function finish(nowHeld) {
@@ -80,7 +82,10 @@ export function followReminders(app) {
     timer = null;
     return inTurn(() => {
       if (afresh) held = null;
-      return rebuild().catch(() => finish(null));
+      return rebuild().catch((error) => {
+        app.report(error);
+        finish(null);
+      });
     });
   }
 

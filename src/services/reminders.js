@@ -1,11 +1,12 @@
 import { sortedBy } from '../utils/collections.js';
 import { isDate } from '../utils/dates.js';
 import { syncReminders } from './reminderSync.js';
+import { failure } from './results.js';
 import { changeSetting, translatorOf } from './settings.js';
 
 const TAPS_REMEMBERED = 50;
 
-// Shows the system's prompt if it may still be shown. Resolves to whether reminders can ring.
+// Shows the system's prompt if it may still be shown. Gives whether reminders are `allowed`.
 export async function askToRemind(app) {
   const { store, device } = app;
   try {
@@ -13,17 +14,17 @@ export async function askToRemind(app) {
       await device.scheduler.nameChannel(translatorOf(store.getState())('reminders.title'));
       await device.scheduler.askPermission();
     }
-  } catch {
+  } catch (error) {
     // The permission stays as it was, and the banner offers to ask again.
+    app.report(error);
   }
   await syncReminders(app);
-  return store.getState().notificationPermission === 'granted';
+  return { allowed: store.getState().notificationPermission === 'granted' };
 }
 
 // Shown at once and never pending, so no rebuild cancels it and it takes no reminder's place.
-// Resolves to 'sent', 'notAllowed' or 'failed'.
 export async function sendTestReminder(app) {
-  if (!(await askToRemind(app))) return 'notAllowed';
+  if (!(await askToRemind(app)).allowed) return failure('reminders.test.notAllowed');
   const state = app.store.getState();
   const t = translatorOf(state);
   try {
@@ -33,9 +34,10 @@ export async function sendTestReminder(app) {
       title: t('reminders.test.title'),
       body: t('reminders.test.body'),
     });
-    return 'sent';
-  } catch {
-    return 'failed';
+    return { sent: true };
+  } catch (error) {
+    app.report(error);
+    return failure('reminders.test.failed');
   }
 }
 

@@ -7,7 +7,7 @@ import { editableSchedule } from '../calendar/schedule/scheduleEdits.js';
 import { withToggled } from '../calendar/schedule/scheduleExceptions.js';
 import { drop, put } from '../store/changes.js';
 import { scheduleProblem, settleSchedule } from './schedules.js';
-import { errorsOf, textProblem } from './validation.js';
+import { errorsOf, textProblem } from './results.js';
 
 export const MAX_LABEL = 60;
 const MAX_MARK = 2;
@@ -21,6 +21,7 @@ export const newRuleDraft = (kind) => ({
   garbageType: 'burnable',
   label: '',
   mark: '',
+  note: '',
   colour: null,
   schedule: scheduleOf([patternOfType(kind === 'duty' ? 'dates' : 'weekly')]),
   notify: NO_REMINDER,
@@ -62,14 +63,13 @@ export function saveRule(app, draft, scope) {
   });
   if (needsScope) return { needsScope };
 
-  const rule = { id, ...appearance, schedule, notify, createdAt };
+  const rule = { id, ...appearance, note: draft.note.trim(), schedule, notify, createdAt };
   app.store.commit([put('rules', rule)]);
   return { rule };
 }
 
-export function deleteRule(app, id) {
-  app.store.commit([drop('rules', id)]);
-}
+export const deleteRule = ({ store }, id) =>
+  store.data().rules.get(id) ? { undo: store.commit([drop('rules', id)]) } : {};
 
 export function toggleRuleDate(app, ruleId, date) {
   const data = app.store.data();

@@ -4,7 +4,7 @@ import {
   withEdit,
   wouldRewritePast,
 } from '../calendar/schedule/scheduleEdits.js';
-import { problem } from './validation.js';
+import { problem } from './results.js';
 
 const CHOICES = ['nth', 'weekdays', 'days', 'on', 'dates'];
 

@@ -1,5 +1,5 @@
 import { drop, put } from '../store/changes.js';
-import { errorsOf, problem, textProblem } from './validation.js';
+import { errorsOf, problem, textProblem } from './results.js';
 
 const MAX_TEXT_LENGTH = 200;
 
@@ -13,8 +13,7 @@ export function todoTextProblem(typed) {
 
 function changeTodo({ store }, id, fields) {
   const todo = store.data().todos.get(id);
-  if (todo) store.commit([put('todos', { ...todo, ...fields })]);
-  return {};
+  return todo ? { undo: store.commit([put('todos', { ...todo, ...fields })]) } : {};
 }
 
 export function addTodo({ store, device }, typed) {

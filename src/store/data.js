@@ -5,7 +5,8 @@ import { createTable } from './table.js';
 function settingsFrom(preferences) {
   const settings = {};
   for (const [name, { initial }] of Object.entries(SETTINGS)) settings[name] = initial;
-  for (const { name, value } of preferences) settings[name] = value;
+  for (const { name, value } of preferences)
+    if (Object.hasOwn(SETTINGS, name)) settings[name] = value;
   return settings;
 }
 
@@ -25,3 +26,18 @@ export function withChanges(data, changes) {
   if (next.preferences !== data.preferences) next.settings = settingsFrom(next.preferences.all());
   return next;
 }
+
+// A plain list for each table.
+export const recordsIn = (data) =>
+  Object.fromEntries(Object.keys(TABLES).map((kind) => [kind, data[kind].all()]));
+
+const usersOwn = (declared) =>
+  Object.keys(declared).filter(
+    (name) => name !== 'preferences' && !declared[name].isIncidental && !declared[name].ofDevice,
+  );
+
+// Leaves out what the app notes down by itself.
+export const hasUserChanged = (before, after) =>
+  usersOwn(TABLES).some(
+    (kind) => before[kind] !== after[kind] && before[kind].size + after[kind].size > 0,
+  ) || usersOwn(SETTINGS).some((name) => before.settings[name] !== after.settings[name]);

@@ -1,8 +1,10 @@
-// Storage holds rows of `{ kind, key, json }`. In a batch, a null `json` deletes the row.
+// Storage holds rows of `{ kind, key, json }`, where `kind` names the table. In a batch, a null
+// `json` deletes the row.
 
-import { FORMAT, isValidRecord, keyOf } from './schemas/index.js';
+import { FORMAT, isValidRecord, keyOf, TABLES } from './schemas/index.js';
 
-const STAMP = 'stamp';
+// The header says which format the rows are in, and when they were last saved.
+const HEADER = 'stamp';
 
 export const toRow = ({ kind, key, record }) => ({
   kind,
@@ -11,28 +13,38 @@ export const toRow = ({ kind, key, record }) => ({
 });
 
 // Goes into every batch, so stored records are never without their format.
-export const stampRow = (savedAt) =>
-  toRow({ kind: STAMP, key: STAMP, record: { format: FORMAT, savedAt } });
+export const headerRow = (savedAt) =>
+  toRow({ kind: HEADER, key: HEADER, record: { format: FORMAT, savedAt } });
 
-function parsed(json) {
+// Undefined for text that is not JSON.
+export function parsed(json) {
   try {
     return JSON.parse(json);
-  } catch {
+  } catch (error) {
+    if (error.name !== 'SyntaxError') throw error;
     return undefined;
   }
 }
 
-export function readRows(rows) {
+export function readHeader(rows) {
+  const header = parsed(rows.findLast(({ kind }) => kind === HEADER)?.json ?? null);
+  return {
+    format: Number.isInteger(header?.format) ? header.format : FORMAT,
+    savedAt: header?.savedAt ?? null,
+  };
+}
+
+export function readRows(rows, tables = TABLES) {
   const changes = [];
   const unreadable = [];
-  let stamp;
   for (const row of rows) {
     const { kind, key, json } = row;
+    if (kind === HEADER) continue;
     const record = parsed(json);
-    if (kind === STAMP) stamp = record;
-    else if (json === null || (isValidRecord(kind, record) && keyOf(kind, record) === key)) {
-      changes.push({ kind, key, record });
-    } else unreadable.push(row);
+    const isSound =
+      json === null || (isValidRecord(kind, record, tables) && keyOf(kind, record, tables) === key);
+    if (isSound) changes.push({ kind, key, record });
+    else unreadable.push(row);
   }
-  return { changes, unreadable, isNewer: stamp?.format > FORMAT, savedAt: stamp?.savedAt ?? null };
+  return { changes, unreadable };
 }

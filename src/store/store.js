@@ -1,9 +1,11 @@
 import { createStore as createZustandStore } from 'zustand/vanilla';
-import { rowId } from '../utils/collections.js';
-import { drop, put } from './changes.js';
-import { EMPTY_DATA, withChanges } from './data.js';
-import { readRows } from './rows.js';
-import { isValidRecord } from './schemas/index.js';
+import { putsOf } from './changes.js';
+import { EMPTY_DATA, recordsIn, withChanges } from './data.js';
+import { openRows } from './opening.js';
+import { readHeader, readRows } from './rows.js';
+import { FORMAT, isValidRecord } from './schemas/index.js';
+import { INITIAL_STATE } from './state.js';
+import { undoWhile } from './undo.js';
 import { createWriteQueue } from './writeQueue.js';
 
 // What could not be read back must never be written.
@@ -12,78 +14,95 @@ function assertStorable(changes) {
   if (invalid) throw new Error(`A record does not fit the schema of ${invalid.kind}`);
 }
 
-const setAsideCopy = (row) =>
-  put('setAside', {
-    id: `${rowId(row)}/${Date.now()}`,
-    kind: row.kind,
-    key: row.key,
-    text: String(row.json),
-  });
+const settingsAmong = (rows) =>
+  withChanges(EMPTY_DATA, readRows(rows.filter(({ kind }) => kind === 'preferences')).changes);
 
-// `status` is 'loading', 'ready', 'unreadable' or 'newer'. Only `data` is stored;
-// the rest of the state lasts as long as the app runs.
-export function createStore(storage, passingState) {
-  const state = createZustandStore(() => ({
-    status: 'loading',
-    data: EMPTY_DATA,
-    savedAt: null,
-    ...passingState,
-  }));
-  const queue = createWriteQueue(storage, (savedAt) => state.setState({ savedAt }));
+// `onError` hears of each failure that no caller does.
+export function createStore(storage, surroundings, onError) {
+  const state = createZustandStore(() => ({ ...INITIAL_STATE, ...surroundings }));
+  const queue = createWriteQueue(storage, { onProgress: state.setState, onError });
   const data = () => state.getState().data;
-  const show = (changes) => state.setState({ data: withChanges(data(), changes) });
+  const isReady = () => state.getState().status === 'ready';
   let stopWatching;
 
-  function assertReady() {
-    if (state.getState().status !== 'ready') throw new Error('The store is not open');
+  function assertCommittable(changes) {
+    if (!isReady()) throw new Error('The store is not open');
+    assertStorable(changes);
   }
 
   function takeFromOtherTab(rows) {
-    const { changes, isNewer, savedAt } = readRows(rows);
-    if (isNewer) {
+    const { format, savedAt } = readHeader(rows);
+    if (format > FORMAT) {
       queue.close();
       state.setState({ status: 'newer' });
       return;
     }
-    state.setState({ savedAt });
-    show(changes.filter((change) => !queue.isUnsaved(change)));
+    const changes = readRows(rows).changes.filter((change) => !queue.isUnsaved(change));
+    state.setState({ savedAt, data: withChanges(data(), changes) });
+  }
+
+  // Gives the state to open with. An older format is rewritten first, in one transaction.
+  async function stateFrom(rows) {
+    const { format, savedAt } = readHeader(rows);
+    if (format > FORMAT) return { status: 'newer' };
+    try {
+      const { puts, rewrites } = openRows(rows, format);
+      if (format < FORMAT) await queue.writeNow(rewrites);
+      else queue.add(rewrites);
+      return { status: 'ready', data: withChanges(EMPTY_DATA, puts), savedAt };
+    } catch (error) {
+      onError(error);
+      // The settings say which language to explain it in, and whether it may be reported.
+      return { status: 'notUpgraded', data: settingsAmong(rows) };
+    }
+  }
+
+  async function load() {
+    const rows = await storage.load();
+    if (readHeader(rows).format >= FORMAT) return stateFrom(rows);
+    // Another tab may have upgraded them by the time that it is this one's turn.
+    return storage.exclusively(async () => stateFrom(await storage.load()));
   }
 
   async function open() {
-    const rows = await storage.load().catch(() => null);
-    if (!rows) return state.setState({ status: 'unreadable' });
-    const { changes, unreadable, isNewer, savedAt } = readRows(rows);
-    if (isNewer) return state.setState({ status: 'newer' });
-
-    const copies = unreadable.map(setAsideCopy);
-    queue.add([...copies, ...unreadable.map(({ kind, key }) => drop(kind, key))]);
-    const loaded = withChanges(EMPTY_DATA, changes.concat(copies));
-    state.setState({ status: 'ready', data: loaded, savedAt });
-    stopWatching = storage.watch(takeFromOtherTab);
+    const opened = await load().catch((error) => {
+      onError(error);
+      return { status: 'unreadable' };
+    });
+    state.setState(opened);
+    if (!isReady()) return;
+    stopWatching = storage.watch({
+      onRows: takeFromOtherTab,
+      onEmptied: () => queue.add(putsOf(recordsIn(data()))),
+      onError,
+    });
   }
 
-  // Shows the changes at once and saves them together. Returns a function that undoes them,
-  // except for records that have been changed again since.
-  function commit(changes) {
-    assertReady();
-    assertStorable(changes);
-    const before = changes.map(({ kind, key }) => ({
-      kind,
-      key,
-      record: data()[kind].get(key) ?? null,
-    }));
-    queue.add(changes);
-    show(changes);
-    const after = data();
+  // Gives the undo, which is possible for as long as none of the records has changed again.
+  function show(changes, progress) {
+    const before = data();
+    const after = withChanges(before, changes);
+    state.setState({ data: after, ...progress });
     const isUntouched = ({ kind, key }) => data()[kind].get(key) === after[kind].get(key);
-    return () => commit(before.filter(isUntouched));
+    const asBefore = ({ kind, key }) => ({ kind, key, record: before[kind].get(key) ?? null });
+    return undoWhile(
+      () => isReady() && changes.every(isUntouched),
+      () => commit(changes.map(asBefore)),
+    );
+  }
+
+  // Shows the changes at once and saves them together.
+  function commit(changes) {
+    assertCommittable(changes);
+    queue.add(changes);
+    const isFirstUnsaved = changes.length > 0 && state.getState().saving === 'done';
+    return show(changes, isFirstUnsaved && { saving: 'underWay' });
   }
 
   // Saves first and shows after. When it rejects, nothing has changed.
   async function commitDurably(changes) {
-    assertReady();
-    assertStorable(changes);
-    await queue.writeNow(changes, () => show(changes));
+    assertCommittable(changes);
+    return queue.writeNow(changes, () => show(changes));
   }
 
   return {

@@ -1,12 +1,12 @@
 import { rowId } from '../utils/collections.js';
 import { oneAtATime } from '../utils/oneAtATime.js';
-import { stampRow, toRow } from './rows.js';
+import { headerRow, toRow } from './rows.js';
 
 const RETRY_MS = 5000;
 
 // Every write carries all that is still unsaved, so storage never holds half an action
-// or a later action without an earlier one.
-export function createWriteQueue(storage, onSaved) {
+// or a later action without an earlier one. `onProgress` gets the store's `saving` and `savedAt`.
+export function createWriteQueue(storage, { onProgress, onError }) {
   const unsaved = new Map();
   const inTurn = oneAtATime();
   let retryTimer;
@@ -16,22 +16,24 @@ export function createWriteQueue(storage, onSaved) {
     if (closed) throw new Error('The store is closed');
     const taken = new Map(unsaved);
     const batch = new Map([...taken, ...extra.map((change) => [rowId(change), change])]);
-    if (batch.size === 0) return;
-
     const savedAt = new Date().toISOString();
-    await storage.apply([...[...batch.values()].map(toRow), stampRow(savedAt)]);
+    await storage.apply([...[...batch.values()].map(toRow), headerRow(savedAt)]);
     for (const [id, change] of taken) if (unsaved.get(id) === change) unsaved.delete(id);
-    onSaved(savedAt);
+    for (const change of extra) unsaved.delete(rowId(change));
+    onProgress({ savedAt, saving: unsaved.size === 0 ? 'done' : 'underWay' });
   }
 
   // Resolves to whether storage has accepted everything that was added before the call.
   async function flush() {
     try {
-      await inTurn(() => write());
+      await inTurn(() => (closed || unsaved.size > 0) && write());
       return true;
-    } catch {
+    } catch (error) {
+      if (closed) return false;
       clearTimeout(retryTimer);
-      if (!closed) retryTimer = setTimeout(flush, RETRY_MS);
+      retryTimer = setTimeout(flush, RETRY_MS);
+      onProgress({ saving: 'failed' });
+      onError(error);
       return false;
     }
   }
@@ -45,12 +47,11 @@ export function createWriteQueue(storage, onSaved) {
       flush();
     },
 
-    // One attempt and no retry. `onWritten` runs before any later write.
+    // One attempt and no retry. `onWritten` runs before any later write, and gives the result.
     writeNow: (changes, onWritten) =>
       inTurn(async () => {
         await write(changes);
-        for (const change of changes) unsaved.delete(rowId(change));
-        onWritten();
+        return onWritten?.();
       }),
 
     close() {

@@ -35,3 +35,5 @@ export const sumOf = (items, field) => items.reduce((sum, item) => sum + item[fi
 
 // Tells a stored row, or a change to one, from those of every other table.
 export const rowId = ({ kind, key }) => `${kind}/${key}`;
+
+export const areUnique = (values) => new Set(values).size === values.length;

@@ -69,6 +69,24 @@ test('refuses a cut-off file, and replaces nothing until asked to', async ({ use
   expect(await user.stored('todos')).toHaveLength(2);
 });
 
+test('a restore over records offers a backup first, and can be undone later', async ({ user }) => {
+  await user.openWith({ todos: [aTodo({ text: 'Mine' })] }, DAY);
+  await giveFile(user.button('Take photo'), `${FORMAT_1}/photos/sunrise.jpg`);
+  await expect.poll(() => user.stored('photos')).toHaveLength(1);
+  await user.restart(BACKUP);
+  await giveFile(user.button('Choose file'), `${FORMAT_1}/backup.zip`);
+  expect((await download(user.button('Create backup'))).name).toMatch(/\.zip$/);
+  await user.button('Restore').click();
+  await expect(user.toast).toHaveText('復元しました');
+
+  await user.restart();
+  await user.button('元に戻す').click();
+  await expect(user.toast).toHaveText('Restore undone');
+  await user.open(DAY);
+  expect(await user.stored('todos')).toMatchObject([{ text: 'Mine' }]);
+  await expect(user.toast.page().locator('img:visible')).toHaveJSProperty('naturalWidth', 48);
+});
+
 test('shows progress and takes Cancel while photos are being read', async ({ user, page }) => {
   const photos = Array.from({ length: 1500 }, (_, day) =>
     aPhoto({ date: addDays('2020-01-01', day) }),

@@ -96,6 +96,7 @@ test('a sheet holds the focus, closes on Escape and gives the focus back', async
 test('a toast waits while its Undo has the focus', async ({ page, user }) => {
   await user.openWith(ROUTE_RECORDS, '/memo?page=2');
   await tabTo(user.button('Clear'), 'Enter');
+  await tabTo(user.button('Clear page'), 'Enter');
   await expect(user.field('Memo text')).toBeEmpty();
   await tabTo(user.button('Undo'));
   await page.clock.fastForward('01:00');

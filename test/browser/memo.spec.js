@@ -87,6 +87,7 @@ test('a page is cleared with Undo, and an emptied title reverts', async ({ page,
   await user.openWith({ memos: [SHOPPING] }, '/memo');
   await user.field('Memo text').fill('Milk and eggs');
   await user.button('Clear').dblclick();
+  await user.button('Clear page').click();
   await expect(user.field('Memo text')).toHaveValue('');
   await user.button('Undo').click();
   await expect(user.field('Memo text')).toHaveValue('Milk and eggs');

@@ -46,9 +46,13 @@ function storeFormat1() {
   };
 }
 
-test('a browser database of format 1 opens whole', async ({ page, user }) => {
+test('a browser database of format 1 opens whole, and stays so after a write', async ({
+  page,
+  user,
+}) => {
   await page.addInitScript(storeFormat1);
-  await user.open();
+  await user.openWith({ settings: { theme: 'dark' } });
+  await user.restart();
   await expect(user.day('2027-01-18')).toHaveAccessibleName(/Paid leave · Full day/);
   await expect(user.day('2027-01-19')).toHaveAccessibleName(/Paid leave · Half day/);
   await expect(user.day('2027-01-20')).toHaveText('20');

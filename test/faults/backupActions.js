@@ -1,5 +1,7 @@
 import { createBackup } from '../../src/services/backup/backup.js';
+import { undoRestore } from '../../src/services/backup/beforeRestore.js';
 import { chooseBackup, restoreBackup } from '../../src/services/backup/restore.js';
+import { dataOf } from '../support/records.js';
 
 export async function backUp({ app, dice, phone, model, backups, count }) {
   const withPhotos = dice.chance(0.7);
@@ -28,5 +30,13 @@ export async function restore(world) {
     await backup.close();
     count(restored ? 'restores finished' : 'restores that failed');
   }
+  model.restoring = null;
+}
+
+export async function takeRestoreBack({ app, model, count, data }) {
+  const kept = data().settings.beforeRestore;
+  if (!kept) return;
+  model.restoring = { moments: [dataOf(kept.records)], withPhotos: true };
+  if ((await undoRestore(app)).undone) count('restores undone');
   model.restoring = null;
 }

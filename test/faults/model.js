@@ -4,7 +4,7 @@ import { TABLES } from '../../src/store/schemas/index.js';
 
 // What the app notes down by itself, and so is no part of a user's action.
 const BOOKKEEPING =
-  /^(holidayYears |preferences {"name":"(lastBackupAt|pendingPhotoDate|holidaysUpdatedAt)")/;
+  /^(holidayYears |preferences {"name":"(lastBackupAt|beforeRestore|pendingPhotoDate|holidaysUpdatedAt)")/;
 
 const isPhoto = (line) => line.startsWith('photos ');
 
@@ -39,9 +39,9 @@ const isRestoreOf = ({ moments, withPhotos }, before, after) =>
 
 // The user's history as a list of moments: the data after each whole action. A restart must land
 // on one of them, and on none before the last that storage accepted.
-export function createModel() {
-  let moments = [EMPTY_DATA];
-  let accepted = EMPTY_DATA;
+export function createModel(installed = EMPTY_DATA) {
+  let moments = [installed];
+  let accepted = installed;
   let firstUnaccepted = 1;
 
   const finishesRestore = (data) =>

@@ -62,6 +62,12 @@ export async function createPhone({ chance, count }) {
     failing: [],
     storedRows: () => createSqliteStorage(async () => database).load(),
 
+    async storeRows(rows) {
+      const storage = createSqliteStorage(async () => database);
+      await storage.load();
+      await storage.apply(rows);
+    },
+
     // The device for a new run of the app.
     connect() {
       const bridge = createBridge({ isSlow: (part) => phone.slow.includes(part), fails });

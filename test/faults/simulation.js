@@ -1,7 +1,8 @@
 import fc from 'fast-check';
-import { backUp, restore } from './backupActions.js';
+import { backUp, restore, takeRestoreBack } from './backupActions.js';
 import { createDice } from './dice.js';
 import { answerSlowCalls, PHONE_EVENTS } from './phoneEvents.js';
+import { installFormat1, upgradeUnderKills } from './upgrade.js';
 import { USER_ACTIONS } from './userActions.js';
 import { createWorld } from './world.js';
 
@@ -9,7 +10,12 @@ import { createWorld } from './world.js';
 const FIRST_LAUNCH = new Date('2026-12-20T19:58:00+09:00');
 const LONGEST_LIFE = 500;
 
-const USER_STEPS = { ...USER_ACTIONS, backUp: [2, backUp], restore: [2, restore] };
+const USER_STEPS = {
+  ...USER_ACTIONS,
+  backUp: [2, backUp],
+  restore: [2, restore],
+  takeRestoreBack: [4, takeRestoreBack],
+};
 
 const anyStep = fc.tuple(
   fc.constantFrom(
@@ -30,12 +36,13 @@ async function takeStep(world, [name, seed]) {
   world.count('steps');
 }
 
-// From a fresh install to one last restart.
-async function live(steps, count) {
+// From a fresh install, or an update from the first release, to one last restart.
+async function live(steps, count, isUpdate) {
   setTimeZone('Asia/Tokyo');
   jest.useFakeTimers({ now: FIRST_LAUNCH });
-  const world = await createWorld(count);
+  const world = await createWorld(count, isUpdate ? installFormat1 : null);
   try {
+    if (isUpdate) await upgradeUnderKills(world);
     for (const step of steps) await takeStep(world, step);
     await takeStep(world, ['restartAndCheck', 0]);
   } finally {
@@ -54,7 +61,7 @@ export async function simulate({ steps, seed }) {
     const maxLength = Math.min(LONGEST_LIFE, steps - tally.steps - 1);
     await fc.assert(
       fc.asyncProperty(fc.array(fc.noShrink(anyStep), { maxLength, size: 'max' }), (each) =>
-        live(each, count),
+        live(each, count, life % 2 === 1),
       ),
       { seed: seed + life, numRuns: 1, unbiased: true, includeErrorInReport: true },
     );

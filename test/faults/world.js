@@ -15,10 +15,11 @@ const QUIET_SPELLS_MS = [61_000, 1000, 1000];
 const isOpen = (app) => app.store.getState().status === 'ready';
 
 // One phone, the app that is running on it, and the model of what it should hold.
-// `count(name)` tallies what has happened.
-export async function createWorld(count) {
-  const model = createModel();
+// `count(name)` tallies what has happened. After `install(phone)`, the first launch is slow.
+export async function createWorld(count, install) {
   const phone = await createPhone({ chance: (rate) => world.dice.chance(rate), count });
+  const model = createModel(await install?.(phone));
+  if (install) phone.slow = ['database'];
   // Kept and thrown later, since the app would catch what is thrown inside it.
   const failures = [];
   let jobs = new Set();

@@ -80,6 +80,22 @@ test('a screen reader can name and turn a wheel', async () => {
   expect(wheel).toHaveAccessibilityValue({ text: 'Feb' });
 });
 
+test('a double tap on a bin deletes one row, and a later tap the next', async () => {
+  const companyHolidays = ['03', '06', '09'].map((month) => ({
+    date: `2027-${month}-02`,
+    name: '',
+  }));
+  const bins = () => screen.getAllByLabelText(/^Delete/);
+  const tapFirstBin = () => fireEvent.press(bins()[0], { nativeEvent: { pageX: 340, pageY: 260 } });
+  await renderApp('/settings/company-holidays', { companyHolidays });
+  tapFirstBin();
+  tapFirstBin();
+  await settle();
+  expect(bins()).toHaveLength(2);
+  tapFirstBin();
+  expect(bins()).toHaveLength(1);
+});
+
 describe('a sheet', () => {
   test('closes on a tap outside it, but not on the second half of a double tap', async () => {
     const tapOutside = () => fireEvent(screen.getByTestId('scrim'), 'responderRelease');

@@ -39,8 +39,8 @@ export const startHousehold = (name) =>
   });
 
 export async function backUp(app, options) {
-  const { error } = await createBackup(app, options);
-  if (error) throw new Error(error.key);
+  const { errors } = await createBackup(app, options);
+  if (errors) throw new Error(errors.general.key);
   return app.device.files.shared.at(-1).bytes;
 }
 
@@ -54,8 +54,8 @@ export async function restore(app, bytes, watcher) {
   return backup ? restoreBackup(app, backup, watcher).finally(backup.close) : refusal;
 }
 
-export const refused = (reason) => ({ error: { key: `backup.refusals.${reason}` } });
-export const failed = (step) => ({ error: { key: `backup.failures.${step}` } });
+export const refused = (reason) => ({ errors: { general: { key: `backup.refusals.${reason}` } } });
+export const failed = (step) => ({ errors: { general: { key: `backup.failures.${step}` } } });
 
 export const tablesOf = (data) =>
   Object.fromEntries(
@@ -65,11 +65,13 @@ export const tablesOf = (data) =>
     ]),
   );
 
+const isNamedIn = (photos, name) => photos.some(({ fileName }) => fileName === name);
+
 // All that a user has, with each photo's bytes in the place of its file name.
 export function belongingsOf({ store, device }) {
   const data = store.data();
   const { preferences, photos, ...tables } = tablesOf(data);
-  const { lastBackupAt, ...settings } = data.settings;
+  const { lastBackupAt, beforeRestore, ...settings } = data.settings;
   const pictureIn = (bytes) => bytes && Buffer.from(bytes).toString('base64');
   return {
     ...tables,
@@ -78,7 +80,10 @@ export function belongingsOf({ store, device }) {
       ...photo,
       picture: pictureIn(device.photoFiles.files.get(fileName)),
     })),
-    fileCount: device.photoFiles.files.size,
+    // Those that wait for a restore to be undone are not counted.
+    fileCount: [...device.photoFiles.files.keys()].filter(
+      (name) => isNamedIn(photos, name) || !isNamedIn(beforeRestore?.records.photos ?? [], name),
+    ).length,
   };
 }
 

@@ -1,6 +1,6 @@
 import { NO_REMINDER } from '../../src/calendar/notify.js';
 import { scheduleOf } from '../../src/calendar/schedule/recurrence.js';
-import { put, setting } from '../../src/store/changes.js';
+import { putsOf, setting } from '../../src/store/changes.js';
 import { EMPTY_DATA, withChanges } from '../../src/store/data.js';
 
 const createdAt = '2027-01-01T00:00:00.000Z';
@@ -14,6 +14,7 @@ export const aRule = withId({
   garbageType: 'burnable',
   label: '',
   mark: '',
+  note: '',
   colour: 'orange',
   schedule: scheduleOf([weekly(1, 4)]),
   notify: NO_REMINDER,
@@ -64,7 +65,7 @@ export const aLeaveDay = (fields) => ({ amount: 1, half: null, note: '', ...fiel
 
 // Turns `{ rules: [...], settings: { weekStart: 1 } }` into changes for the store.
 export const changesOf = ({ settings = {}, ...tables }) => [
-  ...Object.entries(tables).flatMap(([kind, records]) => records.map((each) => put(kind, each))),
+  ...putsOf(tables),
   ...Object.entries(settings).map(([name, value]) => setting(name, value)),
 ];
 

@@ -97,7 +97,7 @@ describe('saving', () => {
   test('deleting twice acts once, and can be undone', () => {
     const { birthday } = save('/3/15');
     const { undo } = deleteBirthday(app, birthday.id);
-    expect(deleteBirthday(app, birthday.id)).toBeNull();
+    expect(deleteBirthday(app, birthday.id)).toEqual({});
     expect(stored()).toEqual([]);
     undo();
     expect(stored()).toEqual([birthday]);

@@ -15,6 +15,8 @@ const MUST_HAPPEN = [
   ]),
   'restarts that lost only unaccepted actions',
   'restores finished',
+  'restores undone',
+  'kills during an upgrade',
   'kills during a restore',
   'plans compared',
 ];

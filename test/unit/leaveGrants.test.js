@@ -93,7 +93,7 @@ describe('the user’s own grants', () => {
   test('a removed proposal is not proposed again, and can be brought back', () => {
     const [first] = grants();
     removeGrant(app, first);
-    expect(removeGrant(app, first)).toBeNull();
+    expect(removeGrant(app, first)).toEqual({});
     expect(listed()[0]).toBe('2025-10-01 0 removed');
     resetGrant(app, first.id);
     expect(listed()[0]).toBe('2025-10-01 10 statutory');

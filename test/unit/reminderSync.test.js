@@ -223,15 +223,15 @@ describe('permission', () => {
   test('is not asked for at launch, and schedules as soon as it is given', async () => {
     const app = await startWith([BURNABLE], { permission: 'undetermined' });
     expect(callsOf(app)).toEqual(['permission', 'cancelAll']);
-    expect(await askToRemind(app)).toBe(true);
+    expect(await askToRemind(app)).toEqual({ allowed: true });
     expect(callsOf(app).slice(1, 3)).toEqual(['nameChannel', 'askPermission']);
     expect(phoneOf(app).pending).toHaveLength(17);
   });
 
   test('when denied, schedules nothing until it is allowed in system settings', async () => {
     const app = await startWith([BURNABLE], { permission: 'undetermined', answer: () => 'denied' });
-    expect(await askToRemind(app)).toBe(false);
-    expect(await sendTestReminder(app)).toBe('notAllowed');
+    expect(await askToRemind(app)).toEqual({ allowed: false });
+    expect((await sendTestReminder(app)).errors.general.key).toBe('reminders.test.notAllowed');
     expect(callsOf(app).filter((name) => /ask|schedule|show/.test(name))).toEqual([
       'askPermission',
     ]);
@@ -249,7 +249,7 @@ test('a test notification outlives a rebuild and takes no place in a full schedu
   const before = phoneOf(app).pending;
   const sending = sendTestReminder(app);
   app.device.lifecycle.comeToForeground();
-  expect(await sending).toBe('sent');
+  expect(await sending).toEqual({ sent: true });
   await pause();
   expect(phoneOf(app).delivered).toMatchObject([{ title: 'Test notification' }]);
   expect(phoneOf(app).pending).toEqual(before);

@@ -109,8 +109,8 @@ test('a short section is the start of the expanded one, which has every match in
 test('a new index folds only the records that changed', () => {
   const data = dataOf({ eventTypes: [dentist], events: [visit({ note: 'Cleaning' })] });
   const renamed = withChanges(data, [put('eventTypes', { ...dentist, name: 'Clinic' })]);
-  const [before] = createSearchIndex(data, today)('events');
-  const [after] = createSearchIndex(renamed, today)('events');
+  const [before] = createSearchIndex(data, today)('event');
+  const [after] = createSearchIndex(renamed, today)('event');
   expect(after.note).toBe(before.note);
   expect(after.title.folded).toBe('clinic');
 });

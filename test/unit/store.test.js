@@ -1,5 +1,6 @@
 import { drop, put, setting } from '../../src/store/changes.js';
 import { toRow } from '../../src/store/rows.js';
+import { FORMAT } from '../../src/store/schemas/index.js';
 import { createFakeStorage } from '../fakes/storage.js';
 import { anEvent, aTodo } from '../support/records.js';
 import { restartTestApp, startTestApp } from '../support/testApp.js';
@@ -60,6 +61,18 @@ test('undo brings back what a commit replaced', async () => {
   expect(store.data().todos.all()).toEqual([todo]);
 });
 
+test('undo takes back all of an action or none, and says which it would', async () => {
+  const { store } = await startTestApp();
+  const undoBoth = store.commit([put('todos', todo), put('todos', other)]);
+  const undoEdit = store.commit([put('todos', { ...todo, text: 'Edited' })]);
+  undoBoth();
+  expect([undoBoth.isPossible(), store.data().todos.size]).toEqual([false, 2]);
+  undoEdit();
+  expect(undoBoth.isPossible()).toBe(true);
+  undoBoth();
+  expect(store.data().todos.size).toBe(0);
+});
+
 test('a record that could not be read back is never stored', async () => {
   const { store } = await startTestApp();
   const changes = [put('todos', other), put('todos', { ...todo, due: '2027-02-30' })];
@@ -115,7 +128,7 @@ test('a failed read never starts empty, and can be tried again', async () => {
 
 test('data from a newer version is left untouched', async () => {
   const storage = createFakeStorage([
-    { kind: 'stamp', key: 'stamp', json: '{"format":2}' },
+    { kind: 'stamp', key: 'stamp', json: `{"format":${FORMAT + 1}}` },
     { kind: 'todos', key: 'a', json: '{"title":"new shape"}' },
   ]);
   const app = await startTestApp({ storage });

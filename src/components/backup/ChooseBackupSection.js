@@ -18,7 +18,7 @@ export function ChooseBackupSection({ job: { running, run }, onChosen }) {
     setError(undefined);
     const result = await run('choose', (watcher) => chooseBackup(app, watcher));
     if (result.backup) onChosen(result.backup);
-    else setError(result.error);
+    else setError(result.errors?.general);
   }
 
   return (

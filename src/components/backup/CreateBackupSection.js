@@ -11,14 +11,14 @@ import { Section } from '../common/rows/Section.js';
 import { SwitchRow } from '../common/rows/SwitchRow.js';
 import { JobProgress } from '../common/display/JobProgress.js';
 
-// `job` comes from useJob.
-export function CreateBackupSection({ job: { running, run } }) {
+// `job` comes from useJob. Before a restore it is a lesser action, and says why it is there.
+export function CreateBackupSection({ job: { running, run }, isBeforeRestore }) {
   const t = useT();
   const app = useApp();
   const announce = useAnnounce();
   const photoCount = useData((data) => data.photos.size);
   const [withPhotos, setWithPhotos] = useState(true);
-  const [{ name, missingPhotoCount, error }, setResult] = useState({});
+  const [{ name, missingPhotoCount, errors }, setResult] = useState({});
 
   async function create() {
     setResult({});
@@ -28,9 +28,15 @@ export function CreateBackupSection({ job: { running, run } }) {
   }
 
   return (
-    <Section label={t('backup.create.label')} hint={t('backup.create.hint')} error={error}>
+    <Section
+      label={isBeforeRestore ? t('backup.first.label') : t('backup.create.label')}
+      hint={t('backup.create.hint')}
+      error={errors?.general}
+    >
       <Card padded>
-        <AppText size="small">{t('backup.create.about')}</AppText>
+        <AppText size="small">
+          {isBeforeRestore ? t('backup.first.about') : t('backup.create.about')}
+        </AppText>
         {photoCount > 0 && (
           <SwitchRow
             look={{ icon: 'images' }}
@@ -45,7 +51,8 @@ export function CreateBackupSection({ job: { running, run } }) {
           <JobProgress label={t('backup.create.working')} running={running} />
         ) : (
           <Button
-            large
+            large={!isBeforeRestore}
+            variant={isBeforeRestore ? 'outline' : 'main'}
             icon="archive-outline"
             label={t('backup.create.action')}
             disabled={running !== null}

@@ -17,9 +17,9 @@ export function ExportCard({ heading, hint, emptyMessage, actionLabel, onExport,
 
   async function exportFile() {
     setError(undefined);
-    const { name, error: failure } = await onExport();
+    const { name, errors } = await onExport();
     if (name) announce(t('exporting.done', { name }));
-    else setError(failure);
+    else setError(errors?.general);
   }
 
   return (

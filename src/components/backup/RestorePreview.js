@@ -1,9 +1,10 @@
 import { useState } from 'react';
-import { useApp } from '../../hooks/useApp.js';
+import { useApp, useData } from '../../hooks/useApp.js';
 import { useAnnounce } from '../../hooks/useFeedback.js';
 import { useJob } from '../../hooks/useJob.js';
 import { useT } from '../../hooks/useT.js';
 import { formatInstant } from '../../i18n/formatDate.js';
+import { hasAnythingToLose } from '../../services/backup/beforeRestore.js';
 import { restoreBackup } from '../../services/backup/restore.js';
 import { translatorOf } from '../../services/settings.js';
 import { Button } from '../common/controls/Button.js';
@@ -14,6 +15,7 @@ import { RowGroup } from '../common/rows/RowGroup.js';
 import { Screen } from '../common/screens/Screen.js';
 import { Section } from '../common/rows/Section.js';
 import { JobProgress } from '../common/display/JobProgress.js';
+import { CreateBackupSection } from './CreateBackupSection.js';
 import { RecordComparison } from './RecordComparison.js';
 
 // `backup` comes from chooseBackup.
@@ -21,14 +23,16 @@ export function RestorePreview({ backup, onRestored, onCancel }) {
   const t = useT();
   const app = useApp();
   const announce = useAnnounce();
-  const { running, run } = useJob();
+  const job = useJob();
+  const { running, run } = job;
+  const replacesAnything = useData(hasAnythingToLose);
   const [error, setError] = useState();
   const { createdAt, withPhotos, missingPhotos } = backup.contents;
 
   async function restore() {
     setError(undefined);
     const result = await run('restore', (watcher) => restoreBackup(app, backup, watcher));
-    setError(result.error);
+    setError(result.errors?.general);
     if (!result.restored) return;
     // The backup may have brought another language.
     announce(translatorOf(app.store.getState())('backup.restore.done'));
@@ -54,17 +58,24 @@ export function RestorePreview({ backup, onRestored, onCancel }) {
           />
         </RowGroup>
       </Section>
-      {running ? (
+      {running?.name === 'restore' ? (
         <Card padded>
           <JobProgress label={t('backup.restore.working')} running={running} />
         </Card>
       ) : (
         <>
-          <Notice
-            tone="warning"
-            title={t('backup.preview.replaces')}
-            message={t(withPhotos ? 'backup.preview.replacesAll' : 'backup.preview.keepsPhotos')}
-          />
+          {replacesAnything && (
+            <>
+              <Notice
+                tone="warning"
+                title={t('backup.preview.replaces')}
+                message={t(
+                  withPhotos ? 'backup.preview.replacesAll' : 'backup.preview.keepsPhotos',
+                )}
+              />
+              <CreateBackupSection job={job} isBeforeRestore />
+            </>
+          )}
           <RecordComparison contents={backup.contents} />
           {missingPhotos.length > 0 && (
             <Notice message={t('backup.missingPhotos', { count: missingPhotos.length })} />

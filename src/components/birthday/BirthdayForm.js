@@ -9,7 +9,11 @@ import { BirthDateField } from './BirthDateField.js';
 export function BirthdayForm({ birthday }) {
   const t = useT();
   const app = useApp();
-  const form = useForm(birthdayDraft(birthday), (draft) => saveBirthday(app, draft));
+  const form = useForm({
+    read: ({ birthdays }) => birthdays.get(birthday?.id),
+    draftOf: birthdayDraft,
+    save: (draft) => saveBirthday(app, draft),
+  });
   const textField = (name) => ({ label: t(`birthday.form.${name}`), ...form.text(name) });
   const remove = () =>
     form.finishWith(() => deleteBirthday(app, birthday.id), t('birthday.deleted'));

@@ -1,31 +1,22 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 import { holidayNames } from '../../calendar/holidays/holidays.js';
-import { useTheme } from '../../hooks/useTheme.js';
 import { useT } from '../../hooks/useT.js';
 import { formatDate } from '../../i18n/formatDate.js';
 import { joinDetails } from '../../i18n/sentences.js';
-import { GAP, RADIUS, TYPE } from '../../theme/tokens.js';
+import { GAP, TYPE } from '../../theme/tokens.js';
 import { dayOf, yearOf } from '../../utils/dates.js';
 import { AppText } from '../common/display/AppText.js';
+import { Banner } from '../common/display/Banner.js';
 
 export function DayBanner({ day, today }) {
   const t = useT();
-  const { colours } = useTheme();
   const { date } = day;
   const holidays = joinDetails(holidayNames(day, t), t);
   const otherYear = yearOf(date) !== yearOf(today) && formatDate(date, 'monthWithYear', t);
   const when = date === today ? t('dates.today') : otherYear;
 
   return (
-    <LinearGradient
-      accessible
-      colors={[colours.summary, colours.summaryGlow]}
-      locations={[0.2, 1]}
-      start={{ x: 0, y: 0 }}
-      end={{ x: 1, y: 1 }}
-      style={styles.banner}
-    >
+    <Banner accessible style={styles.banner}>
       <AppText weight="bold" colour="onSummary" allowFontScaling={false} style={styles.numeral}>
         {dayOf(date)}
       </AppText>
@@ -50,7 +41,7 @@ export function DayBanner({ day, today }) {
           </AppText>
         )}
       </View>
-    </LinearGradient>
+    </Banner>
   );
 }
 
@@ -59,9 +50,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: GAP.large,
-    paddingHorizontal: GAP.section,
-    paddingVertical: 20,
-    borderRadius: RADIUS.summary,
   },
   numeral: { fontSize: 2 * TYPE.display.fontSize, lineHeight: 2 * TYPE.display.lineHeight },
   // The gradient's far corner is too bright for a holiday's name.

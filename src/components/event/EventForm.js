@@ -35,10 +35,11 @@ export function EventForm({ event, date }) {
     }
     return result;
   });
-  const form = useForm(
-    () => (event ? draftOfEvent(event, today) : newEventDraft(app.store.data(), date)),
+  const form = useForm({
+    read: ({ events }) => events.get(event?.id),
+    draftOf: (stored, data) => (stored ? draftOfEvent(stored, today) : newEventDraft(data, date)),
     save,
-  );
+  });
   const { draft, errors, change } = form;
 
   const remove = () =>

@@ -1,3 +1,4 @@
+import { markOf } from '../../calendar/automaticLook.js';
 import { useApp } from '../../hooks/useApp.js';
 import { useConfirm } from '../../hooks/useFeedback.js';
 import { useForm } from '../../hooks/useForm.js';
@@ -6,7 +7,6 @@ import {
   deleteEventType,
   eventsOfType,
   eventTypeDraft,
-  markOf,
   saveEventType,
 } from '../../services/eventTypes.js';
 import { ColourRow } from '../common/rows/ColourRow.js';
@@ -20,9 +20,11 @@ export function EventTypeForm({ type }) {
   const t = useT();
   const app = useApp();
   const confirm = useConfirm();
-  const form = useForm(eventTypeDraft(app.store.data(), type), (fields) =>
-    saveEventType(app, { ...fields, id: type?.id }),
-  );
+  const form = useForm({
+    read: ({ eventTypes }) => eventTypes.get(type?.id),
+    draftOf: (stored, data) => eventTypeDraft(data, stored),
+    save: (fields) => saveEventType(app, { ...fields, id: type?.id }),
+  });
   const { draft, change } = form;
 
   async function confirmDelete() {

@@ -30,13 +30,16 @@ export function CompanyHolidayForm({ holiday }) {
   const announce = useAnnounce();
   const [shownYear, showYear] = useCompanyHolidayYear();
   const [opened] = useState(() => draftFor(app.store.getState(), holiday, shownYear));
-  const form = useForm(opened, (draft) => {
-    const result = saveCompanyHolidays(app, draft);
-    if (!result.errors) {
-      showYear(yearOf(draft.from));
-      announce(t('holidays.saved'), result);
-    }
-    return result;
+  const form = useForm({
+    draftOf: () => opened,
+    save(draft) {
+      const result = saveCompanyHolidays(app, draft);
+      if (!result.errors) {
+        showYear(yearOf(draft.from));
+        announce(t('holidays.saved'), result);
+      }
+      return result;
+    },
   });
   const { draft, errors, change } = form;
   const { from, to } = draft;

@@ -21,11 +21,14 @@ export function ImportFlow() {
   }
 
   // The form outlasts its field, so that leaving the preview also asks before the text is lost.
-  const form = useForm({ text: '' }, async ({ text }) => {
-    const read = await readPastedText(app, text);
-    if (read.refusal) return { errors: { text: refusalProblem(read) } };
-    open({ ...read, text });
-    return null;
+  const form = useForm({
+    draftOf: () => ({ text: '' }),
+    async save({ text }) {
+      const read = await readPastedText(app, text);
+      if (read.refusal) return { errors: { text: refusalProblem(read) } };
+      open({ ...read, text });
+      return { cancelled: true };
+    },
   });
 
   function close() {

@@ -6,7 +6,7 @@ import { joinDetails } from '../../i18n/sentences.js';
 import { shortened } from '../../services/import/names.js';
 import { LEFT_OUT } from '../../services/import/planImport.js';
 import { DATES_SHOWN } from '../../services/import/upcoming.js';
-import { problem } from '../../services/validation.js';
+import { problem } from '../../services/results.js';
 import { sumOf } from '../../utils/collections.js';
 
 const TITLES_SHOWN = 3;

@@ -19,7 +19,11 @@ export function GrantForm({ grant }) {
   const app = useApp();
   const today = useToday();
   const payslip = useSetting('leaveTracking')?.payslip;
-  const form = useForm(grantDraft(grant, today), (draft) => saveGrant(app, draft));
+  const form = useForm({
+    read: ({ leaveGrants }) => leaveGrants.get(grant?.id),
+    draftOf: (stored) => grantDraft(stored ?? grant, today),
+    save: (draft) => saveGrant(app, draft),
+  });
   const { draft } = form;
   const origin = grant && grantOrigin(grant);
   const written = (date) => formatDate(date, 'shortWithYear', t);

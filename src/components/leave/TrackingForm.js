@@ -26,8 +26,12 @@ export function TrackingForm({ fromPayslip }) {
   const confirm = useConfirm();
   // As it was on opening, so that the form does not change shape on the way out.
   const [tracking] = useState(useSetting('leaveTracking'));
-  const opened = { ...trackingDraft(tracking, useToday()), ...(fromPayslip && { fromPayslip }) };
-  const form = useForm(opened, (draft) => saveTracking(app, draft));
+  const today = useToday();
+  const form = useForm({
+    read: ({ settings }) => settings.leaveTracking,
+    draftOf: (stored) => ({ ...trackingDraft(stored, today), ...(fromPayslip && { fromPayslip }) }),
+    save: (draft) => saveTracking(app, draft),
+  });
   const { draft } = form;
 
   async function stop() {

@@ -1,12 +1,13 @@
 import { StyleSheet, View } from 'react-native';
-import { defaultMemoTitle, memoPage } from '../../calendar/memos.js';
-import { useApp, useData } from '../../hooks/useApp.js';
-import { useAnnounce } from '../../hooks/useFeedback.js';
+import { defaultMemoTitle, memoPage, memoTitle } from '../../calendar/memos.js';
+import { useApp, useAppState, useData } from '../../hooks/useApp.js';
+import { useAnnounce, useConfirm } from '../../hooks/useFeedback.js';
 import { useTheme } from '../../hooks/useTheme.js';
 import { useStoredText } from '../../hooks/useStoredText.js';
 import { useT } from '../../hooks/useT.js';
 import { formatInstant } from '../../i18n/formatDate.js';
 import { clearMemo, renameMemo, writeMemo } from '../../services/memos.js';
+import { hasUnsaved } from '../../store/state.js';
 import { WEIGHTS } from '../../theme/fonts.js';
 import { GAP, MAIN_TARGET, TYPE } from '../../theme/tokens.js';
 import { AppText } from '../common/display/AppText.js';
@@ -14,17 +15,39 @@ import { Button } from '../common/controls/Button.js';
 import { Card } from '../common/display/Card.js';
 import { Input } from '../common/controls/Input.js';
 
+// Apart from the page, so that typing redraws no field.
+function SavedState({ updatedAt }) {
+  const t = useT();
+  const whenSaved = updatedAt
+    ? t('memo.edited', { date: formatInstant(updatedAt, t) })
+    : t('memo.savesItself');
+  return (
+    <AppText size="caption" colour="secondary" style={styles.fill}>
+      {useAppState(hasUnsaved) ? t('common.notSavedYet') : whenSaved}
+    </AppText>
+  );
+}
+
 export function MemoPage({ index }) {
   const t = useT();
   const app = useApp();
   const theme = useTheme();
   const announce = useAnnounce();
+  const confirm = useConfirm();
   const page = useData((data) => memoPage(data, index));
   const title = useStoredText(page.title, (text) => renameMemo(app, index, text));
   const body = useStoredText(page.body, (text) => writeMemo(app, index, text));
 
-  function clear() {
+  async function clear() {
     body.flush();
+    const written = memoPage(app.store.data(), index);
+    if (written.body === '') return;
+    const confirmed = await confirm({
+      title: t('memo.clear.title', { name: memoTitle(written, t) }),
+      message: t('memo.clear.message'),
+      action: t('memo.clear.action'),
+    });
+    if (!confirmed) return;
     const { undo } = clearMemo(app, index);
     if (!undo) return;
     announce(t('memo.cleared'), {
@@ -59,11 +82,7 @@ export function MemoPage({ index }) {
         {...body.field}
       />
       <View style={[styles.footer, theme.edge.line]}>
-        <AppText size="caption" colour="secondary" style={styles.fill}>
-          {page.updatedAt
-            ? t('memo.edited', { date: formatInstant(page.updatedAt, t) })
-            : t('memo.savesItself')}
-        </AppText>
+        <SavedState updatedAt={page.updatedAt} />
         <Button variant="quiet" label={t('common.clear')} onPress={clear} />
       </View>
     </Card>

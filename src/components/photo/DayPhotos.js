@@ -2,11 +2,11 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useApp, useAppState } from '../../hooks/useApp.js';
+import { MAX_PHOTOS_A_DAY } from '../../store/schemas/photos.js';
 import { useDeletePhoto } from './useDeletePhoto.js';
 import { usePhotosOn } from './usePhotosOn.js';
 import { useT } from '../../hooks/useT.js';
 import { takePhoto } from '../../services/photos/photos.js';
-import { MAX_PHOTOS_A_DAY } from '../../services/photos/photoSaving.js';
 import { GAP } from '../../theme/tokens.js';
 import { Section } from '../common/rows/Section.js';
 import { CameraTile } from './CameraTile.js';
@@ -29,7 +29,7 @@ export function DayPhotos({ date }) {
 
   async function take() {
     setOutcome('busy');
-    setOutcome(await takePhoto(app, date).catch(() => 'notSaved'));
+    setOutcome((await takePhoto(app, date).catch(app.report)) ?? 'notSaved');
   }
 
   return (

@@ -11,8 +11,8 @@ export function TestReminderButton() {
   if (useNotificationPermission() === 'unavailable') return null;
 
   async function send() {
-    const outcome = await sendTestReminder(app);
-    announce(t(`reminders.test.outcomes.${outcome}`));
+    const { errors } = await sendTestReminder(app);
+    announce(t(errors?.general.key ?? 'reminders.test.sent'));
   }
 
   return (

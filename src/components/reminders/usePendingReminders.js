@@ -15,7 +15,7 @@ export function usePendingReminders() {
     let current = true;
     let timer;
     async function read() {
-      const found = await pendingReminders(app).catch(() => null);
+      const found = (await pendingReminders(app).catch(app.report)) ?? null;
       if (!current) return;
       setPending(found);
       const untilNext = (found?.[0]?.at ?? Infinity) - Date.now();

@@ -28,7 +28,11 @@ export function RuleForm({ rule, kind }) {
   const today = useToday();
   const confirm = useConfirm();
   const save = useSaveWithScope((draft, scope) => saveRule(app, draft, scope));
-  const form = useForm(() => (rule ? draftOfRule(rule, today) : newRuleDraft(kind)), save);
+  const form = useForm({
+    read: ({ rules }) => rules.get(rule?.id),
+    draftOf: (stored) => (stored ? draftOfRule(stored, today) : newRuleDraft(kind)),
+    save,
+  });
   const { draft, errors } = form;
   const appearance = appearanceOf(draft);
 

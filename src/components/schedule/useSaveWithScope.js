@@ -17,6 +17,6 @@ export function useSaveWithScope(save) {
         label: t(`schedule.scope.${value}`),
       })),
     });
-    return scope && save(draft, scope);
+    return scope ? save(draft, scope) : { cancelled: true };
   };
 }

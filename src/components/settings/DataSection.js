@@ -10,14 +10,14 @@ export function DataSection() {
   const t = useT();
   const savedAt = useAppState((state) => state.savedAt);
   const setAsideCount = useData((data) => data.setAside.size);
+  const hasFailed = useAppState((state) => state.saving === 'failed');
+  const whenSaved = savedAt
+    ? t('settings.lastSaved', { when: formatInstant(savedAt, t) })
+    : t('settings.neverSaved');
   return (
     <Section
       label={t('settings.sections.data')}
-      hint={
-        savedAt
-          ? t('settings.lastSaved', { when: formatInstant(savedAt, t) })
-          : t('settings.neverSaved')
-      }
+      hint={hasFailed ? t('common.notSavedYet') : whenSaved}
     >
       <RowGroup>
         <LinkRow href="/settings/backup" icon="archive" title={t('backup.title')} />

@@ -1,6 +1,5 @@
 import { Component } from 'react';
 import { AppContext } from '../../hooks/useApp.js';
-import { reportError } from '../../services/errorReporting.js';
 import { CrashNotice } from './CrashNotice.js';
 
 export class CrashBoundary extends Component {
@@ -13,7 +12,7 @@ export class CrashBoundary extends Component {
   state = { crashed: false };
 
   componentDidCatch(error) {
-    reportError(this.context, error);
+    this.context.report(error);
   }
 
   render() {

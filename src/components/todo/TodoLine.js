@@ -13,9 +13,9 @@ export function TodoLine({ todo: { id, text, done, important }, swiping, childre
   const announce = useAnnounce();
 
   function toggleDone() {
-    setTodoDone(app, id, !done);
+    const { undo } = setTodoDone(app, id, !done);
     // It is about to move to the end of the list, which may be far away.
-    if (!done) announce(t('todo.finished'), { undo: () => setTodoDone(app, id, false) });
+    if (!done) announce(t('todo.finished'), { undo });
   }
 
   return (

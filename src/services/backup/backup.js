@@ -41,7 +41,7 @@ async function fillBackup({ store, device }, file, { createdAt, withPhotos }, pr
 
 // Gives `{ name, missingPhotoCount }`. The share sheet does not say whether the file was kept.
 export const createBackup = (app, { withPhotos = true } = {}, watcher) =>
-  runBackupJob(watcher, 'backup.failures.create', async (progress) => {
+  runBackupJob(app, watcher, 'backup.failures.create', async (progress) => {
     const now = new Date();
     const createdAt = now.toISOString();
     const name = backupName(now, withPhotos);

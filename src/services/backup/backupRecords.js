@@ -1,16 +1,11 @@
 // Which records go into a backup, which may come out of one, and what a restore changes.
 
 import { drop, put, setting } from '../../store/changes.js';
-import { isValidRecord, keyOf, TABLES } from '../../store/schemas/index.js';
+import { tablesOfFormat } from '../../store/migrations/index.js';
+import { areValidRecords, keyOf, SETTINGS, TABLES } from '../../store/schemas/index.js';
 import { groupInto, sortedBy } from '../../utils/collections.js';
-import { MAX_PHOTOS_A_DAY } from '../photos/photoSaving.js';
 
-const DEVICE_SETTINGS = ['lastBackupAt', 'pendingPhotoDate', 'openedReminders'];
-
-const belongsToDevice = (kind, record) =>
-  kind === 'preferences' && DEVICE_SETTINGS.includes(record.name);
-
-const areUnique = (values) => new Set(values).size === values.length;
+const belongsToDevice = (kind, record) => kind === 'preferences' && SETTINGS[record.name]?.ofDevice;
 
 const daysOf = (photos) => [...groupInto(photos, ({ date }) => date).values()];
 
@@ -33,17 +28,15 @@ export const recordsToBackUp = (data) =>
     ]),
   );
 
-const isSoundTable = ([kind, records]) =>
-  Object.hasOwn(TABLES, kind) &&
-  records.every((record) => isValidRecord(kind, record)) &&
-  areUnique(records.map((record) => keyOf(kind, record)));
-
-export const areSoundRecords = ({ records, withPhotos }) =>
-  Object.keys(TABLES).every((kind) => kind in records) &&
-  Object.entries(records).every(isSoundTable) &&
-  (withPhotos || records.photos.length === 0) &&
-  areUnique(records.photos.map(({ fileName }) => fileName)) &&
-  daysOf(records.photos).every((day) => day.length <= MAX_PHOTOS_A_DAY);
+export function areSoundRecords({ records, withPhotos, format }) {
+  const tables = tablesOfFormat(format);
+  return (
+    Object.keys(tables).every((kind) => kind in records || tables[kind].since > format) &&
+    areValidRecords(records, tables) &&
+    (withPhotos || records.photos.length === 0) &&
+    TABLES.photos.goTogether(records.photos)
+  );
+}
 
 function replacementOf(kind, present, restored) {
   const isReplaced = (record) => !belongsToDevice(kind, record);

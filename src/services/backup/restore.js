@@ -1,16 +1,19 @@
 import { refuseUnless } from '../../formats/backup/refusal.js';
+import { migrated } from '../../store/migrations/index.js';
 import { FORMAT } from '../../store/schemas/index.js';
 import { loadBackupFormat, runBackupJob } from './backupJob.js';
 import { areSoundRecords, changesToRestore, renamedFile } from './backupRecords.js';
 import { removeStrayPhotoFiles } from '../photos/strayPhotoFiles.js';
+import { keepingForUndo } from './beforeRestore.js';
 
 async function check(file, progress) {
   const { openBackup } = await loadBackupFormat();
-  const { contents, readPhotos } = await openBackup(file, FORMAT, progress);
-  refuseUnless(areSoundRecords(contents), 'damaged');
+  const { contents: asWritten, readPhotos } = await openBackup(file, FORMAT, progress);
+  refuseUnless(areSoundRecords(asWritten), 'damaged');
+  const contents = { ...asWritten, records: migrated(asWritten.records, asWritten.format) };
 
   const missing = new Set(contents.missingPhotos);
-  const fileNames = contents.records.photos
+  const fileNames = asWritten.records.photos
     .map(({ fileName }) => fileName)
     .filter((fileName) => !missing.has(fileName));
   await readPhotos(fileNames, progress);
@@ -19,9 +22,9 @@ async function check(file, progress) {
 
 // Opens the picker and checks every byte of the choice. Gives `{ backup }`, which holds its
 // file open until `backup.close()`.
-export const chooseBackup = ({ device }, watcher) =>
-  runBackupJob(watcher, 'backup.failures.read', async (progress) => {
-    const file = await device.files.pick();
+export const chooseBackup = (app, watcher) =>
+  runBackupJob(app, watcher, 'backup.failures.read', async (progress) => {
+    const file = await app.device.files.pick();
     if (!file) return { cancelled: true };
     try {
       return { backup: await check(file, progress) };
@@ -54,20 +57,23 @@ async function replaceData({ store, device }, backup, progress, touched) {
       data.photos.get(photo.id)?.fileName ??
       freshName(photo.fileName),
   }));
-  for (const { fileName } of data.photos.all()) touched.push(fileName);
+  const keptSoFar = data.settings.beforeRestore?.records.photos ?? [];
+  for (const { fileName } of keptSoFar) touched.push(fileName);
   const records = { ...contents.records, photos };
-  await store.commitDurably(changesToRestore(data, { ...contents, records }));
+  await store.commitDurably([
+    ...changesToRestore(data, { ...contents, records }),
+    keepingForUndo(data),
+  ]);
 }
 
 // All or nothing. Gives `{ restored }`.
 export const restoreBackup = (app, backup, watcher) =>
-  runBackupJob(watcher, 'backup.failures.restore', async (progress) => {
+  runBackupJob(app, watcher, 'backup.failures.restore', async (progress) => {
     const touched = [];
     try {
       await app.store.exclusively(() => replaceData(app, backup, progress, touched));
       return { restored: true };
     } finally {
-      // What cannot be removed now is swept at the next start.
-      await removeStrayPhotoFiles(app, touched).catch(() => {});
+      await removeStrayPhotoFiles(app, touched);
     }
   });

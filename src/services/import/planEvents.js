@@ -1,3 +1,4 @@
+import { markOf } from '../../calendar/automaticLook.js';
 import { eventTypeLook } from '../../calendar/events.js';
 import { closuresFor } from '../../calendar/holidays/holidays.js';
 import { datesOf, nextDates } from '../../calendar/schedule/recurrence.js';
@@ -6,7 +7,7 @@ import { put } from '../../store/changes.js';
 import { groupInto } from '../../utils/collections.js';
 import { addDays } from '../../utils/dates.js';
 import { remembering } from '../../utils/remembering.js';
-import { eventTypeDraft, markOf, MAX_NAME } from '../eventTypes.js';
+import { eventTypeDraft, MAX_NAME } from '../eventTypes.js';
 import { eventsInFile } from './fileEvents.js';
 import { updatedSchedule } from './mergeSchedules.js';
 import { importedTypeId, nameKey, shortened } from './names.js';

@@ -1,6 +1,7 @@
 import { NO_REMINDER } from '../../calendar/notify.js';
 import { put, setting } from '../../store/changes.js';
 import { withChanges } from '../../store/data.js';
+import { undoWhile } from '../../store/undo.js';
 import { eventsOfType } from '../eventTypes.js';
 import { translatorOf } from '../settings.js';
 import { eventsByTitle, planEvents, typeOfGroup } from './planEvents.js';
@@ -86,5 +87,5 @@ export function commitImport({ store }, groups, choices) {
   const { items, changes } = planImport(store.getState(), groups, choices);
   if (changes.length === 0) return null;
   const undo = store.commit(changes);
-  return { items, undo: () => keepingUsedTypes(store, undo) };
+  return { items, undo: undoWhile(undo.isPossible, () => keepingUsedTypes(store, undo)) };
 }

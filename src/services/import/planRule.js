@@ -1,3 +1,4 @@
+import { markOf } from '../../calendar/automaticLook.js';
 import { closuresFor } from '../../calendar/holidays/holidays.js';
 import { ruleLabel, ruleLook } from '../../calendar/rules.js';
 import { nextDates } from '../../calendar/schedule/recurrence.js';
@@ -5,7 +6,6 @@ import { garbageTypeOf } from '../../formats/garbageTable/garbageNames.js';
 import { translatorFor } from '../../i18n/index.js';
 import { put } from '../../store/changes.js';
 import { sortedBy } from '../../utils/collections.js';
-import { markOf } from '../eventTypes.js';
 import { appearanceOf, MAX_LABEL } from '../rules.js';
 import { combinedSchedule, spanOf, updatedOrExtended } from './mergeSchedules.js';
 import { importedId, nameKey, shortened } from './names.js';
@@ -44,7 +44,7 @@ function newRule({ key, title }, kind, schedule, { data, choices, createdAt }) {
   // The id is taken when the user has turned an imported rule into the other kind.
   let id = importedId(kind, key);
   while (data.rules.get(id)) id = importedId(id);
-  return { id, ...appearanceOf(draft), schedule, notify: choices.notify, createdAt };
+  return { id, ...appearanceOf(draft), note: '', schedule, notify: choices.notify, createdAt };
 }
 
 function outcomeOf(group, kind, incoming, context) {

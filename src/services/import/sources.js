@@ -26,20 +26,21 @@ async function readFile({ name, size, read }, today) {
 
 // Both give what `readImportText` gives, and change nothing. A file also has its `name`,
 // and null stands for a picker that was cancelled.
-export async function readChosenFile({ device, store }, onChosen) {
+export async function readChosenFile({ device, store, report }, onChosen) {
   try {
     const file = await device.files.pick();
     if (!file) return null;
     onChosen?.();
     const source = await readFile(file, store.getState().today).finally(() => file.close());
     return { ...source, name: file.name };
-  } catch {
+  } catch (error) {
+    report(error);
     return { refusal: 'unreadable' };
   }
 }
 
-export async function readPastedText({ store }, text) {
+export async function readPastedText({ store, report }, text) {
   if (text.length > MAX_BYTES) return { refusal: 'tooLarge' };
-  const readers = await loadReaders().catch(() => null);
+  const readers = await loadReaders().catch(report);
   return readers?.readImportText(text, store.getState().today) ?? { refusal: 'unreadable' };
 }

@@ -18,10 +18,12 @@ export const toggleLeave = (app, date) => setLeave(app, date, leaveOn(app, date)
 export function setLeaveHalf(app, date, half) {
   const leave = leaveOn(app, date);
   if (leave?.amount === 0.5) app.store.commit([put('leave', { ...leave, half })]);
+  return {};
 }
 
 // A note saves itself, so it has no limit that could refuse it.
 export function setLeaveNote(app, date, note) {
   const leave = leaveOn(app, date);
   if (leave) app.store.commit([put('leave', { ...leave, note: note.trim() })]);
+  return {};
 }

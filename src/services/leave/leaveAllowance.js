@@ -3,7 +3,7 @@ import { readNumber } from '../../utils/numbers.js';
 import { stepAt, withStep } from '../../utils/steps.js';
 import { daysProblem } from './leaveDays.js';
 import { changeSetting } from '../settings.js';
-import { errorsOf } from '../validation.js';
+import { errorsOf } from '../results.js';
 
 const everyYear = (days) => [{ from: null, days }];
 
@@ -17,9 +17,7 @@ export function setAllowance(app, year, text) {
   const current = app.store.data().settings.leaveAllowances;
   if (stepAt(current, year).days === days) return {};
   const next = hasAllowance(current) ? withStep(current, { from: year, days }) : everyYear(days);
-  return { undo: changeSetting(app, 'leaveAllowances', next) };
+  return changeSetting(app, 'leaveAllowances', next);
 }
 
-export const removeAllowances = (app) => ({
-  undo: changeSetting(app, 'leaveAllowances', everyYear(null)),
-});
+export const removeAllowances = (app) => changeSetting(app, 'leaveAllowances', everyYear(null));

@@ -1,6 +1,6 @@
 import { MAX_LEAVE_DAYS } from '../../store/schemas/leave.js';
 import { readNumber } from '../../utils/numbers.js';
-import { problem } from '../validation.js';
+import { problem } from '../results.js';
 
 // The rule for every typed number of days: an allowance, a grant or a balance.
 export function daysProblem(text) {

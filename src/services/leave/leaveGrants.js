@@ -1,7 +1,7 @@
 import { drop, put } from '../../store/changes.js';
 import { readNumber } from '../../utils/numbers.js';
 import { daysProblem } from './leaveDays.js';
-import { errorsOf, problem } from '../validation.js';
+import { errorsOf, problem } from '../results.js';
 
 export const grantDraft = (grant, today) => ({
   id: grant?.id ?? null,
@@ -24,13 +24,13 @@ export function saveGrant({ store, device }, { id, replaces, date, days }) {
   return { grant };
 }
 
-// Forgets what the user stored, so the proposal shows again. Gives null when nothing changes.
+// Forgets what the user stored, so the proposal shows again.
 export const resetGrant = ({ store }, id) =>
-  store.data().leaveGrants.get(id) ? { undo: store.commit([drop('leaveGrants', id)]) } : null;
+  store.data().leaveGrants.get(id) ? { undo: store.commit([drop('leaveGrants', id)]) } : {};
 
 // A statutory grant stays as one of no days, or it would be proposed again.
 export function removeGrant(app, { id, replaces, date, proposed }) {
   if (!proposed) return resetGrant(app, id);
-  if (app.store.data().leaveGrants.get(id)?.days === 0) return null;
+  if (app.store.data().leaveGrants.get(id)?.days === 0) return {};
   return { undo: app.store.commit([put('leaveGrants', { id, replaces, date, days: 0 })]) };
 }

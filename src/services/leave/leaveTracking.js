@@ -5,7 +5,7 @@ import { readNumber } from '../../utils/numbers.js';
 import { withStep } from '../../utils/steps.js';
 import { daysProblem } from './leaveDays.js';
 import { changeSetting } from '../settings.js';
-import { errorsOf, problem } from '../validation.js';
+import { errorsOf, problem } from '../results.js';
 
 export const FULL_TIME = 5;
 

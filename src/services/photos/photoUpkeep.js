@@ -6,7 +6,7 @@ export const SWEEP_AFTER_MS = 5000;
 
 export function followPhotoFiles(app) {
   // Nobody is waiting on either job, and both get another turn.
-  const quietly = (job) => () => job(app).catch(() => {});
+  const quietly = (job) => () => job(app).catch(app.report);
   const recover = quietly(recoverPhoto);
 
   recover();

@@ -1,12 +1,16 @@
 import { drop, put, setting } from '../../store/changes.js';
 import { isFull, savePhoto } from './photoSaving.js';
-import { removeStrayPhotoFiles, tidying } from './strayPhotoFiles.js';
+import { removeStrayPhotoFiles } from './strayPhotoFiles.js';
 
 const NO_PENDING_SHOT = setting('pendingPhotoDate', null);
 
 // Android may end the app behind the camera, so the date is stored before it opens.
-async function openCamera({ store, device: { camera } }, date) {
-  const take = () => camera.take().catch(() => ({ refusal: 'cameraFailed' }));
+async function openCamera({ store, device: { camera }, report }, date) {
+  const take = () =>
+    camera.take().catch((error) => {
+      report(error);
+      return { refusal: 'cameraFailed' };
+    });
   if (!camera.recover) return take();
   store.commit([setting('pendingPhotoDate', date)]);
   await store.flush();
@@ -43,5 +47,5 @@ export async function deletePhoto(app, id) {
   const photo = app.store.data().photos.get(id);
   if (!photo) return;
   app.store.commit([drop('photos', id)]);
-  await tidying(removeStrayPhotoFiles(app, [photo.fileName]));
+  await removeStrayPhotoFiles(app, [photo.fileName]);
 }

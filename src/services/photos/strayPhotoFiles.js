@@ -1,21 +1,21 @@
-// The system clears its cache, and the next start sweeps the app's folder.
-export const tidying = (task) => task.catch(() => {});
-
-function straysAmong(names, { photos, setAside }) {
-  const used = new Set(photos.all().map((photo) => photo.fileName));
+function straysAmong(names, { photos, setAside, settings }) {
+  const replaced = settings.beforeRestore?.records.photos ?? [];
+  const used = new Set([...photos.all(), ...replaced].map((photo) => photo.fileName));
   return names.filter(
     (name) => !used.has(name) && !setAside.all().some(({ text }) => text.includes(name)),
   );
 }
 
-// Removes those of the files that no stored record needs.
-export const removeStrayPhotoFiles = ({ store, device }, names) =>
-  store.exclusively(async () => {
-    const strays = straysAmong(names, store.data());
-    // Until a deletion is stored, a restart would bring its record back.
-    if (strays.length === 0 || !(await store.flush())) return;
-    for (const name of strays) await device.photoFiles.remove(name);
-  });
+// Removes those of the files that no stored record needs. What it cannot, the next start sweeps.
+export const removeStrayPhotoFiles = ({ store, device, report }, names) =>
+  store
+    .exclusively(async () => {
+      const strays = straysAmong(names, store.data());
+      // Until a deletion is stored, a restart would bring its record back.
+      if (strays.length === 0 || !(await store.flush())) return;
+      for (const name of strays) await device.photoFiles.remove(name);
+    })
+    .catch(report);
 
 // Clears what a crash or a failed write left behind.
 export async function sweepPhotoFiles(app) {

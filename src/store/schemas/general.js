@@ -7,9 +7,20 @@ export const settings = {
   language: { schema: v.picklist(['system', 'en', 'ja']), initial: 'system' },
   theme: { schema: v.picklist(['system', 'light', 'dark']), initial: 'system' },
   reportErrors: { schema: v.boolean(), initial: true },
-  monthView: { schema: v.picklist(['grid', 'journal']), initial: 'grid' },
-  journalShowsGarbage: { schema: v.boolean(), initial: true },
+  monthView: { schema: v.picklist(['grid', 'journal']), initial: 'grid', isIncidental: true },
+  journalShowsGarbage: { schema: v.boolean(), initial: true, isIncidental: true },
   // Android can replay the tap on an old reminder, even in a new process.
-  openedReminders: { schema: v.array(v.string()), initial: [] },
-  lastBackupAt: { schema: v.nullable(instant), initial: null },
+  openedReminders: { schema: v.array(v.string()), initial: [], ofDevice: true },
+  lastBackupAt: { schema: v.nullable(instant), initial: null, ofDevice: true },
+  // The records that the last restore replaced, for as long as it can be undone.
+  beforeRestore: {
+    schema: v.nullable(
+      v.strictObject({
+        format: v.number(),
+        records: v.looseObject({ photos: v.array(v.looseObject({ fileName: v.string() })) }),
+      }),
+    ),
+    initial: null,
+    ofDevice: true,
+  },
 };

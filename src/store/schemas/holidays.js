@@ -10,6 +10,7 @@ export const tables = {
   },
   // A year that the feed has replaced. All other years come from the bundled holidays.
   holidayYears: {
+    isIncidental: true,
     key: 'year',
     schema: v.strictObject({
       year: wholeNumber(FIRST_YEAR, LAST_YEAR),
@@ -19,5 +20,5 @@ export const tables = {
 };
 
 export const settings = {
-  holidaysUpdatedAt: { schema: v.nullable(instant), initial: null },
+  holidaysUpdatedAt: { schema: v.nullable(instant), initial: null, isIncidental: true },
 };

@@ -1,12 +1,20 @@
 import * as v from 'valibot';
+import { areUnique, groupInto } from '../../utils/collections.js';
 import { monthOf } from '../../utils/dates.js';
 import { date, id, instant } from './fields.js';
+
+export const MAX_PHOTOS_A_DAY = 3;
 
 export const tables = {
   photos: {
     label: 'items.kinds.photos',
     key: 'id',
     groupOf: (photo) => monthOf(photo.date),
+    goTogether: (photos) =>
+      areUnique(photos.map(({ fileName }) => fileName)) &&
+      [...groupInto(photos, (photo) => photo.date).values()].every(
+        (day) => day.length <= MAX_PHOTOS_A_DAY,
+      ),
     schema: v.strictObject({
       id,
       date,
@@ -20,5 +28,5 @@ export const tables = {
 };
 
 export const settings = {
-  pendingPhotoDate: { schema: v.nullable(date), initial: null },
+  pendingPhotoDate: { schema: v.nullable(date), initial: null, ofDevice: true },
 };

@@ -17,6 +17,7 @@ export const tables = {
         garbageType: v.nullable(v.picklist(Object.keys(GARBAGE_TYPES))),
         label: v.string(),
         mark: v.string(),
+        note: v.string(),
         colour,
         schedule,
         notify,

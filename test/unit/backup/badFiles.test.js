@@ -59,7 +59,7 @@ const BAD_FILES = {
     'half a backup': () => good.slice(0, good.length / 2),
     'all but the last byte': () => good.slice(0, -1),
   },
-  newer: { 'a later format': () => withContents({ format: 2, records: 'elsewhere' }) },
+  newer: { 'a later format': () => withContents({ format: 3, records: 'elsewhere' }) },
   repacked: {
     'a password': () => claiming(good, CONTENTS, { flags: 1 }),
     'another compression': () => claiming(good, PHOTO, { method: 14 }),
@@ -173,8 +173,8 @@ describe('a mutated backup', () => {
       fc.asyncProperty(fc.array(anyMutation, { minLength: 1, maxLength: 2 }), async (mutations) => {
         const app = await startHousehold('present');
         const before = belongingsOf(app);
-        const { restored, error } = await restore(app, mutations.reduce(mutate, good));
-        if (!restored) expect(error.key).toMatch(/^backup\.refusals\./);
+        const { restored, errors } = await restore(app, mutations.reduce(mutate, good));
+        if (!restored) expect(errors.general.key).toMatch(/^backup\.refusals\./);
         expect(belongingsOf(app)).toEqual(restored ? belongingsOf(source) : before);
       }),
       { numRuns: 300 },
@@ -195,8 +195,8 @@ describe('a mutated backup', () => {
               parent = parent[key];
             }
           });
-          const { restored, error } = await restore(await startHousehold('present'), bytes);
-          expect([true, 'backup.refusals.damaged']).toContain(restored ?? error.key);
+          const { restored, errors } = await restore(await startHousehold('present'), bytes);
+          expect([true, 'backup.refusals.damaged']).toContain(restored ?? errors.general.key);
         },
       ),
     ));

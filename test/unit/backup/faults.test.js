@@ -153,6 +153,8 @@ describe('a restore that does not finish', () => {
     ['photoFiles', 'remove', 1, 'restored'],
     ['photoFiles', 'remove', 3, 'restored'],
   ])('killed at %s.%s number %i leaves the %s data whole', async (part, method, nth, survivor) => {
+    // A restore removes only the files that the one before it kept.
+    if (method === 'remove') await restore(app, backup);
     await new Promise((onKilled) => {
       interrupt(app.device[part], method, nth, () => new Promise(() => onKilled()));
       restore(app, backup);

@@ -117,7 +117,7 @@ describe('the file', () => {
     ]);
     expect(JSON.parse(strFromU8(entries['tsukimekuri.json']))).toMatchObject({
       app: 'tsukimekuri',
-      format: 1,
+      format: 2,
       createdAt: '2027-01-07T01:05:00.000Z',
     });
     expect(app.store.data().settings.lastBackupAt).toBe('2027-01-07T01:05:00.000Z');

@@ -118,7 +118,7 @@ test('the tap that started the app is heard and cleared, like any later one', ()
 
 test('a browser says that reminders are unavailable, and nothing fails', async () => {
   const app = await startTestApp({ scheduler: createWebScheduler() });
-  expect(await askToRemind(app)).toBe(false);
+  expect(await askToRemind(app)).toEqual({ allowed: false });
   expect(app.store.getState()).toMatchObject({
     notificationPermission: 'unavailable',
     lastRebuild: { complete: true },

@@ -219,9 +219,9 @@ describe('the file', () => {
 
   it('is not made when it would be empty, or when the disk is full', async () => {
     const app = await startAppWith({ rules: [aRule()] });
-    expect((await exportCalendar(app, [])).error.key).toBe('exporting.errors.nothing');
+    expect((await exportCalendar(app, [])).errors.general.key).toBe('exporting.errors.nothing');
     app.device.files.freeBytes = 10;
-    expect((await exportCalendar(app)).error.key).toBe('exporting.errors.failed');
+    expect((await exportCalendar(app)).errors.general.key).toBe('exporting.errors.failed');
     expect(app.device.files).toMatchObject({ shared: [], openCount: 0 });
   });
 });

@@ -2,6 +2,7 @@ import { useRef } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { useApp } from '../../../hooks/useApp.js';
 import { FOCUS_RING } from '../../../theme/tokens.js';
+import { isStrayTap } from './strayTaps.js';
 
 // The base of every control. While an async `onPress` runs, further presses do nothing.
 // Anything but a button is a choice, and gives a haptic tick.
@@ -10,8 +11,8 @@ export function Touchable({ role = 'button', onPress, disabled, style, ...props 
   const running = useRef(false);
   const isChoice = role !== 'button';
 
-  async function press() {
-    if (running.current) return;
+  async function press(event) {
+    if (running.current || isStrayTap(running, event)) return;
     if (isChoice) device.hapticTick();
     const result = onPress();
     if (!result?.then) return;

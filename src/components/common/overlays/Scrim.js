@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useTheme } from '../../../hooks/useTheme.js';
-
-const DOUBLE_TAP_MS = 300;
+import { DOUBLE_TAP_MS } from '../controls/strayTaps.js';
 
 // The shade behind a sheet or dialog. It is no Pressable, which would take the first focus.
 export function Scrim({ onPress }) {

@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useState } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAppState } from '../../../hooks/useApp.js';
 import { AnnounceContext } from '../../../hooks/useFeedback.js';
 import { useTheme } from '../../../hooks/useTheme.js';
 import { useT } from '../../../hooks/useT.js';
@@ -12,30 +13,36 @@ import { KeyboardStickyView } from '../screens/keyboard';
 const SHOWN_MS = 3500;
 const SHOWN_WITH_UNDO_MS = 8000;
 
+const canUndo = ({ undo }) => Boolean(undo) && (undo.isPossible?.() ?? true);
+
+// Shows the newest toast. Earlier ones with an Undo wait beneath it, so that several deletions
+// in a row can be taken back one after another.
 export function ToastHost({ children }) {
   const t = useT();
   const theme = useTheme();
   const insets = useSafeAreaInsets();
-  const [toast, setToast] = useState(null);
+  const [toasts, setToasts] = useState([]);
+  const [heldToast, hold] = useState(null);
+  const toast = toasts.at(-1);
+  const offersUndo = useAppState(() => toast !== undefined && canUndo(toast));
 
   // Phones speak the announcement; a browser reads the status region below.
   const announce = useCallback((message, { undo } = {}) => {
-    setToast({ message, undo });
+    setToasts((earlier) => [...earlier.filter((each) => each.undo), { message, undo }]);
     AccessibilityInfo.announceForAccessibility(message);
   }, []);
 
   useEffect(() => {
-    if (!toast || toast.isHeld) return undefined;
-    const timer = setTimeout(() => setToast(null), toast.undo ? SHOWN_WITH_UNDO_MS : SHOWN_MS);
+    // Someone who has reached Undo by keyboard gets all the time that they need.
+    if (!toast || (offersUndo && toast === heldToast)) return undefined;
+    const timer = setTimeout(() => setToasts([]), toast.undo ? SHOWN_WITH_UNDO_MS : SHOWN_MS);
     return () => clearTimeout(timer);
-  }, [toast]);
-
-  // Someone who has reached Undo by keyboard gets all the time that they need.
-  const hold = (isHeld) => () => setToast((shown) => shown && { ...shown, isHeld });
+  }, [toast, heldToast, offersUndo]);
 
   function undo() {
-    setToast(null);
-    return toast.undo();
+    toast.undo();
+    const earlier = toasts.slice(0, -1);
+    setToasts(earlier.slice(0, earlier.findLastIndex(canUndo) + 1));
   }
 
   return (
@@ -48,13 +55,15 @@ export function ToastHost({ children }) {
               <AppText size="small" colour="onInk" numberOfLines={3} style={styles.message}>
                 {toast.message}
               </AppText>
-              {toast.undo && (
+              {offersUndo && (
                 <Button
+                  // A button of its own for each, or a double tap would take back two.
+                  key={toasts.length}
                   icon="arrow-undo"
                   label={t('common.undo')}
                   onPress={undo}
-                  onFocus={hold(true)}
-                  onBlur={hold(false)}
+                  onFocus={() => hold(toast)}
+                  onBlur={() => hold(null)}
                 />
               )}
             </View>

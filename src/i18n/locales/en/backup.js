@@ -35,16 +35,23 @@ export default {
     inBackup: 'Backup',
     comparison: '{{kind}}: {{now}} now, {{restored}} in the backup',
     replaces: 'This replaces what is on this device',
-    replacesAll:
-      'Records, photos and settings go back to those in the backup. It cannot be undone.',
+    replacesAll: 'Records, photos and settings go back to those in the backup.',
     keepsPhotos:
-      'Records and settings go back to those in the backup. It cannot be undone. The backup has no photos, so those on this device stay.',
+      'Records and settings go back to those in the backup. The backup has no photos, so those on this device stay.',
   },
   restore: {
     action: 'Restore',
     working: 'Restoring…',
     done: 'Backup restored',
     back: 'Your records from {{time}} are back.',
+  },
+  first: {
+    label: 'Back up first',
+    about: 'Keep a copy of what is here now, in case you want it later.',
+  },
+  undo: {
+    offer: 'You can go back to what was here before, photos included, until your next change.',
+    done: 'Restore undone',
   },
   keepOpen: 'Keep this screen open until it finishes.',
   percent: '{{percent}}%',
@@ -62,6 +69,7 @@ export default {
     tooMuchText: 'Your records are over the 64 MB that a backup holds. Shorten your longest memo.',
   },
   failures: {
+    undo: 'The restore could not be undone, and nothing was changed. Check that this device has free space, then try again.',
     create: 'The backup could not be made. Check that this device has free space, then try again.',
     read: 'The file could not be read. Check that it has downloaded and that this device has free space.',
     restore:

@@ -10,6 +10,7 @@ export default {
   delete: 'Delete',
   clear: 'Clear',
   undo: 'Undo',
+  notSavedYet: 'Not saved yet',
   notSet: 'Not set',
   tryAgain: 'Try again',
   openSystemSettings: 'Open system settings',
@@ -46,6 +47,11 @@ export default {
     unreadable: {
       title: 'Your data could not be opened',
       message: 'Nothing was changed or deleted. Try again, or restart the app.',
+    },
+    notUpgraded: {
+      title: 'Your data could not be updated',
+      message:
+        'Nothing was changed or deleted. Check that this device has free space, then try again.',
     },
     newer: {
       title: 'Your data is from a newer version',

@@ -28,8 +28,8 @@ export default {
     delete: {
       title: 'Delete “{{name}}”?',
       unused: 'No event uses this type.',
-      withEvents_one: 'Its {{count}} event and any reminders go with it. This cannot be undone.',
-      withEvents_other: 'Its {{count}} events and any reminders go with it. This cannot be undone.',
+      withEvents_one: 'Its {{count}} event and any reminders go with it.',
+      withEvents_other: 'Its {{count}} events and any reminders go with it.',
       action: 'Delete type',
     },
     deleted: 'Event type deleted',

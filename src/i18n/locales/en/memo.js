@@ -7,6 +7,11 @@ export default {
   placeholder: 'Write anything, at any length.',
   savesItself: 'Saves as you type',
   edited: 'Edited {{date}}',
+  clear: {
+    title: 'Clear “{{name}}”?',
+    message: 'All its text goes, and its title stays.',
+    action: 'Clear page',
+  },
   cleared: 'Page cleared',
   hideKeyboard: 'Hide keyboard',
 };

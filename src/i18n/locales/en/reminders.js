@@ -60,10 +60,8 @@ export default {
     send: 'Send a test notification',
     title: 'Test notification',
     body: 'Reminders will arrive like this.',
-    outcomes: {
-      sent: 'Test notification sent',
-      notAllowed: 'Allow notifications to send a test',
-      failed: 'The test could not be sent. Try again.',
-    },
+    sent: 'Test notification sent',
+    notAllowed: 'Allow notifications to send a test',
+    failed: 'The test could not be sent. Try again.',
   },
 };

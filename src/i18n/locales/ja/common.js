@@ -10,6 +10,7 @@ export default {
   delete: '削除',
   clear: 'クリア',
   undo: '元に戻す',
+  notSavedYet: 'まだ保存されていません',
   notSet: '未設定',
   tryAgain: 'もう一度試す',
   openSystemSettings: '端末の設定を開く',
@@ -46,6 +47,11 @@ export default {
     unreadable: {
       title: 'データを開けませんでした',
       message: 'データは変更も削除もされていません。もう一度試すか、アプリを再起動してください。',
+    },
+    notUpgraded: {
+      title: 'データを更新できませんでした',
+      message:
+        'データは変更も削除もされていません。端末の空き容量を確認して、もう一度お試しください。',
     },
     newer: {
       title: '新しいバージョンのデータです',

@@ -27,7 +27,7 @@ export default {
     delete: {
       title: '「{{name}}」を削除しますか？',
       unused: 'この種類の予定はありません。',
-      withEvents_other: 'この種類の予定{{count}}件と通知も削除されます。この操作は元に戻せません。',
+      withEvents_other: 'この種類の予定{{count}}件と通知も削除されます。',
       action: '削除する',
     },
     deleted: '予定の種類を削除しました',

@@ -1,4 +1,4 @@
-import { textProblem } from '../../src/services/validation.js';
+import { textProblem } from '../../src/services/results.js';
 
 test('a length limit counts what a person sees as characters', () => {
   expect(textProblem('👨‍👩‍👧🇯🇵', { max: 2 })).toBeNull();

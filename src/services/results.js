@@ -1,7 +1,19 @@
+// Whatever a user does, its service gives an object with any of these fields. None of them means
+// that there was nothing to do.
+//
+//   errors     A problem for each field at fault, or under `general`. Nothing has changed
+//   cancelled  True when the user backed out. Nothing has changed
+//   warning    A problem that did not stop it
+//   undo       Takes it back
+//
+// What it made goes under its own name, such as `rule`.
+
 import { graphemeSegments } from 'unicode-segmenter/grapheme';
 
 // A translation key with its values. The screen puts it into words.
 export const problem = (key, values) => ({ key, values });
+
+export const failure = (key, values) => ({ errors: { general: problem(key, values) } });
 
 // Counts what a person sees as characters, and stops early on a huge paste.
 function isLongerThan(text, max) {

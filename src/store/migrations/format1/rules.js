@@ -1,0 +1,3 @@
+export const rules = (records) => ({
+  rules: records.rules.map((rule) => ({ ...rule, note: '' })),
+});

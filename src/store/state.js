@@ -1,0 +1,28 @@
+import { EMPTY_DATA } from './data.js';
+
+// All that the store holds. Only `data` is stored; the rest lasts as long as the app runs.
+export const INITIAL_STATE = {
+  // 'loading', 'ready', 'unreadable', 'notUpgraded' or 'newer'.
+  status: 'loading',
+  data: EMPTY_DATA,
+  // How the writing of the latest change stands: 'done', 'underWay' or 'failed'.
+  saving: 'done',
+  savedAt: null,
+  // Fields that hold typed text which is not in `data` yet.
+  typingCount: 0,
+
+  today: null,
+  utcOffset: null,
+  deviceLanguage: null,
+
+  // 'granted', 'denied', 'undetermined' or 'unavailable', and null for a moment after launch.
+  notificationPermission: null,
+  // `{ complete }`, anew each time that the pending reminders have been replaced.
+  lastRebuild: null,
+  // `{ date, outcome }` of a shot that was saved after Android had ended the app.
+  recoveredPhoto: null,
+  // The year that the list of company holidays was turned to.
+  companyHolidayYear: null,
+};
+
+export const hasUnsaved = ({ saving, typingCount }) => saving !== 'done' || typingCount > 0;
