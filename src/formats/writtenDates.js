@@ -1,4 +1,5 @@
 import { dayOf, isDate, monthNumberOf, toDate, weekdayOf, yearOf } from '../utils/dates.js';
+import { inUsualWidth } from '../utils/typedText.js';
 import { createCursor, sticky } from './textCursor.js';
 
 export const WEEKDAY_KANJI = '日月火水木金土';
@@ -64,7 +65,7 @@ const NAME_GOES_ON = sticky('の|分|振替|\\)');
 // Every character keeps its place, so that a position also points into the original text.
 const plainLetters = (text) =>
   text
-    .replace(/[！-～]/g, (sign) => sign.normalize('NFKC'))
+    .replace(/[！-～]/g, (sign) => inUsualWidth(sign))
     .replace(/[A-Z]/g, (letter) => letter.toLowerCase())
     .replace(/[\u3000\u00A0]/g, ' ')
     .replace(/[〜∼]/g, '~')

@@ -1,6 +1,6 @@
 import { drop, put } from '../store/changes.js';
 import { lengthOfMonth, FIRST_YEAR, toDate, yearOf } from '../utils/dates.js';
-import { readNumber } from '../utils/numbers.js';
+import { readNumber } from '../utils/typedText.js';
 import { errorsOf, problem, textProblem } from './results.js';
 
 const MAX_NAME = 50;

@@ -1,10 +1,11 @@
+import { inUsualWidth } from './typedText.js';
+
 const KATAKANA = /[ァ-ヶヽヾ]/g;
 const KANA_DISTANCE = 'ア'.charCodeAt(0) - 'あ'.charCodeAt(0);
 
 // Evens out width, case and kana, so that ﾊﾟｽ, パス and ぱす are the same.
 export const fold = (text) =>
-  text
-    .normalize('NFKC')
+  inUsualWidth(text)
     .toLowerCase()
     .replace(KATAKANA, (kana) => String.fromCharCode(kana.charCodeAt(0) - KANA_DISTANCE))
     // The one letter whose lower case depends on its place in a word.

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { excerpt } from '../../src/utils/excerpt.js';
 import { fold, searchable, wordsOf } from '../../src/utils/searchText.js';
+import { inUsualWidth } from '../../src/utils/typedText.js';
 
 const marked = (text, query) =>
   excerpt(searchable(text), wordsOf(query))
@@ -68,4 +69,13 @@ test('the highlight lands on the original characters, wherever they stand', () =
 test('a match deep in a huge text gives a short excerpt', () => {
   const shown = marked(`${'ｶﾞ'.repeat(100_000)}歯医者${'x'.repeat(100_000)}`, '歯医者');
   expect(shown).toBe(`…${'ｶﾞ'.repeat(12)}[歯医者]${'x'.repeat(85)}…`);
+});
+
+test('half-width kana match where NFKC leaves their marks apart, as on iOS', () => {
+  const { normalize } = String.prototype;
+  const likeIos = jest.spyOn(String.prototype, 'normalize').mockImplementation(function (form) {
+    return normalize.call(this, form === 'NFKC' ? 'NFKD' : form);
+  });
+  expect(inUsualWidth('ﾍﾟｯﾄﾎﾞﾄﾙ')).toBe('ペットボトル');
+  likeIos.mockRestore();
 });

@@ -1,6 +1,7 @@
 import { distinctInOrder, LAST } from '../../calendar/schedule/patterns.js';
 import { range } from '../../utils/collections.js';
 import { weekdayOf } from '../../utils/dates.js';
+import { inUsualWidth } from '../../utils/typedText.js';
 import { fewestPatterns } from '../fewestPatterns.js';
 import { createCursor, sticky } from '../textCursor.js';
 import { takeDate, WEEKDAY_KANJI } from '../writtenDates.js';
@@ -73,8 +74,7 @@ const BARE_NTHS = new RegExp(`(^|[\\s・,、;/])((?:\\d[・,、]){0,4}\\d${DAY}�
 const DATE_AND_WEEKDAY = new RegExp(`(\\d{4}[-/.年]\\d+[-/.月]\\d+日?) ?(${DAY})曜日?`, 'g');
 
 const plainWording = (cell) =>
-  cell
-    .normalize('NFKC')
+  inUsualWidth(cell)
     .toLowerCase()
     .replace(EVERY_WEEK, '毎週')
     .replace(/[*※]\d*|毎月/g, ' ')

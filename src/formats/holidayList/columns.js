@@ -1,3 +1,4 @@
+import { inUsualWidth } from '../../utils/typedText.js';
 import { findWrittenDates } from '../writtenDates.js';
 
 const HEADER_WITHIN_ROWS = 20;
@@ -9,7 +10,7 @@ const HEADINGS = {
 };
 
 function roleOf(cell) {
-  const heading = cell.normalize('NFKC').toLowerCase();
+  const heading = inUsualWidth(cell).toLowerCase();
   return Object.keys(HEADINGS).find((role) => HEADINGS[role].test(heading));
 }
 

@@ -1,5 +1,6 @@
 import { sortedBy } from '../../utils/collections.js';
 import { datesBetween, daysApart } from '../../utils/dates.js';
+import { inUsualWidth } from '../../utils/typedText.js';
 import { readDelimitedText } from '../delimitedText.js';
 import { IMPORT_LIMITS } from '../importLimits.js';
 import { findWrittenDates } from '../writtenDates.js';
@@ -69,7 +70,7 @@ export function holidaysInRows(rows) {
   const isAboveList = ({ line, cells }) =>
     columns.headerLine > 0
       ? line < columns.headerLine
-      : names.size + problems.length === 0 && !MISTYPED_DATE.test(cells[0].normalize('NFKC'));
+      : names.size + problems.length === 0 && !MISTYPED_DATE.test(inUsualWidth(cells[0]));
 
   for (const row of rows.filter(({ cells }) => !RULED_LINE.test(cells.join('')))) {
     const { spans, name } = readRow(row, columns);

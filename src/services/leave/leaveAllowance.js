@@ -1,5 +1,5 @@
 import { hasAllowance } from '../../calendar/leave/leave.js';
-import { readNumber } from '../../utils/numbers.js';
+import { readNumber } from '../../utils/typedText.js';
 import { stepAt, withStep } from '../../utils/steps.js';
 import { daysProblem } from './leaveDays.js';
 import { changeSetting } from '../settings.js';

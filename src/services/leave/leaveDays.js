@@ -1,5 +1,5 @@
 import { MAX_LEAVE_DAYS } from '../../store/schemas/leave.js';
-import { readNumber } from '../../utils/numbers.js';
+import { readNumber } from '../../utils/typedText.js';
 import { problem } from '../results.js';
 
 // The rule for every typed number of days: an allowance, a grant or a balance.

@@ -1,5 +1,5 @@
 import { drop, put } from '../../store/changes.js';
-import { readNumber } from '../../utils/numbers.js';
+import { readNumber } from '../../utils/typedText.js';
 import { daysProblem } from './leaveDays.js';
 import { errorsOf, problem } from '../results.js';
 

@@ -1,7 +1,7 @@
 import { monthsAfter } from '../../calendar/leave/leaveGrants.js';
 import { drop, setting } from '../../store/changes.js';
 import { addDays } from '../../utils/dates.js';
-import { readNumber } from '../../utils/numbers.js';
+import { readNumber } from '../../utils/typedText.js';
 import { withStep } from '../../utils/steps.js';
 import { daysProblem } from './leaveDays.js';
 import { changeSetting } from '../settings.js';
