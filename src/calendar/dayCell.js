@@ -1,13 +1,14 @@
 import { formatDate } from '../i18n/formatDate.js';
 import { joinDetails } from '../i18n/sentences.js';
 import { dayOf } from '../utils/dates.js';
-import { holidayName, holidayNames } from './holidays/holidays.js';
+import { dayNames } from './holidays/dayNames.js';
+import { holidayNames } from './holidays/holidays.js';
 import { itemDetail, itemLook, itemTitle } from './items.js';
 import { dayColour, pickMarkers } from './monthGrid.js';
 
 // All that a grid cell shows and says, worked out apart from drawing it.
 export function dayCell(day, today, t) {
-  const { date, national, company, items } = day;
+  const { date, items } = day;
   const { shown, hiddenCount } = pickMarkers(items);
   const spoken = [
     formatDate(date, 'longFull', t),
@@ -20,9 +21,7 @@ export function dayCell(day, today, t) {
     number: dayOf(date),
     colour: dayColour(day),
     isToday: date === today,
-    names: [national && holidayName(national, t), company && t('items.companyHoliday')].filter(
-      Boolean,
-    ),
+    names: dayNames(day, t).map(({ words }) => words),
     markers: shown.map((item) => ({ ...itemLook(item), title: itemTitle(item, t) })),
     hiddenCount,
     label: spoken.join(t('common.comma')),

@@ -1,6 +1,8 @@
 // In the order that the rule editor offers them.
 export const GARBAGE_TYPES = {
   burnable: { icon: 'flame', colour: 'orange' },
+  nonBurnable: { icon: 'hardware-chip', colour: 'grey' },
+  recyclables: { icon: 'sync', colour: 'green' },
   landfill: { icon: 'trash-bin', colour: 'grey' },
   cans: { icon: 'beaker', colour: 'teal' },
   plasticBottles: { icon: 'water', colour: 'blue' },

@@ -4,6 +4,7 @@
 //   date       The day that it is on
 //   record     What is stored for it
 //   movedFrom  On anything that repeats: the day that it would have been on, or null
+//   span       On a thing of several days, which is an item on each of them: `{ first, last }`
 //
 // A kind may add fields for its own use, such as an event's `type` or a birthday's `age`.
 

@@ -22,6 +22,7 @@ const ALWAYS = {
 const UNLESS_NULL = {
   reads: { tables: expect.any(Array), settings: expect.any(Array) },
   itemsIn: aFunction,
+  marker: aFunction,
   reminder: expect.objectContaining({ name: aFunction }),
   search: expect.objectContaining({ entries: aFunction }),
   exported: expect.objectContaining({ items: aFunction }),

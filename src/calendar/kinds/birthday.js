@@ -36,6 +36,7 @@ export const birthday = {
   reads: { tables: ['birthdays'], settings: [] },
   itemsIn,
   lookOf: () => ({ mark: 'B', colour: 'plum' }),
+  marker: ({ record }) => ({ mark: 'B', words: record.name, colour: 'plum', style: 'tinted' }),
   title: ({ record }) => record.name,
   details: ({ record, age }, t) => [
     record.relation || t('items.birthday'),

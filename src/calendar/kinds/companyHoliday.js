@@ -13,6 +13,7 @@ export const companyHoliday = {
   reads: null,
   itemsIn: null,
   lookOf: () => look,
+  marker: null,
   title: ({ record }, t) => record.name || t('exporting.companyHoliday'),
   details: ({ record }, t) => [record.name && t('exporting.companyHoliday')],
   link: linkToDay,

@@ -1,6 +1,7 @@
 import { addDays } from '../../utils/dates.js';
 import { eventTypeLook, REPEATING, withTypes } from '../events.js';
 import { closuresFor } from '../holidays/holidays.js';
+import { markedName } from '../marker.js';
 import { isReminderOn } from '../notify.js';
 import { nextDates, occurrences } from '../schedule/recurrence.js';
 import {
@@ -63,6 +64,11 @@ export const event = {
   reads: { tables: ['events', 'eventTypes'], settings: [] },
   itemsIn,
   lookOf: ({ type }) => eventTypeLook(type),
+  marker: ({ type }) => ({
+    ...markedName(type.mark, type.name),
+    colour: type.colour,
+    style: 'tinted',
+  }),
   title,
   details: (item, t) => [item.record.note, movedFromText(item, t)],
   link: linkToRecord('/event/form'),

@@ -13,6 +13,12 @@ export const leave = {
   reads: { tables: ['leave'], settings: [] },
   itemsIn: (data, range) => datedItems('leave', data.leave, range),
   lookOf: () => look,
+  marker: ({ record: { amount, half } }, { t }) => ({
+    ...look,
+    words: t(`items.leaveShort.${amount === 1 ? 'full' : (half ?? 'half')}`),
+    brief: amount === 1 ? '有' : '有½',
+    style: 'tinted',
+  }),
   title: (_, t) => t('items.leave'),
   details: ({ record }, t) => [leaveLength(record, t), record.note],
   link: linkToDay,

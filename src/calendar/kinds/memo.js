@@ -22,6 +22,7 @@ export const memo = {
   reads: null,
   itemsIn: null,
   lookOf: () => look,
+  marker: null,
   title: ({ record }, t) => memoTitle(record, t),
   details: () => [],
   link: ({ record }) => `/memo?page=${record.index + 1}`,

@@ -17,6 +17,7 @@ export const photo = {
   reads: { tables: ['photos'], settings: [] },
   itemsIn: ({ photos }, range) => datedItems('photo', photos, range),
   lookOf: () => look,
+  marker: () => ({ icon: look.icon, words: '', colour: 'accent', style: 'corner' }),
   title: (_, t) => t('items.photo'),
   details: ({ record }) => [record.caption],
   link: linkToRecord('/photo/[id]'),

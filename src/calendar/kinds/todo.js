@@ -30,6 +30,12 @@ export const todo = {
   label: 'items.kinds.todos',
   look: { icon: 'checkbox', colour: 'blue' },
   lookOf: () => ({ mark: '✓', colour: 'grey' }),
+  marker: ({ record, date }, { today }) => ({
+    mark: '✓',
+    words: record.text,
+    style: 'outlined',
+    ...(date < today ? { colour: 'red', brief: '✓!' } : { colour: 'grey' }),
+  }),
   details: (_, t) => [t('items.due')],
   reminder: {
     setting: 'todoNotify',
@@ -59,6 +65,7 @@ export const doneTodo = {
   label: 'items.done',
   look: DONE_LOOK,
   lookOf: () => DONE_LOOK,
+  marker: null,
   details: (_, t) => [t('items.done')],
   reminder: null,
   search: null,

@@ -2,6 +2,7 @@ export default {
   appName: 'Tsukimekuri',
   dot: ' · ',
   comma: ', ',
+  andMore: 'and {{number}} more',
   back: 'Back',
   save: 'Save',
   cancel: 'Cancel',

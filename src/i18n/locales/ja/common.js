@@ -2,6 +2,7 @@ export default {
   appName: '月めくり',
   dot: '・',
   comma: '、',
+  andMore: 'ほか{{number}}件',
   back: '戻る',
   save: '保存',
   cancel: 'キャンセル',
