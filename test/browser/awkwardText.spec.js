@@ -88,7 +88,7 @@ test('awkward text in any field comes back unchanged after a restart and in a re
     await expectFields({ 'To-do text': todo });
     await type({ 'To-do text': todo + todo });
     await user.button(/^Due date/).click();
-    await user.turnWheels({});
+    await user.pickDate('2027-01-07');
 
     await user.goTo('/memo', 'Memo');
     await type(fields.memo);

@@ -24,7 +24,7 @@ test('an event is added with no types yet, then edited, moved, deleted and broug
   await user.button(/^病院/).click();
   await user.field('Note').fill('Test results');
   await user.button(/^Date/).click();
-  await user.turnWheels({ Day: '21' });
+  await user.pickDate('2027-01-21');
   await user.button('Save').click();
   await expect(user.toast).toContainText('The event is on Thu, Jan 21, 2027');
   await expect(user.button('Add event')).toBeVisible();

@@ -93,7 +93,7 @@ test('grants are set up from a hire date, and one is edited', async ({ user, pag
   await user.button('Save').click();
   await expect(page.getByRole('alert')).toContainText('Choose your hire date');
   await user.button(/^Hire date/).click();
-  await user.turnWheels({ Year: '2025', Month: 'Apr', Day: '1' });
+  await user.pickDate('2025-04-01');
   await user.button('Save').click();
 
   await expect(figure(page, 'Balance today')).toHaveText('12');
@@ -127,7 +127,7 @@ test('a long-serving worker starts from a payslip, goes part time and stops trac
   await user.button('Start from my payslip').click();
   await user.field('Days left on the payslip').fill('２６．５');
   await user.button(/^Balance as of/).click();
-  await user.turnWheels({ Year: '2026', Month: 'Nov', Day: '30' });
+  await user.pickDate('2026-11-30');
   await user.radio('3').click();
   await expect(user.radio('Future grants')).toBeChecked();
   await user.button('Save').click();

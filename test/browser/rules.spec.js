@@ -104,7 +104,7 @@ test('glass goes out every two weeks from a date', async ({ page, user }) => {
   await user.radio(/^Every few weeks/).click();
   await expect(user.button(/^Starting/)).toBeInViewport();
   await user.button(/^Starting/).click();
-  await user.turnWheels({ Year: '2026', Month: 'Dec', Day: '28' });
+  await user.pickDate('2026-12-28');
   await user.button('Save').click();
   await expectDays(page, '2027-01', 'Glass bottles').toEqual([11, 25]);
 });

@@ -23,7 +23,7 @@ test('Acceptance check 5: a company holiday turns its date red, with "self-set"'
   await user.button('Company holidays').click();
   await user.button('Add company holiday').click();
   await user.button(/^Date/).click();
-  await user.turnWheels({ Year: '2025', Month: 'Aug', Day: '13' });
+  await user.pickDate('2025-08-13');
   await user.button('Save').click();
   await expect(user.button('Wed, Aug 13')).toBeVisible();
 
@@ -38,16 +38,16 @@ test('a named range is added, edited, deleted and brought back', async ({ user, 
   await user.radio('Several days').click();
   await user.field('Name (optional)').fill('Stocktaking');
   await user.button(/^Last day/).click();
-  await user.turnWheels({ Day: '6' });
+  await user.pickDate('2027-01-06');
   await user.button('Save').click();
   await expect(page.getByRole('alert')).toContainText('The last day cannot be before the first.');
 
   await user.button(/^Last day/).click();
-  await user.turnWheels({ Day: '8' });
+  await user.pickDate('2027-01-08');
   await user.button('Save').click();
   await user.button(/^Stocktaking.*2 days/).click();
   await user.button(/^Last day/).click();
-  await user.turnWheels({ Day: '11' });
+  await user.pickDate('2027-01-11');
   await user.button('Save').click();
 
   await user.button('Delete Jan 7 – Jan 11').click();

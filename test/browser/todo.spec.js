@@ -93,7 +93,7 @@ test('a due date shows as ✓ on the calendar while the to-do is open', async ({
   await user.openWith({ todos: [aTodo()] }, '/todo');
   await user.button('Renew pass').click();
   await user.button('Due date').click();
-  await user.turnWheels({ Day: '6' });
+  await user.pickDate('2027-01-06');
   await user.button('Finish editing').click();
   await expect(user.text('Overdue, was due Jan 6')).toBeVisible();
   await user.button('Back').click();

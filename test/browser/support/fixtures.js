@@ -1,4 +1,5 @@
 import { test as base, expect } from '@playwright/test';
+import { FIRST_YEAR } from '../../../src/utils/dates.js';
 import { changesOf } from '../../support/records.js';
 
 // A Thursday morning.
@@ -82,6 +83,27 @@ function userOf(page) {
         await expect(wheel).toHaveAttribute('aria-valuetext', label);
       }
       await page.getByRole('dialog').getByRole('button', { name: 'Done', exact: true }).click();
+    },
+
+    // Picks a day in the open date sheet, in either language. Another month is reached by its wheels.
+    async pickDate(date) {
+      const sheet = page.getByRole('dialog').last();
+      const day = sheet.getByTestId(`pick-${date}`);
+      await sheet
+        .getByTestId(/^pick-/)
+        .first()
+        .waitFor();
+      if (!(await day.isVisible())) {
+        const [year, month] = date.split('-').map(Number);
+        await sheet.getByRole('button', { name: /\d{4}/ }).click();
+        for (const [column, row] of [year - FIRST_YEAR, month - 1].entries()) {
+          const wheel = sheet.getByRole('slider').nth(column);
+          await wheel.getByText(/./).nth(row).click();
+          await expect(wheel).toHaveAttribute('aria-valuenow', String(row));
+        }
+        await sheet.getByRole('button').last().click();
+      }
+      await day.click();
     },
 
     async swipe(target, distance) {

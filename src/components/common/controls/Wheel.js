@@ -73,7 +73,8 @@ export function Wheel({ label, options, value, onChange }) {
         onScroll={followScroll}
         onContentSizeChange={centre}
         scrollEventThrottle={16}
-        snapToInterval={TARGET}
+        // Android cuts an interval to whole pixels, and the error adds up row by row.
+        snapToOffsets={options.map((_, row) => row * TARGET)}
         nestedScrollEnabled
         showsVerticalScrollIndicator={false}
         style={styles.scroller}
@@ -108,7 +109,7 @@ const styles = StyleSheet.create({
     height: TARGET,
     borderRadius: RADIUS.field,
   },
-  // A browser ignores snapToInterval.
+  // A browser ignores snapToOffsets.
   scroller: {
     borderRadius: RADIUS.field,
     ...(IS_WEB && { scrollSnapType: 'y mandatory' }),

@@ -1,51 +1,61 @@
-import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useToday } from '../../../hooks/useApp.js';
 import { useT } from '../../../hooks/useT.js';
-import { formatDate, monthName } from '../../../i18n/formatDate.js';
-import { range } from '../../../utils/collections.js';
-import {
-  dayOf,
-  lengthOfMonth,
-  FIRST_YEAR,
-  LAST_YEAR,
-  monthNumberOf,
-  toDate,
-  yearOf,
-} from '../../../utils/dates.js';
-import { Wheel } from '../controls/Wheel.js';
-import { WheelSheet } from './WheelSheet.js';
+import { relativeDay } from '../../../i18n/formatDate.js';
+import { GAP } from '../../../theme/tokens.js';
+import { addDays, isDate } from '../../../utils/dates.js';
+import { Button } from '../controls/Button.js';
+import { MiniCalendar } from '../controls/MiniCalendar.js';
+import { MonthSheet } from './MonthSheet.js';
+import { Sheet } from './Sheet.js';
 
-const labelled = (values, labelOf) => values.map((value) => ({ value, label: labelOf(value) }));
-
-const optionsOfParts = (t) => ({
-  year: labelled(range(FIRST_YEAR, LAST_YEAR), (year) => formatDate(toDate(year, 1, 1), 'year', t)),
-  month: labelled(range(1, 12), (month) => monthName(month, t)),
-  day: labelled(range(1, 31), (day) => formatDate(toDate(LAST_YEAR, 1, day), 'day', t)),
-});
-
-// Takes and gives a whole date. Parts that are left out of `parts` keep their value.
-export function DateSheet({ value, onPick, parts = ['year', 'month', 'day'], ...props }) {
+// One tap picks a day. Without a `value`, it opens at `suggested` or today.
+export function DateSheet({ title, value, suggested, onPick, onClear, onClose, parts }) {
   const t = useT();
-  const allOptions = useMemo(() => optionsOfParts(t), [t]);
-  const [wanted, setWanted] = useState({
-    year: yearOf(value),
-    month: monthNumberOf(value),
-    day: dayOf(value),
-  });
-  const lastDay = lengthOfMonth(wanted.year, wanted.month);
-  const chosen = { ...wanted, day: Math.min(wanted.day, lastDay) };
-  const options = { ...allOptions, day: allOptions.day.slice(0, lastDay) };
+  const today = useToday();
+  if (parts) return <MonthSheet {...{ title, value, onPick, onClose, parts }} />;
+
+  function pick(date) {
+    onClose();
+    onPick(date);
+  }
+
+  function clear() {
+    onClose();
+    onClear();
+  }
 
   return (
-    <WheelSheet onDone={() => onPick(toDate(chosen.year, chosen.month, chosen.day))} {...props}>
-      {parts.map((part) => (
-        <Wheel
-          key={part}
-          label={t(`dates.${part}`)}
-          options={options[part]}
-          value={chosen[part]}
-          onChange={(number) => setWanted((current) => ({ ...current, [part]: number }))}
-        />
-      ))}
-    </WheelSheet>
+    <Sheet title={title} onClose={onClose}>
+      <View style={styles.calendar}>
+        <MiniCalendar single around={value ?? suggested ?? today} chosen={[value]} onPress={pick} />
+      </View>
+      <View style={styles.shortcuts}>
+        {[today, addDays(today, 1)].filter(isDate).map((date) => (
+          <Button
+            key={date}
+            variant="outline"
+            label={relativeDay(date, today, t)}
+            onPress={() => pick(date)}
+            style={styles.shortcut}
+          />
+        ))}
+        {onClear && (
+          <Button
+            variant="quietDanger"
+            label={t('common.clear')}
+            onPress={clear}
+            style={styles.shortcut}
+          />
+        )}
+      </View>
+    </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  // Seven full-size targets fit the narrowest phone only by reaching into the sheet's margins.
+  calendar: { marginHorizontal: -GAP.medium },
+  shortcuts: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP.small },
+  shortcut: { flexGrow: 1 },
+});
