@@ -1,4 +1,5 @@
 import { bundledHolidays } from '../../src/calendar/holidays/bundledHolidays.js';
+import { EVENT_DEFAULTS } from '../../src/calendar/events.js';
 import { GARBAGE_TYPES } from '../../src/calendar/garbageTypes.js';
 import { NO_REMINDER } from '../../src/calendar/notify.js';
 import { scheduleOf } from '../../src/calendar/schedule/recurrence.js';
@@ -57,10 +58,10 @@ export function sampleRecords(today, say) {
     notify: MORNING,
   });
   const event = (type, days, note) => ({
+    ...EVENT_DEFAULTS,
     typeId: `sample-eventTypes-${type}`,
     date: addDays(monday, days),
     note,
-    schedule: null,
   });
   const todo = (text, fields) => ({
     text,

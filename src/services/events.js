@@ -1,4 +1,5 @@
 import { agenda } from '../calendar/agenda.js';
+import { EVENT_DEFAULTS } from '../calendar/events.js';
 import { closuresFor } from '../calendar/holidays/holidays.js';
 import { patternOfType } from '../calendar/schedule/patterns.js';
 import { scheduleOf } from '../calendar/schedule/recurrence.js';
@@ -12,8 +13,7 @@ import { errorsOf, problem } from './results.js';
 
 const newEvent = (app, fields) => ({
   id: app.device.newId(),
-  note: '',
-  schedule: null,
+  ...EVENT_DEFAULTS,
   createdAt: new Date().toISOString(),
   ...fields,
 });

@@ -9,7 +9,7 @@ const IMMINENT_MS = 5000;
 export function expectWholeRecords({ events, eventTypes, photos, setAside }) {
   const photosByDay = [...groupInto(photos.all(), ({ date }) => date).values()];
   expect({
-    eventsWithoutType: events.all().filter(({ typeId }) => !eventTypes.get(typeId)),
+    eventsWithoutType: events.all().filter(({ typeId }) => typeId && !eventTypes.get(typeId)),
     daysWithFourthPhoto: photosByDay.filter((day) => day.length > 3),
     unreadable: setAside.all(),
   }).toEqual({ eventsWithoutType: [], daysWithFourthPhoto: [], unreadable: [] });

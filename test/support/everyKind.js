@@ -1,5 +1,14 @@
 import fc from 'fast-check';
-import { aBirthday, aDuty, aLeaveDay, anEvent, anEventType, aRule, aTodo } from './records.js';
+import {
+  aBirthday,
+  aDuty,
+  aLeaveDay,
+  anEvent,
+  anEventType,
+  aRule,
+  aTitledEvent,
+  aTodo,
+} from './records.js';
 import { manyPhotos } from './backups.js';
 
 const AWKWARD = [
@@ -24,7 +33,16 @@ export const anyText = fc
 export const everyKind = ({ text, schedule, photoCount }) => ({
   rules: [aRule({ label: text, schedule }), aDuty({ label: text, mark: text })],
   eventTypes: [anEventType({ id: 'type', name: text, mark: text })],
-  events: [anEvent({ typeId: 'type', note: text }), anEvent({ typeId: 'type', schedule })],
+  events: [
+    anEvent({ typeId: 'type', note: text }),
+    anEvent({
+      typeId: 'type',
+      title: text,
+      schedule,
+      visitNotes: [{ date: '2027-01-20', note: text }],
+    }),
+    aTitledEvent({ title: `Trip ${text}`, days: 3 }),
+  ],
   photos: manyPhotos(photoCount).map((photo) => ({ ...photo, caption: text, cameraRollId: text })),
   companyHolidays: [{ date: '2027-08-13', name: text }],
   holidayYears: [{ year: 2027, holidays: [{ date: '2027-01-01', name: text, nameJa: text }] }],

@@ -1,3 +1,4 @@
+import { EVENT_DEFAULTS } from '../../src/calendar/events.js';
 import { NO_REMINDER } from '../../src/calendar/notify.js';
 import { scheduleOf } from '../../src/calendar/schedule/recurrence.js';
 import { putsOf, setting } from '../../src/store/changes.js';
@@ -32,7 +33,11 @@ export const anEventType = withId({
   createdAt,
 });
 
-export const anEvent = withId({ date: '2027-01-20', note: '', schedule: null, createdAt });
+// It needs a `typeId`.
+export const anEvent = withId({ ...EVENT_DEFAULTS, date: '2027-01-20', createdAt });
+
+export const aTitledEvent = (fields) =>
+  anEvent({ title: 'Dentist', colour: 'teal', notify: NO_REMINDER, ...fields });
 
 export const aPhoto = withId({
   date: '2027-01-02',

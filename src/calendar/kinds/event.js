@@ -1,83 +1,94 @@
-import { addDays } from '../../utils/dates.js';
-import { eventTypeLook, REPEATING, withTypes } from '../events.js';
+import { daysApart } from '../../utils/dates.js';
+import {
+  eventLook,
+  eventNotify,
+  eventsNear,
+  eventTitle,
+  firstDayOfVisit,
+  noteOfVisit,
+  withTypes,
+} from '../events.js';
+import { notedVisits, visitDaysBetween } from '../eventVisits.js';
 import { closuresFor } from '../holidays/holidays.js';
 import { markedName } from '../marker.js';
 import { isReminderOn } from '../notify.js';
-import { nextDates, occurrences } from '../schedule/recurrence.js';
-import {
-  foldedOnce,
-  linkToDay,
-  linkToRecord,
-  movedFromText,
-  repeatedItems,
-  searchEntry,
-} from './parts.js';
+import { withSkipped } from '../schedule/scheduleExceptions.js';
+import { eventEntries } from './eventSearch.js';
+import { movedFromText } from './parts.js';
 
-const FIRST_LOOK_BACK_DAYS = 32;
-
-const nameOf = foldedOnce((type) => type.name);
-const noteOf = foldedOnce((record) => record.note);
-
-function itemsIn(data, range) {
-  const filed = [REPEATING, ...range.months].flatMap((group) => data.events.group(group));
-  return withTypes(data, filed).flatMap((each) =>
-    each.record.schedule ? repeatedItems(each, data, range) : { ...each, date: each.record.date },
-  );
-}
-
-// Looks back over ever longer stretches, as far as the day on which the event began.
-function lastDate({ date: began, schedule }, today, closures) {
-  for (let days = FIRST_LOOK_BACK_DAYS; ; days *= 4) {
-    const from = addDays(today, -days);
-    const last = occurrences(schedule, from, today, closures).at(-1);
-    if (last || from <= began) return last?.date;
-  }
-}
-
-function datesAround(today, record, closures) {
-  if (!record.schedule) return [record.date];
-  const next = nextDates(record.schedule, addDays(today, 1), 1, closures);
-  const dates = [lastDate(record, today, closures), ...next].filter(Boolean);
-  return dates.length > 0 ? dates : [record.date];
-}
-
-function entries(data, today) {
+function itemsIn(data, { from, to, months }) {
   const closures = closuresFor(data, 'event');
-  return withTypes(data, data.events.all()).flatMap((each) =>
-    datesAround(today, each.record, closures).map((date) =>
-      searchEntry({
-        ...each,
-        date,
-        link: linkToDay({ date }),
-        title: nameOf(each.type),
-        note: noteOf(each.record),
-      }),
-    ),
+  return withTypes(data, eventsNear(data, months)).flatMap((each) =>
+    visitDaysBetween(each.record, from, to, closures).map((day) => ({ ...each, ...day })),
   );
 }
 
-const title = ({ type }) => type.name;
+const marker = ({ record, type, span }) => ({
+  ...(record.title ? { words: record.title, brief: type?.mark } : markedName(type.mark, type.name)),
+  colour: (type ?? record).colour,
+  style: span ? 'solid' : 'tinted',
+});
+
+const dayOfSpanText = ({ date, span }, t) =>
+  span &&
+  t('event.dayOf', {
+    day: daysApart(span.first, date) + 1,
+    days: daysApart(span.first, span.last) + 1,
+  });
+
+const details = (item, t) => [
+  dayOfSpanText(item, t),
+  noteOfVisit(item) || (item.record.title && item.type?.name),
+  movedFromText(item, t),
+];
+
+// A repeat opens at the visit that was tapped.
+const link = (item) => ({
+  pathname: '/event/form',
+  params: { id: item.record.id, ...(item.record.schedule && { date: firstDayOfVisit(item) }) },
+});
+
+const hasReminder = ({ notify }) => notify !== null && isReminderOn(notify);
+
+// A visit with a note of its own leaves its repeat, and goes out as an event by itself.
+function exportedItems(data) {
+  const closures = closuresFor(data, 'event');
+  return withTypes(data, data.events.all()).flatMap((item) => {
+    const { record } = item;
+    const noted = notedVisits(record, closures);
+    const skip = (schedule, { date }) => withSkipped(schedule, date, closures);
+    return [
+      { schedule: noted.reduce(skip, record.schedule) },
+      ...noted.map(({ date, own }) => ({
+        ...own,
+        id: `${record.id}-${date}`,
+        date,
+        schedule: null,
+      })),
+    ].map((fields) => ({ ...item, record: { ...record, ...fields } }));
+  });
+}
 
 export const event = {
   label: 'items.kinds.events',
   look: { icon: 'pricetag', colour: 'blue' },
   reads: { tables: ['events', 'eventTypes'], settings: [] },
   itemsIn,
-  lookOf: ({ type }) => eventTypeLook(type),
-  marker: ({ type }) => ({
-    ...markedName(type.mark, type.name),
-    colour: type.colour,
-    style: 'tinted',
-  }),
-  title,
-  details: (item, t) => [item.record.note, movedFromText(item, t)],
-  link: linkToRecord('/event/form'),
+  lookOf: eventLook,
+  marker,
+  title: eventTitle,
+  details,
+  link,
   reminder: {
-    notifyOf: ({ type }) => type.notify,
-    isWanted: ({ eventTypes }) => eventTypes.all().some(({ notify }) => isReminderOn(notify)),
-    name: title,
+    notifyOf: (item) => (item.date === firstDayOfVisit(item) ? eventNotify(item) : null),
+    isWanted: ({ eventTypes, events }) =>
+      eventTypes.all().some(hasReminder) || events.all().some(hasReminder),
+    name: eventTitle,
   },
-  search: { entries },
-  exported: { items: (data) => withTypes(data, data.events.all()) },
+  search: { entries: eventEntries },
+  exported: {
+    items: exportedItems,
+    entry: ({ record }) => ({ detail: record.note, days: record.days }),
+  },
   home: null,
 };

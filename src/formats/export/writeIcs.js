@@ -8,13 +8,13 @@ const writable = (value) => value.replace(/\r\n?/g, '\n').replace(/[\0-\x08\x0B-
 const text = (name, value) => [name, {}, 'text', writable(value)];
 const day = (name, date) => [name, {}, 'date', date];
 
-const eventOf = ({ id, title, detail, start, rule, skipped = [], added = [] }, stamp) => [
+const eventOf = ({ id, title, detail, start, days = 1, rule, skipped = [], added = [] }, stamp) => [
   'vevent',
   [
     text('uid', `${id}@tsukimekuri`),
     ['dtstamp', {}, 'date-time', stamp],
     day('dtstart', start),
-    day('dtend', addDays(start, 1)),
+    day('dtend', addDays(start, days)),
     ...(rule ? [['rrule', {}, 'recur', rule]] : []),
     ...skipped.map((date) => day('exdate', date)),
     ...added.map((date) => day('rdate', date)),
@@ -26,7 +26,7 @@ const eventOf = ({ id, title, detail, start, rule, skipped = [], added = [] }, s
   [],
 ];
 
-// Writes `{ id, title, detail, start, rule, skipped, added }` entries as all-day events.
+// Writes `{ id, title, detail, start, days, rule, skipped, added }` entries as all-day events.
 export function writeIcs(entries, { name, now }) {
   const stamp = `${now.toISOString().slice(0, 19)}Z`;
   return ICAL.stringify([

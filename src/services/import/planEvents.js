@@ -1,5 +1,5 @@
 import { markOf } from '../../calendar/automaticLook.js';
-import { eventTypeLook } from '../../calendar/events.js';
+import { EVENT_DEFAULTS, eventTypeLook } from '../../calendar/events.js';
 import { closuresFor } from '../../calendar/holidays/holidays.js';
 import { datesOf, nextDates } from '../../calendar/schedule/recurrence.js';
 import { IMPORT_LIMITS, LISTED_DAYS } from '../../formats/importLimits.js';
@@ -86,6 +86,7 @@ export function planEvents(group, context) {
   const added = inFile
     .filter((event) => !isShownAlready(event, datesTitled, context))
     .map(({ id, title, note, date, schedule }) => ({
+      ...EVENT_DEFAULTS,
       id,
       date,
       schedule,

@@ -1,8 +1,14 @@
 import * as v from 'valibot';
-import { REPEATING } from '../../calendar/events.js';
-import { monthOf } from '../../utils/dates.js';
-import { colour, date, id, instant, notify } from './fields.js';
+import { groupOfEvent, MAX_EVENT_DAYS } from '../../calendar/events.js';
+import { NO_REMINDER } from '../../calendar/notify.js';
+import { colour, date, id, instant, notify, wholeNumber } from './fields.js';
 import { schedule } from './schedule.js';
+
+// A type lends its events its name, colour and reminder. Any other event has all three itself.
+const hasOneLook = (event) =>
+  event.typeId === null
+    ? event.title !== '' && event.colour !== null && event.notify !== null
+    : event.colour === null && event.notify === null;
 
 export const tables = {
   eventTypes: {
@@ -20,14 +26,27 @@ export const tables = {
   events: {
     label: 'items.kinds.events',
     key: 'id',
-    groupOf: (event) => (event.schedule ? REPEATING : monthOf(event.date)),
-    schema: v.strictObject({
-      id,
-      typeId: id,
-      date,
-      note: v.string(),
-      schedule: v.nullable(schedule),
-      createdAt: instant,
-    }),
+    groupOf: groupOfEvent,
+    schema: v.pipe(
+      v.strictObject({
+        id,
+        title: v.string(),
+        typeId: v.nullable(id),
+        colour: v.nullable(colour),
+        notify: v.nullable(notify),
+        date,
+        days: wholeNumber(1, MAX_EVENT_DAYS),
+        note: v.string(),
+        schedule: v.nullable(schedule),
+        visitNotes: v.array(v.strictObject({ date, note: v.string() })),
+        createdAt: instant,
+      }),
+      v.check(hasOneLook),
+    ),
   },
+};
+
+export const settings = {
+  // The reminder that the next event without a type starts with.
+  lastEventNotify: { schema: notify, initial: NO_REMINDER, isIncidental: true },
 };

@@ -3,6 +3,9 @@
 import fc from 'fast-check';
 import { anyDate, anySchedule } from '../scheduleArbitraries.js';
 
+// Imported one-offs shared this type, and each had its title as the first line of its note.
+export const IMPORTED_TYPE = 'imported-dc74176d3173c3a6';
+
 const createdAt = fc.constant('2027-01-01T00:00:00.000Z');
 const words = fc.constantFrom('歯医者', 'Piano', '👨‍👩‍👧', '早番', 'Obon');
 const wordsOrNone = fc.oneof(fc.constant(''), words);
@@ -29,12 +32,15 @@ export const anyHousehold = fc.record({
     }),
     (rule) => ({ ...rule, kind: rule.garbageType ? 'garbage' : 'duty' }),
   ),
-  eventTypes: numbered('type', { name: words, ...marked }, { minLength: 2 }),
+  // Two of them often share a name.
+  eventTypes: mapEach(numbered('type', { name: words, ...marked }, { minLength: 3 }), (type, at) =>
+    at === 2 ? { ...type, id: IMPORTED_TYPE } : type,
+  ),
   events: mapEach(
     numbered('event', {
-      typeId: fc.constantFrom('type-0', 'type-1'),
+      typeId: fc.constantFrom('type-0', 'type-1', IMPORTED_TYPE),
       date: anyDate,
-      note: wordsOrNone,
+      note: fc.array(words, { maxLength: 3 }).map((lines) => lines.join('\n')),
       schedule: fc.option(anySchedule, { freq: 2 }),
       createdAt,
     }),

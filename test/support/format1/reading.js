@@ -7,6 +7,7 @@ import { itemNotify, itemTitle } from '../../../src/calendar/items.js';
 import { translatorFor } from '../../../src/i18n/index.js';
 import { datesBetween, isDate, yearOf } from '../../../src/utils/dates.js';
 import { naiveDates } from '../scheduleOracle.js';
+import { IMPORTED_TYPE } from './households.js';
 
 const t = translatorFor('en');
 
@@ -38,7 +39,8 @@ export function linesInFormat1(records, { from, to }) {
     ...records.events.flatMap((event) => {
       const { name, notify } = records.eventTypes.find(({ id }) => id === event.typeId);
       const dates = event.schedule ? naiveDates(event.schedule, from, to, work) : [event.date];
-      return dates.map((date) => line(date, name, notify));
+      const title = event.typeId === IMPORTED_TYPE && event.note.split('\n')[0];
+      return dates.map((date) => line(date, title || name, notify));
     }),
     ...records.birthdays.flatMap((birthday) =>
       datesBetween(from, to)

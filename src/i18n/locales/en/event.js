@@ -7,6 +7,7 @@ export default {
   date: 'Date',
   starts: 'Starts',
   repeat: 'Repeat',
+  dayOf: 'Day {{day}} of {{days}}',
   nowOn: 'The event is on {{date}}',
   deleted: 'Event deleted',
   repeatDeleted: 'Event deleted, with all its repeats',

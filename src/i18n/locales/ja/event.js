@@ -7,6 +7,7 @@ export default {
   date: '日付',
   starts: '開始日',
   repeat: '繰り返す',
+  dayOf: '{{day}}日目（{{days}}日間）',
   nowOn: '{{date}}の予定として保存しました',
   deleted: '予定を削除しました',
   repeatDeleted: '繰り返しの予定をすべて削除しました',
