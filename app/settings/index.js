@@ -4,7 +4,7 @@ import { Section } from '../../src/components/common/rows/Section.js';
 import { HolidayDataRow } from '../../src/components/holidays/HolidayDataRow.js';
 import { PermissionBanner } from '../../src/components/reminders/PermissionBanner.js';
 import { DataSection } from '../../src/components/settings/DataSection.js';
-import { DisplaySection } from '../../src/components/settings/DisplaySection.js';
+import { CalendarSection, DisplaySection } from '../../src/components/settings/DisplaySection.js';
 import { ErrorReportingRow } from '../../src/components/settings/ErrorReportingRow.js';
 import { LinkRow } from '../../src/components/common/rows/LinkRow.js';
 import { RemindersRow } from '../../src/components/settings/RemindersRow.js';
@@ -38,6 +38,7 @@ export default function SettingsRoute() {
           <HolidayDataRow />
         </RowGroup>
       </Section>
+      <CalendarSection />
       <DisplaySection />
       <DataSection />
       <Section label={t('settings.sections.app')}>

@@ -1,4 +1,6 @@
-import { Platform } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
+import { remembering } from '../utils/remembering.js';
+import { TYPE } from './tokens.js';
 
 // Phone builds embed the family through app.config.js. A browser loads a file for each weight.
 export const FONT_FILES = Platform.select({
@@ -24,3 +26,16 @@ const face = (fontWeight) =>
   });
 
 export const WEIGHTS = { regular: face('400'), semibold: face('600'), bold: face('700') };
+
+const SCALES_KEPT = 30;
+
+function scaledType(scale) {
+  const scaled = ([name, { fontSize, lineHeight }]) => [
+    name,
+    { fontSize: Math.round(fontSize * scale), lineHeight: Math.round(lineHeight * scale) },
+  ];
+  return StyleSheet.create(Object.fromEntries(Object.entries(TYPE).map(scaled)));
+}
+
+// Ready styles by the names in TYPE, such as `typeAt(1.3).body`.
+export const typeAt = remembering(scaledType, SCALES_KEPT, (scale) => scale);

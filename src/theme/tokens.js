@@ -21,5 +21,9 @@ export const TYPE = {
   display: { fontSize: 28, lineHeight: 35 },
 };
 
+// What each choice of Text size multiplies the system's own by.
+export const TEXT_SCALES = { system: 1, large: 1.15, larger: 1.3, largest: 1.5 };
+export const MAX_TEXT_SCALE = 2;
+
 // Centres content and keeps it readable on a wide screen.
 export const COLUMN = { width: '100%', maxWidth: READABLE_WIDTH, alignSelf: 'center' };

@@ -1,11 +1,14 @@
-import { useSettingControl } from '../../hooks/useApp.js';
+import { eraYear } from '../../calendar/almanac/era.js';
+import { useSettingControl, useToday } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
 import { monthName, weekdayName } from '../../i18n/formatDate.js';
 import { translatorFor } from '../../i18n/index.js';
+import { TEXT_SCALES } from '../../theme/tokens.js';
 import { range } from '../../utils/collections.js';
 import { ChoiceRow } from '../common/rows/ChoiceRow.js';
 import { RowGroup } from '../common/rows/RowGroup.js';
 import { Section } from '../common/rows/Section.js';
+import { SwitchRow } from '../common/rows/SwitchRow.js';
 
 const optionsOf = (values, labelOf) => values.map((value) => ({ value, label: labelOf(value) }));
 
@@ -18,10 +21,14 @@ const languageName = (language, t) =>
 const themeName = (theme, t) =>
   theme === 'system' ? t('settings.followDevice') : t(`settings.themes.${theme}`);
 
-export function DisplaySection() {
+const textSizeName = (size, t) =>
+  size === 'system' ? t('settings.followDevice') : t(`settings.textSizes.${size}`);
+
+export function CalendarSection() {
   const t = useT();
+  const today = useToday();
   return (
-    <Section label={t('settings.sections.display')}>
+    <Section label={t('settings.sections.calendar')}>
       <RowGroup>
         <ChoiceRow
           look={{ icon: 'calendar' }}
@@ -34,6 +41,40 @@ export function DisplaySection() {
           title={t('settings.fiscalStartMonth')}
           options={optionsOf(range(1, 12), (month) => monthName(month, t, 'month'))}
           {...useSettingControl('fiscalStartMonth')}
+        />
+        <SwitchRow
+          look={{ icon: 'moon' }}
+          title={t('settings.rokuyo')}
+          detail={t('settings.rokuyoDetail')}
+          {...useSettingControl('showsRokuyo')}
+        />
+        <SwitchRow
+          look={{ mark: '令' }}
+          title={t('settings.era')}
+          detail={t('settings.eraDetail', { year: eraYear(today, t) })}
+          {...useSettingControl('showsEra')}
+        />
+        <SwitchRow
+          look={{ icon: 'shapes' }}
+          title={t('settings.signsOnly')}
+          detail={t('settings.signsOnlyDetail')}
+          {...useSettingControl('signsOnly')}
+        />
+      </RowGroup>
+    </Section>
+  );
+}
+
+export function DisplaySection() {
+  const t = useT();
+  return (
+    <Section label={t('settings.sections.display')}>
+      <RowGroup>
+        <ChoiceRow
+          look={{ icon: 'text' }}
+          title={t('settings.textSize')}
+          options={optionsOf(Object.keys(TEXT_SCALES), (size) => textSizeName(size, t))}
+          {...useSettingControl('textSize')}
         />
         <ChoiceRow
           look={{ icon: 'language' }}

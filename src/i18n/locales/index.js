@@ -1,5 +1,7 @@
 import aboutEn from './en/about.js';
 import aboutJa from './ja/about.js';
+import almanacEn from './en/almanac.js';
+import almanacJa from './ja/almanac.js';
 import backupEn from './en/backup.js';
 import backupJa from './ja/backup.js';
 import birthdayEn from './en/birthday.js';
@@ -43,6 +45,7 @@ import todoJa from './ja/todo.js';
 
 const TEXTS = {
   about: { en: aboutEn, ja: aboutJa },
+  almanac: { en: almanacEn, ja: almanacJa },
   backup: { en: backupEn, ja: backupJa },
   birthday: { en: birthdayEn, ja: birthdayJa },
   common: { en: commonEn, ja: commonJa },

@@ -1,19 +1,28 @@
 import { useLayoutEffect, useRef, useState } from 'react';
-import { StyleSheet, TextInput, useWindowDimensions } from 'react-native';
+import { StyleSheet, TextInput } from 'react-native';
+import { useTextScale } from '../../../hooks/useTextScale.js';
 import { useTheme } from '../../../hooks/useTheme.js';
-import { WEIGHTS } from '../../../theme/fonts.js';
-import { GAP, RADIUS, TYPE } from '../../../theme/tokens.js';
+import { typeAt, WEIGHTS } from '../../../theme/fonts.js';
+import { GAP, RADIUS } from '../../../theme/tokens.js';
 
 // The field keeps its own text, because a value written back breaks Japanese composition.
 // To start over, give it a new `key` or call `clear()` on its ref. `bare` drops the box.
-export function Input({ label, initialText = '', bare, style, onChangeText, ...props }) {
+export function Input({
+  label,
+  initialText = '',
+  size = 'body',
+  bare,
+  style,
+  onChangeText,
+  ...props
+}) {
   const theme = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const type = typeAt(useTextScale())[size];
   const [defaultValue, setDefaultValue] = useState(initialText);
   const typed = useRef(initialText);
 
   // A phone writes a default that is not empty back into the field when its colour or size changes.
-  useLayoutEffect(() => setDefaultValue((text) => text && typed.current), [theme, fontScale]);
+  useLayoutEffect(() => setDefaultValue((text) => text && typed.current), [theme, type]);
 
   function change(text) {
     typed.current = text;
@@ -25,12 +34,14 @@ export function Input({ label, initialText = '', bare, style, onChangeText, ...p
       aria-label={label}
       defaultValue={defaultValue}
       onChangeText={change}
-      maxFontSizeMultiplier={2}
+      allowFontScaling={false}
       placeholderTextColor={theme.colours.secondary}
       cursorColor={theme.colours.accent}
       keyboardAppearance={theme.scheme}
       style={[
         styles.input,
+        // On iOS a line height pushes a single line off centre.
+        props.multiline ? type : { fontSize: type.fontSize },
         theme.text.ink,
         !bare && [styles.box, theme.fill.card, theme.edge.border],
         !bare && props.multiline && styles.tall,
@@ -42,7 +53,7 @@ export function Input({ label, initialText = '', bare, style, onChangeText, ...p
 }
 
 const styles = StyleSheet.create({
-  input: { ...WEIGHTS.regular, fontSize: TYPE.body.fontSize, minWidth: 0 },
+  input: { ...WEIGHTS.regular, minWidth: 0 },
   box: {
     minHeight: 52,
     paddingHorizontal: GAP.large,

@@ -1,24 +1,29 @@
 import { StyleSheet, Text } from 'react-native';
+import { useTextScale } from '../../../hooks/useTextScale.js';
 import { useTheme } from '../../../hooks/useTheme.js';
-import { WEIGHTS } from '../../../theme/fonts.js';
-import { TYPE } from '../../../theme/tokens.js';
+import { typeAt, WEIGHTS } from '../../../theme/fonts.js';
 
+// It scales itself, because the platform knows nothing of the app's own Text size.
 export function AppText({
   size = 'body',
   weight = 'regular',
   colour = 'ink',
   centred,
+  allowFontScaling = true,
+  maxFontSizeMultiplier = Infinity,
   style,
   ...props
 }) {
   const theme = useTheme();
+  const scale = Math.min(useTextScale(), maxFontSizeMultiplier);
+  const type = typeAt(allowFontScaling ? scale : 1)[size];
   return (
     <Text
-      maxFontSizeMultiplier={2}
-      style={[styles[size], styles[weight], theme.text[colour], centred && styles.centred, style]}
+      allowFontScaling={false}
+      style={[type, styles[weight], theme.text[colour], centred && styles.centred, style]}
       {...props}
     />
   );
 }
 
-const styles = StyleSheet.create({ ...TYPE, ...WEIGHTS, centred: { textAlign: 'center' } });
+const styles = StyleSheet.create({ ...WEIGHTS, centred: { textAlign: 'center' } });
