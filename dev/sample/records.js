@@ -45,6 +45,8 @@ export function sampleRecords(today, say) {
       colour,
       schedule,
       notify: EVENING,
+      rota: null,
+      shift: null,
     };
   };
   const duty = (label, mark, colour, schedule) => ({
@@ -56,6 +58,8 @@ export function sampleRecords(today, say) {
     colour,
     schedule,
     notify: MORNING,
+    rota: null,
+    shift: null,
   });
   const event = (type, days, note) => ({
     ...EVENT_DEFAULTS,

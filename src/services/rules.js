@@ -23,6 +23,8 @@ export const newRuleDraft = (kind) => ({
   mark: '',
   note: '',
   colour: null,
+  rota: null,
+  shift: null,
   schedule: scheduleOf([patternOfType(kind === 'duty' ? 'dates' : 'weekly')]),
   notify: NO_REMINDER,
 });
@@ -63,7 +65,9 @@ export function saveRule(app, draft, scope) {
   });
   if (needsScope) return { needsScope };
 
-  const rule = { id, ...appearance, note: draft.note.trim(), schedule, notify, createdAt };
+  const { rota, shift } = draft;
+  const note = draft.note.trim();
+  const rule = { id, ...appearance, note, schedule, notify, rota, shift, createdAt };
   app.store.commit([put('rules', rule)]);
   return { rule };
 }

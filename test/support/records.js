@@ -19,11 +19,43 @@ export const aRule = withId({
   colour: 'orange',
   schedule: scheduleOf([weekly(1, 4)]),
   notify: NO_REMINDER,
+  rota: null,
+  shift: null,
   createdAt,
 });
 
 export const aDuty = (fields) =>
   aRule({ kind: 'duty', garbageType: null, colour: 'ink', ...fields });
+
+export const aShift = ({ place = 0, isOff = false, ...fields }) =>
+  aDuty({
+    schedule: scheduleOf([{ type: 'dates', dates: [] }]),
+    shift: { place, isOff },
+    ...fields,
+  });
+
+export const aLineup = (fields) => ({
+  from: '2027-01-04',
+  changes: 'occurrence',
+  weekday: 1,
+  names: ['Sato', 'Suzuki', 'Tanaka'],
+  startsAt: 0,
+  handovers: [],
+  ...fields,
+});
+
+export const aRota = ({ rota, ...fields } = {}) =>
+  aDuty({
+    label: 'Cleaning',
+    rota: {
+      lineups: [aLineup()],
+      ownName: '',
+      remindsOfAll: false,
+      pausesAtYearEnd: true,
+      ...rota,
+    },
+    ...fields,
+  });
 
 export const anEventType = withId({
   name: 'Hospital',

@@ -44,7 +44,16 @@ function newRule({ key, title }, kind, schedule, { data, choices, createdAt }) {
   // The id is taken when the user has turned an imported rule into the other kind.
   let id = importedId(kind, key);
   while (data.rules.get(id)) id = importedId(id);
-  return { id, ...appearanceOf(draft), note: '', schedule, notify: choices.notify, createdAt };
+  return {
+    id,
+    ...appearanceOf(draft),
+    note: '',
+    schedule,
+    notify: choices.notify,
+    rota: null,
+    shift: null,
+    createdAt,
+  };
 }
 
 function outcomeOf(group, kind, incoming, context) {

@@ -1,3 +1,3 @@
 export const rules = (records) => ({
-  rules: records.rules.map((rule) => ({ ...rule, note: '' })),
+  rules: records.rules.map((rule) => ({ ...rule, note: '', rota: null, shift: null })),
 });
