@@ -2,31 +2,26 @@ import { useRef, useState } from 'react';
 import { isSame, withEdits } from '../utils/merging.js';
 import { useApp } from './useApp.js';
 import { useDiscardGuard } from './useDiscardGuard.js';
+import { useDraft } from './useDraft.js';
 import { useAnnounce } from './useFeedback.js';
 import { useGoBack } from './useGoBack.js';
 
 // Holds a form screen's draft, saves it once, and asks before changes are discarded.
 //   read     (data) gives what is being edited, or nothing for a new record
 //   draftOf  (stored, data) gives the draft to start from
+//   begun    Fields that the user had filled in before the form opened
 //   save     (draft, opened) gives `{ errors }` or `{ cancelled }` to stay on the screen
-export function useForm({ read = () => undefined, draftOf, save }) {
+export function useForm({ read = () => undefined, draftOf, begun, save }) {
   const { store } = useApp();
   const goBack = useGoBack();
   const announce = useAnnounce();
   const [original] = useState(() => read(store.data()));
   const [opened] = useState(() => draftOf(original, store.data()));
-  const [draft, setDraft] = useState(opened);
-  const [errors, setErrors] = useState({});
+  const { setErrors, ...fields } = useDraft({ ...opened, ...begun });
+  const { draft } = fields;
   const phase = useRef('editing');
 
   useDiscardGuard(!isSame(draft, opened), () => phase.current === 'finished');
-
-  function change(fields) {
-    setDraft((current) => ({ ...current, ...fields }));
-    setErrors((current) =>
-      Object.fromEntries(Object.entries(current).filter(([field]) => !(field in fields))),
-    );
-  }
 
   function finish() {
     phase.current = 'finished';
@@ -59,14 +54,5 @@ export function useForm({ read = () => undefined, draftOf, save }) {
     }
   }
 
-  // The props that tie a control, or a text field, to one field of the draft.
-  const setterOf = (field) => (value) => change({ [field]: value });
-  const control = (field) => ({ value: draft[field], onChange: setterOf(field) });
-  const text = (field) => ({
-    initialText: draft[field],
-    error: errors[field],
-    onChangeText: setterOf(field),
-  });
-
-  return { draft, errors, change, control, text, submit, finishWith };
+  return { ...fields, submit, finishWith };
 }

@@ -1,15 +1,20 @@
 import { agenda } from '../calendar/agenda.js';
-import { EVENT_DEFAULTS } from '../calendar/events.js';
+import { EVENT_DEFAULTS, MAX_EVENT_DAYS } from '../calendar/events.js';
 import { closuresFor } from '../calendar/holidays/holidays.js';
+import { NO_REMINDER } from '../calendar/notify.js';
+import { colourForTitle } from '../calendar/recentEvents.js';
 import { patternOfType } from '../calendar/schedule/patterns.js';
 import { scheduleOf } from '../calendar/schedule/recurrence.js';
 import { datesListedIn, editableSchedule } from '../calendar/schedule/scheduleEdits.js';
 import { itemsTakenOff, withToggled } from '../calendar/schedule/scheduleExceptions.js';
-import { drop, put } from '../store/changes.js';
+import { drop, put, setting } from '../store/changes.js';
 import { undoWhile } from '../store/undo.js';
 import { weekdayOf } from '../utils/dates.js';
+import { isSame } from '../utils/merging.js';
 import { scheduleProblem, settleSchedule } from './schedules.js';
-import { errorsOf, problem } from './results.js';
+import { errorsOf, problem, textProblem } from './results.js';
+
+const MAX_TITLE = 100;
 
 const newEvent = (app, fields) => ({
   id: app.device.newId(),
@@ -20,20 +25,33 @@ const newEvent = (app, fields) => ({
 
 // The type can be deleted while Undo is on offer, and no event may outlive its type.
 function commitUndoably({ store }, typeId, changes) {
-  return { undo: undoWhile(() => store.data().eventTypes.get(typeId), store.commit(changes)) };
+  return {
+    undo: undoWhile(() => !typeId || store.data().eventTypes.get(typeId), store.commit(changes)),
+  };
 }
 
-export const newEventDraft = ({ eventTypes }, date) => ({
-  typeId: eventTypes.size === 1 ? eventTypes.all()[0].id : null,
+export const newEventDraft = ({ settings }, date) => ({
+  title: '',
+  typeId: null,
+  colour: null,
+  notify: settings.lastEventNotify,
   date,
+  days: 1,
   note: '',
   repeats: false,
   schedule: null,
 });
 
-export const draftOfEvent = ({ id, typeId, date, note, schedule }, today) => ({
+export const draftOfEvent = (
+  { id, title, typeId, colour, notify, date, days, note, schedule },
+  today,
+) => ({
   id,
+  title,
   typeId,
+  colour,
+  notify: notify ?? NO_REMINDER,
+  days,
   date: schedule?.first ?? date,
   note,
   repeats: schedule !== null,
@@ -50,11 +68,18 @@ export function scheduleOfDraft({ repeats, date, schedule }) {
 }
 
 export function saveEvent(app, draft, scope) {
-  const { events, eventTypes } = app.store.data();
-  const { typeId } = draft;
+  const data = app.store.data();
+  const { events, eventTypes } = data;
+  const { typeId, days } = draft;
+  const title = draft.title.trim();
   const edited = scheduleOfDraft(draft);
   const errors = errorsOf({
-    typeId: !eventTypes.get(typeId) && problem('event.errors.noType'),
+    title:
+      !title && !typeId ? problem('event.errors.noTitle') : textProblem(title, { max: MAX_TITLE }),
+    typeId: typeId && !eventTypes.get(typeId) && problem('event.errors.typeGone'),
+    days:
+      (days < 1 && problem('event.errors.endsEarly')) ||
+      (days > MAX_EVENT_DAYS && problem('event.errors.tooLong', { max: MAX_EVENT_DAYS })),
     schedule: edited && scheduleProblem(edited),
   });
   if (errors) return { errors };
@@ -65,8 +90,22 @@ export function saveEvent(app, draft, scope) {
   if (needsScope) return { needsScope };
 
   const date = schedule?.first ?? draft.date;
-  const event = { ...base, typeId, date, note: draft.note.trim(), schedule };
-  return { event, ...commitUndoably(app, base.typeId, [put('events', event)]) };
+  const colour = typeId ? null : (draft.colour ?? colourForTitle(data, title));
+  const notify = typeId ? null : draft.notify;
+  const event = {
+    ...base,
+    title,
+    typeId: typeId ?? null,
+    colour,
+    notify,
+    date,
+    days,
+    note: draft.note.trim(),
+    schedule,
+  };
+  const changes = [put('events', event)];
+  if (notify && !isSame(notify, base.notify)) changes.push(setting('lastEventNotify', notify));
+  return { event, ...commitUndoably(app, base.typeId, changes) };
 }
 
 export function deleteEvent(app, id) {

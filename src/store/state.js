@@ -21,6 +21,8 @@ export const INITIAL_STATE = {
   lastRebuild: null,
   // `{ date, outcome }` of a shot that was saved after Android had ended the app.
   recoveredPhoto: null,
+  // The draft that quick add hands to the event form, until the form has opened.
+  begunEvent: null,
   // The year that the list of company holidays was turned to.
   companyHolidayYear: null,
 };

@@ -1,3 +1,4 @@
+import { useEffect, useState } from 'react';
 import { useApp, useToday } from '../../hooks/useApp.js';
 import { useAnnounce } from '../../hooks/useFeedback.js';
 import { useForm } from '../../hooks/useForm.js';
@@ -26,6 +27,9 @@ export function EventForm({ event, date }) {
   const today = useToday();
   const announce = useAnnounce();
 
+  const [begun] = useState(() => app.store.getState().begunEvent);
+  useEffect(() => app.store.setState({ begunEvent: null }), [app]);
+
   const save = useSaveWithScope((fields, scope) => {
     const result = saveEvent(app, fields, scope);
     // The day beneath may no longer show the event, so say where it is.
@@ -38,6 +42,7 @@ export function EventForm({ event, date }) {
   const form = useForm({
     read: ({ events }) => events.get(event?.id),
     draftOf: (stored, data) => (stored ? draftOfEvent(stored, today) : newEventDraft(data, date)),
+    begun,
     save,
   });
   const { draft, errors, change } = form;
@@ -54,6 +59,7 @@ export function EventForm({ event, date }) {
       form={form}
       onDelete={event && remove}
     >
+      <TextField label={t('event.title')} {...form.text('title')} />
       <EventTypeField error={errors.typeId} {...form.control('typeId')} />
       <TextField
         multiline

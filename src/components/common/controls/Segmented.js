@@ -5,7 +5,8 @@ import { AppText } from '../display/AppText.js';
 import { Touchable } from './Touchable.js';
 
 // `options` are `{ value, label }`. With `tabs` it switches pages instead of setting a value.
-export function Segmented({ label, options, value, onChange, tabs }) {
+// `even` segments share the width equally, whatever their labels need.
+export function Segmented({ label, options, value, onChange, tabs, even = tabs }) {
   const theme = useTheme();
   return (
     <View
@@ -23,9 +24,9 @@ export function Segmented({ label, options, value, onChange, tabs }) {
             key={option.value}
             {...state}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, tabs && styles.evenSegment]}
+            style={[styles.segment, even && styles.evenSegment]}
           >
-            <View style={[styles.pill, tabs && styles.tabPill, chosen && theme.fill.accent]}>
+            <View style={[styles.pill, even && styles.evenPill, chosen && theme.fill.accent]}>
               <AppText
                 size="small"
                 weight="semibold"
@@ -46,7 +47,7 @@ export function Segmented({ label, options, value, onChange, tabs }) {
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: RADIUS.card },
   segment: { flexGrow: 1, maxWidth: '100%', minHeight: TARGET, padding: 3 },
-  tabPill: { paddingHorizontal: GAP.medium },
+  evenPill: { paddingHorizontal: GAP.medium },
   evenSegment: { flexBasis: 0 },
   pill: {
     flexGrow: 1,

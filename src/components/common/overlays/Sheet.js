@@ -9,31 +9,31 @@ import { RevealContext } from '../screens/ScreenScroll.js';
 
 // Open while it is mounted. iOS shows a second modal only inside the first, so a further
 // sheet belongs among its children, and a sheet closes before a dialog is asked for.
-export function Sheet({ title, onClose, children }) {
+// `header` takes the place of the written title, and `footer` stays in view below what scrolls.
+export function Sheet({ title, header, footer, onClose, children }) {
   const t = useT();
   const insets = useSafeAreaInsets();
+  const bottom = { paddingBottom: insets.bottom + GAP.large };
   return (
     <Overlay label={title} onClose={onClose} placement={styles.placement} style={styles.sheet}>
       <View style={styles.header}>
-        <AppText
-          role="heading"
-          aria-level={2}
-          size="title"
-          weight="semibold"
-          numberOfLines={2}
-          style={styles.title}
-        >
-          {title}
-        </AppText>
+        <View style={styles.title}>
+          {header ?? (
+            <AppText role="heading" aria-level={2} size="title" weight="semibold" numberOfLines={2}>
+              {title}
+            </AppText>
+          )}
+        </View>
         <IconButton icon="close" label={t('common.close')} colour="secondary" onPress={onClose} />
       </View>
       <ScrollView
         keyboardShouldPersistTaps="handled"
         alwaysBounceVertical={false}
-        contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + GAP.large }]}
+        contentContainerStyle={[styles.content, !footer && bottom]}
       >
         <RevealContext value={null}>{children}</RevealContext>
       </ScrollView>
+      {footer && <View style={[styles.footer, bottom]}>{footer}</View>}
     </Overlay>
   );
 }
@@ -49,4 +49,5 @@ const styles = StyleSheet.create({
   },
   title: { flex: 1 },
   content: { paddingHorizontal: GAP.large, paddingTop: GAP.hair, gap: GAP.medium },
+  footer: { paddingHorizontal: GAP.large, paddingTop: GAP.small },
 });
