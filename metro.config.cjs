@@ -5,5 +5,9 @@ const config = getDefaultConfig(__dirname);
 config.transformer.minifierConfig.output.ascii_only = false;
 // Left to itself, Metro would use one of two cores.
 config.maxWorkers = Math.max(2, config.maxWorkers);
+// Build settings are compiled in, so what was compiled with other ones cannot serve.
+config.cacheVersion += Object.entries(process.env)
+  .filter(([name]) => /^EXPO_PUBLIC_(HOLIDAY|SENTRY)/.test(name))
+  .sort();
 
 module.exports = config;

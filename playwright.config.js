@@ -1,6 +1,11 @@
 import { defineConfig } from '@playwright/test';
 import { launchOptions } from './test/browser/support/chromium.js';
-import { DEV_SERVER, PRODUCTION_BUILD, STAND_IN_BUILD } from './test/browser/support/sites.js';
+import {
+  DEV_SERVER,
+  PRODUCTION_BUILD,
+  RELEASES_PORT,
+  STAND_IN_BUILD,
+} from './test/browser/support/sites.js';
 
 // APP_URL points the tests at an app that is already running, such as `npm run dev`.
 // Nothing is built or started then.
@@ -8,12 +13,17 @@ const APP_URL = process.env.APP_URL;
 
 const production = { name: 'production', ...PRODUCTION_BUILD, testMatch: 'production.spec.js' };
 const devServer = { name: 'dev server', ...DEV_SERVER, testMatch: 'devServer.spec.js' };
+const releases = {
+  name: 'releases',
+  origin: `http://localhost:${RELEASES_PORT}`,
+  testMatch: 'releases.spec.js',
+};
 const app = { name: 'app', ...STAND_IN_BUILD, testIgnore: 'builds/*' };
 
 function chooseSites() {
   if (APP_URL) return [devServer, app];
-  // It compiles the whole app once more, so it runs only when asked for, and then alone.
-  if (process.env.TEST_DEV_SERVER) return [devServer];
+  // These compile the whole app once more, so each runs only when asked for, and then alone.
+  if (process.env.TEST_SITE) return [{ devServer, releases }[process.env.TEST_SITE]];
   // The first build fills the cache for the second.
   return [production, app];
 }
@@ -42,5 +52,7 @@ export default defineConfig({
     testIgnore,
     use: { baseURL: APP_URL ?? origin },
   })),
-  webServer: APP_URL ? [] : sites.map(({ server }) => ({ ...server, timeout: 400_000 })),
+  webServer: APP_URL
+    ? []
+    : sites.flatMap(({ server }) => (server ? { ...server, timeout: 400_000 } : [])),
 });

@@ -3,7 +3,9 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { DialogHost } from '../src/components/common/overlays/DialogHost.js';
 import { ToastHost } from '../src/components/common/overlays/ToastHost.js';
 import { CrashBoundary } from '../src/components/shell/CrashBoundary.js';
+import { CrashNotice } from '../src/components/shell/CrashNotice.js';
 import { RouteFrame } from '../src/components/shell/RouteFrame';
+import { useApp } from '../src/hooks/useApp.js';
 import { useTheme } from '../src/hooks/useTheme.js';
 import { useReminderTaps } from '../src/components/reminders/useReminderTaps.js';
 
@@ -18,7 +20,7 @@ export default function ScreenStack() {
   useReminderTaps();
 
   return (
-    <CrashBoundary>
+    <CrashBoundary app={useApp()} Notice={CrashNotice}>
       <ToastHost>
         <DialogHost>
           <Stack

@@ -11,7 +11,7 @@ const readJson = (file) => JSON.parse(readFileSync(file, 'utf8'));
 // The modules of every bundle in a folder that was exported with --source-maps.
 function modulesIn(folder) {
   const modules = readdirSync(folder, { recursive: true })
-    .filter((file) => /\.(js|hbc)$/.test(file))
+    .filter((file) => /^_expo.*\.(js|hbc)$/.test(file))
     .flatMap((bundle) => readJson(path.join(folder, `${bundle}.map`)).sources)
     .map((source) => source.replaceAll('\\', '/').replace(/^\//, ''));
   if (!modules.includes('src/Root.js')) throw new Error(`${folder} holds no bundle of the app.`);

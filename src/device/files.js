@@ -10,10 +10,22 @@ function deleteIfPresent(entry) {
   if (entry.exists) entry.delete();
 }
 
-export function createFiles() {
+async function pickFolder() {
+  try {
+    return await Directory.pickDirectoryAsync();
+  } catch (error) {
+    if (error.code === 'ERR_PICKER_CANCELLED') return null;
+    throw error;
+  }
+}
+
+export function createFiles(system = process.env.EXPO_OS) {
   const inUse = new Set();
 
   return {
+    // Many of Android's share sheets cannot save a file. An iPhone's always can.
+    pickFolder: system === 'android' ? pickFolder : null,
+
     // Any type may be chosen, as providers label CSV and calendar files in many ways.
     async pick() {
       if (inUse.size === 0) deleteIfPresent(new Directory(Paths.cache, PICKED_FOLDER));
@@ -56,6 +68,11 @@ export function createFiles() {
         async share() {
           finish();
           await shareAsync(file.uri, { mimeType });
+        },
+        async saveIn(chosenFolder) {
+          finish();
+          await file.copy(chosenFolder, { overwrite: true });
+          file.delete();
         },
         async discard() {
           finish();

@@ -12,6 +12,8 @@ function download(blob, name) {
 }
 
 export const createFiles = () => ({
+  pickFolder: null,
+
   async pick() {
     const { assets } = await getDocumentAsync({ base64: false });
     if (!assets?.length) return null;

@@ -1,5 +1,10 @@
 const TIMEOUT_MS = 10_000;
 
+// Offline, a cached reply would pass for a refresh. A phone's fetch knows only the header.
+const FROM_THE_FEED_ITSELF = globalThis.document
+  ? { cache: 'no-cache' }
+  : { headers: { 'Cache-Control': 'no-cache' } };
+
 // `address` is where the feed is hosted, with or without the closing /holidays.
 export function createHolidayFeed(address, request = fetch) {
   return {
@@ -12,6 +17,7 @@ export function createHolidayFeed(address, request = fetch) {
       const timer = setTimeout(() => controller.abort(), TIMEOUT_MS);
       try {
         const response = await request(`${host}/holidays?years=${years.join(',')}`, {
+          ...FROM_THE_FEED_ITSELF,
           credentials: 'omit',
           signal: controller.signal,
         });

@@ -2,6 +2,9 @@ import { captureException, init } from '@sentry/react-native';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
+// A message that was rewritten stays in the stack as it first was, where its lines pass for frames.
+const isInCode = ({ filename, lineno }) => lineno > 0 && /\.(js|bundle|jsbundle)$/.test(filename);
+
 // Engines and libraries quote their input in error messages, so no message is ever reported.
 // It is cut from the stack too, where its further lines would be read as frames.
 const withholdMessages = {
@@ -9,7 +12,7 @@ const withholdMessages = {
   preprocessEvent(event, { originalException: error }, client) {
     const { type = 'generic', handled } = event.exception?.values.at(-1)?.mechanism ?? {};
     const stack = typeof error?.stack === 'string' ? error.stack.replace(error.message, '') : '';
-    const frames = client.getOptions().stackParser(stack);
+    const frames = client.getOptions().stackParser(stack).filter(isInCode);
     event.exception = {
       values: [{ type: error?.name, mechanism: { type, handled }, stacktrace: { frames } }],
     };

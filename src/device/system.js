@@ -1,3 +1,4 @@
+import { reloadAppAsync } from 'expo';
 import { randomUUID } from 'expo-crypto';
 import { selectionAsync } from 'expo-haptics';
 import { getLocales } from 'expo-localization';
@@ -16,6 +17,7 @@ export const system = {
   // A browser picks its Japanese face and its reading voice by this.
   setPageLanguage: (language) =>
     globalThis.document?.documentElement.setAttribute('lang', language),
+  reload: () => reloadAppAsync(),
   lifecycle: {
     onForeground: onAppState((state) => state === 'active'),
     // iOS can end an app from the switcher while it is only 'inactive'.

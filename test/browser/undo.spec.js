@@ -62,6 +62,7 @@ test('Undo is withdrawn while it cannot work, and a type comes back with its eve
   await user.button('Delete').dispatchEvent('click');
   await expect(user.button('Undo')).toBeVisible();
 
+  await expect.poll(() => otherTab.stored('events')).toHaveLength(1);
   await otherTab.button('Delete type').dispatchEvent('click');
   await expect(user.button('Undo')).toBeHidden();
   await otherTab.button('Undo').dispatchEvent('click');

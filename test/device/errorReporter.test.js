@@ -60,6 +60,11 @@ test('an unhandled rejection is reported too, without its message', async () => 
   expect(bodies[0]).not.toContain('Hanako');
 });
 
+function rewritten() {
+  const error = new Error('memo:\n  at Hanako:10:30\nHanako@example');
+  return Object.assign(error, { stack: error.stack, message: 'Could not save' });
+}
+
 function thrownBy(action) {
   try {
     return action('Hanako');
@@ -72,6 +77,7 @@ test.each([
   ["an engine's own message", () => thrownBy(JSON.parse)],
   ['a property name', () => thrownBy((text) => null[text])],
   ['lines that look like frames', () => new Error('memo:\n  at Hanako (Hanako.js:10:30)\nend')],
+  ['a message that was rewritten', rewritten],
   ['a cause', () => new Error('outer', { cause: new Error('Hanako') })],
   ['a field of the error', () => Object.assign(new Error(), { record: { name: 'Hanako' } })],
   ['a component stack', () => Object.assign(new Error(), { componentStack: 'Hanako' })],

@@ -15,6 +15,7 @@ export function createFakeDevice(parts) {
     newId: () => `id-${String(++idCount).padStart(6, '0')}`,
     language: () => 'en',
     setPageLanguage: () => {},
+    reload: async () => {},
     lifecycle: createFakeLifecycle(),
     hapticTick: () => {},
     openSystemSettings: () => {},

@@ -89,6 +89,12 @@ class Entry {
 }
 
 export class Directory extends Entry {
+  static async pickDirectoryAsync() {
+    throw Object.assign(new Error('The file picker was cancelled by the user'), {
+      code: 'ERR_PICKER_CANCELLED',
+    });
+  }
+
   constructor(...parts) {
     super();
     this.uri = `${joinInSandbox(parts)}/`;

@@ -3,6 +3,7 @@ import { assertBytes } from './bytes.js';
 const isPosition = (value) => Number.isSafeInteger(value) && value >= 0;
 
 // `choose(name, content)` sets what the next pick returns; without it the picker is cancelled.
+// Set `folder` to the Map that the folder picker gives.
 // Shared files gather in `shared`, and `openCount` is the number of files not yet let go of.
 // Set `failsToPick`, `failsToShare` or `freeBytes` to make it refuse.
 export function createFakeFiles() {
@@ -33,6 +34,7 @@ export function createFakeFiles() {
 
   const files = {
     shared: [],
+    folder: null,
     openCount: 0,
     freeBytes: Infinity,
     failsToPick: false,
@@ -40,6 +42,11 @@ export function createFakeFiles() {
 
     choose(name, content) {
       chosen = { name, bytes: new Uint8Array(Buffer.from(content)) };
+    },
+
+    async pickFolder() {
+      await showSheet(files.failsToPick);
+      return files.folder;
     },
 
     async pick() {
@@ -77,6 +84,11 @@ export function createFakeFiles() {
           await close();
           await showSheet(files.failsToShare);
           files.shared.push({ name, mimeType, bytes: new Uint8Array(Buffer.concat(parts)) });
+        },
+        async saveIn(folder) {
+          ensureOpen();
+          await close();
+          folder.set(name, new Uint8Array(Buffer.concat(parts)));
         },
         discard: close,
       };

@@ -18,12 +18,14 @@ export function CreateBackupSection({ job: { running, run }, isBeforeRestore }) 
   const announce = useAnnounce();
   const photoCount = useData((data) => data.photos.size);
   const [withPhotos, setWithPhotos] = useState(true);
-  const [{ name, missingPhotoCount, errors }, setResult] = useState({});
+  const [{ name, missingPhotoCount, errors, isInFolder }, setResult] = useState({});
 
-  async function create() {
+  async function create(toFolder = false) {
     setResult({});
-    const result = await run('create', (watcher) => createBackup(app, { withPhotos }, watcher));
-    setResult(result);
+    const result = await run('create', (watcher) =>
+      createBackup(app, { withPhotos, toFolder }, watcher),
+    );
+    setResult({ ...result, isInFolder: toFolder });
     if (result.name) announce(t('backup.create.done'));
   }
 
@@ -59,7 +61,19 @@ export function CreateBackupSection({ job: { running, run }, isBeforeRestore }) 
             onPress={create}
           />
         )}
-        {name && <Notice message={t('backup.create.keep', { name })} />}
+        {app.device.files.pickFolder && running === null && (
+          <Button
+            variant="outline"
+            icon="folder-outline"
+            label={t('backup.create.toFolder')}
+            onPress={() => create(true)}
+          />
+        )}
+        {name && (
+          <Notice
+            message={t(isInFolder ? 'backup.create.inFolder' : 'backup.create.keep', { name })}
+          />
+        )}
         {missingPhotoCount > 0 && (
           <Notice
             tone="warning"

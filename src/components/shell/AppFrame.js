@@ -1,7 +1,6 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import { hide as hideSplash } from 'expo-splash-screen';
-import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -14,11 +13,14 @@ import { TranslatorContext } from '../../hooks/useT.js';
 import { translatorOf } from '../../services/settings.js';
 import { FONT_FILES } from '../../theme/fonts.js';
 import { THEMES } from '../../theme/themes.js';
+import { BareCrashNotice } from './BareCrashNotice.js';
+import { CrashBoundary } from './CrashBoundary.js';
 import { DataUnavailable } from './DataUnavailable.js';
+import { SystemBars } from './SystemBars';
 import { KeyboardProvider } from '../common/screens/keyboard';
 
 // Gives everything below it the app, the theme and the language, once data and fonts are there.
-export function AppFrame({ app, children }) {
+function Providers({ app, children }) {
   const [fontsLoaded, fontError] = useFonts({ ...FONT_FILES, ...Ionicons.font });
   const status = useStore(app.store, (state) => state.status);
   const t = useStore(app.store, translatorOf);
@@ -46,11 +48,19 @@ export function AppFrame({ app, children }) {
                 {loaded && (status === 'ready' ? children : <DataUnavailable status={status} />)}
               </KeyboardProvider>
             </SafeAreaProvider>
-            <StatusBar style={theme.scheme === 'dark' ? 'light' : 'dark'} />
+            <SystemBars chosenTheme={chosenTheme} theme={theme} />
           </GestureHandlerRootView>
         </TranslatorContext>
       </ThemeContext>
     </AppContext>
+  );
+}
+
+export function AppFrame({ app, children }) {
+  return (
+    <CrashBoundary app={app} Notice={BareCrashNotice}>
+      <Providers app={app}>{children}</Providers>
+    </CrashBoundary>
   );
 }
 

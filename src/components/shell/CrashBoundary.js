@@ -1,10 +1,7 @@
 import { Component } from 'react';
-import { AppContext } from '../../hooks/useApp.js';
-import { CrashNotice } from './CrashNotice.js';
 
+// Reports an error that is thrown while drawing its children, and shows `Notice` in their place.
 export class CrashBoundary extends Component {
-  static contextType = AppContext;
-
   static getDerivedStateFromError() {
     return { crashed: true };
   }
@@ -12,11 +9,12 @@ export class CrashBoundary extends Component {
   state = { crashed: false };
 
   componentDidCatch(error) {
-    this.context.report(error);
+    this.props.app.report(error);
   }
 
   render() {
-    if (!this.state.crashed) return this.props.children;
-    return <CrashNotice onRetry={() => this.setState({ crashed: false })} />;
+    const { app, Notice, children } = this.props;
+    if (!this.state.crashed) return children;
+    return <Notice app={app} onRetry={() => this.setState({ crashed: false })} />;
   }
 }

@@ -40,14 +40,16 @@ async function fillBackup({ store, device }, file, { createdAt, withPhotos }, pr
 }
 
 // Gives `{ name, missingPhotoCount }`. The share sheet does not say whether the file was kept.
-export const createBackup = (app, { withPhotos = true } = {}, watcher) =>
+export const createBackup = (app, { withPhotos = true, toFolder = false } = {}, watcher) =>
   runBackupJob(app, watcher, 'backup.failures.create', async (progress) => {
+    const folder = toFolder && (await app.device.files.pickFolder());
+    if (folder === null) return { cancelled: true };
     const now = new Date();
     const createdAt = now.toISOString();
     const name = backupName(now, withPhotos);
-    const result = await shareFile(app, name, 'application/zip', (file) =>
-      app.store.exclusively(() => fillBackup(app, file, { createdAt, withPhotos }, progress)),
-    );
+    const fill = (file) =>
+      app.store.exclusively(() => fillBackup(app, file, { createdAt, withPhotos }, progress));
+    const result = await shareFile(app, name, 'application/zip', fill, folder);
     app.store.commit([setting('lastBackupAt', createdAt)]);
     return { name, ...result };
   });

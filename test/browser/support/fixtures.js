@@ -122,9 +122,10 @@ function userOf(page) {
 
 export const test = base.extend({
   now: [DEFAULT_NOW, { option: true }],
+  expectedComplaint: [null, { option: true }],
 
-  // Every test fails on an error or a warning in the console.
-  user: async ({ page, now }, provide) => {
+  // Every test fails on any other error or warning in the console.
+  user: async ({ page, now, expectedComplaint }, provide) => {
     const complaints = [];
     page.on('pageerror', (error) => complaints.push(error.stack));
     page.on('console', (message) => {
@@ -132,7 +133,7 @@ export const test = base.extend({
     });
     await page.clock.install({ time: new Date(now) });
     await provide(userOf(page));
-    expect(complaints).toEqual([]);
+    expect(complaints.filter((each) => !expectedComplaint?.test(each))).toEqual([]);
   },
 
   otherTab: async ({ context }, provide) => provide(userOf(await context.newPage())),

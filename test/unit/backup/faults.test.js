@@ -55,6 +55,16 @@ describe('a backup that does not finish', () => {
     expectNoBackup();
   });
 
+  it('is none when the folder picker is closed, and restores once a folder is chosen', async () => {
+    expect(await createBackup(app, { toFolder: true })).toEqual({ cancelled: true });
+    expectNoBackup();
+
+    app.device.files.folder = new Map();
+    const { name } = await createBackup(app, { toFolder: true });
+    await restore(source, app.device.files.folder.get(name));
+    expect(belongingsOf(source)).toEqual(before);
+  });
+
   it('stops at the photo on which it is cancelled', async () => {
     const controller = new AbortController();
     interrupt(app.device.photoFiles, 'read', 2, () => controller.abort());

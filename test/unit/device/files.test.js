@@ -85,3 +85,20 @@ describe('creating a file', () => {
     expect(disk.openHandles).toBe(0);
   });
 });
+
+describe('a chosen folder', () => {
+  it('is offered on Android alone, and closing its picker gives null', async () => {
+    expect(createFiles('ios').pickFolder).toBeNull();
+    expect(await createFiles('android').pickFolder()).toBeNull();
+  });
+
+  it('gets the whole file, also a second time, and the cache keeps no copy', async () => {
+    for (const byte of [1, 2]) {
+      const file = await createFiles('android').create('backup.zip', 'application/zip');
+      await file.write(Uint8Array.of(byte));
+      await file.saveIn(Paths.document);
+    }
+    expect([...(await new File(Paths.document, 'backup.zip').bytes())]).toEqual([2]);
+    expect(namesIn(Paths.cache)).toEqual([]);
+  });
+});

@@ -12,6 +12,8 @@ export default {
     photoCount_one: '{{count}} photo',
     photoCount_other: '{{count}} photos',
     action: 'Create backup',
+    toFolder: 'Save backup in a folder',
+    inFolder: '{{name}} is in the folder that you chose. Keep a copy off this device too.',
     working: 'Creating the backup…',
     hint: 'The file has no password, so keep it somewhere private.',
     done: 'Backup file made',

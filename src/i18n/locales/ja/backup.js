@@ -11,6 +11,8 @@ export default {
     withPhotos: '写真を含める',
     photoCount_other: '{{count}}枚',
     action: 'バックアップを作成',
+    toFolder: 'フォルダに保存',
+    inFolder: '選んだフォルダに {{name}} を保存しました。この端末以外にも保管してください。',
     working: '作成しています…',
     hint: 'ファイルにパスワードはかかりません。ほかの人に見られない場所に保管してください。',
     done: 'バックアップを作成しました',

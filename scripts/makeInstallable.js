@@ -1,0 +1,73 @@
+// Adds to an exported web build what lets a browser install it and open it offline.
+// The dev server never runs this, so it has no service worker.
+
+import { createHash } from 'node:crypto';
+import { copyFile, readFile, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { generateSW } from 'workbox-build';
+import { COLOURS } from '../src/theme/colours.js';
+
+const FOLDER = 'dist/web';
+const inBuild = (name) => path.join(FOLDER, name);
+
+const ICONS = [
+  { src: 'badge.png', sizes: '512x512', purpose: 'any' },
+  { src: 'icon.png', sizes: '1024x1024', purpose: 'maskable' },
+];
+
+const MANIFEST = {
+  name: 'Tsukimekuri 月めくり',
+  short_name: '月めくり',
+  id: '/',
+  start_url: '/',
+  display: 'standalone',
+  background_color: COLOURS.light.page,
+  theme_color: COLOURS.light.page,
+  icons: ICONS.map((icon) => ({ ...icon, type: 'image/png' })),
+};
+
+const TAGS = `
+  <link rel="manifest" href="/manifest.json" />
+  <link rel="apple-touch-icon" href="/icon.png" />
+  <script>addEventListener('load', () => navigator.serviceWorker?.register('/sw.js'))</script>`;
+
+for (const { src } of ICONS) await copyFile(`assets/${src}`, inBuild(src));
+await writeFile(inBuild('manifest.json'), JSON.stringify(MANIFEST));
+const page = (await readFile(inBuild('index.html'), 'utf8')).replace('</head>', `${TAGS}</head>`);
+await writeFile(inBuild('index.html'), page);
+
+const { count, warnings } = await generateSW({
+  globDirectory: FOLDER,
+  globPatterns: ['**/*'],
+  // The default would leave out the fonts, which lie under assets/node_modules.
+  globIgnores: ['**/*.map', 'metadata.json'],
+  maximumFileSizeToCacheInBytes: 8 * 1024 * 1024,
+  dontCacheBustURLsMatching: /^(_expo|assets)\//,
+  swDest: inBuild('sw.js'),
+  inlineWorkboxRuntime: true,
+  sourcemap: false,
+  skipWaiting: true,
+  clientsClaim: true,
+  // The page comes from the network first, so a new release shows at the next load. What it loads
+  // is kept too: once it has upgraded the data, the older release must not come back offline.
+  directoryIndex: null,
+  runtimeCaching: [
+    {
+      urlPattern: ({ request }) => request.mode === 'navigate',
+      handler: 'NetworkFirst',
+      options: {
+        cacheName: `page-${createHash('sha1').update(page).digest('hex')}`,
+        networkTimeoutSeconds: 4,
+        plugins: [{ cacheKeyWillBeUsed: async () => '/' }],
+        precacheFallback: { fallbackURL: '/index.html' },
+      },
+    },
+    {
+      urlPattern: ({ sameOrigin, url }) => sameOrigin && /^\/(_expo|assets)\//.test(url.pathname),
+      handler: 'CacheFirst',
+      options: { cacheName: 'next-release', expiration: { maxEntries: 40 } },
+    },
+  ],
+});
+if (warnings.length > 0) throw new Error(warnings.join('\n'));
+console.log(`${FOLDER} keeps ${count} files for use offline.`);
