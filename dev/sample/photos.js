@@ -17,7 +17,7 @@ export async function writeSamplePhotos(photoFiles, today, say) {
       const fileName = `sample-${scene}.jpg`;
       await photoFiles.write(fileName, await paintJpeg(SCENES[scene]));
       const takenAt = new Date(localInstant(date, time)).toISOString();
-      return { date, fileName, cameraRollId: null, caption, takenAt };
+      return { date, fileName, source: 'camera', cameraRollId: null, caption, takenAt };
     }),
   );
 }

@@ -74,11 +74,14 @@ export function sampleRecords(today, say) {
     due: null,
     doneAt: null,
     doneOn: null,
+    repeat: null,
+    nextId: null,
     ...fields,
   });
   const birthday = (name, days, age, relation) => {
     const date = addDays(monday, days);
     return {
+      occasion: 'birthday',
       name,
       month: monthNumberOf(date),
       day: dayOf(date),

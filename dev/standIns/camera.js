@@ -16,4 +16,5 @@ export function createRecordingCameraRoll(answer) {
 export const withCameraAnswer = (camera, answer) => ({
   ...camera,
   take: async () => (answer() === 'denied' ? { refusal: 'cameraDenied' } : camera.take()),
+  isAllowed: async () => answer() !== 'denied',
 });

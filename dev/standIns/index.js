@@ -7,6 +7,18 @@ import { createBrowserScheduler } from './scheduler.js';
 
 const answerTo = (name) => () => answers.getState()[name];
 
+// Changing the camera's answer is like coming back from the system's settings.
+const withCameraSettings = (lifecycle) => ({
+  ...lifecycle,
+  onForeground(listener) {
+    const stops = [
+      lifecycle.onForeground(listener),
+      answers.subscribe((now, before) => now.camera !== before.camera && listener()),
+    ];
+    return () => stops.forEach((stop) => stop());
+  },
+});
+
 export function withStandIns(device) {
   const holidayFeed = createStandInFeed(answerTo('feed'));
   if (Platform.OS !== 'web') return { ...device, holidayFeed };
@@ -16,6 +28,7 @@ export function withStandIns(device) {
     scheduler: createBrowserScheduler(answerTo('notifications')),
     camera: withCameraAnswer(device.camera, answerTo('camera')),
     cameraRoll: createRecordingCameraRoll(answerTo('cameraRoll')),
+    lifecycle: withCameraSettings(device.lifecycle),
     openSystemSettings: openPanel,
   };
 }

@@ -1,6 +1,13 @@
 import { sortedBy } from '../utils/collections.js';
 import { lengthOfMonth, toDate, yearOf } from '../utils/dates.js';
 
+// What a yearly date can be, each with its look.
+export const OCCASIONS = {
+  birthday: { mark: 'B', colour: 'plum' },
+  anniversary: { icon: 'heart', colour: 'red' },
+  memorial: { icon: 'flower', colour: 'grey' },
+};
+
 // 29 February falls back to the 28th. There is no birthday before the year of birth.
 export function birthdayIn(birthday, year) {
   if (birthday.year !== null && year < birthday.year) return null;

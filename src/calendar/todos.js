@@ -27,7 +27,7 @@ export function orderTodos(table, earlier) {
   return { table, todos };
 }
 
-const isOverdue = ({ done, due }, today) => !done && due !== null && due < today;
+export const isOverdue = ({ done, due }, today) => !done && due !== null && due < today;
 
 export function countTodos(todos, today) {
   const open = todos.filter((todo) => !todo.done);
@@ -38,11 +38,14 @@ export function countTodos(todos, today) {
   };
 }
 
+export const todoDate = (date, today, t) =>
+  formatDate(date, yearOf(date) === yearOf(today) ? 'short' : 'shortWithYear', t);
+
 // The line under a to-do, as `{ text, colour }`, or null when it has no date.
 export function todoDateLine(todo, today, t) {
   const day = todo.done ? todo.doneOn : todo.due;
   if (day === null) return null;
-  const date = formatDate(day, yearOf(day) === yearOf(today) ? 'short' : 'shortWithYear', t);
+  const date = todoDate(day, today, t);
   if (todo.done) return { text: t('todo.doneOn', { date }), colour: 'secondary' };
   if (isOverdue(todo, today)) return { text: t('todo.due.overdue', { date }), colour: 'red' };
   if (day === today) return { text: t('todo.due.today'), colour: 'accent' };

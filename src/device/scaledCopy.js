@@ -1,19 +1,26 @@
-// Enough pixels to fill a phone's screen from side to side.
+// About 175 dots an inch across an A4 sheet, at which its small print can be read.
 const LONGEST_SIDE = 2048;
 
-// A screen-sized JPEG of the shot as `{ uri, extension }`, or null when it is small already.
-export async function scaledCopy({ uri, width, height }) {
-  if (Math.max(width, height) <= LONGEST_SIDE) return null;
+// The shot as a JPEG of at most that size, given as `{ uri, extension }`.
+export async function scaledCopy(shot) {
   const { ImageManipulator, SaveFormat } = await import('expo-image-manipulator');
-  const context = ImageManipulator.manipulate(uri);
-  let image;
+  const context = ImageManipulator.manipulate(shot.uri);
+  const held = [context];
+
+  async function render() {
+    held.push(await context.renderAsync());
+    return held.at(-1);
+  }
+
   try {
-    context.resize(width > height ? { width: LONGEST_SIDE } : { height: LONGEST_SIDE });
-    image = await context.renderAsync();
-    const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.8 });
+    // A recovered file comes without its size.
+    const { width, height } = shot.width > 0 ? shot : await render();
+    if (Math.max(width, height) > LONGEST_SIDE) {
+      context.resize(width > height ? { width: LONGEST_SIDE } : { height: LONGEST_SIDE });
+    }
+    const saved = await (await render()).saveAsync({ format: SaveFormat.JPEG, compress: 0.8 });
     return { uri: saved.uri, extension: 'jpg' };
   } finally {
-    image?.release();
-    context.release();
+    for (const each of held) each.release();
   }
 }

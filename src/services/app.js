@@ -2,7 +2,7 @@ import { createStore } from '../store/store.js';
 import { followRestores } from './backup/beforeRestore.js';
 import { createErrorReporting } from './errorReporting.js';
 import { followHolidayFeed } from './holidayRefresh.js';
-import { followPhotoFiles } from './photos/photoUpkeep.js';
+import { sweepAfterStart } from './photos/strayPhotoFiles.js';
 import { followReminders, topUpReminders } from './reminderSync.js';
 import { followSurroundings, readSurroundings } from './surroundings.js';
 
@@ -14,7 +14,7 @@ const FOLLOWERS = [
   saveOnBackground,
   followReminders,
   followHolidayFeed,
-  followPhotoFiles,
+  sweepAfterStart,
   followRestores,
 ];
 

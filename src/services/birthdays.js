@@ -11,6 +11,7 @@ const A_LEAP_YEAR = 2000;
 // The parts of `born` are text, as typed.
 export const birthdayDraft = (birthday) => ({
   id: birthday?.id ?? null,
+  occasion: birthday?.occasion ?? 'birthday',
   name: birthday?.name ?? '',
   born: {
     year: String(birthday?.year ?? ''),
@@ -46,6 +47,7 @@ function bornProblem(born, today) {
 }
 
 export function saveBirthday({ store, device }, draft) {
+  const { occasion, memo } = draft;
   const name = draft.name.trim();
   const relation = draft.relation.trim();
   const errors = errorsOf({
@@ -56,7 +58,7 @@ export function saveBirthday({ store, device }, draft) {
   if (errors) return { errors };
 
   const id = draft.id ?? device.newId();
-  const birthday = { id, name, ...numbersOf(draft.born), relation, memo: draft.memo };
+  const birthday = { id, occasion, name, ...numbersOf(draft.born), relation, memo };
   store.commit([put('birthdays', birthday)]);
   return { birthday };
 }

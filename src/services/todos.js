@@ -1,7 +1,10 @@
+import { nextDue, repeatFrom } from '../calendar/todoRepeats.js';
 import { drop, put } from '../store/changes.js';
+import { isSame } from '../utils/merging.js';
 import { errorsOf, problem, textProblem } from './results.js';
 
 const MAX_TEXT_LENGTH = 200;
+const OPEN = { done: false, doneAt: null, doneOn: null, nextId: null };
 
 // The row's field wraps, so a paste can bring line breaks into it.
 const asOneLine = (typed) => typed.replace(/[\r\n]+/g, ' ').trim();
@@ -11,12 +14,12 @@ export function todoTextProblem(typed) {
   return text === '' ? problem('todo.errors.empty') : textProblem(text, { max: MAX_TEXT_LENGTH });
 }
 
-function changeTodo({ store }, id, fields) {
+function changeTodo({ store }, id, fieldsFor) {
   const todo = store.data().todos.get(id);
-  return todo ? { undo: store.commit([put('todos', { ...todo, ...fields })]) } : {};
+  return todo ? { undo: store.commit([put('todos', { ...todo, ...fieldsFor(todo) })]) } : {};
 }
 
-export function addTodo({ store, device }, typed) {
+export function addTodo({ store, device }, typed, { due = null } = {}) {
   const errors = errorsOf({ text: todoTextProblem(typed) });
   if (errors) return { errors };
 
@@ -24,35 +27,75 @@ export function addTodo({ store, device }, typed) {
     id: device.newId(),
     text: asOneLine(typed),
     important: false,
-    done: false,
-    due: null,
+    due,
+    repeat: null,
     createdAt: new Date().toISOString(),
-    doneAt: null,
-    doneOn: null,
+    ...OPEN,
   };
-  store.commit([put('todos', todo)]);
-  return { todo };
+  return { todo, undo: store.commit([put('todos', todo)]) };
 }
 
 export function rewordTodo(app, id, typed) {
   const errors = errorsOf({ text: todoTextProblem(typed) });
-  return errors ? { errors } : changeTodo(app, id, { text: asOneLine(typed) });
+  return errors ? { errors } : changeTodo(app, id, () => ({ text: asOneLine(typed) }));
 }
 
-export const setTodoImportant = (app, id, important) => changeTodo(app, id, { important });
+export const setTodoImportant = (app, id, important) => changeTodo(app, id, () => ({ important }));
 
-export const setTodoDue = (app, id, due) => changeTodo(app, id, { due });
+// A repeat counts from the new date, and ends when the date is cleared.
+export const setTodoDue = (app, id, due) =>
+  changeTodo(app, id, (todo) =>
+    due === todo.due ? {} : { due, repeat: repeatFrom(due, todo.repeat?.every) },
+  );
 
-export function setTodoDone(app, id, done) {
-  const { data, today } = app.store.getState();
-  if (data.todos.get(id)?.done === done) return {};
-  return changeTodo(app, id, {
-    done,
-    doneAt: done ? new Date().toISOString() : null,
-    doneOn: done ? today : null,
+// `every` is one of REPEAT_UNITS, or null. A to-do without a date becomes due today.
+export const setTodoRepeat = (app, id, every) =>
+  changeTodo(app, id, (todo) => {
+    if (every === (todo.repeat?.every ?? null)) return {};
+    const due = todo.due ?? app.store.getState().today;
+    return { due, repeat: repeatFrom(due, every) };
   });
+
+function nextAfter(finished, id) {
+  const due = finished.repeat && nextDue(finished);
+  return due && { ...finished, ...OPEN, id, due, createdAt: finished.doneAt };
+}
+
+function tick({ store, device }, todo) {
+  const doneAt = new Date().toISOString();
+  const finished = { ...todo, done: true, doneAt, doneOn: store.getState().today };
+  const next = nextAfter(finished, device.newId());
+  const records = next ? [{ ...finished, nextId: next.id }, next] : [finished];
+  return { next, undo: store.commit(records.map((record) => put('todos', record))) };
+}
+
+// Once the next one was changed, ticked or deleted, the repeat has moved on: that one is left
+// as it is, and this one comes back as a one-off.
+function untick({ store }, todo) {
+  const next = store.data().todos.get(todo.nextId);
+  const withdrawn = next && isSame(next, nextAfter(todo, next.id)) ? next : null;
+  const repeat = todo.nextId === null || withdrawn ? todo.repeat : null;
+  const reopened = put('todos', { ...todo, ...OPEN, repeat });
+  return {
+    withdrawn,
+    undo: store.commit(withdrawn ? [reopened, drop('todos', next.id)] : [reopened]),
+  };
+}
+
+// Ticking a repeating to-do gives the `next` one. Unticking gives it as `withdrawn`.
+export function setTodoDone(app, id, done) {
+  const todo = app.store.data().todos.get(id);
+  if (!todo || todo.done === done) return {};
+  return done ? tick(app, todo) : untick(app, todo);
 }
 
 export function deleteTodo({ store }, id) {
   return store.data().todos.get(id) ? { undo: store.commit([drop('todos', id)]) } : {};
+}
+
+// Gives the `count` of those that went.
+export function clearFinishedTodos({ store }) {
+  const { todos } = store.data();
+  const drops = todos.all().flatMap(({ id, done }) => (done ? drop('todos', id) : []));
+  return drops.length > 0 ? { count: drops.length, undo: store.commit(drops) } : {};
 }

@@ -19,7 +19,7 @@ export const INITIAL_STATE = {
   notificationPermission: null,
   // `{ complete }`, anew each time that the pending reminders have been replaced.
   lastRebuild: null,
-  // `{ date, outcome }` of a shot that was saved after Android had ended the app.
+  // What `recoverPhoto` gave after Android had closed the screens behind the camera.
   recoveredPhoto: null,
   // The draft that quick add hands to the event form, until the form has opened.
   begunEvent: null,

@@ -1,37 +1,49 @@
-// Set `answer` to 'granted', 'denied', 'cancelled', 'failed' or 'appEnded'. With the last, the shot
-// comes back only through `recover`. `cache` holds the temporary files that are still there.
+// An Android phone's camera and photo library. Set `answer` to 'granted', 'denied', 'cancelled',
+// 'failed' or 'never'. With the last, the shot is written to the cache and no more is heard of it,
+// and no picker opens until `restartApp`, which deletes that file, or `endProcess`, which does not.
+// `cache` has the time at which each temporary file was written.
 export function createFakeCamera() {
-  const cache = new Set();
+  const cache = new Map();
   let shotCount = 0;
-  let undelivered = null;
+  let unanswered = null;
 
   function cached(file) {
-    cache.add(file.uri);
+    cache.set(file.uri, Date.now());
     return file;
+  }
+
+  async function pick() {
+    if (unanswered) return { refusal: 'pickerBusy' };
+    if (camera.answer === 'cancelled') return { shot: null };
+    if (camera.answer === 'failed') throw new Error('The picker is not available');
+    if (camera.answer !== 'never') return { shot: camera.newShot() };
+    unanswered = camera.newShot();
+    return new Promise(() => {});
   }
 
   const camera = {
     answer: 'granted',
     cache,
+    newShot: () => cached({ uri: `file:///cache/shot-${++shotCount}.jpeg`, extension: 'jpeg' }),
 
-    newShot() {
-      const uri = `file:///cache/shot-${++shotCount}.jpeg`;
-      return cached({ uri, width: 3024, height: 4032, extension: 'jpeg' });
+    endProcess() {
+      unanswered = null;
     },
 
-    async take() {
-      if (camera.answer === 'denied') return { refusal: 'cameraDenied' };
-      if (camera.answer === 'cancelled') return { shot: null };
-      if (camera.answer === 'failed') throw new Error('The camera is not available');
-      if (camera.answer === 'granted') return { shot: camera.newShot() };
-      undelivered = camera.newShot();
-      return new Promise(() => {});
+    take: async () => (camera.answer === 'denied' ? { refusal: 'cameraDenied' } : pick()),
+    choose: pick,
+    isAllowed: async () => camera.answer !== 'denied',
+    isUnanswered: () => unanswered !== null,
+
+    async recover({ openedAt }) {
+      const isLeftOver = ([uri, at]) => uri.endsWith('.jpeg') && at >= Date.parse(openedAt);
+      const [uri] = [...cache].findLast(isLeftOver) ?? [];
+      return uri ? { uri, extension: 'jpeg' } : null;
     },
 
-    async recover() {
-      const shot = undelivered;
-      undelivered = null;
-      return shot;
+    async restartApp() {
+      cache.delete(unanswered?.uri);
+      unanswered = null;
     },
 
     async scaledCopy({ uri }) {

@@ -14,6 +14,12 @@ const TEXTS = [
 ];
 const TIMES = [null, null, '00:00', '02:30', '07:00', '20:00', '23:59'];
 
+// Does nothing while there is no record of the kind.
+export const onOneOf = (kind, action) => (world) => {
+  const record = world.dice.pick(world.data()[kind].all());
+  return record && action(world, record);
+};
+
 export const someText = (dice) => dice.pick(TEXTS);
 
 export const someDate = (dice) => addDays(localDate(), dice.between(-10, 70));

@@ -4,7 +4,7 @@ import { TABLES } from '../../src/store/schemas/index.js';
 
 // What the app notes down by itself, and so is no part of a user's action.
 const BOOKKEEPING =
-  /^(holidayYears |preferences {"name":"(lastBackupAt|beforeRestore|pendingPhotoDate|holidaysUpdatedAt)")/;
+  /^(holidayYears |preferences {"name":"(lastBackupAt|beforeRestore|pendingPhoto|holidaysUpdatedAt)")/;
 
 const isPhoto = (line) => line.startsWith('photos ');
 
@@ -17,11 +17,13 @@ const linesOf = (data) =>
     )
     .sort();
 
-// A restore gives every photo's file a new name, and so does its arrival in the camera roll.
+// A restore changes a photo's file name and source. Its arrival in the camera roll renames it too.
 const usersLinesOf = (data) =>
   linesOf(data)
     .filter((line) => !BOOKKEEPING.test(line))
-    .map((line) => (isPhoto(line) ? line.replace(/"(fileName|cameraRollId)":[^,]+/g, '') : line));
+    .map((line) =>
+      isPhoto(line) ? line.replace(/"(fileName|source|cameraRollId)":[^,]+/g, '') : line,
+    );
 
 const areSame = (lines, others) => lines.join('\n') === others.join('\n');
 

@@ -19,7 +19,7 @@ const METHODS = {
     'pending',
   ],
   photoFiles: ['list', 'size', 'read', 'write', 'copyIn', 'remove'],
-  camera: ['take', 'recover', 'scaledCopy', 'discard'],
+  camera: ['take', 'choose', 'recover', 'scaledCopy', 'discard'],
   cameraRoll: ['add'],
   files: ['pick', 'create'],
   holidayFeed: ['fetchYears'],
@@ -89,6 +89,7 @@ export async function createPhone({ chance, count }) {
     // The app gets no chance to tidy up. Only the database's file is left.
     async killApp() {
       phone.bridge.cut();
+      camera.endProcess();
       jest.clearAllTimers();
       // SQLite undoes a transaction that was left open. Most of the time there is none.
       await database.execAsync('ROLLBACK').catch(() => {});

@@ -58,11 +58,11 @@ async function killMidway(world) {
   phone.slow = slow;
 }
 
-// Android ends the app behind the camera, and hands the shot to the next launch.
+// Android ends the app behind the camera, and the shot stays in the cache for the next launch.
 async function killBehindCamera(world) {
   const { camera } = world.phone;
   const { answer } = camera;
-  camera.answer = 'appEnded';
+  camera.answer = 'never';
   if (world.canAct()) world.act(actionNamed('takePhoto'));
   await world.wait(0);
   await world.restart();

@@ -1,24 +1,23 @@
 import { agenda } from '../../src/calendar/agenda.js';
-import { deleteBirthday, saveBirthday } from '../../src/services/birthdays.js';
 import { saveCompanyHolidays, toggleCompanyHoliday } from '../../src/services/companyHolidays.js';
 import * as events from '../../src/services/events.js';
 import { deleteEventType, saveEventType } from '../../src/services/eventTypes.js';
 import { setLeave, setLeaveNote } from '../../src/services/leave/leave.js';
 import { setAllowance } from '../../src/services/leave/leaveAllowance.js';
 import { moveOccurrence, skipOccurrence } from '../../src/services/occurrences.js';
-import { captionPhoto, deletePhoto, takePhoto } from '../../src/services/photos/photos.js';
 import * as rules from '../../src/services/rules.js';
-import { clearMemo, renameMemo, writeMemo } from '../../src/services/memos.js';
 import { changeSetting } from '../../src/services/settings.js';
-import * as todos from '../../src/services/todos.js';
-import { addDays, localDate, yearOf } from '../../src/utils/dates.js';
-import { someDate, someNotify, someSchedule, someScope, someSetting, someText } from './inputs.js';
-
-// Does nothing while there is no record of the kind.
-const onOneOf = (kind, action) => (world) => {
-  const record = world.dice.pick(world.data()[kind].all());
-  return record && action(world, record);
-};
+import { addDays, yearOf } from '../../src/utils/dates.js';
+import {
+  onOneOf,
+  someDate,
+  someNotify,
+  someSchedule,
+  someScope,
+  someSetting,
+  someText,
+} from './inputs.js';
+import { PERSONAL_ACTIONS } from './personalActions.js';
 
 const onOccurrence = (action) => (world) => {
   const from = someDate(world.dice);
@@ -51,12 +50,6 @@ function saveEvent({ app, dice, data }, event) {
     schedule: someSchedule(dice),
   };
   return events.saveEvent(app, { ...draft, ...edits }, someScope(dice));
-}
-
-function addBirthday({ app, dice }) {
-  const [, month, day] = someDate(dice).split('-');
-  const words = { name: someText(dice), relation: someText(dice), memo: someText(dice) };
-  return saveBirthday(app, { id: null, born: { year: '1992', month, day }, ...words });
 }
 
 function addCompanyHolidays({ app, dice }) {
@@ -108,27 +101,8 @@ export const USER_ACTIONS = {
     ({ app, dice }) => setAllowance(app, yearOf(someDate(dice)), `${dice.between(5, 40)}`),
   ],
 
-  takePhoto: [5, ({ app }) => takePhoto(app, localDate())],
-  captionPhoto: [
-    1,
-    onOneOf('photos', ({ app, dice }, { id }) => captionPhoto(app, id, someText(dice))),
-  ],
-  deletePhoto: [2, onOneOf('photos', ({ app }, { id }) => deletePhoto(app, id))],
+  ...PERSONAL_ACTIONS,
 
-  addTodo: [2, ({ app, dice }) => todos.addTodo(app, someText(dice))],
-  dateTodo: [
-    2,
-    onOneOf('todos', ({ app, dice }, { id }) => todos.setTodoDue(app, id, someDate(dice))),
-  ],
-  tickTodo: [1, onOneOf('todos', ({ app }, { id, done }) => todos.setTodoDone(app, id, !done))],
-  deleteTodo: [1, onOneOf('todos', ({ app }, { id }) => todos.deleteTodo(app, id))],
-
-  writeMemo: [2, ({ app, dice }) => writeMemo(app, dice.between(0, 2), someText(dice).repeat(200))],
-  renameMemo: [1, ({ app, dice }) => renameMemo(app, dice.between(0, 2), someText(dice))],
-  clearMemo: [2, onOneOf('memos', ({ app }, { index }) => clearMemo(app, index))],
-
-  addBirthday: [2, addBirthday],
-  deleteBirthday: [1, onOneOf('birthdays', ({ app }, { id }) => deleteBirthday(app, id))],
   addCompanyHolidays: [2, addCompanyHolidays],
   deleteCompanyHoliday: [
     2,

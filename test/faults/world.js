@@ -1,5 +1,6 @@
 import { setImmediate as promisesToSettle } from 'node:timers/promises';
 import { createApp } from '../../src/services/app.js';
+import { recoverPhoto } from '../../src/services/photos/photoRecovery.js';
 import { createDice } from './dice.js';
 import {
   expectEveryPhotoFile,
@@ -64,6 +65,7 @@ export async function createWorld(count, install) {
     if (model.afterRestart(world.data())) count('restarts that lost only unaccepted actions');
     expectWholeRecords(world.data());
     expectEveryPhotoFile(world.data(), phone);
+    await recoverPhoto(app);
   }
 
   const world = {

@@ -67,7 +67,7 @@ export const tablesOf = (data) =>
 
 const isNamedIn = (photos, name) => photos.some(({ fileName }) => fileName === name);
 
-// All that a user has, with each photo's bytes in the place of its file name.
+// All that a user has, with each photo's bytes in the place of its file name and source.
 export function belongingsOf({ store, device }) {
   const data = store.data();
   const { preferences, photos, ...tables } = tablesOf(data);
@@ -76,7 +76,7 @@ export function belongingsOf({ store, device }) {
   return {
     ...tables,
     settings,
-    photos: photos.map(({ fileName, ...photo }) => ({
+    photos: photos.map(({ fileName, source, ...photo }) => ({
       ...photo,
       picture: pictureIn(device.photoFiles.files.get(fileName)),
     })),

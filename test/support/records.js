@@ -74,12 +74,14 @@ export const aTitledEvent = (fields) =>
 export const aPhoto = withId({
   date: '2027-01-02',
   fileName: 'photo.jpg',
+  source: 'camera',
   cameraRollId: null,
   caption: '',
   takenAt: createdAt,
 });
 
 export const aBirthday = withId({
+  occasion: 'birthday',
   name: 'Hana',
   month: 1,
   day: 14,
@@ -93,9 +95,11 @@ export const aTodo = withId({
   important: false,
   done: false,
   due: null,
+  repeat: null,
   createdAt,
   doneAt: null,
   doneOn: null,
+  nextId: null,
 });
 
 export const aLeaveDay = (fields) => ({ amount: 1, half: null, note: '', ...fields });

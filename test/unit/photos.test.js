@@ -1,14 +1,23 @@
-import { captionPhoto, deletePhoto, takePhoto } from '../../src/services/photos/photos.js';
+import {
+  captionPhoto,
+  choosePhoto,
+  deletePhoto,
+  takePhoto,
+} from '../../src/services/photos/photos.js';
 import { savePhoto } from '../../src/services/photos/photoSaving.js';
-import { SWEEP_AFTER_MS } from '../../src/services/photos/photoUpkeep.js';
+import { SWEEP_AFTER_MS } from '../../src/services/photos/strayPhotoFiles.js';
 import { put } from '../../src/store/changes.js';
 import { createFakeStorage } from '../fakes/storage.js';
+import { backUp, restore } from '../support/backups.js';
 import { restartTestApp, startTestApp } from '../support/testApp.js';
 
 const DATE = '2027-01-02';
 const ORIGINAL = 'file:///cache/shot-1.jpeg';
 const SCALED = 'file:///cache/shot-1-scaled.jpg';
+const SAVED = { photo: expect.objectContaining({ caption: '' }) };
 
+const problem = (name) => ({ key: `photo.problems.${name}` });
+const refused = (name) => ({ errors: { general: problem(name) } });
 const photosOf = (app) => app.store.data().photos.all();
 const fileNames = (app) => [...app.device.photoFiles.files.keys()];
 const keptShots = (app) =>
@@ -23,7 +32,7 @@ beforeEach(async () => {
 
 describe('taking a photo', () => {
   test('the camera roll gets the original and the app a scaled copy', async () => {
-    expect(await takePhoto(app, DATE)).toBe('saved');
+    expect(await takePhoto(app, DATE)).toEqual(SAVED);
 
     const { cameraRoll, camera } = app.device;
     expect(cameraRoll.assets.map(({ uri }) => uri)).toEqual([ORIGINAL]);
@@ -34,6 +43,7 @@ describe('taking a photo', () => {
         id: expect.any(String),
         date: DATE,
         fileName: fileNames(app)[0],
+        source: 'camera',
         cameraRollId: cameraRoll.assets[0].id,
         caption: '',
         takenAt: '2027-01-07T01:00:00.000Z',
@@ -46,32 +56,32 @@ describe('taking a photo', () => {
     ['failed', 'cameraRollFailed'],
   ])('when the camera roll has %s, the app keeps the original', async (answer, outcome) => {
     app.device.cameraRoll.answer = answer;
-    expect(await takePhoto(app, DATE)).toBe(outcome);
+    expect(await takePhoto(app, DATE)).toEqual({ ...SAVED, warning: problem(outcome) });
     expect(photosOf(app)).toMatchObject([{ cameraRollId: null }]);
     expect(keptShots(app)).toEqual([ORIGINAL]);
   });
 
   test('a device without a camera roll keeps the original and needs no notice', async () => {
     app = await startTestApp({ cameraRoll: null });
-    expect(await takePhoto(app, DATE)).toBe('saved');
+    expect(await takePhoto(app, DATE)).toEqual(SAVED);
     expect(keptShots(app)).toEqual([ORIGINAL]);
   });
 
   test('the original is kept when scaling fails', async () => {
     app.device.camera.scaledCopy = () => Promise.reject(new Error('Out of memory'));
-    expect(await takePhoto(app, DATE)).toBe('saved');
+    expect(await takePhoto(app, DATE)).toEqual(SAVED);
     expect(keptShots(app)).toEqual([ORIGINAL]);
   });
 
   test.each([
-    ['denied', 'cameraDenied'],
-    ['failed', 'cameraFailed'],
-    ['cancelled', 'cancelled'],
+    ['denied', refused('cameraDenied')],
+    ['failed', refused('cameraFailed')],
+    ['cancelled', { cancelled: true }],
   ])('when the camera has %s, nothing is kept', async (answer, outcome) => {
     app.device.camera.answer = answer;
-    expect(await takePhoto(app, DATE)).toBe(outcome);
+    expect(await takePhoto(app, DATE)).toEqual(outcome);
     expect([photosOf(app), fileNames(app)]).toEqual([[], []]);
-    expect(app.store.data().settings.pendingPhotoDate).toBeNull();
+    expect(app.store.data().settings.pendingPhoto).toBeNull();
   });
 
   test.each([
@@ -80,7 +90,7 @@ describe('taking a photo', () => {
   ])('a full disk leaves no record or half file (camera roll %s)', async (answer, outcome) => {
     app.device.cameraRoll.answer = answer;
     app.device.photoFiles.isDiskFull = true;
-    expect(await takePhoto(app, DATE)).toBe(outcome);
+    expect(await takePhoto(app, DATE)).toEqual(refused(outcome));
     expect([photosOf(app), fileNames(app)]).toEqual([[], []]);
   });
 
@@ -125,9 +135,11 @@ describe('while the camera roll asks for permission', () => {
 describe('three a day', () => {
   test('four saves started together keep three photos and no stray file', async () => {
     const { camera } = app.device;
-    const saves = [1, 2, 3, 4].map(() => savePhoto(app, DATE, camera.newShot()));
+    const saves = [1, 2, 3, 4].map(() =>
+      savePhoto(app, { date: DATE, source: 'camera' }, camera.newShot()),
+    );
 
-    expect(await Promise.all(saves)).toEqual(['saved', 'saved', 'saved', 'dayFull']);
+    expect(await Promise.all(saves)).toEqual([SAVED, SAVED, SAVED, refused('dayFull')]);
     expect(fileNames(app)).toEqual(photosOf(app).map(({ fileName }) => fileName));
     expect(fileNames(app)).toHaveLength(3);
     expect(camera.cache.size).toBe(0);
@@ -137,41 +149,40 @@ describe('three a day', () => {
     for (let count = 0; count < 3; count += 1) await takePhoto(app, DATE);
     const take = jest.spyOn(app.device.camera, 'take');
 
-    expect(await takePhoto(app, DATE)).toBe('dayFull');
+    expect(await takePhoto(app, DATE)).toEqual(refused('dayFull'));
+    expect(await choosePhoto(app, DATE)).toEqual(refused('dayFull'));
     expect(take).not.toHaveBeenCalled();
-    expect(await takePhoto(app, '2027-01-03')).toBe('saved');
+    expect(await takePhoto(app, '2027-01-03')).toEqual(SAVED);
   });
 });
 
-describe('when Android ends the app behind the camera', () => {
-  beforeEach(async () => {
-    app.device.camera.answer = 'appEnded';
-    takePhoto(app, DATE);
-    await upkeep();
-    app.stop();
-  });
-
-  test('the next start puts the shot on the day that it was taken for, once', async () => {
-    app = await startTestApp(app.device);
-    app.device.lifecycle.comeToForeground();
-    await upkeep();
-
-    expect(photosOf(app)).toMatchObject([{ date: DATE }]);
+describe('choosing a photo', () => {
+  test('needs no permission, keeps a JPEG copy, and adds nothing to the camera roll', async () => {
+    const { camera, cameraRoll } = app.device;
+    camera.answer = 'denied';
+    expect(await choosePhoto(app, DATE)).toEqual(SAVED);
+    expect(photosOf(app)).toMatchObject([{ source: 'library', cameraRollId: null }]);
     expect(keptShots(app)).toEqual([SCALED]);
-    expect(app.store.getState().recoveredPhoto).toEqual({ date: DATE, outcome: 'saved' });
-    expect(app.store.data().settings.pendingPhotoDate).toBeNull();
+    expect([cameraRoll.assets, camera.cache.size]).toEqual([[], 0]);
   });
 
-  test('a start while the camera is still open does not forget the day', async () => {
-    jest.spyOn(app.device.camera, 'recover').mockResolvedValueOnce(null);
-    app = await startTestApp(app.device);
-    await upkeep();
-    expect(photosOf(app)).toEqual([]);
-
-    app.device.lifecycle.comeToForeground();
-    await upkeep();
-    expect(photosOf(app)).toMatchObject([{ date: DATE }]);
+  test.each([
+    ['choose', 'libraryFailed'],
+    ['scaledCopy', 'notAnImage'],
+  ])('keeps nothing when %s fails', async (step, name) => {
+    app.device.camera[step] = () => Promise.reject(new Error('Unreadable'));
+    expect(await choosePhoto(app, DATE)).toEqual(refused(name));
+    expect([photosOf(app), fileNames(app), app.device.camera.cache.size]).toEqual([[], [], 0]);
   });
+});
+
+test('a restored photo counts as being in the camera roll only on the phone that took it', async () => {
+  jest.useRealTimers();
+  await takePhoto(app, DATE);
+  const [backup, otherPhone] = [await backUp(app), await startTestApp()];
+  for (const phone of [app, otherPhone]) await restore(phone, backup);
+  expect(photosOf(app)).toMatchObject([{ source: 'camera' }]);
+  expect(photosOf(otherPhone)).toMatchObject([{ source: 'backup' }]);
 });
 
 describe('a stored photo', () => {

@@ -5,42 +5,32 @@ import { useT } from '../../hooks/useT.js';
 import { Notice } from '../common/display/Notice.js';
 import { RevealContext } from '../common/screens/ScreenScroll.js';
 
-const NOTICES = {
-  cameraDenied: { tone: 'warning', mendedInSettings: true },
-  cameraRollDenied: { tone: 'warning', mendedInSettings: true },
-  cameraRollFailed: { tone: 'warning' },
-  dayFull: { tone: 'warning' },
-  cameraFailed: { tone: 'error' },
-  notAnImage: { tone: 'error' },
-  onlyInCameraRoll: { tone: 'error' },
-  notSaved: { tone: 'error' },
-};
+const MENDED_IN_SETTINGS = ['cameraDenied', 'cameraRollDenied'];
+const MILD = [...MENDED_IN_SETTINGS, 'cameraRollFailed', 'dayFull'];
 
-// Says what went wrong with the last shot, if anything did.
-export function PhotoNotice({ outcome }) {
+// `problem` has a key of `photo.problems`.
+export function PhotoNotice({ problem }) {
   const t = useT();
   const { openSystemSettings } = useApp().device;
   const reveal = use(RevealContext);
   const view = useRef(null);
-  const notice = NOTICES[outcome];
-  const title = notice && t(`photo.outcomes.${outcome}.title`);
+  const name = problem.key.split('.').at(-1);
+  const title = t(`photo.problemTitles.${name}`);
+  const toSettings = { label: t('common.openSystemSettings'), onPress: openSystemSettings };
 
   // It stands at the end of Day, often below the screen's edge.
   useEffect(() => {
-    if (!title) return;
-    reveal(view.current);
+    reveal?.(view.current);
     AccessibilityInfo.announceForAccessibility(title);
   }, [reveal, title]);
 
-  if (!notice) return null;
-  const toSettings = { label: t('common.openSystemSettings'), onPress: openSystemSettings };
   return (
     <View ref={view} collapsable={false}>
       <Notice
-        tone={notice.tone}
+        tone={MILD.includes(name) ? 'warning' : 'error'}
         title={title}
-        message={t(`photo.outcomes.${outcome}.message`)}
-        action={notice.mendedInSettings && openSystemSettings && toSettings}
+        message={t(problem.key)}
+        action={MENDED_IN_SETTINGS.includes(name) && openSystemSettings && toSettings}
       />
     </View>
   );

@@ -1,28 +1,42 @@
 import { useRouter } from 'expo-router';
-import { StyleSheet } from 'react-native';
-import { useTheme } from '../../hooks/useTheme.js';
+import { StyleSheet, View } from 'react-native';
 import { useT } from '../../hooks/useT.js';
-import { joinDetails } from '../../i18n/sentences.js';
-import { RADIUS, TARGET } from '../../theme/tokens.js';
+import { useTheme } from '../../hooks/useTheme.js';
+import { clipped, joinDetails } from '../../i18n/sentences.js';
+import { GAP, RADIUS, TARGET } from '../../theme/tokens.js';
 import { Touchable } from '../common/controls/Touchable.js';
+import { AppText } from '../common/display/AppText.js';
 import { PhotoImage } from './PhotoImage.js';
 
-// A square that opens the viewer.
-export function PhotoThumb({ photo }) {
+// The viewer has all of a longer one.
+const CAPTION_LENGTH = 120;
+
+// A square that opens the viewer. `captioned` puts the caption below it.
+export function PhotoThumb({ photo, captioned }) {
   const t = useT();
   const theme = useTheme();
   const router = useRouter();
+  const caption = clipped(photo.caption, CAPTION_LENGTH);
   return (
     <Touchable
-      aria-label={joinDetails([t('items.photo'), photo.caption], t)}
+      aria-label={joinDetails([t('items.photo'), caption], t)}
       onPress={() => router.navigate({ pathname: '/photo/[id]', params: { id: photo.id } })}
-      style={[styles.thumb, theme.fill.track]}
+      style={styles.thumb}
     >
-      <PhotoImage photo={photo} />
+      <View style={[styles.square, theme.fill.track]}>
+        <PhotoImage photo={photo} />
+      </View>
+      {captioned && caption !== '' && (
+        <AppText size="caption" numberOfLines={3} style={styles.caption}>
+          {caption}
+        </AppText>
+      )}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  thumb: { minWidth: TARGET, aspectRatio: 1, borderRadius: RADIUS.field, overflow: 'hidden' },
+  thumb: { minWidth: TARGET, borderRadius: RADIUS.field },
+  square: { aspectRatio: 1, borderRadius: RADIUS.field, overflow: 'hidden' },
+  caption: { marginTop: GAP.hair, marginHorizontal: GAP.hair },
 });

@@ -3,6 +3,12 @@ import { useApp } from '../../hooks/useApp.js';
 import { useAnnounce, useConfirm } from '../../hooks/useFeedback.js';
 import { useT } from '../../hooks/useT.js';
 
+function whatStays({ source, cameraRollId }, t) {
+  if (source === 'backup') return t('photo.delete.fromBackup');
+  if (source === 'library') return t('photo.delete.originalStays');
+  return cameraRollId ? t('photo.delete.copyStays') : t('photo.delete.onlyCopy');
+}
+
 // Gives a function that asks, then deletes a photo. `onConfirmed` runs just before it goes.
 export function useDeletePhoto(onConfirmed) {
   const t = useT();
@@ -13,11 +19,11 @@ export function useDeletePhoto(onConfirmed) {
   return async (photo) => {
     const confirmed = await confirm({
       title: t('photo.delete.title'),
-      message: photo.cameraRollId ? t('photo.delete.copyStays') : t('photo.delete.onlyCopy'),
+      message: whatStays(photo, t),
       action: t('photo.delete.action'),
     });
     if (!confirmed) return;
-    onConfirmed();
+    onConfirmed?.();
     announce(t('photo.delete.done'));
     await deletePhoto(app, photo.id);
   };

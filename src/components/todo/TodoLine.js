@@ -1,34 +1,20 @@
 import { StyleSheet, View } from 'react-native';
 import { useApp } from '../../hooks/useApp.js';
-import { useAnnounce } from '../../hooks/useFeedback.js';
 import { useT } from '../../hooks/useT.js';
-import { setTodoDone, setTodoImportant } from '../../services/todos.js';
+import { setTodoImportant } from '../../services/todos.js';
 import { GAP } from '../../theme/tokens.js';
 import { IconButton } from '../common/controls/IconButton.js';
+import { TodoCheckbox } from './TodoCheckbox.js';
 
 // The done checkbox and the star, with the text or its field between them.
-export function TodoLine({ todo: { id, text, done, important }, swiping, children }) {
+export function TodoLine({ todo, swiping, children }) {
   const t = useT();
   const app = useApp();
-  const announce = useAnnounce();
-
-  function toggleDone() {
-    const { undo } = setTodoDone(app, id, !done);
-    // It is about to move to the end of the list, which may be far away.
-    if (!done) announce(t('todo.finished'), { undo });
-  }
+  const { id, text, done, important } = todo;
 
   return (
     <View style={styles.line}>
-      <IconButton
-        role="checkbox"
-        aria-checked={done}
-        label={t('todo.doneLabel', { text })}
-        icon={done ? 'checkmark-circle' : 'ellipse-outline'}
-        colour={done ? 'green' : 'secondary'}
-        size={26}
-        onPress={() => swiping || toggleDone()}
-      />
+      <TodoCheckbox todo={todo} ignoresPress={swiping} />
       <View style={styles.middle}>{children}</View>
       <IconButton
         role="checkbox"

@@ -51,6 +51,8 @@ async function replaceData({ store, device }, backup, progress, touched) {
   const data = store.data();
   const photos = contents.records.photos.map((photo) => ({
     ...photo,
+    // Only a photo that this device had is known to be in its camera roll.
+    source: data.photos.get(photo.id)?.source ?? 'backup',
     // This device may still have a file that was missing from the backup.
     fileName:
       written.get(photo.fileName) ??

@@ -1,51 +1,53 @@
 import { drop, put, setting } from '../../store/changes.js';
-import { isFull, savePhoto } from './photoSaving.js';
+import { failure } from '../results.js';
+import { closingOf, DAY_FULL, isFull, savePhoto } from './photoSaving.js';
 import { removeStrayPhotoFiles } from './strayPhotoFiles.js';
 
-const NO_PENDING_SHOT = setting('pendingPhotoDate', null);
+const PICKERS = {
+  camera: { open: (camera) => camera.take(), whenFailed: 'cameraFailed' },
+  library: { open: (camera) => camera.choose(), whenFailed: 'libraryFailed' },
+};
 
-// Android may end the app behind the camera, so the date is stored before it opens.
-async function openCamera({ store, device: { camera }, report }, date) {
-  const take = () =>
-    camera.take().catch((error) => {
-      report(error);
-      return { refusal: 'cameraFailed' };
-    });
-  if (!camera.recover) return take();
-  store.commit([setting('pendingPhotoDate', date)]);
+async function pickAndSave(app, request) {
+  const { open, whenFailed } = PICKERS[request.source];
+  const { shot, refusal } = await open(app.device.camera).catch((error) => {
+    app.report(error);
+    return { refusal: whenFailed };
+  });
+  if (refusal) return failure(`photo.problems.${refusal}`);
+  return shot ? savePhoto(app, request, shot) : { cancelled: true };
+}
+
+async function addPhoto(app, date, source) {
+  const { store, device } = app;
+  if (isFull(store.data(), date)) return DAY_FULL;
+  const request = { date, source, openedAt: new Date().toISOString() };
+  if (!device.camera.recover) return pickAndSave(app, request);
+
+  // Android may end the app behind the picker, so the request is stored before it opens.
+  store.commit([setting('pendingPhoto', request)]);
   await store.flush();
-  const result = await take();
-  store.commit([NO_PENDING_SHOT]);
+  const result = await pickAndSave(app, request);
+  store.commit(closingOf(request, store.data()));
   return result;
 }
 
-// Resolves as `savePhoto` does, or to 'cancelled'.
-export async function takePhoto(app, date) {
-  if (isFull(app.store.data(), date)) return 'dayFull';
-  const { shot, refusal = 'cancelled' } = await openCamera(app, date);
-  return shot ? savePhoto(app, date, shot) : refusal;
-}
+export const takePhoto = (app, date) => addPhoto(app, date, 'camera');
 
-// Without a shot the date stays, as a background start can come while the camera is still open.
-export async function recoverPhoto(app) {
-  const { store, device } = app;
-  const date = store.data().settings.pendingPhotoDate;
-  const shot = date && (await device.camera.recover?.());
-  if (!shot) return;
-  store.commit([NO_PENDING_SHOT]);
-  store.setState({ recoveredPhoto: { date, outcome: await savePhoto(app, date, shot) } });
-}
+export const choosePhoto = (app, date) => addPhoto(app, date, 'library');
 
 export function captionPhoto({ store }, id, text) {
   const photo = store.data().photos.get(id);
   const caption = text.trim();
-  if (photo && photo.caption !== caption) store.commit([put('photos', { ...photo, caption })]);
+  if (!photo || photo.caption === caption) return {};
+  return { undo: store.commit([put('photos', { ...photo, caption })]) };
 }
 
-// The record goes at once. The promise is for its file.
+// The record goes at once, and the promise is for its file. Gives `{ deleted }`.
 export async function deletePhoto(app, id) {
   const photo = app.store.data().photos.get(id);
-  if (!photo) return;
+  if (!photo) return {};
   app.store.commit([drop('photos', id)]);
   await removeStrayPhotoFiles(app, [photo.fileName]);
+  return { deleted: true };
 }

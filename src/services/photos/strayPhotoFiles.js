@@ -1,3 +1,6 @@
+// Listing years of photos must not hold up the first screen.
+export const SWEEP_AFTER_MS = 5000;
+
 function straysAmong(names, { photos, setAside, settings }) {
   const replaced = settings.beforeRestore?.records.photos ?? [];
   const used = new Set([...photos.all(), ...replaced].map((photo) => photo.fileName));
@@ -26,4 +29,9 @@ export async function sweepPhotoFiles(app) {
   // Another tab may hold a photo whose record it has not managed to store.
   if (await app.device.storage.isOpenElsewhere()) return;
   await removeStrayPhotoFiles(app, names);
+}
+
+export function sweepAfterStart(app) {
+  const timer = setTimeout(() => sweepPhotoFiles(app).catch(app.report), SWEEP_AFTER_MS);
+  return () => clearTimeout(timer);
 }

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { OCCASIONS } from '../../calendar/birthdays.js';
 import { NO_REMINDER } from '../../calendar/notify.js';
 import { FIRST_YEAR, LAST_YEAR } from '../../utils/dates.js';
 import { id, notify, wholeNumber } from './fields.js';
@@ -10,6 +11,7 @@ export const tables = {
     groupOf: (birthday) => birthday.month,
     schema: v.strictObject({
       id,
+      occasion: v.picklist(Object.keys(OCCASIONS)),
       name: v.string(),
       month: wholeNumber(1, 12),
       day: wholeNumber(1, 31),

@@ -1,25 +1,34 @@
 import * as v from 'valibot';
 import { MEMO_INDEXES } from '../../calendar/memos.js';
 import { NO_REMINDER } from '../../calendar/notify.js';
+import { REPEAT_UNITS } from '../../calendar/todoRepeats.js';
 import { monthOf } from '../../utils/dates.js';
-import { date, id, instant, notify } from './fields.js';
+import { date, id, instant, notify, wholeNumber } from './fields.js';
 
 export const tables = {
   todos: {
     label: 'items.kinds.todos',
     key: 'id',
     groupOf: (todo) => monthOf((todo.done ? todo.doneOn : todo.due) ?? ''),
-    schema: v.strictObject({
-      id,
-      text: v.string(),
-      important: v.boolean(),
-      done: v.boolean(),
-      due: v.nullable(date),
-      createdAt: instant,
-      doneAt: v.nullable(instant),
-      // Kept beside the instant, so that travel never moves it to another day.
-      doneOn: v.nullable(date),
-    }),
+    schema: v.pipe(
+      v.strictObject({
+        id,
+        text: v.string(),
+        important: v.boolean(),
+        done: v.boolean(),
+        due: v.nullable(date),
+        repeat: v.nullable(
+          v.strictObject({ every: v.picklist(REPEAT_UNITS), day: wholeNumber(1, 31) }),
+        ),
+        createdAt: instant,
+        doneAt: v.nullable(instant),
+        // Kept beside the instant, so that travel never moves it to another day.
+        doneOn: v.nullable(date),
+        // The to-do that ticking this one made.
+        nextId: v.nullable(id),
+      }),
+      v.check(({ due, repeat }) => due !== null || repeat === null),
+    ),
   },
   memos: {
     label: 'items.kinds.memos',

@@ -5,6 +5,8 @@ import { date, id, instant } from './fields.js';
 
 export const MAX_PHOTOS_A_DAY = 3;
 
+const PICKERS = ['camera', 'library'];
+
 export const tables = {
   photos: {
     label: 'items.kinds.photos',
@@ -20,6 +22,8 @@ export const tables = {
       date,
       // A bare name, so that no record can point outside the photo folder.
       fileName: v.pipe(v.string(), v.regex(/^[\w-]+\.\w+$/)),
+      // How it came to this device.
+      source: v.picklist([...PICKERS, 'backup']),
       cameraRollId: v.nullable(v.string()),
       caption: v.string(),
       takenAt: instant,
@@ -28,5 +32,10 @@ export const tables = {
 };
 
 export const settings = {
-  pendingPhotoDate: { schema: v.nullable(date), initial: null, ofDevice: true },
+  // What the open camera or library is for, as Android may end the app behind it.
+  pendingPhoto: {
+    schema: v.nullable(v.strictObject({ date, source: v.picklist(PICKERS), openedAt: instant })),
+    initial: null,
+    ofDevice: true,
+  },
 };

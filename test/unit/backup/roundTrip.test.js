@@ -188,10 +188,10 @@ describe('settings', () => {
   );
 
   it('never take a pending camera shot from a file', async () => {
-    const smuggle = ({ records }) =>
-      records.preferences.push({ name: 'pendingPhotoDate', value: '2027-01-01' });
-    const settings = await settingsAfter({ pendingPhotoDate: '2027-01-02' }, {}, smuggle);
-    expect(settings.pendingPhotoDate).toBeNull();
+    const value = { date: '2027-01-01', source: 'camera', openedAt: '2027-01-01T00:00:00.000Z' };
+    const smuggle = ({ records }) => records.preferences.push({ name: 'pendingPhoto', value });
+    const settings = await settingsAfter({ pendingPhoto: value }, {}, smuggle);
+    expect(settings.pendingPhoto).toBeNull();
   });
 
   it.each([

@@ -47,7 +47,7 @@ it.each(['backup.zip', 'backup-zipped-again.zip'])('restores %s of format 1', as
   expect(belongingsOf(await writeAndRestart(app))).toMatchObject({
     ...records,
     settings,
-    photos: records.photos.map(({ fileName, ...photo }) => ({
+    photos: records.photos.map(({ fileName, source, ...photo }) => ({
       ...photo,
       picture: fixture(`photos/${fileName}`).toString('base64'),
     })),

@@ -2,40 +2,32 @@ export default {
   section: 'Photos',
   sectionWithCount: 'Photos · {{taken}} of {{max}}',
   take: 'Take photo',
+  choose: 'Choose photo',
   limit: '3 photos max per day',
-  outcomes: {
-    cameraDenied: {
-      title: 'Camera access is off',
-      message: 'To take photos, let Tsukimekuri use the camera in system settings.',
-    },
-    cameraFailed: {
-      title: 'The camera did not work',
-      message: 'Close any other app that is using it, then try again.',
-    },
-    notAnImage: {
-      title: 'That file is not a photo',
-      message: 'It could not be opened as a picture. Choose a JPEG, PNG or WebP file.',
-    },
-    dayFull: {
-      title: 'The photo was not added',
-      message: 'This day already has three photos. Delete one to make room.',
-    },
-    cameraRollDenied: {
-      title: 'Saved in this app only',
-      message: 'To save to the camera roll too, let Tsukimekuri add photos in system settings.',
-    },
-    cameraRollFailed: {
-      title: 'Saved in this app only',
-      message: 'The photo could not be added to the camera roll.',
-    },
-    onlyInCameraRoll: {
-      title: 'Saved to the camera roll only',
-      message: 'The app could not keep its own copy. Free some storage, then try again.',
-    },
-    notSaved: {
-      title: 'The photo could not be saved',
-      message: 'Free some storage, then try again.',
-    },
+  problemTitles: {
+    cameraDenied: 'Camera access is off',
+    cameraFailed: 'The camera did not work',
+    libraryFailed: 'The photo could not be read',
+    pickerBusy: 'The app needs a restart',
+    notAnImage: 'That file is not a photo',
+    dayFull: 'The photo was not added',
+    cameraRollDenied: 'Saved in this app only',
+    cameraRollFailed: 'Saved in this app only',
+    onlyInCameraRoll: 'Saved to the camera roll only',
+    notSaved: 'The photo could not be saved',
+  },
+  problems: {
+    cameraDenied: 'To take photos, let Tsukimekuri use the camera in system settings.',
+    cameraFailed: 'Close any other app that is using it, then try again.',
+    libraryFailed: 'If it is kept in the cloud, check your connection, then try again.',
+    pickerBusy: 'Close Tsukimekuri and open it again to add a photo.',
+    notAnImage: 'It could not be opened as a picture. Choose a JPEG, PNG or WebP file.',
+    dayFull: 'This day already has three photos. Delete one to make room.',
+    cameraRollDenied:
+      'To save to the camera roll too, let Tsukimekuri add photos in system settings.',
+    cameraRollFailed: 'The photo could not be added to the camera roll.',
+    onlyInCameraRoll: 'The app could not keep its own copy. Free some storage, then try again.',
+    notSaved: 'Free some storage, then try again.',
   },
   position: '{{number}} of {{total}}',
   previous: 'Previous photo',
@@ -48,8 +40,11 @@ export default {
     numbered: 'Delete photo {{number}}',
     title: 'Delete this photo?',
     copyStays: 'It is removed from this app only. The camera roll copy stays.',
+    originalStays: 'It is removed from this app only. The original that you chose stays.',
     onlyCopy:
       'It was not saved to the camera roll, so this is the only copy. This cannot be undone.',
+    fromBackup:
+      'It came from a backup, and may be the only copy on this device. This cannot be undone.',
     done: 'Photo deleted',
   },
 };

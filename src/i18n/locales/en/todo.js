@@ -20,6 +20,8 @@ export default {
   hint: 'Tap a to-do to edit it or set a due date.\nSwipe left to delete.',
   added: 'To-do added',
   finished: 'Marked as done',
+  finishedWithNext: 'Done. Next due {{date}}',
+  nextWithdrawn: 'The one due {{date}} was taken back',
   deleted: 'To-do deleted',
   errors: { empty: 'Write what needs doing.' },
 };

@@ -20,6 +20,8 @@ export default {
   hint: 'タップで編集や期限の設定、\n左にスワイプで削除できます。',
   added: 'やることを追加しました',
   finished: '完了にしました',
+  finishedWithNext: '完了にしました（次回は{{date}}）',
+  nextWithdrawn: '{{date}}の分を取り消しました',
   deleted: 'やることを削除しました',
   errors: { empty: 'やることを入力してください。' },
 };

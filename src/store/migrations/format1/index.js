@@ -1,4 +1,5 @@
 import { events } from './events.js';
+import { birthdays, photos, todos } from './personal.js';
 import { rules } from './rules.js';
 
 export { TABLES } from './schemas.js';
@@ -7,9 +8,13 @@ export const FORMAT = 1;
 
 // Each takes all the records of format 1, and gives the tables that it changes.
 // Null stands for a table that has gone.
-const CONVERSIONS = [rules, events];
+const CONVERSIONS = [rules, events, birthdays, todos, photos];
 
 export function toNextFormat(records) {
-  const tables = Object.assign({}, records, ...CONVERSIONS.map((convert) => convert(records)));
+  const tables = { ...records };
+  // Several change settings, so each gets those as the one before it left them.
+  for (const convert of CONVERSIONS) {
+    Object.assign(tables, convert({ ...records, preferences: tables.preferences }));
+  }
   return Object.fromEntries(Object.entries(tables).filter(([, list]) => list !== null));
 }
