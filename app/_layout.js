@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import { useReducedMotion } from 'react-native-reanimated';
 import { DialogHost } from '../src/components/common/overlays/DialogHost.js';
 import { ToastHost } from '../src/components/common/overlays/ToastHost.js';
+import { usePhotoRecovery } from '../src/components/photo/usePhotoRecovery.js';
 import { CrashBoundary } from '../src/components/shell/CrashBoundary.js';
 import { CrashNotice } from '../src/components/shell/CrashNotice.js';
 import { RouteFrame } from '../src/components/shell/RouteFrame';
@@ -18,6 +19,7 @@ export default function ScreenStack() {
   const theme = useTheme();
   const animation = useReducedMotion() ? 'none' : 'slide_from_right';
   useReminderTaps();
+  usePhotoRecovery();
 
   return (
     <CrashBoundary app={useApp()} Notice={CrashNotice}>

@@ -141,6 +141,10 @@ export class File extends Entry {
     return statOf(this)?.size ?? 0;
   }
 
+  get lastModified() {
+    return statOf(this)?.mtimeMs ?? null;
+  }
+
   create({ intermediates = false, overwrite = false } = {}) {
     if (intermediates) fs.mkdirSync(path.dirname(pathOf(this)), { recursive: true });
     fs.writeFileSync(pathOf(this), '', { flag: overwrite ? 'w' : 'wx' });
@@ -154,6 +158,8 @@ export class File extends Entry {
     const descriptor = fs.openSync(pathOf(this), 'w');
     try {
       writeTo(descriptor, typeof content === 'string' ? Buffer.from(content) : content, 0);
+      // By the test's clock.
+      fs.futimesSync(descriptor, Date.now() / 1000, Date.now() / 1000);
     } finally {
       fs.closeSync(descriptor);
     }
