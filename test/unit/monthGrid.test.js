@@ -66,7 +66,7 @@ test('each kind gets one place before any gets a second', () => {
     aRule({ id: garbageType, garbageType }),
   );
   const cell = cellOn(THURSDAY, { rules, birthdays: [aBirthday()] });
-  expect(signs(cell)).toEqual(['flame', 'beaker', 'B']);
+  expect(signs(cell)).toEqual(['flame', 'can', 'B']);
   expect(cell.hiddenCount).toBe(1);
 });
 

@@ -4,7 +4,7 @@ import { ruleKind } from './rule.js';
 export const garbage = {
   ...ruleKind('garbage'),
   label: 'items.kinds.garbage',
-  look: { icon: 'trash-bin', colour: 'orange' },
+  look: { icon: 'dustbin', colour: 'orange' },
   marker: ({ record }, { t }) => ({
     ...ruleLook(record),
     words: ruleLabel(record, t),

@@ -1,9 +1,9 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { memo } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 import { useTheme } from '../../hooks/useTheme.js';
 import { WEIGHTS } from '../../theme/fonts.js';
+import { glyphOf } from '../common/display/Icon.js';
 import {
   isWideMark,
   MARKER_GAP,
@@ -16,8 +16,8 @@ import {
 export const CellMarker = memo(function CellMarker({ icon, mark, colour, title, markerStyle }) {
   const theme = useTheme();
   const style = [styles.marker, theme.text[colour], theme.tint[colour]];
-  const face = icon ? styles.icon : styles.mark;
-  const sign = icon ? String.fromCodePoint(Ionicons.glyphMap[icon]) : mark;
+  const face = icon ? [styles.icon, { fontFamily: glyphOf(icon).fontFamily }] : styles.mark;
+  const sign = icon ? glyphOf(icon).character : mark;
 
   if (markerStyle === 'labelled') {
     return (
@@ -51,7 +51,7 @@ const styles = StyleSheet.create({
     position: 'static',
     textAlign: 'center',
   },
-  icon: { fontFamily: Ionicons.getFontFamily(), fontSize: 12 },
+  icon: { fontSize: 12 },
   mark: { ...WEIGHTS.bold, fontSize: 11 },
   tile: { width: MARKER_SIZE },
   wideTile: { width: WIDE_MARKER_WIDTH },

@@ -1,4 +1,3 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { useEffect } from 'react';
@@ -17,11 +16,13 @@ import { BareCrashNotice } from './BareCrashNotice.js';
 import { CrashBoundary } from './CrashBoundary.js';
 import { DataUnavailable } from './DataUnavailable.js';
 import { SystemBars } from './SystemBars';
+import { TextScaleProvider } from './TextScaleProvider.js';
+import { ICON_FONTS } from '../common/display/Icon.js';
 import { KeyboardProvider } from '../common/screens/keyboard';
 
 // Gives everything below it the app, the theme and the language, once data and fonts are there.
 function Providers({ app, children }) {
-  const [fontsLoaded, fontError] = useFonts({ ...FONT_FILES, ...Ionicons.font });
+  const [fontsLoaded, fontError] = useFonts({ ...FONT_FILES, ...ICON_FONTS });
   const status = useStore(app.store, (state) => state.status);
   const t = useStore(app.store, translatorOf);
   const chosenTheme = useStore(app.store, (state) => state.data.settings.theme);
@@ -45,7 +46,9 @@ function Providers({ app, children }) {
           <GestureHandlerRootView style={[styles.frame, theme.fill.page]}>
             <SafeAreaProvider initialMetrics={initialWindowMetrics}>
               <KeyboardProvider>
-                {loaded && (status === 'ready' ? children : <DataUnavailable status={status} />)}
+                <TextScaleProvider>
+                  {loaded && (status === 'ready' ? children : <DataUnavailable status={status} />)}
+                </TextScaleProvider>
               </KeyboardProvider>
             </SafeAreaProvider>
             <SystemBars chosenTheme={chosenTheme} theme={theme} />
