@@ -31,6 +31,40 @@ const JAPANESE = {
   photos: '月めくりで撮影した写真を「写真」にも保存するために使用します。',
 };
 
+// Neither library's gallery text can be translated, so it is in both languages.
+const WIDGET = { name: 'Days', description: '今日と明日の予定 / Today and the days ahead' };
+
+const IOS_WIDGET = {
+  bundleIdentifier: `${IDENTIFIER}.widget`,
+  groupIdentifier: `group.${IDENTIFIER}`,
+  widgets: [
+    {
+      ...WIDGET,
+      displayName: `${JAPANESE.name} ${ENGLISH.name}`,
+      ios: {
+        supportedFamilies: ['systemSmall', 'systemMedium', 'systemLarge'],
+        contentMarginsDisabled: true,
+      },
+    },
+  ],
+};
+
+const ANDROID_WIDGET = {
+  widgets: [
+    {
+      ...WIDGET,
+      label: '@string/app_name',
+      previewImage: './assets/widget-preview.png',
+      minWidth: '150dp',
+      minHeight: '100dp',
+      targetCellWidth: 4,
+      targetCellHeight: 2,
+      resizeMode: 'horizontal|vertical',
+      updatePeriodMillis: 30 * 60_000,
+    },
+  ],
+};
+
 export default {
   name: ENGLISH.name,
   slug: 'tsukimekuri',
@@ -68,6 +102,10 @@ export default {
   plugins: [
     // Plugins change a file in reverse order, so this one is first to have the last word.
     './plugins/withLocalReminders.cjs',
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    ['expo-widgets', IOS_WIDGET],
+    ['react-native-android-widget', ANDROID_WIDGET],
+    ['expo-navigation-bar', { enforceContrast: false }],
     ['expo-router', { sitemap: false }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: PLUM }],
     'expo-background-task',

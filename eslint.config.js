@@ -41,10 +41,13 @@ const DEVICE_LIBRARIES = [
   'expo-localization',
   'expo-media-library',
   'expo-notifications',
+  'expo-print',
   'expo-sharing',
   'expo-sqlite',
   'expo-task-manager',
+  'expo-widgets',
   'idb',
+  'react-native-android-widget',
 ];
 const DEVICE_LIBRARY = `^(${DEVICE_LIBRARIES.join('|')})\\b`;
 const ONLY_IN_DEVICE = 'Only src/device uses this library.';

@@ -15,6 +15,7 @@ const IMAGES = {
   'monochrome-icon': { drawing: 'silhouette', size: 432, share: 0.42 },
   'notification-icon': { drawing: 'silhouette', size: 96, share: 0.92 },
   badge: { drawing: 'emblem', size: 512, share: 0.7, ground: PLUM, radius: '22.5%' },
+  'widget-preview': { drawing: 'widget', size: 320, share: 1 },
   favicon: { drawing: 'emblem', size: 48, share: 0.8, ground: PLUM, radius: '22.5%' },
 };
 

@@ -1,17 +1,18 @@
 import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
-import { Fragment } from 'react';
+import { Fragment, useLayoutEffect } from 'react';
 import { AppFrame } from './components/shell/AppFrame.js';
 import './i18n/pluralRules';
 
 const routes = require.context('../app', true, /\.js$/);
 
-// Starts the app and returns its root component. `Surround` wraps the screens.
+// Returns the app's root component. `Surround` wraps the screens.
 export function createRoot(app, Surround = Fragment) {
   preventAutoHideAsync();
-  app.start();
 
   return function Root() {
+    // Only a screen starts the app. Android also runs this file to update the widget.
+    useLayoutEffect(() => void app.start(), []);
     return (
       <AppFrame app={app}>
         <Surround>

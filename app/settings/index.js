@@ -8,6 +8,7 @@ import { CalendarSection, DisplaySection } from '../../src/components/settings/D
 import { ErrorReportingRow } from '../../src/components/settings/ErrorReportingRow.js';
 import { LinkRow } from '../../src/components/common/rows/LinkRow.js';
 import { RemindersRow } from '../../src/components/settings/RemindersRow.js';
+import { WidgetRow } from '../../src/components/widget/WidgetRow.js';
 import { useT } from '../../src/hooks/useT.js';
 
 export default function SettingsRoute() {
@@ -43,6 +44,7 @@ export default function SettingsRoute() {
       <DataSection />
       <Section label={t('settings.sections.app')}>
         <RowGroup>
+          <WidgetRow />
           <ErrorReportingRow />
           <LinkRow href="/settings/about" icon="moon" title={t('about.title')} />
         </RowGroup>

@@ -9,6 +9,7 @@ import { answers, POSSIBLE_ANSWERS } from '../answers.js';
 import { loadSampleHousehold } from '../sampleHousehold.js';
 import { closePanel } from './panelState.js';
 import { PendingReminders } from './PendingReminders.js';
+import { WidgetTimeline } from './WidgetTimeline.js';
 
 const LABELS = {
   notifications: 'Notification permission',
@@ -40,6 +41,7 @@ export function DevPanel() {
           />
         </Section>
       ))}
+      {app.device.widget.homeScreen && <WidgetTimeline homeScreen={app.device.widget.homeScreen} />}
       <PendingReminders />
     </Sheet>
   );

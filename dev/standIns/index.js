@@ -3,6 +3,7 @@ import { answers } from '../answers.js';
 import { openPanel } from '../panel/panelState.js';
 import { createRecordingCameraRoll, withCameraAnswer } from './camera.js';
 import { createStandInFeed } from './holidayFeed.js';
+import { createRecordingWidget } from './recordingWidget.js';
 import { createBrowserScheduler } from './scheduler.js';
 
 const answerTo = (name) => () => answers.getState()[name];
@@ -26,6 +27,7 @@ export function withStandIns(device) {
     ...device,
     holidayFeed,
     scheduler: createBrowserScheduler(answerTo('notifications')),
+    widget: createRecordingWidget(),
     camera: withCameraAnswer(device.camera, answerTo('camera')),
     cameraRoll: createRecordingCameraRoll(answerTo('cameraRoll')),
     lifecycle: withCameraSettings(device.lifecycle),

@@ -10,11 +10,13 @@ import { createPhotoFiles } from './photoFiles';
 import { createScheduler } from './scheduler';
 import { createStorage } from './storage';
 import { system } from './system.js';
+import { createWidget } from './widget';
 
 export const createDevice = () => ({
   ...system,
   storage: createStorage(),
   scheduler: createScheduler(),
+  widget: createWidget(),
   backgroundTask: createBackgroundTask(),
   holidayFeed: createHolidayFeed(process.env.EXPO_PUBLIC_HOLIDAY_FEED_URL),
   errorReporter: createErrorReporter(process.env.EXPO_PUBLIC_SENTRY_DSN),

@@ -5,6 +5,7 @@ import { followHolidayFeed } from './holidayRefresh.js';
 import { sweepAfterStart } from './photos/strayPhotoFiles.js';
 import { followReminders, topUpReminders } from './reminderSync.js';
 import { followSurroundings, readSurroundings } from './surroundings.js';
+import { entryForNow, followWidget } from './widgetSync.js';
 
 const saveOnBackground = ({ store, device }) => device.lifecycle.onBackground(store.flush);
 
@@ -13,6 +14,7 @@ const FOLLOWERS = [
   followSurroundings,
   saveOnBackground,
   followReminders,
+  followWidget,
   followHolidayFeed,
   sweepAfterStart,
   followRestores,
@@ -42,5 +44,6 @@ export function createApp(device) {
     },
   };
   device.backgroundTask.onWake(() => topUpReminders(app));
+  device.widget?.onUpdate(() => entryForNow(app));
   return app;
 }

@@ -78,6 +78,14 @@ export function createStore(storage, surroundings, onError) {
     });
   }
 
+  // The data, read without opening the store and so without any write. Null when it is newer.
+  async function peek() {
+    if (isReady()) return data();
+    const rows = await storage.load();
+    const { format } = readHeader(rows);
+    return format > FORMAT ? null : withChanges(EMPTY_DATA, openRows(rows, format).puts);
+  }
+
   // Gives the undo, which is possible for as long as none of the records has changed again.
   function show(changes, progress) {
     const before = data();
@@ -109,6 +117,7 @@ export function createStore(storage, surroundings, onError) {
     ...state,
     data,
     open,
+    peek,
     commit,
     commitDurably,
     flush: queue.flush,

@@ -11,6 +11,7 @@ jest.mock('expo-notifications', () => ({
   getPermissionsAsync: async () => ({ granted: false, canAskAgain: true }),
   cancelAllScheduledNotificationsAsync: async () => {},
 }));
+jest.mock('expo-widgets', () => ({}));
 jest.mock('expo-sqlite', () => ({
   openDatabaseAsync: async () => ({
     execAsync: async () => {},

@@ -1,3 +1,4 @@
+import { createRecordingWidget } from '../../dev/standIns/recordingWidget.js';
 import { createFakeBackgroundTask } from './backgroundTask.js';
 import { createFakeCamera } from './camera.js';
 import { createFakeCameraRoll } from './cameraRoll.js';
@@ -21,6 +22,7 @@ export function createFakeDevice(parts) {
     openSystemSettings: () => {},
     storage: createFakeStorage(),
     scheduler: createFakeScheduler(),
+    widget: createRecordingWidget(),
     backgroundTask: createFakeBackgroundTask(),
     holidayFeed: createFakeHolidayFeed(),
     errorReporter: createFakeErrorReporter(),

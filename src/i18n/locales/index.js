@@ -42,6 +42,8 @@ import settingsEn from './en/settings.js';
 import settingsJa from './ja/settings.js';
 import todoEn from './en/todo.js';
 import todoJa from './ja/todo.js';
+import widgetEn from './en/widget.js';
+import widgetJa from './ja/widget.js';
 
 const TEXTS = {
   about: { en: aboutEn, ja: aboutJa },
@@ -66,6 +68,7 @@ const TEXTS = {
   search: { en: searchEn, ja: searchJa },
   settings: { en: settingsEn, ja: settingsJa },
   todo: { en: todoEn, ja: todoJa },
+  widget: { en: widgetEn, ja: widgetJa },
 };
 
 export const textsIn = (language) =>

@@ -67,7 +67,9 @@ test('iOS explains the camera and photos in both languages, and asks for nothing
 });
 
 test('iOS has no push entitlement, and may top up reminders in the background', () => {
-  expect(ios.entitlements).toEqual({});
+  expect(ios.entitlements).toEqual({
+    'com.apple.security.application-groups': ['group.jp.tsukimekuri.calendar'],
+  });
   expect(ios.infoPlist.UIBackgroundModes).toEqual(['fetch', 'processing']);
 });
 

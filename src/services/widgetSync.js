@@ -1,0 +1,54 @@
+import { shallow } from 'zustand/vanilla/shallow';
+import { openTheApp, timelineSources, widgetTimeline } from '../calendar/widgetTimeline.js';
+import { translatorOf } from './settings.js';
+import { readSurroundings } from './surroundings.js';
+
+// Lets a tap be drawn first, and a burst of edits end.
+const SETTLE_MS = 1000;
+
+const timelineOf = (state) => widgetTimeline(state.data, state.today, translatorOf(state));
+
+const sourcesOf = (state) => [
+  ...timelineSources(state.data),
+  state.today,
+  state.utcOffset,
+  translatorOf(state),
+];
+
+// Keeps the widget's timeline equal to the agenda. A browser has no widget.
+export function followWidget({ store, device: { widget, lifecycle }, report }) {
+  if (!widget) return () => {};
+  let shownSources = null;
+  let timer = null;
+
+  function showIfStale() {
+    clearTimeout(timer);
+    timer = null;
+    const sources = sourcesOf(store.getState());
+    if (shallow(sources, shownSources)) return;
+    shownSources = sources;
+    widget.show(timelineOf(store.getState())).catch((error) => {
+      shownSources = null;
+      report(error);
+    });
+  }
+
+  function showSoon() {
+    timer ??= setTimeout(showIfStale, SETTLE_MS);
+  }
+
+  // The home screen comes into view before any timer would fire.
+  const stops = [store.subscribe(showSoon), lifecycle.onBackground(showIfStale)];
+  showSoon();
+  return () => {
+    clearTimeout(timer);
+    stops.forEach((stop) => stop());
+  };
+}
+
+// For an update that the system asks for, often with no screen. It starts and writes nothing.
+export async function entryForNow({ store, device, report }) {
+  const data = await store.peek().catch(report);
+  const state = { ...readSurroundings(device), data: data ?? store.data() };
+  return data ? timelineOf(state)[0] : openTheApp(state.today, translatorOf(state));
+}
