@@ -61,7 +61,7 @@ function Header({ month, onChange }) {
   );
 }
 
-function Day({ day, isChosen, single, onPress }) {
+function Day({ day, isChosen, single, disabled, onPress }) {
   const t = useT();
   const theme = useTheme();
   const isToday = day.date === useToday();
@@ -71,6 +71,7 @@ function Day({ day, isChosen, single, onPress }) {
       role={single ? 'radio' : 'checkbox'}
       aria-checked={isChosen}
       aria-label={formatDate(day.date, 'longFull', t)}
+      disabled={disabled}
       onPress={() => onPress(day.date)}
       style={[styles.column, styles.day]}
     >
@@ -94,7 +95,7 @@ function Day({ day, isChosen, single, onPress }) {
 }
 
 // A small month for tapping dates. It opens at `around`, fills those `chosen` and rings today.
-export function MiniCalendar({ around, chosen, onPress, single }) {
+export function MiniCalendar({ around, min, chosen, onPress, single }) {
   const t = useT();
   const data = useCalendarData();
   const weekdays = weekdaysFrom(useSetting('weekStart'));
@@ -139,6 +140,7 @@ export function MiniCalendar({ around, chosen, onPress, single }) {
             day={day}
             isChosen={chosen.includes(day.date)}
             single={single}
+            disabled={day.date < min}
             onPress={onPress}
           />
         ))}

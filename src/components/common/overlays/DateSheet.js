@@ -9,8 +9,8 @@ import { MiniCalendar } from '../controls/MiniCalendar.js';
 import { MonthSheet } from './MonthSheet.js';
 import { Sheet } from './Sheet.js';
 
-// One tap picks a day. Without a `value`, it opens at `suggested` or today.
-export function DateSheet({ title, value, suggested, onPick, onClear, onClose, parts }) {
+// One tap picks a day, from `min` on. Without a `value`, it opens at `suggested` or today.
+export function DateSheet({ title, value, suggested, min, onPick, onClear, onClose, parts }) {
   const t = useT();
   const today = useToday();
   if (parts) return <MonthSheet {...{ title, value, onPick, onClose, parts }} />;
@@ -28,7 +28,13 @@ export function DateSheet({ title, value, suggested, onPick, onClear, onClose, p
   return (
     <Sheet title={title} onClose={onClose}>
       <View style={styles.calendar}>
-        <MiniCalendar single around={value ?? suggested ?? today} chosen={[value]} onPress={pick} />
+        <MiniCalendar
+          single
+          around={value ?? suggested ?? today}
+          min={min}
+          chosen={[value]}
+          onPress={pick}
+        />
       </View>
       <View style={styles.shortcuts}>
         {[today, addDays(today, 1)].filter(isDate).map((date) => (
@@ -36,6 +42,7 @@ export function DateSheet({ title, value, suggested, onPick, onClear, onClose, p
             key={date}
             variant="outline"
             label={relativeDay(date, today, t)}
+            disabled={date < min}
             onPress={() => pick(date)}
             style={styles.shortcut}
           />

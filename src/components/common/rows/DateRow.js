@@ -4,7 +4,7 @@ import { DateSheet } from '../overlays/DateSheet.js';
 import { SheetRow } from './SheetRow.js';
 
 // An `optional` date can be cleared to null. Without a value, the calendar opens at `suggested`.
-export function DateRow({ title, value, onChange, optional, suggested, ...props }) {
+export function DateRow({ title, value, onChange, optional, suggested, min, ...props }) {
   const t = useT();
   return (
     <SheetRow
@@ -15,6 +15,7 @@ export function DateRow({ title, value, onChange, optional, suggested, ...props 
           title={title}
           value={value}
           suggested={suggested}
+          min={min}
           onPick={onChange}
           onClear={optional && value ? () => onChange(null) : undefined}
           onClose={close}
