@@ -73,9 +73,8 @@ export const COLOURS = {
 const TINT_SHARE = 0.12;
 
 // Mixed into the card's colour and opaque, so text on it has the same contrast anywhere.
-export function tintOf(colour, card) {
+export function tintOf(colour, card, share = TINT_SHARE) {
   const channel = (hex, at) => parseInt(hex.slice(at, at + 2), 16);
-  const mixed = (at) =>
-    Math.round(TINT_SHARE * channel(colour, at) + (1 - TINT_SHARE) * channel(card, at));
+  const mixed = (at) => Math.round(share * channel(colour, at) + (1 - share) * channel(card, at));
   return `#${[1, 3, 5].map((at) => mixed(at).toString(16).padStart(2, '0')).join('')}`;
 }

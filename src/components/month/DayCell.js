@@ -1,59 +1,79 @@
-import { memo } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { memo, useMemo } from 'react';
 import { WEEKS_SHOWN } from '../../calendar/monthGrid.js';
 import { useTheme } from '../../hooks/useTheme.js';
 import { range } from '../../utils/collections.js';
-import { CellFace } from './CellFace.js';
-import { CELL_PADDING } from './cellLayout.js';
-import { sameCellProps } from './sameCellProps.js';
-
-export const DayCell = memo(function DayCell({ ref, place, cell, size, selected, onPress }) {
-  const theme = useTheme();
-  return (
-    <Pressable
-      ref={ref}
-      testID={onPress && `day-${cell.date}`}
-      role="button"
-      aria-label={onPress && cell.label}
-      aria-pressed={selected}
-      accessibilityState={{ selected }}
-      tabIndex={selected ? 0 : -1}
-      onPress={() => onPress?.(cell.date, selected)}
-      style={({ pressed }) => [
-        styles.cell,
-        places[place],
-        theme.edge.line,
-        pressed && theme.tint.accent,
-      ]}
-    >
-      <CellFace cell={cell} size={size} />
-      {selected && <View style={[styles.ring, theme.edge.accent]} />}
-    </Pressable>
-  );
-}, sameCellProps);
+import { isSame } from '../../utils/merging.js';
+import { glyphOf } from '../common/display/Icon.js';
+import { CellButton, CellRing, CellSign, CellText } from './cellElements';
+import { GRID_LINE } from './layout/metrics.js';
+import { pieceStyle } from './pieceStyle.js';
 
 const share = (count, whole) => `${(100 * count) / whole}%`;
 
 // Each cell has a fixed place, so laying one out never involves the others.
-const places = StyleSheet.create({
-  ...range(0, 7 * WEEKS_SHOWN - 1).map((place) => ({
-    left: share(place % 7, 7),
-    top: share(Math.floor(place / 7), WEEKS_SHOWN),
-  })),
-});
+const PLACES = range(0, 7 * WEEKS_SHOWN - 1).map((place) => ({
+  left: share(place % 7, 7),
+  top: share(Math.floor(place / 7), WEEKS_SHOWN),
+  width: share(1, 7),
+  height: share(1, WEEKS_SHOWN),
+  borderTopWidth: GRID_LINE,
+  borderRightWidth: place % 7 < 6 ? GRID_LINE : 0,
+}));
 
-const styles = StyleSheet.create({
-  cell: {
-    position: 'absolute',
-    width: share(1, 7),
-    height: share(1, WEEKS_SHOWN),
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignContent: 'flex-start',
-    alignItems: 'flex-start',
-    justifyContent: 'center',
-    paddingTop: CELL_PADDING,
-    borderTopWidth: 1,
-  },
-  ring: { position: 'absolute', inset: 0, top: -1, borderWidth: 1.5, borderRadius: 9 },
-});
+function contentOf({ icon, mark, words, size, signSpacing = 0 }) {
+  if (!icon && !(mark && words)) return words ?? mark;
+  const { fontFamily, character } = icon ? glyphOf(icon) : { character: mark };
+  const letterSpacing = signSpacing * size;
+  return (
+    <>
+      <CellSign
+        style={icon ? { letterSpacing, fontFamily, fontWeight: 'normal' } : { letterSpacing }}
+      >
+        {character}
+      </CellSign>
+      {icon ? words : ` ${words}`}
+    </>
+  );
+}
+
+const drawPieces = (pieces, theme) =>
+  pieces.map((piece, index) => (
+    <CellText
+      key={index}
+      lines={piece.lines}
+      isBand={piece.isBand}
+      style={pieceStyle(piece, theme)}
+    >
+      {contentOf(piece)}
+    </CellText>
+  ));
+
+const isSameCell = (a, b) => a === b || (a.label === b.label && isSame(a, b));
+
+// Any change of data works all cells out anew, but only those that came out different redraw.
+const hasSameProps = (a, b) =>
+  Object.keys(b).every((name) => (name === 'cell' ? isSameCell : Object.is)(a[name], b[name]));
+
+// A cell of a month that is not on show has no `onPress`, and no name to be found by.
+export const DayCell = memo(function DayCell({ ref, place, cell, selected, onPress }) {
+  const theme = useTheme();
+  const { date, label, tint, layer, pieces } = cell;
+  const face = useMemo(() => drawPieces(pieces, theme), [pieces, theme]);
+  const style = useMemo(
+    () => ({ ...PLACES[place], zIndex: layer, backgroundColor: theme.washes[tint] }),
+    [place, layer, theme, tint],
+  );
+  return (
+    <CellButton
+      ref={ref}
+      testID={onPress && `day-${date}`}
+      label={onPress && label}
+      selected={selected}
+      onPress={() => onPress?.(date, selected)}
+      style={style}
+    >
+      {face}
+      {selected && <CellRing />}
+    </CellButton>
+  );
+}, hasSameProps);

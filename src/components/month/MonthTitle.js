@@ -1,40 +1,82 @@
 import { memo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { eraYear } from '../../calendar/almanac/era.js';
+import { useSetting } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
 import { formatDate } from '../../i18n/formatDate.js';
-import { TARGET } from '../../theme/tokens.js';
+import { GAP, TARGET } from '../../theme/tokens.js';
 import { firstOfMonth, monthOf } from '../../utils/dates.js';
-import { AppText } from '../common/display/AppText.js';
-import { DateSheet } from '../common/overlays/DateSheet.js';
 import { Touchable } from '../common/controls/Touchable.js';
+import { AppText } from '../common/display/AppText.js';
+import { MonthSheet } from '../common/overlays/MonthSheet.js';
+import { textEms } from './layout/textWidth.js';
 
-// What "September 2027" needs beside the four buttons.
-const FULL_NAME_FROM_WIDTH = 375;
+const USUAL_CONTROLS_WIDTH = 220;
+const NAME_SIZE = { most: 28, least: 20 };
+const YEAR_SHARE = 0.56;
+
+// The month's name as large as its room allows, and its short name where that would be too small.
+function fitName(month, year, room, t) {
+  const [full, short] = ['month', 'monthShort'].map((style) => {
+    const name = formatDate(month, style, t);
+    const ems = textEms(name) + textEms(`${year} `) * YEAR_SHARE;
+    return { name, size: Math.min(NAME_SIZE.most, Math.floor((room - GAP.hair) / ems)) };
+  });
+  return full.size >= NAME_SIZE.least ? full : short;
+}
+
+const sized = (fontSize) => ({ fontSize, lineHeight: Math.round(1.2 * fontSize) });
 
 export const MonthTitle = memo(function MonthTitle({ month, onJump }) {
   const t = useT();
-  const { width, fontScale } = useWindowDimensions();
+  const showsEra = useSetting('showsEra');
+  const [room, setRoom] = useState(useWindowDimensions().width - USUAL_CONTROLS_WIDTH);
   const [jumping, setJumping] = useState(false);
-  const style = width / fontScale >= FULL_NAME_FROM_WIDTH ? 'month' : 'monthShort';
+  const title = formatDate(month, 'monthWithYear', t);
+  const year = formatDate(month, 'year', t);
+  const { name, size } = fitName(month, year, room, t);
+  const isYearFirst = title.startsWith(year);
+  const isEraUnderYear = showsEra && isYearFirst;
+
+  const yearText = (
+    <AppText weight="semibold" colour="accent" style={sized(Math.round(size * YEAR_SHARE))}>
+      {isYearFirst ? year : ` ${year}`}
+    </AppText>
+  );
 
   return (
-    <View role="heading" aria-live="polite" style={styles.heading}>
-      <Touchable
-        accessibilityHint={t('month.jump')}
-        onPress={() => setJumping(true)}
-        style={styles.button}
-      >
-        <AppText size="title" weight="bold" maxFontSizeMultiplier={1.2}>
-          {formatDate(month, style, t)}{' '}
-          <AppText colour="secondary" maxFontSizeMultiplier={1.2}>
-            {formatDate(month, 'year', t)}
+    <View
+      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setRoom(layout.width)}
+      style={styles.title}
+    >
+      <View role="heading" aria-live="polite">
+        <Touchable
+          aria-label={title}
+          accessibilityHint={t('month.jump')}
+          onPress={() => setJumping(true)}
+          style={[styles.button, showsEra && !isYearFirst && styles.aboveEra]}
+        >
+          <View
+            style={[styles.words, isYearFirst && styles.apart, isEraUnderYear && styles.raised]}
+          >
+            {isYearFirst && yearText}
+            <AppText weight="bold" style={sized(size)}>
+              {name}
+            </AppText>
+            {!isYearFirst && yearText}
+          </View>
+        </Touchable>
+      </View>
+      {showsEra && (
+        <View style={[styles.era, isEraUnderYear && styles.eraUnderYear]}>
+          <AppText size="caption" colour="secondary" allowFontScaling={false}>
+            {eraYear(month, t)}
           </AppText>
-        </AppText>
-      </Touchable>
+        </View>
+      )}
       {jumping && (
-        <DateSheet
+        <MonthSheet
           title={t('month.jump')}
-          parts={['year', 'month']}
           value={firstOfMonth(month)}
           onPick={(date) => onJump(monthOf(date))}
           onClose={() => setJumping(false)}
@@ -45,6 +87,12 @@ export const MonthTitle = memo(function MonthTitle({ month, onJump }) {
 });
 
 const styles = StyleSheet.create({
-  heading: { flex: 1, alignItems: 'flex-start' },
-  button: { maxWidth: '100%', minHeight: TARGET, justifyContent: 'center' },
+  title: { flex: 1, alignItems: 'flex-start' },
+  button: { minHeight: TARGET, justifyContent: 'center' },
+  aboveEra: { paddingBottom: 10 },
+  words: { flexDirection: 'row', alignItems: 'baseline' },
+  apart: { gap: GAP.hair },
+  raised: { alignItems: 'flex-start' },
+  era: { position: 'absolute', bottom: -2, pointerEvents: 'none' },
+  eraUnderYear: { bottom: 3 },
 });

@@ -7,7 +7,7 @@ import { weekdayName } from '../../i18n/formatDate.js';
 import { weekdaysFrom } from '../../utils/dates.js';
 import { AppText } from '../common/display/AppText.js';
 
-export const WEEKDAY_HEADER_HEIGHT = 28;
+export const WEEKDAY_HEADER_HEIGHT = 26;
 
 // Hidden from screen readers, because every cell says its weekday.
 export const WeekdayHeader = memo(function WeekdayHeader() {

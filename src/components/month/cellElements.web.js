@@ -1,0 +1,56 @@
+import { useTheme } from '../../hooks/useTheme.js';
+
+// Three months have some 400 of these. Plain elements need no hooks, listeners or class lookups,
+// and the browser itself gives a button its keys, focus ring and pressed state.
+
+const rulesFor = ({ colours, tints }) => `
+  .day {
+    position: absolute; box-sizing: border-box; margin: 0; padding: 0;
+    border: 0 solid ${colours.line}; background: none; text-align: left; outline-offset: -3px;
+    cursor: pointer; user-select: none; -webkit-user-select: none;
+  }
+  .day:active { background-color: ${tints.accent} !important; }
+  .day > * {
+    position: absolute; box-sizing: border-box; border: 0 solid;
+    white-space: pre; overflow: clip; pointer-events: none;
+  }
+  .day > .name-1 { text-overflow: ellipsis; }
+  .day > .name-2 {
+    white-space: normal; display: -webkit-box; -webkit-box-orient: vertical; -webkit-line-clamp: 2;
+  }
+  .day > .ring { inset: -1px -1px 0 0; border: 1.5px solid ${colours.accent}; border-radius: 8px; }
+`;
+
+export const CellRules = () => <style>{rulesFor(useTheme())}</style>;
+
+export function CellButton({ testID, label, selected, onPress, ...props }) {
+  return (
+    <button
+      type="button"
+      role="button"
+      className="day"
+      data-testid={testID}
+      aria-label={label}
+      aria-pressed={selected}
+      tabIndex={selected ? 0 : -1}
+      onClick={onPress}
+      {...props}
+    />
+  );
+}
+
+export function CellText({ lines, isBand, style, children }) {
+  return (
+    <span
+      className={lines && `name-${lines}`}
+      data-testid={isBand && 'band'}
+      style={{ ...style, lineHeight: `${style.lineHeight}px` }}
+    >
+      {children}
+    </span>
+  );
+}
+
+export const CellSign = 'span';
+
+export const CellRing = () => <span className="ring" />;

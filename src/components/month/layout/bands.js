@@ -1,0 +1,68 @@
+import { sortedBy } from '../../../utils/collections.js';
+import { dateLineHeight } from './cellPieces.js';
+import { signEms } from './fitMarker.js';
+import { linePiece, rowHeight } from './markerPieces.js';
+import { GRID_LINE } from './metrics.js';
+import { textEms } from './textWidth.js';
+
+const RULE_GAP = 5;
+
+// Each stretch of neighbouring cells that show the same thing, as `{ marker, from, to }`.
+function stretchesIn(week) {
+  const stretches = [];
+  week.forEach(({ markers }, column) => {
+    for (const marker of markers.filter(({ band }) => band)) {
+      const begun = stretches.find(
+        (each) => each.to === column - 1 && each.marker.band.key === marker.band.key,
+      );
+      if (begun) begun.to = column;
+      else stretches.push({ marker, from: column, to: column });
+    }
+  });
+  return stretches;
+}
+
+// Gives each band of a week its `lane`, which is a row below the dates, the longest first. One
+// that would crowd out a cell's names or other markers gets none, and shows day by day instead.
+export function bandsIn(week, metrics) {
+  const room = metrics.height - dateLineHeight(metrics);
+  const bands = [];
+  for (const stretch of sortedBy(stretchesIn(week), ({ from, to }) => from - to)) {
+    const crossed = bands.filter(({ from, to }) => from <= stretch.to && to >= stretch.from);
+    let lane = 0;
+    while (crossed.some((band) => band.lane === lane)) lane += 1;
+    const hasRoom = ({ markers, names }) => {
+      const rows = lane + (markers.length > lane + 1 ? 2 : 1);
+      return rows * rowHeight(metrics) + names.length * metrics.small.line <= room;
+    };
+    if (week.slice(stretch.from, stretch.to + 1).every(hasRoom)) bands.push({ ...stretch, lane });
+  }
+  return bands;
+}
+
+// A quiet band has no fill, so a line runs on from its words, as a pen would draw it.
+function ruleAfter(piece) {
+  const { x, y, width, height, size, padding, colour, words = '' } = piece;
+  const used = padding + (signEms(piece) + textEms(words)) * size + RULE_GAP;
+  if (used + RULE_GAP > width) return [];
+  const box = { x: x + used, y: y + Math.floor(height / 2), width: width - used, height: 1 };
+  return [{ ...box, size, weight: 'regular', colour, style: 'solid', isBand: true }];
+}
+
+// Placed from its first cell. An end is square where the thing goes on.
+export function bandPieces({ marker, from, to, lane }, week, metrics) {
+  const isOpenBefore = marker.band.first < week[from].date;
+  const isOpenAfter = marker.band.last > week[to].date;
+  const x = isOpenBefore ? 0 : metrics.margin;
+  const end =
+    (to - from) * (metrics.width + GRID_LINE) + metrics.width - (isOpenAfter ? 0 : metrics.margin);
+  const y = dateLineHeight(metrics) + lane * rowHeight(metrics);
+  const inMonth = week[from].inMonth || week[to].inMonth;
+  const piece = {
+    ...linePiece(marker, { x, y, width: end - x, inMonth }, metrics),
+    isBand: true,
+    isOpenBefore,
+    isOpenAfter,
+  };
+  return marker.style === 'quiet' ? [piece, ...ruleAfter(piece)] : [piece];
+}

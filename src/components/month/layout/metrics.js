@@ -1,0 +1,47 @@
+import { TEXT_SCALES } from '../../../theme/tokens.js';
+
+export const GRID_LINE = 1;
+export const MIN_CELL_HEIGHT = 58;
+
+const FONT_SIZES = {
+  date: { usual: 14, largest: 22 },
+  marker: { usual: 11, largest: 14 },
+  small: { usual: 10, largest: 12 },
+};
+const SMALLEST_WANTED = 10;
+// A cell of a phone 390 wide, which just holds the largest sizes.
+const PHONE_CELL_WIDTH = 52;
+const NARROW_BELOW = 46;
+const ROOMY_FROM = 72;
+const SIGNS_ALONE_GROW_BY = 1.2;
+
+function roominessOf(width) {
+  if (width >= ROOMY_FROM) return 1.2;
+  return width < NARROW_BELOW ? 0.93 : 1;
+}
+
+// The sizes that all cells share. Text grows with `textScale` as far as a cell can hold it.
+//
+//   width, height        Of a cell's inside
+//   margin, padding      The space on either side of a marker, and inside it
+//   date, marker, small  Each a font `size` and the height of its `line`
+export function cellMetrics({ width, height, textScale, signsOnly }) {
+  const growth = Math.max(0, textScale - 1) / (TEXT_SCALES.largest - 1);
+  const capacity = Math.min(width / PHONE_CELL_WIDTH, height / MIN_CELL_HEIGHT);
+  function typeOf({ usual, largest }, leading, boost = 1) {
+    const wanted = (usual + growth * (largest - usual)) * roominessOf(width) * boost;
+    const held = Math.min(Math.max(wanted, SMALLEST_WANTED), largest * capacity);
+    const size = Math.floor(2 * held) / 2;
+    return { size, line: Math.ceil(size) + leading };
+  }
+  const markerLeading = Math.min(7, Math.max(3, Math.floor(height / 18)));
+  return {
+    width: width - GRID_LINE,
+    height: height - GRID_LINE,
+    signsOnly,
+    ...(width >= ROOMY_FROM ? { margin: 3, padding: 4 } : { margin: 0.5, padding: 2 }),
+    date: typeOf(FONT_SIZES.date, 5),
+    marker: typeOf(FONT_SIZES.marker, markerLeading, signsOnly ? SIGNS_ALONE_GROW_BY : 1),
+    small: typeOf(FONT_SIZES.small, 1),
+  };
+}
