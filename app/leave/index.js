@@ -1,12 +1,12 @@
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
-import { Row } from '../../src/components/common/rows/Row.js';
-import { RowGroup } from '../../src/components/common/rows/RowGroup.js';
-import { Screen } from '../../src/components/common/screens/Screen.js';
+import { trackingIn } from '../../src/calendar/leave/leave.js';
+import { hasAnsweredSetUp } from '../../src/calendar/leave/leaveLeft.js';
 import { Segmented } from '../../src/components/common/controls/Segmented.js';
+import { Screen } from '../../src/components/common/screens/Screen.js';
 import { BalanceView } from '../../src/components/leave/BalanceView.js';
 import { FiscalYearView } from '../../src/components/leave/FiscalYearView.js';
-import { useSetting } from '../../src/hooks/useApp.js';
+import { useLeaveData } from '../../src/components/leave/useLeaveData.js';
 import { useT } from '../../src/hooks/useT.js';
 
 const VIEWS = ['balance', 'year'];
@@ -14,13 +14,23 @@ const VIEWS = ['balance', 'year'];
 export default function LeaveSummaryRoute() {
   const t = useT();
   const router = useRouter();
-  const tracking = useSetting('leaveTracking');
+  const data = useLeaveData();
+  const isTracked = trackingIn(data.settings) !== null;
   const [view, setView] = useState('balance');
+  const setUp = {
+    icon: 'options-outline',
+    label: t('leave.setUp.title'),
+    onPress: () => router.navigate('/leave/tracking'),
+  };
 
   // The key returns the screen to its top when tracking starts or stops.
   return (
-    <Screen key={Boolean(tracking)} title={t('leave.title')}>
-      {tracking && (
+    <Screen
+      key={isTracked}
+      title={t('leave.title')}
+      headerAction={hasAnsweredSetUp(data.settings) && setUp}
+    >
+      {isTracked && (
         <Segmented
           tabs
           label={t('leave.title')}
@@ -29,16 +39,10 @@ export default function LeaveSummaryRoute() {
           onChange={setView}
         />
       )}
-      {tracking && view === 'balance' ? <BalanceView tracking={tracking} /> : <FiscalYearView />}
-      {!tracking && (
-        <RowGroup>
-          <Row
-            look={{ icon: 'hourglass-outline' }}
-            title={t('leave.tracking.title')}
-            detail={t('leave.tracking.invitation')}
-            onPress={() => router.navigate('/leave/tracking')}
-          />
-        </RowGroup>
+      {isTracked && view === 'balance' ? (
+        <BalanceView data={data} />
+      ) : (
+        <FiscalYearView data={data} />
       )}
     </Screen>
   );

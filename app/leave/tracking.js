@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
-import { TrackingForm } from '../../src/components/leave/TrackingForm.js';
+import { SetUpForm } from '../../src/components/leave/SetUpForm.js';
 
-export default function TrackingRoute() {
+export default function LeaveSetUpRoute() {
   const { start } = useLocalSearchParams();
-  return <TrackingForm fromPayslip={start === 'payslip'} />;
+  return <SetUpForm fromPayslip={start === 'payslip'} />;
 }

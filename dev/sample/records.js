@@ -150,12 +150,15 @@ export function sampleRecords(today, say) {
       date: addDays(monday, days),
       amount: days === -73 ? 0.5 : 1,
       half: days === -73 ? 'afternoon' : null,
+      hours: 0,
+      other: null,
       note: days === -154 ? say('Trip home', '帰省') : '',
     })),
     companyHolidays: [year - 1, year]
       .flatMap((each) => [`${each}-12-30`, `${each}-12-31`, `${each + 1}-01-04`])
       .map((date) => ({ date, name: say('New Year break', '年末年始休暇') }))
-      .concat({ date: crowdedDate, name: say('Founding day', '創立記念日') }),
+      .concat({ date: crowdedDate, name: say('Founding day', '創立記念日') })
+      .map((day, index) => ({ id: `sample-holiday-${index}`, ...day, yearly: null })),
     memos: [
       {
         title: say('Shopping', '買い物'),

@@ -1,10 +1,10 @@
 import { groupInto, sortedBy } from '../utils/collections.js';
 import { datesBetween, monthOf } from '../utils/dates.js';
-import { nationalHolidayOn } from './holidays/holidays.js';
+import { companyOn, isWorkingDay, nationalHolidayOn } from './holidays/holidays.js';
 import { KINDS, kindsWith } from './kinds/index.js';
 
 const ON_CALENDAR = kindsWith('itemsIn');
-const HOLIDAY_TABLES = ['companyHolidays', 'holidayYears'];
+const HOLIDAY_TABLES = ['companyHolidays', 'workingDays', 'holidayYears'];
 
 const inDisplayOrder = (items) =>
   sortedBy(
@@ -14,7 +14,8 @@ const inDisplayOrder = (items) =>
     ({ record }) => record.id,
   );
 
-// The one answer to "what is on this day": `{ date, national, company, items }` for each date.
+// The one answer to "what is on this day": `{ date, national, company, isWorking, items }` for
+// each date.
 export function agenda(data, from, to, kinds = ON_CALENDAR) {
   const dates = datesBetween(from, to);
   const range = { from, to, months: [...new Set(dates.map(monthOf))] };
@@ -24,7 +25,8 @@ export function agenda(data, from, to, kinds = ON_CALENDAR) {
   return dates.map((date) => ({
     date,
     national: nationalHolidayOn(data, date),
-    company: data.companyHolidays.get(date) ?? null,
+    company: companyOn(data, date),
+    isWorking: isWorkingDay(data, date),
     items: inDisplayOrder(itemsByDate.get(date) ?? []),
   }));
 }

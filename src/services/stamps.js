@@ -1,21 +1,15 @@
 import { agenda } from '../calendar/agenda.js';
 import { eventTypeLook } from '../calendar/events.js';
-import { itemDetail } from '../calendar/items.js';
 import { KINDS } from '../calendar/kinds/index.js';
 import { dayOffKind } from '../calendar/leave/leave.js';
+import { leaveBeyondStamp } from '../calendar/leave/leaveText.js';
 import { ruleLabel, ruleLook } from '../calendar/rules.js';
 import { sortedBy } from '../utils/collections.js';
-import { toggleCompanyHoliday } from './companyHolidays.js';
+import { toggleCompanyHoliday, toggleWorkingDay } from './companyHolidays.js';
 import { toggleEventOn } from './events.js';
 import { eventTypesInOrder } from './eventTypes.js';
 import { toggleLeave } from './leave/leave.js';
 import { toggleRuleDate } from './rules.js';
-
-// The stamp is a full day, so a half day is more than it can put back.
-function wordsOfLeave(items, t) {
-  const leave = items.find(({ kind }) => kind === 'leave');
-  return leave?.record.amount === 0.5 ? itemDetail(leave, t) : leave?.record.note;
-}
 
 // What can be put on a day, or taken off, with one tap. `wordsOn(day)` is the user's own text
 // that would go with it.
@@ -42,7 +36,8 @@ export function stampsOf({ rules, eventTypes }, t) {
       label: t('items.leave'),
       look: KINDS.leave.look,
       toggle: toggleLeave,
-      wordsOn: ({ items }) => wordsOfLeave(items, t),
+      wordsOn: ({ items }) =>
+        leaveBeyondStamp(items.find(({ kind }) => kind === 'leave')?.record, t),
       dayOffOn: (data, date) => data.leave.get(date) && dayOffKind(data, date),
     },
     {
@@ -50,7 +45,13 @@ export function stampsOf({ rules, eventTypes }, t) {
       label: t('month.stamp.companyHoliday'),
       look: KINDS.companyHoliday.look,
       toggle: toggleCompanyHoliday,
-      wordsOn: ({ company }) => company?.name,
+      wordsOn: ({ company }) => company?.names.join(t('common.comma')),
+    },
+    {
+      id: 'workingDay',
+      label: t('holidays.working.name'),
+      look: KINDS.workingDay.look,
+      toggle: toggleWorkingDay,
     },
   ];
 }

@@ -1,4 +1,4 @@
-import { aBirthday, anEventType, aRule, aTodo } from '../support/records.js';
+import { aBirthday, aCompanyHoliday, anEventType, aRule, aTodo } from '../support/records.js';
 import { expect, test } from './support/fixtures.js';
 import { pendingReminders } from './support/reminders.js';
 
@@ -126,7 +126,7 @@ test('Day names its holidays and plans, and each plan opens where it is edited',
   const date = '2028-01-10';
   const [rule, todo] = [aRule(), aTodo({ due: date })];
   const birthday = aBirthday({ day: 10, year: 1994, relation: 'friend' });
-  const companyHolidays = [{ date, name: 'Founding day' }];
+  const companyHolidays = [aCompanyHoliday({ date, name: 'Founding day' })];
   await user.openWith(
     { rules: [rule], todos: [todo], birthdays: [birthday], companyHolidays },
     `/day/${date}`,

@@ -5,6 +5,7 @@ import { range } from '../../src/utils/collections.js';
 import { toDate } from '../../src/utils/dates.js';
 import {
   aBirthday,
+  aCompanyHoliday,
   aDuty,
   aLeaveDay,
   anEvent,
@@ -47,7 +48,9 @@ const CROWDED = {
   birthdays: [aBirthday({ name: 'Émilie-Anaïs', day: 6 })],
   todos: [3, 6, ...range(1, 120).fill(14)].map((day) => aTodo({ due: january(day) })),
   photos: [2, 11, 14].map((day) => aPhoto({ date: january(day) })),
-  companyHolidays: [4, 11, 22].map((day) => ({ date: january(day), name: '創立記念日の振替休日' })),
+  companyHolidays: [4, 11, 22].map((day) =>
+    aCompanyHoliday({ date: january(day), name: '創立記念日の振替休日' }),
+  ),
 };
 
 // Runs in the page. A holiday's name may end in an ellipsis, but no other text may be cut.

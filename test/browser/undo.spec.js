@@ -1,10 +1,12 @@
-import { anEvent, anEventType, aRule } from '../support/records.js';
+import { aCompanyHoliday, anEvent, anEventType, aRule } from '../support/records.js';
 import { expect, test } from './support/fixtures.js';
 
-const companyHolidays = ['Spring', 'Summer', 'Autumn'].map((name, at) => ({
-  date: `2027-0${3 * at + 3}-02`,
-  name,
-}));
+const companyHolidays = ['Spring', 'Summer', 'Autumn'].map((name, at) =>
+  aCompanyHoliday({
+    date: `2027-0${3 * at + 3}-02`,
+    name,
+  }),
+);
 
 test.describe('on a touch screen', () => {
   test.use({ hasTouch: true });

@@ -1,13 +1,10 @@
 import { agenda } from '../../src/calendar/agenda.js';
-import { saveCompanyHolidays, toggleCompanyHoliday } from '../../src/services/companyHolidays.js';
 import * as events from '../../src/services/events.js';
 import { deleteEventType, saveEventType } from '../../src/services/eventTypes.js';
-import { setLeave, setLeaveNote } from '../../src/services/leave/leave.js';
-import { setAllowance } from '../../src/services/leave/leaveAllowance.js';
 import { moveOccurrence, skipOccurrence } from '../../src/services/occurrences.js';
 import * as rules from '../../src/services/rules.js';
 import { changeSetting } from '../../src/services/settings.js';
-import { addDays, yearOf } from '../../src/utils/dates.js';
+import { addDays } from '../../src/utils/dates.js';
 import {
   onOneOf,
   someDate,
@@ -17,6 +14,7 @@ import {
   someSetting,
   someText,
 } from './inputs.js';
+import { LEAVE_ACTIONS } from './leaveActions.js';
 import { PERSONAL_ACTIONS } from './personalActions.js';
 
 const onOccurrence = (action) => (world) => {
@@ -52,12 +50,6 @@ function saveEvent({ app, dice, data }, event) {
   return events.saveEvent(app, { ...draft, ...edits }, someScope(dice));
 }
 
-function addCompanyHolidays({ app, dice }) {
-  const from = someDate(dice);
-  const to = addDays(from, dice.between(0, 4));
-  return saveCompanyHolidays(app, { from, to, name: someText(dice) });
-}
-
 // Only the latest toast offers Undo.
 function undo(world) {
   world.undo?.();
@@ -87,27 +79,10 @@ export const USER_ACTIONS = {
   ],
   deleteEvent: [2, onOneOf('events', ({ app }, { id }) => events.deleteEvent(app, id))],
 
-  setLeave: [1, ({ app, dice }) => setLeave(app, someDate(dice), dice.pick([1, 0.5]))],
-  noteLeave: [
-    1,
-    onOneOf('leave', ({ app, dice }, { date }) => setLeaveNote(app, date, someText(dice))),
-  ],
-  changeLeave: [
-    1,
-    onOneOf('leave', ({ app, dice }, { date }) => setLeave(app, date, dice.pick([0, 0.5, 1]))),
-  ],
-  setAllowance: [
-    1,
-    ({ app, dice }) => setAllowance(app, yearOf(someDate(dice)), `${dice.between(5, 40)}`),
-  ],
+  ...LEAVE_ACTIONS,
 
   ...PERSONAL_ACTIONS,
 
-  addCompanyHolidays: [2, addCompanyHolidays],
-  deleteCompanyHoliday: [
-    2,
-    onOneOf('companyHolidays', ({ app }, { date }) => toggleCompanyHoliday(app, date)),
-  ],
   changeSetting: [3, ({ app, dice }) => changeSetting(app, ...someSetting(dice))],
   undo: [3, undo],
 };

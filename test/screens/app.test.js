@@ -6,7 +6,7 @@ import { DayCell } from '../../src/components/month/DayCell.js';
 import { changeSetting } from '../../src/services/settings.js';
 import { FORMAT } from '../../src/store/schemas/index.js';
 import { createFakeStorage } from '../fakes/storage.js';
-import { aRule } from '../support/records.js';
+import { aCompanyHoliday, aRule } from '../support/records.js';
 import { renderApp, settle } from '../support/renderApp.js';
 import { ROUTE_RECORDS, ROUTES } from '../support/routes.js';
 
@@ -81,10 +81,12 @@ test('a screen reader can name and turn a wheel', async () => {
 });
 
 test('a double tap on a bin deletes one row, and a later tap the next', async () => {
-  const companyHolidays = ['03', '06', '09'].map((month) => ({
-    date: `2027-${month}-02`,
-    name: '',
-  }));
+  const companyHolidays = ['03', '06', '09'].map((month) =>
+    aCompanyHoliday({
+      date: `2027-${month}-02`,
+      name: '',
+    }),
+  );
   const bins = () => screen.getAllByLabelText(/^Delete/);
   const tapFirstBin = () => fireEvent.press(bins()[0], { nativeEvent: { pageX: 340, pageY: 260 } });
   await renderApp('/settings/company-holidays', { companyHolidays });

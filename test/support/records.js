@@ -102,7 +102,28 @@ export const aTodo = withId({
   nextId: null,
 });
 
-export const aLeaveDay = (fields) => ({ amount: 1, half: null, note: '', ...fields });
+export const aLeaveDay = (fields) => ({
+  amount: 1,
+  half: null,
+  hours: 0,
+  other: null,
+  note: '',
+  ...fields,
+});
+
+// The `leaveTracking` setting.
+export const aTracking = (fields) => ({
+  isOn: true,
+  hiredOn: '2025-04-01',
+  workWeeks: [{ from: null, days: 5 }],
+  payslip: null,
+  firstGrantOn: null,
+  commonDate: null,
+  spendsNewest: false,
+  ...fields,
+});
+
+export const aCompanyHoliday = withId({ name: '', yearly: null });
 
 // Turns `{ rules: [...], settings: { weekStart: 1 } }` into changes for the store.
 export const changesOf = ({ settings = {}, ...tables }) => [

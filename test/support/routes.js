@@ -1,6 +1,6 @@
 import { scheduleOf } from '../../src/calendar/schedule/recurrence.js';
 import { everyKind } from './everyKind.js';
-import { weekly } from './records.js';
+import { aTracking, weekly } from './records.js';
 
 const records = everyKind({ text: '病院', schedule: scheduleOf([weekly(1, 4)]), photoCount: 2 });
 
@@ -9,7 +9,7 @@ export const ROUTE_RECORDS = {
   ...records,
   photos: records.photos.map((photo) => ({ ...photo, date: '2027-01-18' })),
   settings: {
-    leaveTracking: { hiredOn: '2024-04-01', workWeeks: [{ from: null, days: 5 }], payslip: null },
+    leaveTracking: aTracking({ hiredOn: '2024-04-01' }),
   },
 };
 
@@ -25,7 +25,7 @@ export const ROUTES = [
   ['event-type/form', '/event-type/form', 'New event type'],
   ['leave/index', '/leave', 'Leave summary'],
   ['leave/form', '/leave/form', 'New grant'],
-  ['leave/tracking', '/leave/tracking', 'Track grants'],
+  ['leave/tracking', '/leave/tracking', 'Paid leave set-up'],
   ['memo/index', '/memo?page=2', 'Memo'],
   ['photo/[id]', `/photo/${records.photos[0].id}`, 'Jan 18, 2027'],
   ['rule/index', '/rule', 'Fixed events'],

@@ -18,7 +18,7 @@ export async function startRuleApp(today) {
       commit(
         data()
           .companyHolidays.all()
-          .map(({ date }) => drop('companyHolidays', date)),
+          .map(({ id }) => drop('companyHolidays', id)),
       );
       commit(changesOf({ rules: [aDuty({ id: duty.id, schedule })], ...closures }));
       return duty.record();

@@ -3,6 +3,7 @@ import { LAST } from '../../src/calendar/schedule/patterns.js';
 import { ON_HOLIDAYS } from '../../src/store/schemas/schedule.js';
 import { range } from '../../src/utils/collections.js';
 import { addDays, datesBetween } from '../../src/utils/dates.js';
+import { aCompanyHoliday } from './records.js';
 
 // Short enough for dates to collide, and it holds New Year, a leap day, Golden Week and both of
 // New York's clock changes.
@@ -63,7 +64,7 @@ export const anySchedule = fc.record({
 const closure = fc
   .tuple(anyDate, fc.nat(8))
   .map(([start, days]) =>
-    datesBetween(start, addDays(start, days)).map((date) => ({ date, name: '' })),
+    datesBetween(start, addDays(start, days)).map((date) => aCompanyHoliday({ id: date, date })),
   );
 
 // Company holidays and a year-end break, in the form that `dataOf` takes.

@@ -3,7 +3,7 @@ import { namedInBothLanguages } from '../../src/calendar/holidays/holidayNames.j
 import { isHolidayOn, nationalHolidayOn } from '../../src/calendar/holidays/holidays.js';
 import { range } from '../../src/utils/collections.js';
 import { addDays, FIRST_YEAR, LAST_YEAR, toDate, weekdayOf } from '../../src/utils/dates.js';
-import { dataOf } from '../support/records.js';
+import { aCompanyHoliday, dataOf } from '../support/records.js';
 
 const FIXED = '01-01 02-11 02-23 04-29 05-03 05-04 05-05 08-11 11-03 11-23'.split(' ');
 
@@ -60,7 +60,7 @@ test.each([
 });
 
 test('a company holiday is a holiday, but not a national one', () => {
-  const data = dataOf({ companyHolidays: [{ date: '2027-08-13', name: '' }] });
+  const data = dataOf({ companyHolidays: [aCompanyHoliday({ date: '2027-08-13' })] });
   expect(isHolidayOn(data, '2027-08-13')).toBe(true);
   expect(nationalHolidayOn(data, '2027-08-13')).toBeNull();
   expect(isHolidayOn(data, '2027-08-12')).toBe(false);

@@ -8,6 +8,7 @@ import { DRAWINGS } from '../../src/theme/drawings.js';
 import { range } from '../../src/utils/collections.js';
 import {
   aBirthday,
+  aCompanyHoliday,
   aDuty,
   aLeaveDay,
   anEvent,
@@ -37,7 +38,7 @@ test('the grid is six whole weeks from the chosen first weekday', () => {
 });
 
 test('Sundays, national holidays and company holidays are red, and other Saturdays blue', () => {
-  const companyHolidays = [{ date: '2027-01-16', name: '' }];
+  const companyHolidays = [aCompanyHoliday({ date: '2027-01-16' })];
   const colourOn = (date) => cellOn(date, { companyHolidays }).colour;
   expect(['2027-01-10', '2027-01-11', '2027-01-16'].map(colourOn)).toEqual(['red', 'red', 'red']);
   expect(['2027-01-09', '2027-01-12'].map(colourOn)).toEqual(['blue', null]);
@@ -45,7 +46,7 @@ test('Sundays, national holidays and company holidays are red, and other Saturda
 
 test('a company holiday on a national holiday shows both names', () => {
   const cell = cellOn('2027-01-11', {
-    companyHolidays: [{ date: '2027-01-11', name: 'Founding day' }],
+    companyHolidays: [aCompanyHoliday({ date: '2027-01-11', name: 'Founding day' })],
   });
   expect(cell.names).toMatchObject([
     { words: 'Coming of Age Day' },

@@ -10,7 +10,7 @@ import {
 import { deleteRule, toggleRuleDate } from '../../src/services/rules.js';
 import { toggled } from '../../src/utils/collections.js';
 import { toDate } from '../../src/utils/dates.js';
-import { anEvent, anEventType, changesOf, weekly } from '../support/records.js';
+import { aCompanyHoliday, anEvent, anEventType, changesOf, weekly } from '../support/records.js';
 import { startRuleApp } from '../support/ruleApp.js';
 import { anyClosures, anyDate, anySchedule, SPAN } from '../support/scheduleArbitraries.js';
 
@@ -86,7 +86,7 @@ test('a stamped extra day moves and goes without a trace', () => {
 test('a skip is not listed once a holiday has called the day off anyway', () => {
   duty.set(scheduleOf([weekly(1)], { onHolidays: 'skip' }));
   skip(18);
-  app.store.commit(changesOf({ companyHolidays: [{ date: jan(18), name: '' }] }));
+  app.store.commit(changesOf({ companyHolidays: [aCompanyHoliday({ date: jan(18) })] }));
   expect(takenOff(18)).toEqual([]);
 });
 

@@ -8,7 +8,15 @@ import { reminderPlan } from '../../src/calendar/reminderPlan.js';
 import { withEdit } from '../../src/calendar/schedule/scheduleEdits.js';
 import { translatorFor } from '../../src/i18n/index.js';
 import { addDays, localDate, localInstant, localTime } from '../../src/utils/dates.js';
-import { aDuty, anEvent, anEventType, aRule, dataOf, weekly } from '../support/records.js';
+import {
+  aCompanyHoliday,
+  aDuty,
+  anEvent,
+  anEventType,
+  aRule,
+  dataOf,
+  weekly,
+} from '../support/records.js';
 import { anyClosures, anyDate, anySchedule, SPAN } from '../support/scheduleArbitraries.js';
 import { naiveDates } from '../support/scheduleOracle.js';
 
@@ -152,7 +160,7 @@ describe('edges', () => {
     const schedule = scheduleOf([weekly(5)], { onHolidays: 'move' });
     const data = dataOf({
       rules: [aRule({ schedule }), aDuty({ schedule })],
-      companyHolidays: [{ date: '2027-08-13', name: '' }],
+      companyHolidays: [aCompanyHoliday({ date: '2027-08-13' })],
     });
     expect(itemsOf(data, '2027-08-13', '2027-08-14')).toMatchObject([
       { kind: 'garbage', date: '2027-08-13' },

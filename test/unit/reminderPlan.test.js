@@ -8,6 +8,7 @@ import { translatorFor } from '../../src/i18n/index.js';
 import { addDays, addMonths, localDate, localTime, monthOf } from '../../src/utils/dates.js';
 import {
   aBirthday,
+  aCompanyHoliday,
   aDuty,
   aLeaveDay,
   anEvent,
@@ -199,7 +200,7 @@ describe('the grid and the plan never disagree', () => {
           anEvent({ typeId: 'type', schedule: visit.schedule }),
           anEvent({ typeId: 'type', date: once }),
         ],
-        companyHolidays: closed.map((each) => ({ date: each, name: '' })),
+        companyHolidays: closed.map((date) => aCompanyHoliday({ date })),
         settings: { yearEndBreak: { from: '12-29', to: '01-03' } },
       }));
   }

@@ -12,6 +12,7 @@ import { addDays, twoDigits } from '../../src/utils/dates.js';
 import { createFakeScheduler } from '../fakes/scheduler.js';
 import {
   aBirthday,
+  aCompanyHoliday,
   aDuty,
   aLeaveDay,
   anEvent,
@@ -97,7 +98,7 @@ describe('following the store', () => {
     ['an event type', { eventTypes: [{ ...type, name: 'Dentist' }] }],
     ['a birthday', { birthdays: [aBirthday()] }],
     ['a to-do', { todos: [aTodo({ due: '2027-01-22' })] }],
-    ['a company holiday', { companyHolidays: [{ date: holiday.date, name: '' }] }],
+    ['a company holiday', { companyHolidays: [aCompanyHoliday({ date: holiday.date })] }],
     ['a refreshed holiday', { holidayYears: [{ year: 2027, holidays: [holiday] }] }],
     ['the year-end break', { settings: { yearEndBreak: { from: '12-29', to: '01-11' } } }],
   ])('%s alone is enough to set off a rebuild', async (_, contents) => {

@@ -7,6 +7,7 @@ import { addDays } from '../../src/utils/dates.js';
 import { wordsOf } from '../../src/utils/searchText.js';
 import {
   aBirthday,
+  aCompanyHoliday,
   aLeaveDay,
   anEvent,
   anEventType,
@@ -38,7 +39,7 @@ const ONE_OF_EACH = {
   photos: [aPhoto({ date: '2026-12-01', caption: 'パスタ' }), aPhoto()],
   birthdays: [aBirthday({ month: 1, day: 3, memo: 'ぱすたが好き' })],
   leave: [aLeaveDay({ date: '2027-02-01', note: 'パスポート' })],
-  companyHolidays: [{ date: '2026-08-13', name: 'キャンパス休業' }],
+  companyHolidays: [aCompanyHoliday({ date: '2026-08-13', name: 'キャンパス休業' })],
   todos: [
     aTodo({ text: 'パスを更新', due: '2027-01-05' }),
     aTodo({ text: 'パスを買う', done: true, doneOn: today }),

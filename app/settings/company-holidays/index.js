@@ -7,18 +7,26 @@ import { Screen } from '../../../src/components/common/screens/Screen.js';
 import { ScreenList } from '../../../src/components/common/screens/ScreenList.js';
 import { YearStepper } from '../../../src/components/common/controls/YearStepper.js';
 import { CompanyBreakRow } from '../../../src/components/holidays/CompanyBreakRow.js';
-import { useData } from '../../../src/hooks/useApp.js';
 import { useCompanyHolidayYear } from '../../../src/components/holidays/useCompanyHolidayYear.js';
+import { useCalendarData } from '../../../src/hooks/useAgenda.js';
 import { useT } from '../../../src/hooks/useT.js';
 import { formatDate } from '../../../src/i18n/formatDate.js';
+import { joinDetails } from '../../../src/i18n/sentences.js';
 import { toDate } from '../../../src/utils/dates.js';
 
 export default function CompanyHolidaysRoute() {
   const t = useT();
   const router = useRouter();
-  const table = useData((data) => data.companyHolidays);
+  const data = useCalendarData();
   const [year, showYear] = useCompanyHolidayYear();
-  const { breaks, dayCount } = useMemo(() => companyBreaksIn(table.all(), year), [table, year]);
+  const { breaks, dayCount, workingCount } = useMemo(
+    () => companyBreaksIn(data, year),
+    [data, year],
+  );
+  const counts = [
+    t('holidays.total', { count: dayCount }),
+    workingCount > 0 && t('holidays.working.total', { count: workingCount }),
+  ];
   const add = {
     icon: 'add',
     label: t('holidays.add'),
@@ -38,7 +46,7 @@ export default function CompanyHolidaysRoute() {
     >
       <ScreenList
         data={breaks}
-        keyExtractor={({ from }) => from}
+        keyExtractor={({ from, days }) => `${from} ${days[0].id}`}
         renderItem={({ item, index }) => (
           <CardSlice first={index === 0} last={index === breaks.length - 1}>
             <CompanyBreakRow companyBreak={item} />
@@ -48,7 +56,7 @@ export default function CompanyHolidaysRoute() {
           <YearStepper
             year={year}
             title={formatDate(toDate(year, 1, 1), 'year', t)}
-            detail={t('holidays.total', { count: dayCount })}
+            detail={joinDetails(counts, t)}
             previousLabel={t('holidays.previousYear')}
             nextLabel={t('holidays.nextYear')}
             onChange={showYear}
@@ -58,7 +66,7 @@ export default function CompanyHolidaysRoute() {
           <EmptyState
             icon="business-outline"
             title={t('holidays.empty', { year })}
-            message={t('holidays.effect', { label: t('items.companyHoliday') })}
+            message={t('holidays.holiday.effect', { label: t('items.companyHoliday') })}
             action={add}
           />
         }

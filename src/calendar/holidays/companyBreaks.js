@@ -1,27 +1,62 @@
-import { sortedBy } from '../../utils/collections.js';
-import { addDays, yearOf } from '../../utils/dates.js';
+// A break is a run of company holidays of one name, or a run of working days.
+//
+//   from, to   Its first and last day
+//   isWorking  True for working days, which have no name and never repeat
+//   name       May be empty
+//   isYearly   True when it comes back every year
+//   days       `{ date, id }` for each of its records. A working day has no `id`
 
-// Joins consecutive company holidays of one name into `{ from, to, name, dates }`, in date order.
-function companyBreaks(companyHolidays) {
+import { addDays, datesBetween, isDate, toDate, yearOf } from '../../utils/dates.js';
+import { companyHolidaysOn, isWorkingDay } from './holidays.js';
+
+// Anything longer is a slip of the finger, not a holiday.
+export const BREAK_MAX_DAYS = 92;
+
+const WORKING = { isWorking: true, name: '', isYearly: false };
+
+const entriesOn = (data, date) => [
+  ...companyHolidaysOn(data, date).map(({ id, name, yearly }) => ({
+    id,
+    isWorking: false,
+    name,
+    isYearly: yearly !== null,
+  })),
+  ...(isWorkingDay(data, date) ? [WORKING] : []),
+];
+
+// Those that touch the span, whole and in date order.
+function breaksAround(data, from, to) {
   const breaks = [];
-  for (const { date, name } of sortedBy(companyHolidays, (holiday) => holiday.date)) {
-    const last = breaks.at(-1);
-    if (last?.name === name && addDays(last.to, 1) === date) {
-      last.to = date;
-      last.dates.push(date);
-    } else breaks.push({ from: date, to: date, name, dates: [date] });
+  const latest = new Map();
+  const dates = datesBetween(addDays(from, -BREAK_MAX_DAYS), addDays(to, BREAK_MAX_DAYS));
+  for (const date of dates.filter(isDate)) {
+    for (const { id, ...shared } of entriesOn(data, date)) {
+      const key = JSON.stringify(shared);
+      if (!(latest.get(key)?.to >= addDays(date, -1))) {
+        latest.set(key, { ...shared, from: date, days: [] });
+        breaks.push(latest.get(key));
+      }
+      latest.get(key).to = date;
+      latest.get(key).days.push(id ? { date, id } : { date });
+    }
   }
-  return breaks;
+  return breaks.filter((each) => each.from <= to && each.to >= from);
 }
 
-export const companyBreakOn = (companyHolidays, date) =>
-  companyBreaks(companyHolidays).find(({ dates }) => dates.includes(date));
+export const companyBreakAt = (data, { date, id }) =>
+  breaksAround(data, date, date).find(({ days }) =>
+    days.some((day) => day.date === date && day.id === id),
+  );
 
-// A break over New Year is listed whole in both years, but each day counts in its own.
-export function companyBreaksIn(companyHolidays, year) {
-  const isInYear = (date) => yearOf(date) === year;
-  return {
-    breaks: companyBreaks(companyHolidays).filter(({ dates }) => dates.some(isInYear)),
-    dayCount: companyHolidays.filter(({ date }) => isInYear(date)).length,
-  };
+// A break over New Year is listed whole in both years, but each day counts in its own, and once.
+export function companyBreaksIn(data, year) {
+  const breaks = breaksAround(data, toDate(year, 1, 1), toDate(year, 12, 31));
+  const countOf = (isWorking) =>
+    new Set(
+      breaks
+        .filter((each) => each.isWorking === isWorking)
+        .flatMap(({ days }) => days.map(({ date }) => date))
+        .filter((date) => yearOf(date) === year),
+    ).size;
+  return { breaks, dayCount: countOf(false), workingCount: countOf(true) };
 }

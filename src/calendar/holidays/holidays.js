@@ -1,5 +1,8 @@
 import { yearOf } from '../../utils/dates.js';
 import { bundledHolidays } from './bundledHolidays.js';
+import { isHeldIn, monthDayOf } from './yearlyHolidays.js';
+
+export const WORKING_DAY_LOOK = { icon: 'business', colour: 'grey' };
 
 export const nationalHolidaysOf = (data, year) =>
   data.holidayYears.get(year)?.holidays ?? bundledHolidays(year);
@@ -7,8 +10,21 @@ export const nationalHolidaysOf = (data, year) =>
 export const nationalHolidayOn = (data, date) =>
   nationalHolidaysOf(data, yearOf(date)).find((holiday) => holiday.date === date) ?? null;
 
+export const companyHolidaysOn = (data, date) =>
+  data.companyHolidays.group(monthDayOf(date)).filter((each) => isHeldIn(each, yearOf(date)));
+
+// The `names` that a date's company holidays have, or null when it is none.
+export function companyOn(data, date) {
+  const names = companyHolidaysOn(data, date).map(({ name }) => name);
+  return names.length > 0 ? { names: [...new Set(names)].filter(Boolean).sort() } : null;
+}
+
+export const isWorkingDay = (data, date) => data.workingDays.get(date) !== undefined;
+
+// A holiday that is worked keeps its name and colour, but is no day off.
 export const isHolidayOn = (data, date) =>
-  nationalHolidayOn(data, date) !== null || data.companyHolidays.get(date) !== undefined;
+  (nationalHolidayOn(data, date) !== null || companyHolidaysOn(data, date).length > 0) &&
+  !isWorkingDay(data, date);
 
 export const holidayName = (holiday, t) => (t.lng === 'ja' ? holiday.nameJa : holiday.name);
 
@@ -21,10 +37,12 @@ export const closuresFor = (data, kind) =>
       }
     : { isHoliday: (date) => isHolidayOn(data, date), yearEndBreak: null };
 
-// A company holiday on a national holiday gives both names.
-export function holidayNames({ national, company }, t) {
-  const companyName = company?.name
-    ? t('items.namedCompanyHoliday', { name: company.name })
-    : company && t('items.companyHoliday');
-  return [national && holidayName(national, t), companyName].filter(Boolean);
+// A company holiday on a national holiday gives both names, and a working day says so last.
+export function holidayNames({ national, company, isWorking }, t) {
+  const name = company?.names.join(t('common.comma'));
+  return [
+    national && holidayName(national, t),
+    name ? t('items.namedCompanyHoliday', { name }) : company && t('items.companyHoliday'),
+    isWorking && t('holidays.working.name'),
+  ].filter(Boolean);
 }

@@ -1,3 +1,5 @@
+import { isDate } from '../../utils/dates.js';
+import { dateIn, datesOfHoliday, monthDayOf } from '../holidays/yearlyHolidays.js';
 import { foldedOnce, linkToDay, searchEntry } from './parts.js';
 
 const look = { icon: 'business', colour: 'red' };
@@ -5,6 +7,32 @@ const nameOf = foldedOnce((record) => record.name);
 
 const allHolidays = ({ companyHolidays }) =>
   companyHolidays.all().map((record) => ({ kind: 'companyHoliday', date: record.date, record }));
+
+// A yearly one is listed under its next date, or else its last.
+const entries = (data, today) =>
+  allHolidays(data).map((item) => {
+    const dates = datesOfHoliday(item.record);
+    const date = dates.find((each) => each >= today) ?? dates.at(-1) ?? item.date;
+    return searchEntry({ ...item, date, title: nameOf(item.record) });
+  });
+
+function exportedEntry({ record }) {
+  if (!record.yearly) return {};
+  const { lastYear, skippedYears } = record.yearly;
+  const [start = record.date, ...later] = datesOfHoliday(record);
+  return {
+    start,
+    rule: {
+      freq: 'YEARLY',
+      // Some calendars would put 29 February on 1 March.
+      ...(monthDayOf(start) === '02-29' && { interval: 4 }),
+      ...(lastYear && { until: later.at(-1) ?? start }),
+    },
+    skipped: skippedYears
+      .map((year) => dateIn(year, record))
+      .filter((date) => isDate(date) && date > start),
+  };
+}
 
 // It marks the day itself, so it is never among a day's items.
 export const companyHoliday = {
@@ -18,10 +46,7 @@ export const companyHoliday = {
   details: ({ record }, t) => [record.name && t('exporting.companyHoliday')],
   link: linkToDay,
   reminder: null,
-  search: {
-    entries: (data) =>
-      allHolidays(data).map((item) => searchEntry({ ...item, title: nameOf(item.record) })),
-  },
-  exported: { items: allHolidays },
+  search: { entries },
+  exported: { items: allHolidays, entry: exportedEntry },
   home: null,
 };

@@ -31,6 +31,7 @@ import { leave } from './leave.js';
 import { memo } from './memo.js';
 import { photo } from './photo.js';
 import { doneTodo, todo } from './todo.js';
+import { workingDay } from './workingDay.js';
 
 // In the order that a day lists them.
 export const KINDS = {
@@ -43,6 +44,7 @@ export const KINDS = {
   photo,
   doneTodo,
   companyHoliday,
+  workingDay,
   memo,
 };
 

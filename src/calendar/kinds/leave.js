@@ -1,26 +1,46 @@
-import { leaveLength } from '../leave/leave.js';
+import { isPaid } from '../leave/leave.js';
+import { leaveCaption } from '../leave/leaveLeft.js';
+import { leaveDetails, leaveTitle, lengthFigure, partOfDay } from '../leave/leaveText.js';
+import { markedName } from '../marker.js';
 import { datedItems, foldedOnce, linkToDay, searchEntry } from './parts.js';
 
 const look = { mark: '有', colour: 'green' };
+const OTHER_MARKS = { lieu: '代', swapped: '振', special: '特' };
+
+export const otherLook = ({ type }) => ({ mark: OTHER_MARKS[type], colour: 'teal' });
+
+const lookOf = ({ record }) => (isPaid(record) ? look : otherLook(record.other));
+
+function markerWords(record, mark, t) {
+  const { amount, half, hours, other } = record;
+  if (amount === 0 && hours > 0) {
+    return { mark, words: lengthFigure({ days: 0, hours }, t), brief: `${mark}${hours}` };
+  }
+  if (other?.amount === 1) return markedName(mark, t(`leave.other.brief.${other.type}`));
+  const words = t(`items.leaveShort.${partOfDay(amount, half)}`);
+  return { mark, words, brief: amount === 1 ? mark : `${mark}½` };
+}
+
+function marker(item, { t }) {
+  const { mark, colour } = lookOf(item);
+  return { ...markerWords(item.record, mark, t), colour, style: 'tinted' };
+}
+
 const noteOf = foldedOnce((record) => record.note);
 
 const allLeave = (data) =>
   data.leave.all().map((record) => ({ kind: 'leave', date: record.date, record }));
 
+// Paid leave, and the other days off that are entered beside it.
 export const leave = {
   label: 'items.leave',
   look,
   reads: { tables: ['leave'], settings: [] },
   itemsIn: (data, range) => datedItems('leave', data.leave, range),
-  lookOf: () => look,
-  marker: ({ record: { amount, half } }, { t }) => ({
-    ...look,
-    words: t(`items.leaveShort.${amount === 1 ? 'full' : (half ?? 'half')}`),
-    brief: amount === 1 ? '有' : '有½',
-    style: 'tinted',
-  }),
-  title: (_, t) => t('items.leave'),
-  details: ({ record }, t) => [leaveLength(record, t), record.note],
+  lookOf,
+  marker,
+  title: ({ record }, t) => leaveTitle(record, t),
+  details: ({ record }, t) => leaveDetails(record, t),
   link: linkToDay,
   reminder: null,
   search: {
@@ -28,5 +48,9 @@ export const leave = {
       allLeave(data).map((item) => searchEntry({ ...item, note: noteOf(item.record) })),
   },
   exported: { items: allLeave },
-  home: { label: 'leave.title', href: '/leave' },
+  home: {
+    label: 'leave.title',
+    href: '/leave',
+    caption: (data, { today, t }) => [leaveCaption(data, today, t)],
+  },
 };

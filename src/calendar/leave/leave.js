@@ -1,44 +1,52 @@
-import { sortedBy, sumOf } from '../../utils/collections.js';
+import { sumOf } from '../../utils/collections.js';
 import { weekdayOf } from '../../utils/dates.js';
-import { stepAt } from '../../utils/steps.js';
-import { fiscalMonths } from './fiscalYear.js';
-import { isHolidayOn } from '../holidays/holidays.js';
+import { isHolidayOn, isWorkingDay } from '../holidays/holidays.js';
+
+// Days off that are not paid leave: 代休, 振替休日 and 特別休暇.
+export const OTHER_TYPES = ['lieu', 'swapped', 'special'];
 
 const WEEKEND = [6, 0];
 
 // Leave on such a day is allowed, with a warning.
 export function dayOffKind(data, date) {
+  if (isWorkingDay(data, date)) return null;
   if (isHolidayOn(data, date)) return 'holiday';
   return WEEKEND.includes(weekdayOf(date)) ? 'weekend' : null;
 }
 
+export const isPaid = ({ amount, hours }) => amount > 0 || hours > 0;
+
+export const hasHalf = ({ amount, other }) => amount === 0.5 || other?.amount === 0.5;
+
+const OTHER_HALF = { morning: 'afternoon', afternoon: 'morning' };
+
+// The record without its paid leave. Where both take a half, `half` is the paid one's.
+export const otherPartOf = (leave) => ({
+  ...leave,
+  amount: 0,
+  hours: 0,
+  half: leave.half && (leave.amount > 0 ? OTHER_HALF[leave.half] : leave.half),
+});
+
 // Leave counts as taken from its own day on.
 export const isPlanned = (leave, today) => leave.date > today;
 
-export function tally(leaveDays, today) {
-  const total = sumOf(leaveDays, 'amount');
-  const planned = sumOf(
-    leaveDays.filter((leave) => isPlanned(leave, today)),
-    'amount',
-  );
-  return { total, taken: total - planned, planned };
-}
+// Hours stay hours, so a total never changes with the length of the working day.
+const paidIn = (leaveDays) => ({
+  days: sumOf(leaveDays, 'amount'),
+  hours: sumOf(leaveDays, 'hours'),
+});
+
+export const tally = (leaveDays, today) => ({
+  total: paidIn(leaveDays),
+  taken: paidIn(leaveDays.filter((leave) => !isPlanned(leave, today))),
+  planned: paidIn(leaveDays.filter((leave) => isPlanned(leave, today))),
+});
 
 export const hasAllowance = (allowances) => allowances.some(({ days }) => days !== null);
 
-export function leaveYear({ leave, settings }, year, today) {
-  const months = fiscalMonths(year, settings.fiscalStartMonth).map((month) => {
-    const days = sortedBy(leave.group(month), ({ date }) => date);
-    return { month, days, ...tally(days, today) };
-  });
-  const totals = tally(
-    months.flatMap(({ days }) => days),
-    today,
-  );
-  const allowance = stepAt(settings.leaveAllowances, year).days;
-  const remaining = allowance === null ? null : allowance - totals.total;
-  return { months, ...totals, allowance, remaining };
+// The setting without what is switched off. Null while grants are not tracked.
+export function trackingIn({ leaveTracking }) {
+  if (!leaveTracking?.isOn) return null;
+  return leaveTracking.payslip?.isOn ? leaveTracking : { ...leaveTracking, payslip: null };
 }
-
-export const leaveLength = ({ amount, half }, t) =>
-  t(`items.leaveLength.${amount === 1 ? 'full' : (half ?? 'half')}`);

@@ -7,6 +7,7 @@ import {
   lastOfMonth,
   monthOf,
   twoDigits,
+  yearOf,
 } from '../../utils/dates.js';
 import { stepAt } from '../../utils/steps.js';
 
@@ -30,31 +31,63 @@ export function monthsAfter(date, count) {
 // The first day on which a grant can no longer be spent.
 export const lapseDateOf = (grant) => monthsAfter(grant.date, 24);
 
-function proposal(date, index, workWeeks) {
+// The yearly grants of a job are numbered from 0.
+const statutoryDate = (hiredOn, index) => monthsAfter(monthsAfter(hiredOn, 6), 12 * index);
+
+function statutoryDays(workWeeks, index, date) {
   const byService = STATUTORY_DAYS[stepAt(workWeeks, date).days];
-  return { date, days: byService[index] ?? byService.at(-1) };
+  return byService[index] ?? byService.at(-1);
 }
 
-// Oldest first, up to the next one after `today`. Each is a `leaveGrants` record, with the
-// `proposed` date and days unless the user added it.
-export function grantsOf({ hiredOn, workWeeks }, stored, today) {
-  const firstDate = monthsAfter(hiredOn, 6);
-  // The nearest proposal, so that correcting the hire date does not double an edited grant.
-  const indexOf = ({ replaces }) =>
-    replaces && Math.round(daysApart(firstDate, replaces) / DAYS_A_YEAR);
-  const proposalAt = (index) => proposal(monthsAfter(firstDate, 12 * index), index, workWeeks);
+// The nearest one, so that correcting the hire date does not double an edited grant.
+const indexOf = (hiredOn, { replaces }) =>
+  Math.round(daysApart(statutoryDate(hiredOn, 0), replaces) / DAYS_A_YEAR);
 
-  const grants = stored.map((grant) => {
-    const index = indexOf(grant);
-    const proposed = index !== null && index >= 0 ? proposalAt(index) : null;
-    return { ...grant, proposed };
-  });
-  for (let index = 0, hasNext = false; !hasNext; index += 1) {
-    const proposed = proposalAt(index);
-    const edited = stored.find((grant) => indexOf(grant) === index);
-    const { date, days } = edited ?? proposed;
-    if (!edited) grants.push({ id: `statutory-${date}`, date, days, replaces: date, proposed });
-    hasNext = proposed.date > today && date > today && days > 0;
+// What the law gives in place of an edited grant, or null before the first.
+export function statutoryGrant({ hiredOn, workWeeks }, edit) {
+  const index = indexOf(hiredOn, edit);
+  if (index < 0) return null;
+  return { date: statutoryDate(hiredOn, index), days: statutoryDays(workWeeks, index, edit.date) };
+}
+
+// A hire date that moves by less than the wait for a first grant was corrected. Further on, it is
+// another job's.
+const isOfJob = (hiredOn) => (grant) =>
+  (grant.date ?? hiredOn) >= hiredOn && hiredOn < statutoryDate(grant.hiredOn ?? hiredOn, 0);
+
+// Gives the proposed date for an index. A first grant that came early brings the rest forward.
+function proposedDates({ hiredOn, firstGrantOn, commonDate }, firstEdit) {
+  const proposed = firstGrantOn ?? statutoryDate(hiredOn, 0);
+  const moved = firstEdit?.date;
+  const first = moved && moved < proposed && moved !== firstEdit.replaces ? moved : proposed;
+  const common = commonDate && `${yearOf(first)}-${commonDate}`;
+  const base = common && common > first ? monthsAfter(common, -12) : (common ?? first);
+  return (index) => (index === 0 ? proposed : monthsAfter(base, 12 * index));
+}
+
+// Oldest first, up to the next one after `today`. Each is `{ id, date, days, replaces }`, with the
+// `proposed` date and days unless the user added it.
+export function grantsOf(tracking, stored, today) {
+  const { hiredOn, workWeeks } = tracking;
+  // Of two edits to one grant, the one made for this very hire date wins.
+  const own = sortedBy(stored.filter(isOfJob(hiredOn)), (grant) => grant.hiredOn === hiredOn);
+  const edits = new Map(
+    own.filter(({ replaces }) => replaces).map((edit) => [indexOf(hiredOn, edit), edit]),
+  );
+  const lastEdited = Math.max(0, ...edits.keys());
+  const proposedDate = proposedDates(tracking, edits.get(0));
+
+  const grants = own
+    .filter(({ replaces }) => !replaces)
+    .map((grant) => ({ ...grant, proposed: null }));
+  for (let index = 0, hasNext = false; !hasNext || index <= lastEdited; index += 1) {
+    const edit = edits.get(index);
+    const date = edit?.date ?? proposedDate(index);
+    const proposed = { date: proposedDate(index), days: statutoryDays(workWeeks, index, date) };
+    const days = edit?.days ?? proposed.days;
+    const id = edit?.id ?? `${hiredOn}-${index}`;
+    grants.push({ id, date, days, replaces: statutoryDate(hiredOn, index), proposed });
+    hasNext ||= proposed.date > today && date > today && days > 0;
   }
   return sortedBy(
     grants,

@@ -1,13 +1,15 @@
 import { useRouter } from 'expo-router';
+import { WORKING_DAY_LOOK } from '../../calendar/holidays/holidays.js';
 import { useApp } from '../../hooks/useApp.js';
 import { useAnnounce } from '../../hooks/useFeedback.js';
 import { useT } from '../../hooks/useT.js';
 import { formatDate } from '../../i18n/formatDate.js';
 import { joinDetails } from '../../i18n/sentences.js';
-import { deleteCompanyHolidays } from '../../services/companyHolidays.js';
-import { yearOf } from '../../utils/dates.js';
+import { deleteCompanyBreak } from '../../services/companyHolidays.js';
+import { daysApart, yearOf } from '../../utils/dates.js';
 import { IconButton } from '../common/controls/IconButton.js';
 import { Row } from '../common/rows/Row.js';
+import { useYearlyReach } from './useYearlyReach.js';
 
 function spanText({ from, to }, t) {
   if (from === to) return formatDate(from, 'shortWithWeekday', t);
@@ -21,23 +23,37 @@ export function CompanyBreakRow({ companyBreak }) {
   const app = useApp();
   const router = useRouter();
   const announce = useAnnounce();
-  const { from, name, dates } = companyBreak;
+  const askReach = useYearlyReach();
+  const { from, to, isWorking, isYearly, days } = companyBreak;
+  const name = isWorking ? t('holidays.working.name') : companyBreak.name;
   const span = spanText(companyBreak, t);
-  const length = dates.length > 1 && t('holidays.days', { count: dates.length });
+  const length = to > from && t('holidays.days', { count: daysApart(from, to) + 1 });
+
+  async function remove() {
+    const reach = isYearly ? await askReach('delete') : 'onward';
+    if (!reach) return;
+    const message = t(isWorking ? 'holidays.working.deleted' : 'holidays.holiday.deleted');
+    announce(message, deleteCompanyBreak(app, companyBreak, reach));
+  }
 
   return (
     <Row
-      look={{ mark: formatDate(from, 'monthShort', t), colour: 'red' }}
+      look={{
+        mark: formatDate(from, 'monthShort', t),
+        colour: isWorking ? WORKING_DAY_LOOK.colour : 'red',
+      }}
       title={name || span}
-      detail={joinDetails([name && span, length], t)}
-      onPress={() => router.navigate(`/settings/company-holidays/form?id=${from}`)}
+      detail={joinDetails([name && span, length, isYearly && t('holidays.everyYear')], t)}
+      onPress={() =>
+        router.navigate({ pathname: '/settings/company-holidays/form', params: days[0] })
+      }
       action={
         <IconButton
           icon="trash-outline"
           size={20}
           colour="secondary"
           label={t('holidays.delete', { span })}
-          onPress={() => announce(t('holidays.deleted'), deleteCompanyHolidays(app, dates))}
+          onPress={remove}
         />
       }
     />

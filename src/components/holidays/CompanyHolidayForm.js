@@ -1,94 +1,94 @@
-import { useState } from 'react';
-import { companyBreakOn } from '../../calendar/holidays/companyBreaks.js';
-import { useApp } from '../../hooks/useApp.js';
-import { useCompanyHolidayYear } from './useCompanyHolidayYear.js';
+import { useApp, useToday } from '../../hooks/useApp.js';
 import { useAnnounce } from '../../hooks/useFeedback.js';
 import { useForm } from '../../hooks/useForm.js';
 import { useT } from '../../hooks/useT.js';
-import { deleteCompanyHolidays, saveCompanyHolidays } from '../../services/companyHolidays.js';
-import { addDays, daysApart, toDate, yearOf } from '../../utils/dates.js';
-import { DateRow } from '../common/rows/DateRow.js';
-import { FormScreen } from '../common/screens/FormScreen.js';
-import { RowGroup } from '../common/rows/RowGroup.js';
-import { Section } from '../common/rows/Section.js';
+import {
+  breakDraft,
+  breakErrors,
+  deleteCompanyBreak,
+  saveCompanyBreak,
+} from '../../services/companyHolidays.js';
+import { toDate, yearOf } from '../../utils/dates.js';
+import { isSame } from '../../utils/merging.js';
 import { Segmented } from '../common/controls/Segmented.js';
 import { TextField } from '../common/controls/TextField.js';
+import { RowGroup } from '../common/rows/RowGroup.js';
+import { Section } from '../common/rows/Section.js';
+import { SwitchRow } from '../common/rows/SwitchRow.js';
+import { FormScreen } from '../common/screens/FormScreen.js';
+import { BreakDates } from './BreakDates.js';
+import { useCompanyHolidayYear } from './useCompanyHolidayYear.js';
+import { useYearlyReach } from './useYearlyReach.js';
 
-function draftFor({ data, today }, holiday, shownYear) {
-  if (!holiday) {
-    const from = shownYear === yearOf(today) ? today : toDate(shownYear, 1, 1);
-    return { from, to: null, name: '' };
-  }
-  const { from, to, name, dates } = companyBreakOn(data.companyHolidays.all(), holiday.date);
-  return { from, to: to === from ? null : to, name, replacing: dates };
-}
-
-// With a `holiday`, it edits the whole break that the holiday is part of.
-export function CompanyHolidayForm({ holiday }) {
+// Adds company holidays or working days, or edits the whole of a `companyBreak`.
+export function CompanyHolidayForm({ companyBreak }) {
   const t = useT();
   const app = useApp();
+  const today = useToday();
   const announce = useAnnounce();
+  const askReach = useYearlyReach();
   const [shownYear, showYear] = useCompanyHolidayYear();
-  const [opened] = useState(() => draftFor(app.store.getState(), holiday, shownYear));
-  const form = useForm({
-    draftOf: () => opened,
-    save(draft) {
-      const result = saveCompanyHolidays(app, draft);
-      if (!result.errors) {
-        showYear(yearOf(draft.from));
-        announce(t('holidays.saved'), result);
-      }
-      return result;
-    },
-  });
-  const { draft, errors, change } = form;
-  const { from, to } = draft;
+  const suggested = shownYear === yearOf(today) ? today : toDate(shownYear, 1, 1);
+  const form = useForm({ draftOf: () => breakDraft(companyBreak ?? { from: suggested }), save });
+  const { isWorking } = form.draft;
+  const words = (name, values) =>
+    t(`holidays.${isWorking ? 'working' : 'holiday'}.${name}`, values);
 
-  // A first day that moves past the last takes it along.
-  const changeFrom = (date) => change({ from: date, to: to && to < date ? addDays(date, 1) : to });
-  const remove = () =>
-    form.finishWith(() => deleteCompanyHolidays(app, opened.replacing), t('holidays.deleted'));
+  async function save(draft, opened) {
+    const errors = breakErrors(draft);
+    if (errors) return { errors };
+    const changesRepeat = opened.isYearly && draft.isYearly && !isSame(draft, opened);
+    const reach = changesRepeat ? await askReach('change') : 'onward';
+    if (!reach) return { cancelled: true };
 
+    const result = saveCompanyBreak(app, draft, { replacing: companyBreak, reach });
+    if (yearOf(draft.to ?? draft.from) !== shownYear) showYear(yearOf(draft.from));
+    announce(words('saved'), result);
+    return result;
+  }
+
+  async function remove() {
+    const reach = companyBreak.isYearly ? await askReach('delete') : 'onward';
+    if (!reach) return;
+    form.finishWith(() => deleteCompanyBreak(app, companyBreak, reach), words('deleted'));
+  }
+
+  const label = t(isWorking ? 'holidays.working.mark' : 'items.companyHoliday');
   return (
     <FormScreen
-      title={t(holiday ? 'holidays.form.edit' : 'holidays.form.new')}
+      title={words(companyBreak ? 'edit' : 'new')}
       form={form}
-      onDelete={holiday && remove}
+      onDelete={companyBreak && remove}
     >
-      <Segmented
-        label={t('holidays.form.length')}
-        options={[
-          { value: false, label: t('holidays.form.oneDay') },
-          { value: true, label: t('holidays.form.severalDays') },
-        ]}
-        value={to !== null}
-        onChange={(several) => change({ to: several ? (to ?? addDays(from, 1)) : null })}
-      />
-      <Section
-        error={errors.from ?? errors.to}
-        hint={to && to >= from && t('holidays.days', { count: daysApart(from, to) + 1 })}
-      >
-        <RowGroup>
-          <DateRow
-            title={t(to ? 'holidays.form.firstDay' : 'holidays.form.date')}
-            value={from}
-            onChange={changeFrom}
+      <Section hint={words('effect', { label })}>
+        {!companyBreak && (
+          <Segmented
+            label={t('holidays.form.kind')}
+            options={[
+              { value: false, label: t('holidays.holiday.name') },
+              { value: true, label: t('holidays.working.name') },
+            ]}
+            {...form.control('isWorking')}
           />
-          {to && (
-            <DateRow
-              title={t('holidays.form.lastDay')}
-              value={to}
-              onChange={(date) => change({ to: date })}
-            />
-          )}
-        </RowGroup>
+        )}
       </Section>
-      <TextField
-        label={t('holidays.form.name')}
-        placeholder={t('holidays.form.nameExample')}
-        hint={t('holidays.effect', { label: t('items.companyHoliday') })}
-        {...form.text('name')}
-      />
+      <BreakDates form={form} />
+      {!isWorking && (
+        <>
+          <TextField
+            label={t('holidays.form.name')}
+            placeholder={t('holidays.form.nameExample')}
+            {...form.text('name')}
+          />
+          <RowGroup>
+            <SwitchRow
+              look={{ icon: 'repeat' }}
+              title={t('holidays.form.repeats')}
+              {...form.control('isYearly')}
+            />
+          </RowGroup>
+        </>
+      )}
     </FormScreen>
   );
 }

@@ -1,10 +1,14 @@
 import { useState } from 'react';
 import { fiscalYearName } from '../../calendar/leave/fiscalYear.js';
 import { hasAllowance } from '../../calendar/leave/leave.js';
-import { useApp, useSetting } from '../../hooks/useApp.js';
+import { useApp, useData, useToday } from '../../hooks/useApp.js';
 import { useAnnounce } from '../../hooks/useFeedback.js';
 import { useT } from '../../hooks/useT.js';
-import { removeAllowances, setAllowance } from '../../services/leave/leaveAllowance.js';
+import {
+  allowancesAround,
+  removeAllowances,
+  setAllowance,
+} from '../../services/leave/leaveAllowance.js';
 import { stepsAfter } from '../../utils/steps.js';
 import { Button } from '../common/controls/Button.js';
 import { Sheet } from '../common/overlays/Sheet.js';
@@ -24,7 +28,8 @@ export function AllowanceSheet({ year, days, onClose }) {
   const t = useT();
   const app = useApp();
   const announce = useAnnounce();
-  const allowances = useSetting('leaveAllowances');
+  const settings = useData((data) => data.settings);
+  const allowances = allowancesAround(year, settings, useToday());
   const [{ text, error }, setEntry] = useState({ text: String(days ?? '') });
 
   function finish(message, { undo }) {

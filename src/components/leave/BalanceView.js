@@ -1,60 +1,57 @@
 import { useRouter } from 'expo-router';
-import {
-  fiveDayGoals,
-  lacksEarlyRecords,
-  leaveBalance,
-} from '../../calendar/leave/leaveBalance.js';
-import { useData, useToday } from '../../hooks/useApp.js';
-import { useLeaveGrants } from './useLeaveGrants.js';
+import { fiveDayGoals } from '../../calendar/leave/fiveDays.js';
+import { accountOf, lacksEarlyRecords, leaveBalance } from '../../calendar/leave/leaveBalance.js';
+import { lengthText } from '../../calendar/leave/leaveText.js';
+import { isOwed, sizeOf } from '../../calendar/leave/lengths.js';
+import { useToday } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
-import { AppText } from '../common/display/AppText.js';
+import { grantsIn } from '../../services/leave/leaveGrants.js';
 import { Notice } from '../common/display/Notice.js';
-import { SummaryCard } from '../common/display/SummaryCard.js';
+import { BalanceBanner } from './BalanceBanner.js';
+import { BalanceTiles } from './BalanceTiles.js';
 import { FiveDayGoal } from './FiveDayGoal.js';
 import { GrantList } from './GrantList.js';
+import { HourlyUse } from './HourlyUse.js';
 import { LapseList } from './LapseList.js';
 import { TrackingRows } from './TrackingRows.js';
 
-export function BalanceView({ tracking }) {
+export function BalanceView({ data }) {
   const t = useT();
   const router = useRouter();
   const today = useToday();
-  const grants = useLeaveGrants();
-  const leaveDays = useData((data) => data.leave).all();
-  const account = { grants, leaveDays, payslip: tracking.payslip };
-  const { balance, carriedOver, planned, lapses } = leaveBalance(account, today);
+  const account = accountOf(data, today);
+  const summary = leaveBalance(account, today);
+  const isUncertain = lacksEarlyRecords(account, today);
   const openSetUp = () => router.navigate('/leave/tracking');
   const openPayslip = () => router.navigate('/leave/tracking?start=payslip');
 
   return (
     <>
-      <SummaryCard
-        figures={[
-          { label: t('leave.balance.today'), value: balance, negative: balance < 0 },
-          { label: t('leave.balance.carriedOver'), value: carriedOver, negative: carriedOver < 0 },
-        ]}
-      >
-        {planned > 0 && (
-          <AppText size="small" colour="onSummarySecondary">
-            {t('leave.balance.planned', { count: planned })}
-          </AppText>
-        )}
-      </SummaryCard>
-      {balance < 0 && (
-        <Notice tone="warning" message={t('leave.balance.overdrawn', { count: -balance })} />
+      <BalanceBanner {...summary} />
+      <BalanceTiles carriedOver={summary.carriedOver} grants={account.grants} />
+      {isOwed(summary.balance) && (
+        <Notice
+          tone="warning"
+          message={t('leave.balance.overdrawn', { length: lengthText(sizeOf(summary.balance), t) })}
+        />
       )}
-      {lacksEarlyRecords(account, today) && (
+      {isUncertain && (
         <Notice
           message={t('leave.balance.earlyRecords')}
           action={{ label: t('leave.tracking.fromPayslip'), onPress: openPayslip }}
         />
       )}
-      {fiveDayGoals(account, today).map((goal) => (
+      {fiveDayGoals(account, data.settings.hourlyLeave, today).map((goal) => (
         <FiveDayGoal key={goal.grant.id} {...goal} />
       ))}
-      <LapseList lapses={lapses} />
-      <GrantList grants={grants} payslip={tracking.payslip} />
-      <TrackingRows tracking={tracking} onPress={openSetUp} onPressPayslip={openPayslip} />
+      <HourlyUse data={data} date={today} />
+      <LapseList
+        lapses={summary.lapses}
+        lapsed={isUncertain ? null : summary.lapsed}
+        spendsNewest={account.spendsNewest}
+      />
+      <GrantList grants={grantsIn(data, today)} payslip={account.payslip} />
+      <TrackingRows tracking={account} onPress={openSetUp} onPressPayslip={openPayslip} />
     </>
   );
 }

@@ -3,9 +3,9 @@ import { RowGroup } from '../common/rows/RowGroup.js';
 import { Section } from '../common/rows/Section.js';
 
 // The date called `name` in a form's draft, on a card of its own with its hint or error below.
-export function DateField({ form, name, title, hint }) {
+export function DateField({ form, name, label, title, hint }) {
   return (
-    <Section hint={hint} error={form.errors[name]}>
+    <Section label={label} hint={hint} error={form.errors[name]}>
       <RowGroup>
         <DateRow title={title} {...form.control(name)} />
       </RowGroup>

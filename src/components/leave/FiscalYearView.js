@@ -1,27 +1,49 @@
 import { useState } from 'react';
 import { fiscalYearName, fiscalYearOf, fiscalYearSpan } from '../../calendar/leave/fiscalYear.js';
-import { leaveYear } from '../../calendar/leave/leave.js';
-import { useData, useToday } from '../../hooks/useApp.js';
+import { trackingIn } from '../../calendar/leave/leave.js';
+import { hasAnsweredSetUp } from '../../calendar/leave/leaveLeft.js';
+import { leaveYear } from '../../calendar/leave/leaveYear.js';
+import { useToday } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
-import { RowGroup } from '../common/rows/RowGroup.js';
+import { toDate } from '../../utils/dates.js';
 import { YearStepper } from '../common/controls/YearStepper.js';
-import { BarLegend } from './BarLegend.js';
-import { LeaveMonthRow } from './LeaveMonthRow.js';
+import { LinkRow } from '../common/rows/LinkRow.js';
+import { Row } from '../common/rows/Row.js';
+import { RowGroup } from '../common/rows/RowGroup.js';
+import { AllowanceSheet } from './AllowanceSheet.js';
+import { HourlyUse } from './HourlyUse.js';
+import { LeaveMonths } from './LeaveMonths.js';
+import { OtherDaysOff } from './OtherDaysOff.js';
 import { YearSummary } from './YearSummary.js';
 
-// Keeps a lone half day from filling its row.
-const SHORTEST_SCALE = 3;
-
-export function FiscalYearView() {
+export function FiscalYearView({ data }) {
   const t = useT();
   const today = useToday();
-  const leave = useData((data) => data.leave);
-  const settings = useData((data) => data.settings);
+  const { settings } = data;
   const [chosenYear, setChosenYear] = useState(null);
+  const [editing, setEditing] = useState(false);
   const year = chosenYear ?? fiscalYearOf(today, settings.fiscalStartMonth);
-  const summary = leaveYear({ leave, settings }, year, today);
-  const scale = Math.max(SHORTEST_SCALE, ...summary.months.map(({ total }) => total));
+  const summary = leaveYear(data, year, today);
+  const isTracked = trackingIn(settings) !== null;
 
+  const allowanceRow = summary.allowance === null && (
+    <Row
+      look={{ icon: 'calculator-outline' }}
+      title={t('leave.year.allowance')}
+      detail={t('leave.allowance.invitation')}
+      onPress={() => setEditing(true)}
+    />
+  );
+  const setUpRow = !hasAnsweredSetUp(settings) && (
+    <LinkRow
+      href="/leave/tracking"
+      icon="hourglass-outline"
+      title={t('leave.setUp.start')}
+      detail={t('leave.setUp.invitation')}
+    />
+  );
+
+  // Where grants give the balance, the allowance is of little use and waits at the end.
   return (
     <>
       <YearStepper
@@ -32,13 +54,20 @@ export function FiscalYearView() {
         nextLabel={t('leave.year.next')}
         onChange={setChosenYear}
       />
-      <YearSummary year={year} summary={summary} />
-      <RowGroup>
-        {summary.months.map((month) => (
-          <LeaveMonthRow key={month.month} {...month} scale={scale} />
-        ))}
-      </RowGroup>
-      {summary.planned > 0 && <BarLegend />}
+      <YearSummary summary={summary} onEditAllowance={() => setEditing(true)} />
+      {!isTracked && (allowanceRow || setUpRow) && (
+        <RowGroup>
+          {allowanceRow}
+          {setUpRow}
+        </RowGroup>
+      )}
+      <LeaveMonths months={summary.months} />
+      {!isTracked && <HourlyUse data={data} date={toDate(year, settings.fiscalStartMonth, 1)} />}
+      <OtherDaysOff others={summary.others} />
+      {isTracked && allowanceRow && <RowGroup>{allowanceRow}</RowGroup>}
+      {editing && (
+        <AllowanceSheet year={year} days={summary.allowance} onClose={() => setEditing(false)} />
+      )}
     </>
   );
 }

@@ -1,10 +1,12 @@
+import { trackingIn } from '../../calendar/leave/leave.js';
 import { grantOrigin, grantState, lapseDateOf } from '../../calendar/leave/leaveGrants.js';
-import { useApp, useSetting, useToday } from '../../hooks/useApp.js';
+import { useApp, useData, useToday } from '../../hooks/useApp.js';
 import { useForm } from '../../hooks/useForm.js';
 import { useT } from '../../hooks/useT.js';
 import { formatDate } from '../../i18n/formatDate.js';
 import {
   grantDraft,
+  grantWithId,
   removeGrant,
   resetGrant,
   saveGrant,
@@ -18,10 +20,10 @@ export function GrantForm({ grant }) {
   const t = useT();
   const app = useApp();
   const today = useToday();
-  const payslip = useSetting('leaveTracking')?.payslip;
+  const payslip = useData(({ settings }) => trackingIn(settings)?.payslip);
   const form = useForm({
-    read: ({ leaveGrants }) => leaveGrants.get(grant?.id),
-    draftOf: (stored) => grantDraft(stored ?? grant, today),
+    read: (data) => grantWithId(data, grant?.id, today),
+    draftOf: (latest) => grantDraft(latest, today),
     save: (draft) => saveGrant(app, draft),
   });
   const { draft } = form;

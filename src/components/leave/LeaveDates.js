@@ -1,7 +1,8 @@
 import { useRouter } from 'expo-router';
 import { StyleSheet } from 'react-native';
-import { KINDS } from '../../calendar/kinds/index.js';
-import { isPlanned, leaveLength } from '../../calendar/leave/leave.js';
+import { itemLook } from '../../calendar/items.js';
+import { isPlanned } from '../../calendar/leave/leave.js';
+import { leaveDetails } from '../../calendar/leave/leaveText.js';
 import { useToday } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
 import { formatDate } from '../../i18n/formatDate.js';
@@ -17,17 +18,17 @@ export function LeaveDates({ days }) {
   if (days.length === 0) {
     return (
       <AppText size="small" colour="secondary" style={styles.none}>
-        {t('leave.year.emptyMonth')}
+        {t('leave.year.noDates')}
       </AppText>
     );
   }
   return days.map((leave) => (
     <Row
       key={leave.date}
-      look={KINDS.leave.look}
+      look={itemLook({ kind: 'leave', record: leave })}
       title={formatDate(leave.date, 'shortWithWeekday', t)}
       detail={joinDetails(
-        [isPlanned(leave, today) && t('leave.states.planned'), leaveLength(leave, t), leave.note],
+        [isPlanned(leave, today) && t('leave.states.planned'), ...leaveDetails(leave, t)],
         t,
       )}
       detailLines={2}

@@ -1,25 +1,28 @@
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { lengthFigure, lengthText } from '../../calendar/leave/leaveText.js';
+import { isNothing } from '../../calendar/leave/lengths.js';
 import { useT } from '../../hooks/useT.js';
+import { useTextScale } from '../../hooks/useTextScale.js';
 import { formatDate } from '../../i18n/formatDate.js';
 import { GAP, TARGET } from '../../theme/tokens.js';
+import { Touchable } from '../common/controls/Touchable.js';
 import { AppText } from '../common/display/AppText.js';
 import { Icon } from '../common/display/Icon.js';
-import { Touchable } from '../common/controls/Touchable.js';
 import { LeaveBar } from './LeaveBar.js';
 import { LeaveDates } from './LeaveDates.js';
 
 const COLUMN_WIDTH = 40;
 
-export function LeaveMonthRow({ month, days, total, taken, planned, scale }) {
+export function LeaveMonthRow({ month, days, total, planned, bar, hasWideTotal }) {
   const t = useT();
   const [open, setOpen] = useState(false);
   // Even columns keep the bars comparable at any text size.
-  const column = { minWidth: COLUMN_WIDTH * Math.min(2, useWindowDimensions().fontScale) };
+  const minWidth = COLUMN_WIDTH * useTextScale();
   const spoken = [
     formatDate(month, 'monthWithYear', t),
-    t('leave.days', { count: total }),
-    planned > 0 && t('leave.plannedDays', { planned }),
+    lengthText(total, t),
+    !isNothing(planned) && t('leave.planned', { length: lengthText(planned, t) }),
   ];
 
   return (
@@ -30,19 +33,19 @@ export function LeaveMonthRow({ month, days, total, taken, planned, scale }) {
         onPress={() => setOpen(!open)}
         style={styles.row}
       >
-        <AppText weight="semibold" style={column}>
+        <AppText weight="semibold" style={{ minWidth }}>
           {formatDate(month, 'monthShort', t)}
         </AppText>
         <View style={styles.bar}>
-          <LeaveBar taken={taken} planned={planned} scale={scale} />
+          <LeaveBar {...bar} />
         </View>
         <AppText
           size="small"
           weight="semibold"
-          colour={total > 0 ? 'ink' : 'secondary'}
-          style={[column, styles.total]}
+          colour={isNothing(total) ? 'secondary' : 'ink'}
+          style={[styles.total, { minWidth: hasWideTotal ? 2 * minWidth : minWidth }]}
         >
-          {total}
+          {lengthFigure(total, t)}
         </AppText>
         <Icon name={open ? 'chevron-down' : 'chevron-forward'} size={18} colour="secondary" />
       </Touchable>

@@ -1,36 +1,40 @@
-import { useState } from 'react';
+import { lengthFigure } from '../../calendar/leave/leaveText.js';
+import { isNothing, isOwed } from '../../calendar/leave/lengths.js';
 import { useT } from '../../hooks/useT.js';
 import { AppText } from '../common/display/AppText.js';
 import { SummaryCard } from '../common/display/SummaryCard.js';
-import { AllowanceSheet } from './AllowanceSheet.js';
 
-export function YearSummary({ year, summary }) {
+export function YearSummary({ summary, onEditAllowance }) {
   const t = useT();
-  const [editing, setEditing] = useState(false);
-  const { total, taken, planned, allowance, remaining } = summary;
-  const figures = [
-    { label: t('leave.year.total'), value: total },
-    {
-      label: t('leave.year.allowance'),
-      value: allowance ?? t('common.notSet'),
-      onPress: () => setEditing(true),
-    },
-    remaining !== null && {
-      label: t('leave.year.remaining'),
-      value: remaining,
-      negative: remaining < 0,
-    },
-  ];
+  const { allowance, remaining } = summary;
+  const [total, taken, planned] = [summary.total, summary.taken, summary.planned].map((length) =>
+    lengthFigure(length, t),
+  );
+  const besideTotal =
+    allowance === null
+      ? [
+          { label: t('leave.states.taken'), value: taken },
+          { label: t('leave.states.planned'), value: planned },
+        ]
+      : [
+          {
+            label: t('leave.year.allowance'),
+            value: lengthFigure({ days: allowance, hours: 0 }, t),
+            onPress: onEditAllowance,
+          },
+          {
+            label: t('leave.year.remaining'),
+            value: lengthFigure(remaining, t),
+            negative: isOwed(remaining),
+          },
+        ];
   return (
-    <>
-      <SummaryCard figures={figures.filter(Boolean)}>
-        {planned > 0 && (
-          <AppText size="small" colour="onSummarySecondary">
-            {t('leave.year.split', { taken, planned })}
-          </AppText>
-        )}
-      </SummaryCard>
-      {editing && <AllowanceSheet year={year} days={allowance} onClose={() => setEditing(false)} />}
-    </>
+    <SummaryCard figures={[{ label: t('leave.year.total'), value: total }, ...besideTotal]}>
+      {allowance !== null && !isNothing(summary.planned) && (
+        <AppText size="small" colour="onSummarySecondary">
+          {t('leave.year.split', { taken, planned })}
+        </AppText>
+      )}
+    </SummaryCard>
   );
 }

@@ -1,3 +1,4 @@
+import { companyHolidaysOn } from '../../calendar/holidays/holidays.js';
 import { KINDS } from '../../calendar/kinds/index.js';
 import { LISTED_DAYS } from '../../formats/importLimits.js';
 import { put } from '../../store/changes.js';
@@ -8,10 +9,10 @@ import { datesNear, soonest } from './upcoming.js';
 
 const nameOf = (title) => shortened(title, COMPANY_HOLIDAY_NAME_MAX);
 
-export const isAmongHolidays = ({ companyHolidays }, { entries: [entry] }, today) =>
+export const isAmongHolidays = (data, { entries: [entry] }, today) =>
   entry.title !== '' &&
-  (entry.dates ?? datesNear(entry.schedule, today)).some(
-    (date) => companyHolidays.get(date)?.name === nameOf(entry.title),
+  (entry.dates ?? datesNear(entry.schedule, today)).some((date) =>
+    companyHolidaysOn(data, date).some(({ name }) => name === nameOf(entry.title)),
   );
 
 // A group as company holidays. A date that is one already keeps the name that it has.
@@ -22,7 +23,7 @@ export function planHolidays({ entries }, { data, today }) {
     ),
   );
   const dates = [...titles.keys()];
-  const added = [...titles].filter(([date]) => !data.companyHolidays.get(date));
+  const added = [...titles].filter(([date]) => companyHolidaysOn(data, date).length === 0);
   const horizon = addDays(today, LISTED_DAYS);
   const goesOn = entries.some(({ schedule }) => schedule && (schedule.last ?? LAST_DATE) > horizon);
   return {
@@ -34,6 +35,8 @@ export function planHolidays({ entries }, { data, today }) {
     shortenedTo: added.some(([, title]) => nameOf(title) !== title)
       ? COMPANY_HOLIDAY_NAME_MAX
       : null,
-    changes: added.map(([date, title]) => put('companyHolidays', { date, name: nameOf(title) })),
+    changes: added.map(([date, title]) =>
+      put('companyHolidays', { id: date, date, name: nameOf(title), yearly: null }),
+    ),
   };
 }

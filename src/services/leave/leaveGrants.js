@@ -1,36 +1,57 @@
+import { trackingIn } from '../../calendar/leave/leave.js';
+import { grantsOf } from '../../calendar/leave/leaveGrants.js';
 import { drop, put } from '../../store/changes.js';
 import { readNumber } from '../../utils/typedText.js';
-import { daysProblem } from './leaveDays.js';
 import { errorsOf, problem } from '../results.js';
+import { daysProblem } from './leaveDays.js';
+
+// Null while grants are not tracked.
+export function grantsIn({ leaveGrants, settings }, today) {
+  const tracking = trackingIn(settings);
+  return tracking && grantsOf(tracking, leaveGrants.all(), today);
+}
+
+export const grantWithId = (data, id, today) =>
+  grantsIn(data, today)?.find((grant) => grant.id === id);
 
 export const grantDraft = (grant, today) => ({
   id: grant?.id ?? null,
-  replaces: grant?.replaces ?? null,
   date: grant?.date ?? today,
   days: String(grant?.days ?? ''),
 });
-
-export function saveGrant({ store, device }, { id, replaces, date, days }) {
-  const tracking = store.data().settings.leaveTracking;
-  if (!tracking) return {};
-  const errors = errorsOf({
-    date: date < tracking.hiredOn && problem('leave.errors.beforeHire'),
-    days: daysProblem(days),
-  });
-  if (errors) return { errors };
-
-  const grant = { id: id ?? device.newId(), replaces, date, days: readNumber(days) };
-  store.commit([put('leaveGrants', grant)]);
-  return { grant };
-}
 
 // Forgets what the user stored, so the proposal shows again.
 export const resetGrant = ({ store }, id) =>
   store.data().leaveGrants.get(id) ? { undo: store.commit([drop('leaveGrants', id)]) } : {};
 
+// Only what differs from the proposal is stored. The rest follows later changes to the set-up.
+function storeGrant(app, { id, date, days }) {
+  const { data, today } = app.store.getState();
+  const { proposed, replaces = null } = grantWithId(data, id, today) ?? {};
+  const grant = {
+    id: id ?? app.device.newId(),
+    date: date === proposed?.date ? null : date,
+    days: days === proposed?.days ? null : days,
+    replaces,
+    hiredOn: data.settings.leaveTracking?.hiredOn ?? null,
+  };
+  if (grant.date === null && grant.days === null) return resetGrant(app, id);
+  return { undo: app.store.commit([put('leaveGrants', grant)]) };
+}
+
+export function saveGrant(app, { id, date, days }) {
+  const tracking = trackingIn(app.store.data().settings);
+  if (!tracking) return {};
+  const errors = errorsOf({
+    date: date < tracking.hiredOn && problem('leave.errors.beforeHire'),
+    days: daysProblem(days),
+  });
+  return errors ? { errors } : storeGrant(app, { id, date, days: readNumber(days) });
+}
+
 // A statutory grant stays as one of no days, or it would be proposed again.
-export function removeGrant(app, { id, replaces, date, proposed }) {
-  if (!proposed) return resetGrant(app, id);
-  if (app.store.data().leaveGrants.get(id)?.days === 0) return {};
-  return { undo: app.store.commit([put('leaveGrants', { id, replaces, date, days: 0 })]) };
+export function removeGrant(app, grant) {
+  if (!grant.proposed) return resetGrant(app, grant.id);
+  if (app.store.data().leaveGrants.get(grant.id)?.days === 0) return {};
+  return storeGrant(app, { ...grant, days: 0 });
 }

@@ -1,21 +1,34 @@
+// The part of the set-up that gives the `leaveTracking` setting.
+
 import { monthsAfter } from '../../calendar/leave/leaveGrants.js';
-import { drop, setting } from '../../store/changes.js';
+import { dayHoursOn } from '../../calendar/leave/lengths.js';
 import { addDays } from '../../utils/dates.js';
-import { readNumber } from '../../utils/typedText.js';
 import { withStep } from '../../utils/steps.js';
+import { readNumber } from '../../utils/typedText.js';
+import { problem } from '../results.js';
 import { daysProblem } from './leaveDays.js';
-import { changeSetting } from '../settings.js';
-import { errorsOf, problem } from '../results.js';
 
 export const FULL_TIME = 5;
+export const FIRST_GRANTS = ['sixMonths', 'hireDate', 'otherDay'];
+
+function firstGrantOf({ firstGrantOn, hiredOn }) {
+  if (!firstGrantOn) return 'sixMonths';
+  return firstGrantOn === hiredOn ? 'hireDate' : 'otherDay';
+}
 
 export const trackingDraft = (tracking, today) => ({
   hiredOn: tracking?.hiredOn ?? null,
   workDays: tracking?.workWeeks.at(-1).days ?? FULL_TIME,
   correctsPast: false,
-  fromPayslip: Boolean(tracking?.payslip),
+  fromPayslip: tracking?.payslip?.isOn ?? false,
   payslipDays: String(tracking?.payslip?.days ?? ''),
-  payslipDate: tracking?.payslip?.date ?? today,
+  payslipHours: String(tracking?.payslip?.hours || ''),
+  // No payslip knows of today's leave yet.
+  payslipDate: tracking?.payslip?.date ?? addDays(today, -1),
+  firstGrant: firstGrantOf(tracking ?? {}),
+  firstGrantOn: tracking?.firstGrantOn ?? null,
+  commonDate: tracking?.commonDate ?? null,
+  spendsNewest: tracking?.spendsNewest ?? false,
 });
 
 function hireDateProblem(hiredOn, today) {
@@ -23,10 +36,32 @@ function hireDateProblem(hiredOn, today) {
   return hiredOn > monthsAfter(today, 12) ? problem('leave.errors.farHireDate') : null;
 }
 
+function firstGrantProblem({ hiredOn, firstGrantOn }) {
+  const isWithinAYear = hiredOn <= firstGrantOn && firstGrantOn <= monthsAfter(hiredOn, 12);
+  return firstGrantOn && isWithinAYear ? null : problem('leave.errors.firstGrant');
+}
+
 function payslipDateProblem({ hiredOn, payslipDate }, today) {
   if (payslipDate > today) return problem('leave.errors.futurePayslip');
   return hiredOn && payslipDate < hiredOn ? problem('leave.errors.beforeHire') : null;
 }
+
+// Many payslips also print what is left of the yearly cap, which is no further leave.
+function payslipHoursProblem({ payslipHours, payslipDate }, workHours) {
+  if (payslipHours.trim() === '') return null;
+  const hours = readNumber(payslipHours);
+  const dayHours = dayHoursOn(workHours, payslipDate);
+  const isPartOfDay = hours !== null && hours < dayHours && hours % 0.5 === 0;
+  return isPartOfDay ? null : problem('leave.errors.hours', { max: dayHours - 1 });
+}
+
+export const trackingProblems = (draft, workHours, today) => ({
+  hiredOn: hireDateProblem(draft.hiredOn, today),
+  firstGrantOn: draft.hiredOn && draft.firstGrant === 'otherDay' && firstGrantProblem(draft),
+  payslipDays: draft.fromPayslip && daysProblem(draft.payslipDays),
+  payslipHours: draft.fromPayslip && payslipHoursProblem(draft, workHours),
+  payslipDate: draft.fromPayslip && payslipDateProblem(draft, today),
+});
 
 // New working days reach only the grants still to come, unless they correct a mistake.
 function workWeeksFrom({ workDays: days, correctsPast }, current, today) {
@@ -35,27 +70,21 @@ function workWeeksFrom({ workDays: days, correctsPast }, current, today) {
   return withStep(current, { from: addDays(today, 1), days });
 }
 
-export function saveTracking(app, draft) {
-  const { today, data } = app.store.getState();
-  const { hiredOn, fromPayslip, payslipDays, payslipDate } = draft;
-  const errors = errorsOf({
-    hiredOn: hireDateProblem(hiredOn, today),
-    payslipDays: fromPayslip && daysProblem(payslipDays),
-    payslipDate: fromPayslip && payslipDateProblem(draft, today),
-  });
-  if (errors) return { errors };
-
-  changeSetting(app, 'leaveTracking', {
-    hiredOn,
-    workWeeks: workWeeksFrom(draft, data.settings.leaveTracking?.workWeeks, today),
-    payslip: fromPayslip ? { date: payslipDate, days: readNumber(payslipDays) } : null,
-  });
-  return {};
+function payslipFrom({ fromPayslip, payslipDate, payslipDays, payslipHours }, current) {
+  if (!fromPayslip) return current ? { ...current, isOn: false } : null;
+  const hours = readNumber(payslipHours) ?? 0;
+  return { isOn: true, date: payslipDate, days: readNumber(payslipDays), hours };
 }
 
-// The leave on the calendar stays.
-export function stopTracking({ store }) {
-  const grants = store.data().leaveGrants.all();
-  const changes = grants.map(({ id }) => drop('leaveGrants', id));
-  return { undo: store.commit([...changes, setting('leaveTracking', null)]) };
+export function trackingFrom(draft, current, today) {
+  const { hiredOn, firstGrant, firstGrantOn, commonDate, spendsNewest } = draft;
+  return {
+    isOn: true,
+    hiredOn,
+    workWeeks: workWeeksFrom(draft, current?.workWeeks, today),
+    payslip: payslipFrom(draft, current?.payslip),
+    firstGrantOn: { sixMonths: null, hireDate: hiredOn, otherDay: firstGrantOn }[firstGrant],
+    commonDate,
+    spendsNewest,
+  };
 }

@@ -7,6 +7,7 @@ import { exportCalendar } from '../../../src/services/exporting.js';
 import { startAppWith } from '../../support/backups.js';
 import {
   aBirthday,
+  aCompanyHoliday,
   aDuty,
   aLeaveDay,
   anEvent,
@@ -162,8 +163,8 @@ describe('the file', () => {
     events: [anEvent({ typeId: 'type', note: 'Bring the card' }), anEvent({ typeId: 'set-aside' })],
     leave: [aLeaveDay({ date: '2027-02-01', amount: 0.5, half: 'morning' })],
     companyHolidays: [
-      { date: '2027-08-13', name: 'Obon' },
-      { date: '2027-08-16', name: '' },
+      aCompanyHoliday({ date: '2027-08-13', name: 'Obon' }),
+      aCompanyHoliday({ date: '2027-08-16' }),
     ],
     birthdays: [aBirthday({ relation: 'friend', memo: 'A private note' })],
     todos: [

@@ -24,5 +24,4 @@ export default {
   },
   birthdayOf: 'Birthday: {{name}}',
   companyHoliday: 'Company holiday',
-  columns: { date: 'Date', weekday: 'Weekday', length: 'Length', days: 'Days', note: 'Note' },
 };

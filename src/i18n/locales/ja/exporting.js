@@ -24,5 +24,4 @@ export default {
   },
   birthdayOf: '{{name}}の誕生日',
   companyHoliday: '会社の休日',
-  columns: { date: '日付', weekday: '曜日', length: '区分', days: '日数', note: 'メモ' },
 };

@@ -1,4 +1,6 @@
 import { events } from './events.js';
+import { holidays } from './holidays.js';
+import { leave } from './leave.js';
 import { birthdays, photos, todos } from './personal.js';
 import { rules } from './rules.js';
 
@@ -8,7 +10,7 @@ export const FORMAT = 1;
 
 // Each takes all the records of format 1, and gives the tables that it changes.
 // Null stands for a table that has gone.
-const CONVERSIONS = [rules, events, birthdays, todos, photos];
+const CONVERSIONS = [rules, events, birthdays, todos, photos, holidays, leave];
 
 export function toNextFormat(records) {
   const tables = { ...records };

@@ -1,0 +1,36 @@
+import { useT } from '../../hooks/useT.js';
+import { FULL_TIME } from '../../services/leave/leaveTracking.js';
+import { range } from '../../utils/collections.js';
+import { Segmented } from '../common/controls/Segmented.js';
+import { Section } from '../common/rows/Section.js';
+import { DateField } from './DateField.js';
+import { ReachField } from './ReachField.js';
+
+const WORK_DAYS = range(1, FULL_TIME).map((value) => ({ value, label: String(value) }));
+
+// `tracking` is what was stored when the form opened.
+export function JobFields({ form, tracking }) {
+  const t = useT();
+  const { hiredOn, workDays } = form.draft;
+  return (
+    <>
+      <DateField
+        form={form}
+        name="hiredOn"
+        label={t('leave.setUp.joined')}
+        title={t('leave.tracking.hiredOn')}
+        hint={tracking && hiredOn > tracking.hiredOn && t('leave.tracking.hiredOnHint')}
+      />
+      <Section label={t('leave.tracking.workDays')} hint={t('leave.tracking.workDaysHint')}>
+        <Segmented
+          label={t('leave.tracking.workDays')}
+          options={WORK_DAYS}
+          {...form.control('workDays')}
+        />
+      </Section>
+      {tracking?.workWeeks.some(({ days }) => days !== workDays) && (
+        <ReachField of="workDays" {...form.control('correctsPast')} />
+      )}
+    </>
+  );
+}
