@@ -40,6 +40,6 @@ test('the dev entry starts on the phone adapters, and takes answers with no loca
 });
 
 test("the fake device has every function of a phone's", () => {
-  expect(functionsIn(app.device)).toContain('device.camera.recover');
+  expect(functionsIn(app.device)).toContain('device.widget.show');
   expect(functionsIn(createFakeDevice())).toEqual(expect.arrayContaining(functionsIn(app.device)));
 });

@@ -1,5 +1,8 @@
 // Asserts on the trees that the real layouts give, through each library's own renderer.
 
+import { execFileSync } from 'node:child_process';
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
 import vm from 'node:vm';
 import { AppRegistry, NativeModules, PixelRatio, Platform } from 'react-native';
 import { widgetTimeline } from '../../src/calendar/widgetTimeline.js';
@@ -24,26 +27,44 @@ const propsNamed = (tree, name) => nodesOf(tree).flatMap(({ props }) => props[na
 const burnableIn = (tree) => nodesOf(tree).find(({ props }) => props.text === 'Burnable').props;
 const createWidget = () => require('../../src/device/widget').createWidget();
 
-// The widget's own runtime, with the stand-ins that its bundler gives it.
+// Bundles the script that the widget runs, as an Xcode build does.
 function loadIosRuntime() {
-  const stubs = {
-    expo: 'expo',
-    'expo-modules-core': 'expo-modules-core',
-    react: 'react',
-    'react-native': 'react-native',
-    'react/jsx-runtime': 'jsx-runtime',
-    'react/jsx-dev-runtime': 'jsx-runtime',
-  };
-  const before = Object.getOwnPropertyDescriptors(globalThis);
-  jest.resetModules();
-  for (const [name, stub] of Object.entries(stubs)) {
-    jest.doMock(name, () =>
-      jest.requireActual(`../../node_modules/expo-widgets/bundle/${stub}-stub`),
-    );
-  }
-  require('../../node_modules/expo-widgets/bundle');
-  const added = Object.keys(globalThis).filter((name) => !(name in before));
-  return vm.createContext(Object.fromEntries(added.map((name) => [name, globalThis[name]])));
+  const library = path.resolve('node_modules/expo-widgets');
+  const bundle = path.resolve('dist/widget.bundle');
+  const options = [
+    '--platform',
+    'ios',
+    '--dev',
+    'false',
+    '--skip-server',
+    '--reset-cache',
+    'false',
+  ];
+  execFileSync(
+    process.execPath,
+    [
+      require.resolve('expo/bin/cli'),
+      'export:embed',
+      ...options,
+      '--entry-file',
+      `${library}/bundle/index.ts`,
+      '--bundle-output',
+      bundle,
+    ],
+    {
+      stdio: 'pipe',
+      env: {
+        ...process.env,
+        NODE_ENV: 'production',
+        EXPO_OFFLINE: '1',
+        EXPO_NO_TELEMETRY: '1',
+        EXPO_OVERRIDE_METRO_CONFIG: `${library}/metro.config.js`,
+      },
+    },
+  );
+  const runtime = vm.createContext();
+  vm.runInContext(readFileSync(bundle, 'utf8'), runtime);
+  return runtime;
 }
 
 if (Platform.OS === 'ios') {
@@ -57,8 +78,9 @@ if (Platform.OS === 'ios') {
       }),
     }));
     await createWidget().show(timeline);
-    globalThis.__expoWidgetLayout = vm.runInContext(`(${stored.layout})`, loadIosRuntime());
-    render = globalThis.__expoWidgetRender;
+    const runtime = loadIosRuntime();
+    vm.runInContext(`__expoWidgetLayout = ${stored.layout}`, runtime);
+    render = (...given) => JSON.parse(JSON.stringify(runtime.__expoWidgetRender(...given)));
   });
 
   test.each([
@@ -70,9 +92,10 @@ if (Platform.OS === 'ios') {
     expect(propsNamed(tree, 'text').slice(0, 4)).toEqual(FIRST_TWO_DAYS);
     expect(propsNamed(tree, 'destination')).toHaveLength(count);
     expect(propsNamed(tree, 'destination')[1]).toBe(linkTo(7));
-    expect(burnableIn(tree).modifiers).toMatchObject([
-      { style: { color: COLOURS[colorScheme].orange } },
-    ]);
+    expect(burnableIn(tree).modifiers).toContainEqual({
+      $type: 'foregroundStyle',
+      style: { type: 'color', color: COLOURS[colorScheme].orange },
+    });
   });
 
   test('the next entry starts at midnight, the last asks for the app, and none is needed', () => {

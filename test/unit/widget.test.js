@@ -82,13 +82,13 @@ describe('an update with no screen', () => {
   async function updateOn(storage) {
     const device = createFakeDevice({ storage });
     createApp(device);
-    jest.setSystemTime(new Date('2027-01-21T00:20:00+09:00'));
+    jest.setSystemTime(new Date('2027-01-25T00:20:00+09:00'));
     return wordsOf((await device.widget.update()).days[0]);
   }
 
   test('shows the new day, even from an older format, and starts and writes nothing', async () => {
     const storage = createFakeStorage(format1Rows({ rules: records.rules.slice(0, 1) }));
-    expect(await updateOn(storage)).toEqual(['Today · Thu, Jan 21', '燃やすごみ']);
+    expect(await updateOn(storage)).toEqual(['Today · Mon, Jan 25', '燃やすごみ']);
     expect([storage.batches, jest.getTimerCount()]).toEqual([[], 0]);
   });
 

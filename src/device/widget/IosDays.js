@@ -1,4 +1,4 @@
-import { Divider, Link, Text, VStack } from '@expo/ui/swift-ui';
+import { Divider, HStack, Link, Text, VStack } from '@expo/ui/swift-ui';
 import {
   background,
   containerBackground,
@@ -34,6 +34,11 @@ export function IosDays(entry, environment) {
   function rowOf(day, at) {
     const isBanner = hasBanner && at === 0;
     const ink = (onBanner, colour) => foregroundStyle(palette[isBanner ? onBanner : colour]);
+    // The small size wraps them as one text, as a widget drops a Text inside another.
+    const names =
+      isSmall && day.names.length > 1
+        ? [{ text: day.names.map((name) => name.text).join(' · '), colour: 'ink' }]
+        : day.names;
     return [
       at > 0 ? <Divider key="line" /> : [],
       <Link key={day.link} destination={day.link}>
@@ -49,13 +54,20 @@ export function IosDays(entry, environment) {
           <Text modifiers={[font({ size: 12 }), ink('onSummaryAccent', day.colour), lineLimit(1)]}>
             {day.heading}
           </Text>
-          <Text modifiers={[font({ size: 15, weight: 'bold' }), lineLimit(isSmall ? 2 : 1)]}>
-            {day.names.map((name, place) => (
-              <Text key={place} modifiers={[ink('onSummary', name.colour)]}>
-                {(place > 0 ? '  ' : '') + name.text}
+          <HStack spacing={10}>
+            {names.map((name, place) => (
+              <Text
+                key={place}
+                modifiers={[
+                  font({ size: 15, weight: 'bold' }),
+                  ink('onSummary', name.colour),
+                  lineLimit(isSmall ? 2 : 1),
+                ]}
+              >
+                {name.text}
               </Text>
             ))}
-          </Text>
+          </HStack>
         </VStack>
       </Link>,
     ];
