@@ -5,13 +5,15 @@ import { NO_REMINDER } from '../calendar/notify.js';
 import { colourForTitle } from '../calendar/recentEvents.js';
 import { patternOfType } from '../calendar/schedule/patterns.js';
 import { scheduleOf } from '../calendar/schedule/recurrence.js';
-import { datesListedIn, editableSchedule } from '../calendar/schedule/scheduleEdits.js';
-import { itemsTakenOff, withToggled } from '../calendar/schedule/scheduleExceptions.js';
+import { datesListedIn } from '../calendar/schedule/dateLists.js';
+import { draftOfSchedule } from '../calendar/schedule/scheduleDraft.js';
+import { itemsTakenOff } from '../calendar/schedule/takenOff.js';
+import { withToggled } from '../calendar/schedule/scheduleExceptions.js';
 import { drop, put, setting } from '../store/changes.js';
 import { undoWhile } from '../store/undo.js';
 import { weekdayOf } from '../utils/dates.js';
 import { isSame } from '../utils/merging.js';
-import { scheduleProblem, settleSchedule } from './schedules.js';
+import { settleSchedule } from './schedules.js';
 import { errorsOf, problem, textProblem } from './results.js';
 
 const MAX_TITLE = 100;
@@ -55,7 +57,7 @@ export const draftOfEvent = (
   date: schedule?.first ?? date,
   note,
   repeats: schedule !== null,
-  schedule: schedule && editableSchedule(schedule, today),
+  schedule: schedule && draftOfSchedule(schedule, today),
 });
 
 // Until its days are chosen, a repeat is weekly on the event's own weekday. It starts on the
@@ -80,14 +82,17 @@ export function saveEvent(app, draft, scope) {
     days:
       (days < 1 && problem('event.errors.endsEarly')) ||
       (days > MAX_EVENT_DAYS && problem('event.errors.tooLong', { max: MAX_EVENT_DAYS })),
-    schedule: edited && scheduleProblem(edited),
   });
   if (errors) return { errors };
 
   const base = events.get(draft.id) ?? newEvent(app, { typeId });
   const stored = base.schedule;
-  const { schedule, needsScope } = settleSchedule(app, { kind: 'event', stored, edited, scope });
-  if (needsScope) return { needsScope };
+  const { schedule, error } = settleSchedule(app, {
+    kind: 'event',
+    stored,
+    edited: edited && { scope, ...edited },
+  });
+  if (error) return { errors: { schedule: error } };
 
   const date = schedule?.first ?? draft.date;
   const colour = typeId ? null : (draft.colour ?? colourForTitle(data, title));

@@ -1,84 +1,148 @@
+import { leastUsedColour, markOf } from '../calendar/automaticLook.js';
 import { GARBAGE_TYPES } from '../calendar/garbageTypes.js';
 import { closuresFor } from '../calendar/holidays/holidays.js';
 import { NO_REMINDER } from '../calendar/notify.js';
+import { rulesOfKind } from '../calendar/rules.js';
+import { datesSetByHand } from '../calendar/schedule/dateLists.js';
 import { patternOfType } from '../calendar/schedule/patterns.js';
-import { scheduleOf } from '../calendar/schedule/recurrence.js';
-import { editableSchedule } from '../calendar/schedule/scheduleEdits.js';
+import { hasDates, isOver, scheduleOf } from '../calendar/schedule/recurrence.js';
+import { draftOfSchedule } from '../calendar/schedule/scheduleDraft.js';
 import { withToggled } from '../calendar/schedule/scheduleExceptions.js';
+import { splitSchedule } from '../calendar/schedule/splitSchedule.js';
 import { drop, put } from '../store/changes.js';
-import { scheduleProblem, settleSchedule } from './schedules.js';
+import { EMPTY_DATA } from '../store/data.js';
+import { sortedBy } from '../utils/collections.js';
+import { addDays } from '../utils/dates.js';
+import { isSame } from '../utils/merging.js';
 import { errorsOf, textProblem } from './results.js';
+import { settleSchedule } from './schedules.js';
 
 export const MAX_LABEL = 60;
 const MAX_MARK = 2;
+const EVENING_BEFORE = { dayBefore: '20:00', sameDay: null };
+
+// What a day of the rule is called. A change to any of these may leave the past as it was.
+const NAMING = ['kind', 'garbageType', 'label'];
 
 const usualColour = ({ kind, garbageType }) =>
   kind === 'duty' ? 'ink' : GARBAGE_TYPES[garbageType].colour;
 
+export const usualGarbageReminder = (data) =>
+  sortedBy(rulesOfKind(data, 'garbage'), (rule) => rule.createdAt).at(-1)?.notify ?? EVENING_BEFORE;
+
 // A draft keeps the fields of both kinds, and its null colour follows the type.
-export const newRuleDraft = (kind) => ({
+export const newRuleDraft = (kind, data = EMPTY_DATA) => ({
   kind,
   garbageType: 'burnable',
   label: '',
   mark: '',
   note: '',
-  colour: null,
+  colour: kind === 'duty' ? leastUsedColour(data) : null,
   rota: null,
   shift: null,
   schedule: scheduleOf([patternOfType(kind === 'duty' ? 'dates' : 'weekly')]),
-  notify: NO_REMINDER,
+  notify: kind === 'duty' ? NO_REMINDER : usualGarbageReminder(data),
 });
 
 export const draftOfRule = (rule, today) => ({
   ...rule,
   garbageType: rule.garbageType ?? 'burnable',
   colour: rule.colour === usualColour(rule) ? null : rule.colour,
-  schedule: editableSchedule(rule.schedule, today),
+  schedule: draftOfSchedule(rule.schedule, today),
 });
+
+// A new rule's colour and reminder follow its kind until the user has chosen them.
+export function withKind(draft, kind, data) {
+  if (draft.id) return { ...draft, kind };
+  const [was, fresh] = [draft.kind, kind].map((each) => newRuleDraft(each, data));
+  const following = (field) => (isSame(draft[field], was[field]) ? fresh : draft)[field];
+  return { ...draft, kind, colour: following('colour'), notify: following('notify') };
+}
+
+// A stored duty may go without a mark, while a new one takes it from its name.
+const markOfDuty = ({ id, label, mark }) => markOf({ name: id ? '' : label, mark });
 
 // How the draft's rule is named and drawn.
 export const appearanceOf = (draft) => ({
   kind: draft.kind,
   garbageType: draft.kind === 'garbage' ? draft.garbageType : null,
   label: draft.label.trim(),
-  mark: draft.kind === 'duty' ? draft.mark.trim() : '',
+  mark: draft.kind === 'duty' ? markOfDuty(draft) : '',
   colour: draft.colour ?? usualColour(draft),
 });
 
-export function saveRule(app, draft, scope) {
+export function isRenamed(stored, draft) {
   const appearance = appearanceOf(draft);
+  return Boolean(stored) && NAMING.some((field) => stored[field] !== appearance[field]);
+}
+
+// The days before `since` stay under the old name, as a rule of their own that has ended.
+function splitAt({ store, device }, stored, rule, since) {
+  const closures = closuresFor(store.data(), stored.kind, stored);
+  const { before, after } = splitSchedule(rule.schedule, since, closures);
+  if (!hasDates(before, closures)) return [rule];
+  return [
+    { ...rule, schedule: after },
+    { ...stored, id: device.newId(), schedule: before, notify: rule.notify },
+  ];
+}
+
+// What saving would do, as `{ errors }` or `{ rule, since, changes }`.
+export function ruleChanges(app, draft) {
+  const stored = app.store.data().rules.get(draft.id);
+  const appearance = appearanceOf(draft);
+  const renames = isRenamed(stored, draft);
+  const { schedule, since, error } = settleSchedule(app, {
+    kind: draft.kind,
+    record: draft,
+    stored: stored?.schedule,
+    edited: draft.schedule,
+    renames,
+  });
   const errors = errorsOf({
-    // A roster's days can be stamped on Month later.
-    schedule: scheduleProblem(draft.schedule, { allowsNoDates: draft.kind === 'duty' }),
     label: textProblem(appearance.label, { max: MAX_LABEL }),
     mark: textProblem(appearance.mark, { max: MAX_MARK }),
+    schedule: error,
   });
   if (errors) return { errors };
 
-  const { id = app.device.newId(), createdAt = new Date().toISOString(), kind, notify } = draft;
-  const stored = app.store.data().rules.get(id)?.schedule;
-  const { schedule, needsScope } = settleSchedule(app, {
-    kind,
-    stored,
-    edited: draft.schedule,
-    scope,
-  });
-  if (needsScope) return { needsScope };
+  const { id = app.device.newId(), createdAt = new Date().toISOString() } = draft;
+  const whole = { ...draft, ...appearance, id, note: draft.note.trim(), schedule, createdAt };
+  const rules = renames && since ? splitAt(app, stored, whole, since) : [whole];
+  return { rule: rules[0], since, changes: rules.map((rule) => put('rules', rule)) };
+}
 
-  const { rota, shift } = draft;
-  const note = draft.note.trim();
-  const rule = { id, ...appearance, note, schedule, notify, rota, shift, createdAt };
-  app.store.commit([put('rules', rule)]);
-  return { rule };
+export function saveRule(app, draft) {
+  const { errors, rule, changes } = ruleChanges(app, draft);
+  return errors ? { errors } : { rule, undo: app.store.commit(changes) };
 }
 
 export const deleteRule = ({ store }, id) =>
   store.data().rules.get(id) ? { undo: store.commit([drop('rules', id)]) } : {};
 
+// The rule's `schedule` if it ended today, and the days set by hand that would be `lost`. Null when
+// it has no past to keep, or has ended already.
+export function endingOf({ data, today }, id) {
+  const rule = data.rules.get(id);
+  const tomorrow = addDays(today, 1);
+  if (!rule || isOver(rule.schedule, tomorrow)) return null;
+  const closures = closuresFor(data, rule.kind, rule);
+  const { before, after } = splitSchedule(rule.schedule, tomorrow, closures);
+  if (!hasDates(before, closures)) return null;
+  return { schedule: before, lost: datesSetByHand(after, closures).sort() };
+}
+
+export function endRule({ store }, id) {
+  const ending = endingOf(store.getState(), id);
+  if (!ending) return {};
+  const rule = { ...store.data().rules.get(id), schedule: ending.schedule };
+  return { undo: store.commit([put('rules', rule)]) };
+}
+
 export function toggleRuleDate(app, ruleId, date) {
   const data = app.store.data();
   const rule = data.rules.get(ruleId);
   if (!rule) return {};
-  const schedule = withToggled(rule.schedule, date, closuresFor(data, rule.kind));
+  const schedule = withToggled(rule.schedule, date, closuresFor(data, rule.kind, rule));
   return { undo: app.store.commit([put('rules', { ...rule, schedule })]) };
 }

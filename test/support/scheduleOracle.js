@@ -59,6 +59,7 @@ export function naiveDates(schedule, from, to, { isHoliday, yearEndBreak }) {
     const { patterns, onHolidays } = periods.filter((period) => (period.from ?? '') <= date).pop();
     const isOpenFor = (pattern) => pattern.type === 'dates' || !closedDays.includes(date.slice(5));
     const hasBegun = date >= (first ?? '');
+    const isTakenOff = exceptions.some((exception) => exception.from === date);
     let due = patterns.filter(
       (pattern) => hasBegun && isOpenFor(pattern) && fallsOn(pattern, date),
     );
@@ -67,13 +68,12 @@ export function naiveDates(schedule, from, to, { isHoliday, yearEndBreak }) {
       due = [...due, ...putOff.filter(isOpenFor)];
       putOff = [];
     } else if (onHolidays !== 'keep') {
-      if (onHolidays === 'move') putOff.push(...due);
+      if (onHolidays === 'move' && !isTakenOff) putOff.push(...due);
       due = [];
     }
 
     if (date < from) return false;
     if (exceptions.some((exception) => exception.to === date)) return true;
-    if (exceptions.some((exception) => exception.from === date)) return false;
-    return due.length > 0 && date <= (last ?? to);
+    return !isTakenOff && due.length > 0 && date <= (last ?? to);
   });
 }

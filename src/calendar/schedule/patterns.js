@@ -87,3 +87,15 @@ export function dayTestFor(patterns, month) {
     .map((pattern) => DAY_TESTS[pattern.type](pattern, month, lastDay));
   return tests.length === 1 ? tests[0] : (day) => tests.some((test) => test(day));
 }
+
+const signatureOf = (pattern) =>
+  Object.entries(pattern)
+    .map(([field, value]) => `${field}=${[value].flat().sort()}`)
+    .sort()
+    .join();
+
+const repeatsIn = (patterns) =>
+  [...new Set(patterns.filter((each) => !isDateList(each)).map(signatureOf))].sort().join(';');
+
+// In whatever order their parts were entered. Lists of dates do not count.
+export const repeatAlike = (patterns, others) => repeatsIn(patterns) === repeatsIn(others);

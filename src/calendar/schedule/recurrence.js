@@ -3,6 +3,7 @@ import {
   addDays,
   addMonths,
   dayOf,
+  FIRST_DATE,
   LAST_DATE,
   lastOfMonth,
   monthOf,
@@ -22,15 +23,16 @@ export const scheduleOf = (patterns, { onHolidays = 'keep', ...rest } = {}) => (
 
 export const periodOn = (schedule, date) => stepAt(schedule.periods, date);
 
-// The period to show and edit. In a gap between two imported years, that is the one to come.
+// The period to describe. In a gap between two, that is the one to come.
 export function periodInUse(schedule, date) {
   const current = periodOn(schedule, date);
   const ahead = schedule.periods.slice(schedule.periods.indexOf(current));
   return ahead.find(({ patterns }) => patterns.length > 0) ?? current;
 }
 
-const notBefore = (date, limit) => (limit && limit > date ? limit : date);
-const notAfter = (date, limit) => (limit && limit < date ? limit : date);
+// A null limit is none.
+export const notBefore = (date, limit) => (limit && limit > date ? limit : date);
+export const notAfter = (date, limit) => (limit && limit < date ? limit : date);
 
 function datesOfPatterns(patterns, from, to) {
   const dates = [];
@@ -47,11 +49,16 @@ function datesOfPatterns(patterns, from, to) {
 const isListed = (patterns, date) =>
   dayTestFor(patterns.filter(isDateList), monthOf(date))(dayOf(date));
 
+export function firstOpenDay(from, isHoliday) {
+  let date = from;
+  while (isHoliday(date)) date = addDays(date, 1);
+  return date;
+}
+
 // Where the occurrence that the patterns put on `date` ends up, or null when it is called off.
 function landingOf({ patterns, onHolidays }, date, { isHoliday, yearEndBreak }) {
   if (onHolidays === 'skip' && isHoliday(date)) return null;
-  let landing = date;
-  while (onHolidays === 'move' && isHoliday(landing)) landing = addDays(landing, 1);
+  const landing = onHolidays === 'move' ? firstOpenDay(date, isHoliday) : date;
   const closed = isInBreak(yearEndBreak, date) || isInBreak(yearEndBreak, landing);
   return closed && !isListed(patterns, date) ? null : landing;
 }
@@ -63,27 +70,40 @@ function earliestOrigin({ onHolidays }, from, { isHoliday }) {
   return origin;
 }
 
-// Lists `{ date, movedFrom }` in order, at most one a day. `closures` is `{ isHoliday, yearEndBreak }`.
-export function occurrences({ periods, first, last, exceptions }, from, to, closures) {
-  const found = new Map();
-  const end = notAfter(to, last);
-
-  periods.forEach((period, index) => {
+// What the patterns alone give, as `{ origin, date }`: the day that they fall on, and the day that
+// it ends up on, or null. It has every one that falls or ends up in the range.
+export function patternDays({ periods, first, last }, from, to, closures) {
+  return periods.flatMap((period, index) => {
     const next = periods[index + 1];
     const since = notBefore(notBefore(earliestOrigin(period, from, closures), first), period.from);
-    const until = notAfter(end, next && addDays(next.from, -1));
-    for (const origin of datesOfPatterns(period.patterns, since, until)) {
+    const until = notAfter(notAfter(to, last), next && addDays(next.from, -1));
+    return datesOfPatterns(period.patterns, since, until).map((origin) => {
       const date = landingOf(period, origin, closures);
-      if (date === null || date < from || date > end) continue;
-      found.set(date, { date, movedFrom: date === origin ? null : origin });
-    }
+      return { origin, date: last && date > last ? null : date };
+    });
   });
+}
+
+// Lists `{ date, movedFrom }` in order, at most one a day. `closures` is `{ isHoliday, yearEndBreak }`.
+export function occurrences(schedule, from, to, closures) {
+  const found = new Map();
+  function place(origin, date) {
+    if (date === null || date < from || date > to) return;
+    found.set(date, { date, movedFrom: date === origin ? null : origin });
+  }
 
   // The user's own exceptions have the last word: a skip has no `to`, an extra day no `from`.
-  for (const exception of exceptions) found.delete(exception.from);
-  for (const { from: movedFrom, to: date } of exceptions) {
-    if (date !== null && date >= from && date <= to) found.set(date, { date, movedFrom });
+  // A day that they took off stays off wherever a holiday would move it.
+  const days = patternDays(schedule, from, to, closures);
+  const earliest = days[0]?.origin ?? to;
+  const takenOff = new Set();
+  for (const { from: date } of schedule.exceptions) {
+    if (date !== null && date >= earliest && date <= to) takenOff.add(date);
   }
+  for (const { origin, date } of days) {
+    if (!takenOff.has(origin) && !takenOff.has(date)) place(origin, date);
+  }
+  for (const exception of schedule.exceptions) place(exception.from, exception.to);
   return sortedBy(found.values(), (occurrence) => occurrence.date);
 }
 
@@ -105,3 +125,10 @@ export function nextDates(schedule, from, count, closures) {
   }
   return dates.slice(0, count);
 }
+
+export const hasDates = (schedule, closures) =>
+  schedule.exceptions.some(({ to }) => to !== null) ||
+  nextDates(schedule, schedule.first ?? FIRST_DATE, 1, closures).length > 0;
+
+export const isOver = ({ last, exceptions }, today) =>
+  last !== null && last < today && exceptions.every(({ to }) => to === null || to < today);

@@ -1,11 +1,13 @@
 import { formatDate, monthName, weekdayName } from '../../i18n/formatDate.js';
 import { capitalised, joinDetails } from '../../i18n/sentences.js';
 import { range } from '../../utils/collections.js';
-import { monthOf, weekdayOf, weekdaysFrom, yearOf } from '../../utils/dates.js';
+import { monthOf, weekdaysFrom, yearOf } from '../../utils/dates.js';
+import { joinedByWeek } from './everyWeeks.js';
 import { distinctInOrder, LAST } from './patterns.js';
 import { periodInUse } from './recurrence.js';
 
 const MONDAY = 1;
+const DATES_NAMED = 60;
 
 const listOf = (values, nameOf, t) => values.map(nameOf).join(t('schedule.text.and'));
 
@@ -33,10 +35,10 @@ const PATTERN_TEXTS = {
     });
   },
   dates: ({ dates }, t) => t('schedule.text.dates', { count: dates.length }),
-  everyWeeks: ({ start, weeks }, t) =>
+  everyWeeks: ({ start, weeks, weekdays }, t) =>
     t('schedule.text.everyWeeks', {
       count: weeks,
-      weekday: weekdayName(weekdayOf(start), t),
+      weekdays: weekdayList(weekdays, t),
       start: fullDate(start, t),
     }),
   monthDay({ days }, t) {
@@ -66,29 +68,45 @@ export function describeMonths(months, t) {
     : t('schedule.text.onlyMonths', { months: names(true) });
 }
 
-export function describePattern(pattern, t) {
+function describePattern(pattern, t) {
   const days = capitalised(PATTERN_TEXTS[pattern.type](pattern, t));
   const months = describeMonths(pattern.months ?? [], t);
   return months ? t('schedule.text.withMonths', { days, months }) : days;
 }
 
-// A plain sentence for the period in force on `date`.
-export function describeSchedule(schedule, t, date) {
-  const { patterns, onHolidays } = periodInUse(schedule, date);
-  const { first, last } = schedule;
-  const days = patterns
+const inClauses = (clauses, t) => clauses.filter(Boolean).join(t('schedule.text.clause'));
+
+export function describePeriod({ patterns, onHolidays }, t) {
+  const days = joinedByWeek(patterns)
     .filter(({ dates }) => dates?.length !== 0)
     .map((pattern) => describePattern(pattern, t))
     .join(t('schedule.text.also'));
-  const startIsSaid = patterns.every(({ start }) => start >= first);
-  return [
-    days || t('schedule.text.noDates'),
-    onHolidays !== 'keep' && t(`schedule.text.onHolidays.${onHolidays}`),
-    first && !startIsSaid && t('schedule.text.first', { date: fullDate(first, t) }),
-    last && t('schedule.text.last', { date: fullDate(last, t) }),
-  ]
-    .filter(Boolean)
-    .join(t('schedule.text.clause'));
+  const holidays = onHolidays !== 'keep' && t(`schedule.text.onHolidays.${onHolidays}`);
+  return inClauses([days || t('schedule.text.noDates'), holidays], t);
+}
+
+const limitText = (limit, date, t) =>
+  date && t(`schedule.text.${limit}`, { date: fullDate(date, t) });
+
+// When a period runs. Either end may be null.
+export function describeSpan({ from, last }, t) {
+  if (from && last) {
+    return t('schedule.text.span', { first: fullDate(from, t), last: fullDate(last, t) });
+  }
+  const limit = limitText('first', from, t) ?? limitText('last', last, t);
+  return capitalised(limit ?? t('schedule.text.always'));
+}
+
+// A plain sentence for the period in force on `date`.
+export function describeSchedule(schedule, t, date) {
+  const period = periodInUse(schedule, date);
+  const { first, last } = schedule;
+  // The limits are the whole schedule's, so they are said only with the period that they bound.
+  const opens =
+    period === schedule.periods[0] && !period.patterns.every(({ start }) => start >= first);
+  const closes = period === schedule.periods.at(-1);
+  const limits = [opens && limitText('first', first, t), closes && limitText('last', last, t)];
+  return inClauses([describePeriod(period, t), ...limits], t);
 }
 
 // "Jan 7 · 11 · Feb 1": each date leaves out what the one before has said.
@@ -97,10 +115,11 @@ export function describeDates(dates, today, t) {
     if (yearOf(date) !== yearOf(previous ?? today)) return 'shortWithYear';
     return previous && monthOf(date) === monthOf(previous) ? 'day' : 'short';
   };
-  return joinDetails(
-    dates.map((date, index) => formatDate(date, styleOf(date, dates[index - 1]), t)),
-    t,
-  );
+  const named = dates
+    .slice(0, DATES_NAMED)
+    .map((date, index) => formatDate(date, styleOf(date, dates[index - 1]), t));
+  const number = dates.length - named.length;
+  return joinDetails([...named, number > 0 && t('common.andMore', { number })], t);
 }
 
 // A break's MM-DD is read in a leap year, where every one exists.

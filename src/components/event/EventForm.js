@@ -2,7 +2,6 @@ import { useEffect, useState } from 'react';
 import { useApp, useToday } from '../../hooks/useApp.js';
 import { useAnnounce } from '../../hooks/useFeedback.js';
 import { useForm } from '../../hooks/useForm.js';
-import { useSaveWithScope } from '../schedule/useSaveWithScope.js';
 import { useT } from '../../hooks/useT.js';
 import { formatDate } from '../../i18n/formatDate.js';
 import {
@@ -30,15 +29,15 @@ export function EventForm({ event, date }) {
   const [begun] = useState(() => app.store.getState().begunEvent);
   useEffect(() => app.store.setState({ begunEvent: null }), [app]);
 
-  const save = useSaveWithScope((fields, scope) => {
-    const result = saveEvent(app, fields, scope);
+  function save(fields) {
+    const result = saveEvent(app, fields);
     // The day beneath may no longer show the event, so say where it is.
     if (result.event && !fields.repeats && (fields.date !== date || event?.schedule)) {
       const day = formatDate(fields.date, 'shortFull', t);
       announce(t('event.nowOn', { date: day }), { undo: event && result.undo });
     }
     return result;
-  });
+  }
   const form = useForm({
     read: ({ events }) => events.get(event?.id),
     draftOf: (stored, data) => (stored ? draftOfEvent(stored, today) : newEventDraft(data, date)),
@@ -77,6 +76,7 @@ export function EventForm({ event, date }) {
       {draft.repeats && (
         <ScheduleEditor
           kind="event"
+          stored={event?.schedule}
           value={scheduleOfDraft(draft)}
           error={errors.schedule}
           onChange={(schedule) => change({ schedule })}

@@ -1,36 +1,28 @@
 import { useState } from 'react';
-import { useApp } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
 import { formatDate } from '../../i18n/formatDate.js';
-import { moveOccurrence } from '../../services/occurrences.js';
 import { Button } from '../common/controls/Button.js';
+import { MiniCalendar } from '../common/controls/MiniCalendar.js';
 import { Section } from '../common/rows/Section.js';
-import { MiniCalendar } from './MiniCalendar.js';
 
-// `onMoved(message, result)` follows a move that went through.
-export function MovePicker({ item, onMoved }) {
+// `move(to)` is the service to call, and `onMoved(message, result)` follows when it went through.
+export function MovePicker({ from, move, onMoved }) {
   const t = useT();
-  const app = useApp();
   const [{ to, error }, setChoice] = useState({});
-  const date = to && formatDate(to, 'shortWithWeekday', t);
+  const on = (date) => ({ date: formatDate(date, 'shortWithWeekday', t) });
 
-  function move() {
-    const result = moveOccurrence(app, item, to);
+  function confirm() {
+    const result = move(to);
     if (result.errors) setChoice({ to, error: result.errors.to });
-    else onMoved(t('schedule.occurrence.movedTo', { date }), result);
+    else onMoved(t('schedule.occurrence.movedTo', on(to)), result);
   }
 
   return (
     <>
-      <Section
-        label={t('schedule.occurrence.moveFrom', {
-          date: formatDate(item.date, 'shortWithWeekday', t),
-        })}
-        error={error}
-      >
+      <Section label={t('schedule.occurrence.moveFrom', on(from))} error={error}>
         <MiniCalendar
           single
-          around={item.date}
+          around={from}
           chosen={[to]}
           onPress={(day) => setChoice({ to: day })}
         />
@@ -38,8 +30,8 @@ export function MovePicker({ item, onMoved }) {
       <Button
         large
         disabled={!to}
-        label={to ? t('schedule.occurrence.moveTo', { date }) : t('schedule.occurrence.chooseDate')}
-        onPress={move}
+        label={to ? t('schedule.occurrence.moveTo', on(to)) : t('schedule.occurrence.chooseDate')}
+        onPress={confirm}
       />
     </>
   );

@@ -1,31 +1,63 @@
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { nextDates } from '../../calendar/schedule/recurrence.js';
 import { describeDates } from '../../calendar/schedule/scheduleText.js';
 import { useToday } from '../../hooks/useApp.js';
-import { useTheme } from '../../hooks/useTheme.js';
-import { useNextDates } from './useNextDates.js';
 import { useT } from '../../hooks/useT.js';
-import { scheduleProblem } from '../../services/schedules.js';
+import { useTheme } from '../../hooks/useTheme.js';
 import { GAP, RADIUS } from '../../theme/tokens.js';
 import { AppText } from '../common/display/AppText.js';
 
 const DATES_SHOWN = 5;
 
-export function NextDates({ schedule, kind }) {
+function DatesFrom({ from, title, schedule, closures, ...props }) {
+  const t = useT();
+  const today = useToday();
+  const dates = useMemo(
+    () => nextDates(schedule, from, DATES_SHOWN, closures),
+    [schedule, from, closures],
+  );
+  return (
+    <AppText size="small" colour="accent" {...props}>
+      {(dates.length > 0 || from !== today) && (
+        <AppText size="small" weight="bold" colour="accent">{`${title} `}</AppText>
+      )}
+      {describeDates(dates, today, t) || t('schedule.noNext')}
+    </AppText>
+  );
+}
+
+// The next dates of the schedule that Save would store, and those from the day that it changes.
+export function NextDates({ outcome: { schedule, closures, since }, isUnfinished }) {
   const t = useT();
   const theme = useTheme();
   const today = useToday();
-  const dates = useNextDates(schedule, kind, DATES_SHOWN);
-  const whyNone = scheduleProblem(schedule) ? t('schedule.nextToCome') : t('schedule.noNext');
   return (
     <View aria-live="polite" style={[styles.preview, theme.tint.accent]}>
-      <AppText testID="next-dates" size="small" colour="accent">
-        {dates.length > 0 && (
-          <AppText size="small" weight="bold" colour="accent">{`${t('schedule.next')} `}</AppText>
-        )}
-        {describeDates(dates, today, t) || whyNone}
-      </AppText>
+      {isUnfinished ? (
+        <AppText testID="next-dates" size="small" colour="accent">
+          {t('schedule.nextToCome')}
+        </AppText>
+      ) : (
+        <DatesFrom
+          testID="next-dates"
+          from={today}
+          title={t('schedule.next')}
+          {...{ schedule, closures }}
+        />
+      )}
+      {!isUnfinished && since && since !== today && (
+        <DatesFrom
+          testID="changed-dates"
+          from={since}
+          title={t('schedule.afterChange')}
+          {...{ schedule, closures }}
+        />
+      )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ preview: { padding: GAP.medium, borderRadius: RADIUS.field } });
+const styles = StyleSheet.create({
+  preview: { padding: GAP.medium, gap: GAP.hair, borderRadius: RADIUS.field },
+});

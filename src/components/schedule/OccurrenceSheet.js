@@ -1,39 +1,37 @@
 import { useState } from 'react';
 import { View } from 'react-native';
+import { firstDayOfVisit } from '../../calendar/events.js';
 import { itemTitle } from '../../calendar/items.js';
-import { arrivalOn } from '../../calendar/schedule/scheduleExceptions.js';
-import { describeSchedule } from '../../calendar/schedule/scheduleText.js';
+import { describeOccurrence, unmovedDateOf } from '../../calendar/schedule/occurrenceOrigin.js';
+import { useCalendarData } from '../../hooks/useAgenda.js';
 import { useApp } from '../../hooks/useApp.js';
-import { useAnnounce } from '../../hooks/useFeedback.js';
 import { useT } from '../../hooks/useT.js';
 import { formatDate } from '../../i18n/formatDate.js';
-import { restoreOccurrence, skipOccurrence } from '../../services/occurrences.js';
+import { moveOccurrence, moveOccurrenceBack, skipOccurrence } from '../../services/occurrences.js';
+import { FieldError } from '../common/controls/FieldError.js';
 import { AppText } from '../common/display/AppText.js';
+import { Sheet } from '../common/overlays/Sheet.js';
 import { Row } from '../common/rows/Row.js';
 import { Rows } from '../common/rows/RowGroup.js';
-import { Sheet } from '../common/overlays/Sheet.js';
 import { MovePicker } from './MovePicker.js';
+import { useDayAction } from './useDayAction.js';
 
 // What can be done with one day of a rule or of a repeating event.
 export function OccurrenceSheet({ item, onClose, onEdit }) {
   const t = useT();
   const app = useApp();
-  const announce = useAnnounce();
+  const data = useCalendarData();
+  const { finish, error } = useDayAction(onClose);
   const [moving, setMoving] = useState(false);
-  const { schedule } = item.record;
-  // A move that a holiday caused is the rule's own, so there is nothing to undo.
-  const origin = arrivalOn(schedule, item.date)?.from;
-  const on = (date) => ({ date: formatDate(date, 'shortWithWeekday', t) });
-
-  function finish(message, { undo }) {
-    onClose();
-    if (undo) announce(message, { undo });
-  }
+  const date = firstDayOfVisit(item);
+  const sentence = describeOccurrence(data, item, t);
+  const unmoved = unmovedDateOf(data, item);
+  const on = (day) => ({ date: formatDate(day, 'shortWithWeekday', t) });
 
   const skip = () =>
-    finish(t('schedule.occurrence.skippedOn', on(item.date)), skipOccurrence(app, item));
+    finish(t('schedule.occurrence.skippedOn', on(date)), skipOccurrence(app, item));
   const moveBack = () =>
-    finish(t('schedule.occurrence.backOn', on(origin)), restoreOccurrence(app, item, origin));
+    finish(t('schedule.occurrence.backOn', on(unmoved)), moveOccurrenceBack(app, item));
 
   function edit() {
     onClose();
@@ -43,12 +41,14 @@ export function OccurrenceSheet({ item, onClose, onEdit }) {
   return (
     <Sheet title={itemTitle(item, t)} onClose={onClose}>
       {moving ? (
-        <MovePicker item={item} onMoved={finish} />
+        <MovePicker from={date} move={(to) => moveOccurrence(app, item, to)} onMoved={finish} />
       ) : (
         <>
-          <AppText size="small" colour="secondary">
-            {describeSchedule(schedule, t, item.movedFrom ?? item.date)}
-          </AppText>
+          {sentence !== '' && (
+            <AppText size="small" colour="secondary">
+              {sentence}
+            </AppText>
+          )}
           <View>
             <Rows>
               <Row
@@ -62,10 +62,10 @@ export function OccurrenceSheet({ item, onClose, onEdit }) {
                 title={t('schedule.occurrence.move')}
                 onPress={() => setMoving(true)}
               />
-              {origin && (
+              {unmoved && (
                 <Row
                   look={{ icon: 'arrow-undo-outline' }}
-                  title={t('schedule.occurrence.moveBack', on(origin))}
+                  title={t('schedule.occurrence.moveBack', on(unmoved))}
                   indicator={null}
                   onPress={moveBack}
                 />
@@ -77,6 +77,7 @@ export function OccurrenceSheet({ item, onClose, onEdit }) {
               />
             </Rows>
           </View>
+          {error && <FieldError error={error} />}
         </>
       )}
     </Sheet>

@@ -1,10 +1,10 @@
+import { isEveryWeeks, withWeekdays } from '../../calendar/schedule/everyWeeks.js';
 import { LAST } from '../../calendar/schedule/patterns.js';
 import { useSetting } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
 import { weekdayName } from '../../i18n/formatDate.js';
 import { range, toggled } from '../../utils/collections.js';
 import { weekdaysFrom } from '../../utils/dates.js';
-import { MiniCalendar } from './MiniCalendar.js';
 import { ToggleGrid } from './ToggleGrid.js';
 
 const cellsOf = (values, labelOf = String) =>
@@ -14,9 +14,11 @@ const cellsOf = (values, labelOf = String) =>
 export function PatternDays({ pattern, around, onChange }) {
   const t = useT();
   const weekStart = useSetting('weekStart');
+  const withList = (field, list) =>
+    isEveryWeeks(pattern) ? withWeekdays(pattern, list, around) : { ...pattern, [field]: list };
   const toggling = (field) => ({
     chosen: pattern[field],
-    onPress: (value) => onChange({ ...pattern, [field]: toggled(pattern[field], value) }),
+    onPress: (value) => onChange(withList(field, toggled(pattern[field], value))),
   });
 
   return (
@@ -53,7 +55,6 @@ export function PatternDays({ pattern, around, onChange }) {
           {...toggling('on')}
         />
       )}
-      {pattern.dates && <MiniCalendar around={around} {...toggling('dates')} />}
     </>
   );
 }

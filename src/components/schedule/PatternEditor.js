@@ -1,25 +1,39 @@
-import { describePattern } from '../../calendar/schedule/scheduleText.js';
+import { isEveryWeeks } from '../../calendar/schedule/everyWeeks.js';
+import { tickedIn, withTickToggled } from '../../calendar/schedule/scheduleDraft.js';
 import { useT } from '../../hooks/useT.js';
-import { Section } from '../common/rows/Section.js';
+import { MiniCalendar } from '../common/controls/MiniCalendar.js';
 import { Segmented } from '../common/controls/Segmented.js';
+import { Section } from '../common/rows/Section.js';
+import { FirstWeekField } from './FirstWeekField.js';
 import { PatternDays } from './PatternDays.js';
 import { PatternRows } from './PatternRows.js';
+import { SIMPLE_TYPES } from './usePeriodEditing.js';
 
-export const SIMPLE_TYPES = ['weekly', 'nthWeekday', 'dates'];
-
-function hintFor(pattern, kind, t) {
-  if (pattern.dates?.length > 0) return describePattern(pattern, t);
-  if (pattern.dates && kind === 'duty') return t('schedule.hints.stamp');
+function hintFor(pattern, chosen, kind, t) {
+  if (chosen?.length > 0) return t('schedule.text.dates', { count: chosen.length });
+  if (chosen && kind === 'duty') return t('schedule.hints.stamp');
   if (pattern.nth?.includes(5)) return t('schedule.hints.fifth');
   if (pattern.days?.some((day) => day > 28)) return t('schedule.hints.shortMonths');
   return pattern.on && t('schedule.hints.cycle');
 }
 
-export function PatternEditor({ label, kind, simple, around, error, ...editing }) {
+// `ticked` are the dates that a list opens with. With `startIsSet`, the form has its own field for
+// the date that a pattern begins on.
+export function PatternEditor({
+  label,
+  kind,
+  simple,
+  around,
+  ticked,
+  startIsSet,
+  error,
+  ...editing
+}) {
   const t = useT();
   const { pattern, onChange, onChangeType } = editing;
+  const chosen = pattern.dates && tickedIn(pattern, ticked);
   return (
-    <Section label={label} hint={hintFor(pattern, kind, t)} error={error}>
+    <Section label={label} hint={hintFor(pattern, chosen, kind, t)} error={error}>
       {simple ? (
         <Segmented
           label={t('schedule.pattern')}
@@ -28,9 +42,20 @@ export function PatternEditor({ label, kind, simple, around, error, ...editing }
           onChange={onChangeType}
         />
       ) : (
-        <PatternRows {...editing} />
+        <PatternRows showsStart={kind !== 'event'} {...editing} />
       )}
-      <PatternDays pattern={pattern} around={around} onChange={onChange} />
+      {chosen ? (
+        <MiniCalendar
+          around={around}
+          chosen={chosen}
+          onPress={(date) => onChange(withTickToggled(pattern, ticked, date))}
+        />
+      ) : (
+        <PatternDays pattern={pattern} around={around} onChange={onChange} />
+      )}
+      {isEveryWeeks(pattern) && !startIsSet && (
+        <FirstWeekField pattern={pattern} around={around} onChange={onChange} />
+      )}
     </Section>
   );
 }

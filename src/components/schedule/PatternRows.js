@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { isEveryWeeks, startingOn } from '../../calendar/schedule/everyWeeks.js';
 import { useT } from '../../hooks/useT.js';
 import { MAX_CYCLE_DAYS, MAX_WEEKS_APART } from '../../store/schemas/schedule.js';
 import { GAP } from '../../theme/tokens.js';
@@ -10,7 +11,7 @@ import { MonthsRow } from './MonthsRow.js';
 import { PatternTypeRow } from './PatternTypeRow.js';
 
 // The settings of a pattern that the three simple choices cannot show.
-export function PatternRows({ pattern, onChange, onChangeType, onRemove }) {
+export function PatternRows({ pattern, showsStart, onChange, onChangeType, onRemove }) {
   const t = useT();
   const change = (fields) => onChange({ ...pattern, ...fields });
   return (
@@ -30,7 +31,7 @@ export function PatternRows({ pattern, onChange, onChangeType, onRemove }) {
           )
         }
       />
-      {pattern.type === 'everyWeeks' && (
+      {isEveryWeeks(pattern) && (
         <CountRow
           title={t('schedule.interval')}
           value={pattern.weeks}
@@ -48,11 +49,11 @@ export function PatternRows({ pattern, onChange, onChangeType, onRemove }) {
           onChange={(length) => change({ length, on: pattern.on.filter((day) => day <= length) })}
         />
       )}
-      {pattern.start && (
+      {pattern.start && showsStart && (
         <DateRow
           title={t('schedule.start')}
           value={pattern.start}
-          onChange={(start) => change({ start })}
+          onChange={(start) => onChange(startingOn(pattern, start))}
         />
       )}
       {pattern.months && <MonthsRow pattern={pattern} onChange={onChange} />}

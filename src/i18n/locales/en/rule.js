@@ -10,6 +10,9 @@ export default {
   label: 'Label',
   mark: 'Mark',
   markExample: '1–2 characters',
+  note: 'Note',
+  noteExamples: { garbage: 'Such as “out by 8:00”', duty: 'Such as “bring the keys”' },
+  saved: 'Rule saved',
   next: 'Next: {{date}}',
   empty: {
     title: 'No fixed events yet',
@@ -17,8 +20,11 @@ export default {
   },
   delete: {
     title: 'Delete “{{name}}”?',
-    message:
-      'All its days, past ones too, leave the calendar, and its reminders are cancelled. To keep the past, set a last date under More options instead.',
+    message: 'All its days, past ones too, leave the calendar, and its reminders are cancelled.',
+    orEnd: 'To keep its past, end it today instead.',
+    lost: 'Either way, these days that were set by hand go: {{dates}}',
+    end: 'End it today',
+    ended: 'Rule ended',
     action: 'Delete rule',
     done: 'Rule deleted',
   },

@@ -1,1 +1,0 @@
-export { MiniCalendar } from '../common/controls/MiniCalendar.js';

@@ -1,0 +1,51 @@
+import { use, useEffect, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useT } from '../../hooks/useT.js';
+import { GAP } from '../../theme/tokens.js';
+import { RevealContext } from '../common/screens/ScreenScroll.js';
+import { PatternEditor } from './PatternEditor.js';
+
+// The patterns of one period. `editing` comes from usePeriodEditing.
+export function PatternList({ editing, error, ...shared }) {
+  const t = useT();
+  const reveal = use(RevealContext);
+  const lastPattern = useRef(null);
+  const { patterns, changesFromBelow } = editing;
+  const several = patterns.length > 1;
+
+  useEffect(() => {
+    if (changesFromBelow > 0) reveal?.(lastPattern.current);
+  }, [changesFromBelow, reveal]);
+
+  return (
+    <View style={styles.list}>
+      {patterns.map((pattern, index) => {
+        const label = several
+          ? t('schedule.numberedPattern', { number: index + 1 })
+          : t('schedule.repeats');
+        return (
+          <View
+            key={index}
+            ref={index === patterns.length - 1 ? lastPattern : null}
+            role="group"
+            aria-label={label}
+          >
+            <PatternEditor
+              label={label}
+              simple={editing.isSimple}
+              around={editing.around}
+              pattern={pattern}
+              error={error?.at === index ? error : null}
+              onChange={(changed) => editing.replace(index, changed)}
+              onChangeType={(type) => editing.changeType(index, type)}
+              onRemove={several ? () => editing.remove(index) : undefined}
+              {...shared}
+            />
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ list: { gap: GAP.large } });
