@@ -25,8 +25,8 @@ async function aPicture(page, hue, width = 600) {
   return { name: 'shot.jpg', mimeType: 'image/jpeg', buffer: Buffer.from(base64, 'base64') };
 }
 
-async function openChooser(user, press = 'click') {
-  const button = user.button('Take photo');
+async function openChooser(user, press = 'click', name = 'Take photo') {
+  const button = user.button(name);
   const [chooser] = await Promise.all([button.page().waitForEvent('filechooser'), button[press]()]);
   return chooser;
 }
@@ -67,22 +67,40 @@ test('Acceptance check 4: three photos disable the camera and are all in the pho
   await expect(user.day('2027-01-07')).toHaveAccessibleName(/Photo/);
 });
 
-test('the viewer pages and keeps captions, and both it and Day delete', async ({ user, page }) => {
+test('the viewer pages, zooms and keeps captions, and both it and Day delete', async ({
+  user,
+  page,
+}) => {
   const position = (text) => expect(user.text(new RegExp(`^${text}$`))).toBeVisible();
   await user.open(DAY);
-  for (const number of [1, 2, 3]) await takePhoto(user, number);
+  const library = await openChooser(user, 'click', 'Choose photo');
+  await library.setFiles(await aPicture(page, 20));
+  await expect(thumbnails(user)).toHaveCount(1);
+  await expect(page.locator('[aria-busy=true]')).toHaveCount(0);
+  expect(await cameraRollIds(page)).toEqual([]);
+  for (const number of [2, 3]) await takePhoto(user, number);
 
   await thumbnails(user).nth(1).click();
   await position('2 of 3');
   await user.field('Caption').fill('初日の出 {{sunrise}}');
-  await user.swipe(page.getByRole('img', { name: /^(Photo|初日の出)/ }), -180);
+  const stage = page.getByRole('img', { name: /^(Photo|初日の出)/ });
+  await expect(stage.locator('img')).toHaveCount(3);
+  const { width, height } = await stage.boundingBox();
+  await stage.dragTo(stage, {
+    sourcePosition: { x: width - 20, y: height / 2 },
+    targetPosition: { x: 20, y: height / 2 },
+    steps: 10,
+  });
   await position('3 of 3');
+  await stage.dblclick();
+  const shownWidth = async () => (await stage.locator('img').last().boundingBox()).width;
+  await expect.poll(shownWidth).toBeCloseTo(4 * width);
   await expect(user.button('Next photo')).toBeDisabled();
   await expect(user.field('Caption')).toHaveValue('');
   await user.field('Caption').fill('Typed just before leaving');
   await user.button('Back').click();
 
-  await user.button('Photo · Typed just before leaving').click();
+  await user.text('Typed just before leaving').click();
   await user.button('Previous photo').click();
   await expect(user.field('Caption')).toHaveValue('初日の出 {{sunrise}}');
   await user.button('Delete').click();
@@ -90,11 +108,12 @@ test('the viewer pages and keeps captions, and both it and Day delete', async ({
   await user.button('Delete photo').dblclick();
   await position('2 of 2');
   await expect.poll(() => fileNames(page)).toHaveLength(2);
-  expect(await cameraRollIds(page)).toHaveLength(3);
+  expect(await cameraRollIds(page)).toHaveLength(2);
 
   await user.restart(DAY);
   await expect(thumbnails(user)).toHaveCount(2);
   await user.button('Delete photo 1').click();
+  await expect(page.getByRole('dialog')).toContainText('The original that you chose stays.');
   await user.button('Delete photo').click();
   await expect(thumbnails(user)).toHaveCount(1);
   await expect(thumbnails(user)).toHaveAccessibleName('Photo · Typed just before leaving');
@@ -112,6 +131,7 @@ test('a denied camera links to settings, and a denied library keeps the only cop
   await user.button('Open system settings').click();
   await page.getByRole('radiogroup', { name: 'Camera permission' }).getByText('granted').click();
   await user.button('Close').click();
+  await expect(page.getByRole('alert')).toHaveCount(0);
   await takePhoto(user, 1, 2400);
   await expect(page.getByRole('alert')).toContainText('Saved in this app only');
   expect(await user.stored('photos')).toMatchObject([{ cameraRollId: null }]);

@@ -8,7 +8,7 @@ import { AppText } from '../common/display/AppText.js';
 import { Icon } from '../common/display/Icon.js';
 
 // Fills its parent, which names it. `whole` shows all of the photo instead of cropping it.
-export function PhotoImage({ photo, whole }) {
+export function PhotoImage({ photo, whole, onLoad }) {
   const t = useT();
   const uri = usePhotoUri(photo.fileName);
   const [brokenUri, setBrokenUri] = useState(null);
@@ -31,8 +31,11 @@ export function PhotoImage({ photo, whole }) {
       source={{ uri }}
       accessibilityLabel=""
       contentFit={whole ? 'contain' : 'cover'}
+      // Zooming needs every pixel, and not only as many as the view has.
+      allowDownscaling={!whole}
       // A disk cache would keep a copy after the photo is deleted.
       cachePolicy="memory"
+      onLoad={onLoad}
       onError={() => setBrokenUri(uri)}
       style={styles.image}
     />

@@ -15,6 +15,9 @@ export function ViewerFooter({ photo, number, total, onTurn }) {
   return (
     <KeyboardStickyView offset={{ opened: bottom }} style={theme.fill.page}>
       <View style={[styles.footer, { marginBottom: bottom }]}>
+        <AppText size="caption" colour="secondary" centred>
+          {t('photo.zoomHint')}
+        </AppText>
         {total > 1 && (
           <View style={styles.paging}>
             <IconButton
@@ -45,6 +48,6 @@ export function ViewerFooter({ photo, number, total, onTurn }) {
 }
 
 const styles = StyleSheet.create({
-  footer: { ...COLUMN, gap: GAP.medium, padding: GAP.large },
+  footer: { ...COLUMN, gap: GAP.small, padding: GAP.large, paddingTop: GAP.small },
   paging: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
 });

@@ -32,6 +32,7 @@ export default {
   position: '{{number}} of {{total}}',
   previous: 'Previous photo',
   next: 'Next photo',
+  zoomHint: 'Pinch or double-tap to zoom',
   caption: 'Caption',
   addCaption: 'Add a caption',
   unreadable: 'This photo’s file could not be opened.',

@@ -32,6 +32,7 @@ export default {
   position: '{{number}} / {{total}}',
   previous: '前の写真',
   next: '次の写真',
+  zoomHint: 'ピンチかダブルタップで拡大できます',
   caption: 'ひとこと',
   addCaption: 'ひとことを添える',
   unreadable: 'この写真のファイルを開けませんでした。',
