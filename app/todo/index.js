@@ -1,6 +1,5 @@
 import { NotFound } from '../../src/components/common/screens/NotFound.js';
 import { Screen } from '../../src/components/common/screens/Screen.js';
-import { QuickEntry } from '../../src/components/todo/QuickEntry.js';
 import { TodoList } from '../../src/components/todo/TodoList.js';
 import { useRouteRecord } from '../../src/hooks/useRouteRecord.js';
 import { useT } from '../../src/hooks/useT.js';
@@ -12,7 +11,6 @@ export default function TodoRoute() {
   return (
     <Screen title={t('todo.title')} scrolls={false}>
       <TodoList key={record?.id} linkedId={record?.id} />
-      <QuickEntry />
     </Screen>
   );
 }

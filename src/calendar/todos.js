@@ -1,9 +1,7 @@
 import { formatDate } from '../i18n/formatDate.js';
+import { joinDetails } from '../i18n/sentences.js';
 import { addDays, yearOf } from '../utils/dates.js';
-import { compareText, insertInOrder } from '../utils/ordering.js';
-
-// Beyond this many changes, as after a restore, sorting afresh is quicker than inserting each.
-const FEW_CHANGES = 50;
+import { compareText } from '../utils/ordering.js';
 
 function rankOf({ done, important }) {
   if (done) return 2;
@@ -15,17 +13,8 @@ const compareTodos = (left, right) =>
   compareText(left.createdAt, right.createdAt) ||
   compareText(left.id, right.id);
 
-// Gives `{ table, todos }`: important and open, then open, then done, each oldest first.
-// Given its earlier result, it moves only the to-dos that have changed since.
-export function orderTodos(table, earlier) {
-  const changed = earlier && table.all().filter((todo) => earlier.table.get(todo.id) !== todo);
-  if (!changed || changed.length > FEW_CHANGES) {
-    return { table, todos: [...table.all()].sort(compareTodos) };
-  }
-  const todos = earlier.todos.filter((todo) => table.get(todo.id) === todo);
-  for (const todo of changed) insertInOrder(todos, todo, compareTodos);
-  return { table, todos };
-}
+// Important and open, then open, then done, each oldest first.
+export const orderTodos = (todos) => [...todos].sort(compareTodos);
 
 export const isOverdue = ({ done, due }, today) => !done && due !== null && due < today;
 
@@ -41,14 +30,23 @@ export function countTodos(todos, today) {
 export const todoDate = (date, today, t) =>
   formatDate(date, yearOf(date) === yearOf(today) ? 'short' : 'shortWithYear', t);
 
+function dueLine({ due }, today, t) {
+  const date = todoDate(due, today, t);
+  if (due < today) return { text: t('todo.due.overdue', { date }), colour: 'red' };
+  if (due === today) return { text: t('todo.due.today'), colour: 'accent' };
+  if (due === addDays(today, 1)) return { text: t('todo.due.tomorrow'), colour: 'accent' };
+  return { text: t('todo.due.on', { date }), colour: 'secondary' };
+}
+
+export const repeatText = ({ repeat }, t) => repeat && t(`todo.every.${repeat.every}`);
+
 // The line under a to-do, as `{ text, colour }`, or null when it has no date.
 export function todoDateLine(todo, today, t) {
-  const day = todo.done ? todo.doneOn : todo.due;
-  if (day === null) return null;
-  const date = todoDate(day, today, t);
-  if (todo.done) return { text: t('todo.doneOn', { date }), colour: 'secondary' };
-  if (isOverdue(todo, today)) return { text: t('todo.due.overdue', { date }), colour: 'red' };
-  if (day === today) return { text: t('todo.due.today'), colour: 'accent' };
-  if (day === addDays(today, 1)) return { text: t('todo.due.tomorrow'), colour: 'accent' };
-  return { text: t('todo.due.on', { date }), colour: 'secondary' };
+  if ((todo.done ? todo.doneOn : todo.due) === null) return null;
+  if (todo.done) {
+    const date = todoDate(todo.doneOn, today, t);
+    return { text: t('todo.doneOn', { date }), colour: 'secondary' };
+  }
+  const { text, colour } = dueLine(todo, today, t);
+  return { text: joinDetails([text, repeatText(todo, t)], t), colour };
 }

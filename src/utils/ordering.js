@@ -4,7 +4,7 @@ export function compareText(left, right) {
 }
 
 // Changes `ordered` in place.
-export function insertInOrder(ordered, item, compare) {
+function insertInOrder(ordered, item, compare) {
   let low = 0;
   let high = ordered.length;
   while (low < high) {

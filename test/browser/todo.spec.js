@@ -105,7 +105,33 @@ test('a due date shows as ✓ on the calendar while the to-do is open', async ({
   await expect(user.day('2027-01-06')).not.toContainText('✓');
 });
 
-test('a link shows to-do number 2,900 of 3,000 without drawing the others', async ({
+test('a new to-do scrolls into view, repeats at the month’s end, and is cleared when done', async ({
+  user,
+}) => {
+  const todos = range(1, 30).map((number) => aTodo({ text: `Errand ${number}` }));
+  await user.openWith({ todos }, '/todo');
+  await user.field('New to-do').fill('Rent');
+  await user.button('Add').click();
+  await expect(user.button('Rent')).toBeInViewport();
+
+  await user.button('Rent').click();
+  await user.button('Due date').click();
+  await user.pickDate('2027-01-31');
+  await user.button('Repeat').click();
+  await user.radio('Every month').click();
+  await expect(user.button(/^Reminder/)).toContainText('Off');
+  await user.button('Finish editing').click();
+  await user.checkbox('Done: Rent').click();
+  await expect(user.text('Due Feb 28 · Every month')).toBeVisible();
+
+  await user.button('Clear finished').click();
+  await expect(user.text('Done Jan 7')).toHaveCount(0);
+  await user.button('Undo').click();
+  await user.checkbox('Done: Rent').last().click();
+  await expect(user.button(/^Rent/)).toHaveText(['RentDue Jan 31 · Every month']);
+});
+
+test('among 3,000 to-dos, a linked one and a new one show without drawing the others', async ({
   page,
   user,
 }) => {
@@ -115,5 +141,8 @@ test('a link shows to-do number 2,900 of 3,000 without drawing the others', asyn
   await user.openWith({ todos }, `/todo?id=${todos[2899].id}`);
   await expect(user.button('Errand 2900')).toBeInViewport();
   await expect(user.button('Errand 1')).toBeInViewport();
+  await user.field('New to-do').fill('One more');
+  await user.button('Add').click();
+  await expect(user.button('One more')).toBeInViewport();
   expect((await listed(page)).length).toBeLessThan(50);
 });

@@ -3,14 +3,13 @@ import { countTodos, orderTodos, todoDateLine } from '../../src/calendar/todos.j
 import { translatorFor } from '../../src/i18n/index.js';
 import {
   addTodo,
+  clearFinishedTodos,
   deleteTodo,
   rewordTodo,
   setTodoDone,
   setTodoDue,
   setTodoImportant,
 } from '../../src/services/todos.js';
-import { drop, put } from '../../src/store/changes.js';
-import { range, sortedBy } from '../../src/utils/collections.js';
 import { aTodo, dataOf } from '../support/records.js';
 import { restartTestApp, startTestApp } from '../support/testApp.js';
 
@@ -29,7 +28,7 @@ describe('the order of to-dos', () => {
         aTodo({ text: 'older star', important: true, createdAt: onDay(5) }),
       ],
     });
-    expect(orderTodos(todos).todos.map((todo) => todo.text)).toEqual([
+    expect(orderTodos(todos.all()).map((todo) => todo.text)).toEqual([
       'older star',
       'newer star',
       'older',
@@ -37,39 +36,6 @@ describe('the order of to-dos', () => {
       'done',
       'starred but done',
     ]);
-  });
-
-  test('mended after any changes equals a fresh sort', () => {
-    const id = fc.integer({ min: 1, max: 120 }).map(String);
-    const todo = fc.record({
-      id,
-      done: fc.boolean(),
-      important: fc.boolean(),
-      createdAt: fc.constantFrom(...range(1, 5).map(onDay)),
-    });
-    const change = fc.oneof(
-      { weight: 4, arbitrary: todo.map((fields) => put('todos', aTodo(fields))) },
-      id.map((key) => drop('todos', key)),
-    );
-    const batch = fc.oneof(fc.array(change), fc.array(change, { minLength: 120 }));
-    fc.assert(
-      fc.property(fc.array(batch, { maxLength: 6 }), (batches) => {
-        let order = orderTodos(dataOf({}).todos);
-        for (const changes of batches) {
-          order = orderTodos(order.table.changedBy(changes), order);
-          expect(order.todos).toEqual(
-            sortedBy(
-              order.table.all(),
-              (each) => each.done,
-              (each) => each.done || !each.important,
-              (each) => each.createdAt,
-              (each) => each.id,
-            ),
-          );
-        }
-      }),
-      { numRuns: 30 },
-    );
   });
 });
 
@@ -88,6 +54,7 @@ test.each([
   [{ due: TODAY }, 'Due today'],
   [{ due: '2027-01-08' }, 'Due tomorrow'],
   [{ due: '2027-01-26' }, 'Due Jan 26'],
+  [{ due: '2028-01-31', repeat: { every: 'month', day: 31 } }, 'Due Jan 31, 2028 · Every month'],
   [{ due: '2026-12-28' }, 'Overdue, was due Dec 28, 2026'],
   [{ due: '2026-12-28', done: true, doneOn: '2027-01-05' }, 'Done Jan 5'],
 ])('the line under %j is %s', (fields, text) => {
@@ -159,5 +126,15 @@ describe('the to-do service', () => {
 
     undo();
     expect(stored()).toEqual([{ ...todo, important: true, due: '2027-01-26' }]);
+  });
+
+  test('clears only the finished ones, and Undo brings them all back', () => {
+    for (const text of ['Bags', 'Stamps']) setTodoDone(app, addTodo(app, text).todo.id, true);
+    const before = orderTodos(stored());
+    const { count, undo } = clearFinishedTodos(app);
+    expect([count, stored()]).toEqual([2, [todo]]);
+    expect(clearFinishedTodos(app)).toEqual({});
+    undo();
+    expect(orderTodos(stored())).toEqual(before);
   });
 });

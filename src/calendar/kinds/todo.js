@@ -1,7 +1,8 @@
 import { formatDate } from '../../i18n/formatDate.js';
-import { localDate } from '../../utils/dates.js';
-import { todoDateLine } from '../todos.js';
+import { localDate, monthNumberOf } from '../../utils/dates.js';
+import { countTodos, repeatText, todoDateLine } from '../todos.js';
 import { foldedOnce, linkToRecord, searchEntry } from './parts.js';
+import { monthlyRule, yearlyRule } from './repeatRules.js';
 
 const textOf = foldedOnce((record) => record.text);
 
@@ -15,6 +16,21 @@ function entryOf(record) {
   const item = itemOf(record);
   const date = item.date ?? localDate(new Date(record.createdAt));
   return searchEntry({ ...item, date, title: textOf(record) });
+}
+
+const RULES = {
+  week: () => ({ freq: 'WEEKLY' }),
+  month: ({ repeat }) => monthlyRule(repeat.day),
+  year: ({ due, repeat }) => yearlyRule(monthNumberOf(due), repeat.day),
+};
+
+function caption({ todos }, { today, t }) {
+  const { open, overdue } = countTodos(todos.all(), today);
+  if (open === 0) return [t('todo.caption.none')];
+  return [
+    t('todo.caption.open', { number: open }),
+    overdue > 0 && { text: t('todo.caption.overdue', { number: overdue }), colour: 'red' },
+  ];
 }
 
 const todoKind = (isOfKind) => ({
@@ -36,7 +52,7 @@ export const todo = {
     style: 'outlined',
     ...(date < today ? { colour: 'red', brief: '✓!' } : { colour: 'grey' }),
   }),
-  details: (_, t) => [t('items.due')],
+  details: ({ record }, t) => [t('items.due'), repeatText(record, t)],
   reminder: {
     setting: 'todoNotify',
     name: ({ record }, t) => t('reminders.text.due', { name: record.text }),
@@ -54,8 +70,9 @@ export const todo = {
         .all()
         .filter(({ done, due }) => !done && due)
         .map(itemOf),
+    entry: ({ record }) => record.repeat && { rule: RULES[record.repeat.every](record) },
   },
-  home: { label: 'todo.title', href: '/todo' },
+  home: { label: 'todo.title', href: '/todo', caption },
 };
 
 const DONE_LOOK = { icon: 'checkmark-done', colour: 'green' };

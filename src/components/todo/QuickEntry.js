@@ -14,7 +14,7 @@ import { Input } from '../common/controls/Input.js';
 import { KeyboardStickyView } from '../common/screens/keyboard';
 
 // Rides on the keyboard and keeps it up, so that several to-dos can be typed in a row.
-export function QuickEntry() {
+export function QuickEntry({ onAdded }) {
   const t = useT();
   const app = useApp();
   const theme = useTheme();
@@ -34,11 +34,12 @@ export function QuickEntry() {
   function add() {
     input.current.focus();
     if (text === null) return;
-    const { errors } = addTodo(app, text);
+    const { errors, todo } = addTodo(app, text);
     if (errors) return setError(errors.text);
     input.current.clear();
     change(null);
     announce(t('todo.added'));
+    onAdded(todo);
   }
 
   return (

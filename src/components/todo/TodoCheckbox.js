@@ -6,12 +6,14 @@ import { setTodoDone } from '../../services/todos.js';
 import { IconButton } from '../common/controls/IconButton.js';
 
 // A ticked to-do is about to move, perhaps out of sight, so the toast offers Undo.
-export function TodoCheckbox({ todo: { id, text, done }, ignoresPress }) {
+// `beforeTick` stores text that is being typed, which the next of a repeat must have too.
+export function TodoCheckbox({ todo: { id, text, done }, ignoresPress, beforeTick }) {
   const t = useT();
   const app = useApp();
   const announce = useAnnounce();
 
   function toggle() {
+    beforeTick?.();
     const { next, withdrawn, undo } = setTodoDone(app, id, !done);
     const dateOf = ({ due }) => ({ date: todoDate(due, app.store.getState().today, t) });
     if (next) announce(t('todo.finishedWithNext', dateOf(next)), { undo });

@@ -7,14 +7,14 @@ import { IconButton } from '../common/controls/IconButton.js';
 import { TodoCheckbox } from './TodoCheckbox.js';
 
 // The done checkbox and the star, with the text or its field between them.
-export function TodoLine({ todo, swiping, children }) {
+export function TodoLine({ todo, swiping, beforeTick, children }) {
   const t = useT();
   const app = useApp();
   const { id, text, done, important } = todo;
 
   return (
     <View style={styles.line}>
-      <TodoCheckbox todo={todo} ignoresPress={swiping} />
+      <TodoCheckbox todo={todo} ignoresPress={swiping} beforeTick={beforeTick} />
       <View style={styles.middle}>{children}</View>
       <IconButton
         role="checkbox"

@@ -40,7 +40,6 @@ const styles = StyleSheet.create({
     minHeight: TARGET,
     paddingHorizontal: GAP.medium,
     paddingVertical: (TARGET - TYPE.body.lineHeight) / 2,
-    lineHeight: TYPE.body.lineHeight,
     borderRadius: RADIUS.field,
   },
 });

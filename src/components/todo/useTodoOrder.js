@@ -1,24 +1,25 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { orderTodos } from '../../calendar/todos.js';
-import { useApp, useData } from '../../hooks/useApp.js';
+import { useApp } from '../../hooks/useApp.js';
 
 const SETTLE_MS = 350;
+
+const isAddingOrDeleting = (before, after) =>
+  before.size !== after.size && !after.all().some(({ id, done }) => before.get(id)?.done === !done);
 
 // The to-dos in list order. A changed one keeps its place for a moment, so that the tick is seen
 // and the second half of a double tap does not land on its neighbour.
 export function useTodoOrder() {
   const { store } = useApp();
-  const size = useData((data) => data.todos.size);
-  const [order, setOrder] = useState(() => orderTodos(store.data().todos));
-
-  if (size !== order.table.size) setOrder(orderTodos(store.data().todos, order));
+  const [table, setTable] = useState(store.data().todos);
 
   useEffect(() => {
     let timer;
-    const unsubscribe = store.subscribe(({ data }, before) => {
-      if (data.todos === before.data.todos) return;
+    const unsubscribe = store.subscribe(({ data: { todos } }, before) => {
+      if (todos === before.data.todos) return;
       clearTimeout(timer);
-      timer = setTimeout(() => setOrder((earlier) => orderTodos(data.todos, earlier)), SETTLE_MS);
+      if (isAddingOrDeleting(before.data.todos, todos)) setTable(todos);
+      else timer = setTimeout(setTable, SETTLE_MS, todos);
     });
     return () => {
       unsubscribe();
@@ -26,5 +27,5 @@ export function useTodoOrder() {
     };
   }, [store]);
 
-  return order.todos;
+  return useMemo(() => orderTodos(table.all()), [table]);
 }
