@@ -2,7 +2,7 @@ import { useRouter } from 'expo-router';
 import { useMemo } from 'react';
 import { nextBirthdays } from '../../src/calendar/birthdays.js';
 import { BirthdayRow } from '../../src/components/birthday/BirthdayRow.js';
-import { BirthdaySummary } from '../../src/components/birthday/BirthdaySummary.js';
+import { NextBanner } from '../../src/components/birthday/NextBanner.js';
 import { CardSlice } from '../../src/components/common/display/CardSlice.js';
 import { EmptyState } from '../../src/components/common/display/EmptyState.js';
 import { Screen } from '../../src/components/common/screens/Screen.js';
@@ -35,7 +35,7 @@ export default function BirthdaysRoute() {
       <ScreenList
         data={upcoming}
         keyExtractor={({ record }) => record.id}
-        ListHeaderComponent={<BirthdaySummary upcoming={upcoming} today={today} />}
+        ListHeaderComponent={<NextBanner upcoming={upcoming} today={today} />}
         renderItem={({ item, index }) => (
           <CardSlice first={index === 0} last={index === upcoming.length - 1}>
             <BirthdayRow {...item} today={today} />

@@ -1,3 +1,4 @@
+import { readYear } from '../calendar/almanac/typedYear.js';
 import { drop, put } from '../store/changes.js';
 import { lengthOfMonth, FIRST_YEAR, toDate, yearOf } from '../utils/dates.js';
 import { readNumber } from '../utils/typedText.js';
@@ -23,7 +24,7 @@ export const birthdayDraft = (birthday) => ({
 });
 
 const numbersOf = ({ year, month, day }) => ({
-  year: readNumber(year),
+  year: readYear(year),
   month: readNumber(month),
   day: readNumber(day),
 });

@@ -24,7 +24,10 @@ test('Acceptance check 6: a birthday shows B on its day, and its name and relati
   await expect(user.panel).not.toContainText('turns');
 });
 
-test('impossible and future birth dates are refused beside the field', async ({ user, page }) => {
+test('impossible dates are refused, an era year is read, and the banner names who is next', async ({
+  user,
+  page,
+}) => {
   await user.open('/birthday');
   await user.button('Add birthday').click();
   await user.button('Save').click();
@@ -41,9 +44,17 @@ test('impossible and future birth dates are refused beside the field', async ({ 
   }
   expect(await user.stored('birthdays')).toEqual([]);
 
-  await fill(user, { Month: '3', Day: '5', 'Year (optional)': '1963' });
+  await fill(user, { Month: '3', Day: '5', 'Year (optional)': '昭和38' });
+  await expect(user.text('昭和38 is 1963.')).toBeVisible();
   await user.button('Save').click();
   await expect(user.button(/Mum/)).toContainText('turns 64');
+
+  await user.button('Add birthday').click();
+  await user.radio('Memorial').click();
+  await fill(user, { Name: 'Grandad', Month: '1', Day: '29', 'Year (optional)': '2021' });
+  await expect(user.button(/^Reminder/)).toContainText('Off');
+  await user.button('Save').click();
+  await expect(page.getByTestId('next-birthday')).toContainText(/In 22 days.*Grandad.*七回忌/);
 });
 
 test('one of 300 birthdays is edited, deleted and brought back', async ({ user }) => {
@@ -52,7 +63,7 @@ test('one of 300 birthdays is edited, deleted and brought back', async ({ user }
   await expect(user.text(/^(Hana|Person)/).first()).toContainText('Hana');
   expect(await user.text('Person').count()).toBeLessThan(100);
 
-  await user.text('Hana').click();
+  await user.button(/Hana/).click();
   await user.field('Memo').fill('Likes tea');
   await user.button('Save').click();
   await user.text('Likes tea').click();

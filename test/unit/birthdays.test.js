@@ -1,6 +1,12 @@
+import { agenda } from '../../src/calendar/agenda.js';
 import { birthdayIn, nextBirthdays } from '../../src/calendar/birthdays.js';
+import { comingParts } from '../../src/calendar/birthdayText.js';
+import { itemDetail } from '../../src/calendar/items.js';
+import { KINDS } from '../../src/calendar/kinds/index.js';
+import { translatorFor } from '../../src/i18n/index.js';
+import { joinDetails } from '../../src/i18n/sentences.js';
 import { birthdayDraft, deleteBirthday, saveBirthday } from '../../src/services/birthdays.js';
-import { aBirthday } from '../support/records.js';
+import { aBirthday, dataOf } from '../support/records.js';
 import { startTestApp } from '../support/testApp.js';
 
 describe('a birthday in a year', () => {
@@ -36,6 +42,46 @@ describe('a birthday in a year', () => {
   });
 });
 
+describe('the words', () => {
+  const [en, ja] = ['en', 'ja'].map(translatorFor);
+  const itemOf = (fields) =>
+    agenda(dataOf({ birthdays: [aBirthday(fields)] }), '2027-01-14', '2027-01-14')[0].items[0];
+
+  test.each([
+    ['birthday', 6, '誕生日・6歳', 'Birthday · turns 6'],
+    ['anniversary', 1, '記念日・1周年', 'Anniversary · 1 year'],
+    ['anniversary', 12, '記念日・12周年', 'Anniversary · 12 years'],
+    ['memorial', 0, '命日', 'Memorial'],
+    ['memorial', 1, '命日・一周忌', 'Memorial · 1 year on (一周忌)'],
+    ['memorial', 2, '命日・三回忌', 'Memorial · 2 years on (三回忌)'],
+    ['memorial', 3, '命日・没後3年', 'Memorial · 3 years on'],
+    ['memorial', 6, '命日・七回忌', 'Memorial · 6 years on (七回忌)'],
+  ])('the %s after %i years reads %s', (occasion, years, japanese, english) => {
+    const item = itemOf({ occasion, year: 2027 - years });
+    expect([itemDetail(item, ja), itemDetail(item, en)]).toEqual([japanese, english]);
+  });
+
+  test.each([
+    ['birthday', '花', '花の誕生日', { mark: 'B' }],
+    ['anniversary', '結婚記念日', '結婚記念日（6周年）', { icon: 'heart' }],
+    ['memorial', '祖父', '祖父の命日（七回忌）', { icon: 'flower' }],
+  ])('each %s has its own reminder and sign', (occasion, name, reminder, sign) => {
+    const item = itemOf({ occasion, name, year: 2021 });
+    expect(KINDS.birthday.reminder.name(item, ja)).toBe(reminder);
+    expect(KINDS.birthday.marker(item)).toMatchObject({ ...sign, words: name });
+  });
+
+  test.each([
+    [{ year: 1960 }, '2027-01-14', '67歳'],
+    [{ year: 1960 }, '2027-01-15', '次で68歳'],
+    [{ month: 2, day: 29 }, '2027-01-15', '2月29日生まれ'],
+    [{ month: 2, day: 28 }, '2027-01-15', ''],
+  ])('the list says of %j on %s: %s', (fields, today, words) => {
+    const [coming] = nextBirthdays([aBirthday(fields)], today);
+    expect(joinDetails(comingParts(coming, today, ja), ja)).toBe(words);
+  });
+});
+
 describe('saving', () => {
   let app;
   const stored = () => app.store.data().birthdays.all();
@@ -58,6 +104,16 @@ describe('saving', () => {
     ['/2/29', { year: null, month: 2, day: 29 }],
     ['2000/02/29', { year: 2000, month: 2, day: 29 }],
     ['１９６３/３/５', { year: 1963, month: 3, day: 5 }],
+    ['昭和32/3/5', { year: 1957 }],
+    ['昭和３２年/3/5', { year: 1957 }],
+    ['㍼32/3/5', { year: 1957 }],
+    ['昭32/3/5', { year: 1957 }],
+    ['S32/3/5', { year: 1957 }],
+    ['s.32/3/5', { year: 1957 }],
+    ['Showa 32/3/5', { year: 1957 }],
+    ['1957年/3/5', { year: 1957 }],
+    ['昭和64/1/5', { year: 1989 }],
+    ['令和元年/5/1', { year: 2019 }],
     ['2027/1/7', { year: 2027, month: 1, day: 7 }],
   ])('%s is accepted', (written, expected) => {
     save(written);
@@ -74,7 +130,12 @@ describe('saving', () => {
     ['2023/2/29', 'leapDay'],
     ['1900/2/29', 'leapDay'],
     ['63/3/5', 'year'],
-    ['S38/3/5', 'year'],
+    ['昭和65/3/5', 'year'],
+    ['平成0/3/5', 'year'],
+    ['元/3/5', 'year'],
+    ['X38/3/5', 'year'],
+    ['明治32/3/5', 'year'],
+    ['令和10/3/5', 'future'],
     ['2027/1/8', 'future'],
     ['19630/3/5', 'future'],
   ])('%s is refused: %s', (written, reason) => {

@@ -56,7 +56,10 @@ test('the 30th takes February’s last day and then comes back', async () => {
   const { id } = addRepeating('2028-01-30', 'month');
   expect(await exportedText()).toContain('FREQ=MONTHLY;BYMONTHDAY=28,29,30;BYSETPOS=-1');
   const { next } = setTodoDone(app, id, true);
-  expect([next.due, setTodoDone(app, next.id, true).next.due]).toEqual(['2028-02-29', '2028-03-30']);
+  expect([next.due, setTodoDone(app, next.id, true).next.due]).toEqual([
+    '2028-02-29',
+    '2028-03-30',
+  ]);
 });
 
 test('the next one keeps the star, and skips the dates that have passed', () => {

@@ -1,7 +1,7 @@
 import { yearOf } from '../../utils/dates.js';
 
 // Newest first. Meiji was counted back to the start of its year.
-const ERAS = [
+export const ERAS = [
   { name: 'reiwa', from: '2019-05-01' },
   { name: 'heisei', from: '1989-01-08' },
   { name: 'showa', from: '1926-12-25' },

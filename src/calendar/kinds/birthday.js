@@ -1,7 +1,9 @@
+import { relativeDay } from '../../i18n/formatDate.js';
 import { monthNumberOf, yearOf } from '../../utils/dates.js';
-import { birthdayIn, nextBirthdays } from '../birthdays.js';
-import { LAST } from '../schedule/patterns.js';
+import { birthdayIn, nextBirthdays, OCCASIONS } from '../birthdays.js';
+import { aboutParts, reminderName, yearsText } from '../birthdayText.js';
 import { foldedOnce, linkToRecord, searchEntry } from './parts.js';
+import { yearlyRule } from './repeatRules.js';
 
 const nameOf = foldedOnce((record) => record.name);
 const noteOf = foldedOnce(({ relation, memo }) => [relation, memo].filter(Boolean).join(' · '));
@@ -19,15 +21,18 @@ const entries = ({ birthdays }, today) =>
     searchEntry({ kind: 'birthday', record, date, title: nameOf(record), note: noteOf(record) }),
   );
 
-function exportedEntry({ record }, { today, t }) {
-  // A plain yearly rule would skip three years in four.
-  const isLeapDay = record.month === 2 && record.day > 28;
-  return {
-    title: t('exporting.birthdayOf', { name: record.name }),
-    detail: record.relation,
-    start: birthdayIn(record, record.year ?? yearOf(today) - 1).date,
-    rule: { freq: 'YEARLY', ...(isLeapDay && { bymonth: [2], bymonthday: [LAST] }) },
-  };
+const exportedEntry = ({ record }, { today, t }) => ({
+  title: t(`birthday.exported.${record.occasion}`, { name: record.name }),
+  detail: record.relation,
+  start: birthdayIn(record, record.year ?? yearOf(today) - 1).date,
+  rule: yearlyRule(record.month, record.day),
+});
+
+function caption({ birthdays }, { today, t }) {
+  const [next] = nextBirthdays(birthdays.all(), today);
+  if (!next) return [t('birthday.caption.none')];
+  const when = relativeDay(next.date, today, t).toLowerCase();
+  return [t('birthday.caption.next', { name: next.record.name, when })];
 }
 
 export const birthday = {
@@ -35,22 +40,16 @@ export const birthday = {
   look: { icon: 'gift', colour: 'plum' },
   reads: { tables: ['birthdays'], settings: [] },
   itemsIn,
-  lookOf: () => ({ mark: 'B', colour: 'plum' }),
-  marker: ({ record }) => ({ mark: 'B', words: record.name, colour: 'plum', style: 'tinted' }),
+  lookOf: ({ record }) => OCCASIONS[record.occasion],
+  marker: ({ record }) => ({ ...OCCASIONS[record.occasion], words: record.name, style: 'tinted' }),
   title: ({ record }) => record.name,
-  details: ({ record, age }, t) => [
-    record.relation || t('items.birthday'),
-    age > 0 && t('items.turns', { age }),
-  ],
+  details: (item, t) => [...aboutParts(item.record, t), yearsText(item, t)],
   link: linkToRecord('/birthday/form'),
-  reminder: {
-    setting: 'birthdayNotify',
-    name: ({ record }, t) => t('reminders.text.birthday', { name: record.name }),
-  },
+  reminder: { setting: 'birthdayNotify', name: reminderName },
   search: { entries },
   exported: {
     items: ({ birthdays }) => birthdays.all().map((record) => ({ kind: 'birthday', record })),
     entry: exportedEntry,
   },
-  home: { label: 'birthday.title', href: '/birthday' },
+  home: { label: 'birthday.title', href: '/birthday', caption },
 };

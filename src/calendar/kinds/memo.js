@@ -1,7 +1,11 @@
 import { formatDate } from '../../i18n/formatDate.js';
+import { clipped } from '../../i18n/sentences.js';
+import { sortedBy } from '../../utils/collections.js';
 import { localDate } from '../../utils/dates.js';
 import { memoTitle } from '../memos.js';
 import { foldedOnce, searchEntry } from './parts.js';
+
+const CAPTION_LENGTH = 40;
 
 const look = { icon: 'document-text', colour: 'gold' };
 const titleOf = foldedOnce((record) => record.title);
@@ -15,6 +19,12 @@ const entryOf = (record) =>
     title: titleOf(record),
     note: bodyOf(record),
   });
+
+function caption({ memos }, { t }) {
+  const written = memos.all().filter(({ title, body }) => title || body);
+  const latest = sortedBy(written, ({ updatedAt }) => updatedAt).at(-1);
+  return [latest ? clipped(memoTitle(latest, t), CAPTION_LENGTH) : t('memo.blankCaption')];
+}
 
 export const memo = {
   label: 'items.kinds.memos',
@@ -32,5 +42,5 @@ export const memo = {
     dateLine: ({ date }, _, t) => t('memo.edited', { date: formatDate(date, 'shortWithYear', t) }),
   },
   exported: null,
-  home: { label: 'memo.title', href: '/memo' },
+  home: { label: 'memo.title', href: '/memo', caption },
 };

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { readYear } from '../../calendar/almanac/typedYear.js';
 import { useTheme } from '../../hooks/useTheme.js';
 import { useT } from '../../hooks/useT.js';
 import { GAP } from '../../theme/tokens.js';
@@ -8,12 +9,17 @@ import { Section } from '../common/rows/Section.js';
 const ORDER = { en: ['month', 'day', 'year'], ja: ['year', 'month', 'day'] };
 
 // Typed, because a birth year lies too far back for a wheel and may not be known.
-export function BirthDateField({ value, error, onChange }) {
+export function BirthDateField({ occasion, value, error, onChange }) {
   const t = useT();
   const theme = useTheme();
+  const typed = value.year.trim();
+  const year = /^[^\d０-９]/.test(typed) && readYear(typed);
+  const hint = year
+    ? t('birthday.form.yearRead', { typed, year })
+    : t(`birthday.form.yearHint.${occasion}`);
   return (
-    <Section hint={t('birthday.form.yearHint')} error={error}>
-      <View role="group" aria-label={t('items.birthday')} style={styles.parts}>
+    <Section hint={hint} error={error}>
+      <View role="group" aria-label={t(`birthday.occasions.${occasion}`)} style={styles.parts}>
         {ORDER[t.lng].map((part) => {
           const label = t(`birthday.form.parts.${part}`);
           const isWrong = error?.part === part;
@@ -22,7 +28,8 @@ export function BirthDateField({ value, error, onChange }) {
               <Section label={label}>
                 <Input
                   label={label}
-                  inputMode="numeric"
+                  // A year may begin with the name of its era.
+                  inputMode={part === 'year' ? 'text' : 'numeric'}
                   initialText={value[part]}
                   aria-invalid={isWrong}
                   style={isWrong && theme.edge.red}

@@ -1,37 +1,60 @@
-import { useApp } from '../../hooks/useApp.js';
+import { OCCASIONS } from '../../calendar/birthdays.js';
+import { useApp, useSettingControl } from '../../hooks/useApp.js';
 import { useForm } from '../../hooks/useForm.js';
 import { useT } from '../../hooks/useT.js';
 import { birthdayDraft, deleteBirthday, saveBirthday } from '../../services/birthdays.js';
-import { FormScreen } from '../common/screens/FormScreen.js';
+import { Segmented } from '../common/controls/Segmented.js';
 import { TextField } from '../common/controls/TextField.js';
+import { RowGroup } from '../common/rows/RowGroup.js';
+import { Section } from '../common/rows/Section.js';
+import { FormScreen } from '../common/screens/FormScreen.js';
+import { ReminderRow } from '../reminders/ReminderRow.js';
 import { BirthDateField } from './BirthDateField.js';
 
 export function BirthdayForm({ birthday }) {
   const t = useT();
   const app = useApp();
+  const reminder = useSettingControl('birthdayNotify');
   const form = useForm({
     read: ({ birthdays }) => birthdays.get(birthday?.id),
     draftOf: birthdayDraft,
     save: (draft) => saveBirthday(app, draft),
   });
-  const textField = (name) => ({ label: t(`birthday.form.${name}`), ...form.text(name) });
+  const { occasion } = form.draft;
+  const textField = (name) => ({
+    label: t(`birthday.form.${name}`),
+    placeholder: t(`birthday.form.examples.${occasion}.${name}`),
+    ...form.text(name),
+  });
   const remove = () =>
-    form.finishWith(() => deleteBirthday(app, birthday.id), t('birthday.deleted'));
+    form.finishWith(
+      () => deleteBirthday(app, birthday.id),
+      t(`birthday.deleted.${birthday.occasion}`),
+    );
 
   return (
     <FormScreen
-      title={birthday ? t('birthday.form.editTitle') : t('birthday.form.newTitle')}
+      title={t(`birthday.form.${birthday ? 'editTitle' : 'newTitle'}.${occasion}`)}
       form={form}
       onDelete={birthday && remove}
     >
-      <TextField {...textField('name')} autoCapitalize="words" />
-      <BirthDateField error={form.errors.born} {...form.control('born')} />
-      <TextField
-        {...textField('relation')}
-        autoCapitalize="none"
-        placeholder={t('birthday.form.relationExample')}
+      <Segmented
+        label={t('birthday.form.occasion')}
+        options={Object.keys(OCCASIONS).map((value) => ({
+          value,
+          label: t(`birthday.occasions.${value}`),
+        }))}
+        {...form.control('occasion')}
       />
-      <TextField {...textField('memo')} multiline placeholder={t('birthday.form.memoExample')} />
+      <TextField {...textField('name')} autoCapitalize="words" />
+      <BirthDateField occasion={occasion} error={form.errors.born} {...form.control('born')} />
+      <TextField {...textField('relation')} autoCapitalize="none" />
+      <TextField {...textField('memo')} multiline />
+      <Section hint={t('birthday.form.reminderHint')}>
+        <RowGroup>
+          <ReminderRow {...reminder} />
+        </RowGroup>
+      </Section>
     </FormScreen>
   );
 }

@@ -1,29 +1,34 @@
 import { useRouter } from 'expo-router';
 import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { KINDS } from '../../calendar/kinds/index.js';
+import { OCCASIONS } from '../../calendar/birthdays.js';
+import { comingParts } from '../../calendar/birthdayText.js';
 import { useT } from '../../hooks/useT.js';
+import { useTextScale } from '../../hooks/useTextScale.js';
 import { formatDate, relativeDay } from '../../i18n/formatDate.js';
-import { joinDetails } from '../../i18n/sentences.js';
+import { clipped, joinDetails } from '../../i18n/sentences.js';
 import { AppText } from '../common/display/AppText.js';
 import { Row } from '../common/rows/Row.js';
 
 // With less, as under large text, the date goes below the name.
 const TWO_COLUMNS_FROM_WIDTH = 300;
+const MEMO_LENGTH = 200;
 
 export const BirthdayRow = memo(function BirthdayRow({ record, date, age, today }) {
   const t = useT();
   const router = useRouter();
-  const { width, fontScale } = useWindowDimensions();
-  const hasColumns = width / fontScale >= TWO_COLUMNS_FROM_WIDTH;
+  const hasColumns = useWindowDimensions().width / useTextScale() >= TWO_COLUMNS_FROM_WIDTH;
   const isToday = date === today;
   const day = formatDate(date, 'short', t);
   const countdown = relativeDay(date, today, t);
   return (
     <Row
-      look={isToday ? KINDS.birthday.look : KINDS.birthday.lookOf()}
+      look={OCCASIONS[record.occasion]}
       title={record.name}
-      detail={joinDetails([record.relation, age > 0 && t('items.turns', { age }), record.memo], t)}
+      detail={joinDetails(
+        [...comingParts({ record, date, age }, today, t), clipped(record.memo, MEMO_LENGTH)],
+        t,
+      )}
       detailLines={2}
       value={!hasColumns && joinDetails([day, countdown], t)}
       indicator={

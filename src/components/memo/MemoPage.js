@@ -9,7 +9,7 @@ import { formatInstant } from '../../i18n/formatDate.js';
 import { clearMemo, renameMemo, writeMemo } from '../../services/memos.js';
 import { hasUnsaved } from '../../store/state.js';
 import { WEIGHTS } from '../../theme/fonts.js';
-import { GAP, MAIN_TARGET, TYPE } from '../../theme/tokens.js';
+import { GAP, MAIN_TARGET } from '../../theme/tokens.js';
 import { AppText } from '../common/display/AppText.js';
 import { Button } from '../common/controls/Button.js';
 import { Card } from '../common/display/Card.js';
@@ -63,6 +63,7 @@ export function MemoPage({ index }) {
       <Input
         key={`title-${title.version}`}
         bare
+        size="title"
         label={t('memo.titleField')}
         placeholder={defaultMemoTitle(index, t)}
         autoComplete="off"
@@ -95,10 +96,9 @@ const styles = StyleSheet.create({
   field: { paddingHorizontal: GAP.large, outlineStyle: 'solid', outlineWidth: 0 },
   title: {
     ...WEIGHTS.semibold,
-    fontSize: TYPE.title.fontSize,
     minHeight: MAIN_TARGET,
     borderBottomWidth: 1,
   },
-  body: { paddingVertical: GAP.medium, lineHeight: TYPE.body.lineHeight, textAlignVertical: 'top' },
+  body: { paddingVertical: GAP.medium, textAlignVertical: 'top' },
   footer: { flexDirection: 'row', alignItems: 'center', paddingLeft: GAP.large, borderTopWidth: 1 },
 });

@@ -54,8 +54,6 @@ export default {
   },
   leaveShort: { full: 'Leave', half: 'Half', morning: 'AM', afternoon: 'PM' },
   photo: 'Photo',
-  birthday: 'Birthday',
-  turns: 'turns {{age}}',
   due: 'To-do due',
   done: 'Done',
   movedFrom: 'Moved from {{date}}',

@@ -1,6 +1,7 @@
 export default {
   title: 'Memo',
   pages: 'Memo pages',
+  blankCaption: 'Three pages',
   defaultTitle: 'Memo {{number}}',
   titleField: 'Title',
   bodyField: 'Memo text',

@@ -4,7 +4,6 @@ export default {
     today: 'Today: {{names}}',
     tomorrow: 'Tomorrow: {{names}}',
     betweenDays: ' / ',
-    birthday: '{{name}}’s birthday',
     due: '{{name}} (due)',
     openApp: 'Open Tsukimekuri to keep reminders coming.',
   },

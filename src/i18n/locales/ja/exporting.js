@@ -22,6 +22,5 @@ export default {
     nothing: '書き出す予定がありません。日付のあるものを選んでください。',
     failed: 'ファイルを作成できませんでした。端末の空き容量を確認して、もう一度お試しください。',
   },
-  birthdayOf: '{{name}}の誕生日',
   companyHoliday: '会社の休日',
 };

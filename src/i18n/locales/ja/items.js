@@ -48,8 +48,6 @@ export default {
   leaveLength: { full: '全休', half: '半休', morning: '午前半休', afternoon: '午後半休' },
   leaveShort: { full: '全休', half: '半休', morning: '午前', afternoon: '午後' },
   photo: '写真',
-  birthday: '誕生日',
-  turns: '{{age}}歳',
   due: 'やることの期限',
   done: '完了',
   movedFrom: '{{date}}から振替',

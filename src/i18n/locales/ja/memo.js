@@ -1,6 +1,7 @@
 export default {
   title: 'メモ',
   pages: 'メモのページ',
+  blankCaption: '自由に3ページ',
   defaultTitle: 'メモ{{number}}',
   titleField: 'タイトル',
   bodyField: '本文',

@@ -4,7 +4,6 @@ export default {
     today: '今日：{{names}}',
     tomorrow: '明日：{{names}}',
     betweenDays: '／',
-    birthday: '{{name}}の誕生日',
     due: '{{name}}（期限）',
     openApp: '引き続き通知を受け取るには、月めくりを開いてください。',
   },
