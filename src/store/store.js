@@ -107,9 +107,11 @@ export function createStore(storage, surroundings, onError) {
     return show(changes, isFirstUnsaved && { saving: 'underWay' });
   }
 
-  // Saves first and shows after. When it rejects, nothing has changed.
-  async function commitDurably(changes) {
-    assertCommittable(changes);
+  // Saves first and shows after. When it rejects, nothing has changed. With a `progress`, it pauses
+  // while it checks the records.
+  async function commitDurably(changes, progress) {
+    if (progress) await progress.each(changes, (change) => assertCommittable([change]), 1);
+    else assertCommittable(changes);
     return queue.writeNow(changes, () => show(changes));
   }
 

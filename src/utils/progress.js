@@ -1,5 +1,6 @@
 // Long enough to get work done, and short enough for a tap to feel answered.
 const WORK_MS = 50;
+const ITEMS_AT_A_TIME = 50;
 
 // File calls on a phone answer without leaving the JavaScript thread, so long work must pause
 // by itself for the screen to paint and take taps. `advance` does that, and throws once aborted.
@@ -8,7 +9,7 @@ export function createProgress({ signal, onProgress } = {}) {
   let total = 0;
   let resumedAt = Date.now();
 
-  return {
+  const progress = {
     expect(amount) {
       done = 0;
       total = amount;
@@ -23,5 +24,15 @@ export function createProgress({ signal, onProgress } = {}) {
       }
       if (signal?.aborted) throw new Error('The work was cancelled');
     },
+
+    // Visits many small items, which together are `amount` of the work.
+    async each(items, visit, amount = 0) {
+      for (let start = 0; start < items.length; start += ITEMS_AT_A_TIME) {
+        const end = Math.min(start + ITEMS_AT_A_TIME, items.length);
+        for (let index = start; index < end; index += 1) visit(items[index], index);
+        await progress.advance((amount * (end - start)) / items.length);
+      }
+    },
   };
+  return progress;
 }

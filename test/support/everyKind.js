@@ -51,6 +51,20 @@ export const everyKind = ({ text, schedule, photoCount }) => ({
   leaveGrants: [{ id: 'grant', date: '2026-10-01', days: 12, replaces: null }],
   todos: [aTodo({ text, due: '2027-02-28', repeat: { every: 'month', day: 31 }, nextId: 'next' })],
   memos: [{ index: 1, title: text, body: text, updatedAt: '2027-01-01T00:00:00.000Z' }],
+  imports: [
+    {
+      id: 'import',
+      kind: 'calendar',
+      name: text,
+      area: text,
+      importedAt: '2027-01-01T00:00:00.000Z',
+      roles: [{ key: text, role: 'duty' }],
+      answers: [{ key: text, value: text }],
+      rules: [{ id: 'rule', key: text, given: schedule, own: null, takesOver: false }],
+      repeats: [{ id: 'event', given: schedule }],
+      receipts: [text],
+    },
+  ],
   setAside: [{ id: 'todos/lost/1', kind: 'todos', key: 'lost', text }],
   preferences: [{ name: 'weekStart', value: 1 }],
 });

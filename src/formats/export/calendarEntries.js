@@ -1,6 +1,14 @@
 import { closuresFor } from '../../calendar/holidays/holidays.js';
 import { itemDetail, itemTitle, kindOf } from '../../calendar/items.js';
+import { daysApart } from '../../utils/dates.js';
 import { scheduleSeries } from './scheduleSeries.js';
+
+// An item with a date of its own, such as one turn of a rota, is not its record's whole schedule.
+function partsOf({ kind, record, date, span }, data, today) {
+  if (!record.schedule) return [{}];
+  if (date) return [{ part: date, days: daysApart(date, span?.last ?? date) + 1 }];
+  return scheduleSeries(record, today, closuresFor(data, kind, record));
+}
 
 // Turns the items that kinds export into the entries that `writeIcs` takes.
 export const calendarEntries = (items, { data, today, t }) =>
@@ -10,10 +18,10 @@ export const calendarEntries = (items, { data, today, t }) =>
       title: itemTitle(item, t),
       detail: itemDetail(item, t),
       start: item.date ?? record.date,
+      mark: record.mark,
       ...kindOf(item).exported.entry?.(item, { today, t }),
     };
-    const parts = record.schedule ? scheduleSeries(record, today, closuresFor(data, kind)) : [{}];
-    return parts.map(({ part, ...series }) => ({
+    return partsOf(item, data, today).map(({ part, ...series }) => ({
       id: [kind, record.id ?? record.date, part].filter(Boolean).join('-'),
       ...entry,
       ...series,

@@ -1,6 +1,9 @@
 import ICAL from 'ical.js';
 import { addDays } from '../../utils/dates.js';
 
+// A line may have 75 octets, and ical.js does not count the space that continues one.
+ICAL.foldLength = 74;
+
 // iCalendar has no way to write other control characters, and a bare CR could start a new line.
 const writable = (value) => value.replace(/\r\n?/g, '\n').replace(/[\0-\x08\x0B-\x1F\x7F]/g, '');
 
@@ -8,7 +11,10 @@ const writable = (value) => value.replace(/\r\n?/g, '\n').replace(/[\0-\x08\x0B-
 const text = (name, value) => [name, {}, 'text', writable(value)];
 const day = (name, date) => [name, {}, 'date', date];
 
-const eventOf = ({ id, title, detail, start, days = 1, rule, skipped = [], added = [] }, stamp) => [
+const eventOf = (
+  { id, title, detail, mark, start, days = 1, rule, skipped = [], added = [] },
+  stamp,
+) => [
   'vevent',
   [
     text('uid', `${id}@tsukimekuri`),
@@ -20,13 +26,14 @@ const eventOf = ({ id, title, detail, start, days = 1, rule, skipped = [], added
     ...added.map((date) => day('rdate', date)),
     text('summary', title),
     ...(detail ? [text('description', detail)] : []),
+    ...(mark ? [text('x-tsukimekuri-mark', mark)] : []),
     // A garbage day does not make anyone busy.
     text('transp', 'TRANSPARENT'),
   ],
   [],
 ];
 
-// Writes `{ id, title, detail, start, days, rule, skipped, added }` entries as all-day events.
+// Writes `{ id, title, detail, mark, start, days, rule, skipped, added }` as all-day events.
 export function writeIcs(entries, { name, now }) {
   const stamp = `${now.toISOString().slice(0, 19)}Z`;
   return ICAL.stringify([

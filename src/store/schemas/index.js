@@ -4,6 +4,7 @@ import * as birthdays from './birthdays.js';
 import * as events from './events.js';
 import * as general from './general.js';
 import * as holidays from './holidays.js';
+import * as imports from './imports.js';
 import * as leave from './leave.js';
 import * as notes from './notes.js';
 import * as photos from './photos.js';
@@ -12,7 +13,7 @@ import * as rules from './rules.js';
 // Of the database and of backups alike. A new table or field raises it, and a new setting does not.
 export const FORMAT = 2;
 
-const SCHEMA_FILES = [rules, events, photos, holidays, birthdays, leave, notes, general];
+const SCHEMA_FILES = [rules, events, photos, holidays, birthdays, leave, notes, imports, general];
 
 // For each setting: its `schema` and `initial` value. One that is `ofDevice` is in no backup, and
 // a change to one that `isIncidental` is not the user's own work.
