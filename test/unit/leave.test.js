@@ -4,7 +4,9 @@ import {
   fiscalYearRange,
   fiscalYearSpan,
 } from '../../src/calendar/leave/fiscalYear.js';
-import { dayOffKind, leaveYear } from '../../src/calendar/leave/leave.js';
+import { dayOffKind } from '../../src/calendar/leave/leave.js';
+import { lengthFigure } from '../../src/calendar/leave/leaveText.js';
+import { leaveYear } from '../../src/calendar/leave/leaveYear.js';
 import { translatorFor } from '../../src/i18n/index.js';
 import {
   setLeave,
@@ -13,7 +15,8 @@ import {
   toggleLeave,
 } from '../../src/services/leave/leave.js';
 import { removeAllowances, setAllowance } from '../../src/services/leave/leaveAllowance.js';
-import { aLeaveDay, dataOf } from '../support/records.js';
+import { lengthOf } from '../support/leaveApp.js';
+import { aCompanyHoliday, aLeaveDay, dataOf } from '../support/records.js';
 import { restartTestApp, startTestApp } from '../support/testApp.js';
 
 const TODAY = '2027-01-07';
@@ -53,20 +56,38 @@ describe('the summary of a year', () => {
 
   test('a month totals its amounts, and leave after today is planned', () => {
     const year = leaveYear(dataOf({ leave }), 2026, TODAY);
-    expect(year.months.map(({ total }) => total)).toEqual([0.5, 0, 0, 0, 0, 0, 0, 0, 0, 1.5, 0, 0]);
+    expect(year.months.map(({ total }) => total.days)).toEqual([
+      0.5, 0, 0, 0, 0, 0, 0, 0, 0, 1.5, 0, 0,
+    ]);
     expect(year.months[9].days.map(({ date }) => date)).toEqual([TODAY, '2027-01-08']);
-    expect(year).toMatchObject({ total: 2, taken: 1.5, planned: 0.5, remaining: null });
+    expect(year).toMatchObject({
+      total: lengthOf(2),
+      taken: lengthOf(1.5),
+      planned: lengthOf(0.5),
+      remaining: null,
+    });
   });
 
   test('the start month decides which year leave falls in', () => {
     const data = dataOf({ leave, settings: { fiscalStartMonth: 1 } });
-    expect(leaveYear(data, 2026, TODAY)).toMatchObject({ total: 1.5, planned: 0 });
+    expect(leaveYear(data, 2026, TODAY)).toMatchObject({
+      total: lengthOf(1.5),
+      planned: lengthOf(0),
+    });
   });
 
   test('remaining is the allowance less the total, and may be negative', () => {
     const data = dataOf({ leave, settings: { leaveAllowances: [{ from: null, days: 1.5 }] } });
-    expect(leaveYear(data, 2025, TODAY).remaining).toBe(0.5);
-    expect(leaveYear(data, 2026, TODAY).remaining).toBe(-0.5);
+    expect(leaveYear(data, 2025, TODAY).remaining).toEqual(lengthOf(0.5));
+    expect(leaveYear(data, 2026, TODAY).remaining).toEqual(lengthOf(-0.5));
+  });
+
+  test.each([
+    [lengthOf(0.5), '0.5', '0.5日'],
+    [lengthOf(12, 3), '12d 3h', '12日3時間'],
+    [lengthOf(0, -2), '-2h', '-2時間'],
+  ])('a total of %j reads %s, and %s in Japanese', (length, ...figures) => {
+    expect(['en', 'ja'].map((each) => lengthFigure(length, translatorFor(each)))).toEqual(figures);
   });
 });
 
@@ -80,6 +101,13 @@ describe('the allowance', () => {
     expect(allowances(app)).toEqual([20, 20, 20, 20]);
     setAllowance(app, 2026, '15');
     expect(allowances(await restartTestApp(app))).toEqual([20, 15, 15, 15]);
+  });
+
+  test('filling in an earlier year leaves the year that was set first', async () => {
+    const app = await startTestApp();
+    setAllowance(app, 2026, '20');
+    setAllowance(app, 2025, '18');
+    expect(allowances(app)).toEqual([18, 20, 20, 20]);
   });
 
   test('a change stops at a later year that was set by itself', async () => {
@@ -131,10 +159,12 @@ describe('leave on a day', () => {
     setLeave(app, TODAY, 0.5);
     setLeaveHalf(app, TODAY, 'morning');
     setLeaveNote(app, TODAY, ' Dentist ');
-    expect(stored(app)).toEqual([{ date: TODAY, amount: 0.5, half: 'morning', note: 'Dentist' }]);
+    expect(stored(app)).toEqual([
+      aLeaveDay({ date: TODAY, amount: 0.5, half: 'morning', note: 'Dentist' }),
+    ]);
     setLeave(app, TODAY, 1);
     setLeaveHalf(app, TODAY, 'afternoon');
-    expect(stored(app)).toEqual([{ date: TODAY, amount: 1, half: null, note: 'Dentist' }]);
+    expect(stored(app)).toEqual([aLeaveDay({ date: TODAY, note: 'Dentist' })]);
   });
 
   test('a late note does not bring removed leave back, but Undo does', async () => {
@@ -155,7 +185,7 @@ describe('leave on a day', () => {
     ['2027-01-11', 'holiday'],
     ['2027-01-12', 'holiday'],
   ])('the warning for %s is %s', (date, kind) => {
-    const data = dataOf({ companyHolidays: [{ date: '2027-01-12', name: '' }] });
+    const data = dataOf({ companyHolidays: [aCompanyHoliday({ date: '2027-01-12' })] });
     expect(dayOffKind(data, date)).toBe(kind);
   });
 });

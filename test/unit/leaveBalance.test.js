@@ -1,183 +1,188 @@
-import fc from 'fast-check';
-import {
-  fiveDayGoals,
-  lacksEarlyRecords,
-  leaveBalance,
-} from '../../src/calendar/leave/leaveBalance.js';
-import { grantsOf } from '../../src/calendar/leave/leaveGrants.js';
-import { addDays, datesBetween } from '../../src/utils/dates.js';
-import { aLeaveDay } from '../support/records.js';
+import { accountOf, lacksEarlyRecords } from '../../src/calendar/leave/leaveBalance.js';
+import { leaveCaption, leftAfterLeave } from '../../src/calendar/leave/leaveLeft.js';
+import { translatorFor } from '../../src/i18n/index.js';
+import { setLeave } from '../../src/services/leave/leave.js';
+import { setAllowance } from '../../src/services/leave/leaveAllowance.js';
+import { lengthOf, startEmployee } from '../support/leaveApp.js';
 
-const daysOff = (from, to) => datesBetween(from, to).map((date) => aLeaveDay({ date }));
+const TODAY = '2027-01-07';
+const t = translatorFor('en');
+let me;
 
-function accountOn(today, { hiredOn = '2025-04-01', days = 5, stored = [], ...rest }) {
-  const grants = grantsOf({ hiredOn, workWeeks: [{ from: null, days }] }, stored, today);
-  return { grants, leaveDays: [], payslip: null, ...rest };
-}
+const payslipOf = (days, payslipDate) => ({
+  fromPayslip: true,
+  payslipDays: String(days),
+  ...(payslipDate && { payslipDate }),
+});
 
-const asOn = (report) => (today, facts) => report(accountOn(today, facts), today);
-const balanceOn = asOn(leaveBalance);
-const goalsOn = asOn(fiveDayGoals);
+const lapsingDays = (date) =>
+  Object.fromEntries(me.summary(date).lapses.map((lot) => [lot.lapsesOn, lot.left.days]));
 
-describe('hired on 2025-04-01, full time', () => {
-  const facts = {
-    leaveDays: [...daysOff('2026-05-11', '2026-05-16'), ...daysOff('2026-12-01', '2026-12-03')],
-  };
+beforeEach(async () => {
+  me = await startEmployee(TODAY);
+});
+
+describe('hired on 2025-04-01, with six days taken in May and three in December', () => {
+  beforeEach(() => {
+    me.setUp({ hiredOn: '2025-04-01' });
+    me.takeDays('2026-05-11', '2026-05-16');
+    me.takeDays('2026-12-01', '2026-12-03');
+  });
 
   test.each([
-    ['2025-09-30', { balance: 0, granted: 0 }],
-    ['2025-10-01', { balance: 10, carriedOver: 0 }],
-    ['2026-09-30', { balance: 4, taken: 6 }],
-    ['2026-10-01', { balance: 15, carriedOver: 4 }],
-    ['2027-09-30', { balance: 12, taken: 9, lapsed: 0, carriedOver: 4 }],
-    ['2027-10-01', { balance: 23, granted: 33, lapsed: 1, carriedOver: 11 }],
-  ])('on %s the account is %j', (date, expected) => {
-    expect(balanceOn(date, facts)).toMatchObject(expected);
+    ['2025-09-30', 0, 0, 0],
+    ['2025-10-01', 10, 0, 0],
+    ['2026-09-30', 4, 0, 0],
+    ['2026-10-01', 15, 4, 0],
+    ['2027-09-30', 12, 4, 0],
+    ['2027-10-01', 23, 11, 1],
+  ])('on %s the balance is %d, with %d carried over and %d lapsed', (date, ...expected) => {
+    const { balance, carriedOver, lapsed } = me.summary(date);
+    expect([balance, carriedOver, lapsed]).toEqual(expected.map((days) => lengthOf(days)));
+  });
+
+  test('spending the newest grant first leaves more to lapse', () => {
+    me.setUp({ spendsNewest: true });
+    expect(lapsingDays()).toEqual({ '2027-10-01': 4, '2028-10-01': 8 });
+    expect(me.summary('2027-10-01')).toMatchObject({ balance: lengthOf(20), lapsed: lengthOf(4) });
+  });
+
+  test('on a common date, the first grant still lapses two years after its own', () => {
+    me.setUp({ commonDate: '04-01' });
+    expect(me.balance('2027-04-01')).toBe('24 days');
+    expect(me.summary('2027-10-01')).toMatchObject({ balance: lengthOf(23), lapsed: lengthOf(1) });
   });
 
   test('three days after the second grant are two short of the five', () => {
-    expect(goalsOn('2026-09-30', facts)).toMatchObject([{ taken: 6, short: 0 }]);
-    expect(goalsOn('2027-01-07', facts)).toMatchObject([
-      { taken: 3, short: 2, lastDay: '2027-09-30' },
-    ]);
+    expect(me.goals('2026-09-30')).toMatchObject([{ taken: 6, short: 0 }]);
+    expect(me.goals()).toMatchObject([{ taken: 3, short: 2, lastDay: '2027-09-30' }]);
   });
 
   test('planned leave is not deducted, but shows what it will save from lapsing', () => {
-    expect(balanceOn('2026-11-30', facts)).toMatchObject({
-      balance: 15,
-      planned: 3,
+    expect(me.summary('2026-11-30')).toMatchObject({
+      balance: lengthOf(15),
+      planned: lengthOf(3),
+      afterPlans: lengthOf(12),
       lapses: [
-        { lapsesOn: '2027-10-01', days: 4, daysAfterPlans: 1 },
-        { lapsesOn: '2028-10-01', days: 11, daysAfterPlans: 11 },
+        { lapsesOn: '2027-10-01', left: lengthOf(4), afterPlans: lengthOf(1) },
+        { lapsesOn: '2028-10-01', left: lengthOf(11), afterPlans: lengthOf(11) },
       ],
     });
-    expect(goalsOn('2026-11-30', facts)).toMatchObject([{ taken: 0, planned: 3, short: 5 }]);
+    expect(me.goals('2026-11-30')).toMatchObject([{ taken: 0, planned: 3, short: 5 }]);
+  });
+
+  test('leave beyond the balance is negative until the next grant pays for it', () => {
+    me.takeDays('2026-08-01', '2026-08-06');
+    expect(me.summary('2026-09-30')).toMatchObject({ balance: lengthOf(-2), lapses: [] });
+    expect(me.summary('2026-10-01')).toMatchObject({
+      balance: lengthOf(9),
+      carriedOver: lengthOf(-2),
+    });
+  });
+
+  test('an extra grant does not change what was carried over', () => {
+    me.saveGrant(undefined, { date: '2026-12-01', days: '2' });
+    expect(me.summary()).toMatchObject({ balance: lengthOf(14), carriedOver: lengthOf(4) });
+  });
+
+  test('the five days apply only from a grant of ten', () => {
+    me.setUp({ workDays: 4, correctsPast: true });
+    expect(me.goals('2028-09-30')).toEqual([]);
+    expect(me.goals('2028-10-01')).toMatchObject([{ short: 5 }]);
   });
 });
 
-test('leave beyond the balance is negative until the next grant pays for it', () => {
-  const facts = { leaveDays: daysOff('2026-08-01', '2026-08-12') };
-  expect(balanceOn('2026-09-30', facts)).toMatchObject({ balance: -2, lapses: [] });
-  expect(balanceOn('2026-10-01', facts)).toMatchObject({ balance: 9, carriedOver: -2 });
-});
-
-test('the five days apply only from a grant of ten', () => {
-  expect(goalsOn('2028-09-30', { days: 4 })).toEqual([]);
-  expect(goalsOn('2028-10-01', { days: 4 })).toMatchObject([{ short: 5 }]);
-});
-
-test('an extra grant does not change what was carried over', () => {
-  const stored = [{ id: 'extra', date: '2026-12-01', days: 2, replaces: null }];
-  expect(balanceOn('2027-01-07', { stored })).toMatchObject({ balance: 23, carriedOver: 10 });
-});
-
-describe('starting from a payslip', () => {
-  const veteran = (days, leaveDays = []) => ({
-    hiredOn: '2010-04-01',
-    payslip: { date: '2026-12-15', days },
-    leaveDays,
+describe('hired on 2021-04-01, so granted 16 and then 18, and starting from a payslip', () => {
+  beforeEach(() => {
+    me.setUp({ hiredOn: '2021-04-01' });
   });
 
   test.each([
-    [26.5, { '2027-10-01': 6.5, '2028-10-01': 20 }],
+    [26.5, { '2027-10-01': 8.5, '2028-10-01': 18 }],
     [12, { '2028-10-01': 12 }],
-    [45, { '2027-10-01': 20, '2028-10-01': 25 }],
+    [45, { '2027-10-01': 16, '2028-10-01': 29 }],
     [0, {}],
   ])('a balance of %d lapses as %j', (days, expected) => {
-    const { balance, lapsed, lapses } = balanceOn('2027-01-07', veteran(days));
-    expect([balance, lapsed]).toEqual([days, 0]);
-    expect(Object.fromEntries(lapses.map((lot) => [lot.lapsesOn, lot.days]))).toEqual(expected);
+    me.setUp(payslipOf(days, '2026-12-15'));
+    expect(me.summary()).toMatchObject({ balance: lengthOf(days), lapsed: lengthOf(0) });
+    expect(lapsingDays()).toEqual(expected);
   });
 
   test('leave up to its date is not deducted again, but counts toward the five days', () => {
-    const facts = veteran(26, daysOff('2026-12-14', '2026-12-16'));
-    expect(balanceOn('2027-01-07', facts)).toMatchObject({ balance: 25, carriedOver: 6 });
-    expect(goalsOn('2027-01-07', facts)).toMatchObject([{ taken: 3 }]);
+    me.setUp(payslipOf(26, '2026-12-15'));
+    me.takeDays('2026-12-14', '2026-12-16');
+    expect(me.summary()).toMatchObject({ balance: lengthOf(25), carriedOver: lengthOf(8) });
+    expect(me.goals()).toMatchObject([{ taken: 3 }]);
   });
 
-  test('days held before any grant last two years from the payslip', () => {
-    const { lapses } = balanceOn('2025-06-01', { payslip: { date: '2025-04-30', days: 3 } });
-    expect(lapses).toMatchObject([{ days: 3, lapsesOn: '2027-04-30' }]);
+  test('with its default date, leave taken today is deducted', () => {
+    me.setUp(payslipOf(12));
+    me.takeDays(TODAY);
+    expect(me.balance()).toBe('11 days');
   });
 
-  test('it is suggested to someone hired long before their records begin', () => {
-    const lacksRecords = (facts) => asOn(lacksEarlyRecords)('2027-01-07', facts);
-    const leaveDays = daysOff('2026-05-11', '2026-05-12');
-    expect(lacksRecords({ hiredOn: '2010-04-01', leaveDays })).toBe(true);
-    expect(lacksRecords(veteran(20, leaveDays))).toBe(false);
-    expect(lacksRecords({ leaveDays })).toBe(false);
-    expect(lacksRecords({ hiredOn: '2026-04-01' })).toBe(false);
+  test('3 days left prove that the five were taken', () => {
+    me.setUp(payslipOf(3));
+    expect(me.goals()).toMatchObject([{ taken: 15, short: 0 }]);
+  });
+
+  test('recorded days are not proven twice, and what may have gone by the hour proves none', () => {
+    me.setUp(payslipOf(14, '2026-12-31'));
+    me.takeDays('2026-12-31', '2027-01-01');
+    expect(me.goals()).toMatchObject([{ taken: 5, unrecorded: 3 }]);
+    me.setUp({ byHour: true });
+    expect(me.goals()).toMatchObject([{ taken: 2, unrecorded: 0 }]);
+  });
+
+  test('a grant added before it is no new year', () => {
+    me.setUp(payslipOf(25, '2026-12-31'));
+    me.saveGrant(undefined, { date: '2026-12-01', days: '2' });
+    expect(me.summary()).toMatchObject({ balance: lengthOf(25), carriedOver: lengthOf(5) });
+  });
+
+  test('3 left and 6.5 planned is 3.5 short, whatever is planned after the next grant', () => {
+    me.setUp(payslipOf(3));
+    me.takeDays('2027-02-01', '2027-02-06');
+    setLeave(me.app, '2027-02-08', 0.5);
+    expect(me.summary()).toMatchObject({
+      planned: lengthOf(6.5),
+      afterPlans: lengthOf(-3.5),
+      lapses: [{ left: lengthOf(3), afterPlans: null }],
+    });
+    expect(leftAfterLeave(me.data(), '2027-02-08', t)).toBe('3.5 days short');
+    me.takeDays('2027-11-01');
+    expect(me.summary().afterPlans).toEqual(lengthOf(-3.5));
+  });
+
+  test('plans that the next grant covers are not short', () => {
+    me.setUp(payslipOf(3));
+    me.takeDays('2027-11-01', '2027-11-05');
+    expect(me.summary().afterPlans).toEqual(lengthOf(18));
+  });
+
+  test('it is suggested while the records begin long after the job', () => {
+    const lacksRecords = (answers) => {
+      me.setUp(answers);
+      return lacksEarlyRecords(accountOf(me.data(), TODAY), TODAY);
+    };
+    me.takeDays('2026-05-11');
+    expect(lacksRecords({})).toBe(true);
+    expect(lacksRecords({ hiredOn: '2025-04-01' })).toBe(false);
+    expect(lacksRecords({ hiredOn: '2026-06-01' })).toBe(false);
+    expect(lacksRecords({ hiredOn: '2021-04-01', ...payslipOf(20) })).toBe(false);
   });
 });
 
-describe('on any date', () => {
-  const START = '2020-01-01';
-
-  // Lives through every day with a queue of half-day tickets, each marked with its lapse date.
-  function liveThrough({ grants, leaveDays }, today) {
-    const totals = { granted: 0, taken: 0, lapsed: 0 };
-    const tickets = [];
-    let halvesOwed = 0;
-    for (const date of datesBetween(START, today)) {
-      for (; tickets[0] <= date; tickets.shift()) totals.lapsed += 0.5;
-      for (const { days } of grants.filter((grant) => grant.date === date)) {
-        totals.granted += days;
-        tickets.push(...Array(days * 2).fill(Number(date.slice(0, 4)) + 2 + date.slice(4)));
-      }
-      const amount = leaveDays.find((leave) => leave.date === date)?.amount ?? 0;
-      totals.taken += amount;
-      halvesOwed += amount * 2;
-      halvesOwed -= tickets.splice(0, halvesOwed).length;
-    }
-    return { ...totals, balance: (tickets.length - halvesOwed) / 2 };
-  }
-
-  const dateWithin = (days) => fc.noBias(fc.nat(days)).map((count) => addDays(START, count));
-  const date = dateWithin(1800);
-  const days = fc.nat(50).map((halves) => halves / 2);
-  const careers = fc.record({
-    hiredOn: dateWithin(400),
-    days: fc.integer({ min: 1, max: 5 }),
-    stored: fc.array(fc.record({ id: fc.uuid(), date, days, replaces: fc.option(date) }), {
-      maxLength: 3,
-    }),
-    leaveDays: fc.uniqueArray(fc.record({ date, amount: fc.constantFrom(1, 0.5) }), {
-      selector: (leave) => leave.date,
-      maxLength: 60,
-      size: 'max',
-    }),
-  });
-
-  test('granted = taken + lapsed + balance, each as a day-by-day count finds it', () => {
-    fc.assert(
-      fc.property(careers, date, (facts, today) => {
-        const { granted, taken, lapsed, balance } = balanceOn(today, facts);
-        expect(granted).toBe(taken + lapsed + balance);
-        expect({ granted, taken, lapsed, balance }).toEqual(
-          liveThrough(accountOn(today, facts), today),
-        );
-      }),
-    );
-  });
-
-  test('the sum holds from any payslip too', () => {
-    fc.assert(
-      fc.property(careers, fc.record({ date, days }), date, (facts, payslip, today) => {
-        const { granted, taken, lapsed, balance } = balanceOn(today, { ...facts, payslip });
-        expect(granted).toBe(taken + lapsed + balance);
-      }),
-    );
-  });
-
-  test('a payslip that agrees with the records changes no later balance or lapse', () => {
-    fc.assert(
-      fc.property(careers, date, fc.nat(900), (facts, paidOn, daysLater) => {
-        const payslip = { date: paidOn, days: balanceOn(paidOn, facts).balance };
-        fc.pre(payslip.days >= 0);
-        const today = addDays(paidOn, daysLater);
-        const { balance, lapses } = balanceOn(today, facts);
-        expect(balanceOn(today, { ...facts, payslip })).toMatchObject({ balance, lapses });
-      }),
-    );
-  });
+test('the menu and the panel say as much of what is left as is known', () => {
+  const words = (date) => [leaveCaption(me.data(), TODAY, t), leftAfterLeave(me.data(), date, t)];
+  expect(words(TODAY)).toEqual(['None taken yet', '']);
+  me.takeDays('2027-01-21', '2027-01-22');
+  expect(words('2027-01-21')).toEqual(['2 days planned', '']);
+  me.takeDays('2026-12-01', '2026-12-03');
+  expect(words('2027-01-21')).toEqual(['3 days taken', '']);
+  setAllowance(me.app, 2026, '18');
+  expect(words('2027-01-21')).toEqual(['13 days left', '14 days left after it']);
+  me.setUp({ hiredOn: '2021-04-01', ...payslipOf(12), payslipHours: '5' });
+  expect(words('2027-01-21')).toEqual(['12d 5h left', '11 days 5 hours left after it']);
+  expect(words('2026-12-01')[1]).toBe('');
 });

@@ -1,32 +1,15 @@
-import { grantOrigin, grantsOf, lapseDateOf } from '../../src/calendar/leave/leaveGrants.js';
-import { setLeave } from '../../src/services/leave/leave.js';
-import {
-  grantDraft,
-  removeGrant,
-  resetGrant,
-  saveGrant,
-} from '../../src/services/leave/leaveGrants.js';
-import {
-  saveTracking,
-  stopTracking,
-  trackingDraft,
-} from '../../src/services/leave/leaveTracking.js';
-import { restartTestApp, startTestApp } from '../support/testApp.js';
+import { lapseDateOf } from '../../src/calendar/leave/leaveGrants.js';
+import { removeGrant, resetGrant } from '../../src/services/leave/leaveGrants.js';
+import { startEmployee } from '../support/leaveApp.js';
 
-const TODAY = '2027-01-07';
-let app;
+let me;
 
-const tracking = () => app.store.data().settings.leaveTracking;
-const track = (fields) => saveTracking(app, { ...trackingDraft(tracking(), TODAY), ...fields });
-const grants = (date = TODAY) => grantsOf(tracking(), app.store.data().leaveGrants.all(), date);
-const listed = () => grants().map((grant) => `${grant.date} ${grant.days} ${grantOrigin(grant)}`);
-const daysGranted = (date) => grants(date).map(({ days }) => days);
-const edit = (grant, fields) => saveGrant(app, { ...grantDraft(grant, TODAY), ...fields });
+const daysGranted = (date) => me.grants(date).map(({ days }) => days);
+const grantOn = (date) => me.grants().find((grant) => grant.date === date);
 
 beforeEach(async () => {
-  jest.useFakeTimers({ now: new Date(`${TODAY}T10:00:00+09:00`) });
-  app = await startTestApp();
-  track({ hiredOn: '2025-04-01' });
+  me = await startEmployee('2027-01-07');
+  me.setUp({ hiredOn: '2025-04-01' });
 });
 
 describe('proposals', () => {
@@ -37,7 +20,7 @@ describe('proposals', () => {
     [2, [3, 4, 4, 5, 6, 6, 7, 7]],
     [1, [1, 2, 2, 2, 3, 3, 3, 3]],
   ])('%i days a week earn the legal minimums', (workDays, expected) => {
-    track({ workDays, correctsPast: true });
+    me.setUp({ workDays, correctsPast: true });
     expect(daysGranted('2032-01-01')).toEqual(expected);
   });
 
@@ -47,16 +30,16 @@ describe('proposals', () => {
     ['2025-01-31', '2025-07-31', '2026-07-31', '2027-07-31'],
     ['2023-08-29', '2024-02-29', '2025-03-01', '2026-03-01'],
   ])('hired on %s: grants on %s and %s, and a lapse on %s', (hiredOn, ...expected) => {
-    track({ hiredOn });
-    const [first, second] = grants();
+    me.setUp({ hiredOn });
+    const [first, second] = me.grants();
     expect([first.date, second.date, lapseDateOf(first)]).toEqual(expected);
   });
 
   test('new working days leave past grants alone, today’s included', () => {
-    track({ hiredOn: '2025-07-07' });
-    track({ workDays: 4 });
-    track({ workDays: 3 });
-    expect(listed()).toEqual([
+    me.setUp({ hiredOn: '2025-07-07' });
+    me.setUp({ workDays: 4 });
+    me.setUp({ workDays: 3 });
+    expect(me.grantLines()).toEqual([
       '2026-01-07 10 statutory',
       '2027-01-07 11 statutory',
       '2028-01-07 6 statutory',
@@ -64,18 +47,53 @@ describe('proposals', () => {
   });
 
   test('working days that were changed for the future can later correct the past', () => {
-    track({ workDays: 4 });
-    track({ correctsPast: true });
+    me.setUp({ workDays: 4 });
+    me.setUp({ correctsPast: true });
     expect(daysGranted()).toEqual([7, 8, 9]);
+  });
+});
+
+describe('the employer’s rules, for someone hired on 2025-04-01', () => {
+  const onJuly1 = { firstGrant: 'otherDay', firstGrantOn: '2025-07-01' };
+
+  test.each([
+    [{ firstGrant: 'hireDate' }, '2025-04-01 2026-04-01 2027-04-01'],
+    [onJuly1, '2025-07-01 2026-07-01 2027-07-01'],
+    [{ commonDate: '04-01' }, '2025-10-01 2026-04-01 2027-04-01'],
+    [{ commonDate: '10-01' }, '2025-10-01 2026-10-01 2027-10-01'],
+    [{ commonDate: '04-01', firstGrant: 'hireDate' }, '2025-04-01 2026-04-01 2027-04-01'],
+    [{ commonDate: '12-16', ...onJuly1 }, '2025-07-01 2025-12-16 2026-12-16'],
+  ])('%j gives 10, 11 and 12 days on %s', (rules, dates) => {
+    me.setUp(rules);
+    expect(me.grantLines().slice(0, 3)).toEqual(
+      dates.split(' ').map((date, index) => `${date} ${10 + index} statutory`),
+    );
+  });
+
+  test('a first grant moved to the hire date brings the next one forward', () => {
+    me.setUp({ hiredOn: '2026-04-01' });
+    me.saveGrant(grantOn('2026-10-01'), { date: '2026-04-01' });
+    expect(me.grantLines()).toEqual(['2026-04-01 10 edited', '2027-04-01 11 statutory']);
+    expect(me.balance('2027-04-01')).toBe('21 days');
+  });
+
+  test('a grant whose days were edited follows a common date there and back', () => {
+    me.saveGrant(grantOn('2026-10-01'), { days: '15' });
+    me.setUp({ commonDate: '04-01' });
+    expect(me.grantLines()[1]).toBe('2026-04-01 15 edited');
+    me.setUp({ commonDate: null });
+    expect(me.grantLines()[1]).toBe('2026-10-01 15 edited');
   });
 });
 
 describe('the user’s own grants', () => {
   test('an edit replaces its proposal, through a restart and a corrected hire date', async () => {
-    edit(grants()[1], { date: '2026-04-01', days: '１５' });
-    app = await restartTestApp(app);
-    track({ hiredOn: '2024-04-16' });
-    expect(listed()).toEqual([
+    me.saveGrant(grantOn('2026-10-01'), { date: '2026-04-01', days: '１５' });
+    await me.restart();
+    me.setUp({ hiredOn: '2025-04-16' });
+    expect(daysGranted()).toEqual([10, 15, 12]);
+    me.setUp({ hiredOn: '2024-04-16' });
+    expect(me.grantLines()).toEqual([
       '2024-10-16 10 statutory',
       '2025-10-16 11 statutory',
       '2026-04-01 15 edited',
@@ -83,32 +101,58 @@ describe('the user’s own grants', () => {
     ]);
   });
 
+  test('a grant that is saved unchanged still follows the working days', () => {
+    me.setUp({ hiredOn: '2021-04-01' });
+    expect(grantOn('2026-10-01').days).toBe(18);
+    me.saveGrant(grantOn('2026-10-01'));
+    me.setUp({ workDays: 3, correctsPast: true });
+    expect(grantOn('2026-10-01').days).toBe(10);
+  });
+
+  test('leave and grants of an earlier job are not counted, and not lost', () => {
+    me.setUp({ hiredOn: '2021-04-01' });
+    me.takeDays('2026-03-02', '2026-03-04');
+    me.saveGrant(grantOn('2025-10-01'), { days: '20' });
+    me.saveGrant(grantOn('2026-10-01'), { days: '20' });
+    me.saveGrant(undefined, { date: '2026-01-05', days: '2' });
+    expect(me.balance()).toBe('42 days');
+
+    me.setUp({ hiredOn: '2026-04-01' });
+    expect(me.grantLines()).toEqual(['2026-10-01 10 statutory', '2027-10-01 11 statutory']);
+    expect(me.balance()).toBe('10 days');
+
+    me.saveGrant(grantOn('2026-10-01'), { days: '12' });
+    expect(me.balance()).toBe('12 days');
+    me.setUp({ hiredOn: '2021-04-01' });
+    expect(me.balance()).toBe('42 days');
+  });
+
   test('moving a grant across today hides no other, and one is always to come', () => {
-    edit(grants()[0], { date: '2027-02-01' });
+    me.saveGrant(me.grants()[0], { date: '2027-02-01' });
     expect(daysGranted()).toEqual([11, 10, 12]);
-    edit(grants()[2], { date: '2027-01-01' });
+    me.saveGrant(me.grants()[2], { date: '2027-01-01' });
     expect(daysGranted()).toEqual([11, 12, 10, 14]);
   });
 
   test('a removed proposal is not proposed again, and can be brought back', () => {
-    const [first] = grants();
-    removeGrant(app, first);
-    expect(removeGrant(app, first)).toEqual({});
-    expect(listed()[0]).toBe('2025-10-01 0 removed');
-    resetGrant(app, first.id);
-    expect(listed()[0]).toBe('2025-10-01 10 statutory');
+    const [first] = me.grants();
+    removeGrant(me.app, first);
+    expect(removeGrant(me.app, first)).toEqual({});
+    expect(me.grantLines()[0]).toBe('2025-10-01 0 removed');
+    resetGrant(me.app, first.id);
+    expect(me.grantLines()[0]).toBe('2025-10-01 10 statutory');
   });
 
   test('an added grant can be removed with Undo', () => {
-    edit(undefined, { date: '2025-04-01', days: '3' });
-    const { undo } = removeGrant(app, grants()[0]);
+    me.saveGrant(undefined, { date: '2025-04-01', days: '3' });
+    const { undo } = removeGrant(me.app, me.grants()[0]);
     expect(daysGranted()).toEqual([10, 11, 12]);
     undo();
-    expect(listed()[0]).toBe('2025-04-01 3 added');
+    expect(me.grantLines()[0]).toBe('2025-04-01 3 added');
   });
 
   test('a grant needs days, and a date within the job', () => {
-    expect(edit(undefined, { date: '2025-03-31' }).errors).toMatchObject({
+    expect(me.saveGrant(undefined, { date: '2025-03-31' }).errors).toMatchObject({
       date: { key: 'leave.errors.beforeHire' },
       days: { key: 'common.errors.required' },
     });
@@ -123,21 +167,47 @@ describe('the set-up', () => {
     [{ hiredOn: null }, 'hiredOn', 'leave.errors.noHireDate'],
     [{ hiredOn: '2028-01-08' }, 'hiredOn', 'leave.errors.farHireDate'],
     [{ ...payslip, payslipDays: '' }, 'payslipDays', 'common.errors.required'],
+    [{ ...payslip, payslipHours: '37' }, 'payslipHours', 'leave.errors.hours'],
+    [{ ...payslip, payslipHours: 'two' }, 'payslipHours', 'leave.errors.hours'],
     [{ ...payslip, payslipDate: '2027-01-08' }, 'payslipDate', 'leave.errors.futurePayslip'],
     [{ ...payslip, payslipDate: '2025-03-31' }, 'payslipDate', 'leave.errors.beforeHire'],
+    [{ firstGrant: 'otherDay' }, 'firstGrantOn', 'leave.errors.firstGrant'],
+    [
+      { firstGrant: 'otherDay', firstGrantOn: '2025-03-31' },
+      'firstGrantOn',
+      'leave.errors.firstGrant',
+    ],
+    ...['', '0', '25'].map((dayHours) => [
+      { byHour: true, dayHours },
+      'dayHours',
+      'leave.errors.dayHours',
+    ]),
+    [{ byHour: true, capDays: 'five' }, 'capDays', 'leave.errors.days'],
   ])('%j is refused', (fields, field, key) => {
-    const before = tracking();
-    expect(track(fields).errors).toEqual({ [field]: { key } });
-    expect(tracking()).toBe(before);
+    const before = me.data();
+    expect(me.setUp(fields).errors).toEqual({ [field]: expect.objectContaining({ key }) });
+    expect(me.data()).toBe(before);
   });
 
-  test('stopping keeps the leave on the calendar, and can be undone', () => {
-    setLeave(app, TODAY, 1);
-    edit(grants()[0], { days: '12' });
-    const { undo } = stopTracking(app);
-    const { leave, leaveGrants } = app.store.data();
-    expect([tracking(), leaveGrants.size, leave.size]).toEqual([null, 0, 1]);
-    undo();
-    expect(daysGranted()).toEqual([12, 11, 12]);
+  test('switching tracking or the payslip off and on again loses nothing', async () => {
+    me.takeDays('2027-01-07');
+    me.saveGrant(me.grants()[0], { days: '12' });
+    me.setUp({ ...payslip, payslipHours: '3', commonDate: '04-01' });
+    const before = me.summary();
+
+    me.setUp({ fromPayslip: false });
+    expect(me.balance()).toBe('22 days');
+    me.setUp({ tracksGrants: false });
+    expect(me.grants()).toBeNull();
+    await me.restart();
+    me.setUp({ tracksGrants: true, fromPayslip: true });
+    expect(me.summary()).toEqual(before);
+  });
+
+  test('hours can be switched on without a hire date', async () => {
+    me = await startEmployee();
+    me.setUp({ tracksGrants: false, byHour: true });
+    expect(me.setUp({ dayHours: '7' }).errors).toBeUndefined();
+    expect(me.data().settings).toMatchObject({ leaveTracking: null, hourlyLeave: { isOn: true } });
   });
 });
