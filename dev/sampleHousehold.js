@@ -4,7 +4,7 @@ import { writeSamplePhotos } from './sample/photos.js';
 import { sampleRecords } from './sample/records.js';
 
 const WITH_CREATED_AT = ['rules', 'eventTypes', 'events', 'todos'];
-const WITH_ID = [...WITH_CREATED_AT, 'birthdays', 'photos'];
+const WITH_ID = [...WITH_CREATED_AT, 'birthdays', 'photos', 'companyHolidays'];
 
 const changesOf = ([kind, records]) =>
   records.map((record, index) =>

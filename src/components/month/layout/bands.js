@@ -1,5 +1,5 @@
 import { sortedBy } from '../../../utils/collections.js';
-import { dateLineHeight } from './cellPieces.js';
+import { dateLineHeight } from './datePieces.js';
 import { signEms } from './fitMarker.js';
 import { linePiece, rowHeight } from './markerPieces.js';
 import { GRID_LINE } from './metrics.js';
