@@ -1,10 +1,9 @@
 import { groupInto, sortedBy } from '../utils/collections.js';
 import { datesBetween, monthOf } from '../utils/dates.js';
-import { companyOn, isWorkingDay, nationalHolidayOn } from './holidays/holidays.js';
+import { companyOn, HOLIDAY_TABLES, isWorkingDay, nationalHolidayOn } from './holidays/holidays.js';
 import { KINDS, kindsWith } from './kinds/index.js';
 
 const ON_CALENDAR = kindsWith('itemsIn');
-const HOLIDAY_TABLES = ['companyHolidays', 'workingDays', 'holidayYears'];
 
 const inDisplayOrder = (items) =>
   sortedBy(

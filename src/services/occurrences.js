@@ -1,5 +1,6 @@
 import { firstDayOfVisit } from '../calendar/events.js';
 import { closuresFor } from '../calendar/holidays/holidays.js';
+import { withOneShiftADay } from '../calendar/roster/shiftDays.js';
 import { unmovedDateOf } from '../calendar/schedule/occurrenceOrigin.js';
 import { occursOn } from '../calendar/schedule/recurrence.js';
 import { withMoved, withRestored, withSkipped } from '../calendar/schedule/scheduleExceptions.js';
@@ -20,7 +21,10 @@ function seriesOf(app, { kind, record: { id } }) {
     closures,
     isOn: (date) => occursOn(record.schedule, date, closures),
     hasLeft: (date) => takenOff(record.schedule, date, closures) !== null,
-    save: (schedule) => ({ undo: app.store.commit([put(table, { ...record, schedule })]) }),
+    save(schedule) {
+      const records = withOneShiftADay(app.store.data(), [{ ...record, schedule }]);
+      return { undo: app.store.commit(records.map((each) => put(table, each))) };
+    },
   };
 }
 

@@ -18,7 +18,7 @@ import { errorsOf, textProblem } from './results.js';
 import { settleSchedule } from './schedules.js';
 
 export const MAX_LABEL = 60;
-const MAX_MARK = 2;
+export const MAX_MARK = 2;
 const EVENING_BEFORE = { dayBefore: '20:00', sameDay: null };
 
 // What a day of the rule is called. A change to any of these may leave the past as it was.
@@ -88,7 +88,8 @@ function splitAt({ store, device }, stored, rule, since) {
 }
 
 // What saving would do, as `{ errors }` or `{ rule, since, changes }`.
-export function ruleChanges(app, draft) {
+// With `asksScope`, something else changes too that applies from the schedule's chosen date.
+export function ruleChanges(app, draft, { asksScope = false } = {}) {
   const stored = app.store.data().rules.get(draft.id);
   const appearance = appearanceOf(draft);
   const renames = isRenamed(stored, draft);
@@ -97,7 +98,7 @@ export function ruleChanges(app, draft) {
     record: draft,
     stored: stored?.schedule,
     edited: draft.schedule,
-    renames,
+    renames: renames || asksScope,
   });
   const errors = errorsOf({
     label: textProblem(appearance.label, { max: MAX_LABEL }),

@@ -1,9 +1,12 @@
 import { translatorFor } from '../i18n/index.js';
 import { setting } from '../store/changes.js';
+import { yearEndBreakChanges } from './yearEndBreak.js';
 
-export const changeSetting = (app, name, value) => ({
-  undo: app.store.commit([setting(name, value)]),
-});
+export function changeSetting({ store }, name, value) {
+  const changes =
+    name === 'yearEndBreak' ? yearEndBreakChanges(store.getState(), value) : [setting(name, value)];
+  return { undo: store.commit(changes) };
+}
 
 // The `t` function for the language in force.
 export function translatorOf({ data, deviceLanguage }) {

@@ -23,6 +23,8 @@ export const INITIAL_STATE = {
   recoveredPhoto: null,
   // The draft that quick add hands to the event form, until the form has opened.
   begunEvent: null,
+  // Null outside stamp mode. Else `{ from }`: the day that Month is to turn to, or null.
+  stamping: null,
   // The year that the list of company holidays was turned to.
   companyHolidayYear: null,
 };

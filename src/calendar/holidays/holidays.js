@@ -4,6 +4,8 @@ import { isHeldIn, monthDayOf } from './yearlyHolidays.js';
 
 export const WORKING_DAY_LOOK = { icon: 'business', colour: 'grey' };
 
+export const HOLIDAY_TABLES = ['companyHolidays', 'workingDays', 'holidayYears'];
+
 export const nationalHolidaysOf = (data, year) =>
   data.holidayYears.get(year)?.holidays ?? bundledHolidays(year);
 
@@ -28,14 +30,17 @@ export const isHolidayOn = (data, date) =>
 
 export const holidayName = (holiday, t) => (t.lng === 'ja' ? holiday.nameJa : holiday.name);
 
-// A town knows nothing of company holidays, and only a town has the year-end break.
-export const closuresFor = (data, kind) =>
+// A town knows nothing of company holidays. Its year-end break also stops a rota that asks for it.
+export const closuresFor = (data, kind, record) =>
   kind === 'garbage'
     ? {
         isHoliday: (date) => nationalHolidayOn(data, date) !== null,
         yearEndBreak: data.settings.yearEndBreak,
       }
-    : { isHoliday: (date) => isHolidayOn(data, date), yearEndBreak: null };
+    : {
+        isHoliday: (date) => isHolidayOn(data, date),
+        yearEndBreak: record?.rota?.pausesAtYearEnd ? data.settings.yearEndBreak : null,
+      };
 
 // A company holiday on a national holiday gives both names, and a working day says so last.
 export function holidayNames({ national, company, isWorking }, t) {

@@ -1,13 +1,67 @@
 import { markedName } from '../marker.js';
+import { spanText, turnRemarks } from '../rota/rotaText.js';
+import { rotaItems } from '../rota/turns.js';
+import { ruleLabel, rulesOfKind } from '../rules.js';
+import { notAfter } from '../schedule/recurrence.js';
+import { linkToRecord, repeatedItems } from './parts.js';
 import { ruleKind } from './rule.js';
 
+// An item of a rota also has its `turn`.
+function title({ record, turn }, t) {
+  const label = ruleLabel(record, t);
+  return turn ? t('rota.title', { label, name: turn.name }) : label;
+}
+
+const common = ruleKind('duty', title);
+
+const itemsIn = (data, range) =>
+  rulesOfKind(data, 'duty').flatMap((record) =>
+    record.rota
+      ? rotaItems(record, data, range)
+      : repeatedItems({ kind: 'duty', record }, data, range),
+  );
+
+function marker({ record: { mark, label, colour, shift }, turn }, { t }) {
+  if (turn?.isOwn) return { icon: 'star', words: turn.name, colour, style: 'tinted' };
+  if (turn) return { words: turn.name, colour, style: 'quiet' };
+  const named = { ...markedName(mark, label || mark || t('items.duty')), colour };
+  if (!shift) return { ...named, style: 'tinted' };
+  return { ...named, style: shift.isOff ? 'quiet' : 'solid', leads: true, tintsDay: shift.isOff };
+}
+
+function editorOf({ rota, shift }) {
+  if (rota) return '/rule/rota';
+  return shift ? '/rule/shift' : '/rule/form';
+}
+
+const beginsItsBand = ({ date, span }) => !span || span.first === date;
+
+function rings(item) {
+  const { rota, shift } = item.record;
+  if (!item.turn) return !shift?.isOff;
+  return beginsItsBand(item) && (item.turn.isOwn || rota.remindsOfAll || rota.ownName === '');
+}
+
+// No repeat rule can say who is on, so a calendar file gets each day or band of a rota by itself.
+function split(item, data, to) {
+  const { rota, schedule } = item.record;
+  if (!rota) return [item];
+  const from = notAfter(rota.lineups[0].from, schedule.first);
+  return rotaItems(item.record, data, { from, to }).filter(beginsItsBand);
+}
+
 export const duty = {
-  ...ruleKind('duty'),
+  ...common,
   label: 'items.duty',
   look: { icon: 'briefcase', colour: 'ink' },
-  marker: ({ record: { mark, label, colour } }, { t }) => ({
-    ...markedName(mark, label || mark || t('items.duty')),
-    colour,
-    style: 'tinted',
-  }),
+  itemsIn,
+  marker,
+  details: (item, t) => [
+    ...(item.turn ? turnRemarks(item.turn, t) : []),
+    item.span && spanText(item.span, t),
+    ...common.details(item, t),
+  ],
+  link: (item) => linkToRecord(editorOf(item.record))(item),
+  reminder: { ...common.reminder, notifyOf: (item) => (rings(item) ? item.record.notify : null) },
+  exported: { ...common.exported, split },
 };

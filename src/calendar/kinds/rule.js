@@ -2,10 +2,8 @@ import { isReminderOn } from '../notify.js';
 import { ruleLabel, ruleLook, rulesOfKind } from '../rules.js';
 import { linkToRecord, movedFromText, repeatedItems } from './parts.js';
 
-const title = ({ record }, t) => ruleLabel(record, t);
-
 // What garbage and duty have in common.
-export function ruleKind(kind) {
+export function ruleKind(kind, title = ({ record }, t) => ruleLabel(record, t)) {
   const seriesIn = (data) => rulesOfKind(data, kind).map((record) => ({ kind, record }));
   return {
     reads: { tables: ['rules'], settings: ['yearEndBreak'] },

@@ -1,20 +1,21 @@
 import { useCallback, useState } from 'react';
 import { addMonths, firstOfMonth, isDate, monthOf } from '../../utils/dates.js';
-import { useToday } from '../../hooks/useApp.js';
+import { useAppState, useToday } from '../../hooks/useApp.js';
 
 const at = (date) => ({ month: monthOf(date), selected: date });
 
 // The month on show and the selected day. `linkedDate` comes from the address.
 export function useMonthPosition(linkedDate) {
   const today = useToday();
+  const isStamping = useAppState((state) => state.stamping !== null);
   const [position, setPosition] = useState(() => at(linkedDate ?? today));
   const [seen, setSeen] = useState({ linkedDate, today });
 
   if (seen.linkedDate !== linkedDate || seen.today !== today) {
     setSeen({ linkedDate, today });
     if (linkedDate && seen.linkedDate !== linkedDate) setPosition(at(linkedDate));
-    // Someone who is looking at today still is after midnight.
-    else if (position.selected === seen.today) setPosition(at(today));
+    // Someone who is looking at today still is after midnight, unless they are entering days.
+    else if (position.selected === seen.today && !isStamping) setPosition(at(today));
   }
 
   const showMonth = useCallback(

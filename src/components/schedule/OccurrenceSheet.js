@@ -16,8 +16,9 @@ import { Rows } from '../common/rows/RowGroup.js';
 import { MovePicker } from './MovePicker.js';
 import { useDayAction } from './useDayAction.js';
 
-// What can be done with one day of a rule or of a repeating event.
-export function OccurrenceSheet({ item, onClose, onEdit }) {
+// What can be done with one day of a rule or of a repeating event. `children` are further rows,
+// and a `page` that one of them has opened takes the place of all.
+export function OccurrenceSheet({ item, onClose, onEdit, page, children }) {
   const t = useT();
   const app = useApp();
   const data = useCalendarData();
@@ -40,9 +41,11 @@ export function OccurrenceSheet({ item, onClose, onEdit }) {
 
   return (
     <Sheet title={itemTitle(item, t)} onClose={onClose}>
-      {moving ? (
+      {page}
+      {moving && (
         <MovePicker from={date} move={(to) => moveOccurrence(app, item, to)} onMoved={finish} />
-      ) : (
+      )}
+      {!page && !moving && (
         <>
           {sentence !== '' && (
             <AppText size="small" colour="secondary">
@@ -51,6 +54,7 @@ export function OccurrenceSheet({ item, onClose, onEdit }) {
           )}
           <View>
             <Rows>
+              {children}
               <Row
                 look={{ icon: 'close-circle-outline' }}
                 title={t('schedule.occurrence.skip')}

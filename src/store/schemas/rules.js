@@ -68,6 +68,7 @@ const monthDay = v.pipe(
 );
 
 export const settings = {
+  stampsInOrder: { schema: v.boolean(), initial: false, isIncidental: true },
   yearEndBreak: {
     schema: v.nullable(v.strictObject({ from: monthDay, to: monthDay })),
     initial: null,

@@ -1,0 +1,54 @@
+// The roster is the duties that have a `shift`. A day has one of them.
+
+import { sortedBy } from '../../utils/collections.js';
+import { closuresFor } from '../holidays/holidays.js';
+import { listedDates } from '../schedule/dateLists.js';
+import { occursOn } from '../schedule/recurrence.js';
+import { withDay } from '../schedule/scheduleExceptions.js';
+
+export const shiftsOf = ({ rules }) =>
+  sortedBy(
+    rules.all().filter(({ shift }) => shift),
+    ({ shift }) => shift.place,
+    ({ id }) => id,
+  );
+
+const isWorkedOn = ({ schedule }, date, data) =>
+  occursOn(schedule, date, closuresFor(data, 'duty'));
+
+export const shiftOn = (data, date) => shiftsOf(data).find((rule) => isWorkedOn(rule, date, data));
+
+// Every date that a schedule speaks of one by one.
+export const datesNamedIn = (schedule) =>
+  [...listedDates(schedule), ...schedule.exceptions.flatMap(({ from, to }) => [from, to])].filter(
+    Boolean,
+  );
+
+// Each entry is `{ date, id }`: that day has that shift alone, or none for a null id.
+// A shift that this does not change stays the same object.
+export const withEntries = (shifts, entries, data) =>
+  shifts.map((shift) =>
+    entries.reduce((rule, { date, id }) => {
+      const schedule = withDay(rule.schedule, date, id === rule.id, closuresFor(data, 'duty'));
+      return schedule === rule.schedule ? rule : { ...rule, schedule };
+    }, shift),
+  );
+
+function daysGained(rule, data) {
+  const stored = data.rules.get(rule.id);
+  const named = [rule, stored].filter(Boolean).flatMap(({ schedule }) => datesNamedIn(schedule));
+  return [...new Set(named)]
+    .filter((date) => isWorkedOn(rule, date, data) && !(stored && isWorkedOn(stored, date, data)))
+    .map((date) => ({ date, id: rule.id }));
+}
+
+// The rules that are about to be stored, with any shift that gives up a day to one of them.
+export function withOneShiftADay(data, rules) {
+  const changed = rules.filter(({ shift }) => shift);
+  const others = shiftsOf(data).filter(({ id }) => !rules.some((rule) => rule.id === id));
+  const entries = changed.flatMap((rule) => daysGained(rule, data));
+  return [
+    ...rules.filter(({ shift }) => !shift),
+    ...withEntries([...changed, ...others], entries, data).filter((rule) => !others.includes(rule)),
+  ];
+}

@@ -1,0 +1,88 @@
+import {
+  orderOf,
+  withFirstLineup,
+  withLineups,
+  withNamesCorrected,
+  withOrder,
+  withPastTurnsKept,
+} from '../../calendar/rota/lineups.js';
+import { startOfTurn } from '../../calendar/rota/turnNumbers.js';
+import { firstTurnFrom, lineupInUse } from '../../calendar/rota/turns.js';
+import { notAfter, notBefore } from '../../calendar/schedule/recurrence.js';
+import { put } from '../../store/changes.js';
+import { errorsOf, problem, textProblem } from '../results.js';
+import { ruleChanges } from '../rules.js';
+import { changesTurns, choicesOf } from './rotaDraft.js';
+
+export const MAX_NAME = 20;
+const MAX_NAMES = 60;
+
+function namesProblem(names) {
+  if (names.length < 2) return problem('rota.errors.tooFew');
+  if (names.length > MAX_NAMES) return problem('rota.errors.tooMany', { max: MAX_NAMES });
+  if (names.some((name) => textProblem(name, { max: MAX_NAME }))) {
+    return problem('rota.errors.tooLong', { max: MAX_NAME });
+  }
+  const name = names.find((each, index) => names.indexOf(each) < index);
+  return name && problem('rota.errors.twice', { name });
+}
+
+// A new rota has no past before the turn that is under way.
+function begun(draft, today) {
+  const first = draft.schedule.first ?? startOfTurn(draft, today);
+  return { ...draft, schedule: { ...draft.schedule, first } };
+}
+
+function editedTurns({ data, today }, stored, { rule: edited, since }, choices) {
+  const { order, opened, next, changesOrder } = choices;
+  // "All dates" corrects a spelling everywhere, but no one joins or leaves in the past.
+  const named = since === null ? withNamesCorrected(edited, opened.names, order.names) : edited;
+  const asItWas = withLineups(stored, named.rota.lineups);
+  const withOldDays = withPastTurnsKept({ ...stored, rota: named.rota }, data, {
+    earlier: { rule: asItWas, data },
+    today,
+  });
+  const rule = { ...named, rota: withOldDays.rota };
+
+  const date = notBefore(since ?? today, rule.rota.lineups[0].from);
+  const lineup = lineupInUse(rule.rota, date);
+  // A week or a month is someone's whatever its days are.
+  const due = firstTurnFrom(lineup.changes === 'occurrence' ? withOldDays : rule, data, date);
+  const wanted = changesOrder ? order : orderOf(due?.lineup ?? lineup);
+  const chosen = wanted.names.includes(next) ? next : null;
+  return { date, rule: withOrder(rule, data, { order: wanted, date, due, next: chosen }) };
+}
+
+function firstTurns({ data, today }, { rule }, { order, next }) {
+  const from = notAfter(today, rule.schedule.first);
+  const choices = { from, order, date: today, next: next ?? order.names[0] };
+  return { date: today, rule: withFirstLineup(rule, data, choices) };
+}
+
+// What saving would do, as `{ errors }` or `{ rule, date, changes }`. The names apply from `date`.
+export function rotaChanges(app, draft) {
+  const state = app.store.getState();
+  const stored = state.data.rules.get(draft.id);
+  const choices = choicesOf(draft, state.today);
+  const { names, changes, weekday, next, isEveryDay, ...duty } = stored
+    ? draft
+    : begun(draft, state.today);
+  const plan = ruleChanges(
+    app,
+    { ...duty, rota: { ...duty.rota, ownName: choices.ownName } },
+    { asksScope: changesTurns(choices) },
+  );
+  const errors = errorsOf({ names: namesProblem(choices.order.names), ...plan.errors });
+  if (errors) return { errors };
+
+  const { rule, date } = stored
+    ? editedTurns(state, stored, plan, choices)
+    : firstTurns(state, plan, choices);
+  const others = plan.changes.filter(({ key }) => key !== rule.id);
+  return { rule, date, changes: [put('rules', rule), ...others] };
+}
+
+export function saveRota(app, draft) {
+  const { errors, rule, changes } = rotaChanges(app, draft);
+  return errors ? { errors } : { rule, undo: app.store.commit(changes) };
+}

@@ -1,0 +1,78 @@
+// A rota's draft is a duty's, with these beside its `rota`:
+//
+//   names       The list as it was typed
+//   changes     How often the turn passes on, and `weekday` for when a weekly one does
+//   next        Whose turn the user says is next. Null leaves it as it falls
+//   isEveryDay  True while the schedule says no more than that, and so needs no editor
+
+import { orderOf } from '../../calendar/rota/lineups.js';
+import { nameAfterEdit, readNames } from '../../calendar/rota/names.js';
+import { lineupInUse } from '../../calendar/rota/turns.js';
+import { patternOfType } from '../../calendar/schedule/patterns.js';
+import { scheduleOf } from '../../calendar/schedule/recurrence.js';
+import { withPeriod } from '../../calendar/schedule/scheduleDraft.js';
+import { range } from '../../utils/collections.js';
+import { isSame } from '../../utils/merging.js';
+import { draftOfRule, newRuleDraft } from '../rules.js';
+
+const MONDAY = 1;
+const EVERY_DAY = [patternOfType('weekly', { weekdays: range(0, 6) })];
+
+export function withEveryDay(draft, isEveryDay) {
+  const patterns = isEveryDay ? EVERY_DAY : [patternOfType('weekly')];
+  return {
+    ...draft,
+    isEveryDay,
+    schedule: withPeriod(draft.schedule, { patterns, onHolidays: 'keep' }),
+  };
+}
+
+export const newRotaDraft = (data) => ({
+  ...withEveryDay(newRuleDraft('duty', data), true),
+  rota: { lineups: [], ownName: '', remindsOfAll: false, pausesAtYearEnd: false },
+  names: '',
+  changes: 'week',
+  weekday: MONDAY,
+  next: null,
+});
+
+export function draftOfRota(rule, today) {
+  const order = orderOf(lineupInUse(rule.rota, today));
+  const { periods, last } = rule.schedule;
+  return {
+    ...draftOfRule(rule, today),
+    ...order,
+    names: order.names.join('\n'),
+    next: null,
+    isEveryDay: last === null && isSame(periods, scheduleOf(EVERY_DAY).periods),
+  };
+}
+
+// A new rota that passes on each time is usually for collection days, which stop at New Year.
+export function withPace(draft, changes) {
+  if (draft.id || changes === draft.changes) return { ...draft, changes };
+  const isEachTime = changes === 'occurrence';
+  return {
+    ...(isEachTime && draft.isEveryDay ? withEveryDay(draft, false) : draft),
+    changes,
+    rota: { ...draft.rota, pausesAtYearEnd: isEachTime },
+  };
+}
+
+// What the draft says of the turns. A choice follows its name when that is typed over.
+export function choicesOf(draft, today) {
+  const { rota, next } = draft;
+  const order = { ...orderOf(draft), names: readNames(draft.names) };
+  const opened = draft.id ? orderOf(lineupInUse(rota, today)) : order;
+  const isKnown = rota.lineups.some(({ names }) => names.includes(rota.ownName));
+  return {
+    order,
+    opened,
+    next: order.names.includes(next) ? next : null,
+    ownName:
+      nameAfterEdit(rota.ownName, opened.names, order.names) ?? (isKnown ? rota.ownName : ''),
+    changesOrder: !isSame(order, opened),
+  };
+}
+
+export const changesTurns = ({ changesOrder, next }) => changesOrder || next !== null;

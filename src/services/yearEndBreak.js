@@ -1,0 +1,15 @@
+import { withPastTurnsKept } from '../calendar/rota/lineups.js';
+import { put, setting } from '../store/changes.js';
+import { withChanges } from '../store/data.js';
+
+// The break holds for past years too, so each rota that pauses for it is kept from shifting.
+export function yearEndBreakChanges({ data, today }, yearEndBreak) {
+  const change = setting('yearEndBreak', yearEndBreak);
+  const changed = withChanges(data, [change]);
+  const rotas = data.rules
+    .all()
+    .filter(({ rota }) => rota?.pausesAtYearEnd)
+    .map((rule) => withPastTurnsKept(rule, changed, { earlier: { rule, data }, today }))
+    .filter((rule) => rule !== data.rules.get(rule.id));
+  return [change, ...rotas.map((rule) => put('rules', rule))];
+}
