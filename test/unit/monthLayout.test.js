@@ -37,6 +37,7 @@ test.each([
   ['授業参観', '授業参観'],
   ['保護者会の準備', '保護者会'],
   ['歯医者 10:30', '歯医者'],
+  ['電気代を払う', '電気代'],
   ['Hospital', 'Hospital'],
   ['Dentist 10:30', 'Dentist'],
   ['Graduation', 'Gradua…'],

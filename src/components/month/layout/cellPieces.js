@@ -14,8 +14,10 @@ const bottomOf = (pieces, least) => Math.max(least, ...pieces.map(({ y, height }
 const linesIn = (room, { small }) => Math.floor(room / small.line);
 
 // The last names that fit, and above them the 六曜 if it needs a line and leaves markers a row.
-function smallLines({ names, rokuyo }, room, hasMarkers, metrics) {
-  const kept = names.slice(Math.max(0, names.length - linesIn(room, metrics)));
+function smallLines({ names, rokuyo, inMonth }, room, hasMarkers, metrics) {
+  const kept = names
+    .slice(Math.max(0, names.length - linesIn(room, metrics)))
+    .map((name) => (inMonth ? name : { ...name, more: '' }));
   const isLineFree = linesIn(room - (hasMarkers ? rowHeight(metrics) : 0), metrics) > kept.length;
   return rokuyo && isLineFree && !isRokuyoBesideDate(metrics)
     ? [rokuyoNote(rokuyo, metrics), ...kept]

@@ -12,7 +12,8 @@ const LEAST_EMS = 1.6;
 const SPARE_GAP = 0.2;
 const LATIN = /[!-~\u00c0-\u024f’]/;
 const LAST_LATIN_WORD = new RegExp(`${LATIN.source}+$`);
-const LOOSE_END = /[\s,・、（(]+$/;
+// Punctuation, or a particle after kanji or katakana.
+const LOOSE_END = /[\s,・、（(]+$|(?<=[\u30a1-\u9fff])[のをにへとが]$/;
 
 const oneLine = (words) => words.slice(0, LONGEST).replace(/\s+/g, ' ').trim();
 
