@@ -1,6 +1,10 @@
 import { GARBAGE_TYPES } from './garbageTypes.js';
+import { isOver } from './schedule/recurrence.js';
 
 export const rulesOfKind = ({ rules }, kind) => rules.all().filter((rule) => rule.kind === kind);
+
+export const rulesInForce = (data, kind, today) =>
+  rulesOfKind(data, kind).filter(({ schedule }) => !isOver(schedule, today));
 
 export function ruleLook({ kind, garbageType, mark, colour }) {
   if (kind === 'garbage') return { icon: GARBAGE_TYPES[garbageType].icon, colour };

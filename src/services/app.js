@@ -1,5 +1,6 @@
 import { createStore } from '../store/store.js';
 import { followRestores } from './backup/beforeRestore.js';
+import { followUnbackedChanges } from './backupHint.js';
 import { createErrorReporting } from './errorReporting.js';
 import { followHolidayFeed } from './holidayRefresh.js';
 import { sweepAfterStart } from './photos/strayPhotoFiles.js';
@@ -18,6 +19,7 @@ const FOLLOWERS = [
   followHolidayFeed,
   sweepAfterStart,
   followRestores,
+  followUnbackedChanges,
 ];
 
 // The running app, which every service takes as its first argument.

@@ -4,7 +4,7 @@ import { TABLES } from '../../src/store/schemas/index.js';
 
 // What the app notes down by itself, and so is no part of a user's action.
 const BOOKKEEPING =
-  /^(holidayYears |preferences {"name":"(lastBackupAt|beforeRestore|pendingPhoto|holidaysUpdatedAt)")/;
+  /^(holidayYears |preferences {"name":"(lastBackupAt|notBackedUp|beforeRestore|pendingPhoto|holidaysUpdatedAt)")/;
 
 const isPhoto = (line) => line.startsWith('photos ');
 

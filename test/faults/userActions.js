@@ -16,6 +16,7 @@ import {
 } from './inputs.js';
 import { LEAVE_ACTIONS } from './leaveActions.js';
 import { PERSONAL_ACTIONS } from './personalActions.js';
+import { WELCOME_ACTIONS } from './welcomeActions.js';
 
 const onOccurrence = (action) => (world) => {
   const from = someDate(world.dice);
@@ -84,5 +85,6 @@ export const USER_ACTIONS = {
   ...PERSONAL_ACTIONS,
 
   changeSetting: [3, ({ app, dice }) => changeSetting(app, ...someSetting(dice))],
+  ...WELCOME_ACTIONS,
   undo: [3, undo],
 };

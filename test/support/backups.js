@@ -71,7 +71,7 @@ const isNamedIn = (photos, name) => photos.some(({ fileName }) => fileName === n
 export function belongingsOf({ store, device }) {
   const data = store.data();
   const { preferences, photos, ...tables } = tablesOf(data);
-  const { lastBackupAt, beforeRestore, ...settings } = data.settings;
+  const { lastBackupAt, notBackedUp, beforeRestore, ...settings } = data.settings;
   const pictureIn = (bytes) => bytes && Buffer.from(bytes).toString('base64');
   return {
     ...tables,

@@ -30,6 +30,7 @@ export const ROUTES = [
   ['photo/[id]', `/photo/${records.photos[0].id}`, 'Jan 18, 2027'],
   ['rule/index', '/rule', 'Fixed events'],
   ['rule/form', '/rule/form', 'New rule'],
+  ['rule/garbage', '/rule/garbage', 'Garbage days'],
   ['search/index', '/search', 'Search'],
   ['settings/index', '/settings', 'Settings'],
   ['settings/about', '/settings/about', 'About'],

@@ -26,7 +26,7 @@ const UNLESS_NULL = {
   reminder: expect.objectContaining({ name: aFunction }),
   search: expect.objectContaining({ entries: aFunction }),
   exported: expect.objectContaining({ items: aFunction }),
-  home: expect.objectContaining({ label: aString, href: aString }),
+  home: expect.objectContaining({ label: aString, href: aString, caption: aFunction }),
 };
 
 test.each(Object.entries(KINDS))('%s has every field of a kind, and no other', (_, kind) => {

@@ -1,5 +1,14 @@
-import { ruleLabel, ruleLook } from '../rules.js';
+import { ruleLabel, ruleLook, rulesInForce } from '../rules.js';
 import { ruleKind } from './rule.js';
+
+// The one screen lists duty too.
+function caption(data, { today, t }) {
+  const counts = ['garbage', 'duty'].map((kind) => {
+    const number = rulesInForce(data, kind, today).length;
+    return number > 0 && t(`menu.${kind}`, { number });
+  });
+  return counts.some(Boolean) ? counts : [t('menu.noRules')];
+}
 
 export const garbage = {
   ...ruleKind('garbage'),
@@ -11,4 +20,5 @@ export const garbage = {
     shorter: t(`items.garbageShort.${record.garbageType}`),
     style: 'quiet',
   }),
+  home: { label: 'rule.title', href: '/rule', caption },
 };

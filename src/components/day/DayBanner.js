@@ -1,57 +1,53 @@
 import { StyleSheet, View } from 'react-native';
-import { holidayNames } from '../../calendar/holidays/holidays.js';
+import { useCalendarData } from '../../hooks/useAgenda.js';
+import { useData, useToday } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
-import { formatDate } from '../../i18n/formatDate.js';
-import { joinDetails } from '../../i18n/sentences.js';
-import { GAP, TYPE } from '../../theme/tokens.js';
-import { dayOf, yearOf } from '../../utils/dates.js';
+import { addDays, isDate } from '../../utils/dates.js';
+import { IconButton } from '../common/controls/IconButton.js';
 import { AppText } from '../common/display/AppText.js';
 import { Banner } from '../common/display/Banner.js';
+import { bannerLines } from './bannerLines.js';
 
-export function DayBanner({ day, today }) {
+export function DayBanner({ day, onTurn }) {
   const t = useT();
-  const { date } = day;
-  const holidays = joinDetails(holidayNames(day, t), t);
-  const otherYear = yearOf(date) !== yearOf(today) && formatDate(date, 'monthWithYear', t);
-  const when = date === today ? t('dates.today') : otherYear;
+  const today = useToday();
+  const data = useCalendarData();
+  const settings = useData((all) => all.settings);
+  const { eyebrow, headline, almanac, outlook } = bannerLines(day, { data, settings, today, t });
+  const turning = (step) => ({
+    colour: 'onSummary',
+    size: 20,
+    disabled: !isDate(addDays(day.date, step)),
+    onPress: () => onTurn(step),
+  });
 
   return (
-    <Banner accessible style={styles.banner}>
-      <AppText weight="bold" colour="onSummary" allowFontScaling={false} style={styles.numeral}>
-        {dayOf(date)}
-      </AppText>
-      <View style={styles.words}>
-        {when && (
-          <AppText size="caption" weight="semibold" colour="onSummary">
-            {when}
+    <Banner testID="banner" style={styles.banner}>
+      <IconButton icon="chevron-back" label={t('day.previous')} {...turning(-1)} />
+      <View accessible aria-live="polite" style={styles.words}>
+        <AppText size="caption" weight="bold" colour="onSummaryAccent" centred>
+          {eyebrow}
+        </AppText>
+        <AppText size="title" weight="bold" colour="onSummary" centred>
+          {headline}
+        </AppText>
+        {almanac !== '' && (
+          <AppText size="small" weight="semibold" colour="onSummary" centred>
+            {almanac}
           </AppText>
         )}
-        <AppText
-          size="title"
-          weight="bold"
-          colour="onSummary"
-          numberOfLines={1}
-          adjustsFontSizeToFit
-        >
-          {formatDate(date, 'weekday', t)}
-        </AppText>
-        {holidays !== '' && (
-          <AppText size="small" weight="semibold" colour="onSummaryAccent">
-            {holidays}
+        {outlook !== '' && (
+          <AppText size="caption" colour="onSummary" centred>
+            {outlook}
           </AppText>
         )}
       </View>
+      <IconButton icon="chevron-forward" label={t('day.next')} {...turning(1)} />
     </Banner>
   );
 }
 
 const styles = StyleSheet.create({
-  banner: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: GAP.large,
-  },
-  numeral: { fontSize: 2 * TYPE.display.fontSize, lineHeight: 2 * TYPE.display.lineHeight },
-  // The gradient's far corner is too bright for a holiday's name.
-  words: { flex: 1, marginRight: GAP.medium },
+  banner: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: 0 },
+  words: { flex: 1, gap: 2 },
 });

@@ -1,28 +1,24 @@
-import { useRouter } from 'expo-router';
-import { itemKey } from '../../calendar/items.js';
+import { useState } from 'react';
 import { useT } from '../../hooks/useT.js';
 import { AddRow } from '../common/rows/AddRow.js';
 import { RowGroup } from '../common/rows/RowGroup.js';
 import { Section } from '../common/rows/Section.js';
-import { PlanRow } from './PlanRow.js';
+import { QuickAdd } from '../quickAdd/QuickAdd.js';
+import { ItemRows } from './ItemRows.js';
 
 const WITH_OWN_SECTION = ['leave', 'photo'];
 
 export function DayPlans({ day: { date, items } }) {
   const t = useT();
-  const router = useRouter();
+  const [adding, setAdding] = useState(false);
   const plans = items.filter(({ kind }) => !WITH_OWN_SECTION.includes(kind));
   return (
     <Section label={t('day.plans')}>
       <RowGroup>
-        {plans.map((item) => (
-          <PlanRow key={itemKey(item)} item={item} />
-        ))}
-        <AddRow
-          title={t('day.addEvent')}
-          onPress={() => router.navigate(`/event/form?date=${date}`)}
-        />
+        {plans.length > 0 && <ItemRows items={plans} />}
+        <AddRow title={t('day.addEvent')} onPress={() => setAdding(true)} />
       </RowGroup>
+      {adding && <QuickAdd date={date} onClose={() => setAdding(false)} />}
     </Section>
   );
 }

@@ -1,64 +1,57 @@
-import { useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { journalDays } from '../../calendar/journal.js';
-import { useAgenda } from '../../hooks/useAgenda.js';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { KINDS } from '../../calendar/kinds/index.js';
 import { useApp, useSetting } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
 import { changeSetting } from '../../services/settings.js';
-import { GAP } from '../../theme/tokens.js';
-import { firstOfMonth, lastOfMonth } from '../../utils/dates.js';
+import { COLUMN, GAP } from '../../theme/tokens.js';
+import { FIRST_DATE, LAST_DATE, monthOf } from '../../utils/dates.js';
 import { Button } from '../common/controls/Button.js';
 import { Chip } from '../common/controls/Chip.js';
-import { EmptyState } from '../common/display/EmptyState.js';
-import { ScreenList } from '../common/screens/ScreenList.js';
-import { JournalDay } from './JournalDay.js';
+import { SwipeTrack } from '../common/screens/SwipeTrack.js';
+import { JournalList } from './JournalList.js';
 
-export function Journal({ month }) {
+export function Journal({ month, onTurn }) {
   const t = useT();
   const app = useApp();
+  const { width } = useWindowDimensions();
   const showsGarbage = useSetting('journalShowsGarbage');
-  const allDays = useAgenda(firstOfMonth(month), lastOfMonth(month));
-  const days = useMemo(() => journalDays(allDays, showsGarbage), [allDays, showsGarbage]);
 
   return (
-    <ScreenList
-      key={month}
-      testID="journal"
-      data={days}
-      keyExtractor={(day) => day.date}
-      renderItem={({ item }) => <JournalDay day={item} />}
-      ListHeaderComponent={
-        <View style={styles.tools}>
-          <Chip
-            icon="flame"
-            label={t('month.journal.garbage')}
-            selected={showsGarbage}
-            onPress={() => changeSetting(app, 'journalShowsGarbage', !showsGarbage)}
-          />
-          <Button
-            variant="outline"
-            icon="calendar-outline"
-            label={t('month.view.grid')}
-            onPress={() => changeSetting(app, 'monthView', 'grid')}
-          />
-        </View>
-      }
-      ListEmptyComponent={
-        <EmptyState
-          icon="book-outline"
-          title={t('month.journal.emptyTitle')}
-          message={t('month.journal.emptyMessage')}
+    <>
+      <View style={styles.tools}>
+        <Chip
+          icon={KINDS.garbage.look.icon}
+          label={t('journal.garbage')}
+          selected={showsGarbage}
+          onPress={() => changeSetting(app, 'journalShowsGarbage', !showsGarbage)}
         />
-      }
-    />
+        <Button
+          variant="outline"
+          icon="calendar-outline"
+          label={t('journal.calendar')}
+          onPress={() => changeSetting(app, 'monthView', 'grid')}
+        />
+      </View>
+      <SwipeTrack
+        width={width}
+        hasPrevious={month > monthOf(FIRST_DATE)}
+        hasNext={month < monthOf(LAST_DATE)}
+        onTurn={onTurn}
+      >
+        <JournalList key={`${month} ${showsGarbage}`} month={month} showsGarbage={showsGarbage} />
+      </SwipeTrack>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   tools: {
+    ...COLUMN,
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
     gap: GAP.small,
+    paddingHorizontal: GAP.large,
+    paddingBottom: GAP.small,
   },
 });

@@ -1,4 +1,5 @@
 import { useRouter } from 'expo-router';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { holidayNames } from '../../calendar/holidays/holidays.js';
 import { itemDetail, itemKey, itemLook, itemTitle } from '../../calendar/items.js';
@@ -7,18 +8,21 @@ import { useToday } from '../../hooks/useApp.js';
 import { useTheme } from '../../hooks/useTheme.js';
 import { useT } from '../../hooks/useT.js';
 import { formatDate } from '../../i18n/formatDate.js';
+import { clipped } from '../../i18n/sentences.js';
 import { GAP, RADIUS, TARGET } from '../../theme/tokens.js';
 import { dayOf } from '../../utils/dates.js';
 import { AppText } from '../common/display/AppText.js';
 import { Row } from '../common/rows/Row.js';
 import { RowGroup } from '../common/rows/RowGroup.js';
+import { SomeRows } from '../common/rows/SomeRows.js';
 import { Touchable } from '../common/controls/Touchable.js';
 import { JournalPhotos } from './JournalPhotos.js';
 
 // An imported note can be pages long.
 const NOTE_LINES = 20;
+const NOTE_LENGTH = 1000;
 
-export function JournalDay({ day }) {
+export const JournalDay = memo(function JournalDay({ day }) {
   const t = useT();
   const theme = useTheme();
   const router = useRouter();
@@ -30,6 +34,9 @@ export function JournalDay({ day }) {
     centred: true,
   };
   const photos = day.items.filter(({ kind }) => kind === 'photo').map(({ record }) => record);
+  const others = day.items.filter(({ kind }) => kind !== 'photo');
+  const names = holidayNames(day, t);
+  const nameColour = day.national || day.company ? 'red' : 'grey';
   const opening = { indicator: null, onPress: () => router.navigate(`/day/${day.date}`) };
 
   return (
@@ -51,33 +58,41 @@ export function JournalDay({ day }) {
       </View>
       <View style={styles.card}>
         <RowGroup>
-          {holidayNames(day, t).map((name) => (
+          {names.map((name) => (
             <Row
               key={name}
-              look={{ icon: 'flag', colour: 'red' }}
+              look={{ icon: 'flag', colour: nameColour }}
               title={name}
-              titleColour="red"
+              titleColour={nameColour}
               {...opening}
             />
           ))}
-          {day.items
-            .filter(({ kind }) => kind !== 'photo')
-            .map((item) => (
-              <Row
-                key={itemKey(item)}
-                look={itemLook(item)}
-                title={itemTitle(item, t)}
-                detail={itemDetail(item, t)}
-                detailLines={NOTE_LINES}
-                {...opening}
-              />
-            ))}
+          {others.length > 0 && (
+            <SomeRows
+              items={others}
+              renderRow={(item) => (
+                <Row
+                  key={itemKey(item)}
+                  look={itemLook(item)}
+                  title={itemTitle(item, t)}
+                  detail={clipped(itemDetail(item, t), NOTE_LENGTH)}
+                  detailLines={NOTE_LINES}
+                  {...opening}
+                />
+              )}
+            />
+          )}
           {photos.length > 0 && <JournalPhotos photos={photos} />}
+          {names.length + day.items.length === 0 && (
+            <AppText size="small" colour="secondary" style={styles.empty}>
+              {t('day.empty')}
+            </AppText>
+          )}
         </RowGroup>
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   entry: { flexDirection: 'row', gap: GAP.small },
@@ -85,4 +100,5 @@ const styles = StyleSheet.create({
   date: { width: TARGET, paddingVertical: GAP.hair, borderRadius: RADIUS.field },
   thread: { flex: 1, width: 2 },
   card: { flex: 1, paddingBottom: GAP.medium },
+  empty: { paddingVertical: GAP.large },
 });

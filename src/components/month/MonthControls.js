@@ -1,4 +1,4 @@
-import { memo, useState } from 'react';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useToday } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
@@ -6,12 +6,10 @@ import { GAP } from '../../theme/tokens.js';
 import { monthOf } from '../../utils/dates.js';
 import { Button } from '../common/controls/Button.js';
 import { IconButton } from '../common/controls/IconButton.js';
-import { MonthMenu } from './MonthMenu.js';
 
-export const MonthControls = memo(function MonthControls({ onTurn, onJump }) {
+export const MonthControls = memo(function MonthControls({ onTurn, onJump, onMenu }) {
   const t = useT();
   const today = useToday();
-  const [menuOpen, setMenuOpen] = useState(false);
   return (
     <>
       <IconButton icon="chevron-back" label={t('dates.previousMonth')} onPress={() => onTurn(-1)} />
@@ -22,13 +20,7 @@ export const MonthControls = memo(function MonthControls({ onTurn, onJump }) {
         style={styles.today}
       />
       <IconButton icon="chevron-forward" label={t('dates.nextMonth')} onPress={() => onTurn(1)} />
-      <IconButton
-        icon="menu"
-        size={26}
-        label={t('month.menu.title')}
-        onPress={() => setMenuOpen(true)}
-      />
-      {menuOpen && <MonthMenu onClose={() => setMenuOpen(false)} />}
+      <IconButton icon="menu" size={26} label={t('menu.title')} onPress={onMenu} />
     </>
   );
 });

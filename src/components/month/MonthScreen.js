@@ -1,3 +1,4 @@
+import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSetting } from '../../hooks/useApp.js';
@@ -5,6 +6,7 @@ import { useMonthPosition } from './useMonthPosition.js';
 import { GAP } from '../../theme/tokens.js';
 import { CalendarView } from './CalendarView.js';
 import { Journal } from '../journal/Journal.js';
+import { Menu } from '../menu/Menu.js';
 import { MonthControls } from './MonthControls.js';
 import { MonthTitle } from './MonthTitle.js';
 
@@ -12,18 +14,21 @@ export function MonthScreen({ linkedDate }) {
   const insets = useSafeAreaInsets();
   const view = useSetting('monthView');
   const position = useMonthPosition(linkedDate);
+  const [menuOpen, setMenuOpen] = useState(false);
+  const openMenu = useCallback(() => setMenuOpen(true), []);
 
   return (
     <View role="main" style={[styles.screen, { paddingTop: insets.top }]}>
       <View style={styles.header}>
         <MonthTitle month={position.month} onJump={position.jumpTo} />
-        <MonthControls onTurn={position.turn} onJump={position.jumpTo} />
+        <MonthControls onTurn={position.turn} onJump={position.jumpTo} onMenu={openMenu} />
       </View>
       {view === 'journal' ? (
-        <Journal month={position.month} />
+        <Journal month={position.month} onTurn={position.turn} />
       ) : (
         <CalendarView position={position} />
       )}
+      {menuOpen && <Menu month={position.month} onClose={() => setMenuOpen(false)} />}
     </View>
   );
 }

@@ -1,94 +1,61 @@
 import { useRouter } from 'expo-router';
-import { memo } from 'react';
-import { holidayNames } from '../../calendar/holidays/holidays.js';
-import { itemDetail, itemLook, itemTitle } from '../../calendar/items.js';
-import { reminderText } from '../../calendar/notify.js';
-import { hasYearEndGarbage } from '../../calendar/schedule/yearEnd.js';
-import { useDay } from '../../hooks/useAgenda.js';
-import { useData, useSetting, useToday } from '../../hooks/useApp.js';
+import { memo, useMemo } from 'react';
+import { comingUp } from '../../calendar/whatNow.js';
+import { useCalendarData, useDay } from '../../hooks/useAgenda.js';
+import { useToday } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
-import { formatDate, relativeDay } from '../../i18n/formatDate.js';
-import { joinDetails } from '../../i18n/sentences.js';
-import { AppText } from '../common/display/AppText.js';
-import { IconButton } from '../common/controls/IconButton.js';
-import { Row } from '../common/rows/Row.js';
-import { Rows } from '../common/rows/RowGroup.js';
+import { formatDate } from '../../i18n/formatDate.js';
+import { Touchable } from '../common/controls/Touchable.js';
+import { NextSteps } from '../welcome/NextSteps.js';
+import { useWelcome } from '../welcome/useWelcome.js';
+import { Welcome } from '../welcome/Welcome.js';
+import { DayActions } from './DayActions.js';
+import { DaySubtitle } from './DaySubtitle.js';
 import { Panel } from './Panel.js';
-import { YearEndHint } from './YearEndHint.js';
+import { PanelRows } from './PanelRows.js';
+import { TomorrowBanner } from './TomorrowBanner.js';
+import { useFold } from './useFold.js';
 
-function detailOrReminder(item, t) {
-  const { notify } = item.type ?? item.record;
-  return itemDetail(item, t) || (notify && reminderText(notify, t));
-}
+// An empty grid can spare the height.
+const FIRST_LAUNCH = { bare: true, share: 6.5 };
 
 export const DayPanel = memo(function DayPanel({ date, onStamp }) {
   const t = useT();
   const router = useRouter();
   const today = useToday();
+  const data = useCalendarData();
   const day = useDay(date);
-  const hasRules = useData((data) => data.rules.size > 0);
-  const yearEndBreak = useSetting('yearEndBreak');
-  const holidays = joinDetails(holidayNames(day, t), t);
-  const openDay = () => router.navigate(`/day/${date}`);
+  const { tiles, isFirstLaunch } = useWelcome();
+  const fold = useFold();
+  const isFolded = !isFirstLaunch && fold?.isFolded;
+  const coming = useMemo(() => date === today && comingUp(data, today), [data, date, today]);
 
   return (
     <Panel
-      title={formatDate(date, 'longWithWeekday', t)}
-      subtitle={
-        <>
-          {relativeDay(date, today, t)}
-          {holidays && t('common.dot')}
-          <AppText size="caption" weight="semibold" colour="red">
-            {holidays}
-          </AppText>
-        </>
-      }
+      title={formatDate(date, isFolded ? 'shortWithWeekday' : 'longWithWeekday', t)}
+      subtitle={<DaySubtitle day={day} isFolded={isFolded} />}
       actions={
-        <>
-          <IconButton
-            icon="color-wand-outline"
-            label={t('month.stamp.title')}
-            fill="page"
-            onPress={onStamp}
-          />
-          <IconButton
-            icon="add"
-            label={t('month.openDay')}
-            colour="onInk"
-            fill="ink"
-            onPress={openDay}
-          />
-        </>
+        <DayActions
+          date={date}
+          fill={isFirstLaunch ? 'card' : 'page'}
+          onStamp={!isFolded && onStamp}
+        />
       }
+      footer={
+        coming && (
+          <Touchable onPress={() => router.navigate(`/day/${coming.date}`)}>
+            <TomorrowBanner coming={coming} />
+          </Touchable>
+        )
+      }
+      {...(isFirstLaunch
+        ? FIRST_LAUNCH
+        : {
+            fold: fold && { ...fold, summary: coming && <TomorrowBanner brief coming={coming} /> },
+          })}
     >
-      <Rows>
-        {day.items.map((item, index) => (
-          <Row
-            key={index}
-            look={itemLook(item)}
-            title={itemTitle(item, t)}
-            detail={detailOrReminder(item, t)}
-            detailLines={3}
-            indicator={null}
-            onPress={openDay}
-          />
-        ))}
-        {!yearEndBreak && hasYearEndGarbage(day) && <YearEndHint />}
-        {!hasRules && (
-          <Row
-            look={{ icon: 'flame', colour: 'orange' }}
-            title={t('month.addGarbage.title')}
-            titleColour="accent"
-            detail={t('month.addGarbage.detail')}
-            onPress={() => router.navigate('/rule/form')}
-          />
-        )}
-      </Rows>
-      {hasRules && day.items.length === 0 && (
-        <AppText size="small" colour="secondary">
-          {t('month.emptyDay')}
-        </AppText>
-      )}
+      <PanelRows key={date} day={day} saysEmpty={tiles.length === 0} />
+      {isFirstLaunch ? <Welcome tiles={tiles} /> : tiles.length > 0 && <NextSteps tiles={tiles} />}
     </Panel>
   );
 });

@@ -1,36 +1,89 @@
+import { useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { GAP, WIDE_FROM } from '../../theme/tokens.js';
+import { useTextScale } from '../../hooks/useTextScale.js';
+import { GAP, TARGET, WIDE_FROM } from '../../theme/tokens.js';
 import { AppText } from '../common/display/AppText.js';
 import { Card } from '../common/display/Card.js';
+import { FoldHandle } from './FoldHandle.js';
 
-// The card below the grid, or beside it on a wide screen. All of it scrolls, header too,
-// because a small phone leaves it little height.
-export function Panel({ title, subtitle, actions, children }) {
+// Any lower, and a footer that stayed in place would leave no room for two rows.
+const PINS_FOOTER_FROM_HEIGHT = 230;
+
+// The card below the grid, or beside it on a wide screen.
+//   share   Its part of the height, against the grid's 7
+//   bare    Drops the card, for content that is made of cards itself
+//   footer  Stays at the bottom where there is room, and else scrolls with the rest
+//   fold    `{ isFolded, onFold, summary }`. Folded, only the header shows, with any `summary`
+//           in place of its words
+export function Panel({ title, subtitle, actions, footer, fold, share = 4, bare, children }) {
   const wide = useWindowDimensions().width >= WIDE_FROM;
+  const scale = useTextScale();
+  const [pinsFooter, setPinsFooter] = useState(true);
+  const isFolded = fold?.isFolded;
+
+  // In a browser, a screen beneath another measures as nothing.
+  const measure = ({ nativeEvent: { layout } }) =>
+    layout.height > 0 &&
+    !isFolded &&
+    setPinsFooter(layout.height >= PINS_FOOTER_FROM_HEIGHT * scale);
+
   return (
-    <Card testID="panel" style={wide ? styles.beside : styles.below}>
-      <ScrollView contentContainerStyle={styles.content}>
-        <View style={styles.header}>
-          <View style={styles.words}>
-            <AppText role="heading" aria-level={2} weight="bold">
-              {title}
-            </AppText>
-            <AppText size="caption" colour="secondary">
-              {subtitle}
-            </AppText>
-          </View>
-          {actions}
+    <Card
+      testID="panel"
+      onLayout={measure}
+      style={[wide ? styles.beside : !isFolded && { flex: share }, bare && styles.bare]}
+    >
+      <View style={[styles.header, isFolded && styles.foldedHeader, bare && styles.bareHeader]}>
+        {fold && <FoldHandle isFolded={isFolded} onFold={fold.onFold} />}
+        <View style={styles.words}>
+          {(isFolded && fold.summary) || (
+            <>
+              <AppText role="heading" aria-level={2} weight="bold" maxFontSizeMultiplier={1.3}>
+                {title}
+              </AppText>
+              <AppText
+                size="caption"
+                colour="secondary"
+                numberOfLines={isFolded ? 1 : 3}
+                maxFontSizeMultiplier={1.5}
+              >
+                {subtitle}
+              </AppText>
+            </>
+          )}
         </View>
-        {children}
-      </ScrollView>
+        {actions}
+      </View>
+      {!isFolded && (
+        <ScrollView contentContainerStyle={!bare && styles.content}>
+          {children}
+          {footer && !pinsFooter && <View style={styles.scrollingFooter}>{footer}</View>}
+        </ScrollView>
+      )}
+      {!isFolded && footer && pinsFooter && <View style={styles.footer}>{footer}</View>}
     </Card>
   );
 }
 
+const EDGE = 10;
+
 const styles = StyleSheet.create({
-  below: { flex: 4 },
-  beside: { width: '30%', minWidth: 260, maxWidth: 400 },
-  content: { paddingHorizontal: GAP.large, paddingVertical: GAP.medium },
-  header: { flexDirection: 'row', alignItems: 'center', gap: GAP.small, marginBottom: GAP.small },
-  words: { flex: 1 },
+  beside: { width: '30%', minWidth: 300, maxWidth: 400 },
+  bare: { backgroundColor: 'transparent', borderWidth: 0, borderRadius: 0 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingTop: GAP.medium,
+    paddingBottom: GAP.hair,
+    paddingLeft: GAP.large,
+    paddingRight: EDGE,
+  },
+  foldedHeader: { paddingTop: GAP.large, paddingBottom: EDGE },
+  bareHeader: { paddingTop: 0, paddingBottom: GAP.small },
+  // A tap on the words goes through to the handle beneath.
+  words: { flex: 1, minHeight: TARGET, justifyContent: 'center', pointerEvents: 'none' },
+  content: { paddingHorizontal: GAP.large, paddingVertical: GAP.hair },
+  footer: { padding: EDGE, paddingTop: GAP.hair },
+  scrollingFooter: { marginHorizontal: EDGE - GAP.large, paddingVertical: EDGE - GAP.hair },
 });

@@ -9,9 +9,9 @@ export function YearEndHint() {
   return (
     <SheetRow
       look={{ icon: 'snow' }}
-      title={t('month.yearEnd.title')}
+      title={t('panel.yearEnd.title')}
       titleColour="accent"
-      detail={t('month.yearEnd.detail')}
+      detail={t('panel.yearEnd.detail')}
       sheet={(close) => <YearEndBreakSheet value={value} onPick={onChange} onClose={close} />}
     />
   );

@@ -3,7 +3,7 @@ import { useSettingControl } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
 import { DateRow } from '../common/rows/DateRow.js';
 import { Rows } from '../common/rows/RowGroup.js';
-import { ReminderRow } from '../event/ReminderRow.js';
+import { ReminderRow } from '../reminders/ReminderRow.js';
 
 export function TodoTab({ form }) {
   const t = useT();

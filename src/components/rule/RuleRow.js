@@ -1,12 +1,15 @@
 import { useRouter } from 'expo-router';
+import { itemLink } from '../../calendar/items.js';
 import { ruleLabel, ruleLook } from '../../calendar/rules.js';
+import { isOver } from '../../calendar/schedule/recurrence.js';
 import { describeSchedule } from '../../calendar/schedule/scheduleText.js';
 import { useToday } from '../../hooks/useApp.js';
 import { useNextDates } from '../schedule/useNextDates.js';
 import { useT } from '../../hooks/useT.js';
 import { formatDate, relativeDay } from '../../i18n/formatDate.js';
 import { daysApart, yearOf } from '../../utils/dates.js';
-import { Row } from '../common/rows/Row.js';
+import { CHEVRON, Row } from '../common/rows/Row.js';
+import { ReminderBadge } from '../reminders/ReminderBadge.js';
 
 function nameOfDay(date, today, t) {
   if (daysApart(today, date) <= 1) return relativeDay(date, today, t);
@@ -19,12 +22,20 @@ export function RuleRow({ rule }) {
   const today = useToday();
   const [date] = useNextDates(rule.schedule, rule.kind, 1);
   const next = date ? t('rule.next', { date: nameOfDay(date, today, t) }) : t('schedule.noNext');
+  const hasEnded = isOver(rule.schedule, today);
   return (
     <Row
-      look={ruleLook(rule)}
+      look={ruleLook(hasEnded ? { ...rule, colour: 'grey' } : rule)}
       title={ruleLabel(rule, t)}
+      titleColour={hasEnded ? 'secondary' : 'ink'}
       detail={`${describeSchedule(rule.schedule, t, today)}\n${next}`}
-      onPress={() => router.navigate({ pathname: '/rule/form', params: { id: rule.id } })}
+      indicator={
+        <>
+          {!hasEnded && <ReminderBadge notify={rule.notify} />}
+          {CHEVRON}
+        </>
+      }
+      onPress={() => router.navigate(itemLink({ kind: rule.kind, record: rule }))}
     />
   );
 }

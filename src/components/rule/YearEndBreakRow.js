@@ -3,21 +3,25 @@ import { useT } from '../../hooks/useT.js';
 import { SheetRow } from '../common/rows/SheetRow.js';
 import { YearEndBreakSheet } from './YearEndBreakSheet.js';
 
-export function YearEndBreakRow({ value, onChange }) {
+// A `brief` one is a plain title and value, as in a form.
+export function YearEndBreakRow({ value, onChange, brief }) {
   const t = useT();
-  const detail = value
-    ? t('rule.yearEnd.span', {
-        from: describeMonthDay(value.from, t),
-        to: describeMonthDay(value.to, t),
-      })
-    : t('rule.yearEnd.suggestion');
+  const ends = value && {
+    from: describeMonthDay(value.from, t),
+    to: describeMonthDay(value.to, t),
+  };
+  const words = brief
+    ? { value: ends ? t('garbageWeek.breakDays', ends) : t('common.notSet') }
+    : {
+        look: { icon: 'snow' },
+        titleColour: ends ? 'ink' : 'accent',
+        detail: ends ? t('rule.yearEnd.span', ends) : t('rule.yearEnd.suggestion'),
+      };
   return (
     <SheetRow
-      look={{ icon: 'snow' }}
       title={t('rule.yearEnd.title')}
-      titleColour={value ? 'ink' : 'accent'}
-      detail={detail}
       sheet={(close) => <YearEndBreakSheet value={value} onPick={onChange} onClose={close} />}
+      {...words}
     />
   );
 }

@@ -9,20 +9,21 @@ const INSET = 3;
 const NARROW_REACH = 10;
 const ROOMY_COLUMNS = 4;
 
-// Round choices in even columns. `cells` are `{ value, label, name, colour, ringed, span }`.
-// A screen reader says `name`, and a cell without a label is a gap. `plain` suits a card.
-export function ToggleGrid({ label, cells, chosen, onPress, columns = 7, single, plain }) {
+// Round choices in even columns. `cells` are `{ value, label, name, colour, span }`.
+// A screen reader says `name`, and a cell without a label is a gap. `fill` is for a card: the chosen
+// ones are discs of that colour.
+export function ToggleGrid({ label, cells, chosen, onPress, columns = 7, single, fill }) {
   const theme = useTheme();
   const narrow = useWindowDimensions().width < NARROW_BELOW && columns > ROOMY_COLUMNS;
-  const resting = !plain && [styles.outlined, theme.fill.card, theme.edge.border];
+  const resting = fill ? theme.fill.page : [styles.outlined, theme.fill.card, theme.edge.border];
 
   return (
     <View
       role={single ? 'radiogroup' : 'group'}
       aria-label={label}
-      style={[styles.grid, !plain && (narrow ? styles.reaching : styles.flush)]}
+      style={[styles.grid, !fill && (narrow ? styles.reaching : styles.flush)]}
     >
-      {cells.map(({ value, label: text, name, colour, ringed, span = 1 }) => {
+      {cells.map(({ value, label: text, name, colour, span = 1 }) => {
         // Rounded down, so that rounding never wraps the last column.
         const size = { width: `${Math.floor((1e5 * span) / columns) / 1e3}%` };
         if (!text) return <View key={value} style={[styles.cell, size]} />;
@@ -39,13 +40,12 @@ export function ToggleGrid({ label, cells, chosen, onPress, columns = 7, single,
             <View
               style={[
                 styles.face,
-                plain ? styles.round : !narrow && styles.tall,
-                isChosen ? theme.fill.ink : resting,
-                ringed && [styles.outlined, theme.edge.accent],
+                fill ? styles.round : !narrow && styles.tall,
+                isChosen ? theme.fill[fill ?? 'ink'] : resting,
               ]}
             >
               <AppText
-                size={plain ? 'small' : 'caption'}
+                size={fill && text.length === 1 ? 'small' : 'caption'}
                 weight="semibold"
                 colour={isChosen ? 'onInk' : (colour ?? 'ink')}
                 maxFontSizeMultiplier={1.2}
@@ -66,7 +66,7 @@ const styles = StyleSheet.create({
   reaching: { marginVertical: -INSET, marginHorizontal: -NARROW_REACH },
   cell: { minHeight: TARGET, padding: INSET },
   face: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.pill },
-  round: { width: TARGET - 2 * INSET, alignSelf: 'center' },
+  round: { width: '100%', maxWidth: TARGET, aspectRatio: 1, alignSelf: 'center' },
   tall: { minHeight: TARGET },
   outlined: { borderWidth: 1 },
 });

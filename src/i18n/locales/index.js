@@ -16,18 +16,26 @@ import eventEn from './en/event.js';
 import eventJa from './ja/event.js';
 import exportingEn from './en/exporting.js';
 import exportingJa from './ja/exporting.js';
+import garbageWeekEn from './en/garbageWeek.js';
+import garbageWeekJa from './ja/garbageWeek.js';
 import holidaysEn from './en/holidays.js';
 import holidaysJa from './ja/holidays.js';
 import importingEn from './en/importing.js';
 import importingJa from './ja/importing.js';
 import itemsEn from './en/items.js';
 import itemsJa from './ja/items.js';
+import journalEn from './en/journal.js';
+import journalJa from './ja/journal.js';
 import leaveEn from './en/leave.js';
 import leaveJa from './ja/leave.js';
 import memoEn from './en/memo.js';
 import memoJa from './ja/memo.js';
+import menuEn from './en/menu.js';
+import menuJa from './ja/menu.js';
 import monthEn from './en/month.js';
 import monthJa from './ja/month.js';
+import panelEn from './en/panel.js';
+import panelJa from './ja/panel.js';
 import photoEn from './en/photo.js';
 import photoJa from './ja/photo.js';
 import remindersEn from './en/reminders.js';
@@ -42,6 +50,8 @@ import settingsEn from './en/settings.js';
 import settingsJa from './ja/settings.js';
 import todoEn from './en/todo.js';
 import todoJa from './ja/todo.js';
+import welcomeEn from './en/welcome.js';
+import welcomeJa from './ja/welcome.js';
 import widgetEn from './en/widget.js';
 import widgetJa from './ja/widget.js';
 
@@ -55,12 +65,16 @@ const TEXTS = {
   day: { en: dayEn, ja: dayJa },
   event: { en: eventEn, ja: eventJa },
   exporting: { en: exportingEn, ja: exportingJa },
+  garbageWeek: { en: garbageWeekEn, ja: garbageWeekJa },
   holidays: { en: holidaysEn, ja: holidaysJa },
   importing: { en: importingEn, ja: importingJa },
   items: { en: itemsEn, ja: itemsJa },
+  journal: { en: journalEn, ja: journalJa },
   leave: { en: leaveEn, ja: leaveJa },
   memo: { en: memoEn, ja: memoJa },
+  menu: { en: menuEn, ja: menuJa },
   month: { en: monthEn, ja: monthJa },
+  panel: { en: panelEn, ja: panelJa },
   photo: { en: photoEn, ja: photoJa },
   reminders: { en: remindersEn, ja: remindersJa },
   rule: { en: ruleEn, ja: ruleJa },
@@ -68,6 +82,7 @@ const TEXTS = {
   search: { en: searchEn, ja: searchJa },
   settings: { en: settingsEn, ja: settingsJa },
   todo: { en: todoEn, ja: todoJa },
+  welcome: { en: welcomeEn, ja: welcomeJa },
   widget: { en: widgetEn, ja: widgetJa },
 };
 

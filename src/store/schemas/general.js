@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { instant, wholeNumber } from './fields.js';
+import { date, instant, wholeNumber } from './fields.js';
 
 export const settings = {
   weekStart: { schema: v.picklist([0, 1]), initial: 0 },
@@ -13,9 +13,20 @@ export const settings = {
   reportErrors: { schema: v.boolean(), initial: true },
   monthView: { schema: v.picklist(['grid', 'journal']), initial: 'grid', isIncidental: true },
   journalShowsGarbage: { schema: v.boolean(), initial: true, isIncidental: true },
+  // Null until the user has chosen.
+  panelFolded: { schema: v.nullable(v.boolean()), initial: null, ofDevice: true },
+  welcomeDismissed: { schema: v.boolean(), initial: false, ofDevice: true },
   // Android can replay the tap on an old reminder, even in a new process.
   openedReminders: { schema: v.array(v.string()), initial: [], ofDevice: true },
   lastBackupAt: { schema: v.nullable(instant), initial: null, ofDevice: true },
+  // The day of the first change after a backup, and whether the panel has spoken of it.
+  notBackedUp: {
+    schema: v.nullable(
+      v.strictObject({ since: date, afterBackup: v.nullable(instant), wasSaid: v.boolean() }),
+    ),
+    initial: null,
+    ofDevice: true,
+  },
   // The records that the last restore replaced, for as long as it can be undone.
   beforeRestore: {
     schema: v.nullable(

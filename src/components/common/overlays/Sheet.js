@@ -1,6 +1,7 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useT } from '../../../hooks/useT.js';
+import { useTheme } from '../../../hooks/useTheme.js';
 import { COLUMN, GAP, RADIUS } from '../../../theme/tokens.js';
 import { AppText } from '../display/AppText.js';
 import { IconButton } from '../controls/IconButton.js';
@@ -10,12 +11,18 @@ import { RevealContext } from '../screens/ScreenScroll.js';
 // Open while it is mounted. iOS shows a second modal only inside the first, so a further
 // sheet belongs among its children, and a sheet closes before a dialog is asked for.
 // `header` takes the place of the written title, and `footer` stays in view below what scrolls.
-export function Sheet({ title, header, footer, onClose, children }) {
+export function Sheet({ title, header, footer, fill = 'card', onClose, children }) {
   const t = useT();
+  const theme = useTheme();
   const insets = useSafeAreaInsets();
   const bottom = { paddingBottom: insets.bottom + GAP.large };
   return (
-    <Overlay label={title} onClose={onClose} placement={styles.placement} style={styles.sheet}>
+    <Overlay
+      label={title}
+      onClose={onClose}
+      placement={styles.placement}
+      style={[styles.sheet, theme.fill[fill]]}
+    >
       <View style={styles.header}>
         <View style={styles.title}>
           {header ?? (

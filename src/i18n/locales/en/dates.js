@@ -1,5 +1,7 @@
 export default {
   formats: {
+    compact: 'MMM D',
+    compactWithYear: 'MMM D, YYYY',
     short: 'MMM D',
     shortWithWeekday: 'ddd, MMM D',
     shortWithYear: 'MMM D, YYYY',

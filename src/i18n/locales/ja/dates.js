@@ -1,5 +1,7 @@
 export default {
   formats: {
+    compact: 'M/D',
+    compactWithYear: 'YYYY/M/D',
     short: 'M月D日',
     shortWithWeekday: 'M月D日（ddd）',
     shortWithYear: 'YYYY年M月D日',

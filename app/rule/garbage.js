@@ -1,0 +1,1 @@
+export { GarbageWeek as default } from '../../src/components/rule/GarbageWeek.js';

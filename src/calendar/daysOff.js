@@ -1,0 +1,24 @@
+import { addDays, daysApart, isDate, yearOf } from '../utils/dates.js';
+import { nationalHolidaysOf } from './holidays/holidays.js';
+import { dayOffKind } from './leave/leave.js';
+
+const SHORTEST_BREAK = 3;
+
+// Where a date stands in a run of three or more weekend days and holidays: `{ day, length }`.
+export function breakAround(data, date) {
+  const isOff = (day) => isDate(day) && dayOffKind(data, day);
+  function endTowards(step) {
+    let end = date;
+    while (isOff(addDays(end, step))) end = addDays(end, step);
+    return end;
+  }
+  if (!isOff(date)) return null;
+  const first = endTowards(-1);
+  const length = daysApart(first, endTowards(1)) + 1;
+  return length >= SHORTEST_BREAK ? { day: daysApart(first, date) + 1, length } : null;
+}
+
+export const nationalHolidayAfter = (data, date) =>
+  [yearOf(date), yearOf(date) + 1]
+    .flatMap((year) => nationalHolidaysOf(data, year))
+    .find((holiday) => holiday.date > date) ?? null;

@@ -1,0 +1,39 @@
+import { useState } from 'react';
+import { itemKey, itemTitle } from '../../calendar/items.js';
+import { KINDS } from '../../calendar/kinds/index.js';
+import { useT } from '../../hooks/useT.js';
+import { listSome } from '../../i18n/sentences.js';
+import { Icon } from '../common/display/Icon.js';
+import { Row } from '../common/rows/Row.js';
+import { Rows } from '../common/rows/RowGroup.js';
+import { SomeRows } from '../common/rows/SomeRows.js';
+import { TodoItemRow } from './TodoItemRow.js';
+
+const MOST_NAMED = 3;
+
+// One line for all that was ticked off on a day. A tap lists them.
+export function FinishedTodos({ items }) {
+  const t = useT();
+  const [isOpen, setOpen] = useState(false);
+  return (
+    <Rows>
+      <Row
+        aria-expanded={isOpen}
+        look={KINDS.doneTodo.look}
+        title={t('day.finished', { count: items.length })}
+        detail={!isOpen && listSome(items, MOST_NAMED, (item) => itemTitle(item, t), t)}
+        detailLines={1}
+        indicator={
+          <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={18} colour="secondary" />
+        }
+        onPress={() => setOpen(!isOpen)}
+      />
+      {isOpen && (
+        <SomeRows
+          items={items}
+          renderRow={(item) => <TodoItemRow key={itemKey(item)} item={item} />}
+        />
+      )}
+    </Rows>
+  );
+}

@@ -1,0 +1,44 @@
+import { useRouter } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+import { useT } from '../../hooks/useT.js';
+import { GAP, TARGET } from '../../theme/tokens.js';
+import { Button } from '../common/controls/Button.js';
+import { Tiles } from '../common/controls/Tiles.js';
+import { AppText } from '../common/display/AppText.js';
+import { Banner } from '../common/display/Banner.js';
+import { DismissButton } from './DismissButton.js';
+
+// Greets someone who has entered nothing yet.
+export function Welcome({ tiles }) {
+  const t = useT();
+  const router = useRouter();
+  return (
+    <View style={styles.welcome}>
+      <Banner style={styles.banner}>
+        <AppText size="caption" weight="bold" colour="onSummaryAccent" style={styles.eyebrow}>
+          {t('welcome.eyebrow')}
+        </AppText>
+        <AppText role="heading" aria-level={3} size="title" weight="bold" colour="onSummary">
+          {t('welcome.title')}
+        </AppText>
+        <AppText size="small" colour="onSummary">
+          {t('welcome.message')}
+        </AppText>
+        <DismissButton colour="onSummary" style={styles.dismiss} />
+      </Banner>
+      <Tiles upright tiles={tiles} />
+      <Button
+        variant="quiet"
+        label={t('welcome.restore')}
+        onPress={() => router.navigate('/settings/backup')}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  welcome: { gap: GAP.small },
+  banner: { gap: 2, paddingHorizontal: 20, paddingVertical: GAP.large },
+  eyebrow: { marginRight: TARGET, letterSpacing: 1.5 },
+  dismiss: { position: 'absolute', top: GAP.hair, right: GAP.small },
+});

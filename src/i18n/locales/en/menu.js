@@ -1,0 +1,11 @@
+export default {
+  title: 'Menu',
+  garbage: '{{number}} garbage',
+  duty: '{{number}} duty',
+  noRules: 'Garbage and duty',
+  photos_one: '{{count}} photo',
+  photos_other: '{{count}} photos',
+  dayByDay: 'Day by day',
+  backedUp: 'Backed up {{date}}',
+  noBackup: 'No backup yet',
+};

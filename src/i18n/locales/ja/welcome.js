@@ -1,0 +1,13 @@
+export default {
+  eyebrow: 'TSUKIMEKURI',
+  title: '月めくりへようこそ',
+  message: 'ごみの日も当番も、その日の記録も、この1枚に。データはこの端末だけに保存されます。',
+  nextSteps: 'ほかにも設定できます',
+  dismiss: '案内を閉じる',
+  restore: 'バックアップから復元',
+  steps: {
+    garbage: { title: 'ごみの日を登録', caption: '前の晩に通知' },
+    duty: { title: 'シフト・当番', caption: '勤務表や当番表' },
+    leave: { title: '有給休暇', caption: '残り日数を管理' },
+  },
+};
