@@ -54,5 +54,5 @@ export function useForm({ read = () => undefined, draftOf, begun, save }) {
     }
   }
 
-  return { ...fields, submit, finishWith };
+  return { ...fields, opened, submit, finishWith };
 }

@@ -1,8 +1,13 @@
 import { leastUsedColour, markOf } from '../calendar/automaticLook.js';
+import { visitsBetween } from '../calendar/eventVisits.js';
+import { closuresFor } from '../calendar/holidays/holidays.js';
 import { NO_REMINDER } from '../calendar/notify.js';
 import { drop, put } from '../store/changes.js';
-import { sortedBy } from '../utils/collections.js';
-import { errorsOf, textProblem } from './results.js';
+import { undoWhile } from '../store/undo.js';
+import { sortedBy, sumOf } from '../utils/collections.js';
+import { addDays, FIRST_DATE } from '../utils/dates.js';
+import { fold } from '../utils/searchText.js';
+import { errorsOf, problem, textProblem } from './results.js';
 
 export const MAX_NAME = 20;
 const MAX_MARK = 2;
@@ -19,12 +24,23 @@ export function eventTypeDraft(data, type) {
   return { name: '', mark: '', colour: leastUsedColour(data), notify: NO_REMINDER };
 }
 
+export const eventsOfType = ({ events }, id) => events.all().filter(({ typeId }) => typeId === id);
+
+// Types from format 1 may share a name, so only a new name has to be free.
+function takenNameProblem({ eventTypes }, id, name) {
+  const hasName = (type) => type !== undefined && fold(type.name) === fold(name);
+  const isTaken = !hasName(eventTypes.get(id)) && eventTypes.all().some(hasName);
+  return isTaken && problem('event.types.nameTaken');
+}
+
 // With an `id` it changes that type.
 export function saveEventType({ store, device }, { id, colour, notify, ...typed }) {
   const name = typed.name.trim();
   const mark = markOf(typed);
   const errors = errorsOf({
-    name: textProblem(name, { required: true, max: MAX_NAME }),
+    name:
+      textProblem(name, { required: true, max: MAX_NAME }) ??
+      takenNameProblem(store.data(), id, name),
     mark: textProblem(mark, { max: MAX_MARK }),
   });
   if (errors) return { errors };
@@ -33,11 +49,23 @@ export function saveEventType({ store, device }, { id, colour, notify, ...typed 
     id: device.newId(),
     createdAt: new Date().toISOString(),
   };
-  store.commit([put('eventTypes', { ...base, name, mark, colour, notify })]);
-  return { id: base.id };
+  const undo = store.commit([put('eventTypes', { ...base, name, mark, colour, notify })]);
+  // Taking back a new type would leave its events without one.
+  const leavesNoEventAlone = () =>
+    base.id === id || eventsOfType(store.data(), base.id).length === 0;
+  return { id: base.id, undo: undoWhile(leavesNoEventAlone, undo) };
 }
 
-export const eventsOfType = ({ events }, id) => events.all().filter(({ typeId }) => typeId === id);
+// What deleting the type would take with it: its `oneOffs`, its `repeats`, and how many times
+// all of those have taken place.
+export function usesOfType({ store }, id) {
+  const { data, today } = store.getState();
+  const events = eventsOfType(data, id);
+  const repeats = events.filter(({ schedule }) => schedule).length;
+  const closures = closuresFor(data, 'event');
+  const past = events.map((each) => visitsBetween(each, FIRST_DATE, addDays(today, -1), closures));
+  return { oneOffs: events.length - repeats, repeats, pastVisits: sumOf(past, 'length') };
+}
 
 export function deleteEventType({ store }, id) {
   if (!store.data().eventTypes.get(id)) return {};

@@ -1,116 +1,107 @@
 import { agenda } from '../calendar/agenda.js';
-import { EVENT_DEFAULTS, MAX_EVENT_DAYS } from '../calendar/events.js';
+import { eventOnSide, withSchedule } from '../calendar/eventParts.js';
+import { EVENT_DEFAULTS, firstDayOfVisit, MAX_EVENT_DAYS } from '../calendar/events.js';
 import { closuresFor } from '../calendar/holidays/holidays.js';
-import { NO_REMINDER } from '../calendar/notify.js';
 import { colourForTitle } from '../calendar/recentEvents.js';
-import { patternOfType } from '../calendar/schedule/patterns.js';
-import { scheduleOf } from '../calendar/schedule/recurrence.js';
-import { datesListedIn } from '../calendar/schedule/dateLists.js';
-import { draftOfSchedule } from '../calendar/schedule/scheduleDraft.js';
-import { itemsTakenOff } from '../calendar/schedule/takenOff.js';
+import { occursOn } from '../calendar/schedule/recurrence.js';
 import { withToggled } from '../calendar/schedule/scheduleExceptions.js';
+import { itemsTakenOff } from '../calendar/schedule/takenOff.js';
 import { drop, put, setting } from '../store/changes.js';
 import { undoWhile } from '../store/undo.js';
-import { weekdayOf } from '../utils/dates.js';
 import { isSame } from '../utils/merging.js';
-import { settleSchedule } from './schedules.js';
+import { scheduleOfDraft } from './eventDrafts.js';
 import { errorsOf, problem, textProblem } from './results.js';
+import { settleSchedule } from './schedules.js';
 
 const MAX_TITLE = 100;
 
-const newEvent = (app, fields) => ({
-  id: app.device.newId(),
+export const newEvent = (app, fields) => ({
   ...EVENT_DEFAULTS,
   createdAt: new Date().toISOString(),
   ...fields,
+  id: app.device.newId(),
 });
 
 // The type can be deleted while Undo is on offer, and no event may outlive its type.
 function commitUndoably({ store }, typeId, changes) {
-  return {
-    undo: undoWhile(() => !typeId || store.data().eventTypes.get(typeId), store.commit(changes)),
-  };
+  const hasItsType = () => !typeId || store.data().eventTypes.get(typeId);
+  return { undo: undoWhile(hasItsType, store.commit(changes)) };
 }
 
-export const newEventDraft = ({ settings }, date) => ({
-  title: '',
-  typeId: null,
-  colour: null,
-  notify: settings.lastEventNotify,
-  date,
-  days: 1,
-  note: '',
-  repeats: false,
-  schedule: null,
-});
-
-export const draftOfEvent = (
-  { id, title, typeId, colour, notify, date, days, note, schedule },
-  today,
-) => ({
-  id,
-  title,
-  typeId,
-  colour,
-  notify: notify ?? NO_REMINDER,
-  days,
-  date: schedule?.first ?? date,
-  note,
-  repeats: schedule !== null,
-  schedule: schedule && draftOfSchedule(schedule, today),
-});
-
-// Until its days are chosen, a repeat is weekly on the event's own weekday. It starts on the
-// event's date, or on a listed date before that.
-export function scheduleOfDraft({ repeats, date, schedule }) {
-  if (!repeats) return null;
-  const chosen = schedule ?? scheduleOf([patternOfType('weekly', { weekdays: [weekdayOf(date)] })]);
-  const [first] = [date, ...datesListedIn(chosen.periods[0])].sort();
-  return { ...chosen, first };
+// Stores the edited `event` and the `others` that the edit left, in place of `stored`. Any may
+// be missing. A reminder that was chosen for it is the one that the next event starts with.
+export function replaceEvent(app, stored, { event, others = [] }) {
+  const records = [event, ...others].filter(Boolean);
+  const { lastEventNotify } = app.store.data().settings;
+  const isChosen = (notify) => !isSame(notify, stored?.notify) && !isSame(notify, lastEventNotify);
+  const changes = [
+    ...records.map((record) => put('events', record)),
+    stored && !records.some(({ id }) => id === stored.id) && drop('events', stored.id),
+    event?.notify && isChosen(event.notify) && setting('lastEventNotify', event.notify),
+  ];
+  return { event, ...commitUndoably(app, stored?.typeId, changes.filter(Boolean)) };
 }
 
-export function saveEvent(app, draft, scope) {
+// An imported title can be longer than a typed one.
+function titleProblem(title, type, stored) {
+  if (title === '') return !type && problem('event.errors.noTitle');
+  return title !== stored?.title && textProblem(title, { max: MAX_TITLE });
+}
+
+function lengthProblem(days) {
+  if (days < 1) return problem('event.errors.endsEarly');
+  return days > MAX_EVENT_DAYS ? problem('event.errors.tooLong', { max: MAX_EVENT_DAYS }) : null;
+}
+
+function fieldsOfDraft(data, { title, typeId, colour, notify, date, days, note }) {
+  const look = data.eventTypes.get(typeId)
+    ? { typeId, colour: null, notify: null }
+    : { typeId: null, colour: colour ?? colourForTitle(data, title), notify };
+  return { title: title.trim(), ...look, date, days, note: note.trim() };
+}
+
+// Gives the `event` that the draft makes of `stored`, if there is one, or else `errors`.
+export function eventOfDraft(app, draft, stored) {
   const data = app.store.data();
-  const { events, eventTypes } = data;
-  const { typeId, days } = draft;
-  const title = draft.title.trim();
-  const edited = scheduleOfDraft(draft);
+  const fields = fieldsOfDraft(data, draft);
+  const { schedule, error } = settleSchedule(app, {
+    kind: 'event',
+    stored: stored?.schedule ?? null,
+    edited: scheduleOfDraft(draft, stored),
+  });
   const errors = errorsOf({
-    title:
-      !title && !typeId ? problem('event.errors.noTitle') : textProblem(title, { max: MAX_TITLE }),
-    typeId: typeId && !eventTypes.get(typeId) && problem('event.errors.typeGone'),
-    days:
-      (days < 1 && problem('event.errors.endsEarly')) ||
-      (days > MAX_EVENT_DAYS && problem('event.errors.tooLong', { max: MAX_EVENT_DAYS })),
+    title: titleProblem(fields.title, fields.typeId, stored),
+    days: lengthProblem(fields.days),
+    schedule: error,
   });
   if (errors) return { errors };
 
-  const base = events.get(draft.id) ?? newEvent(app, { typeId });
-  const stored = base.schedule;
-  const { schedule, error } = settleSchedule(app, {
-    kind: 'event',
-    stored,
-    edited: edited && { scope, ...edited },
-  });
-  if (error) return { errors: { schedule: error } };
+  const event = { ...(stored ?? newEvent(app)), ...fields };
+  if (!schedule) return { event: { ...event, schedule, visitNotes: [] } };
+  return { event: withSchedule(event, schedule, closuresFor(data, 'event')) };
+}
 
-  const date = schedule?.first ?? draft.date;
-  const colour = typeId ? null : (draft.colour ?? colourForTitle(data, title));
-  const notify = typeId ? null : draft.notify;
-  const event = {
-    ...base,
-    title,
-    typeId: typeId ?? null,
-    colour,
-    notify,
-    date,
-    days,
-    note: draft.note.trim(),
-    schedule,
-  };
-  const changes = [put('events', event)];
-  if (notify && !isSame(notify, base.notify)) changes.push(setting('lastEventNotify', notify));
-  return { event, ...commitUndoably(app, base.typeId, changes) };
+// The visits that a repeating event has had before today, as an event, or null.
+export const pastOfEvent = ({ data, today }, event) =>
+  event?.schedule ? eventOnSide(event, 'before', today, closuresFor(data, 'event')) : null;
+
+// A repeat that is switched off keeps its past. Left on one of those days, it simply ends.
+function withPastKept(app, event, stored) {
+  const state = app.store.getState();
+  const past = !event.schedule && pastOfEvent(state, stored);
+  if (!past) return { event };
+  const { date, schedule, visitNotes } = past;
+  const ended = { ...event, date, schedule, visitNotes };
+  return occursOn(schedule, event.date, closuresFor(state.data, 'event'))
+    ? { event: ended }
+    : { event, others: [newEvent(app, ended)] };
+}
+
+// With an `id` it changes that event, and every visit of one that repeats.
+export function saveEvent(app, draft) {
+  const stored = app.store.data().events.get(draft.id);
+  const { errors, event } = eventOfDraft(app, draft, stored);
+  return errors ? { errors } : replaceEvent(app, stored, withPastKept(app, event, stored));
 }
 
 export function deleteEvent(app, id) {
@@ -125,9 +116,11 @@ export function toggleEventOn(app, typeId, date) {
   if (!data.eventTypes.get(typeId)) return {};
 
   const ofType = (items) => items.filter(({ type }) => type?.id === typeId);
-  const toggle = ({ record }) => {
+  const toggle = (item) => {
+    const { record } = item;
     if (!record.schedule) return drop('events', record.id);
-    const schedule = withToggled(record.schedule, date, closuresFor(data, 'event'));
+    const closures = closuresFor(data, 'event');
+    const schedule = withToggled(record.schedule, firstDayOfVisit(item), closures);
     return put('events', { ...record, schedule });
   };
 

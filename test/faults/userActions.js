@@ -1,10 +1,9 @@
 import { agenda } from '../../src/calendar/agenda.js';
-import * as events from '../../src/services/events.js';
-import { deleteEventType, saveEventType } from '../../src/services/eventTypes.js';
 import { moveOccurrence, skipOccurrence } from '../../src/services/occurrences.js';
 import * as rules from '../../src/services/rules.js';
 import { changeSetting } from '../../src/services/settings.js';
 import { addDays } from '../../src/utils/dates.js';
+import { EVENT_ACTIONS } from './eventActions.js';
 import {
   onOneOf,
   someDate,
@@ -31,26 +30,6 @@ function saveRule({ app, dice }, rule) {
   return rules.saveRule(app, { ...draft, ...edits }, someScope(dice));
 }
 
-const saveType = ({ app, dice }, type) =>
-  saveEventType(app, {
-    id: type?.id,
-    name: someText(dice),
-    mark: '',
-    colour: 'blue',
-    notify: someNotify(dice),
-  });
-
-function saveEvent({ app, dice, data }, event) {
-  const draft = event ? events.draftOfEvent(event) : events.newEventDraft(data(), someDate(dice));
-  const edits = {
-    typeId: dice.pick(data().eventTypes.all())?.id,
-    note: someText(dice),
-    repeats: dice.chance(0.3),
-    schedule: someSchedule(dice),
-  };
-  return events.saveEvent(app, { ...draft, ...edits }, someScope(dice));
-}
-
 // Only the latest toast offers Undo.
 function undo(world) {
   world.undo?.();
@@ -69,16 +48,7 @@ export const USER_ACTIONS = {
   skipOnce: [1, onOccurrence(({ app }, item) => skipOccurrence(app, item))],
   moveOnce: [1, onOccurrence(({ app, dice }, item) => moveOccurrence(app, item, someDate(dice)))],
 
-  addType: [4, saveType],
-  editType: [2, onOneOf('eventTypes', saveType)],
-  deleteType: [1, onOneOf('eventTypes', ({ app }, { id }) => deleteEventType(app, id))],
-  addEvent: [4, saveEvent],
-  editEvent: [2, onOneOf('events', saveEvent)],
-  stampEvent: [
-    2,
-    onOneOf('eventTypes', ({ app, dice }, { id }) => events.toggleEventOn(app, id, someDate(dice))),
-  ],
-  deleteEvent: [2, onOneOf('events', ({ app }, { id }) => events.deleteEvent(app, id))],
+  ...EVENT_ACTIONS,
 
   ...LEAVE_ACTIONS,
 

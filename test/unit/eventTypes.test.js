@@ -32,6 +32,22 @@ test.each([
   expect([save(fields), stored()]).toEqual([{ errors }, []]);
 });
 
+test('two types cannot share a name, however it is written', () => {
+  const errors = { name: { key: 'event.types.nameTaken' } };
+  const { id } = save({ name: 'PTA' });
+  expect(save({ name: ' ｐｔａ' })).toEqual({ errors });
+  expect(save({ id: save({ name: 'Gym' }).id, name: 'PTA' })).toEqual({ errors });
+  expect(save({ id, name: 'Pta' })).toMatchObject({ id });
+});
+
+test('a new type can be taken back until it has an event', () => {
+  save({ name: 'Gym' }).undo();
+  const { id, undo } = save({ name: 'PTA' });
+  app.store.commit(changesOf({ events: [anEvent({ typeId: id })] }));
+  undo();
+  expect(stored()).toMatchObject([{ name: 'PTA' }]);
+});
+
 test('new types start in different colours, and an edit keeps the record', () => {
   const { id } = save({ name: 'Hospital' });
   save({ name: 'Gym' });

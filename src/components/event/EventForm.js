@@ -1,87 +1,71 @@
-import { useEffect, useState } from 'react';
-import { useApp, useToday } from '../../hooks/useApp.js';
-import { useAnnounce } from '../../hooks/useFeedback.js';
-import { useForm } from '../../hooks/useForm.js';
+import { eventLook } from '../../calendar/events.js';
+import { colourForTitle } from '../../calendar/recentEvents.js';
+import { useData } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
-import { formatDate } from '../../i18n/formatDate.js';
-import {
-  deleteEvent,
-  draftOfEvent,
-  newEventDraft,
-  saveEvent,
-  scheduleOfDraft,
-} from '../../services/events.js';
-import { DateRow } from '../common/rows/DateRow.js';
-import { FormScreen } from '../common/screens/FormScreen.js';
-import { RowGroup } from '../common/rows/RowGroup.js';
-import { SwitchRow } from '../common/rows/SwitchRow.js';
+import { editsForAnyReach } from '../../services/eventVisits.js';
 import { TextField } from '../common/controls/TextField.js';
-import { ScheduleEditor } from '../schedule/ScheduleEditor.js';
+import { ChoiceRow } from '../common/rows/ChoiceRow.js';
+import { ColourRow } from '../common/rows/ColourRow.js';
+import { RowGroup } from '../common/rows/RowGroup.js';
+import { FormScreen } from '../common/screens/FormScreen.js';
+import { EventDays } from './EventDays.js';
+import { EventReminderRow } from './EventReminderRow.js';
 import { EventTypeField } from './EventTypeField.js';
+import { reachOptions } from './reachOptions.js';
+import { useDeleteVisits } from './useDeleteVisits.js';
+import { useEventForm } from './useEventForm.js';
 
-// Edits `event`, or adds one. `date` is where the form starts.
-export function EventForm({ event, date }) {
+function OwnColourRow({ form }) {
+  const { title, colour: chosen } = form.draft;
+  const colour = useData((data) => chosen ?? colourForTitle(data, title));
+  const look = eventLook({ record: { title: title.trim() || '●', colour } });
+  return <ColourRow look={look} onChange={form.control('colour').onChange} />;
+}
+
+// Edits `visits`, or adds an event when they have no `id`. Where it was opened from one day of a
+// repeat, `onReopen({ reach, begun })` starts it over for other visits.
+export function EventForm({ visits, begun, onReopen }) {
   const t = useT();
-  const app = useApp();
-  const today = useToday();
-  const announce = useAnnounce();
-
-  const [begun] = useState(() => app.store.getState().begunEvent);
-  useEffect(() => app.store.setState({ begunEvent: null }), [app]);
-
-  function save(fields) {
-    const result = saveEvent(app, fields);
-    // The day beneath may no longer show the event, so say where it is.
-    if (result.event && !fields.repeats && (fields.date !== date || event?.schedule)) {
-      const day = formatDate(fields.date, 'shortFull', t);
-      announce(t('event.nowOn', { date: day }), { undo: event && result.undo });
-    }
-    return result;
-  }
-  const form = useForm({
-    read: ({ events }) => events.get(event?.id),
-    draftOf: (stored, data) => (stored ? draftOfEvent(stored, today) : newEventDraft(data, date)),
-    begun,
-    save,
-  });
-  const { draft, errors, change } = form;
-
-  const remove = () =>
-    form.finishWith(
-      () => deleteEvent(app, event.id),
-      event.schedule ? t('event.repeatDeleted') : t('event.deleted'),
-    );
+  const form = useEventForm(visits, begun);
+  const { draft, opened } = form;
+  const hasType = useData(({ eventTypes }) => Boolean(eventTypes.get(draft.typeId)));
+  const remove = useDeleteVisits(onReopen ? { ...visits, reach: null } : visits, form.finishWith);
 
   return (
     <FormScreen
-      title={event ? t('event.edit') : t('event.new')}
+      title={visits.id ? t('event.edit') : t('event.new')}
       form={form}
-      onDelete={event && remove}
+      onDelete={visits.id && remove}
     >
-      <TextField label={t('event.title')} {...form.text('title')} />
-      <EventTypeField error={errors.typeId} {...form.control('typeId')} />
+      {onReopen && (
+        <RowGroup>
+          <ChoiceRow
+            title={t('event.reach.label')}
+            options={reachOptions(visits.date, t)}
+            value={visits.reach}
+            onChange={(reach) => onReopen({ reach, begun: editsForAnyReach(draft, opened) })}
+          />
+        </RowGroup>
+      )}
+      <TextField
+        label={t('event.title')}
+        placeholder={t('event.titleExample')}
+        autoFocus={!visits.id && !begun}
+        autoComplete="off"
+        {...form.text('title')}
+      />
+      <EventDays form={form} canRepeat={visits.reach !== 'one'} isWhole={visits.reach === 'all'} />
       <TextField
         multiline
         label={t('event.note')}
         placeholder={t('event.noteExample')}
         {...form.text('note')}
       />
+      <EventTypeField form={form} />
       <RowGroup>
-        <DateRow
-          title={draft.repeats ? t('event.starts') : t('event.date')}
-          {...form.control('date')}
-        />
-        <SwitchRow title={t('event.repeat')} {...form.control('repeats')} />
+        <EventReminderRow form={form} />
+        {!hasType && <OwnColourRow form={form} />}
       </RowGroup>
-      {draft.repeats && (
-        <ScheduleEditor
-          kind="event"
-          stored={event?.schedule}
-          value={scheduleOfDraft(draft)}
-          error={errors.schedule}
-          onChange={(schedule) => change({ schedule })}
-        />
-      )}
     </FormScreen>
   );
 }

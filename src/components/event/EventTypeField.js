@@ -1,16 +1,16 @@
 import { useFocusEffect, useRouter } from 'expo-router';
 import { useCallback, useRef } from 'react';
-import { StyleSheet } from 'react-native';
-import { useEventTypes } from './useEventTypes.js';
+import { StyleSheet, View } from 'react-native';
 import { useT } from '../../hooks/useT.js';
 import { GAP } from '../../theme/tokens.js';
 import { Button } from '../common/controls/Button.js';
-import { ChipGroup } from '../common/controls/ChipGroup.js';
-import { Notice } from '../common/display/Notice.js';
+import { AppText } from '../common/display/AppText.js';
 import { Section } from '../common/rows/Section.js';
+import { TypeChips } from './TypeChips.js';
+import { useEventTypes } from './useEventTypes.js';
 
 // Chooses a type. One that is made from here is chosen on the way back.
-export function EventTypeField({ value, error, onChange }) {
+export function EventTypeField({ form }) {
   const t = useT();
   const router = useRouter();
   const types = useEventTypes();
@@ -22,40 +22,47 @@ export function EventTypeField({ value, error, onChange }) {
       const made = known && types.findLast(({ id }) => !known.includes(id));
       if (!made) return;
       idsOnLeaving.current = null;
-      onChange(made.id);
-    }, [onChange, types]),
+      form.change({ typeId: made.id, title: form.draft.title });
+    }, [form, types]),
   );
 
-  const add = {
-    icon: 'add',
-    label: t('event.types.add'),
-    onPress() {
-      idsOnLeaving.current = types.map(({ id }) => id);
-      router.navigate('/event-type/form');
-    },
-  };
+  function addType() {
+    idsOnLeaving.current = types.map(({ id }) => id);
+    router.navigate('/event-type/form');
+  }
 
   return (
-    <Section label={t('event.type')} error={error}>
-      {types.length === 0 ? (
-        <Notice
-          title={t('event.types.empty')}
-          message={t('event.types.explanation')}
-          action={add}
+    <Section label={t('event.type')}>
+      <View style={styles.line}>
+        {types.length === 0 ? (
+          <AppText size="small" colour="secondary" style={styles.empty}>
+            {t('event.types.empty')}
+          </AppText>
+        ) : (
+          <View role="radiogroup" aria-label={t('event.type')} style={styles.line}>
+            <TypeChips form={form} />
+          </View>
+        )}
+        <Button
+          variant="quiet"
+          icon="add"
+          label={t('event.types.add')}
+          onPress={addType}
+          style={styles.add}
         />
-      ) : (
-        <>
-          <ChipGroup
-            label={t('event.type')}
-            options={types.map(({ id, name }) => ({ value: id, label: name }))}
-            value={value}
-            onChange={onChange}
-          />
-          <Button variant="quiet" style={styles.add} {...add} />
-        </>
-      )}
+      </View>
     </Section>
   );
 }
 
-const styles = StyleSheet.create({ add: { alignSelf: 'flex-start', paddingHorizontal: GAP.hair } });
+const styles = StyleSheet.create({
+  line: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: GAP.small,
+  },
+  empty: { flexGrow: 1 },
+  add: { paddingHorizontal: GAP.hair },
+});

@@ -7,11 +7,10 @@ import { GAP } from '../../theme/tokens.js';
 import { Button } from '../common/controls/Button.js';
 import { Segmented } from '../common/controls/Segmented.js';
 import { Dialog } from '../common/overlays/Dialog.js';
-import { DialogHost } from '../common/overlays/DialogHost.js';
 import { Sheet } from '../common/overlays/Sheet.js';
 import { DateRow } from '../common/rows/DateRow.js';
 import { LeaveField } from '../leave/LeaveField.js';
-import { DayPhotos } from '../photo/DayPhotos.js';
+import { AddPhoto } from '../photo/AddPhoto.js';
 import { EventTab } from './EventTab.js';
 import { TitleField } from './TitleField.js';
 import { TodoTab } from './TodoTab.js';
@@ -19,35 +18,28 @@ import { useQuickAdd } from './useQuickAdd.js';
 
 const TABS = ['event', 'todo', 'leave', 'photo'];
 
-// Leave and photos save themselves at each tap, as they do on Day.
-function SavedAtOnce({ tab, form }) {
-  const t = useT();
-  const { date } = form.draft;
-  const Field = tab === 'leave' ? LeaveField : DayPhotos;
-  return (
-    // iOS shows a dialog over a sheet only from inside it.
-    <DialogHost>
-      <DateRow title={t('event.date')} {...form.control('date')} />
-      <Field key={date} date={date} />
-    </DialogHost>
-  );
-}
-
 // Adds an event, a to-do, leave or a photo to a day. Open while it is mounted.
 export function QuickAdd({ date, onClose }) {
   const t = useT();
   const form = useQuickAdd(date, onClose);
   const [isAsking, setAsking] = useState(false);
   const { tab } = form;
+  const day = form.draft.date;
+  // Leave and photos save themselves at each tap, as they do on Day.
   const takesTitle = tab === 'event' || tab === 'todo';
   const hasText = form.draft.title.trim() !== '';
   const ask = useCallback(() => setAsking(true), []);
   const close = hasText ? ask : onClose;
   useDiscardGuard(hasText);
 
+  function photoAdded() {
+    form.announceAdded();
+    close();
+  }
+
   return (
     <Sheet
-      title={t('event.quickAdd.title', { date: formatDate(form.draft.date, 'long', t) })}
+      title={t('event.quickAdd.title', { date: formatDate(day, 'long', t) })}
       onClose={close}
       header={
         <Segmented
@@ -68,9 +60,15 @@ export function QuickAdd({ date, onClose }) {
       }
     >
       <View style={styles.page}>
-        {takesTitle ? <TitleField form={form} /> : <SavedAtOnce tab={tab} form={form} />}
+        {takesTitle ? (
+          <TitleField form={form} />
+        ) : (
+          <DateRow title={t('event.date')} {...form.control('date')} />
+        )}
         {tab === 'event' && <EventTab form={form} />}
         {tab === 'todo' && <TodoTab form={form} />}
+        {tab === 'leave' && <LeaveField key={day} date={day} />}
+        {tab === 'photo' && <AddPhoto key={day} date={day} onAdded={photoAdded} />}
       </View>
       {isAsking && (
         <Dialog

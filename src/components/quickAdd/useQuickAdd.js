@@ -6,7 +6,8 @@ import { useDraft } from '../../hooks/useDraft.js';
 import { useAnnounce } from '../../hooks/useFeedback.js';
 import { useT } from '../../hooks/useT.js';
 import { formatDate } from '../../i18n/formatDate.js';
-import { newEventDraft, saveEvent } from '../../services/events.js';
+import { newEventDraft } from '../../services/eventDrafts.js';
+import { saveEvent } from '../../services/events.js';
 import { addTodo } from '../../services/todos.js';
 
 const SAVE = {
@@ -48,21 +49,25 @@ export function useQuickAdd(date, onClose) {
     restartTitle();
   }
 
+  function announceAdded(undo) {
+    const day = formatDate(draft.date, 'shortWithWeekday', t);
+    announce(t(`event.quickAdd.added.${tab}`, { date: day }), { undo });
+  }
+
   function submit() {
     if (isFinished.current) return;
     const { errors, undo } = SAVE[tab](app, draft);
     if (errors) return setErrors(errors);
     isFinished.current = true;
-    const day = formatDate(draft.date, 'shortWithWeekday', t);
-    announce(t(`event.quickAdd.added.${tab}`, { date: day }), { undo });
+    announceAdded(undo);
     onClose();
   }
 
   function openFullForm() {
     app.store.setState({ begunEvent: draft });
     onClose();
-    router.navigate(`/event/form?date=${draft.date}`);
+    router.navigate(`/event/form?date=${date}`);
   }
 
-  return { ...form, tab, titleVersion, showTab, pickRecent, submit, openFullForm };
+  return { ...form, tab, titleVersion, showTab, pickRecent, announceAdded, submit, openFullForm };
 }

@@ -1,0 +1,91 @@
+import { PLAIN_REPEATS } from '../../calendar/eventRepeats.js';
+import { lastDayOf } from '../../calendar/events.js';
+import { useApp, useToday } from '../../hooks/useApp.js';
+import { useT } from '../../hooks/useT.js';
+import { formatDate } from '../../i18n/formatDate.js';
+import { dateChange, repeatChange, scheduleOfDraft } from '../../services/eventDrafts.js';
+import { pastOfEvent } from '../../services/events.js';
+import { daysApart } from '../../utils/dates.js';
+import { DateSheet } from '../common/overlays/DateSheet.js';
+import { ChoiceRow } from '../common/rows/ChoiceRow.js';
+import { DateRow } from '../common/rows/DateRow.js';
+import { RowGroup } from '../common/rows/RowGroup.js';
+import { Section } from '../common/rows/Section.js';
+import { SheetRow } from '../common/rows/SheetRow.js';
+import { ScheduleEditor } from '../schedule/ScheduleEditor.js';
+
+const repeatOptions = (date, t) => [
+  { value: 'never', label: t('event.repeats.never') },
+  ...Object.entries(PLAIN_REPEATS).map(([value, { text }]) => ({ value, label: text(date, t) })),
+  { value: 'custom', label: t('event.repeats.custom'), detail: t('event.repeats.customDetail') },
+];
+
+// The draft holds a length, so moving the first day takes the last along.
+function LastDayRow({ form: { draft, change } }) {
+  const t = useT();
+  const { date, days } = draft;
+  const repeats = draft.repeat !== 'never';
+  const title = repeats ? t('event.lasts') : t('event.lastDay');
+  const last = lastDayOf(draft);
+  return (
+    <SheetRow
+      title={title}
+      detail={days > 1 && t(repeats ? 'event.lengthEachTime' : 'event.length', { days })}
+      value={days === 1 ? t('event.sameDay') : formatDate(last, 'shortFull', t)}
+      sheet={(close) => (
+        <DateSheet
+          title={title}
+          value={last}
+          min={date}
+          onPick={(picked) => change({ days: daysApart(date, picked) + 1 })}
+          onClear={days === 1 ? undefined : () => change({ days: 1 })}
+          onClose={close}
+        />
+      )}
+    />
+  );
+}
+
+// When the event is: its first and last day, and how it repeats.
+export function EventDays({ form, canRepeat, isWhole }) {
+  const t = useT();
+  const { store } = useApp();
+  const today = useToday();
+  const { draft, stored, errors, change } = form;
+  const schedule = scheduleOfDraft(draft, stored);
+  const keepsPast = isWhole && !schedule && pastOfEvent(store.getState(), stored);
+
+  return (
+    <>
+      <Section error={errors.date ?? errors.days} hint={keepsPast && t('event.repeats.pastStays')}>
+        <RowGroup>
+          <DateRow
+            title={schedule ? t('event.starts') : t('event.date')}
+            value={draft.date}
+            onChange={(date) => change(dateChange(draft, date, today))}
+          />
+          <LastDayRow form={form} />
+          {canRepeat && (
+            <ChoiceRow
+              title={t('event.repeat')}
+              options={repeatOptions(draft.date, t)}
+              value={draft.repeat}
+              onChange={(repeat) => change(repeatChange(draft, repeat))}
+            />
+          )}
+        </RowGroup>
+      </Section>
+      {schedule && (
+        <ScheduleEditor
+          kind="event"
+          value={schedule}
+          stored={stored?.schedule ?? null}
+          folded={draft.repeat !== 'custom'}
+          fixedScope={!isWhole}
+          error={errors.schedule}
+          onChange={form.control('schedule').onChange}
+        />
+      )}
+    </>
+  );
+}
