@@ -5,7 +5,7 @@ import { gridRange } from '../../src/calendar/monthGrid.js';
 import { patternOfType, LAST } from '../../src/calendar/schedule/patterns.js';
 import { nextDates, occurrences, scheduleOf } from '../../src/calendar/schedule/recurrence.js';
 import { reminderPlan } from '../../src/calendar/reminderPlan.js';
-import { withEdit } from '../../src/calendar/schedule/scheduleEdits.js';
+import { withDraft } from '../../src/calendar/schedule/withDraft.js';
 import { translatorFor } from '../../src/i18n/index.js';
 import { addDays, localDate, localInstant, localTime } from '../../src/utils/dates.js';
 import {
@@ -115,8 +115,7 @@ describe('published schedules', () => {
 
   test('new days from 1 April leave March as it was', () => {
     const before = scheduleOf([weekly(1, 4)]);
-    const after = withEdit(before, scheduleOf([weekly(2, 5)]), {
-      keepsPast: true,
+    const { schedule: after } = withDraft(before, scheduleOf([weekly(2, 5)]), {
       today: '2027-04-01',
       closures: OPEN,
     });

@@ -3,8 +3,9 @@ import { agenda } from '../../src/calendar/agenda.js';
 import { itemTitle } from '../../src/calendar/items.js';
 import { gridRange } from '../../src/calendar/monthGrid.js';
 import { scheduleOf } from '../../src/calendar/schedule/recurrence.js';
-import { reminderPlan } from '../../src/calendar/reminderPlan.js';
+import { lastOfRun, reminderPlan } from '../../src/calendar/reminderPlan.js';
 import { translatorFor } from '../../src/i18n/index.js';
+import { range } from '../../src/utils/collections.js';
 import { addDays, addMonths, localDate, localTime, monthOf } from '../../src/utils/dates.js';
 import {
   aBirthday,
@@ -118,6 +119,47 @@ test('a label comes through unchanged', () => {
     settings: { birthdayNotify: EVENING },
   });
   expect(body).toBe(`Tomorrow: ${label}, ${label}’s birthday${OPEN_APP}`);
+});
+
+test('a rule’s note rings with it, and a long list ends in how many more', () => {
+  const rules = [aRule({ note: 'out by 8:00', schedule: on('2027-01-11'), notify: EVENING })];
+  expect(linesOf({ rules })).toEqual(['2027-01-10 20:00 Tomorrow: Burnable (out by 8:00)']);
+
+  const todos = range(1, 3000).map((number) => aTodo({ text: `${number}`, due: '2027-01-11' }));
+  const [line] = linesOf({ rules, todos, settings: { todoNotify: EVENING } });
+  expect(line).toMatch(/Burnable \(out by 8:00\)(, \d+ \(due\)){7}, and 2,?993 more$/);
+});
+
+describe('something with no reminder in the 60 days', () => {
+  const rare = (label, ...dates) => aDuty({ label, schedule: on(...dates), notify: EVENING });
+  const rules = [
+    aRule({ notify: EVENING }),
+    rare('Check-up', '2027-06-07', '2027-09-06'),
+    rare('Drill', '2027-05-05'),
+    rare('Too far', '2028-02-01'),
+  ];
+
+  test('gets its next one, up to a year ahead', () => {
+    expect(planOf({ rules: [rare('Drill', '2027-05-05')] })).toMatchObject([
+      { date: '2027-05-05', body: 'Tomorrow: Drill' },
+    ]);
+    expect(linesOf({ rules }).slice(-3)).toEqual([
+      '2027-03-07 20:00 Tomorrow: Burnable',
+      '2027-05-04 20:00 Tomorrow: Drill',
+      '2027-06-06 20:00 Tomorrow: Burnable, Check-up',
+    ]);
+  });
+
+  test('takes only the places left over', () => {
+    expect(linesOf({ rules }, { capacity: 17 }).at(-1)).toContain('2027-03-07');
+    expect(linesOf({ rules }, { capacity: 18 }).at(-1)).toContain('Drill');
+  });
+
+  test('does not hide where the unbroken run ends', () => {
+    const plan = planOf({ rules });
+    expect(plan.find(({ body }) => body.endsWith(OPEN_APP)).date).toBe('2027-03-01');
+    expect(lastOfRun(plan, Date.parse('2027-01-07T10:00')).date).toBe('2027-03-08');
+  });
 });
 
 describe('the last three ask to open the app', () => {
@@ -254,7 +296,8 @@ describe('the grid and the plan never disagree', () => {
         fc.property(scene, ([today, clock, contents]) => {
           const plan = planOf(contents, { now: `${today}T${clock}` });
           const promised = new Set(promisedByGrid(dataOf(contents), today, clock));
-          expect(plan.flatMap(namedBy).sort()).toEqual([...promised].sort());
+          const soon = plan.filter(({ at }) => minuteOf(at) <= `${addDays(today, 60)} ${clock}`);
+          expect(soon.flatMap(namedBy).sort()).toEqual([...promised].sort());
           expect(new Set(plan.map(({ id }) => id)).size).toBe(plan.length);
         }),
         { numRuns: 25 },

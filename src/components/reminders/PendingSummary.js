@@ -1,4 +1,4 @@
-import { PLAN_DAYS } from '../../calendar/reminderPlan.js';
+import { lastOfRun, PLAN_DAYS } from '../../calendar/reminderPlan.js';
 import { useT } from '../../hooks/useT.js';
 import { formatDate } from '../../i18n/formatDate.js';
 import { localDate } from '../../utils/dates.js';
@@ -9,7 +9,7 @@ const NO_FIGURE = '–';
 
 export function PendingSummary({ pending }) {
   const t = useT();
-  const last = pending?.at(-1);
+  const last = pending && lastOfRun(pending);
 
   return (
     <SummaryCard

@@ -12,6 +12,7 @@ export default {
   markExample: '1–2 characters',
   note: 'Note',
   noteExamples: { garbage: 'Such as “out by 8:00”', duty: 'Such as “bring the keys”' },
+  withNote: '{{name}} ({{note}})',
   saved: 'Rule saved',
   next: 'Next: {{date}}',
   empty: {

@@ -12,6 +12,7 @@ export default {
   markExample: '早、夜など1〜2文字',
   note: 'メモ',
   noteExamples: { garbage: '例：朝8時までに出す', duty: '例：鍵を持っていく' },
+  withNote: '{{name}}（{{note}}）',
   saved: '保存しました',
   next: '次回：{{date}}',
   empty: {
