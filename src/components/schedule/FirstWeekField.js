@@ -1,6 +1,8 @@
+import { StyleSheet, View } from 'react-native';
 import { firstWeekChoices } from '../../calendar/schedule/everyWeeks.js';
 import { useT } from '../../hooks/useT.js';
 import { formatDate } from '../../i18n/formatDate.js';
+import { GAP } from '../../theme/tokens.js';
 import { ChipGroup } from '../common/controls/ChipGroup.js';
 import { Section } from '../common/rows/Section.js';
 
@@ -16,7 +18,7 @@ export function FirstWeekField({ pattern, around, onChange }) {
   const choices = firstWeekChoices(pattern, around);
   const value = choices.find(({ isOn }) => isOn)?.date;
   return (
-    <Section label={t('schedule.firstWeek')}>
+    <View style={styles.field}><Section label={t('schedule.firstWeek')}>
       <ChipGroup
         label={t('schedule.firstWeek')}
         options={choices.map(({ date }) => ({
@@ -26,6 +28,8 @@ export function FirstWeekField({ pattern, around, onChange }) {
         value={value}
         onChange={(start) => start !== value && onChange({ ...pattern, start })}
       />
-    </Section>
+    </Section></View>
   );
 }
+
+const styles = StyleSheet.create({ field: { marginTop: GAP.small } });

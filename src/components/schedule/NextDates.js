@@ -8,14 +8,12 @@ import { useTheme } from '../../hooks/useTheme.js';
 import { GAP, RADIUS } from '../../theme/tokens.js';
 import { AppText } from '../common/display/AppText.js';
 
-const DATES_SHOWN = 5;
-
-function DatesFrom({ from, title, schedule, closures, ...props }) {
+function DatesFrom({ from, count, title, schedule, closures, ...props }) {
   const t = useT();
   const today = useToday();
   const dates = useMemo(
-    () => nextDates(schedule, from, DATES_SHOWN, closures),
-    [schedule, from, closures],
+    () => nextDates(schedule, from, count, closures),
+    [schedule, from, count, closures],
   );
   return (
     <AppText size="small" colour="accent" {...props}>
@@ -41,7 +39,7 @@ export function NextDates({ outcome: { schedule, closures, since }, isUnfinished
       ) : (
         <DatesFrom
           testID="next-dates"
-          from={today}
+          from={today} count={5}
           title={t('schedule.next')}
           {...{ schedule, closures }}
         />
@@ -49,7 +47,7 @@ export function NextDates({ outcome: { schedule, closures, since }, isUnfinished
       {!isUnfinished && since && since !== today && (
         <DatesFrom
           testID="changed-dates"
-          from={since}
+          from={since} count={3}
           title={t('schedule.afterChange')}
           {...{ schedule, closures }}
         />

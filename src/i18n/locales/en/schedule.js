@@ -91,8 +91,8 @@ export default {
     keepsComing: 'Past days change too. Coming periods stay as listed below.',
   },
   strays: {
-    stay: 'These days were set by hand, and stay',
-    go: 'These days will be removed',
+    stay: 'Days set by hand stay',
+    go: 'Days set by hand will go',
     drop: 'Remove them too',
   },
   periods: {
