@@ -78,7 +78,10 @@ test('Acceptance check 3: same day at 07:00 replaces the evening reminders', asy
   await expect(user.text('Tomorrow: Burnable')).toHaveCount(0);
 });
 
-test('the year-end break takes New Year’s Day and its reminder away, unless it is kept', async ({ page, user }) => {
+test('the year-end break takes New Year’s Day and its reminder away, unless it is kept', async ({
+  page,
+  user,
+}) => {
   await skipTo(page, '2026-12-30T10:00:00+09:00');
   await user.open('/rule');
   await user.button('Add rule').click();
@@ -165,7 +168,10 @@ test('a duty takes a mark and tapped dates, and deleting it asks first', async (
   await expect(user.text('No fixed events yet')).toBeVisible();
 });
 
-test('new days begin on a date, are changed and withdrawn, and the rule ends', async ({ page, user }) => {
+test('new days begin on a date, are changed and withdrawn, and the rule ends', async ({
+  page,
+  user,
+}) => {
   const rule = user.button(/^Burnable/);
   const coming = user.button(/Coming · From Feb 1, 2027/);
   await user.openWith({ rules: [aRule()] }, '/rule');
@@ -199,7 +205,10 @@ test('new days begin on a date, are changed and withdrawn, and the rule ends', a
   await expectDays(page, '2027-01', 'Burnable').toEqual([4, 7]);
 });
 
-test('stamps, even those made while the form is open, outlast a new repeat', async ({ page, user }) => {
+test('stamps, even those made while the form is open, outlast a new repeat', async ({
+  page,
+  user,
+}) => {
   const stampedOn = (...days) => {
     const dates = days.map((day) => toDate(2027, 1, day));
     return { rules: [aDuty({ id: 'duty', schedule: scheduleOf([{ type: 'dates', dates }]) })] };
@@ -208,9 +217,12 @@ test('stamps, even those made while the form is open, outlast a new repeat', asy
   await user.radio('Weekly').click();
   await tick(page, 'Fri');
 
-  await page.evaluate((changes) => {
-    globalThis.dev.app.store.commit(changes);
-  }, changesOf(stampedOn(5, 12, 13)));
+  await page.evaluate(
+    (changes) => {
+      globalThis.dev.app.store.commit(changes);
+    },
+    changesOf(stampedOn(5, 12, 13)),
+  );
 
   const dropping = page.getByRole('switch', { name: /^Remove them too/ });
   await expect(dropping).toContainText('Jan 12 · 13');

@@ -18,17 +18,19 @@ export function FirstWeekField({ pattern, around, onChange }) {
   const choices = firstWeekChoices(pattern, around);
   const value = choices.find(({ isOn }) => isOn)?.date;
   return (
-    <View style={styles.field}><Section label={t('schedule.firstWeek')}>
-      <ChipGroup
-        label={t('schedule.firstWeek')}
-        options={choices.map(({ date }) => ({
-          value: date,
-          label: formatDate(date, 'shortWithWeekday', t),
-        }))}
-        value={value}
-        onChange={(start) => start !== value && onChange({ ...pattern, start })}
-      />
-    </Section></View>
+    <View style={styles.field}>
+      <Section label={t('schedule.firstWeek')}>
+        <ChipGroup
+          label={t('schedule.firstWeek')}
+          options={choices.map(({ date }) => ({
+            value: date,
+            label: formatDate(date, 'shortWithWeekday', t),
+          }))}
+          value={value}
+          onChange={(start) => start !== value && onChange({ ...pattern, start })}
+        />
+      </Section>
+    </View>
   );
 }
 

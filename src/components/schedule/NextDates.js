@@ -39,7 +39,8 @@ export function NextDates({ outcome: { schedule, closures, since }, isUnfinished
       ) : (
         <DatesFrom
           testID="next-dates"
-          from={today} count={5}
+          from={today}
+          count={5}
           title={t('schedule.next')}
           {...{ schedule, closures }}
         />
@@ -47,7 +48,8 @@ export function NextDates({ outcome: { schedule, closures, since }, isUnfinished
       {!isUnfinished && since && since !== today && (
         <DatesFrom
           testID="changed-dates"
-          from={since} count={3}
+          from={since}
+          count={3}
           title={t('schedule.afterChange')}
           {...{ schedule, closures }}
         />
