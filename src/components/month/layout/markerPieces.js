@@ -13,7 +13,7 @@ const lookOf = ({ colour, style }, inMonth) =>
 
 // A marker with a row to itself.
 export function linePiece(marker, { x, y, width, inMonth }, metrics) {
-  const { size, line } = metrics.marker;
+  const size = metrics.marker.size + (marker.leads ? 1 : 0);
   // An icon brings its own space, and bare words can run to the edge.
   const padding = marker.icon ? metrics.padding - 1 : metrics.padding;
   const room = width - padding - (marker.style === 'quiet' ? 0 : metrics.padding);
@@ -21,7 +21,7 @@ export function linePiece(marker, { x, y, width, inMonth }, metrics) {
     x,
     y: y + MARKER_GAP,
     width,
-    height: line,
+    height: metrics.marker.line,
     size,
     padding,
     isCentred: Boolean(marker.leads),

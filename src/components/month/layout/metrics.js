@@ -13,6 +13,7 @@ const SMALLEST_WANTED = 10;
 const PHONE_CELL_WIDTH = 52;
 const NARROW_BELOW = 46;
 const ROOMY_FROM = 72;
+const TALL_FROM = 90;
 const SIGNS_ALONE_GROW_BY = 1.2;
 
 function roominessOf(width) {
@@ -42,6 +43,6 @@ export function cellMetrics({ width, height, textScale, signsOnly }) {
     ...(width >= ROOMY_FROM ? { margin: 3, padding: 4 } : { margin: 0.5, padding: 2 }),
     date: typeOf(FONT_SIZES.date, 5),
     marker: typeOf(FONT_SIZES.marker, markerLeading, signsOnly ? SIGNS_ALONE_GROW_BY : 1),
-    small: typeOf(FONT_SIZES.small, 1),
+    small: typeOf(FONT_SIZES.small, height >= TALL_FROM ? 3 : 1),
   };
 }
