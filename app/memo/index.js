@@ -5,8 +5,11 @@ import { MemoScreen } from '../../src/components/memo/MemoScreen.js';
 
 export default function MemoRoute() {
   const router = useRouter();
-  const { page = 1 } = useLocalSearchParams();
+  const { page = 1, start, end } = useLocalSearchParams();
   const index = Number(page) - 1;
   if (!MEMO_INDEXES.includes(index)) return <NotFound />;
-  return <MemoScreen index={index} onTurn={(next) => router.setParams({ page: next + 1 })} />;
+  const turn = (next) => router.setParams({ page: next + 1, start: undefined, end: undefined });
+  return (
+    <MemoScreen index={index} match={{ start: Number(start), end: Number(end) }} onTurn={turn} />
+  );
 }

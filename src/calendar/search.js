@@ -25,21 +25,26 @@ function sectionOf({ kind, date }, today) {
 export const SEARCHED_KINDS = kindsWith('search');
 
 // Gives `entriesOf(kind)`, which does its work on the first call.
-export function createSearchIndex(data, today) {
+export function createSearchIndex(data, today, t) {
   const built = {};
-  return (kind) => (built[kind] ??= KINDS[kind].search.entries(data, today));
+  return (kind) => (built[kind] ??= KINDS[kind].search.entries(data, today, t));
 }
 
 const hasAll = ({ title, note }, words) =>
   words.every((word) => title.folded.includes(word) || note.folded.includes(word));
 
 // Gives `{ name, total, entries }` for each section that has a match for all of the folded `words`.
-export function search(entriesOf, { words, kinds, today, expanded = [] }) {
+// `expanded` names the sections that are shown whole, and `unfolded` the ids of the repeats that are.
+export function search(entriesOf, { words, kinds, today, expanded = [], unfolded = [] }) {
   if (words.length === 0) return [];
   const matches = { past: [], upcoming: [], notes: [] };
   for (const kind of kinds) {
     for (const entry of entriesOf(kind)) {
-      if (hasAll(entry, words)) matches[sectionOf(entry, today)].push(entry);
+      if (!hasAll(entry, words)) continue;
+      matches[sectionOf(entry, today)].push(entry);
+      if (entry.earlier && unfolded.includes(entry.record.id)) {
+        matches.past = matches.past.concat(entry.earlier());
+      }
     }
   }
 

@@ -1,5 +1,5 @@
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
-import { fold } from './searchText.js';
+import { foldLoosely } from './searchText.js';
 
 // Counted in Latin letters. With no more before it, a match shows within two lines of a phone.
 const LEAD_WIDTH = 24;
@@ -8,27 +8,13 @@ const ELLIPSIS = { text: '…', matched: false };
 
 const widthOf = ({ text }) => (text < '\u1100' ? 1 : 2);
 
-// The part of a long text that holds its first match.
-function partWithMatch({ text, folded, pieces }, words) {
-  if (!pieces) return { text };
-  const places = words.map((word) => folded.indexOf(word)).filter((place) => place >= 0);
-  let left = places.length > 0 ? Math.min(...places) : 0;
-  const index = pieces.findIndex((piece) => (left -= piece.folded.length) < 0);
-  const around = pieces.slice(Math.max(0, index - 1), index + 2);
-  return {
-    text: around.map((piece) => piece.text).join(''),
-    cutBefore: index > 1,
-    cutAfter: index + 2 < pieces.length,
-  };
-}
-
 // Folding changes lengths (ﾊﾟ to ぱ, ㍿ to 株式会社), so each folded unit remembers its character.
 function markedCharacters(text, words) {
   const characters = [...splitGraphemes(text)].map((each) => ({ text: each, matched: false }));
   const owners = [];
   let folded = '';
   for (const character of characters) {
-    folded += fold(character.text);
+    folded += foldLoosely(character.text);
     while (owners.length < folded.length) owners.push(character);
   }
   for (const word of words) {
@@ -59,9 +45,8 @@ function joinedIntoRuns(characters) {
   return runs;
 }
 
-// The original words around the first match in a `searchable`, as runs of `{ text, matched }`.
-export function excerpt(source, words) {
-  const { text, cutBefore, cutAfter } = partWithMatch(source, words);
+// The original words around the first match in a passage, as runs of `{ text, matched }`.
+export function excerpt({ text, cutBefore, cutAfter }, words) {
   const characters = markedCharacters(text.replace(/\s+/g, ' ').trim(), words);
   const start = startOf(characters);
   const end = start + MAX_CHARACTERS;

@@ -1,5 +1,14 @@
+import { scheduleOf } from '../../src/calendar/schedule/recurrence.js';
 import { range } from '../../src/utils/collections.js';
-import { aBirthday, anEvent, anEventType, aPhoto, aTodo } from '../support/records.js';
+import {
+  aBirthday,
+  anEvent,
+  anEventType,
+  aPhoto,
+  aTitledEvent,
+  aTodo,
+  weekly,
+} from '../support/records.js';
 import { expect, test } from './support/fixtures.js';
 
 test('one word tells when I last went to the dentist, and opens that day', async ({
@@ -46,7 +55,12 @@ test('width and kana do not matter, and each result opens its own place', async 
   await expect(user.text('No results')).toBeVisible();
   await user.button('Search everything').click();
 
-  const places = ['/photo/lunch', '/birthday/form?id=hana', '/memo?page=2', '/todo?id=renew'];
+  const places = [
+    '/photo/lunch',
+    '/birthday/form?id=hana',
+    '/memo?page=2&start=4&end=7',
+    '/todo?id=renew',
+  ];
   for (const [index, place] of places.entries()) {
     await page.getByTestId('search-result').nth(index).click();
     await expect(page).toHaveURL(place);
@@ -57,4 +71,35 @@ test('width and kana do not matter, and each result opens its own place', async 
   await user.field('Memo text').fill('Something else');
   await user.button('Back').click();
   await expect(page.getByTestId('search-result')).toHaveCount(3);
+});
+
+test('a memo opens at its best line with the match selected, and a repeat lists its past', async ({
+  page,
+  user,
+}) => {
+  const lines = range(1, 90).map((number) => `Line ${number}`);
+  Object.assign(lines, { 1: 'Pump up the bike tyres', 44: 'Bike lock code: 4821' });
+  const body = lines.join('\n');
+  const schedule = scheduleOf([weekly(2)], { first: '2026-12-01' });
+  await user.openWith(
+    {
+      memos: [{ index: 0, title: '', body, updatedAt: '2027-01-01T00:00:00.000Z' }],
+      events: [aTitledEvent({ title: 'Piano', date: '2026-12-01', schedule })],
+    },
+    '/search',
+  );
+  const results = page.getByTestId('search-result');
+  await page.getByRole('searchbox').fill('piano');
+  await user.button('Show 5 earlier').click();
+  await expect(results).toHaveCount(7);
+
+  await page.getByRole('searchbox').fill('bike lock code');
+  await expect(results).toContainText(['Bike lock code: 4821']);
+  await results.click();
+  await expect(user.field('Memo text')).toBeFocused();
+  const view = await user.field('Memo text').evaluate((field) => ({
+    selected: field.value.slice(field.selectionStart, field.selectionEnd),
+    middleLine: (90 * (field.scrollTop + field.clientHeight / 2)) / field.scrollHeight,
+  }));
+  expect(view).toEqual({ selected: 'Bike lock code', middleLine: expect.closeTo(45, -1) });
 });

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { scheduleOf } from '../../src/calendar/schedule/recurrence.js';
 import { createSearchIndex, search, SEARCHED_KINDS } from '../../src/calendar/search.js';
+import { translatorFor } from '../../src/i18n/index.js';
 import { put } from '../../src/store/changes.js';
 import { withChanges } from '../../src/store/data.js';
 import { addDays } from '../../src/utils/dates.js';
@@ -8,10 +9,14 @@ import { wordsOf } from '../../src/utils/searchText.js';
 import {
   aBirthday,
   aCompanyHoliday,
+  aDuty,
   aLeaveDay,
+  aLineup,
   anEvent,
   anEventType,
   aPhoto,
+  aRota,
+  aRule,
   aTodo,
   dataOf,
   weekly,
@@ -21,8 +26,12 @@ const today = '2027-01-07';
 const dentist = anEventType({ name: 'Dentist' });
 const visit = (fields) => anEvent({ typeId: dentist.id, ...fields });
 
-function find(contents, query, options) {
-  const index = createSearchIndex(dataOf({ eventTypes: [dentist], ...contents }), today);
+function find(contents, query, { language = 'en', ...options } = {}) {
+  const index = createSearchIndex(
+    dataOf({ eventTypes: [dentist], ...contents }),
+    today,
+    translatorFor(language),
+  );
   const sections = search(index, {
     words: wordsOf(query),
     kinds: SEARCHED_KINDS,
@@ -90,6 +99,55 @@ test.each([
   expect(find({ events: [visit({ date: schedule.first, schedule })] }, 'dentist')).toEqual(
     expected,
   );
+});
+
+test('a repeat unfolds into all its past visits, each once, with skips and moves', () => {
+  const exceptions = [
+    { from: '2026-12-15', to: null },
+    { from: '2026-12-22', to: '2026-12-24' },
+  ];
+  const schedule = scheduleOf([weekly(2)], { first: '2026-12-01', exceptions });
+  const visitNotes = ['2026-12-08', '2027-01-05'].map((date) => ({ date, note: 'X-ray' }));
+  const events = [visit({ id: 'weekly', date: '2026-12-01', schedule, visitNotes })];
+  const pastOf = (query) =>
+    find({ events }, query, { unfolded: ['weekly'] }).past.map((line) => line.slice(-5));
+  expect(pastOf('x-ray')).toEqual(['01-05', '12-08']);
+  expect(pastOf('dentist')).toEqual(['01-05', '12-29', '12-24', '12-08', '12-01']);
+});
+
+describe('garbage and duty', () => {
+  const rules = [
+    aRule({ note: 'Out by 8:00' }),
+    aDuty({ label: '夜勤', schedule: scheduleOf([weekly(6)]) }),
+  ];
+  const GARBAGE = { past: ['garbage 2027-01-07'], upcoming: ['garbage 2027-01-11'] };
+  const DUTY = { past: ['duty 2027-01-02'], upcoming: ['duty 2027-01-09'] };
+
+  test.each([
+    ['burnable', 'en', GARBAGE],
+    ['garbage 8:00', 'en', GARBAGE],
+    ['燃えるゴミ', 'ja', GARBAGE],
+    ['可燃', 'ja', GARBAGE],
+    ['burnable', 'ja', {}],
+    ['夜勤', 'en', DUTY],
+    ['当番', 'ja', DUTY],
+  ])('are searched for %s in %s', (query, language, expected) => {
+    expect(find({ rules }, query, { language })).toEqual(expected);
+  });
+
+  test('a name on a rota finds that person’s last turn and their next', () => {
+    const lineup = {
+      from: '2026-12-28',
+      names: ['山田', '佐藤', '鈴木'],
+      changes: 'week',
+      weekday: 1,
+    };
+    const rota = aRota({ rota: { lineups: [aLineup(lineup)] } });
+    expect(find({ rules: [rota] }, '佐藤')).toEqual({
+      past: ['duty 2027-01-04'],
+      upcoming: ['duty 2027-01-25'],
+    });
+  });
 });
 
 test('a short section is the start of the expanded one, which has every match in order', () => {

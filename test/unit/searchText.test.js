@@ -1,12 +1,24 @@
 import fc from 'fast-check';
 import { excerpt } from '../../src/utils/excerpt.js';
-import { fold, searchable, wordsOf } from '../../src/utils/searchText.js';
+import { passagesOf } from '../../src/utils/passages.js';
+import { foldLoosely, searchable, wordsOf } from '../../src/utils/searchText.js';
 import { inUsualWidth } from '../../src/utils/typedText.js';
 
-const marked = (text, query) =>
-  excerpt(searchable(text), wordsOf(query))
-    .map((run) => (run.matched ? `[${run.text}]` : run.text))
-    .join('');
+function markedLines(text, query, count) {
+  const words = wordsOf(query);
+  return passagesOf(searchable(text), words, count).map((passage) =>
+    excerpt(passage, words)
+      .map((run) => (run.matched ? `[${run.text}]` : run.text))
+      .join(''),
+  );
+}
+
+const marked = (text, query) => markedLines(text, query, 1)[0];
+
+function selected(text, query) {
+  const [{ match }] = passagesOf(searchable(text), wordsOf(query));
+  return text.slice(match.start, match.end);
+}
 
 // Each of these changes its length when folded, or takes several code units.
 const awkwardText = fc
@@ -22,13 +34,15 @@ const awkwardText = fc
 test.each([
   ['ﾊﾟｽ', 'ぱす', 'パス', 'ハ\u309Aス'],
   ['ＰＡＳＳ１２', 'Pass12', 'pass①②'],
+  ['Café', 'cafe\u0301', 'CAFE'],
+  ['Mum’s', "Mum's", 'Ｍｕｍ＇ｓ'],
   ['ｳﾞｧｰ', 'ヴァー', 'ゔぁー'],
 ])('%s, %s and %s fold alike', (...forms) => {
-  expect(new Set(forms.map(fold)).size).toBe(1);
+  expect(new Set(forms.map(foldLoosely)).size).toBe(1);
 });
 
 test('voicing still tells words apart', () => {
-  expect(new Set(['ﾊｽ', 'ﾊﾞｽ', 'ﾊﾟｽ'].map(fold)).size).toBe(3);
+  expect(new Set(['ﾊｽ', 'ﾊﾞｽ', 'ﾊﾟｽ'].map(foldLoosely)).size).toBe(3);
 });
 
 test('a query splits at spaces of either width', () => {
@@ -36,7 +50,7 @@ test('a query splits at spaces of either width', () => {
 });
 
 test('a long text folded in pieces equals the text folded whole', () => {
-  fc.assert(fc.property(awkwardText, (text) => searchable(text).folded === fold(text)));
+  fc.assert(fc.property(awkwardText, (text) => searchable(text).folded === foldLoosely(text)));
 });
 
 test.each([
@@ -44,8 +58,9 @@ test.each([
   ['㍿さくらのパス', 'ﾊﾟｽ', '㍿さくらの[パス]'],
   ['㍿さくら', '会社', '[㍿]さくら'],
   ['👨‍👩‍👧 İzmir Trip', 'TRIP', '👨‍👩‍👧 İzmir [Trip]'],
-  ['Pass, bus\npass', 'pass bus', '[Pass], [bus] [pass]'],
+  ['Pass, bus\tpass', 'pass bus', '[Pass], [bus] [pass]'],
   ['a.*b (c', '.* (', 'a[.*]b [(]c'],
+  ['Mum’s café', "mum's cafe", '[Mum’s] [café]'],
   ['No match here', 'dentist', 'No match here'],
   ['Remember to bring the blue insurance card', 'card', '…the blue insurance [card]'],
   [`${'あ'.repeat(40)}歯医者`, '歯', `…${'あ'.repeat(12)}[歯]医者`],
@@ -61,9 +76,36 @@ test('the highlight lands on the original characters, wherever they stand', () =
       const shown = marked(text, query);
       expect(shown.match(/\[.*\]/)[0]).toBe(`[${written}]`);
       expect(text.replace(/\s+/g, ' ')).toContain(shown.replace(/[[\]…]/g, ''));
+      expect(selected(text, query)).toBe(written);
       expect(shown).not.toMatch(/\p{Surrogate}/u);
     }),
   );
+});
+
+describe('the best lines', () => {
+  const memo = (...last) =>
+    ['Errands', 'Pump up the bike tyres', ...Array(42).fill('Miso and ｶﾞｽ'), ...last].join('\r\n');
+
+  test('have all the words, in the typed order first', () => {
+    const text = memo('Code for the old bike’s lock', 'Bike lock code: 4821');
+    expect(markedLines(text, 'bike lock code', 3)).toEqual([
+      '[Bike] [lock] [code]: 4821',
+      '[Code] for the old [bike]’s [lock]',
+    ]);
+    expect(selected(text, 'bike lock code')).toBe('Bike lock code');
+  });
+
+  test('show every word between them when no line has all', () => {
+    expect(markedLines(memo('Lock code 4821', 'Sell the bike'), 'bike lock code', 3)).toEqual([
+      '[Lock] [code] 4821',
+      'Pump up the [bike] tyres',
+    ]);
+  });
+
+  test('are searched within, when the text is one long paragraph', () => {
+    const text = memo('The lock code of my bike').replaceAll('\r\n', '. ');
+    expect(selected(text, 'bike lock code')).toBe('lock code of my bike');
+  });
 });
 
 test('a match deep in a huge text gives a short excerpt', () => {

@@ -1,11 +1,10 @@
-import { addDays } from '../../utils/dates.js';
+import { addDays, FIRST_DATE } from '../../utils/dates.js';
 import { withTypes } from '../events.js';
 import { notedVisits } from '../eventVisits.js';
 import { closuresFor } from '../holidays/holidays.js';
-import { nextDates, occurrences } from '../schedule/recurrence.js';
+import { datesOf } from '../schedule/recurrence.js';
 import { foldedOnce, linkToDay, searchEntry } from './parts.js';
-
-const FIRST_LOOK_BACK_DAYS = 32;
+import { datesAround } from './repeatSearch.js';
 
 const nameOf = foldedOnce((type) => type.name);
 const titleOf = foldedOnce((record) => record.title);
@@ -22,37 +21,40 @@ function noteOf({ record, type }, noted = record) {
   return notesByType.get(type)(noted);
 }
 
-// Looks back over ever longer stretches, as far as the day on which the event began.
-function lastDate({ date: began, schedule }, today, closures) {
-  for (let days = FIRST_LOOK_BACK_DAYS; ; days *= 4) {
-    const from = addDays(today, -days);
-    const last = occurrences(schedule, from, today, closures).at(-1);
-    if (last || from <= began) return last?.date;
-  }
-}
+const entryOf = (series, { date, own }) =>
+  searchEntry({
+    ...series,
+    date,
+    link: linkToDay({ date }),
+    title: series.record.title ? titleOf(series.record) : nameOf(series.type),
+    note: noteOf(series, own),
+  });
 
-// A repeat is found on its last and its next day, and wherever a visit has a note of its own.
-function visitsToFind(record, today, closures) {
-  if (!record.schedule) return [record];
-  const noted = notedVisits(record, closures);
-  const next = nextDates(record.schedule, addDays(today, 1), 1, closures);
-  const nearest = [lastDate(record, today, closures), ...next]
-    .filter((date) => date && !noted.some((visit) => visit.date === date))
-    .map((date) => ({ date }));
-  return nearest.length + noted.length > 0 ? [...nearest, ...noted] : [record];
+// A visit with a note of its own is always found. The last of the others leads to the earlier ones.
+function entriesOfRepeat(series, today, closures) {
+  const { schedule, date: since } = series.record;
+  const noted = notedVisits(series.record, closures);
+  const except = noted.map(({ date }) => date);
+  const { last, next } = datesAround(schedule, { today, since, closures, except });
+  const entryOn = (date) => entryOf(series, { date });
+  const earlier = () =>
+    datesOf(schedule, FIRST_DATE, addDays(last, -1), closures)
+      .filter((date) => !except.includes(date))
+      .map(entryOn);
+
+  const entries = [
+    last && { ...entryOn(last), earlier },
+    next && entryOn(next),
+    ...noted.map((visit) => entryOf(series, visit)),
+  ].filter(Boolean);
+  return entries.length > 0 ? entries : entryOn(since);
 }
 
 export function eventEntries(data, today) {
   const closures = closuresFor(data, 'event');
-  return withTypes(data, data.events.all()).flatMap((each) =>
-    visitsToFind(each.record, today, closures).map(({ date, own }) =>
-      searchEntry({
-        ...each,
-        date,
-        link: linkToDay({ date }),
-        title: each.record.title ? titleOf(each.record) : nameOf(each.type),
-        note: noteOf(each, own),
-      }),
-    ),
+  return withTypes(data, data.events.all()).flatMap((series) =>
+    series.record.schedule
+      ? entriesOfRepeat(series, today, closures)
+      : entryOf(series, series.record),
   );
 }

@@ -14,8 +14,10 @@
 //   reminder.notifyOf (item), or else gives the item's own `{ dayBefore, sameDay }`, or null
 //   reminder.isWanted (data), with `notifyOf`, tells whether any of them has a reminder
 //   reminder.name     (item, t) gives what a reminder calls it
-//   search.entries    (data, today) gives items with a searchable `title` and `note`, and a
-//                     `link` where a result leads elsewhere than a tap on the item
+//   search.entries    (data, today, t) gives items with a searchable `title` and `note`, a `link`
+//                     where a result leads elsewhere than a tap on the item, and on a repeat's
+//                     last day `earlier()`, which gives the entries before it
+//   search.linkToMatch (entry, { start, end }), for a kind that can open at a place in its `note`
 //   search.dateLine   (entry, today, t), for a kind that is not listed under its date
 //   exported.items    (data) gives one item for each record that a calendar file holds
 //   exported.entry    (item, { today, t }) gives whichever of `{ title, detail, start, rule }`

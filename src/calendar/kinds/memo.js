@@ -11,6 +11,8 @@ const look = { icon: 'document-text', colour: 'gold' };
 const titleOf = foldedOnce((record) => record.title);
 const bodyOf = foldedOnce((record) => record.body);
 
+const link = ({ record }) => `/memo?page=${record.index + 1}`;
+
 const entryOf = (record) =>
   searchEntry({
     kind: 'memo',
@@ -35,10 +37,11 @@ export const memo = {
   marker: null,
   title: ({ record }, t) => memoTitle(record, t),
   details: () => [],
-  link: ({ record }) => `/memo?page=${record.index + 1}`,
+  link,
   reminder: null,
   search: {
     entries: ({ memos }) => memos.all().map(entryOf),
+    linkToMatch: (entry, { start, end }) => `${link(entry)}&start=${start}&end=${end}`,
     dateLine: ({ date }, _, t) => t('memo.edited', { date: formatDate(date, 'shortWithYear', t) }),
   },
   exported: null,

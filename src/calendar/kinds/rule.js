@@ -1,6 +1,7 @@
 import { isReminderOn } from '../notify.js';
 import { ruleLabel, ruleLook, rulesOfKind } from '../rules.js';
 import { linkToRecord, movedFromText, repeatedItems } from './parts.js';
+import { ruleEntries } from './ruleSearch.js';
 
 // What garbage and duty have in common.
 export function ruleKind(kind, title = ({ record }, t) => ruleLabel(record, t)) {
@@ -17,7 +18,10 @@ export function ruleKind(kind, title = ({ record }, t) => ruleLabel(record, t)) 
       isWanted: (data) => rulesOfKind(data, kind).some(({ notify }) => isReminderOn(notify)),
       name: title,
     },
-    search: null,
+    search: {
+      entries: (data, today, t) =>
+        seriesIn(data).flatMap((series) => ruleEntries(series, { data, today, t, title })),
+    },
     exported: { items: seriesIn },
     home: null,
   };

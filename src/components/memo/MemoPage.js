@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { defaultMemoTitle, memoPage, memoTitle } from '../../calendar/memos.js';
 import { useApp, useAppState, useData } from '../../hooks/useApp.js';
@@ -14,6 +15,7 @@ import { AppText } from '../common/display/AppText.js';
 import { Button } from '../common/controls/Button.js';
 import { Card } from '../common/display/Card.js';
 import { Input } from '../common/controls/Input.js';
+import { selectText } from './selectText';
 
 // Apart from the page, so that typing redraws no field.
 function SavedState({ updatedAt }) {
@@ -28,7 +30,8 @@ function SavedState({ updatedAt }) {
   );
 }
 
-export function MemoPage({ index }) {
+// `match` is the part of the text that a search led to.
+export function MemoPage({ index, match: { start, end } }) {
   const t = useT();
   const app = useApp();
   const theme = useTheme();
@@ -37,6 +40,11 @@ export function MemoPage({ index }) {
   const page = useData((data) => memoPage(data, index));
   const title = useStoredText(page.title, (text) => renameMemo(app, index, text));
   const body = useStoredText(page.body, (text) => writeMemo(app, index, text));
+  const bodyField = useRef(null);
+
+  useEffect(() => {
+    if (start >= 0 && end > start) selectText(bodyField.current, start, end);
+  }, [start, end]);
 
   async function clear() {
     body.flush();
@@ -73,6 +81,7 @@ export function MemoPage({ index }) {
       />
       <Input
         key={`body-${body.version}`}
+        ref={bodyField}
         bare
         multiline
         // Left to guess the direction, Chromium takes a minute to lay out a 3 MB paragraph.

@@ -10,7 +10,7 @@ import { Segmented } from '../common/controls/Segmented.js';
 import { MemoPage } from './MemoPage.js';
 import { KeyboardAvoidingView, useKeyboardState } from '../common/screens/keyboard';
 
-export function MemoScreen({ index, onTurn }) {
+export function MemoScreen({ index, match, onTurn }) {
   const t = useT();
   const insets = useSafeAreaInsets();
   const isTyping = useKeyboardState((keyboard) => keyboard.isVisible);
@@ -40,7 +40,7 @@ export function MemoScreen({ index, onTurn }) {
             value={index}
             onChange={onTurn}
           />
-          <MemoPage key={index} index={index} />
+          <MemoPage key={index} index={index} match={match} />
         </View>
       </KeyboardAvoidingView>
     </Screen>

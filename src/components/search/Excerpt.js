@@ -4,12 +4,12 @@ import { WEIGHTS } from '../../theme/fonts.js';
 import { excerpt } from '../../utils/excerpt.js';
 import { AppText } from '../common/display/AppText.js';
 
-export function Excerpt({ source, words, ...props }) {
+export function Excerpt({ passage, words, ...props }) {
   const theme = useTheme();
   const highlight = [styles.match, theme.text.accent, theme.tint.accent];
   return (
     <AppText numberOfLines={2} {...props}>
-      {excerpt(source, words).map(({ text, matched }, index) =>
+      {excerpt(passage, words).map(({ text, matched }, index) =>
         matched ? (
           <Text key={index} testID="match" style={highlight}>
             {text}

@@ -19,7 +19,7 @@ function rowsOf(section) {
 // By place, so that a keystroke refills the rows on show instead of building new ones.
 const keyOf = (row, index) => String(index);
 
-export function ResultList({ ref, sections, words, empty, onExpand }) {
+export function ResultList({ ref, sections, words, unfolded, empty, onExpand, onUnfold }) {
   const t = useT();
 
   function renderRow({ item: { part, section, entry, first, last } }) {
@@ -41,9 +41,14 @@ export function ResultList({ ref, sections, words, empty, onExpand }) {
         </CardSlice>
       );
     }
+    const { id } = entry.record;
     return (
       <CardSlice first={first} last={last}>
-        <ResultRow entry={entry} words={words} />
+        <ResultRow
+          entry={entry}
+          words={words}
+          onShowEarlier={unfolded.includes(id) ? null : () => onUnfold(id)}
+        />
       </CardSlice>
     );
   }

@@ -7,20 +7,19 @@ import { NoResults } from './NoResults.js';
 import { ResultList } from './ResultList.js';
 import { SearchControls } from './SearchControls.js';
 
+const AT_ITS_SHORTEST = { expanded: [], unfolded: [] };
+
 export function Search() {
   const today = useToday();
   const entriesOf = useSearchIndex();
-  const [{ query, scope, expanded }, setAsked] = useState({
-    query: '',
-    scope: 'all',
-    expanded: [],
-  });
+  const [asked, setAsked] = useState({ query: '', scope: 'all', ...AT_ITS_SHORTEST });
+  const { query, scope, expanded, unfolded } = asked;
   const list = useRef(null);
 
   // A new question starts at the top, with short sections again.
   const ask = useCallback((fields) => {
     list.current.scrollToOffset({ offset: 0, animated: false });
-    setAsked((current) => ({ ...current, ...fields, expanded: [] }));
+    setAsked((current) => ({ ...current, ...fields, ...AT_ITS_SHORTEST }));
   }, []);
 
   const words = wordsOf(query);
@@ -31,9 +30,13 @@ export function Search() {
       <SearchControls scope={scope} onChange={ask} />
       <ResultList
         ref={list}
-        sections={search(entriesOf, { words, kinds, today, expanded })}
+        sections={search(entriesOf, { words, kinds, today, expanded, unfolded })}
         words={words}
-        onExpand={(name) => setAsked({ query, scope, expanded: [...expanded, name] })}
+        unfolded={unfolded}
+        onExpand={(name) => setAsked({ ...asked, expanded: [...expanded, name] })}
+        onUnfold={(id) =>
+          setAsked({ ...asked, expanded: [...expanded, 'past'], unfolded: [...unfolded, id] })
+        }
         empty={
           <NoResults
             hasQuery={words.length > 0}

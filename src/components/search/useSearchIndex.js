@@ -2,6 +2,7 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, useMemo, useState } from 'react';
 import { createSearchIndex, SEARCHED_KINDS } from '../../calendar/search.js';
 import { useApp, useData, useToday } from '../../hooks/useApp.js';
+import { useT } from '../../hooks/useT.js';
 
 // Search stays mounted beneath a result that was opened, and must not follow each change there.
 function useDataWhileFocused() {
@@ -15,8 +16,9 @@ function useDataWhileFocused() {
 
 export function useSearchIndex() {
   const data = useDataWhileFocused();
+  const t = useT();
   const today = useToday();
-  const entriesOf = useMemo(() => createSearchIndex(data, today), [data, today]);
+  const entriesOf = useMemo(() => createSearchIndex(data, today, t), [data, today, t]);
 
   // A kind at a time while the keyboard rises, so the first keystroke finds the work done.
   useEffect(() => {

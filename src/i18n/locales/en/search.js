@@ -5,10 +5,12 @@ export default {
   all: 'All',
   sections: { past: 'Most recent', upcoming: 'Coming up', notes: 'Open to-dos and memos' },
   showAll: 'Show all {{total}}',
+  showEarlier: 'Show {{number}} earlier',
   added: 'Added {{date}}',
   start: {
     title: 'When was that?',
-    message: 'One word finds it in your events, photo captions, birthdays, to-dos and notes.',
+    message:
+      'One word finds it in your events, garbage days, duties, photo captions, birthdays, to-dos and notes.',
   },
   nothing: {
     title: 'No results',

@@ -5,10 +5,11 @@ export default {
   all: 'すべて',
   sections: { past: 'これまで', upcoming: 'これから', notes: '未完了のやることとメモ' },
   showAll: '{{total}}件をすべて表示',
+  showEarlier: 'これより前の{{number}}回を表示',
   added: '{{date}}に追加',
   start: {
     title: 'あれ、いつだっけ？',
-    message: '予定、写真、誕生日、やること、\nメモをまとめて探せます。',
+    message: '予定、ごみの日、当番、写真、誕生日、\nやること、メモをまとめて探せます。',
   },
   nothing: {
     title: '見つかりませんでした',

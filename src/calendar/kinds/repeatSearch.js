@@ -1,0 +1,24 @@
+import { addDays } from '../../utils/dates.js';
+import { datesOf, nextDates } from '../schedule/recurrence.js';
+
+const FIRST_LOOK_BACK_DAYS = 32;
+
+// Looks back over ever longer stretches, at least as far as `since`.
+function lastDate(schedule, { today, since, closures, except }) {
+  for (let days = FIRST_LOOK_BACK_DAYS; ; days *= 4) {
+    const from = addDays(today, -days);
+    const last = datesOf(schedule, from, today, closures).findLast(
+      (date) => !except.includes(date),
+    );
+    if (last || from <= since) return last;
+  }
+}
+
+// A repeat is found on its `last` and its `next` day, where it has them, leaving out `except`.
+export function datesAround(schedule, { today, since, closures, except = [] }) {
+  const ahead = nextDates(schedule, addDays(today, 1), except.length + 1, closures);
+  return {
+    last: lastDate(schedule, { today, since, closures, except }),
+    next: ahead.find((date) => !except.includes(date)),
+  };
+}
