@@ -6,8 +6,9 @@ export const rulesOfKind = ({ rules }, kind) => rules.all().filter((rule) => rul
 export const rulesInForce = (data, kind, today) =>
   rulesOfKind(data, kind).filter(({ schedule }) => !isOver(schedule, today));
 
-export function ruleLook({ kind, garbageType, mark, colour }) {
+export function ruleLook({ kind, garbageType, mark, colour, rota }) {
   if (kind === 'garbage') return { icon: GARBAGE_TYPES[garbageType].icon, colour };
+  if (rota) return { icon: 'people', colour };
   return mark ? { mark, colour } : { icon: 'briefcase', colour };
 }
 

@@ -1,35 +1,56 @@
 import { agenda } from '../calendar/agenda.js';
+import { daysOnDuty } from '../calendar/dutyCounts.js';
 import { eventTypeLook } from '../calendar/events.js';
 import { KINDS } from '../calendar/kinds/index.js';
 import { dayOffKind } from '../calendar/leave/leave.js';
 import { leaveBeyondStamp } from '../calendar/leave/leaveText.js';
-import { ruleLabel, ruleLook } from '../calendar/rules.js';
+import { shiftOn, shiftsOf } from '../calendar/roster/shiftDays.js';
+import { ruleLabel, ruleLook, rulesInForce } from '../calendar/rules.js';
+import { setting } from '../store/changes.js';
 import { sortedBy } from '../utils/collections.js';
+import { addDays, datesBetween, firstOfMonth, monthOf } from '../utils/dates.js';
 import { toggleCompanyHoliday, toggleWorkingDay } from './companyHolidays.js';
 import { toggleEventOn } from './events.js';
 import { eventTypesInOrder } from './eventTypes.js';
 import { toggleLeave } from './leave/leave.js';
+import { toggleShift } from './roster/entry.js';
 import { toggleRuleDate } from './rules.js';
 
-// What can be put on a day, or taken off, with one tap. `wordsOn(day)` is the user's own text
-// that would go with it.
-export function stampsOf({ rules, eventTypes }, t) {
-  const duties = rules.all().filter((rule) => rule.kind === 'duty');
+const DAYS_SEARCHED = 62;
+
+// A stamp makes a bare event of one day, so it cannot put back a title, a note or a length.
+const wordsOfEvents = (items, type) =>
+  items
+    .filter(({ record }) => record.typeId === type.id && !record.schedule)
+    .map(({ record }) => record.title || record.note || (record.days > 1 && type.name))
+    .find(Boolean);
+
+function dutyStamps(rules, today, t) {
+  const others = rulesInForce({ rules }, 'duty', today).filter(({ shift }) => !shift);
+  return [...shiftsOf({ rules }), ...sortedBy(others, (rule) => rule.createdAt)].map((rule) => ({
+    id: rule.id,
+    label: ruleLabel(rule, t),
+    look: ruleLook(rule),
+    toggle: (app, date) => (rule.shift ? toggleShift : toggleRuleDate)(app, rule.id, date),
+    mayStart: !rule.rota,
+    rule,
+  }));
+}
+
+// What can be put on a day, or taken off, with one tap.
+//   wordsOn   (day) gives the user's own text that would go with it
+//   mayStart  Whether it can be the chosen one before the user has picked any
+//   rule      The duty that it stands for
+export function stampsOf({ rules, eventTypes }, today, t) {
   return [
-    ...sortedBy(duties, (rule) => rule.createdAt).map((rule) => ({
-      id: rule.id,
-      label: ruleLabel(rule, t),
-      look: ruleLook(rule),
-      toggle: (app, date) => toggleRuleDate(app, rule.id, date),
-    })),
+    ...dutyStamps(rules, today, t),
     ...eventTypesInOrder(eventTypes).map((type) => ({
       id: type.id,
       label: type.name,
       look: eventTypeLook(type),
       toggle: (app, date) => toggleEventOn(app, type.id, date),
-      wordsOn: ({ items }) =>
-        items.find(({ record }) => record.typeId === type.id && !record.schedule && record.note)
-          ?.record.note,
+      mayStart: true,
+      wordsOn: ({ items }) => wordsOfEvents(items, type),
     })),
     {
       id: 'leave',
@@ -42,7 +63,7 @@ export function stampsOf({ rules, eventTypes }, t) {
     },
     {
       id: 'companyHoliday',
-      label: t('month.stamp.companyHoliday'),
+      label: t('stamp.companyHoliday'),
       look: KINDS.companyHoliday.look,
       toggle: toggleCompanyHoliday,
       wordsOn: ({ company }) => company?.names.join(t('common.comma')),
@@ -63,4 +84,22 @@ export function stampDay(app, stamp, date) {
   const { undo } = stamp.toggle(app, date);
   const dayOff = stamp.dayOffOn?.(app.store.data(), date) ?? null;
   return { undo, removedWords, dayOff };
+}
+
+export const startStamping = ({ store }, from = null) => store.setState({ stamping: { from } });
+
+export const stopStamping = ({ store }) => store.setState({ stamping: null });
+
+// The 1st while this month has no shifts, and else the first empty day from today.
+function dayToEnter({ data, today }) {
+  const month = monthOf(today);
+  if (shiftsOf(data).every((rule) => daysOnDuty(rule, data, month) === 0))
+    return firstOfMonth(month);
+  const coming = datesBetween(today, addDays(today, DAYS_SEARCHED));
+  return coming.find((date) => !shiftOn(data, date) && !data.leave.get(date)) ?? today;
+}
+
+export function startRosterEntry(app) {
+  app.store.commit([setting('monthView', 'grid'), setting('stampsInOrder', true)]);
+  startStamping(app, dayToEnter(app.store.getState()));
 }

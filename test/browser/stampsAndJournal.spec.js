@@ -1,4 +1,5 @@
 import {
+  aDuty,
   aLeaveDay,
   anEvent,
   anEventType,
@@ -9,44 +10,65 @@ import {
 } from '../support/records.js';
 import { scheduleOf } from '../../src/calendar/schedule/recurrence.js';
 import { expect, test } from './support/fixtures.js';
+import { skipTo } from './support/reminders.js';
 
 const hospital = anEventType();
 const visit = anEvent({ typeId: hospital.id, date: '2027-01-20', note: 'Bring the card' });
 
-test('an irregular roster is stamped with one tap a day', async ({ page, user }) => {
+test('a new duty is stamped with one tap a day, and a curious tap records nothing', async ({
+  page,
+  user,
+}) => {
+  async function addDuty(label) {
+    await user.button('New duty').click();
+    await user.field('Label').fill(label);
+    await user.button('Save').click();
+    await expect(user.radio(`${label} 0 days`)).toBeChecked();
+  }
+
   await user.open();
-  await user.button('Stamp mode').click();
-  await user.button('New duty').click();
-  await user.button('Save').click();
-  await expect(user.radio('Duty')).toBeChecked();
+  await user.button('Stamp').click();
+  await user.day('2027-01-08').click();
+  await expect(user.day('2027-01-08')).toHaveText('8');
+  await addDuty('Early');
+  await addDuty('Late');
 
   for (const day of ['07', '11', '12', '23', '12']) await user.day(`2027-01-${day}`).click();
+  await expect(user.radio('Late 3 days')).toBeChecked();
   await user.radio('Company holiday').click();
   await user.day('2027-01-15').click();
+  await user.radio('Paid leave').click();
+  await user.day('2027-01-09').click();
+  await expect(user.toast).toContainText('This is a weekend. The leave still counts.');
+
+  await page.setViewportSize({ width: 320, height: 568 });
+  await user.button('New duty').scrollIntoViewIfNeeded();
+  await expect(user.button('Done')).toBeInViewport({ ratio: 1 });
+  await user.restart();
+  await expect(page.getByLabel(/, Late$/)).toHaveText([/^7/, /^11/, /^23/]);
+  await expect(page.getByLabel(/self-set$/)).toHaveText(['15self-set']);
+  await expect(user.day('2027-01-09')).toHaveAccessibleName(/Paid leave/);
+});
+
+test('midnight leaves the month that is being stamped on show', async ({ page, user }) => {
+  await page.clock.setSystemTime(new Date('2027-01-31T23:00:00+09:00'));
+  await user.openWith({ rules: [aDuty({ label: 'Late' })] });
+  await user.button('Stamp').click();
+  await skipTo(page, '2027-02-01T00:00:30+09:00');
+  await expect(user.day('2027-02-01')).toHaveAccessibleName(/Today/);
+  await expect(user.heading('January 2027')).toBeVisible();
   await user.button('Done').click();
   await user.day('2027-01-19').click();
-
-  await user.restart();
-  await expect(page.getByLabel(/, Duty$/)).toHaveText([/^7/, /^11/, /^23/]);
-  await expect(page.getByLabel(/self-set$/)).toHaveText(['15self-set']);
+  await expect(user.day('2027-01-19')).toHaveText('19');
 });
 
 test('a stamp that takes a note with it offers Undo', async ({ user }) => {
   await user.openWith({ eventTypes: [hospital], events: [visit] });
-  await user.button('Stamp mode').click();
+  await user.button('Stamp').click();
   await user.day('2027-01-20').click();
   await expect(user.day('2027-01-20')).toHaveText('20');
   await user.button('Undo').click();
   await expect(user.day('2027-01-20')).toHaveAccessibleName(/Hospital · Bring the card/);
-});
-
-test('leave stamped on a weekend counts, with a warning', async ({ user }) => {
-  await user.open();
-  await user.button('Stamp mode').click();
-  await user.radio('Paid leave').click();
-  await user.day('2027-01-09').click();
-  await expect(user.toast).toContainText('This is a weekend. The leave still counts.');
-  await expect(user.day('2027-01-09')).toHaveAccessibleName(/Paid leave/);
 });
 
 test('the panel suggests the year-end break on a garbage day at New Year', async ({ user }) => {

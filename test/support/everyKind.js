@@ -1,11 +1,15 @@
 import fc from 'fast-check';
 import {
   aBirthday,
+  aCompanyHoliday,
   aDuty,
   aLeaveDay,
+  aLineup,
   anEvent,
   anEventType,
+  aRota,
   aRule,
+  aShift,
   aTitledEvent,
   aTodo,
 } from './records.js';
@@ -31,7 +35,17 @@ export const anyText = fc
 
 // A record of every kind, with `text` in every text field, in the form that `changesOf` takes.
 export const everyKind = ({ text, schedule, photoCount }) => ({
-  rules: [aRule({ label: text, schedule }), aDuty({ label: text, mark: text })],
+  rules: [
+    aRule({ label: text, schedule }),
+    aDuty({ label: text, mark: text }),
+    aRota({
+      rota: {
+        ownName: text,
+        lineups: [aLineup({ names: [text, 'Sato'], handovers: [{ turn: 1, name: text }] })],
+      },
+    }),
+    aShift({ label: text }),
+  ],
   eventTypes: [anEventType({ id: 'type', name: text, mark: text })],
   events: [
     anEvent({ typeId: 'type', note: text }),
@@ -44,11 +58,12 @@ export const everyKind = ({ text, schedule, photoCount }) => ({
     aTitledEvent({ title: `Trip ${text}`, days: 3 }),
   ],
   photos: manyPhotos(photoCount).map((photo) => ({ ...photo, caption: text, cameraRollId: text })),
-  companyHolidays: [{ date: '2027-08-13', name: text }],
+  companyHolidays: [aCompanyHoliday({ date: '2027-08-13', name: text })],
+  workingDays: [{ date: '2027-02-06' }],
   holidayYears: [{ year: 2027, holidays: [{ date: '2027-01-01', name: text, nameJa: text }] }],
   birthdays: [aBirthday({ occasion: 'memorial', name: text, relation: text, memo: text })],
   leave: [aLeaveDay({ date: '2027-01-18', note: text })],
-  leaveGrants: [{ id: 'grant', date: '2026-10-01', days: 12, replaces: null }],
+  leaveGrants: [{ id: 'grant', date: '2026-10-01', days: 12, replaces: null, hiredOn: null }],
   todos: [aTodo({ text, due: '2027-02-28', repeat: { every: 'month', day: 31 }, nextId: 'next' })],
   memos: [{ index: 1, title: text, body: text, updatedAt: '2027-01-01T00:00:00.000Z' }],
   imports: [

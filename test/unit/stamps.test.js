@@ -9,7 +9,9 @@ beforeEach(async () => {
 });
 
 function stampLeave(date) {
-  const stamp = stampsOf(app.store.data(), translatorFor('en')).find(({ id }) => id === 'leave');
+  const stamp = stampsOf(app.store.data(), '2027-01-07', translatorFor('en')).find(
+    ({ id }) => id === 'leave',
+  );
   return stampDay(app, stamp, date);
 }
 

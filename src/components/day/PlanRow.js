@@ -6,6 +6,7 @@ import { useT } from '../../hooks/useT.js';
 import { clipped, joinDetails } from '../../i18n/sentences.js';
 import { Row } from '../common/rows/Row.js';
 import { SheetRow } from '../common/rows/SheetRow.js';
+import { DutySheet } from '../duty/DutySheet.js';
 import { OccurrenceSheet } from '../schedule/OccurrenceSheet.js';
 
 // An imported note can be pages long, and its editor has all of it.
@@ -30,10 +31,11 @@ export function PlanRow({ item, detail }) {
   };
 
   if (!schedule) return <Row {...content} onPress={edit} />;
+  const DaySheet = item.kind === 'duty' ? DutySheet : OccurrenceSheet;
   return (
     <SheetRow
       {...content}
-      sheet={(close) => <OccurrenceSheet item={item} onClose={close} onEdit={edit} />}
+      sheet={(close) => <DaySheet item={item} onClose={close} onEdit={edit} />}
     />
   );
 }

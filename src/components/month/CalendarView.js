@@ -15,7 +15,7 @@ export function CalendarView({ position }) {
   const router = useRouter();
   const insets = useSafeAreaInsets();
   const wide = useWindowDimensions().width >= WIDE_FROM;
-  const stamping = useStamping();
+  const stamping = useStamping(position);
   const { isOn: isStamping, stamp } = stamping;
   const { select } = position;
   // The grid is drawn first; the panel follows.
@@ -36,7 +36,7 @@ export function CalendarView({ position }) {
     <View style={[styles.view, wide && styles.sideBySide, { marginBottom: insets.bottom }]}>
       <MonthGrid position={position} onPressDay={pressDay} />
       {isStamping ? (
-        <StampPanel stamping={stamping} />
+        <StampPanel stamping={stamping} position={position} />
       ) : (
         <DayPanel date={panelDate} onStamp={stamping.start} />
       )}

@@ -18,6 +18,7 @@ import { Segmented } from '../common/controls/Segmented.js';
 import { ColourRow } from '../common/rows/ColourRow.js';
 import { RowGroup } from '../common/rows/RowGroup.js';
 import { FormScreen } from '../common/screens/FormScreen.js';
+import { MonthlyCounts } from '../duty/MonthlyCounts.js';
 import { ReminderField } from '../reminders/ReminderField.js';
 import { ScheduleEditor } from '../schedule/ScheduleEditor.js';
 import { GarbageTypeField } from './GarbageTypeField.js';
@@ -88,6 +89,7 @@ export function RuleForm({ rule, kind }) {
         />
         <ColourRow look={ruleLook(appearance)} onChange={(colour) => form.change({ colour })} />
       </ReminderField>
+      {latest?.kind === 'duty' && <MonthlyCounts rule={latest} />}
     </FormScreen>
   );
 }

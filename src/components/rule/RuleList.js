@@ -4,6 +4,7 @@ import { useData, useSettingControl } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
 import { AddRow } from '../common/rows/AddRow.js';
 import { RowGroup } from '../common/rows/RowGroup.js';
+import { DutySection } from '../duty/DutySection.js';
 import { PermissionBanner } from '../reminders/PermissionBanner.js';
 import { RuleSection } from './RuleSection.js';
 import { YearEndBreakRow } from './YearEndBreakRow.js';
@@ -25,7 +26,7 @@ export function RuleList() {
       <RowGroup>
         <YearEndBreakRow {...useSettingControl('yearEndBreak')} />
       </RowGroup>
-      <RuleSection label={t('rule.kinds.duty')} rules={rulesOfKind({ rules }, 'duty')} />
+      <DutySection />
     </>
   );
 }

@@ -1,53 +1,45 @@
-import { useFocusEffect, useRouter } from 'expo-router';
-import { useCallback } from 'react';
-import { BackHandler, Platform, StyleSheet } from 'react-native';
+import { useSettingControl } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
+import { formatDate } from '../../i18n/formatDate.js';
 import { Button } from '../common/controls/Button.js';
-import { ChipGroup } from '../common/controls/ChipGroup.js';
+import { Segmented } from '../common/controls/Segmented.js';
 import { Panel } from '../panel/Panel.js';
+import { OrderedEntry } from './OrderedEntry.js';
+import { StampChoices } from './StampChoices.js';
+import { useAndroidBack } from './useAndroidBack.js';
 
-export function StampPanel({ stamping: { stamps, chosen, choose, stop } }) {
+function WayOfEntry() {
   const t = useT();
-  const router = useRouter();
-
-  // Android's back button ends the mode before it leaves the app.
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS !== 'android') return undefined;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        stop();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [stop]),
-  );
-
   return (
-    <Panel
-      title={t('month.stamp.title')}
-      subtitle={t('month.stamp.hint')}
-      actions={<Button label={t('common.done')} onPress={stop} />}
-    >
-      <ChipGroup
-        label={t('month.stamp.title')}
-        options={stamps.map(({ id, label, look }) => ({
-          value: id,
-          label,
-          icon: look.icon,
-          mark: look.mark,
-        }))}
-        value={chosen.id}
-        onChange={choose}
-      />
-      <Button
-        variant="quiet"
-        icon="add"
-        label={t('month.stamp.newDuty')}
-        onPress={() => router.navigate('/rule/form?kind=duty')}
-        style={styles.newDuty}
-      />
-    </Panel>
+    <Segmented
+      label={t('stamp.way.label')}
+      options={[
+        { value: false, label: t('stamp.way.tap') },
+        { value: true, label: t('stamp.way.inOrder') },
+      ]}
+      {...useSettingControl('stampsInOrder')}
+    />
   );
 }
 
-const styles = StyleSheet.create({ newDuty: { alignSelf: 'flex-start', paddingHorizontal: 0 } });
+export function StampPanel({ stamping, position }) {
+  const t = useT();
+  const { shifts, chosen, stop, inOrder } = stamping;
+  useAndroidBack(stop);
+  const tapHint = chosen ? t('stamp.hints.tap') : t('stamp.hints.choose');
+
+  return (
+    <Panel
+      title={inOrder ? formatDate(position.selected, 'longWithWeekday', t) : t('stamp.title')}
+      subtitle={inOrder ? t('stamp.hints.inOrder') : tapHint}
+      actions={<Button label={t('common.done')} onPress={stop} />}
+      footer={shifts.length > 0 && <WayOfEntry />}
+    >
+      {inOrder ? (
+        <OrderedEntry shifts={shifts} position={position} />
+      ) : (
+        <StampChoices stamping={stamping} month={position.month} />
+      )}
+    </Panel>
+  );
+}

@@ -1,30 +1,67 @@
-import { useCallback, useMemo, useState } from 'react';
-import { stampDay, stampsOf } from '../../services/stamps.js';
-import { useApp, useData } from '../../hooks/useApp.js';
+import { useCallback, useEffect, useMemo, useState } from 'react';
+import { shiftsOf } from '../../calendar/roster/shiftDays.js';
+import { useApp, useAppState, useData, useSetting, useToday } from '../../hooks/useApp.js';
 import { useAnnounce } from '../../hooks/useFeedback.js';
 import { useT } from '../../hooks/useT.js';
+import { stampDay, stampsOf, startStamping, stopStamping } from '../../services/stamps.js';
 
-export function useStamping() {
+// Says what a stamp's result lost or warns of, if anything.
+export function useStampFeedback() {
   const t = useT();
-  const app = useApp();
   const announce = useAnnounce();
-  const rules = useData((data) => data.rules);
-  const eventTypes = useData((data) => data.eventTypes);
-  const stamps = useMemo(() => stampsOf({ rules, eventTypes }, t), [rules, eventTypes, t]);
-  const [isOn, setOn] = useState(false);
-  const [chosenId, choose] = useState(null);
-  const chosen = stamps.find((stamp) => stamp.id === chosenId) ?? stamps[0];
-
-  const stamp = useCallback(
-    (date) => {
-      const { undo, removedWords, dayOff } = stampDay(app, chosen, date);
-      if (removedWords) announce(t('month.stamp.removed', { words: removedWords }), { undo });
+  return useCallback(
+    ({ undo, removedWords, dayOff }) => {
+      if (removedWords) announce(t('stamp.removed', { words: removedWords }), { undo });
       if (dayOff) announce(t(`leave.field.dayOff.${dayOff}`), { undo });
     },
-    [announce, app, chosen, t],
+    [announce, t],
   );
+}
 
-  const start = useCallback(() => setOn(true), []);
-  const stop = useCallback(() => setOn(false), []);
-  return { isOn, start, stop, stamps, chosen, choose, stamp };
+function useChosenStamp(stamps, isOn) {
+  const [{ known, id }, setChoice] = useState({ known: stamps, id: null });
+  if (known !== stamps) {
+    // What the user made in the middle of stamping is what they want to stamp next.
+    const made = isOn && stamps.find((stamp) => !known.some((each) => each.id === stamp.id));
+    setChoice({ known: stamps, id: made ? made.id : id });
+  }
+  const choose = useCallback((next) => setChoice((choice) => ({ ...choice, id: next })), []);
+  const chosen = stamps.find((stamp) => stamp.id === id) ?? stamps.find((stamp) => stamp.mayStart);
+  return [chosen ?? null, choose];
+}
+
+export function useStamping({ showDate }) {
+  const t = useT();
+  const app = useApp();
+  const today = useToday();
+  const giveFeedback = useStampFeedback();
+  const session = useAppState((state) => state.stamping);
+  const prefersOrder = useSetting('stampsInOrder');
+  const rules = useData((data) => data.rules);
+  const eventTypes = useData((data) => data.eventTypes);
+  const stamps = useMemo(
+    () => stampsOf({ rules, eventTypes }, today, t),
+    [rules, eventTypes, today, t],
+  );
+  const isOn = session !== null;
+  const [chosen, choose] = useChosenStamp(stamps, isOn);
+  const shifts = shiftsOf({ rules });
+  const inOrder = shifts.length > 0 && prefersOrder;
+
+  useEffect(() => {
+    if (session?.from) showDate(session.from);
+  }, [session, showDate]);
+
+  // In date order, a tap on a day only says where to go on.
+  const stamp = useCallback(
+    (date) => chosen && !inOrder && giveFeedback(stampDay(app, chosen, date)),
+    [app, chosen, giveFeedback, inOrder],
+  );
+  const start = useCallback(() => startStamping(app), [app]);
+  const stop = useCallback(() => {
+    stopStamping(app);
+    if (!chosen?.mayStart) choose(null);
+  }, [app, choose, chosen]);
+
+  return { isOn, start, stop, stamps, chosen, choose, stamp, shifts, inOrder };
 }

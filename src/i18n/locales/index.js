@@ -12,6 +12,8 @@ import datesEn from './en/dates.js';
 import datesJa from './ja/dates.js';
 import dayEn from './en/day.js';
 import dayJa from './ja/day.js';
+import dutyEn from './en/duty.js';
+import dutyJa from './ja/duty.js';
 import eventEn from './en/event.js';
 import eventJa from './ja/event.js';
 import exportingEn from './en/exporting.js';
@@ -40,6 +42,10 @@ import photoEn from './en/photo.js';
 import photoJa from './ja/photo.js';
 import remindersEn from './en/reminders.js';
 import remindersJa from './ja/reminders.js';
+import rosterEn from './en/roster.js';
+import rosterJa from './ja/roster.js';
+import rotaEn from './en/rota.js';
+import rotaJa from './ja/rota.js';
 import ruleEn from './en/rule.js';
 import ruleJa from './ja/rule.js';
 import scheduleEn from './en/schedule.js';
@@ -48,6 +54,8 @@ import searchEn from './en/search.js';
 import searchJa from './ja/search.js';
 import settingsEn from './en/settings.js';
 import settingsJa from './ja/settings.js';
+import stampEn from './en/stamp.js';
+import stampJa from './ja/stamp.js';
 import todoEn from './en/todo.js';
 import todoJa from './ja/todo.js';
 import welcomeEn from './en/welcome.js';
@@ -63,6 +71,7 @@ const TEXTS = {
   common: { en: commonEn, ja: commonJa },
   dates: { en: datesEn, ja: datesJa },
   day: { en: dayEn, ja: dayJa },
+  duty: { en: dutyEn, ja: dutyJa },
   event: { en: eventEn, ja: eventJa },
   exporting: { en: exportingEn, ja: exportingJa },
   garbageWeek: { en: garbageWeekEn, ja: garbageWeekJa },
@@ -77,10 +86,13 @@ const TEXTS = {
   panel: { en: panelEn, ja: panelJa },
   photo: { en: photoEn, ja: photoJa },
   reminders: { en: remindersEn, ja: remindersJa },
+  roster: { en: rosterEn, ja: rosterJa },
+  rota: { en: rotaEn, ja: rotaJa },
   rule: { en: ruleEn, ja: ruleJa },
   schedule: { en: scheduleEn, ja: scheduleJa },
   search: { en: searchEn, ja: searchJa },
   settings: { en: settingsEn, ja: settingsJa },
+  stamp: { en: stampEn, ja: stampJa },
   todo: { en: todoEn, ja: todoJa },
   welcome: { en: welcomeEn, ja: welcomeJa },
   widget: { en: widgetEn, ja: widgetJa },

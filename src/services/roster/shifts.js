@@ -2,8 +2,7 @@ import { markOf } from '../../calendar/automaticLook.js';
 import { NO_REMINDER } from '../../calendar/notify.js';
 import { shiftsOf } from '../../calendar/roster/shiftDays.js';
 import { shiftsOfSet } from '../../calendar/roster/shiftSets.js';
-import { rulesOfKind } from '../../calendar/rules.js';
-import { isOver } from '../../calendar/schedule/recurrence.js';
+import { rulesInForce } from '../../calendar/rules.js';
 import { drop, put, putsOf } from '../../store/changes.js';
 import { errorsOf, problem, textProblem } from '../results.js';
 import { MAX_LABEL, MAX_MARK, newRuleDraft } from '../rules.js';
@@ -25,9 +24,7 @@ const asShift = (duty, shift) => ({
 });
 
 export const dutiesOutsideRoster = (data, today) =>
-  rulesOfKind(data, 'duty').filter(
-    ({ rota, shift, schedule }) => !rota && !shift && !isOver(schedule, today),
-  );
+  rulesInForce(data, 'duty', today).filter(({ rota, shift }) => !rota && !shift);
 
 // A duty that already has one of the set's names joins the roster, with its days.
 export function createRoster(app, set, t) {

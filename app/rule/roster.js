@@ -1,0 +1,1 @@
+export { RosterScreen as default } from '../../src/components/roster/RosterScreen.js';

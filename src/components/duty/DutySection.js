@@ -1,0 +1,36 @@
+import { shiftsOf } from '../../calendar/roster/shiftDays.js';
+import { ruleLabel, rulesOfKind } from '../../calendar/rules.js';
+import { useData } from '../../hooks/useApp.js';
+import { useT } from '../../hooks/useT.js';
+import { joinDetails } from '../../i18n/sentences.js';
+import { LinkRow } from '../common/rows/LinkRow.js';
+import { RuleSection } from '../rule/RuleSection.js';
+import { DUTY_WAYS } from './DutyChoices.js';
+
+// The roster is one row here, however many shifts it has.
+export function DutySection() {
+  const t = useT();
+  const rules = useData((data) => data.rules);
+  const shiftNames = shiftsOf({ rules }).map((shift) => ruleLabel(shift, t));
+  return (
+    <RuleSection
+      label={t('rule.kinds.duty')}
+      rules={rulesOfKind({ rules }, 'duty').filter(({ shift }) => !shift)}
+    >
+      {shiftNames.length > 0 && (
+        <LinkRow
+          {...DUTY_WAYS.roster}
+          title={t('roster.title')}
+          detail={joinDetails(shiftNames, t)}
+        />
+      )}
+      <LinkRow
+        href="/rule/duty"
+        icon="add"
+        title={t('duty.add')}
+        titleColour="accent"
+        indicator={null}
+      />
+    </RuleSection>
+  );
+}

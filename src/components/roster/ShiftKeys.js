@@ -1,0 +1,66 @@
+import { StyleSheet, View } from 'react-native';
+import { daysOnDuty } from '../../calendar/dutyCounts.js';
+import { ruleLabel } from '../../calendar/rules.js';
+import { useCalendarData } from '../../hooks/useAgenda.js';
+import { useT } from '../../hooks/useT.js';
+import { useTheme } from '../../hooks/useTheme.js';
+import { FOCUS_RING, GAP, MAIN_TARGET, RADIUS } from '../../theme/tokens.js';
+import { Touchable } from '../common/controls/Touchable.js';
+import { AppText } from '../common/display/AppText.js';
+
+const MOST_IN_A_ROW = 5;
+const SHORT_LABEL = 5;
+const ON_ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: 1.3 };
+
+// A large key for each duty, with its days in `month` if one is given. With `chosenId`, even a
+// null one, the keys are a choice.
+export function ShiftKeys({ rules, month, chosenId, onPress }) {
+  const t = useT();
+  const theme = useTheme();
+  const data = useCalendarData();
+  const inARow = Math.ceil(rules.length / Math.ceil(rules.length / MOST_IN_A_ROW));
+  // Just too wide for one more in the row.
+  const share = { flexBasis: `${100 / (inARow + 1)}%` };
+
+  return (
+    <View style={styles.keys}>
+      {rules.map((rule) => {
+        const { id, colour } = rule;
+        const label = ruleLabel(rule, t);
+        const isChosen = id === chosenId;
+        const text = { ...ON_ONE_LINE, colour: isChosen ? 'onInk' : colour };
+        return (
+          <Touchable
+            key={id}
+            {...(chosenId !== undefined && { role: 'radio', 'aria-checked': isChosen })}
+            onPress={() => onPress(id)}
+            style={[styles.key, share, isChosen ? theme.fill[colour] : theme.tint[colour]]}
+          >
+            <AppText size={label.length > SHORT_LABEL ? 'small' : 'body'} weight="bold" {...text}>
+              {label}
+            </AppText>
+            {month !== undefined && (
+              <AppText size="caption" {...text}>
+                {t('duty.days', { count: daysOnDuty(rule, data, month) })}
+              </AppText>
+            )}
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  keys: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  key: {
+    ...FOCUS_RING.inside,
+    flexGrow: 1,
+    minHeight: MAIN_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 2,
+    paddingVertical: GAP.hair,
+    borderRadius: RADIUS.field,
+  },
+});

@@ -1,0 +1,122 @@
+import { useMemo } from 'react';
+import { nextTurns } from '../../calendar/rota/turns.js';
+import { useCalendarData } from '../../hooks/useAgenda.js';
+import { useApp, useToday } from '../../hooks/useApp.js';
+import { useAnnounce } from '../../hooks/useFeedback.js';
+import { useForm } from '../../hooks/useForm.js';
+import { useT } from '../../hooks/useT.js';
+import { rotaChanges, saveRota } from '../../services/rota/rota.js';
+import {
+  changesTurns,
+  choicesOf,
+  draftOfRota,
+  newRotaDraft,
+} from '../../services/rota/rotaDraft.js';
+import { isRenamed } from '../../services/rules.js';
+import { TextField } from '../common/controls/TextField.js';
+import { RowGroup } from '../common/rows/RowGroup.js';
+import { FormScreen } from '../common/screens/FormScreen.js';
+import { MonthlyCounts } from '../duty/MonthlyCounts.js';
+import { TextRow } from '../rule/TextRow.js';
+import { useRuleRemoval } from '../rule/useRuleRemoval.js';
+import { ScheduleEditor } from '../schedule/ScheduleEditor.js';
+import { ScopeField } from '../schedule/ScopeField.js';
+import { useDraftOutcome } from '../schedule/useDraftOutcome.js';
+import { ComingTurns } from './ComingTurns.js';
+import { LaterLineups } from './LaterLineups.js';
+import { NameChoices } from './NameChoices.js';
+import { PaceField } from './PaceField.js';
+import { RotaOptions } from './RotaOptions.js';
+
+const LINES = { fewest: 4, most: 10 };
+
+const linesFor = (names) => Math.min(Math.max(names.length + 1, LINES.fewest), LINES.most);
+
+// The first turns of exactly what Save would store, and what is wrong with the names, if anything.
+function usePreview(draft, count) {
+  const app = useApp();
+  const data = useCalendarData();
+  return useMemo(() => {
+    const { errors, rule, date } = rotaChanges(app, draft);
+    return { turns: errors ? [] : nextTurns(rule, data, date, count), namesError: errors?.names };
+  }, [app, count, data, draft]);
+}
+
+// Edits the rota `rule`, or makes a new one.
+export function RotaForm({ rule }) {
+  const t = useT();
+  const app = useApp();
+  const today = useToday();
+  const announce = useAnnounce();
+  const read = ({ rules }) => rules.get(rule?.id);
+  const latest = read(useCalendarData());
+
+  const form = useForm({
+    read,
+    draftOf: (stored, data) => (stored ? draftOfRota(stored, today) : newRotaDraft(data)),
+    save(fields) {
+      const result = saveRota(app, fields);
+      if (!result.errors) announce(t('rota.saved'), result);
+      return result;
+    },
+  });
+  const remove = useRuleRemoval(rule, form);
+  const { draft } = form;
+  const choices = choicesOf(draft, today);
+  const lines = linesFor(choices.order.names);
+  const { turns, namesError } = usePreview(draft, lines);
+  const changeRota = (fields) => form.change({ rota: { ...draft.rota, ...fields } });
+
+  const days = {
+    ...form.control('schedule'),
+    kind: 'duty',
+    record: draft,
+    stored: latest?.schedule,
+    renames: isRenamed(rule, draft) || changesTurns(choices),
+  };
+  const outcome = useDraftOutcome(days);
+
+  return (
+    <FormScreen title={rule ? t('rota.edit') : t('rota.new')} form={form} onDelete={remove}>
+      <RowGroup>
+        <TextRow
+          label={t('rule.label')}
+          placeholder={t('rota.labelExample')}
+          {...form.text('label')}
+        />
+      </RowGroup>
+      <TextField
+        multiline
+        rows={lines}
+        autoCorrect={false}
+        autoCapitalize="words"
+        label={t('rota.names.label')}
+        placeholder={t('rota.names.example')}
+        hint={t('rota.names.hint')}
+        {...form.text('names')}
+      />
+      {rule && <LaterLineups rota={draft.rota} onChange={(lineups) => changeRota({ lineups })} />}
+      <PaceField draft={draft} onChange={form.change} />
+      {(!draft.isEveryDay || form.errors.schedule) && (
+        <ScheduleEditor {...days} fixedScope error={form.errors.schedule} />
+      )}
+      {!namesError && (
+        <NameChoices
+          choices={choices}
+          turn={turns[0]}
+          onNext={(next) => form.change({ next })}
+          onOwnName={(ownName) => changeRota({ ownName })}
+        />
+      )}
+      {outcome.isAsked && (
+        <ScopeField
+          outcome={outcome}
+          onChange={(scope) => days.onChange({ ...days.value, ...scope })}
+        />
+      )}
+      {turns.length > 0 && <ComingTurns turns={turns} />}
+      <RotaOptions form={form} knowsOwnName={choices.ownName !== ''} onChange={changeRota} />
+      {latest && <MonthlyCounts rule={latest} />}
+    </FormScreen>
+  );
+}

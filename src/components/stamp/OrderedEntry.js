@@ -1,0 +1,87 @@
+import { useRouter } from 'expo-router';
+import { useState } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useApp, useAppState } from '../../hooks/useApp.js';
+import { useT } from '../../hooks/useT.js';
+import { formatDate } from '../../i18n/formatDate.js';
+import { enterLeave, enterShift, eraseEntry } from '../../services/roster/entry.js';
+import { GAP } from '../../theme/tokens.js';
+import { addDays, LAST_DATE } from '../../utils/dates.js';
+import { Chip } from '../common/controls/Chip.js';
+import { IconButton } from '../common/controls/IconButton.js';
+import { ShiftKeys } from '../roster/ShiftKeys.js';
+import { useStampFeedback } from './useStamping.js';
+
+// Enters a roster as its paper is read: each key deals with the selected day and moves on.
+export function OrderedEntry({ shifts, position: { month, selected, select, showDate } }) {
+  const t = useT();
+  const app = useApp();
+  const router = useRouter();
+  const giveFeedback = useStampFeedback();
+  const [steps, setSteps] = useState([]);
+  const last = steps.at(-1);
+  const canUndo = useAppState(() => last !== undefined && (last.undo?.isPossible() ?? true));
+
+  function moveOn(result = {}) {
+    const next = selected === LAST_DATE ? selected : addDays(selected, 1);
+    setSteps([...steps, { date: selected, undo: result.undo }]);
+    // The page turns only with the first entry of the next month, so a finished one can be checked.
+    showDate(selected);
+    select(next);
+    app.device.hapticTick();
+    AccessibilityInfo.announceForAccessibility(formatDate(next, 'longWithWeekday', t));
+    giveFeedback(result);
+  }
+
+  function undo() {
+    last.undo?.();
+    setSteps(steps.slice(0, -1));
+    showDate(last.date);
+  }
+
+  return (
+    <View style={styles.entry}>
+      <ShiftKeys
+        rules={shifts}
+        month={month}
+        onPress={(id) => moveOn(enterShift(app, selected, id))}
+      />
+      <View style={styles.tools}>
+        <Chip
+          role="button"
+          label={t('stamp.leave')}
+          swatch={{ colour: 'green' }}
+          onPress={() => moveOn(enterLeave(app, selected))}
+          style={styles.tool}
+        />
+        <Chip
+          role="button"
+          label={t('stamp.erase')}
+          onPress={() => moveOn(eraseEntry(app, selected, t))}
+          style={styles.tool}
+        />
+        <Chip role="button" label={t('stamp.skip')} onPress={() => moveOn()} style={styles.tool} />
+        <IconButton
+          icon="arrow-undo"
+          size={18}
+          label={t('stamp.undo')}
+          fill="page"
+          disabled={!canUndo}
+          onPress={undo}
+        />
+        <IconButton
+          icon="add"
+          label={t('roster.add')}
+          fill="page"
+          onPress={() => router.navigate('/rule/shift')}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  entry: { gap: GAP.small },
+  tools: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  tool: { flexGrow: 1, paddingHorizontal: GAP.small },
+});

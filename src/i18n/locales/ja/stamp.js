@@ -1,0 +1,16 @@
+export default {
+  title: 'スタンプ入力',
+  hints: {
+    choose: 'スタンプを選んでから、日付をタップ',
+    tap: '日付をタップして追加・削除',
+    inOrder: '押すと入力して、次の日へ進みます',
+  },
+  way: { label: '入力方法', tap: '日を選んで押す', inOrder: '日付順に入力' },
+  companyHoliday: '会社の休日',
+  leave: '有給',
+  erase: '消す',
+  skip: 'とばす',
+  undo: '1つ戻す',
+  newDuty: '当番を追加',
+  removed: '「{{words}}」を削除しました',
+};

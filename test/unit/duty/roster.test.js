@@ -1,0 +1,195 @@
+import fc from 'fast-check';
+import { daysOnDuty } from '../../../src/calendar/dutyCounts.js';
+import { KINDS } from '../../../src/calendar/kinds/index.js';
+import { wantsReminders } from '../../../src/calendar/reminderPlan.js';
+import { rotationOf } from '../../../src/calendar/roster/rotation.js';
+import { shiftsOf } from '../../../src/calendar/roster/shiftDays.js';
+import { scheduleOf } from '../../../src/calendar/schedule/recurrence.js';
+import { itemsTakenOff } from '../../../src/calendar/schedule/takenOff.js';
+import { translatorFor } from '../../../src/i18n/index.js';
+import { moveOccurrence, restoreOccurrence } from '../../../src/services/occurrences.js';
+import {
+  enterLeave,
+  enterShift,
+  eraseEntry,
+  toggleShift,
+} from '../../../src/services/roster/entry.js';
+import {
+  draftOfRotation,
+  endRotation,
+  saveRotation,
+} from '../../../src/services/roster/rotation.js';
+import { createRoster, draftOfShift, saveShift } from '../../../src/services/roster/shifts.js';
+import { datesBetween } from '../../../src/utils/dates.js';
+import { dutyItems, startAppOn } from '../../support/dutyApp.js';
+import { aDuty, changesOf, weekly } from '../../support/records.js';
+
+const t = translatorFor('en');
+const TODAY = '2027-01-07';
+
+let app;
+beforeEach(async () => {
+  app = await startAppOn(TODAY);
+});
+
+const data = () => app.store.data();
+const shiftMarked = (mark) => shiftsOf(data()).find((shift) => shift.mark === mark);
+const idOf = (mark) => shiftMarked(mark)?.id ?? null;
+const marksOn = (date) =>
+  dutyItems(data(), date)
+    .map(({ record }) => record.mark)
+    .join('') || '-';
+const marksIn = (from, to) => datesBetween(from, to).map(marksOn).join(' ');
+const rotate = (start, marks, choice) =>
+  saveRotation(app, { start, sequence: [...marks].map(idOf) }, choice);
+
+test.each([
+  ['nights', '日勤 夜勤 明け 休み', '日夜明休'],
+  ['earlyLate', '早番 遅番 休み', '早遅休'],
+  ['three', '日勤 準夜 深夜 休み', '日準深休'],
+])('the set %s gives each shift a mark and a colour of its own', (set, labels, marks) => {
+  createRoster(app, set, translatorFor('ja'));
+  const shifts = shiftsOf(data());
+  expect(shifts.map(({ label }) => label).join(' ')).toBe(labels);
+  expect(shifts.map(({ mark }) => mark).join('')).toBe(marks);
+  expect(new Set(shifts.map(({ colour }) => colour)).size).toBe(shifts.length);
+});
+
+test('a duty that has the name of a shift joins the roster, and another stays beside it', () => {
+  const schedule = scheduleOf([weekly(4)]);
+  const rules = [aDuty({ label: 'Night', mark: 'N', schedule }), aDuty({ mark: 'X', schedule })];
+  app.store.commit(changesOf({ rules }));
+  createRoster(app, 'nights', t);
+  expect(idOf('N')).toBe(rules[0].id);
+  enterShift(app, TODAY, idOf('D'));
+  expect([...marksOn(TODAY)].sort()).toEqual(['D', 'X']);
+});
+
+describe('with days and nights', () => {
+  beforeEach(() => {
+    createRoster(app, 'nights', t);
+  });
+
+  test('a shift is solid, and a day off tints its day', () => {
+    rotate(TODAY, 'NO');
+    const items = dutyItems(data(), TODAY, '2027-01-08');
+    expect(items.map((item) => KINDS.duty.marker(item, { t }))).toMatchObject([
+      { words: 'Night', style: 'solid', tintsDay: false },
+      { words: 'Off', style: 'quiet', tintsDay: true },
+    ]);
+  });
+
+  test('a day off never rings', () => {
+    const draft = {
+      ...draftOfShift(shiftMarked('R')),
+      notify: { dayBefore: '20:00', sameDay: null },
+    };
+    saveShift(app, draft);
+    expect(wantsReminders(data())).toBe(true);
+    saveShift(app, { ...draft, isOff: true });
+    expect(wantsReminders(data())).toBe(false);
+  });
+
+  test('a shift needs a name of its own, which its mark follows', () => {
+    const named = (label) => saveShift(app, { ...draftOfShift(shiftMarked('D')), label });
+    expect(named(' ').errors.label.key).toBe('common.errors.required');
+    expect(named('Night').errors.label.key).toBe('roster.shift.nameTaken');
+    expect(named('Long day').rule).toMatchObject({ mark: 'L', shift: { place: 0 } });
+  });
+
+  test('leave takes the place of a shift, is undone in one step, and is erased like one', () => {
+    enterShift(app, TODAY, idOf('D'));
+    const day = () => [marksOn(TODAY), data().leave.size];
+    const { undo } = enterLeave(app, TODAY);
+    expect(day()).toEqual(['-', 1]);
+    undo();
+    expect(day()).toEqual(['D', 0]);
+    enterLeave(app, TODAY);
+    eraseEntry(app, TODAY, t);
+    expect(day()).toEqual(['-', 0]);
+  });
+
+  test('a rotation repeats, is read back at its next round, and ends without its past', () => {
+    rotate('2027-01-01', 'DN-O');
+    expect(marksIn('2026-12-31', '2027-01-09')).toBe('- D N - O D N - O D');
+    expect(draftOfRotation(data(), TODAY)).toEqual({
+      start: '2027-01-09',
+      sequence: [...'DN-O'].map(idOf),
+    });
+    enterShift(app, '2027-01-09', idOf('R'));
+    endRotation(app);
+    expect(marksIn('2027-01-05', '2027-01-10')).toBe('D N - - R -');
+    expect(rotationOf(data())).toBeNull();
+  });
+
+  test('a rotation asks before it replaces an entered day, and refuses to be empty', () => {
+    enterShift(app, '2027-01-08', idOf('O'));
+    expect(rotate(TODAY, '--').errors).toHaveProperty('sequence');
+    expect(rotate(TODAY, 'DN')).toEqual({ disputed: ['2027-01-08'] });
+    expect(marksIn(TODAY, '2027-01-09')).toBe('- O -');
+  });
+
+  test("Put back gives a day to the rotation's shift again", () => {
+    rotate(TODAY, 'DN');
+    enterShift(app, TODAY, idOf('O'));
+    restoreOccurrence(app, itemsTakenOff(data(), TODAY)[0]);
+    expect(marksOn(TODAY)).toBe('D');
+  });
+
+  const DATES = datesBetween('2027-01-20', '2027-02-10');
+  const date = fc.constantFrom(...DATES);
+  const mark = fc.constantFrom(...'DNRO');
+
+  // Each acts on the app and on a sheet of paper, which has one mark for each date.
+  const ACTIONS = {
+    enter(paper, { day, shift }) {
+      enterShift(app, day, idOf(shift));
+      paper[day] = shift;
+    },
+    erase(paper, { day }) {
+      eraseEntry(app, day, t);
+      paper[day] = '-';
+    },
+    toggle(paper, { day, shift }) {
+      toggleShift(app, idOf(shift), day);
+      paper[day] = paper[day] === shift ? '-' : shift;
+    },
+    move(paper, { day, to }) {
+      if (paper[day] === '-' || paper[day] === paper[to]) return;
+      moveOccurrence(app, dutyItems(data(), day)[0], to);
+      [paper[to], paper[day]] = [paper[day], '-'];
+    },
+    rotate(paper, { day, sequence }) {
+      rotate(day, sequence, 'replace');
+      const days = Object.keys(paper).filter((each) => each >= day);
+      days.forEach((each, index) => (paper[each] = sequence[index % sequence.length]));
+    },
+  };
+  const step = fc.record({
+    action: fc.constantFrom(...Object.keys(ACTIONS)),
+    day: date,
+    to: date,
+    shift: mark,
+    sequence: fc.array(mark, { minLength: 1, maxLength: 8 }),
+  });
+
+  test('days and counts agree with a sheet of paper, whatever is entered', () => {
+    const blank = data();
+    fc.assert(
+      fc.property(fc.array(step, { maxLength: 25, size: 'max' }), (steps) => {
+        app.store.setState({ data: blank });
+        const paper = Object.fromEntries(
+          datesBetween('2027-01-01', '2027-02-28').map((day) => [day, '-']),
+        );
+        for (const each of steps) ACTIONS[each.action](paper, each);
+
+        expect(marksIn('2027-01-01', '2027-02-28')).toBe(Object.values(paper).join(' '));
+        const february = Object.values(paper).slice(31);
+        expect(shiftsOf(data()).map((shift) => daysOnDuty(shift, data(), '2027-02'))).toEqual(
+          [...'DNRO'].map((shift) => february.filter((each) => each === shift).length),
+        );
+      }),
+      { seed: 15, numRuns: 80 },
+    );
+  });
+});
