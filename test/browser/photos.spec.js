@@ -92,11 +92,12 @@ test('the viewer pages, zooms and keeps captions, and both it and Day delete', a
     steps: 10,
   });
   await position('3 of 3');
+  await expect(user.field('Caption')).toHaveValue('');
+  await user.field('Caption').fill('Photo caption, saved by the first tap');
   await stage.dblclick();
   const shownWidth = async () => (await stage.locator('img').last().boundingBox()).width;
   await expect.poll(shownWidth).toBeCloseTo(4 * width);
   await expect(user.button('Next photo')).toBeDisabled();
-  await expect(user.field('Caption')).toHaveValue('');
   await user.field('Caption').fill('Typed just before leaving');
   await user.button('Back').click();
 

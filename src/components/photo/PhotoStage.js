@@ -34,7 +34,10 @@ export function PhotoStage({ photos, index, onShow }) {
     >
       {failed && <PhotoImage photo={photo} whole />}
       {ZoomGallery && room?.height > 0 && (
-        <ZoomGallery key={photos.map(({ id }) => id).join()} {...{ photos, index, room, onShow }} />
+        <ZoomGallery
+          key={photos.map(({ fileName }) => fileName).join()}
+          {...{ photos, index, room, onShow }}
+        />
       )}
     </View>
   );

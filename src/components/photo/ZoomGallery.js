@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { memo, useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { fitContainer, Gallery } from 'react-native-zoom-toolkit';
 import { GAP } from '../../theme/tokens.js';
@@ -17,8 +17,11 @@ function Page({ photo, room }) {
   );
 }
 
-// Swipes between the photos and zooms the one on show. Give it a new `key` when they change.
-export function ZoomGallery({ photos, index, room, onShow }) {
+// The library zooms out whenever it is drawn again, which a saved caption must not cause.
+const isSameView = (before, after) => before.index === after.index && before.room === after.room;
+
+// Swipes between the photos and zooms the one on show. Give it a new `key` when their files change.
+export const ZoomGallery = memo(function ZoomGallery({ photos, index, room, onShow }) {
   const gallery = useRef(null);
   const onScreen = useRef(index);
 
@@ -44,4 +47,4 @@ export function ZoomGallery({ photos, index, room, onShow }) {
       onIndexChange={noteIndex}
     />
   );
-}
+}, isSameView);

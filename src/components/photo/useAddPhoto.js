@@ -23,6 +23,7 @@ export function useAddPhoto(date, onAdded) {
 
   async function add(service) {
     if (running) return;
+    if (recovered) app.store.setState({ recoveredPhoto: null });
     setResult({});
     setRunning(() => service);
     const result = (await service(app, date).catch(app.report)) ?? NOT_SAVED;
