@@ -5,7 +5,7 @@ import { lengthOfMonth, toDate, yearOf } from '../utils/dates.js';
 export const OCCASIONS = {
   birthday: { mark: 'B', colour: 'plum' },
   anniversary: { icon: 'heart', colour: 'red' },
-  memorial: { icon: 'flower', colour: 'grey' },
+  memorial: { icon: 'candle', colour: 'grey' },
 };
 
 // 29 February falls back to the 28th. There is no birthday before the year of birth.

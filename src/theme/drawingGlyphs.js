@@ -16,4 +16,5 @@ export default [
   ['leaf', '\ue10d', 1],
   ['sofa', '\ue10e', 1.13],
   ['stamp', '\ue10f', 1],
+  ['candle', '\ue110', 0.79],
 ];

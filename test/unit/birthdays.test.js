@@ -64,7 +64,7 @@ describe('the words', () => {
   test.each([
     ['birthday', '花', '花の誕生日', { mark: 'B' }],
     ['anniversary', '結婚記念日', '結婚記念日（6周年）', { icon: 'heart' }],
-    ['memorial', '祖父', '祖父の命日（七回忌）', { icon: 'flower' }],
+    ['memorial', '祖父', '祖父の命日（七回忌）', { icon: 'candle' }],
   ])('each %s has its own reminder and sign', (occasion, name, reminder, sign) => {
     const item = itemOf({ occasion, name, year: 2021 });
     expect(KINDS.birthday.reminder.name(item, ja)).toBe(reminder);

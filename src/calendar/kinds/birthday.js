@@ -32,7 +32,10 @@ function caption({ birthdays }, { today, t }) {
   const [next] = nextBirthdays(birthdays.all(), today);
   if (!next) return [t('birthday.caption.none')];
   const when = relativeDay(next.date, today, t).toLowerCase();
-  return [t('birthday.caption.next', { name: next.record.name, when })];
+  const { occasion, name } = next.record;
+  // Under "Birthdays", a bare name would read as one.
+  const said = occasion === 'memorial' ? t('birthday.named.memorial', { name }) : name;
+  return [t('birthday.caption.next', { name: said, when })];
 }
 
 export const birthday = {

@@ -24,7 +24,13 @@ export function NextBanner({ upcoming, today }) {
       <AppText size="small" weight="bold" colour="onSummaryAccent">
         {joinDetails([relativeDay(first.date, today, t), ...occasions], t)}
       </AppText>
-      <AppText size="display" weight="bold" colour="onSummary" numberOfLines={3}>
+      <AppText
+        size="display"
+        weight="bold"
+        colour="onSummary"
+        numberOfLines={3}
+        maxFontSizeMultiplier={1.25}
+      >
         {listSome(sharing, NAMES_SHOWN, ({ record }) => record.name, t)}
       </AppText>
       <AppText size="small" colour="onSummary">

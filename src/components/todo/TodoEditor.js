@@ -59,6 +59,7 @@ export function TodoEditor({ todo, error, onError, onDelete, onClose }) {
             variant={error ? 'outline' : 'main'}
             label={error ? t('common.cancel') : t('todo.finishEditing')}
             onPress={onClose}
+            style={styles.close}
           />
         </View>
       </View>
@@ -73,6 +74,7 @@ const styles = StyleSheet.create({
     paddingTop: GAP.hair,
     paddingBottom: GAP.medium,
   },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+  actions: { flexDirection: 'row', flexWrap: 'wrap' },
+  close: { marginLeft: 'auto' },
   delete: { paddingHorizontal: GAP.small },
 });
