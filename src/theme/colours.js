@@ -71,6 +71,7 @@ export const COLOURS = {
 };
 
 const TINT_SHARE = 0.12;
+const WASH_SHARE = 0.07;
 
 // Mixed into the card's colour and opaque, so text on it has the same contrast anywhere.
 export function tintOf(colour, card, share = TINT_SHARE) {
@@ -78,3 +79,6 @@ export function tintOf(colour, card, share = TINT_SHARE) {
   const mixed = (at) => Math.round(share * channel(colour, at) + (1 - share) * channel(card, at));
   return `#${[1, 3, 5].map((at) => mixed(at).toString(16).padStart(2, '0')).join('')}`;
 }
+
+// For a whole day, and pale enough for a tint to show on it.
+export const washOf = (colour, card) => tintOf(colour, card, WASH_SHARE);

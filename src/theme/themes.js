@@ -1,7 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { COLOURS, tintOf } from './colours.js';
-
-const WASH_SHARE = 0.07;
+import { COLOURS, tintOf, washOf } from './colours.js';
 
 const mapValues = (values, change) =>
   Object.fromEntries(Object.entries(values).map(([name, value]) => [name, change(value)]));
@@ -16,8 +14,7 @@ function createTheme(scheme) {
     scheme,
     colours,
     tints,
-    // For a whole day, and pale enough for a tint to show on it.
-    washes: mapValues(colours, (value) => tintOf(value, colours.card, WASH_SHARE)),
+    washes: mapValues(colours, (value) => washOf(value, colours.card)),
     // Ready styles by colour name, such as `theme.fill.card`.
     text: stylesOf(colours, 'color'),
     fill: stylesOf(colours, 'backgroundColor'),

@@ -1,4 +1,4 @@
-import { COLOURS, ITEM_COLOURS, tintOf } from '../../src/theme/colours.js';
+import { COLOURS, ITEM_COLOURS, tintOf, washOf } from '../../src/theme/colours.js';
 
 const channels = (hex) => [1, 3, 5].map((at) => parseInt(hex.slice(at, at + 2), 16) / 255);
 
@@ -10,9 +10,10 @@ function luminance(rgb) {
 const contrast = (a, b) => Math.max(luminance(a) / luminance(b), luminance(b) / luminance(a));
 
 describe.each(['light', 'dark'])('in the %s theme', (scheme) => {
-  test.each(ITEM_COLOURS)('%s text reaches 4.5:1 on page, card and its own tint', (name) => {
-    const { page, card, [name]: text } = COLOURS[scheme];
-    for (const ground of [page, card, tintOf(text, card)]) {
+  test.each(ITEM_COLOURS)('%s reaches 4.5:1 on any ground, and as a solid marker', (name) => {
+    const { page, card, onInk, [name]: text } = COLOURS[scheme];
+    const days = ITEM_COLOURS.map((other) => washOf(COLOURS[scheme][other], card));
+    for (const ground of [page, card, onInk, tintOf(text, card), ...days]) {
       expect(contrast(channels(text), channels(ground))).toBeGreaterThanOrEqual(4.5);
     }
   });
