@@ -12,6 +12,7 @@ import {
   anEventType,
   aPhoto,
   aRule,
+  aShift,
   aTitledEvent,
   aTodo,
   changesOf,
@@ -34,6 +35,8 @@ const CROWDED = {
       aRule({ garbageType, schedule: on(11, 12 + index) }),
     ),
     aRule({ label: 'その他プラスチック製容器包装', schedule: on(2, 5) }),
+    aShift({ label: '準夜勤', mark: '🌙🌙', schedule: on(15, 27) }),
+    aShift({ label: 'Day off', mark: '休み', isOff: true, schedule: on(4, 28) }),
     aDuty({ mark: '夜勤', schedule: on(5, 11, 12, 14) }),
     aDuty({ label: 'Night watch', mark: 'WW', schedule: on(6, 13, 14) }),
   ],
@@ -148,4 +151,12 @@ test('Settings adds 六曜 and the era year, and makes all text larger', async (
 
   await user.goTo('/memo', 'メモ');
   await expect(user.field(/本文/)).toHaveCSS('font-size', '24px');
+});
+
+test("the month follows the browser's own font size", async ({ page, user }) => {
+  const browser = await page.context().newCDPSession(page);
+  await browser.send('Page.enable');
+  await browser.send('Page.setFontSizes', { fontSizes: { standard: 24 } });
+  await user.open();
+  await expect(user.day(january(14)).getByText('14')).toHaveCSS('font-size', '22px');
 });
