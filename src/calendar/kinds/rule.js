@@ -1,7 +1,13 @@
+import { clipped } from '../../i18n/sentences.js';
 import { isReminderOn } from '../notify.js';
 import { ruleLabel, ruleLook, rulesOfKind } from '../rules.js';
 import { linkToRecord, movedFromText, repeatedItems } from './parts.js';
 import { ruleEntries } from './ruleSearch.js';
+
+const NOTE_IN_REMINDER = 60;
+
+const withNote = (name, { note }, t) =>
+  note ? t('rule.withNote', { name, note: clipped(note, NOTE_IN_REMINDER) }) : name;
 
 // What garbage and duty have in common.
 export function ruleKind(kind, title = ({ record }, t) => ruleLabel(record, t)) {
@@ -16,7 +22,7 @@ export function ruleKind(kind, title = ({ record }, t) => ruleLabel(record, t)) 
     reminder: {
       notifyOf: ({ record }) => record.notify,
       isWanted: (data) => rulesOfKind(data, kind).some(({ notify }) => isReminderOn(notify)),
-      name: title,
+      name: (item, t) => withNote(title(item, t), item.record, t),
     },
     search: {
       entries: (data, today, t) =>
