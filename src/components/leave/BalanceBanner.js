@@ -6,6 +6,7 @@ import { useTheme } from '../../hooks/useTheme.js';
 import { GAP, RADIUS } from '../../theme/tokens.js';
 import { AppText } from '../common/display/AppText.js';
 import { Banner } from '../common/display/Banner.js';
+import { SmallUnits } from './SmallUnits.js';
 
 // Its dark ground keeps red readable on the plum end of the banner.
 function Pill({ colour = 'onSummary', children }) {
@@ -32,7 +33,7 @@ export function BalanceBanner({ balance, planned, afterPlans }) {
           weight="bold"
           colour={isOwed(balance) ? 'onSummaryRed' : 'onSummary'}
         >
-          {lengthText(balance, t)}
+          <SmallUnits text={lengthText(balance, t)} negative={isOwed(balance)} />
         </AppText>
       </View>
       {afterPlans && (

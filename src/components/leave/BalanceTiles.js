@@ -45,8 +45,7 @@ export function BalanceTiles({ carriedOver, grants }) {
 }
 
 const styles = StyleSheet.create({
-  // Sits close to the banner that it explains.
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP.medium, marginTop: -GAP.small },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP.medium },
   tile: {
     flexGrow: 1,
     minWidth: '45%',

@@ -14,18 +14,24 @@ export function LeaveField({ date }) {
   const app = useApp();
   const announce = useAnnounce();
   const leave = useData((data) => leaveOn(data, date));
+  const offersHours = useSetting('hourlyLeave').isOn;
   const offersOthers = useSetting('offersOtherDaysOff');
-  const storedNote = () => leaveOn(app.store.data(), date).note;
+  const stored = () => leaveOn(app.store.data(), date);
   const note = useStoredText(leave.note, (typed) => {
     setLeaveNote(app, date, typed);
-    return { text: storedNote() };
+    return { text: stored().note };
   });
 
+  // What another tap could not bring back gets an Undo.
   function change(service, ...values) {
     note.flush();
-    const hadNote = storedNote() !== '';
+    const before = stored();
     const { undo } = service(app, date, ...values);
-    if (hadNote && storedNote() === '') announce(t('leave.field.removed'), { undo });
+    const isLost = (field) => Boolean(before[field]) && !stored()[field];
+    if (isLost('note')) announce(t('leave.field.removed'), { undo });
+    else if ((isLost('hours') && !offersHours) || (isLost('other') && !offersOthers)) {
+      announce(t('leave.field.changed'), { undo });
+    }
   }
 
   return (

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { hasAnsweredSetUp } from '../../calendar/leave/leaveLeft.js';
 import { useApp, useToday } from '../../hooks/useApp.js';
 import { useAnnounce } from '../../hooks/useFeedback.js';
 import { useForm } from '../../hooks/useForm.js';
@@ -29,7 +30,8 @@ export function SetUpForm({ fromPayslip }) {
     }),
     save(draft) {
       const result = saveSetUp(app, draft);
-      if (result.undo) announce(t('leave.setUp.saved'), result);
+      const replacesAnswers = result.undo && hasAnsweredSetUp(opened.settings);
+      if (replacesAnswers) announce(t('leave.setUp.saved'), result);
       return result;
     },
   });

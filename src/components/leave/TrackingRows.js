@@ -1,3 +1,4 @@
+import { lengthText } from '../../calendar/leave/leaveText.js';
 import { useT } from '../../hooks/useT.js';
 import { formatDate } from '../../i18n/formatDate.js';
 import { Row } from '../common/rows/Row.js';
@@ -26,7 +27,7 @@ export function TrackingRows({
         <Row
           title={t('leave.tracking.payslip')}
           detail={payslip && formatDate(payslip.date, 'shortWithYear', t)}
-          value={payslip ? t('leave.days', { count: payslip.days }) : t('common.notSet')}
+          value={payslip ? lengthText(payslip, t) : t('common.notSet')}
           onPress={onPressPayslip}
         />
       </RowGroup>

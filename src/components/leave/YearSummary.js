@@ -3,36 +3,36 @@ import { isNothing, isOwed } from '../../calendar/leave/lengths.js';
 import { useT } from '../../hooks/useT.js';
 import { AppText } from '../common/display/AppText.js';
 import { SummaryCard } from '../common/display/SummaryCard.js';
+import { SmallUnits } from './SmallUnits.js';
 
 export function YearSummary({ summary, onEditAllowance }) {
   const t = useT();
-  const { allowance, remaining } = summary;
-  const [total, taken, planned] = [summary.total, summary.taken, summary.planned].map((length) =>
-    lengthFigure(length, t),
-  );
+  const { total, taken, planned, allowance, remaining } = summary;
+
+  function figure(label, length) {
+    const negative = isOwed(length);
+    const value = <SmallUnits text={lengthFigure(length, t)} negative={negative} />;
+    return { label, value, negative };
+  }
+
   const besideTotal =
     allowance === null
-      ? [
-          { label: t('leave.states.taken'), value: taken },
-          { label: t('leave.states.planned'), value: planned },
-        ]
+      ? [figure(t('leave.states.taken'), taken), figure(t('leave.states.planned'), planned)]
       : [
           {
-            label: t('leave.year.allowance'),
-            value: lengthFigure({ days: allowance, hours: 0 }, t),
+            ...figure(t('leave.year.allowance'), { days: allowance, hours: 0 }),
             onPress: onEditAllowance,
           },
-          {
-            label: t('leave.year.remaining'),
-            value: lengthFigure(remaining, t),
-            negative: isOwed(remaining),
-          },
+          figure(t('leave.year.remaining'), remaining),
         ];
   return (
-    <SummaryCard figures={[{ label: t('leave.year.total'), value: total }, ...besideTotal]}>
-      {allowance !== null && !isNothing(summary.planned) && (
+    <SummaryCard figures={[figure(t('leave.year.total'), total), ...besideTotal]}>
+      {allowance !== null && !isNothing(planned) && (
         <AppText size="small" colour="onSummarySecondary">
-          {t('leave.year.split', { taken, planned })}
+          {t('leave.year.split', {
+            taken: lengthFigure(taken, t),
+            planned: lengthFigure(planned, t),
+          })}
         </AppText>
       )}
     </SummaryCard>

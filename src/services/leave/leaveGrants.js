@@ -1,5 +1,5 @@
 import { trackingIn } from '../../calendar/leave/leave.js';
-import { grantsOf } from '../../calendar/leave/leaveGrants.js';
+import { grantsOf, statutoryGrant } from '../../calendar/leave/leaveGrants.js';
 import { drop, put } from '../../store/changes.js';
 import { readNumber } from '../../utils/typedText.js';
 import { errorsOf, problem } from '../results.js';
@@ -28,12 +28,14 @@ export const resetGrant = ({ store }, id) =>
 function storeGrant(app, { id, date, days }) {
   const { data, today } = app.store.getState();
   const { proposed, replaces = null } = grantWithId(data, id, today) ?? {};
+  const tracking = data.settings.leaveTracking;
+  const minimum = replaces && statutoryGrant(tracking, { replaces, date }).days;
   const grant = {
     id: id ?? app.device.newId(),
     date: date === proposed?.date ? null : date,
-    days: days === proposed?.days ? null : days,
+    days: days === minimum ? null : days,
     replaces,
-    hiredOn: data.settings.leaveTracking?.hiredOn ?? null,
+    hiredOn: tracking?.hiredOn ?? null,
   };
   if (grant.date === null && grant.days === null) return resetGrant(app, id);
   return { undo: app.store.commit([put('leaveGrants', grant)]) };

@@ -27,7 +27,7 @@ export default {
     new: 'New working day',
     edit: 'Edit working day',
     effect:
-      'A weekend day or holiday that you work is marked “{{label}}”. Duty goes ahead on it, and leave gets no warning.',
+      'A weekend day or holiday that you work is marked “{{label}}”. It is no holiday for duty, and leave on it gets no warning.',
     saved: 'Working day saved',
     deleted: 'Working day deleted',
     total_one: '{{count}} working day',

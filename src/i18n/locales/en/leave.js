@@ -25,6 +25,7 @@ export default {
     note: 'Leave note',
     noteExample: 'Trip home, city office…',
     removed: 'Leave and its note removed',
+    changed: 'Leave changed',
     dayOff: {
       weekend: 'This is a weekend. The leave still counts.',
       holiday: 'This day is a holiday. The leave still counts.',
@@ -53,7 +54,7 @@ export default {
   },
   allowance: {
     title: 'Annual allowance',
-    invitation: 'Enter your days a year to see what remains',
+    invitation: 'Enter it to see the days remaining',
     days: 'Days a year',
     everyYear: 'This serves every year until you change it.',
     onward: 'Applies from {{from}} onward. Earlier years keep theirs.',
@@ -75,7 +76,7 @@ export default {
     short_one: 'Take {{count}} more day by {{date}}',
     short_other: 'Take {{count}} more days by {{date}}',
     reached: 'You have taken the five days',
-    recorded: '{{taken}} taken since {{date}}',
+    recorded: '{{taken}} on this calendar since {{date}}',
     proven: 'At least {{taken}} taken since {{date}}, going by your payslip',
     rule: 'Five days must be taken within a year of a grant of 10 or more.',
     ruleWithHours:
@@ -89,7 +90,7 @@ export default {
     dayHours: 'Hours in a working day',
     rounded: 'Rounded up, so a day of leave is {{hours}}.',
     capDays: 'Yearly cap, in days',
-    capHint: 'You are warned when a year’s hours come to more.',
+    capHint: 'The most that can be taken by the hour in a year.',
   },
   lapses: {
     title: 'What lapses',
@@ -133,7 +134,7 @@ export default {
   setUp: {
     title: 'Paid leave set-up',
     start: 'Set up paid leave',
-    invitation: 'Track grants, match your payslip, take hours off',
+    invitation: 'Grants, your payslip, leave by the hour',
     joined: 'When did you join?',
     allowed: 'What else can you take?',
     byHourExample: 'Such as two hours for the dentist',
@@ -143,7 +144,7 @@ export default {
   },
   tracking: {
     title: 'Track grants',
-    invitation: 'See your balance, carry-over and what lapses',
+    invitation: 'Balance, carry-over and lapses',
     kept: 'Your answers and edited grants are kept for when you switch this on again.',
     basis: 'Worked out from',
     hiredOn: 'Hire date',
@@ -152,7 +153,7 @@ export default {
     workDaysHint: 'Choose 5 if you work 5+ days or 30+ hours a week.',
     payslip: 'Payslip balance',
     fromPayslip: 'Start from my payslip',
-    fromPayslipHint: 'Best if you took leave before you began here',
+    fromPayslipHint: 'Best if you have taken leave before',
     payslipDays: 'Days left on the payslip',
     payslipHours: 'And hours',
     payslipDate: 'Balance as of',
@@ -161,7 +162,7 @@ export default {
   },
   rules: {
     title: 'My employer’s own rules',
-    invitation: 'Other grant dates, or the newest days spent first',
+    invitation: 'Grant dates, and what is spent first',
     firstGrant: 'First grant',
     firstGrants: {
       sixMonths: 'After six months',
