@@ -46,11 +46,11 @@ for (const [colorScheme, ink] of [
         await expect(shown).toBeVisible();
         await expectNoViolations(page, String(shown));
       }
-      await check(user.button('Stamp mode'), user.radio('Paid leave'));
+      await check(user.button('Stamp'), user.radio('Paid leave'));
       await check(user.button('January 2027'), page.getByRole('slider', { name: 'Year' }));
       await user.button('Close').click();
       await check(user.button('Menu'), page.getByRole('dialog', { name: 'Menu' }));
-      await check(user.radio('Journal'), page.getByTestId('journal'));
+      await check(user.button('Journal'), page.getByTestId('journal'));
 
       await user.openFromMenu('Search');
       await page.getByRole('searchbox').fill('病院');

@@ -30,8 +30,7 @@ test("arrow keys cross the grid and a month's edge, and Enter opens the day", as
 
 test('a whole rule is entered without a mouse, its time on the wheels', async ({ page, user }) => {
   const wheel = (name) => page.getByRole('slider', { name });
-  await user.open();
-  await tabTo(user.button(/Add garbage days/), 'Enter');
+  await user.open('/rule/form');
   await tabTo(user.radio('Duty'), 'Space');
   await tabTo(user.field('Label'), ...'Night');
   await tabTo(user.radio('Weekly'), 'Space');
@@ -47,7 +46,6 @@ test('a whole rule is entered without a mouse, its time on the wheels', async ({
   await tabTo(user.radio('Teal'), 'Space');
   await tabTo(user.button('Save'), 'Enter');
 
-  // The row that opened the form has gone, so the focus starts again at the top.
   await expect(user.heading('January 2027')).toBeFocused();
   expect(await user.stored('rules')).toMatchObject([
     {

@@ -94,7 +94,7 @@ test("two tabs show and keep each other's records", async ({ user, otherTab }) =
   await otherTab.openWith({ todos: [aTodo({ text: 'From the other tab', due: '2027-01-20' })] });
   await expect(user.day('2027-01-20')).toHaveAccessibleName(/From the other tab/);
 
-  await user.button('Stamp mode').click();
+  await user.button('Stamp').click();
   await user.radio('Paid leave').click();
   await user.day('2027-01-20').click();
   await expect(otherTab.day('2027-01-20')).toHaveAccessibleName(/Paid leave/);

@@ -3,6 +3,7 @@ import { range } from '../../src/utils/collections.js';
 import { aPhoto, aRule, aTitledEvent, aTodo, weekly } from '../support/records.js';
 import { expect, test } from './support/fixtures.js';
 import { pendingReminders, skipTo } from './support/reminders.js';
+import { countTaps } from './support/taps.js';
 
 const TODAY = '2027-01-07';
 
@@ -13,7 +14,7 @@ test('from first launch, five types of garbage with reminders take 12 taps', asy
   const line = (name) => page.getByRole('group', { name, exact: true });
   const weekday = (type, name) => line(type).getByRole('checkbox', { name });
   const often = (type) => line(type).getByRole('button', { name: 'Every week' });
-  const taps = [
+  const controls = [
     user.button('Add garbage days'),
     weekday('Burnable', 'Mon'),
     weekday('Burnable', 'Thu'),
@@ -28,11 +29,13 @@ test('from first launch, five types of garbage with reminders take 12 taps', asy
     user.button('Save'),
   ];
   await user.open();
-  for (const shown of [user.day('2027-01-31'), user.button('Add to this day'), taps[0]]) {
+  for (const shown of [user.day('2027-01-31'), user.button('Add to this day'), controls[0]]) {
     await expect(shown).toBeInViewport({ ratio: 0.99 });
   }
-  for (const control of taps) await control.click();
-  expect(taps).toHaveLength(12);
+  const taps = await countTaps(page, async () => {
+    for (const control of controls) await control.click();
+  });
+  expect(taps).toBe(12);
 
   await expect
     .poll(async () => (await pendingReminders(page)).slice(0, 6))

@@ -6,7 +6,7 @@ test('a mouse swipe on Month clicks no day, whether or not it turns the page', a
   user,
 }) => {
   await user.open();
-  await user.button('Stamp mode').click();
+  await user.button('Stamp').click();
   await user.radio('Paid leave').click();
 
   // Out and back again, so that the button comes up on the cell where it went down.
@@ -55,7 +55,7 @@ test('a double click opens a sheet and changes nothing in it; a click outside cl
   await page.mouse.click(20, 20);
   await expect(sheet).toBeHidden();
 
-  await user.button(/Add garbage days/).click();
+  await user.goTo('/rule/form', 'New rule');
   await user.button(/^Colour/).dblclick({ delay: 40 });
   await expect(user.radio('Orange')).toBeChecked();
   await user.button('Close').click();

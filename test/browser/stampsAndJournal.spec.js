@@ -74,7 +74,8 @@ test('a stamp that takes a note with it offers Undo', async ({ user }) => {
 test('the panel suggests the year-end break on a garbage day at New Year', async ({ user }) => {
   await user.openWith({ rules: [aRule({ schedule: scheduleOf([weekly(2, 5)]) })] });
   await user.day('2027-01-05').click();
-  await expect(user.panel).toHaveText(/January 5.*Burnable$/);
+  await expect(user.panel).toHaveText(/January 5.*Burnable/);
+  await expect(user.panel).not.toContainText('year-end');
   await user.day('2027-01-01').click();
   await user.button(/Set the year-end break/).click();
   await user.turnWheels({});
@@ -97,10 +98,9 @@ test('the journal tells the month with notes, photos and finished to-dos, and ca
   });
   await user.day('2027-01-05').click();
   await expect(user.day('2027-01-05')).toHaveText('5');
-  await expect(user.panel).toContainText('Renew passDone');
+  await expect(user.panel).toContainText('1 to-do doneRenew pass');
 
-  await user.button('Menu').click();
-  await user.radio('Journal').click();
+  await user.openFromMenu('Journal');
   await expect(entry('02').getByRole('button', { name: 'Photo · First sunrise' })).toBeVisible();
   await expect(entry('04')).toContainText('Burnable');
   await expect(entry('05')).toContainText('Renew passDone');

@@ -152,7 +152,7 @@ if (Platform.OS === 'android') {
     test('ends stamp mode before it leaves the app', async () => {
       const exitApp = jest.spyOn(BackHandler, 'exitApp');
       await renderApp('/');
-      await press('Stamp mode');
+      await press('Stamp');
       await pressBack();
       expect(heading('Thursday, January 7')).toBeVisible();
       expect(exitApp).not.toHaveBeenCalled();

@@ -23,6 +23,8 @@
 //   exported.entry    (item, { today, t }) gives whichever of `{ title, detail, start, rule }`
 //                     differ from the item's own words and date, if any do
 //   home              `{ label, href }` of its own screen, for the menu
+//   home.caption      (data, { today, t }) gives the parts of the line on its tile: each a string
+//                     or `{ text, colour }`. Empty ones are dropped
 
 import { birthday } from './birthday.js';
 import { companyHoliday } from './companyHoliday.js';

@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 import { GAP } from '../../theme/tokens.js';
-import { AppText } from '../common/display/AppText.js';
 import { PhotoThumb } from '../photo/PhotoThumb.js';
 
 export function JournalPhotos({ photos }) {
@@ -8,12 +7,7 @@ export function JournalPhotos({ photos }) {
     <View style={styles.photos}>
       {photos.map((photo) => (
         <View key={photo.id} style={styles.photo}>
-          <PhotoThumb photo={photo} />
-          {photo.caption !== '' && (
-            <AppText aria-hidden size="caption" colour="secondary">
-              {photo.caption}
-            </AppText>
-          )}
+          <PhotoThumb captioned photo={photo} />
         </View>
       ))}
     </View>

@@ -16,15 +16,25 @@ export function MonthScreen({ linkedDate }) {
   const position = useMonthPosition(linkedDate);
   const [menuOpen, setMenuOpen] = useState(false);
   const openMenu = useCallback(() => setMenuOpen(true), []);
+  // Today takes the journal back to today, even within this month.
+  const [jumps, setJumps] = useState(0);
+  const { jumpTo } = position;
+  const jump = useCallback(
+    (month) => {
+      jumpTo(month);
+      setJumps((count) => count + 1);
+    },
+    [jumpTo],
+  );
 
   return (
     <View role="main" style={[styles.screen, { paddingTop: insets.top }]}>
       <View style={styles.header}>
-        <MonthTitle month={position.month} onJump={position.jumpTo} />
-        <MonthControls onTurn={position.turn} onJump={position.jumpTo} onMenu={openMenu} />
+        <MonthTitle month={position.month} onJump={jumpTo} />
+        <MonthControls onTurn={position.turn} onJump={jump} onMenu={openMenu} />
       </View>
       {view === 'journal' ? (
-        <Journal month={position.month} onTurn={position.turn} />
+        <Journal key={jumps} month={position.month} onTurn={position.turn} />
       ) : (
         <CalendarView position={position} />
       )}

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useT } from '../../hooks/useT.js';
 import { useTextScale } from '../../hooks/useTextScale.js';
@@ -6,17 +5,15 @@ import { useTheme } from '../../hooks/useTheme.js';
 import { GAP } from '../../theme/tokens.js';
 import { Button } from '../common/controls/Button.js';
 import { IconButton } from '../common/controls/IconButton.js';
-import { QuickAdd } from '../quickAdd/QuickAdd.js';
 
 // What a long date needs beside a Stamp button with its name.
 const NAMED_FROM_WIDTH = 375;
 
 // Stamp and +. `fill` sets Stamp off from what it stands on.
-export function DayActions({ date, fill, onStamp }) {
+export function DayActions({ fill, onStamp, onAdd }) {
   const t = useT();
   const theme = useTheme();
   const isNamed = useWindowDimensions().width / useTextScale() >= NAMED_FROM_WIDTH;
-  const [addingTo, setAddingTo] = useState(null);
   const stamp = { icon: 'stamp', label: t('panel.stamp'), onPress: onStamp };
   return (
     <>
@@ -24,14 +21,7 @@ export function DayActions({ date, fill, onStamp }) {
         <Button variant="outline" style={[styles.stamp, theme.fill[fill]]} {...stamp} />
       )}
       {onStamp && !isNamed && <IconButton fill={fill} size={20} {...stamp} />}
-      <IconButton
-        icon="add"
-        label={t('day.add')}
-        colour="onInk"
-        fill="ink"
-        onPress={() => setAddingTo(date)}
-      />
-      {addingTo && <QuickAdd date={addingTo} onClose={() => setAddingTo(null)} />}
+      <IconButton icon="add" label={t('day.add')} colour="onInk" fill="ink" onPress={onAdd} />
     </>
   );
 }

@@ -1,11 +1,12 @@
 import { useRouter } from 'expo-router';
-import { memo, useMemo } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { comingUp } from '../../calendar/whatNow.js';
 import { useCalendarData, useDay } from '../../hooks/useAgenda.js';
 import { useToday } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
 import { formatDate } from '../../i18n/formatDate.js';
 import { Touchable } from '../common/controls/Touchable.js';
+import { QuickAdd } from '../quickAdd/QuickAdd.js';
 import { NextSteps } from '../welcome/NextSteps.js';
 import { useWelcome } from '../welcome/useWelcome.js';
 import { Welcome } from '../welcome/Welcome.js';
@@ -29,33 +30,41 @@ export const DayPanel = memo(function DayPanel({ date, onStamp }) {
   const fold = useFold();
   const isFolded = !isFirstLaunch && fold?.isFolded;
   const coming = useMemo(() => date === today && comingUp(data, today), [data, date, today]);
+  const [addingTo, setAddingTo] = useState(null);
+
+  const summary = coming && <TomorrowBanner brief coming={coming} />;
+  const shape = isFirstLaunch ? FIRST_LAUNCH : { fold: fold && { ...fold, summary } };
 
   return (
-    <Panel
-      title={formatDate(date, isFolded ? 'shortWithWeekday' : 'longWithWeekday', t)}
-      subtitle={<DaySubtitle day={day} isFolded={isFolded} />}
-      actions={
-        <DayActions
-          date={date}
-          fill={isFirstLaunch ? 'card' : 'page'}
-          onStamp={!isFolded && onStamp}
-        />
-      }
-      footer={
-        coming && (
-          <Touchable onPress={() => router.navigate(`/day/${coming.date}`)}>
-            <TomorrowBanner coming={coming} />
-          </Touchable>
-        )
-      }
-      {...(isFirstLaunch
-        ? FIRST_LAUNCH
-        : {
-            fold: fold && { ...fold, summary: coming && <TomorrowBanner brief coming={coming} /> },
-          })}
-    >
-      <PanelRows key={date} day={day} saysEmpty={tiles.length === 0} />
-      {isFirstLaunch ? <Welcome tiles={tiles} /> : tiles.length > 0 && <NextSteps tiles={tiles} />}
-    </Panel>
+    <>
+      <Panel
+        yielding
+        title={formatDate(date, isFolded ? 'shortWithWeekday' : 'longWithWeekday', t)}
+        subtitle={<DaySubtitle day={day} isFolded={isFolded} />}
+        actions={
+          <DayActions
+            fill={isFirstLaunch ? 'card' : 'page'}
+            onStamp={!isFolded && onStamp}
+            onAdd={() => setAddingTo(date)}
+          />
+        }
+        footer={
+          coming && (
+            <Touchable onPress={() => router.navigate(`/day/${coming.date}`)}>
+              <TomorrowBanner coming={coming} />
+            </Touchable>
+          )
+        }
+        {...shape}
+      >
+        <PanelRows key={date} day={day} saysEmpty={!isFirstLaunch} />
+        {isFirstLaunch ? (
+          <Welcome tiles={tiles} />
+        ) : (
+          tiles.length > 0 && <NextSteps tiles={tiles} />
+        )}
+      </Panel>
+      {addingTo && <QuickAdd date={addingTo} onClose={() => setAddingTo(null)} />}
+    </>
   );
 });

@@ -9,21 +9,22 @@ import { Touchable } from '../common/controls/Touchable.js';
 const SLOP = 12;
 
 // Lies beneath the panel's whole header, and takes a tap or a drag.
-export function FoldHandle({ isFolded, onFold }) {
+export function FoldHandle({ isFolded, draggable, onFold }) {
   const t = useT();
   const theme = useTheme();
   const drag = useMemo(
     () =>
       Gesture.Pan()
+        .enabled(draggable)
         .runOnJS(true)
         .activeOffsetY([-SLOP, SLOP])
         // A browser ends a drag with a click, and the drag must have the last word.
         .onEnd(({ translationY }) => setTimeout(onFold, 0, translationY > 0)),
-    [onFold],
+    [draggable, onFold],
   );
 
   return (
-    <GestureDetector gesture={drag}>
+    <GestureDetector gesture={drag} touchAction={draggable ? 'none' : 'pan-y'}>
       <View collapsable={false} style={StyleSheet.absoluteFill}>
         <Touchable
           aria-label={isFolded ? t('panel.unfold') : t('panel.fold')}

@@ -6,26 +6,30 @@ import { AppText } from '../common/display/AppText.js';
 import { Card } from '../common/display/Card.js';
 import { FoldHandle } from './FoldHandle.js';
 
-// Any lower, and a footer that stayed in place would leave no room for two rows.
-const PINS_FOOTER_FROM_HEIGHT = 230;
+// Any lower, and keeping the header, or the footer too, in place would leave no room for rows.
+const HEIGHTS_TO_PIN = [140, 230];
 
 // The card below the grid, or beside it on a wide screen.
-//   share   Its part of the height, against the grid's 7
-//   bare    Drops the card, for content that is made of cards itself
-//   footer  Stays at the bottom where there is room, and else scrolls with the rest
-//   fold    `{ isFolded, onFold, summary }`. Folded, only the header shows, with any `summary`
-//           in place of its words
-export function Panel({ title, subtitle, actions, footer, fold, share = 4, bare, children }) {
+//   share    Its part of the height, against the grid's 7
+//   bare     Drops the card, for content that is made of cards itself
+//   footer   Stays at the bottom where there is room, and else scrolls with the rest
+//   yielding Lets the header, too, scroll where there is no room
+//   fold     `{ isFolded, onFold, summary }`. Folded, only the header shows, with any `summary`
+//            in place of its words
+export function Panel({ footer, share = 4, bare, yielding, fold, children, ...heading }) {
   const wide = useWindowDimensions().width >= WIDE_FROM;
   const scale = useTextScale();
-  const [pinsFooter, setPinsFooter] = useState(true);
+  const [pinned, setPinned] = useState(HEIGHTS_TO_PIN.length);
   const isFolded = fold?.isFolded;
+  const pinsHeader = isFolded || !yielding || pinned >= 1;
+  const pinsFooter = pinned >= 2;
+  const header = <Header bare={bare} fold={fold} draggable={pinsHeader} {...heading} />;
 
-  // In a browser, a screen beneath another measures as nothing.
-  const measure = ({ nativeEvent: { layout } }) =>
-    layout.height > 0 &&
-    !isFolded &&
-    setPinsFooter(layout.height >= PINS_FOOTER_FROM_HEIGHT * scale);
+  function measure({ nativeEvent: { layout } }) {
+    // In a browser, a screen beneath another measures as nothing.
+    if (layout.height === 0 || isFolded) return;
+    setPinned(HEIGHTS_TO_PIN.filter((height) => layout.height >= height * scale).length);
+  }
 
   return (
     <Card
@@ -33,35 +37,43 @@ export function Panel({ title, subtitle, actions, footer, fold, share = 4, bare,
       onLayout={measure}
       style={[wide ? styles.beside : !isFolded && { flex: share }, bare && styles.bare]}
     >
-      <View style={[styles.header, isFolded && styles.foldedHeader, bare && styles.bareHeader]}>
-        {fold && <FoldHandle isFolded={isFolded} onFold={fold.onFold} />}
-        <View style={styles.words}>
-          {(isFolded && fold.summary) || (
-            <>
-              <AppText role="heading" aria-level={2} weight="bold" maxFontSizeMultiplier={1.3}>
-                {title}
-              </AppText>
-              <AppText
-                size="caption"
-                colour="secondary"
-                numberOfLines={isFolded ? 1 : 3}
-                maxFontSizeMultiplier={1.5}
-              >
-                {subtitle}
-              </AppText>
-            </>
-          )}
-        </View>
-        {actions}
-      </View>
+      {pinsHeader && header}
       {!isFolded && (
-        <ScrollView contentContainerStyle={!bare && styles.content}>
-          {children}
-          {footer && !pinsFooter && <View style={styles.scrollingFooter}>{footer}</View>}
+        <ScrollView>
+          {!pinsHeader && header}
+          <View style={!bare && styles.content}>{children}</View>
+          {footer && !pinsFooter && <View style={styles.footer}>{footer}</View>}
         </ScrollView>
       )}
       {!isFolded && footer && pinsFooter && <View style={styles.footer}>{footer}</View>}
     </Card>
+  );
+}
+
+function Header({ title, subtitle, actions, bare, fold, draggable }) {
+  const isFolded = fold?.isFolded;
+  return (
+    <View style={[styles.header, isFolded && styles.foldedHeader, bare && styles.bareHeader]}>
+      {fold && <FoldHandle isFolded={isFolded} draggable={draggable} onFold={fold.onFold} />}
+      <View style={styles.words}>
+        {(isFolded && fold.summary) || (
+          <>
+            <AppText role="heading" aria-level={2} weight="bold" maxFontSizeMultiplier={1.3}>
+              {title}
+            </AppText>
+            <AppText
+              size="caption"
+              colour="secondary"
+              numberOfLines={isFolded ? 1 : 3}
+              maxFontSizeMultiplier={1.5}
+            >
+              {subtitle}
+            </AppText>
+          </>
+        )}
+      </View>
+      {actions}
+    </View>
   );
 }
 
@@ -85,5 +97,4 @@ const styles = StyleSheet.create({
   words: { flex: 1, minHeight: TARGET, justifyContent: 'center', pointerEvents: 'none' },
   content: { paddingHorizontal: GAP.large, paddingVertical: GAP.hair },
   footer: { padding: EDGE, paddingTop: GAP.hair },
-  scrollingFooter: { marginHorizontal: EDGE - GAP.large, paddingVertical: EDGE - GAP.hair },
 });

@@ -4,7 +4,7 @@ import { useT } from '../../../hooks/useT.js';
 import { GAP, TARGET } from '../../../theme/tokens.js';
 import { FIRST_YEAR, LAST_YEAR, toDate, yearOf } from '../../../utils/dates.js';
 import { AppText } from '../display/AppText.js';
-import { DateSheet } from '../overlays/DateSheet.js';
+import { MonthSheet } from '../overlays/MonthSheet.js';
 import { IconButton } from './IconButton.js';
 import { Touchable } from './Touchable.js';
 
@@ -35,7 +35,7 @@ export function YearStepper({ year, title, detail, previousLabel, nextLabel, onC
         onPress={() => onChange(year + 1)}
       />
       {choosing && (
-        <DateSheet
+        <MonthSheet
           title={t('dates.year')}
           parts={['year']}
           value={toDate(year, 1, 1)}

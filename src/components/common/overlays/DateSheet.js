@@ -6,14 +6,12 @@ import { GAP } from '../../../theme/tokens.js';
 import { addDays, isDate } from '../../../utils/dates.js';
 import { Button } from '../controls/Button.js';
 import { MiniCalendar } from '../controls/MiniCalendar.js';
-import { MonthSheet } from './MonthSheet.js';
 import { Sheet } from './Sheet.js';
 
 // One tap picks a day, from `min` on. Without a `value`, it opens at `suggested` or today.
-export function DateSheet({ title, value, suggested, min, onPick, onClear, onClose, parts }) {
+export function DateSheet({ title, value, suggested, min, onPick, onClear, onClose }) {
   const t = useT();
   const today = useToday();
-  if (parts) return <MonthSheet {...{ title, value, onPick, onClose, parts }} />;
 
   function pick(date) {
     onClose();

@@ -1,7 +1,7 @@
 export default {
   title: 'Menu',
-  garbage: '{{number}} garbage',
-  duty: '{{number}} duty',
+  garbage: '{{number}}\u00A0garbage',
+  duty: '{{number}}\u00A0duty',
   noRules: 'Garbage and duty',
   photos_one: '{{count}} photo',
   photos_other: '{{count}} photos',
