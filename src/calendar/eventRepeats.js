@@ -43,10 +43,10 @@ export const PLAIN_REPEATS = {
   },
 };
 
-// The name of the plain repeat that says all that the schedule does from `date` on, if one does.
-export function plainRepeatOf({ periods, last }, date) {
+// The name of the plain repeat that gives the schedule's days from `date` on, if one does.
+export function plainRepeatOf({ periods }, date) {
   const { from, patterns, onHolidays } = periods.at(-1);
-  if ((from ?? date) > date || last !== null || onHolidays !== 'keep') return undefined;
+  if ((from ?? date) > date || onHolidays !== 'keep') return undefined;
   const inUsualOrder = patterns.map((pattern) => patternOfType(pattern.type, pattern));
   return Object.keys(PLAIN_REPEATS).find((name) =>
     isSame(inUsualOrder, [PLAIN_REPEATS[name].pattern(date)]),

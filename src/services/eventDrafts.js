@@ -5,7 +5,7 @@ import { PLAIN_REPEATS, plainRepeatOf } from '../calendar/eventRepeats.js';
 import { EVENT_DEFAULTS } from '../calendar/events.js';
 import { isDateList } from '../calendar/schedule/patterns.js';
 import { scheduleOf } from '../calendar/schedule/recurrence.js';
-import { draftOfSchedule, withPatterns, withStart } from '../calendar/schedule/scheduleDraft.js';
+import { draftOfSchedule, withPeriod, withStart } from '../calendar/schedule/scheduleDraft.js';
 
 export function draftOfEvent(event, { data, today }) {
   const { id, title, typeId, days, note, schedule } = event;
@@ -33,8 +33,9 @@ export const newEventDraft = (data, date) => draftOfEvent({ ...EVENT_DEFAULTS, d
 export function repeatChange({ date, schedule }, repeat) {
   if (repeat === 'never') return { repeat, schedule };
   const current = schedule ?? scheduleOf([PLAIN_REPEATS.weekly.pattern(date)], { first: date });
-  const pattern = PLAIN_REPEATS[repeat]?.pattern(date);
-  return { repeat, schedule: pattern ? withPatterns(current, [pattern]) : current };
+  if (repeat === 'custom') return { repeat, schedule: current };
+  const patterns = [PLAIN_REPEATS[repeat].pattern(date)];
+  return { repeat, schedule: withPeriod(current, { patterns, onHolidays: 'keep' }) };
 }
 
 // The fields that change with the date. A plain repeat is worked out from it again.

@@ -67,6 +67,7 @@ export function saveVisits(app, draft, visits) {
 
   const { errors, event } = eventOfDraft(app, draft, part);
   if (errors) return { errors };
+  if (isSame(event, part)) return {};
   const stored = data.events.get(visits.id);
   const rest = restOf(data, stored, visits);
   // The id stays with the part that goes on.

@@ -100,7 +100,9 @@ test('the sheet keeps typed text, starts with the last reminder, and adds each k
 
   await add();
   await tab('Photo');
-  await user.button('Take photo').click();
+  const chooser = page.waitForEvent('filechooser');
+  await user.button('Choose photo').click();
+  await (await chooser).setFiles('test/fixtures/format-1/photos/sunrise.jpg');
   await expect(user.toast).toContainText('Photo added');
   await expect(user.day('2027-01-14')).toHaveAccessibleName(/Half day.*Dentist.*Gas bill.*Photo/);
   expect(await user.stored('events')).toHaveLength(2);

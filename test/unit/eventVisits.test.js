@@ -35,9 +35,14 @@ test.each([
   [{ date: '2027-01-22' }, [13, 22, 29]],
   [{ date: '2027-01-18' }, [13, 18, 25]],
   [{ repeat: 'never' }, [13, 20]],
+  [{ repeat: 'fortnightly' }, [13, 20]],
 ])('this and later with %j gives %j', (edits, days) => {
   from20th('later', edits);
   expect(app.januaryDays()).toEqual(days);
+});
+
+test('this and later with no change leaves the event whole', () => {
+  expect([from20th('later', {}), app.stored()]).toEqual([{}, [event]]);
 });
 
 test('this and later reaches visits that are already past', () => {

@@ -1,5 +1,6 @@
 import { PLAIN_REPEATS } from '../../calendar/eventRepeats.js';
 import { lastDayOf } from '../../calendar/events.js';
+import { notBefore } from '../../calendar/schedule/recurrence.js';
 import { useApp, useToday } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
 import { formatDate } from '../../i18n/formatDate.js';
@@ -25,16 +26,22 @@ function LastDayRow({ form: { draft, change } }) {
   const t = useT();
   const { date, days } = draft;
   const repeats = draft.repeat !== 'never';
-  const title = repeats ? t('event.lasts') : t('event.lastDay');
   const last = lastDayOf(draft);
+  const length = t('event.length', { count: days });
+  // Beside a repeat, a last day would read as the day on which it stops.
+  const words = repeats
+    ? { title: t('event.eachLasts'), value: length }
+    : {
+        title: t('event.lastDay'),
+        detail: days > 1 && length,
+        value: days > 1 ? formatDate(last, 'shortFull', t) : t('event.sameDay'),
+      };
   return (
     <SheetRow
-      title={title}
-      detail={days > 1 && t(repeats ? 'event.lengthEachTime' : 'event.length', { days })}
-      value={days === 1 ? t('event.sameDay') : formatDate(last, 'shortFull', t)}
+      {...words}
       sheet={(close) => (
         <DateSheet
-          title={title}
+          title={repeats ? t('event.lastDayOfFirst') : t('event.lastDay')}
           value={last}
           min={date}
           onPick={(picked) => change({ days: daysApart(date, picked) + 1 })}
@@ -53,6 +60,7 @@ export function EventDays({ form, canRepeat, isWhole }) {
   const today = useToday();
   const { draft, stored, errors, change } = form;
   const schedule = scheduleOfDraft(draft, stored);
+  const isPlain = draft.repeat !== 'custom';
   const keepsPast = isWhole && !schedule && pastOfEvent(store.getState(), stored);
 
   return (
@@ -73,6 +81,16 @@ export function EventDays({ form, canRepeat, isWhole }) {
               onChange={(repeat) => change(repeatChange(draft, repeat))}
             />
           )}
+          {schedule && isPlain && (
+            <DateRow
+              optional
+              title={t('event.until')}
+              value={schedule.last}
+              min={draft.date}
+              suggested={notBefore(today, draft.date)}
+              onChange={(last) => change({ schedule: { ...draft.schedule, last } })}
+            />
+          )}
         </RowGroup>
       </Section>
       {schedule && (
@@ -80,7 +98,7 @@ export function EventDays({ form, canRepeat, isWhole }) {
           kind="event"
           value={schedule}
           stored={stored?.schedule ?? null}
-          folded={draft.repeat !== 'custom'}
+          folded={isPlain}
           fixedScope={!isWhole}
           error={errors.schedule}
           onChange={form.control('schedule').onChange}

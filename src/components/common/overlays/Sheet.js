@@ -23,7 +23,7 @@ export function Sheet({ title, header, footer, fill = 'card', onClose, children 
       placement={styles.placement}
       style={[styles.sheet, theme.fill[fill]]}
     >
-      <View style={styles.header}>
+      <View style={[styles.header, header && styles.roomAbove]}>
         <View style={styles.title}>
           {header ?? (
             <AppText role="heading" aria-level={2} size="title" weight="semibold" numberOfLines={2}>
@@ -54,6 +54,7 @@ const styles = StyleSheet.create({
     padding: GAP.small,
     paddingLeft: GAP.large,
   },
+  roomAbove: { paddingTop: GAP.large },
   title: { flex: 1 },
   content: { paddingHorizontal: GAP.large, paddingTop: GAP.hair, gap: GAP.medium },
   footer: { paddingHorizontal: GAP.large, paddingTop: GAP.small },
