@@ -10,7 +10,13 @@ function Swatch({ mark, colour, selected }) {
   if (!mark) return <View style={[styles.dot, fill]} />;
   return (
     <View aria-hidden style={[styles.badge, fill]}>
-      <AppText size="caption" weight="bold" colour={selected ? colour : 'onInk'} centred>
+      <AppText
+        size="caption"
+        weight="bold"
+        colour={selected ? colour : 'onInk'}
+        allowFontScaling={false}
+        centred
+      >
         {mark}
       </AppText>
     </View>
