@@ -4,7 +4,7 @@ export default [
   ['pot', '\ue101', 1.08],
   ['recycle', '\ue102', 1.08],
   ['dustbin', '\ue103', 0.92],
-  ['can', '\ue104', 0.75],
+  ['can', '\ue104', 0.79],
   ['plastic-bottle', '\ue105', 0.71],
   ['glass-bottle', '\ue106', 0.63],
   ['newspaper', '\ue107', 0.96],

@@ -102,12 +102,13 @@ test('only bands leave a cell, and nothing is cut, at every width, language and 
     await page.setViewportSize(screen);
     await choose(page, { textSize: 'system', signsOnly: false });
     await expect.poll(bandShortBy).toBeLessThan(5);
-    for (const language of ['en', 'ja']) {
-      for (const textSize of Object.keys(TEXT_SCALES)) {
+    for (const textSize of Object.keys(TEXT_SCALES)) {
+      for (const language of ['en', 'ja']) {
         for (const signsOnly of [false, true]) {
           await choose(page, { language, textSize, signsOnly, showsRokuyo: language === 'ja' });
           const place = JSON.stringify({ ...screen, language, textSize, signsOnly });
-          expect.soft(await cells.evaluateAll(faultsIn), place).toEqual([]);
+          // The largest size folds the panel, and the grid follows once it has been measured.
+          await expect.poll(() => cells.evaluateAll(faultsIn), place).toEqual([]);
           await expect(user.day(january(11))).toContainText(
             language === 'ja' ? '自設定' : 'self-set',
           );
