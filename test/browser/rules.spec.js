@@ -32,8 +32,7 @@ test('Acceptance check 2: burnable on Mon and Thu shows, and rings at 20:00 the 
   page,
   user,
 }) => {
-  await user.open();
-  await user.button(/Add garbage days/).click();
+  await user.open('/rule/form');
   await tick(page, 'Mon', 'Thu');
   await expect(page.getByTestId('next-dates')).toHaveText('Next Jan 7 · 11 · 14 · 18 · 21');
   await user.radio('Day before').click();
