@@ -86,6 +86,12 @@ export function stampDay(app, stamp, date) {
   return { undo, removedWords, dayOff };
 }
 
+// What there is to say of a stamp's result, if anything.
+export function remarkOn({ removedWords, dayOff }, t) {
+  if (removedWords) return t('stamp.removed', { words: removedWords });
+  return dayOff ? t(`leave.field.dayOff.${dayOff}`) : '';
+}
+
 export const startStamping = ({ store }, from = null) => store.setState({ stamping: { from } });
 
 export const stopStamping = ({ store }) => store.setState({ stamping: null });

@@ -1,4 +1,5 @@
 import { changeSetting } from '../../src/services/settings.js';
+import { DUTY_ACTIONS } from './dutyActions.js';
 import { EVENT_ACTIONS } from './eventActions.js';
 import { someSetting } from './inputs.js';
 import { LEAVE_ACTIONS } from './leaveActions.js';
@@ -15,6 +16,7 @@ function undo(world) {
 // Each changes the data there and then, unless its input is refused. The number is its weight.
 export const USER_ACTIONS = {
   ...RULE_ACTIONS,
+  ...DUTY_ACTIONS,
 
   ...EVENT_ACTIONS,
 

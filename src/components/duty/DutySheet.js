@@ -16,13 +16,18 @@ const TURN_CHANGES = {
 export function DutySheet(props) {
   const t = useT();
   const { item, onClose } = props;
+  const { rota, shift } = item.record;
   const { finish } = useDayAction(onClose);
   const [change, setChange] = useState(null);
   const Picker = TURN_CHANGES[change]?.Picker;
 
   return (
-    <OccurrenceSheet {...props} page={Picker && <Picker item={item} onDone={finish} />}>
-      {item.record.shift && <ShiftPicker item={item} onDone={finish} />}
+    <OccurrenceSheet
+      {...props}
+      editLabel={(rota && t('rota.edit')) ?? (shift && t('roster.shift.edit'))}
+      page={Picker && <Picker item={item} onDone={finish} />}
+    >
+      {shift && <ShiftPicker item={item} onDone={finish} />}
       {item.turn &&
         Object.entries(TURN_CHANGES).map(([name, { icon }]) => (
           <Row

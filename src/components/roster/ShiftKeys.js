@@ -1,15 +1,17 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { daysOnDuty } from '../../calendar/dutyCounts.js';
 import { ruleLabel } from '../../calendar/rules.js';
 import { useCalendarData } from '../../hooks/useAgenda.js';
 import { useT } from '../../hooks/useT.js';
 import { useTheme } from '../../hooks/useTheme.js';
-import { FOCUS_RING, GAP, MAIN_TARGET, RADIUS } from '../../theme/tokens.js';
+import { FOCUS_RING, MAIN_TARGET, RADIUS, TARGET } from '../../theme/tokens.js';
 import { Touchable } from '../common/controls/Touchable.js';
 import { AppText } from '../common/display/AppText.js';
 
 const MOST_IN_A_ROW = 5;
 const SHORT_LABEL = 5;
+// Below this, the month leaves its panel too little room for tall keys.
+const TALL_SCREEN = 700;
 const ON_ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: 1.3 };
 
 // A large key for each duty, with its days in `month` if one is given. With `chosenId`, even a
@@ -19,8 +21,11 @@ export function ShiftKeys({ rules, month, chosenId, onPress }) {
   const theme = useTheme();
   const data = useCalendarData();
   const inARow = Math.ceil(rules.length / Math.ceil(rules.length / MOST_IN_A_ROW));
-  // Just too wide for one more in the row.
-  const share = { flexBasis: `${100 / (inARow + 1)}%` };
+  const share = {
+    // Just too wide for one more in the row.
+    flexBasis: `${100 / (inARow + 1)}%`,
+    minHeight: useWindowDimensions().height < TALL_SCREEN ? TARGET : MAIN_TARGET,
+  };
 
   return (
     <View style={styles.keys}>
@@ -56,11 +61,9 @@ const styles = StyleSheet.create({
   key: {
     ...FOCUS_RING.inside,
     flexGrow: 1,
-    minHeight: MAIN_TARGET,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: 2,
-    paddingVertical: GAP.hair,
+    padding: 2,
     borderRadius: RADIUS.field,
   },
 });

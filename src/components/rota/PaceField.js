@@ -1,17 +1,16 @@
 import { useSetting } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
 import { weekdayName } from '../../i18n/formatDate.js';
-import { withEveryDay, withPace } from '../../services/rota/rotaDraft.js';
+import { withPace } from '../../services/rota/rotaDraft.js';
 import { ROTA_CHANGES } from '../../store/schemas/rules.js';
 import { weekdaysFrom } from '../../utils/dates.js';
 import { Segmented } from '../common/controls/Segmented.js';
 import { ChoiceRow } from '../common/rows/ChoiceRow.js';
 import { RowGroup } from '../common/rows/RowGroup.js';
 import { Section } from '../common/rows/Section.js';
-import { SwitchRow } from '../common/rows/SwitchRow.js';
 
-// How often the turn passes on, and whether the duty is for every day.
-export function PaceField({ draft, onChange }) {
+// How often the turn passes on. `children` are further rows of its card.
+export function PaceField({ draft, onChange, children }) {
   const t = useT();
   const weekdays = weekdaysFrom(useSetting('weekStart'));
   return (
@@ -31,12 +30,7 @@ export function PaceField({ draft, onChange }) {
             onChange={(weekday) => onChange({ weekday })}
           />
         )}
-        <SwitchRow
-          title={t('rota.everyDay')}
-          detail={draft.isEveryDay && t('rota.everyDayDetail')}
-          value={draft.isEveryDay}
-          onChange={(isOn) => onChange(withEveryDay(draft, isOn))}
-        />
+        {children}
       </RowGroup>
     </Section>
   );

@@ -19,13 +19,12 @@ import { FormScreen } from '../common/screens/FormScreen.js';
 import { MonthlyCounts } from '../duty/MonthlyCounts.js';
 import { TextRow } from '../rule/TextRow.js';
 import { useRuleRemoval } from '../rule/useRuleRemoval.js';
-import { ScheduleEditor } from '../schedule/ScheduleEditor.js';
 import { ScopeField } from '../schedule/ScopeField.js';
 import { useDraftOutcome } from '../schedule/useDraftOutcome.js';
 import { ComingTurns } from './ComingTurns.js';
 import { LaterLineups } from './LaterLineups.js';
 import { NameChoices } from './NameChoices.js';
-import { PaceField } from './PaceField.js';
+import { RotaDays } from './RotaDays.js';
 import { RotaOptions } from './RotaOptions.js';
 
 const LINES = { fewest: 4, most: 10 };
@@ -96,10 +95,7 @@ export function RotaForm({ rule }) {
         {...form.text('names')}
       />
       {rule && <LaterLineups rota={draft.rota} onChange={(lineups) => changeRota({ lineups })} />}
-      <PaceField draft={draft} onChange={form.change} />
-      {(!draft.isEveryDay || form.errors.schedule) && (
-        <ScheduleEditor {...days} fixedScope error={form.errors.schedule} />
-      )}
+      <RotaDays form={form} days={days} outcome={outcome} />
       {!namesError && (
         <NameChoices
           choices={choices}

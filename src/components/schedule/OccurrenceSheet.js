@@ -18,7 +18,7 @@ import { useDayAction } from './useDayAction.js';
 
 // What can be done with one day of a rule or of a repeating event. `children` are further rows,
 // and a `page` that one of them has opened takes the place of all.
-export function OccurrenceSheet({ item, onClose, onEdit, page, children }) {
+export function OccurrenceSheet({ item, onClose, onEdit, editLabel, page, children }) {
   const t = useT();
   const app = useApp();
   const data = useCalendarData();
@@ -76,7 +76,10 @@ export function OccurrenceSheet({ item, onClose, onEdit, page, children }) {
               )}
               <Row
                 look={{ icon: 'create-outline' }}
-                title={item.kind === 'event' ? t('schedule.occurrence.editEvent') : t('rule.edit')}
+                title={
+                  editLabel ??
+                  t(item.kind === 'event' ? 'schedule.occurrence.editEvent' : 'rule.edit')
+                }
                 onPress={edit}
               />
             </Rows>

@@ -1,36 +1,40 @@
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { KINDS } from '../../calendar/kinds/index.js';
 import { useApp, useAppState } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
 import { formatDate } from '../../i18n/formatDate.js';
+import { joinDetails } from '../../i18n/sentences.js';
 import { enterLeave, enterShift, eraseEntry } from '../../services/roster/entry.js';
+import { remarkOn } from '../../services/stamps.js';
 import { GAP } from '../../theme/tokens.js';
 import { addDays, LAST_DATE } from '../../utils/dates.js';
 import { Chip } from '../common/controls/Chip.js';
 import { IconButton } from '../common/controls/IconButton.js';
+import { AppText } from '../common/display/AppText.js';
 import { ShiftKeys } from '../roster/ShiftKeys.js';
-import { useStampFeedback } from './useStamping.js';
 
 // Enters a roster as its paper is read: each key deals with the selected day and moves on.
 export function OrderedEntry({ shifts, position: { month, selected, select, showDate } }) {
   const t = useT();
   const app = useApp();
   const router = useRouter();
-  const giveFeedback = useStampFeedback();
   const [steps, setSteps] = useState([]);
   const last = steps.at(-1);
   const canUndo = useAppState(() => last !== undefined && (last.undo?.isPossible() ?? true));
 
   function moveOn(result = {}) {
     const next = selected === LAST_DATE ? selected : addDays(selected, 1);
-    setSteps([...steps, { date: selected, undo: result.undo }]);
+    const remark = remarkOn(result, t);
+    setSteps([...steps, { date: selected, undo: result.undo, remark }]);
     // The page turns only with the first entry of the next month, so a finished one can be checked.
     showDate(selected);
     select(next);
     app.device.hapticTick();
-    AccessibilityInfo.announceForAccessibility(formatDate(next, 'longWithWeekday', t));
-    giveFeedback(result);
+    AccessibilityInfo.announceForAccessibility(
+      joinDetails([remark, formatDate(next, 'longWithWeekday', t)], t),
+    );
   }
 
   function undo() {
@@ -50,7 +54,7 @@ export function OrderedEntry({ shifts, position: { month, selected, select, show
         <Chip
           role="button"
           label={t('stamp.leave')}
-          swatch={{ colour: 'green' }}
+          swatch={{ colour: KINDS.leave.look.colour }}
           onPress={() => moveOn(enterLeave(app, selected))}
           style={styles.tool}
         />
@@ -76,6 +80,12 @@ export function OrderedEntry({ shifts, position: { month, selected, select, show
           onPress={() => router.navigate('/rule/shift')}
         />
       </View>
+      {/* A toast would cover the keys. */}
+      {Boolean(last?.remark) && (
+        <AppText role="alert" size="caption" colour="orange">
+          {last.remark}
+        </AppText>
+      )}
     </View>
   );
 }

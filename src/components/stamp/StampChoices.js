@@ -25,37 +25,32 @@ export function StampChoices({ stamping: { stamps, chosen, choose }, month }) {
   );
 
   return (
-    <>
-      <View role="radiogroup" aria-label={t('stamp.title')} style={styles.choices}>
-        {counted.length > 0 && (
-          <ShiftKeys rules={counted} month={month} chosenId={chosen?.id ?? null} onPress={choose} />
-        )}
-        <View style={styles.chips}>
-          {stamps
-            .filter((stamp) => !isCounted(stamp))
-            .map(({ id, label, look }) => (
-              <Chip
-                key={id}
-                role="radio"
-                label={label}
-                swatch={{ colour: look.colour }}
-                selected={id === chosen?.id}
-                onPress={() => choose(id)}
-              />
-            ))}
-        </View>
-      </View>
-      <View style={styles.links}>
+    <View role="radiogroup" aria-label={t('stamp.title')} style={styles.choices}>
+      {counted.length > 0 && (
+        <ShiftKeys rules={counted} month={month} chosenId={chosen?.id ?? null} onPress={choose} />
+      )}
+      <View style={styles.chips}>
+        {stamps
+          .filter((stamp) => !isCounted(stamp))
+          .map(({ id, label, look }) => (
+            <Chip
+              key={id}
+              role="radio"
+              label={label}
+              swatch={{ colour: look.colour }}
+              selected={id === chosen?.id}
+              onPress={() => choose(id)}
+            />
+          ))}
         {link('add', t('stamp.newDuty'), '/rule/form?kind=duty')}
         {link('grid-outline', t('roster.title'), '/rule/roster')}
       </View>
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   choices: { gap: GAP.small },
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  links: { flexDirection: 'row', flexWrap: 'wrap', columnGap: GAP.section },
-  link: { paddingHorizontal: 0 },
+  link: { paddingHorizontal: GAP.small },
 });

@@ -3,20 +3,13 @@ import { shiftsOf } from '../../calendar/roster/shiftDays.js';
 import { useApp, useAppState, useData, useSetting, useToday } from '../../hooks/useApp.js';
 import { useAnnounce } from '../../hooks/useFeedback.js';
 import { useT } from '../../hooks/useT.js';
-import { stampDay, stampsOf, startStamping, stopStamping } from '../../services/stamps.js';
-
-// Says what a stamp's result lost or warns of, if anything.
-export function useStampFeedback() {
-  const t = useT();
-  const announce = useAnnounce();
-  return useCallback(
-    ({ undo, removedWords, dayOff }) => {
-      if (removedWords) announce(t('stamp.removed', { words: removedWords }), { undo });
-      if (dayOff) announce(t(`leave.field.dayOff.${dayOff}`), { undo });
-    },
-    [announce, t],
-  );
-}
+import {
+  remarkOn,
+  stampDay,
+  stampsOf,
+  startStamping,
+  stopStamping,
+} from '../../services/stamps.js';
 
 function useChosenStamp(stamps, isOn) {
   const [{ known, id }, setChoice] = useState({ known: stamps, id: null });
@@ -34,7 +27,7 @@ export function useStamping({ showDate }) {
   const t = useT();
   const app = useApp();
   const today = useToday();
-  const giveFeedback = useStampFeedback();
+  const announce = useAnnounce();
   const session = useAppState((state) => state.stamping);
   const prefersOrder = useSetting('stampsInOrder');
   const rules = useData((data) => data.rules);
@@ -54,8 +47,13 @@ export function useStamping({ showDate }) {
 
   // In date order, a tap on a day only says where to go on.
   const stamp = useCallback(
-    (date) => chosen && !inOrder && giveFeedback(stampDay(app, chosen, date)),
-    [app, chosen, giveFeedback, inOrder],
+    (date) => {
+      if (!chosen || inOrder) return;
+      const result = stampDay(app, chosen, date);
+      const remark = remarkOn(result, t);
+      if (remark) announce(remark, result);
+    },
+    [announce, app, chosen, inOrder, t],
   );
   const start = useCallback(() => startStamping(app), [app]);
   const stop = useCallback(() => {

@@ -33,10 +33,11 @@ function begun(draft, today) {
   return { ...draft, schedule: { ...draft.schedule, first } };
 }
 
-function editedTurns({ data, today }, stored, { rule: edited, since }, choices) {
+function editedTurns({ data, today }, stored, { rule: edited, since, changes }, choices) {
   const { order, opened, next, changesOrder } = choices;
   // "All dates" corrects a spelling everywhere, but no one joins or leaves in the past.
   const named = since === null ? withNamesCorrected(edited, opened.names, order.names) : edited;
+  // Nor does pausing at the year's end, or ceasing to, shift what is past.
   const asItWas = withLineups(stored, named.rota.lineups);
   const withOldDays = withPastTurnsKept({ ...stored, rota: named.rota }, data, {
     earlier: { rule: asItWas, data },
@@ -50,7 +51,10 @@ function editedTurns({ data, today }, stored, { rule: edited, since }, choices) 
   const due = firstTurnFrom(lineup.changes === 'occurrence' ? withOldDays : rule, data, date);
   const wanted = changesOrder ? order : orderOf(due?.lineup ?? lineup);
   const chosen = wanted.names.includes(next) ? next : null;
-  return { date, rule: withOrder(rule, data, { order: wanted, date, due, next: chosen }) };
+  // Under a new label, the earlier turns stay behind in a rule of their own.
+  const ownFrom = changes.length > 1 ? rule.rota.lineups.indexOf(lineup) : 0;
+  const continuing = withLineups(rule, rule.rota.lineups.slice(ownFrom));
+  return { date, rule: withOrder(continuing, data, { order: wanted, date, due, next: chosen }) };
 }
 
 function firstTurns({ data, today }, { rule }, { order, next }) {

@@ -3,13 +3,12 @@
 //   names       The list as it was typed
 //   changes     How often the turn passes on, and `weekday` for when a weekly one does
 //   next        Whose turn the user says is next. Null leaves it as it falls
-//   isEveryDay  True while the schedule says no more than that, and so needs no editor
+//   isEveryDay  True while a new rota's schedule says no more than that
 
 import { orderOf } from '../../calendar/rota/lineups.js';
 import { nameAfterEdit, readNames } from '../../calendar/rota/names.js';
 import { lineupInUse } from '../../calendar/rota/turns.js';
 import { patternOfType } from '../../calendar/schedule/patterns.js';
-import { scheduleOf } from '../../calendar/schedule/recurrence.js';
 import { withPeriod } from '../../calendar/schedule/scheduleDraft.js';
 import { range } from '../../utils/collections.js';
 import { isSame } from '../../utils/merging.js';
@@ -38,13 +37,12 @@ export const newRotaDraft = (data) => ({
 
 export function draftOfRota(rule, today) {
   const order = orderOf(lineupInUse(rule.rota, today));
-  const { periods, last } = rule.schedule;
   return {
     ...draftOfRule(rule, today),
     ...order,
     names: order.names.join('\n'),
     next: null,
-    isEveryDay: last === null && isSame(periods, scheduleOf(EVERY_DAY).periods),
+    isEveryDay: false,
   };
 }
 

@@ -14,6 +14,7 @@ export default {
     month: 'Each month',
   },
   weekday: 'A new turn begins on',
+  days: 'Days',
   everyDay: 'Every day',
   everyDayDetail: 'Switch off to choose the days',
   whoIsNext: 'Whose turn is next?',
