@@ -136,7 +136,8 @@ export function endingOf({ data, today }, id) {
 export function endRule({ store }, id) {
   const ending = endingOf(store.getState(), id);
   if (!ending) return {};
-  const rule = { ...store.data().rules.get(id), schedule: ending.schedule };
+  // A shift that has ended gives up its key in the roster.
+  const rule = { ...store.data().rules.get(id), schedule: ending.schedule, shift: null };
   return { undo: store.commit([put('rules', rule)]) };
 }
 

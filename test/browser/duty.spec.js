@@ -70,7 +70,7 @@ test('a month of shifts is 31 taps, and a fixed rotation carries on from there',
   await user.open('/rule/roster');
   await user.button(/^Days and nights/).click();
   await user.button('Enter shifts').click();
-  await expect(user.heading('Friday, January 1')).toBeVisible();
+  await expect(user.heading('Fri, Jan 1')).toBeVisible();
   const taps = await countTaps(page, async () => {
     for (let day = 0; day < 31; day += 1) await key(ROUND[day % ROUND.length]).click();
   });
@@ -89,7 +89,7 @@ test('a month of shifts is 31 taps, and a fixed rotation carries on from there',
   await expectOn('2027-01-16', 'Paid leave.*');
   await expect(user.panel).toContainText('This is a weekend.');
   for (let step = 0; step < 4; step += 1) await user.button('Undo the last key').click();
-  await expect(user.heading('Wednesday, January 13')).toBeVisible();
+  await expect(user.heading('Wed, Jan 13')).toBeVisible();
   await expect(user.panel).toContainText('Day13 daysNight6 daysRest6 daysOff6 days');
 
   await user.radio('Tap days').click();

@@ -32,6 +32,7 @@ export function ShiftKeys({ rules, month, chosenId, onPress }) {
       {rules.map((rule) => {
         const { id, colour } = rule;
         const label = ruleLabel(rule, t);
+        const isTight = label.length > SHORT_LABEL || inARow === MOST_IN_A_ROW;
         const isChosen = id === chosenId;
         const text = { ...ON_ONE_LINE, colour: isChosen ? 'onInk' : colour };
         return (
@@ -41,7 +42,7 @@ export function ShiftKeys({ rules, month, chosenId, onPress }) {
             onPress={() => onPress(id)}
             style={[styles.key, share, isChosen ? theme.fill[colour] : theme.tint[colour]]}
           >
-            <AppText size={label.length > SHORT_LABEL ? 'small' : 'body'} weight="bold" {...text}>
+            <AppText size={isTight ? 'small' : 'body'} weight="bold" {...text}>
               {label}
             </AppText>
             {month !== undefined && (

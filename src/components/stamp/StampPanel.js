@@ -30,7 +30,7 @@ export function StampPanel({ stamping, position }) {
 
   return (
     <Panel
-      title={inOrder ? formatDate(position.selected, 'longWithWeekday', t) : t('stamp.title')}
+      title={inOrder ? formatDate(position.selected, 'shortWithWeekday', t) : t('stamp.title')}
       subtitle={inOrder ? t('stamp.hints.inOrder') : tapHint}
       actions={<Button label={t('common.done')} onPress={stop} />}
       footer={shifts.length > 0 && <WayOfEntry />}

@@ -20,6 +20,7 @@ import {
   saveRotation,
 } from '../../../src/services/roster/rotation.js';
 import { createRoster, draftOfShift, saveShift } from '../../../src/services/roster/shifts.js';
+import { endRule } from '../../../src/services/rules.js';
 import { datesBetween } from '../../../src/utils/dates.js';
 import { dutyItems, startAppOn } from '../../support/dutyApp.js';
 import { aDuty, changesOf, weekly } from '../../support/records.js';
@@ -120,6 +121,12 @@ describe('with days and nights', () => {
     endRotation(app);
     expect(marksIn('2027-01-05', '2027-01-10')).toBe('D N - - R -');
     expect(rotationOf(data())).toBeNull();
+  });
+
+  test('a shift that is ended keeps its past and leaves the roster', () => {
+    rotate('2027-01-05', 'DN');
+    endRule(app, idOf('N'));
+    expect([marksIn('2027-01-05', '2027-01-08'), idOf('N')]).toEqual(['D N D -', null]);
   });
 
   test('a rotation asks before it replaces an entered day, and refuses to be empty', () => {
