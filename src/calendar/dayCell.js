@@ -13,7 +13,7 @@ const ITEMS_SPOKEN = 20;
 const DETAIL_SPOKEN = 200;
 
 // The days of one thing have the same `band.key`.
-function markerOf(item, context) {
+export function markerOf(item, context) {
   const { kind, record, span } = item;
   const band = span ? { ...span, key: `${kind}:${record.id}:${span.first}` } : null;
   return { ...kindOf(item).marker(item, context), kind, band };

@@ -9,7 +9,7 @@ import { firstOfMonth, monthOf } from '../../utils/dates.js';
 import { Touchable } from '../common/controls/Touchable.js';
 import { AppText } from '../common/display/AppText.js';
 import { MonthSheet } from '../common/overlays/MonthSheet.js';
-import { textEms } from './layout/textWidth.js';
+import { textEms } from '../../theme/textWidth.js';
 
 const USUAL_CONTROLS_WIDTH = 220;
 const NAME_SIZE = { most: 28, least: 20 };

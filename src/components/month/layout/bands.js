@@ -1,43 +1,22 @@
-import { sortedBy } from '../../../utils/collections.js';
+import { bandsInLanes } from '../../../calendar/bandLanes.js';
 import { dateLineHeight } from './datePieces.js';
 import { signEms } from './fitMarker.js';
 import { linePiece, rowHeight } from './markerPieces.js';
 import { GRID_LINE } from './metrics.js';
-import { textEms } from './textWidth.js';
+import { textEms } from '../../../theme/textWidth.js';
 
 const RULE_GAP = 5;
 
-// Each stretch of neighbouring cells that show the same thing, as `{ marker, from, to }`.
-function stretchesIn(week) {
-  const stretches = [];
-  week.forEach(({ markers }, column) => {
-    for (const marker of markers.filter(({ band }) => band)) {
-      const begun = stretches.find(
-        (each) => each.to === column - 1 && each.marker.band.key === marker.band.key,
-      );
-      if (begun) begun.to = column;
-      else stretches.push({ marker, from: column, to: column });
-    }
-  });
-  return stretches;
-}
-
-// Gives each band of a week its `lane`, which is a row below the dates, the longest first. One
-// that would crowd out a cell's names or other markers gets none, and shows day by day instead.
+// A lane is a row below the dates. A band that would crowd out a cell's names or other markers
+// gets none, and shows day by day instead.
 export function bandsIn(week, metrics) {
   const room = metrics.height - dateLineHeight(metrics);
-  const bands = [];
-  for (const stretch of sortedBy(stretchesIn(week), ({ from, to }) => from - to)) {
-    const crossed = bands.filter(({ from, to }) => from <= stretch.to && to >= stretch.from);
-    let lane = 0;
-    while (crossed.some((band) => band.lane === lane)) lane += 1;
-    const hasRoom = ({ markers, names }) => {
+  return bandsInLanes(week, ({ from, to, lane }) =>
+    week.slice(from, to + 1).every(({ markers, names }) => {
       const rows = lane + (markers.length > lane + 1 ? 2 : 1);
       return rows * rowHeight(metrics) + names.length * metrics.small.line <= room;
-    };
-    if (week.slice(stretch.from, stretch.to + 1).every(hasRoom)) bands.push({ ...stretch, lane });
-  }
-  return bands;
+    }),
+  );
 }
 
 // A quiet band has no fill, so a line runs on from its words, as a pen would draw it.

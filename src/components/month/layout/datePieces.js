@@ -1,7 +1,7 @@
 // A cell's date, and the small notes that stand beside it or at the cell's foot.
 
 import { LUCKIEST_DAY } from '../../../calendar/almanac/rokuyo.js';
-import { iconEms, textEms } from './textWidth.js';
+import { iconEms, textEms } from '../../../theme/textWidth.js';
 
 const NOTE_GAP = 1;
 const WIDEST_DATE = '20';

@@ -1,7 +1,14 @@
 // What a marker shows in a given room, as fields of a piece. Rooms are in ems.
 
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
-import { characterEms, fitsIn, iconEms, spacingFor, textEms, TIGHTEST } from './textWidth.js';
+import {
+  characterEms,
+  fitsIn,
+  iconEms,
+  spacingFor,
+  textEms,
+  TIGHTEST,
+} from '../../../theme/textWidth.js';
 
 // No band is wide enough for more.
 const LONGEST = 200;

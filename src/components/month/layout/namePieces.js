@@ -1,4 +1,4 @@
-import { fitsIn, spacingFor } from './textWidth.js';
+import { fitsIn, spacingFor } from '../../../theme/textWidth.js';
 
 // The small lines below a date, from `top` down. `spareLines` go first to names that are too long
 // for one line, then to what follows a name.
