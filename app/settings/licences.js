@@ -9,7 +9,7 @@ import { useT } from '../../src/hooks/useT.js';
 
 export default function LicencesRoute() {
   const t = useT();
-  const { licences, failed, retry } = useLicences();
+  const { loaded: licences, failed, retry } = useLicences();
   return (
     <Screen title={t('about.licences')} scrolls={false}>
       {failed && (

@@ -7,6 +7,7 @@ import { createErrorReporter } from './errorReporter';
 import { createFiles } from './files';
 import { createHolidayFeed } from './holidayFeed';
 import { createPhotoFiles } from './photoFiles';
+import { createPrinter } from './printer';
 import { createScheduler } from './scheduler';
 import { createStorage } from './storage';
 import { system } from './system.js';
@@ -24,4 +25,5 @@ export const createDevice = () => ({
   cameraRoll: createCameraRoll(),
   photoFiles: createPhotoFiles(),
   files: createFiles(),
+  printer: createPrinter(),
 });

@@ -7,6 +7,7 @@ import { createFakeFiles } from './files.js';
 import { createFakeHolidayFeed } from './holidayFeed.js';
 import { createFakeLifecycle } from './lifecycle.js';
 import { createFakePhotoFiles } from './photoFiles.js';
+import { createFakePrinter } from './printer.js';
 import { createFakeScheduler } from './scheduler.js';
 import { createFakeStorage } from './storage.js';
 
@@ -30,6 +31,7 @@ export function createFakeDevice(parts) {
     cameraRoll: createFakeCameraRoll(),
     photoFiles: createFakePhotoFiles(),
     files: createFakeFiles(),
+    printer: createFakePrinter(),
     ...parts,
   };
 }

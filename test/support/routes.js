@@ -28,6 +28,7 @@ export const ROUTES = [
   ['leave/tracking', '/leave/tracking', 'Paid leave set-up'],
   ['memo/index', '/memo?page=2', 'Memo'],
   ['photo/[id]', `/photo/${records.photos[0].id}`, 'Jan 18, 2027'],
+  ['print/index', '/print', 'Print', 'One A4 page'],
   ['rule/index', '/rule', 'Fixed events'],
   ['rule/form', '/rule/form', 'New rule'],
   ['rule/duty', '/rule/duty', 'Shifts and duty'],

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useLoaded } from '../../hooks/useLoaded.js';
 
 async function loadLicences() {
   const { texts, packages } = (await import('../../../assets/licences.json')).default;
@@ -9,15 +9,4 @@ async function loadLicences() {
   }));
 }
 
-// They load on first use, which can fail in a browser that has gone offline.
-export function useLicences() {
-  const [{ licences, failed = false }, setOutcome] = useState({});
-  useEffect(() => {
-    if (failed) return;
-    loadLicences().then(
-      (loaded) => setOutcome({ licences: loaded }),
-      () => setOutcome({ failed: true }),
-    );
-  }, [failed]);
-  return { licences, failed, retry: () => setOutcome({}) };
-}
+export const useLicences = () => useLoaded(loadLicences);

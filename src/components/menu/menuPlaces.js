@@ -28,6 +28,13 @@ function otherView({ photos, settings }, { month, t }) {
   };
 }
 
+const printPlace = ({ month, t }) => ({
+  href: { pathname: '/print', params: { month } },
+  label: 'print.title',
+  look: { icon: 'print', colour: 'teal' },
+  caption: [t('print.caption', { month: formatDate(month, 'month', t) })],
+});
+
 function backupCaption({ lastBackupAt }, { today, t }) {
   if (!lastBackupAt) return t('menu.noBackup');
   const day = localDate(new Date(lastBackupAt));
@@ -39,6 +46,7 @@ function backupCaption({ lastBackupAt }, { today, t }) {
 export const menuPlaces = (data, context) => [
   ...kindPlaces(data, context),
   otherView(data, context),
+  printPlace(context),
   {
     href: '/settings',
     label: 'settings.title',

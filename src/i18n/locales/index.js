@@ -40,6 +40,8 @@ import panelEn from './en/panel.js';
 import panelJa from './ja/panel.js';
 import photoEn from './en/photo.js';
 import photoJa from './ja/photo.js';
+import printEn from './en/print.js';
+import printJa from './ja/print.js';
 import remindersEn from './en/reminders.js';
 import remindersJa from './ja/reminders.js';
 import rosterEn from './en/roster.js';
@@ -85,6 +87,7 @@ const TEXTS = {
   month: { en: monthEn, ja: monthJa },
   panel: { en: panelEn, ja: panelJa },
   photo: { en: photoEn, ja: photoJa },
+  print: { en: printEn, ja: printJa },
   reminders: { en: remindersEn, ja: remindersJa },
   roster: { en: rosterEn, ja: rosterJa },
   rota: { en: rotaEn, ja: rotaJa },
