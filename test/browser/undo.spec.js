@@ -67,7 +67,8 @@ test('Undo is withdrawn while it cannot work, and a type comes back with its eve
   await expect.poll(() => otherTab.stored('events')).toHaveLength(1);
   await otherTab.button('Delete type').dispatchEvent('click');
   await expect(user.button('Undo')).toBeHidden();
-  await otherTab.button('Undo').dispatchEvent('click');
-  await user.button('Undo').dispatchEvent('click');
+  // With the clock stopped, a second click on the same spot would count as a double tap.
+  await otherTab.button('Undo').dispatchEvent('click', { clientX: 100 });
+  await user.button('Undo').dispatchEvent('click', { clientX: 100 });
   await expect.poll(() => user.stored('events')).toHaveLength(2);
 });
