@@ -1,5 +1,5 @@
 import { useRouter } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useT } from '../../hooks/useT.js';
 import { GAP, TARGET } from '../../theme/tokens.js';
 import { Button } from '../common/controls/Button.js';
@@ -8,12 +8,18 @@ import { AppText } from '../common/display/AppText.js';
 import { Banner } from '../common/display/Banner.js';
 import { DismissButton } from './DismissButton.js';
 
+// On a lower screen the greeting would push the tiles out of sight, so they come first.
+const GREETS_FIRST_FROM_HEIGHT = 740;
+
 // Greets someone who has entered nothing yet.
 export function Welcome({ tiles }) {
   const t = useT();
   const router = useRouter();
+  const greetsFirst = useWindowDimensions().height >= GREETS_FIRST_FROM_HEIGHT;
+  const steps = <Tiles upright tiles={tiles} />;
   return (
     <View style={styles.welcome}>
+      {!greetsFirst && steps}
       <Banner style={styles.banner}>
         <AppText size="caption" weight="bold" colour="onSummaryAccent" style={styles.eyebrow}>
           {t('welcome.eyebrow')}
@@ -26,7 +32,7 @@ export function Welcome({ tiles }) {
         </AppText>
         <DismissButton colour="onSummary" style={styles.dismiss} />
       </Banner>
-      <Tiles upright tiles={tiles} />
+      {greetsFirst && steps}
       <Button
         variant="quiet"
         label={t('welcome.restore')}
