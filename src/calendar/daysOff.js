@@ -1,3 +1,4 @@
+import { sortedBy } from '../utils/collections.js';
 import { addDays, daysApart, isDate, yearOf } from '../utils/dates.js';
 import { nationalHolidaysOf } from './holidays/holidays.js';
 import { dayOffKind } from './leave/leave.js';
@@ -18,7 +19,9 @@ export function breakAround(data, date) {
   return length >= SHORTEST_BREAK ? { day: daysApart(first, date) + 1, length } : null;
 }
 
-export const nationalHolidayAfter = (data, date) =>
-  [yearOf(date), yearOf(date) + 1]
+export function nationalHolidayAfter(data, date) {
+  const later = [yearOf(date), yearOf(date) + 1]
     .flatMap((year) => nationalHolidaysOf(data, year))
-    .find((holiday) => holiday.date > date) ?? null;
+    .filter((holiday) => holiday.date > date);
+  return sortedBy(later, (holiday) => holiday.date)[0] ?? null;
+}

@@ -1,6 +1,6 @@
 import { scheduleOf } from '../../src/calendar/schedule/recurrence.js';
 import { range } from '../../src/utils/collections.js';
-import { aPhoto, aRule, aTitledEvent, aTodo, weekly } from '../support/records.js';
+import { aLeaveDay, aPhoto, aRule, aTitledEvent, aTodo, weekly } from '../support/records.js';
 import { expect, test } from './support/fixtures.js';
 import { pendingReminders, skipTo } from './support/reminders.js';
 import { countTaps } from './support/taps.js';
@@ -104,10 +104,12 @@ test('Day and the journal turn by swipe, and a huge day lists only its start', a
   user,
 }) => {
   const banner = page.getByTestId('banner');
+  const note = 'word '.repeat(20_000);
   const drawnLength = async () => (await page.getByRole('main').textContent()).length;
   await user.openWith({
     rules: [aRule({ schedule: scheduleOf([weekly(0, 1, 2, 3, 4, 5, 6)]) })],
-    events: [aTitledEvent({ date: TODAY, note: 'word '.repeat(20_000) })],
+    events: [aTitledEvent({ date: TODAY, note })],
+    leave: [aLeaveDay({ date: TODAY, note })],
     todos: range(1, 3000).map(() => aTodo({ due: TODAY })),
     settings: { showsRokuyo: true },
   });
@@ -119,6 +121,8 @@ test('Day and the journal turn by swipe, and a huge day lists only its start', a
   expect(await drawnLength()).toBeLessThan(5000);
   await user.button('and 2995 more').click();
   await expect(user.checkbox(/^Done/)).toHaveCount(55);
+  await user.button(/^Leave note/).click();
+  await expect(user.field('Leave note')).toHaveValue(note);
 
   await user.goTo('/day/2027-02-02', 'February 2');
   await user.swipe(banner, -150);

@@ -12,7 +12,7 @@ export function TodoItemRow({ item }) {
     <View style={styles.row}>
       <TodoCheckbox todo={item.record} />
       <View style={styles.words}>
-        <TodoText todo={item.record} onPress={() => router.navigate(itemLink(item))} />
+        <TodoText strong todo={item.record} onPress={() => router.navigate(itemLink(item))} />
       </View>
     </View>
   );
@@ -21,5 +21,5 @@ export function TodoItemRow({ item }) {
 const styles = StyleSheet.create({
   // The tick's target is wider than the other rows' icons, and lines up with them.
   row: { minHeight: 52, flexDirection: 'row', alignItems: 'center', marginLeft: -GAP.hair },
-  words: { flex: 1 },
+  words: { flex: 1, marginLeft: GAP.small },
 });

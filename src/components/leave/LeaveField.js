@@ -1,12 +1,19 @@
+import { useState } from 'react';
 import { isPaid } from '../../calendar/leave/leave.js';
 import { useApp, useData, useSetting } from '../../hooks/useApp.js';
 import { useAnnounce } from '../../hooks/useFeedback.js';
 import { useStoredText } from '../../hooks/useStoredText.js';
 import { useT } from '../../hooks/useT.js';
+import { clipped } from '../../i18n/sentences.js';
 import { leaveOn, setLeave, setLeaveNote, setOtherDayOff } from '../../services/leave/leave.js';
 import { TextField } from '../common/controls/TextField.js';
+import { Row } from '../common/rows/Row.js';
+import { RowGroup } from '../common/rows/RowGroup.js';
 import { OtherDayOffField } from './OtherDayOffField.js';
 import { PaidLeaveField } from './PaidLeaveField.js';
+
+// A field lays out all of its text, so a longer note waits for a tap.
+const LONG_NOTE = 1000;
 
 // All of one date's time off. Each tap saves, and it opens no dialog, so it fits in a sheet too.
 export function LeaveField({ date }) {
@@ -17,7 +24,10 @@ export function LeaveField({ date }) {
   const offersHours = useSetting('hourlyLeave').isOn;
   const offersOthers = useSetting('offersOtherDaysOff');
   const stored = () => leaveOn(app.store.data(), date);
+  const [noteWaits, setNoteWaits] = useState(leave.note.length > LONG_NOTE);
+  const showsStart = noteWaits && leave.note !== '';
   const note = useStoredText(leave.note, (typed) => {
+    setNoteWaits(false);
     setLeaveNote(app, date, typed);
     return { text: stored().note };
   });
@@ -48,7 +58,17 @@ export function LeaveField({ date }) {
           onChange={(other) => change(setOtherDayOff, other)}
         />
       )}
-      {(isPaid(leave) || leave.other) && (
+      {showsStart && (
+        <RowGroup>
+          <Row
+            title={t('leave.field.note')}
+            detail={clipped(leave.note, LONG_NOTE)}
+            detailLines={2}
+            onPress={() => setNoteWaits(false)}
+          />
+        </RowGroup>
+      )}
+      {!showsStart && (isPaid(leave) || leave.other) && (
         <TextField
           key={note.version}
           label={t('leave.field.note')}

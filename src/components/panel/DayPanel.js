@@ -39,6 +39,7 @@ export const DayPanel = memo(function DayPanel({ date, onStamp }) {
     <>
       <Panel
         yielding
+        topic={date}
         title={formatDate(date, isFolded ? 'shortWithWeekday' : 'longWithWeekday', t)}
         subtitle={<DaySubtitle day={day} isFolded={isFolded} />}
         actions={
@@ -57,7 +58,7 @@ export const DayPanel = memo(function DayPanel({ date, onStamp }) {
         }
         {...shape}
       >
-        <PanelRows key={date} day={day} saysEmpty={!isFirstLaunch} />
+        <PanelRows day={day} saysEmpty={!isFirstLaunch} />
         {isFirstLaunch ? (
           <Welcome tiles={tiles} />
         ) : (

@@ -14,9 +14,10 @@ const HEIGHTS_TO_PIN = [140, 230];
 //   bare     Drops the card, for content that is made of cards itself
 //   footer   Stays at the bottom where there is room, and else scrolls with the rest
 //   yielding Lets the header, too, scroll where there is no room
+//   topic    When it changes, the content starts afresh from its top
 //   fold     `{ isFolded, onFold, summary }`. Folded, only the header shows, with any `summary`
 //            in place of its words
-export function Panel({ footer, share = 4, bare, yielding, fold, children, ...heading }) {
+export function Panel({ footer, share = 4, bare, yielding, fold, topic, children, ...heading }) {
   const wide = useWindowDimensions().width >= WIDE_FROM;
   const scale = useTextScale();
   const [pinned, setPinned] = useState(HEIGHTS_TO_PIN.length);
@@ -39,7 +40,7 @@ export function Panel({ footer, share = 4, bare, yielding, fold, children, ...he
     >
       {pinsHeader && header}
       {!isFolded && (
-        <ScrollView>
+        <ScrollView key={topic}>
           {!pinsHeader && header}
           <View style={!bare && styles.content}>{children}</View>
           {footer && !pinsFooter && <View style={styles.footer}>{footer}</View>}

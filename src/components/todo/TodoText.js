@@ -6,12 +6,13 @@ import { GAP, TARGET } from '../../theme/tokens.js';
 import { AppText } from '../common/display/AppText.js';
 import { Touchable } from '../common/controls/Touchable.js';
 
-export function TodoText({ todo, onPress }) {
+// A `strong` one stands among other rows, whose titles all have that weight.
+export function TodoText({ todo, strong = todo.important, onPress }) {
   const dateLine = todoDateLine(todo, useToday(), useT());
   return (
     <Touchable onPress={onPress} style={styles.words}>
       <AppText
-        weight={todo.important && !todo.done ? 'semibold' : 'regular'}
+        weight={strong && !todo.done ? 'semibold' : 'regular'}
         colour={todo.done ? 'secondary' : 'ink'}
         style={todo.done && styles.struck}
       >

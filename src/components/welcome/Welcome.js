@@ -1,6 +1,7 @@
 import { useRouter } from 'expo-router';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useT } from '../../hooks/useT.js';
+import { useTextScale } from '../../hooks/useTextScale.js';
 import { GAP, TARGET } from '../../theme/tokens.js';
 import { Button } from '../common/controls/Button.js';
 import { Tiles } from '../common/controls/Tiles.js';
@@ -15,7 +16,7 @@ const GREETS_FIRST_FROM_HEIGHT = 740;
 export function Welcome({ tiles }) {
   const t = useT();
   const router = useRouter();
-  const greetsFirst = useWindowDimensions().height >= GREETS_FIRST_FROM_HEIGHT;
+  const greetsFirst = useWindowDimensions().height / useTextScale() >= GREETS_FIRST_FROM_HEIGHT;
   const steps = <Tiles upright tiles={tiles} />;
   return (
     <View style={styles.welcome}>
