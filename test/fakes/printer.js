@@ -1,10 +1,10 @@
-// What was printed gathers in `jobs`. Set `outcome` to 'cancelled' or 'failed', or `lacksFonts`.
+// What was printed gathers in `jobs`. Set `failsToPrint` or `lacksFonts` to make it refuse.
 export function createFakePrinter() {
   let dialogIsOpen = false;
 
   const printer = {
     jobs: [],
-    outcome: 'printed',
+    failsToPrint: false,
     lacksFonts: false,
 
     async readFonts() {
@@ -21,9 +21,9 @@ export function createFakePrinter() {
       dialogIsOpen = true;
       await Promise.resolve();
       dialogIsOpen = false;
-      if (printer.outcome === 'failed') throw new Error('Printing job encountered an error');
-      if (printer.outcome === 'printed') printer.jobs.push({ html, width, height });
-      return printer.outcome === 'printed';
+      if (printer.failsToPrint) throw new Error('Printing job encountered an error');
+      printer.jobs.push({ html, width, height });
+      return true;
     },
   };
   return printer;

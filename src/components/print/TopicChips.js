@@ -8,7 +8,8 @@ const EVERYTHING = 'everything';
 export function TopicChips({ onOffer, chosen, onChange }) {
   const t = useT();
   // A choice stays in view when the month turns to one that has none of it.
-  const topics = [...new Map([...onOffer, ...chosen].map((each) => [each.value, each])).values()];
+  const isAbsent = ({ value }) => !onOffer.some((each) => each.value === value);
+  const topics = [...onOffer, ...chosen.filter(isAbsent)];
   if (topics.length < 2 && chosen.length === 0) return null;
 
   function choose(values) {

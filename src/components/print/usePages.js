@@ -28,7 +28,7 @@ export function usePages(layout, { first, count, topics, withNotes }) {
     const choices = { topics: topics.map(({ value }) => value), withNotes, today, t };
     return {
       pages: months.map((month) => layout.layPage(month, choices)),
-      ...layout.choicesIn(months),
+      ...layout.choicesIn(months, choices.topics),
     };
   }, [layout, months, topics, withNotes, today, t]);
 }

@@ -10,7 +10,7 @@ import { box, columnLeft, moved } from './pieces.js';
 // Between a cell's edge and what is in it, and between one block and the next.
 export const INSET = 2.5;
 export const BLOCK_GAP = 1.5;
-const MOST_LANES = 4;
+const MOST_LANES = 3;
 const PEN = 0.8;
 
 // A quiet band has no fill, so a line runs on from its words, and a tick shows where it ends.

@@ -15,7 +15,7 @@ const SHIFT_SCALE = 1.2;
 const LEAST_SCALE = 0.84;
 
 export const signEms = ({ icon: name, mark }) =>
-  name ? iconEms(name) + 0.15 : mark ? textEms(`${mark} `) : 0;
+  name ? iconEms(name) + 0.2 : mark ? textEms(`${mark} `) : 0;
 
 export function signPieces({ icon: name, mark }, { x, ...fields }) {
   if (name) return [icon(name, { x: x + (iconEms(name) * fields.size) / 2, ...fields })];
@@ -28,11 +28,13 @@ function sizeToFit(words, sign, room, size) {
   return Math.min(size, fitting.find((each) => each >= least) ?? size);
 }
 
-function paragraph(words, room, mostLines, { y, ...fields }) {
-  const { lines, isCut } = wrapText(words, room / fields.size, mostLines);
-  const line = fields.size * LINE;
-  const pieces = lines.map((each, at) => text(each, { ...fields, y: y + (at + 0.5) * line }));
-  return { pieces, isCut, bottom: y + lines.length * line };
+function paragraph(words, { x, align, colour, room, mostLines }, { top, size, weight }) {
+  const { lines, isCut } = wrapText(words, room / size, mostLines);
+  const yOf = (line) => top + line * LINE * size;
+  const pieces = lines.map((line, at) =>
+    text(line, { x, y: yOf(at + 0.5), size, weight, align, colour }),
+  );
+  return { pieces, isCut, bottom: yOf(lines.length) };
 }
 
 export const backing = ({ style, colour }, area) =>
@@ -55,20 +57,18 @@ export function blockOf(label, width, options) {
   const room = inner - sign * size;
   const colour = colourOn(label);
   const indent = label.leads ? Math.max(0, room - textEms(label.words) * size) / 2 : 0;
-  const place =
-    picture || (label.leads && !sign)
-      ? { x: width / 2, align: 'middle', colour }
-      : { x: PADDING.x + indent + sign * size, colour };
+  const isCentred = picture || (label.leads && !sign);
+  const place = isCentred
+    ? { x: width / 2, align: 'middle', room, colour, mostLines }
+    : { x: PADDING.x + indent + sign * size, room: room - indent, colour, mostLines };
 
-  const top = picture ? picture + 3 : PADDING.y;
-  const words = paragraph(label.words, room, mostLines, { ...place, y: top, size });
-  const small = paragraph(smallPrint(label, options), room - (sign && indent), mostLines, {
-    ...place,
-    y: words.bottom,
-    size: smallSize,
-    weight: 'regular',
-  });
-  const height = small.bottom + PADDING.y;
+  // Shifts stand in a row, so one in smaller type keeps the height of the others.
+  const padding = PADDING.y + (label.leads ? ((usual - size) * LINE) / 2 : 0);
+  const top = picture ? picture + 3 : padding;
+  const words = paragraph(label.words, place, { top, size });
+  const below = { top: words.bottom, size: smallSize, weight: 'regular' };
+  const small = paragraph(smallPrint(label, options), place, below);
+  const height = small.bottom + padding;
   return {
     label,
     height,

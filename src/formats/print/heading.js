@@ -2,10 +2,13 @@ import { weekdayColour } from '../../calendar/monthGrid.js';
 import { formatDate } from '../../i18n/formatDate.js';
 import { textEms } from '../../theme/textWidth.js';
 import { dayOf, monthNumberOf, weekdayOf } from '../../utils/dates.js';
-import { box, COLUMN_WIDTH, columnLeft, MARGIN, moved, text } from './pieces.js';
+import { BASELINE, box, COLUMN_WIDTH, columnLeft, MARGIN, moved, text } from './pieces.js';
 
 export const GRID_TOP = 140;
 const NUMBER_SIZE = 96;
+const ASIDE_SIZE = 11;
+// Like 六曜, the months' old names are written in kanji in every language.
+const OLD_NAMES = '睦月 如月 弥生 卯月 皐月 水無月 文月 葉月 長月 神無月 霜月 師走'.split(' ');
 const SMALL = { size: 6.5, column: 12.5, row: 9.6, gap: 16 };
 
 const weekdayText = ({ date }, words, fields) =>
@@ -40,17 +43,26 @@ function smallMonth({ month, weeks }, t) {
   ];
 }
 
-// As on a bought calendar, the month's number leads. In Japanese its old name stands beside it.
+const withAside = (words, aside, { x, y, size, colour }) => [
+  text(words, { x, y, size, colour }),
+  aside &&
+    text(aside, {
+      x: x + textEms(words) * size + 8,
+      y: y + BASELINE * (size - ASIDE_SIZE),
+      size: ASIDE_SIZE,
+      colour: 'secondary',
+    }),
+];
+
+// As on a bought calendar, the month's number leads. Of 1月, that leaves 月 to follow it.
 function title({ month, era }, t) {
   const number = String(monthNumberOf(month));
-  const x = MARGIN + textEms(number) * NUMBER_SIZE + 10;
-  const year = formatDate(month, 'year', t);
-  const name = t('print.monthNames').split(' ')[number - 1];
+  const name = formatDate(month, 'month', t).replace(number, '');
+  const x = MARGIN + textEms(number) * NUMBER_SIZE + 8;
   return [
     text(number, { x: MARGIN, y: 66, size: NUMBER_SIZE }),
-    text(year, { x, y: 61, size: 15, colour: 'accent' }),
-    era && text(era, { x: x + textEms(year) * 15 + 7, y: 62.5, size: 10.5, colour: 'secondary' }),
-    text(name, { x, y: 89.5, size: 27 }),
+    ...withAside(name, OLD_NAMES[number - 1], { x, y: 89, size: 29 }),
+    ...withAside(formatDate(month, 'year', t), era, { x, y: 59, size: 16, colour: 'accent' }),
   ].filter(Boolean);
 }
 

@@ -3,7 +3,7 @@
 
 import { formatDate } from '../../i18n/formatDate.js';
 import { DRAWING_HEIGHT, DRAWINGS } from '../../theme/drawings.js';
-import { MARGIN } from './pieces.js';
+import { BASELINE, MARGIN } from './pieces.js';
 
 // The two signs that screens take from Ionicons.
 const SHAPES = {
@@ -19,8 +19,6 @@ const SHAPES = {
 };
 const DOT = { width: 12, path: 'M6 6A6 6 0 0 1 6 18A6 6 0 0 1 6 6Z' };
 
-// How far a line's baseline lies below its middle, in ems.
-const BASELINE = 0.35;
 const POLICY = "default-src 'none'; style-src 'unsafe-inline'; font-src data:";
 
 // With no margin of its own, a browser adds no address or page number.

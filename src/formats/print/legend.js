@@ -20,6 +20,7 @@ function usualDays({ schedule }, labels, t) {
 const EXPLAINED = [
   {
     keyOf: ({ kind, item }) => kind === 'garbage' && item.record.id,
+    orderOf: ({ item }) => item.record.createdAt + item.record.id,
     explain: ({ icon, colour, words, item: { record } }, labels, t) => ({
       icon,
       colour,
@@ -29,6 +30,7 @@ const EXPLAINED = [
   },
   {
     keyOf: ({ leads, item }) => leads && item.record.id,
+    orderOf: ({ item }) => item.record.shift.place,
     explain: ({ style, colour, words, item: { record } }, labels, t) => ({
       style,
       colour,
@@ -37,7 +39,8 @@ const EXPLAINED = [
     }),
   },
   {
-    keyOf: ({ icon, mark, meaning }) => (icon || mark) && meaning,
+    keyOf: ({ icon, mark, meaning }) => (icon || mark) && meaning && (icon || mark) + meaning,
+    orderOf: ({ kind, meaning }) => kind + meaning,
     explain: ({ icon, mark, colour, meaning }) => ({
       icon,
       mark,
@@ -50,10 +53,10 @@ const EXPLAINED = [
 
 export function legendOf(weeks, t) {
   const labels = itemLabelsIn(weeks);
-  const notes = EXPLAINED.flatMap(({ keyOf, explain }) =>
+  const notes = EXPLAINED.flatMap(({ keyOf, orderOf, explain }) =>
     sortedBy(
       groupInto(labels.filter(keyOf), keyOf).values(),
-      ([{ item }]) => item.record.shift?.place,
+      ([first]) => orderOf(first),
     ).map((group) => explain(group[0], group, t)),
   );
   const holiday = { mark: '◯', colour: 'red', heading: '', words: t('print.holiday') };

@@ -10,14 +10,14 @@ import { layFootnotes } from './footnotes.js';
 import { GRID_TOP, headingPieces } from './heading.js';
 import { legendOf, overflowNotes } from './legend.js';
 import { box, columnLeft, MARGIN, moved, PAPER, rule, text } from './pieces.js';
-import { itemLabelsIn } from './readMonth.js';
+import { isAmong, itemLabelsIn } from './readMonth.js';
 import { overflowOf, setWeek, weekPieces } from './weeks.js';
 
 const HAIRLINE = 0.5;
 const FOOT = PAPER.height - MARGIN - 12;
 const FOOTNOTE_GAP = 5;
 const LEGEND = { size: 7.5, mostLines: 6 };
-const OVERFLOW_LINES = 9;
+const OVERFLOW_LINES = 14;
 
 const isGarbage = ({ kind }) => kind === 'garbage';
 const isDuty = ({ kind }) => kind === 'duty';
@@ -116,15 +116,15 @@ function imprint(today, t) {
   });
 }
 
-// Lays out what readMonth gives, with the values of the chosen `topics`, or all when there are
-// none. Gives `{ month, width, height, pieces, leftOut }`.
+// Lays out what readMonth gives, as `{ month, width, height, pieces, leftOut }`.
 export function layPage(contents, { topics, withNotes, today, t }) {
-  const isWanted = ({ topic }) => !topic || topics.length === 0 || topics.includes(topic.value);
   const cells = contents.weeks.map((week) =>
-    week.map((cell) => ({ ...cell, markers: cell.markers.filter(isWanted) })),
+    week.map((cell) => ({ ...cell, markers: cell.markers.filter(isAmong(topics)) })),
   );
   const legend = layFootnotes(legendOf(cells, t), LEGEND, t);
   const fit = bestFit(cells, FOOT - GRID_TOP - roomFor(legend), { withNotes, t });
+  const legendTop = FOOT - legend.height;
+  const isDivided = fit.list.height > 0 && legend.height > 0;
   return {
     ...PAPER,
     month: contents.month,
@@ -132,7 +132,8 @@ export function layPage(contents, { topics, withNotes, today, t }) {
     pieces: [
       ...headingPieces(contents, t),
       ...gridPieces(fit),
-      ...moved(legend.pieces, 0, FOOT - legend.height),
+      ...(isDivided ? [rule(legendTop - FOOTNOTE_GAP / 2, HAIRLINE, 'border')] : []),
+      ...moved(legend.pieces, 0, legendTop),
       imprint(today, t),
     ],
   };

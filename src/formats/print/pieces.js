@@ -14,26 +14,21 @@ export const MARGIN = 28;
 export const INNER_WIDTH = PAPER.width - 2 * MARGIN;
 export const COLUMN_WIDTH = INNER_WIDTH / 7;
 
+// How far a line's baseline lies below its middle, in ems.
+export const BASELINE = 0.35;
+
 export const columnLeft = (column) => MARGIN + column * COLUMN_WIDTH;
 
 // Paper is white whatever the theme.
 const INKS = COLOURS.light;
 
-export const text = (words, { colour, ...fields }) => ({
-  type: 'text',
-  text: words,
-  weight: 'semibold',
-  align: 'start',
-  colour: INKS[colour ?? 'ink'],
-  ...fields,
-});
+export function text(words, { x, y, size, weight = 'semibold', align = 'start', colour }) {
+  return { type: 'text', text: words, x, y, size, weight, align, colour: INKS[colour ?? 'ink'] };
+}
 
-export const icon = (name, { colour, ...fields }) => ({
-  type: 'icon',
-  icon: name,
-  colour: INKS[colour],
-  ...fields,
-});
+export function icon(name, { x, y, size, colour }) {
+  return { type: 'icon', icon: name, x, y, size, colour: INKS[colour] };
+}
 
 const PAINTS = {
   solid: (ink) => ({ fill: ink }),
@@ -42,12 +37,10 @@ const PAINTS = {
   outlined: (ink) => ({ stroke: ink }),
 };
 
-export const box = (style, { colour, ...fields }) => ({
-  type: 'box',
-  radius: 0,
-  ...PAINTS[style](INKS[colour]),
-  ...fields,
-});
+export function box(style, { x, y, width, height, radius = 0, colour }) {
+  const { fill, stroke } = PAINTS[style](INKS[colour]);
+  return { type: 'box', x, y, width, height, radius, fill, stroke };
+}
 
 export const ring = ({ x, y, size, colour }) =>
   box('outlined', {

@@ -54,9 +54,15 @@ export function readMonth(data, month, settings, t) {
 export const itemLabelsIn = (weeks) =>
   weeks.flat().flatMap(({ markers }) => markers.filter(({ item }) => item));
 
+// `topics` lists the values that are chosen. With none, everything is.
+export const isAmong =
+  (topics) =>
+  ({ topic }) =>
+    !topic || topics.length === 0 || topics.includes(topic.value);
+
 // The topics `onOffer` in those months, in the order that a day lists its kinds, and whether
-// anything in them has a note.
-export function choicesIn(months) {
+// anything that is chosen has a note.
+export function choicesIn(months, topics) {
   const labels = months.flatMap(({ weeks }) => itemLabelsIn(weeks));
   const oneOfEach = sortedBy(
     new Map(labels.map((label) => [label.topic.value, label])).values(),
@@ -65,6 +71,6 @@ export function choicesIn(months) {
   );
   return {
     onOffer: oneOfEach.map(({ topic }) => topic),
-    hasNotes: labels.some(({ note }) => note),
+    hasNotes: labels.filter(isAmong(topics)).some(({ note }) => note),
   };
 }

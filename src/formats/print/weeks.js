@@ -40,13 +40,13 @@ export function setWeek(week, options) {
     );
     let top = dateLine(options);
     const blocks = labels.slice(0, MOST_BLOCKS).map((label) => {
-      const block = { ...blockOf(label, COLUMN_WIDTH - 2 * INSET, options), top };
+      const block = { top, ...blockOf(label, COLUMN_WIDTH - 2 * INSET, options) };
       top += block.height + BLOCK_GAP;
       return block;
     });
     const foot = reachOf(bands, column) + 1;
     const needs = top + foot + (labels.length > blocks.length ? MORE_LINE : 0);
-    return { ...cell, labels, blocks, foot, needs };
+    return { day: cell, labels, blocks, foot, needs };
   });
   return { cells, bands, needs: Math.max(...cells.map(({ needs }) => needs)) };
 }
@@ -69,11 +69,11 @@ export function overflowOf({ cells, bands }, height) {
 function cellPieces(cell, height, options) {
   const shown = blocksWithin(cell, height);
   const number = cell.labels.length - shown.length;
-  const tint = cell.markers.find(({ tintsDay }) => tintsDay)?.colour;
+  const tint = cell.day.markers.find(({ tintsDay }) => tintsDay)?.colour;
   const corner = { x: COLUMN_WIDTH - 5, y: height - cell.foot - MORE_LINE / 2, align: 'end' };
   return [
     tint && box('washed', { x: 0, y: 0, width: COLUMN_WIDTH, height, colour: tint }),
-    ...datePieces(cell, options),
+    ...datePieces(cell.day, options),
     ...shown.flatMap(({ pieces, top }) => moved(pieces, INSET, top)),
     number > 0 && text(options.t('print.more', { number }), { ...corner, size: options.size }),
   ].filter(Boolean);

@@ -1,4 +1,4 @@
-import { splitGraphemes } from 'unicode-segmenter/grapheme';
+import { graphemeSegments, splitGraphemes } from 'unicode-segmenter/grapheme';
 import { characterEms, textEms } from '../../theme/textWidth.js';
 import { remembering } from '../../utils/remembering.js';
 
@@ -8,6 +8,9 @@ const UNSPACED = /^[\u2e80-\uffff]/;
 const ENDS_A_WORD = /[ /–-]/;
 const NEVER_STARTS_A_LINE = /[ 、。，．・：！？）」』】〜ーっゃゅょッャュョァィゥェォ,.:!?)…]/;
 const NEVER_ENDS_A_LINE = /[（「『【(]/;
+// A short aside, such as （鈴木）, stays in one piece.
+const ASIDE = /^[（(][^）)]{1,8}[）)]/;
+const WIDEST_ASIDE = 5.5;
 // A text that is set to fill its room must not wrap for a rounding error.
 const SLACK = 0.001;
 
@@ -18,11 +21,14 @@ const mayBreak = (before, after) =>
 
 function splitWords(text) {
   const words = [];
-  let before = null;
-  for (const character of splitGraphemes(text)) {
-    if (before === null || mayBreak(before, character)) words.push(character);
-    else words[words.length - 1] += character;
-    before = character;
+  let before = '';
+  let heldUntil = 0;
+  for (const { segment, index } of graphemeSegments(text)) {
+    if (index === 0 || (index >= heldUntil && mayBreak(before, segment))) words.push(segment);
+    else words[words.length - 1] += segment;
+    const [aside] = text.slice(index).match(ASIDE) ?? [];
+    if (aside && textEms(aside) <= WIDEST_ASIDE) heldUntil = index + aside.length;
+    before = segment;
   }
   return words;
 }

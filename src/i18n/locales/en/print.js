@@ -4,7 +4,8 @@ export default {
   caption: '{{month}}, A4',
   length: { label: 'How much to print', month: 'Month', year: 'Year' },
   firstMonth: 'First month',
-  span: '{{first}} – {{last}}',
+  from: 'From {{from}}',
+  to: 'To {{to}}',
   paper_one: 'One A4 page',
   paper_other: '{{count}} A4 pages',
   preview: 'Preview of {{month}}',
@@ -22,8 +23,6 @@ export default {
   notLoaded: 'Printing could not be loaded',
   notLoadedHint: 'Check your connection, then try again.',
   // On the page itself.
-  monthNames:
-    'January February March April May June July August September October November December',
   holiday: 'Holiday',
   more: '+{{number}} more',
   notShown: '{{number}} more in the app',
