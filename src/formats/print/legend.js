@@ -54,10 +54,9 @@ const EXPLAINED = [
 export function legendOf(weeks, t) {
   const labels = itemLabelsIn(weeks);
   const notes = EXPLAINED.flatMap(({ keyOf, orderOf, explain }) =>
-    sortedBy(
-      groupInto(labels.filter(keyOf), keyOf).values(),
-      ([first]) => orderOf(first),
-    ).map((group) => explain(group[0], group, t)),
+    sortedBy(groupInto(labels.filter(keyOf), keyOf).values(), ([first]) => orderOf(first)).map(
+      (group) => explain(group[0], group, t),
+    ),
   );
   const holiday = { mark: '◯', colour: 'red', heading: '', words: t('print.holiday') };
   return weeks.flat().some(({ isHoliday }) => isHoliday) ? [...notes, holiday] : notes;

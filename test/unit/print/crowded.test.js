@@ -8,7 +8,13 @@ import { pageOf, textsOn, wordsOn } from '../../support/printing.js';
 import { aRule, aTitledEvent, aTodo } from '../../support/records.js';
 
 const RUNS = { seed: 18, numRuns: 25 };
-const TITLES = ['', ' Piano', ' Dinner with Yamada at Shinjuku', ' 保護者会と個人面談', ` ${'長'.repeat(50)}`];
+const TITLES = [
+  '',
+  ' Piano',
+  ' Dinner with Yamada at Shinjuku',
+  ' 保護者会と個人面談',
+  ` ${'長'.repeat(50)}`,
+];
 
 const someEvents = (days) =>
   fc
@@ -45,7 +51,9 @@ test('every event is on the page, or is counted as left out', () => {
 });
 
 test('however full the month, no words overlap, leave the margins or fall below 6 points', () => {
-  const someRules = fc.nat(14).map((count) => range(1, count).map(() => aRule({ note: TITLES[4] })));
+  const someRules = fc
+    .nat(14)
+    .map((count) => range(1, count).map(() => aRule({ note: TITLES[4] })));
   fc.assert(
     fc.property(someEvents(fc.constantFrom(1, 1, 2, 9)), someRules, (events, rules) => {
       const page = pageOf({ events, rules, settings: { showsRokuyo: true } });

@@ -84,9 +84,11 @@ test('a band is named once in each week that it crosses', () => {
 });
 
 test('the roster and each rota can be chosen alone', () => {
-  expect(choicesIn([monthToPrint(HOUSEHOLD)], []).onOffer.map(({ label }) => label).join()).toBe(
-    'Garbage,Shift roster,Cleaning,Paid leave,Events,Birthdays,To-dos',
-  );
+  expect(
+    choicesIn([monthToPrint(HOUSEHOLD)], [])
+      .onOffer.map(({ label }) => label)
+      .join(),
+  ).toBe('Garbage,Shift roster,Cleaning,Paid leave,Events,Birthdays,To-dos');
   const shown = (...topics) =>
     ['Burnable', 'Night', 'Sato', 'Dentist', 'Coming of Age'].filter((each) =>
       wordsOn(pageOf(HOUSEHOLD, { topics })).join(' ').includes(each),

@@ -8,7 +8,9 @@ import { startTestApp } from '../../support/testApp.js';
 
 jest.mock('expo-print', () => ({ printAsync: jest.fn() }));
 jest.mock('expo-asset', () => ({
-  Asset: { fromModule: (name) => ({ downloadAsync: async () => ({ localUri: `file:///${name}` }) }) },
+  Asset: {
+    fromModule: (name) => ({ downloadAsync: async () => ({ localUri: `file:///${name}` }) }),
+  },
 }));
 jest.mock('expo-file-system', () => ({
   File: jest.fn((uri) => ({ base64: async () => btoa(uri) })),
@@ -22,7 +24,7 @@ async function startWatchedApp(deviceParts) {
   return app;
 }
 
-test("whatever a user wrote goes into the page as text", async () => {
+test('whatever a user wrote goes into the page as text', async () => {
   const app = await startTestApp();
   const tagsWith = async (text) => {
     const records = everyKind({ text, schedule: aRule().schedule, photoCount: 0 });
