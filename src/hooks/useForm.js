@@ -1,4 +1,5 @@
 import { useRef, useState } from 'react';
+import { askOnceSaved } from '../services/reminders.js';
 import { isSame, withEdits } from '../utils/merging.js';
 import { useApp } from './useApp.js';
 import { useDiscardGuard } from './useDiscardGuard.js';
@@ -12,7 +13,8 @@ import { useGoBack } from './useGoBack.js';
 //   begun    Fields that the user had filled in before the form opened
 //   save     (draft, opened) gives `{ errors }` or `{ cancelled }` to stay on the screen
 export function useForm({ read = () => undefined, draftOf, begun, save }) {
-  const { store } = useApp();
+  const app = useApp();
+  const { store } = app;
   const goBack = useGoBack();
   const announce = useAnnounce();
   const [original] = useState(() => read(store.data()));
@@ -48,7 +50,10 @@ export function useForm({ read = () => undefined, draftOf, begun, save }) {
     try {
       const result = await save(draftToSave(), opened);
       if (result.errors) setErrors(result.errors);
-      else if (!result.cancelled) finish();
+      else if (!result.cancelled) {
+        finish();
+        askOnceSaved(app, draft.notify);
+      }
     } finally {
       if (phase.current === 'saving') phase.current = 'editing';
     }

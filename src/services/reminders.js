@@ -1,3 +1,5 @@
+import { isReminderOn } from '../calendar/notify.js';
+import { wantsReminders } from '../calendar/reminderPlan.js';
 import { sortedBy } from '../utils/collections.js';
 import { isDate } from '../utils/dates.js';
 import { syncReminders } from './reminderSync.js';
@@ -20,6 +22,11 @@ export async function askToRemind(app) {
   }
   await syncReminders(app);
   return { allowed: store.getState().notificationPermission === 'granted' };
+}
+
+// Permission is asked when a reminder is saved, not while the user is still trying choices.
+export function askOnceSaved(app, notify) {
+  if (notify && isReminderOn(notify) && wantsReminders(app.store.data())) askToRemind(app);
 }
 
 // Shown at once and never pending, so no rebuild cancels it and it takes no reminder's place.

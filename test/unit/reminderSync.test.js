@@ -1,5 +1,6 @@
 import { scheduleOf } from '../../src/calendar/schedule/recurrence.js';
 import {
+  askOnceSaved,
   askToRemind,
   followReminderTaps,
   pendingReminders,
@@ -227,6 +228,17 @@ describe('permission', () => {
     expect(await askToRemind(app)).toEqual({ allowed: true });
     expect(callsOf(app).slice(1, 3)).toEqual(['nameChannel', 'askPermission']);
     expect(phoneOf(app).pending).toHaveLength(17);
+  });
+
+  test.each([
+    ['a reminder', [BURNABLE], BURNABLE.notify, 'granted'],
+    ['something that has none', [BURNABLE], aRule().notify, 'undetermined'],
+    ['a form whose reminder went unused', [], BURNABLE.notify, 'undetermined'],
+  ])('after saving %s', async (_, rules, notify, permission) => {
+    const app = await startWith(rules, { permission: 'undetermined' });
+    askOnceSaved(app, notify);
+    await pause();
+    expect(phoneOf(app).permission).toBe(permission);
   });
 
   test('when denied, schedules nothing until it is allowed in system settings', async () => {

@@ -1,5 +1,5 @@
 import { OCCASIONS } from '../../calendar/birthdays.js';
-import { useApp, useSettingControl } from '../../hooks/useApp.js';
+import { useApp } from '../../hooks/useApp.js';
 import { useForm } from '../../hooks/useForm.js';
 import { useT } from '../../hooks/useT.js';
 import { birthdayDraft, deleteBirthday, saveBirthday } from '../../services/birthdays.js';
@@ -9,12 +9,13 @@ import { RowGroup } from '../common/rows/RowGroup.js';
 import { Section } from '../common/rows/Section.js';
 import { FormScreen } from '../common/screens/FormScreen.js';
 import { ReminderRow } from '../reminders/ReminderRow.js';
+import { useReminderSetting } from '../reminders/useReminderSetting.js';
 import { BirthDateField } from './BirthDateField.js';
 
 export function BirthdayForm({ birthday }) {
   const t = useT();
   const app = useApp();
-  const reminder = useSettingControl('birthdayNotify');
+  const reminder = useReminderSetting('birthdayNotify');
   const form = useForm({
     read: ({ birthdays }) => birthdays.get(birthday?.id),
     draftOf: birthdayDraft,

@@ -1,9 +1,9 @@
 import { View } from 'react-native';
-import { useSettingControl } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
 import { DateRow } from '../common/rows/DateRow.js';
 import { Rows } from '../common/rows/RowGroup.js';
 import { ReminderRow } from '../reminders/ReminderRow.js';
+import { useReminderSetting } from '../reminders/useReminderSetting.js';
 
 export function TodoTab({ form }) {
   const t = useT();
@@ -13,7 +13,7 @@ export function TodoTab({ form }) {
         <DateRow title={t('event.quickAdd.due')} {...form.control('date')} />
         <ReminderRow
           detail={t('event.quickAdd.forAllTodos')}
-          {...useSettingControl('todoNotify')}
+          {...useReminderSetting('todoNotify')}
         />
       </Rows>
     </View>

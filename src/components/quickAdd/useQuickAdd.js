@@ -8,6 +8,7 @@ import { useT } from '../../hooks/useT.js';
 import { formatDate } from '../../i18n/formatDate.js';
 import { newEventDraft } from '../../services/eventDrafts.js';
 import { saveEvent } from '../../services/events.js';
+import { askOnceSaved } from '../../services/reminders.js';
 import { addTodo } from '../../services/todos.js';
 
 const SAVE = {
@@ -60,6 +61,7 @@ export function useQuickAdd(date, onClose) {
     if (errors) return setErrors(errors);
     isFinished.current = true;
     announceAdded(undo);
+    if (tab === 'event') askOnceSaved(app, draft.notify);
     onClose();
   }
 

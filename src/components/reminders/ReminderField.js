@@ -1,12 +1,12 @@
 import { useState } from 'react';
-import { useApp, useNotificationPermission, useSettingControl } from '../../hooks/useApp.js';
+import { useNotificationPermission } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
-import { askToRemind } from '../../services/reminders.js';
 import { RowGroup } from '../common/rows/RowGroup.js';
 import { Section } from '../common/rows/Section.js';
 import { Segmented } from '../common/controls/Segmented.js';
 import { SheetRow } from '../common/rows/SheetRow.js';
 import { TimeSheet } from '../common/overlays/TimeSheet.js';
+import { useReminderSetting } from './useReminderSetting.js';
 
 const DEFAULT_TIMES = { dayBefore: '20:00', sameDay: '07:00' };
 const DAYS_OF_MODE = {
@@ -24,7 +24,6 @@ function modeOf({ dayBefore, sameDay }) {
 // Edits a `notify` value. `children` are further rows for the card that holds the times.
 export function ReminderField({ label, value, onChange, children }) {
   const t = useT();
-  const app = useApp();
   const permission = useNotificationPermission();
   // A time that is switched off and on again comes back as it was.
   const [lastTimes, setLastTimes] = useState(DEFAULT_TIMES);
@@ -41,7 +40,6 @@ export function ReminderField({ label, value, onChange, children }) {
     const timeOn = (day) => (DAYS_OF_MODE[chosen].includes(day) ? times[day] : null);
     setLastTimes(times);
     onChange({ dayBefore: timeOn('dayBefore'), sameDay: timeOn('sameDay') });
-    if (mode === 'off') askToRemind(app);
   }
 
   function timeRow(day) {
@@ -83,5 +81,5 @@ export function ReminderField({ label, value, onChange, children }) {
 }
 
 export function ReminderSetting({ name, label }) {
-  return <ReminderField label={label} {...useSettingControl(name)} />;
+  return <ReminderField label={label} {...useReminderSetting(name)} />;
 }

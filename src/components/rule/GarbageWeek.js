@@ -1,13 +1,11 @@
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { isReminderOn } from '../../calendar/notify.js';
 import { rulesInForce } from '../../calendar/rules.js';
 import { useApp, useData, useToday } from '../../hooks/useApp.js';
 import { useAnnounce } from '../../hooks/useFeedback.js';
 import { useForm } from '../../hooks/useForm.js';
 import { useT } from '../../hooks/useT.js';
 import { newGarbageWeek, saveGarbageWeek, typesWithoutRule } from '../../services/garbageWeek.js';
-import { askToRemind } from '../../services/reminders.js';
 import { GAP, NARROW_BELOW } from '../../theme/tokens.js';
 import { Button } from '../common/controls/Button.js';
 import { FieldError } from '../common/controls/FieldError.js';
@@ -44,7 +42,6 @@ export function GarbageWeek() {
     if (result.errors) return result;
     setRulesAtSave(rules);
     announce(t('garbageWeek.saved'), { undo: result.undo });
-    if (result.rules.some(({ notify }) => isReminderOn(notify))) askToRemind(app);
     return result;
   }
 

@@ -1,10 +1,8 @@
-import { isReminderOn } from '../../calendar/notify.js';
 import { ruleLabel, ruleLook } from '../../calendar/rules.js';
 import { useApp, useData, useToday } from '../../hooks/useApp.js';
 import { useAnnounce } from '../../hooks/useFeedback.js';
 import { useForm } from '../../hooks/useForm.js';
 import { useT } from '../../hooks/useT.js';
-import { askToRemind } from '../../services/reminders.js';
 import {
   appearanceOf,
   draftOfRule,
@@ -38,7 +36,6 @@ export function RuleForm({ rule, kind }) {
     const result = saveRule(app, fields);
     if (result.errors) return result;
     announce(t('rule.saved'), { undo: result.undo });
-    if (isReminderOn(fields.notify)) askToRemind(app);
     return result;
   }
 

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { REPEAT_UNITS } from '../../calendar/todoRepeats.js';
 import { repeatText, todoDate } from '../../calendar/todos.js';
-import { useApp, useSettingControl, useToday } from '../../hooks/useApp.js';
+import { useApp, useToday } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
 import { setTodoDue, setTodoRepeat } from '../../services/todos.js';
 import { GAP } from '../../theme/tokens.js';
@@ -10,13 +10,14 @@ import { Button } from '../common/controls/Button.js';
 import { ChoiceSheet } from '../common/overlays/ChoiceSheet.js';
 import { DateSheet } from '../common/overlays/DateSheet.js';
 import { ReminderRow } from '../reminders/ReminderRow.js';
+import { useReminderSetting } from '../reminders/useReminderSetting.js';
 
 // When a to-do is due, how it repeats, and the setting that reminds of it.
 export function TodoTiming({ todo: { id, due, repeat, done } }) {
   const t = useT();
   const app = useApp();
   const today = useToday();
-  const reminder = useSettingControl('todoNotify');
+  const reminder = useReminderSetting('todoNotify');
   const [sheet, setSheet] = useState(null);
   const close = () => setSheet(null);
 
