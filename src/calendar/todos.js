@@ -1,7 +1,14 @@
 import { formatDate } from '../i18n/formatDate.js';
 import { joinDetails } from '../i18n/sentences.js';
-import { addDays, yearOf } from '../utils/dates.js';
+import { addDays, monthOf, yearOf } from '../utils/dates.js';
 import { compareText } from '../utils/ordering.js';
+
+const OPEN = 'open';
+
+// The store files a finished to-do under the month of its tick, and all the others together.
+export const groupOfTodo = ({ done, doneOn }) => (done ? monthOf(doneOn ?? '') : OPEN);
+
+export const openTodos = ({ todos }) => todos.group(OPEN);
 
 function rankOf({ done, important }) {
   if (done) return 2;

@@ -3,7 +3,7 @@
 import { sortedBy } from '../utils/collections.js';
 import { addDays } from '../utils/dates.js';
 import { agenda } from './agenda.js';
-import { isOverdue } from './todos.js';
+import { isOverdue, openTodos } from './todos.js';
 
 // How far to look for the next collection. The first step nearly always finds one.
 const DAYS_AHEAD = [8, 92];
@@ -28,9 +28,9 @@ export function comingUp(data, today) {
 }
 
 // Oldest first.
-export const overdueItems = ({ todos }, today) =>
+export const overdueItems = (data, today) =>
   sortedBy(
-    todos.all().filter((todo) => isOverdue(todo, today)),
+    openTodos(data).filter((todo) => isOverdue(todo, today)),
     ({ due }) => due,
     ({ createdAt }) => createdAt,
     ({ id }) => id,

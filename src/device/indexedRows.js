@@ -13,14 +13,18 @@ const pack = (rows) =>
   [...groupInto(rows, ({ kind }) => kind)].map(([kind, ofKind]) => ({
     kind,
     keys: JSON.stringify(ofKind.map(({ key }) => key)),
+    groups: JSON.stringify(ofKind.map(({ group }) => group)),
     lines: ofKind.map(({ json }) => json).join('\n'),
   }));
 
+// The first release packed no groups.
 function unpack(kinds = []) {
   const rows = [];
-  for (const { kind, keys, lines } of kinds) {
-    const texts = lines.split('\n');
-    JSON.parse(keys).forEach((key, at) => rows.push({ kind, key, json: texts[at] }));
+  for (const { kind, keys, groups = '[]', lines } of kinds) {
+    const [names, texts] = [JSON.parse(groups), lines.split('\n')];
+    JSON.parse(keys).forEach((key, at) =>
+      rows.push({ kind, key, group: names[at], json: texts[at] }),
+    );
   }
   return rows;
 }

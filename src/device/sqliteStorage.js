@@ -10,23 +10,35 @@ const SET_UP = `
     PRIMARY KEY (kind, key)
   );`;
 
-// Each takes a whole batch as one JSON array, so a restore is two calls and not thousands.
+// The first release made the table without this column.
+const FIND_GROUP_COLUMN = `SELECT name FROM pragma_table_info('records') WHERE name = 'group'`;
+const ADD_GROUP_COLUMN = 'ALTER TABLE records ADD COLUMN "group" TEXT';
+
+// Each takes many rows as one JSON array, so a restore is a few calls and not thousands.
+const ROWS_A_CALL = 2000;
 const PUT_ROWS = `
-  INSERT OR REPLACE INTO records (kind, key, json)
-  SELECT value ->> 'kind', value ->> 'key', value ->> 'json' FROM json_each(?)`;
+  INSERT OR REPLACE INTO records (kind, key, "group", json)
+  SELECT value ->> 'kind', value ->> 'key', value ->> 'group', value ->> 'json' FROM json_each(?)`;
 const DELETE_ROWS = `
   DELETE FROM records
   WHERE (kind, key) IN (SELECT value ->> 'kind', value ->> 'key' FROM json_each(?))`;
 
 export function createSqliteStorage(openDatabase) {
   let database;
-  const runOn = (rows, sql) => rows.length > 0 && database.runAsync(sql, JSON.stringify(rows));
+
+  async function runOn(rows, sql) {
+    for (let start = 0; start < rows.length; start += ROWS_A_CALL) {
+      await database.runAsync(sql, JSON.stringify(rows.slice(start, start + ROWS_A_CALL)));
+    }
+  }
 
   return {
     async load() {
       database ??= await openDatabase();
       await database.execAsync(SET_UP);
-      return database.getAllAsync('SELECT kind, key, json FROM records');
+      const [groupColumn] = await database.getAllAsync(FIND_GROUP_COLUMN);
+      if (!groupColumn) await database.execAsync(ADD_GROUP_COLUMN);
+      return database.getAllAsync('SELECT kind, key, "group", json FROM records');
     },
 
     // The write queue never overlaps calls, which withTransactionAsync needs.

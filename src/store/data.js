@@ -12,9 +12,7 @@ function settingsFrom(preferences) {
 
 // All that the user has stored: a table for each kind, and `settings` as plain values.
 export const EMPTY_DATA = {
-  ...Object.fromEntries(
-    Object.entries(TABLES).map(([kind, { groupOf }]) => [kind, createTable(groupOf)]),
-  ),
+  ...Object.fromEntries(Object.keys(TABLES).map((kind) => [kind, createTable(kind)])),
   settings: settingsFrom([]),
 };
 

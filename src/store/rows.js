@@ -1,7 +1,7 @@
-// Storage holds rows of `{ kind, key, json }`, where `kind` names the table. In a batch, a null
-// `json` deletes the row.
+// Storage holds rows of `{ kind, key, group, json }`, where `kind` names the table. In a batch, a
+// null `json` deletes the row.
 
-import { FORMAT, isValidRecord, keyOf, TABLES } from './schemas/index.js';
+import { FORMAT, groupOf, isValidRecord, keyOf, TABLES } from './schemas/index.js';
 
 // The header says which format the rows are in, and when they were last saved.
 const HEADER = 'stamp';
@@ -9,6 +9,7 @@ const HEADER = 'stamp';
 export const toRow = ({ kind, key, record }) => ({
   kind,
   key,
+  group: record && groupOf(kind, record),
   json: record && JSON.stringify(record),
 });
 
@@ -34,6 +35,9 @@ export function readHeader(rows) {
   };
 }
 
+export const fitsRow = ({ kind, key }, record, tables = TABLES) =>
+  isValidRecord(kind, record, tables) && keyOf(kind, record, tables) === key;
+
 export function readRows(rows, tables = TABLES) {
   const changes = [];
   const unreadable = [];
@@ -41,9 +45,7 @@ export function readRows(rows, tables = TABLES) {
     const { kind, key, json } = row;
     if (kind === HEADER) continue;
     const record = parsed(json);
-    const isSound =
-      json === null || (isValidRecord(kind, record, tables) && keyOf(kind, record, tables) === key);
-    if (isSound) changes.push({ kind, key, record });
+    if (json === null || fitsRow(row, record, tables)) changes.push({ kind, key, record });
     else unreadable.push(row);
   }
   return { changes, unreadable };

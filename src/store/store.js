@@ -1,8 +1,10 @@
 import { createStore as createZustandStore } from 'zustand/vanilla';
+import { rowId } from '../utils/collections.js';
+import { createProgress } from '../utils/progress.js';
 import { putsOf } from './changes.js';
 import { EMPTY_DATA, recordsIn, withChanges } from './data.js';
-import { openRows } from './opening.js';
-import { readHeader, readRows } from './rows.js';
+import { changesToSetAside, openRows } from './opening.js';
+import { readHeader, readRows, toRow } from './rows.js';
 import { FORMAT, isValidRecord } from './schemas/index.js';
 import { INITIAL_STATE } from './state.js';
 import { undoWhile } from './undo.js';
@@ -14,6 +16,8 @@ function assertStorable(changes) {
   if (invalid) throw new Error(`A record does not fit the schema of ${invalid.kind}`);
 }
 
+const rowsById = (changes) => new Map(changes.map((change) => [rowId(change), toRow(change)]));
+
 const settingsAmong = (rows) =>
   withChanges(EMPTY_DATA, readRows(rows.filter(({ kind }) => kind === 'preferences')).changes);
 
@@ -23,11 +27,26 @@ export function createStore(storage, surroundings, onError) {
   const queue = createWriteQueue(storage, { onProgress: state.setState, onError });
   const data = () => state.getState().data;
   const isReady = () => state.getState().status === 'ready';
+  const isDamaged = ({ kind, key }) => data()[kind].isDamagedAt(key);
   let stopWatching;
+  let unchecked = [];
 
-  function assertCommittable(changes) {
+  function setDamagedRowsAside() {
+    const damaged = unchecked.map(({ row }) => row).filter((row) => row && isDamaged(row));
+    unchecked = [];
+    if (damaged.length > 0 && isReady()) commit(changesToSetAside(damaged, data()));
+  }
+
+  // Checks the stored records that nothing has read yet. From then on, `setAside` is complete.
+  async function checkAll(progress = createProgress()) {
+    await progress.each(unchecked, (entry) => entry.record);
+    setDamagedRowsAside();
+  }
+
+  function prepareToCommit(changes) {
     if (!isReady()) throw new Error('The store is not open');
     assertStorable(changes);
+    if (changes.some(isDamaged)) setDamagedRowsAside();
   }
 
   function takeFromOtherTab(rows) {
@@ -46,10 +65,11 @@ export function createStore(storage, surroundings, onError) {
     const { format, savedAt } = readHeader(rows);
     if (format > FORMAT) return { status: 'newer' };
     try {
-      const { puts, rewrites } = openRows(rows, format);
-      if (format < FORMAT) await queue.writeNow(rewrites);
-      else queue.add(rewrites);
-      return { status: 'ready', data: withChanges(EMPTY_DATA, puts), savedAt };
+      const opened = openRows(rows, format);
+      if (format < FORMAT) await queue.writeNow(rowsById(opened.rewrites));
+      else queue.add(opened.rewrites);
+      unchecked = opened.unchecked;
+      return { status: 'ready', data: opened.data, savedAt };
     } catch (error) {
       onError(error);
       // The settings say which language to explain it in, and whether it may be reported.
@@ -83,7 +103,7 @@ export function createStore(storage, surroundings, onError) {
     if (isReady()) return data();
     const rows = await storage.load();
     const { format } = readHeader(rows);
-    return format > FORMAT ? null : withChanges(EMPTY_DATA, openRows(rows, format).puts);
+    return format > FORMAT ? null : openRows(rows, format).data;
   }
 
   // Gives the undo, which is possible for as long as none of the records has changed again.
@@ -101,18 +121,23 @@ export function createStore(storage, surroundings, onError) {
 
   // Shows the changes at once and saves them together.
   function commit(changes) {
-    assertCommittable(changes);
+    prepareToCommit(changes);
     queue.add(changes);
     const isFirstUnsaved = changes.length > 0 && state.getState().saving === 'done';
     return show(changes, isFirstUnsaved && { saving: 'underWay' });
   }
 
   // Saves first and shows after. When it rejects, nothing has changed. With a `progress`, it pauses
-  // while it checks the records.
-  async function commitDurably(changes, progress) {
-    if (progress) await progress.each(changes, (change) => assertCommittable([change]), 1);
-    else assertCommittable(changes);
-    return queue.writeNow(changes, () => show(changes));
+  // while it makes the rows, which is `amount` of the work.
+  async function commitDurably(changes, progress, amount = 1) {
+    const rows = new Map();
+    function makeRow(change) {
+      prepareToCommit([change]);
+      rows.set(rowId(change), toRow(change));
+    }
+    if (progress) await progress.each(changes, makeRow, amount);
+    else changes.forEach(makeRow);
+    return queue.writeNow(rows, () => show(changes));
   }
 
   return {
@@ -120,6 +145,7 @@ export function createStore(storage, surroundings, onError) {
     data,
     open,
     peek,
+    checkAll,
     commit,
     commitDurably,
     flush: queue.flush,

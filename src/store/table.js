@@ -1,51 +1,58 @@
-// An immutable set of records. It is split into small maps, so a change copies a few
-// of them and not ten years of records.
+// An immutable set of records, found by key or by group. It holds entries of
+// `{ key, group, record }`, where that of a damaged row has no record.
 
-const shardOf = (key) => key.slice(-2);
+import { groupInto } from '../utils/collections.js';
+import { groupOf } from './schemas/index.js';
 
-// Copies each inner map the first time that it is opened.
-function draftOf(maps) {
-  const draft = new Map(maps);
-  return {
-    maps: draft,
-    open(name) {
-      const inner = draft.get(name);
-      if (inner !== maps.get(name)) return inner;
-      const copy = new Map(inner);
-      draft.set(name, copy);
-      return copy;
-    },
-  };
+const recordsOf = (entries) => entries?.map((entry) => entry.record).filter(Boolean) ?? [];
+
+const inGroups = (entries) => groupInto(entries, (entry) => entry.group);
+
+function indexOf(groups) {
+  const byKey = new Map();
+  groups.forEach((entries) => entries.forEach((entry) => byKey.set(entry.key, entry)));
+  return byKey;
 }
 
-export function createTable(groupOf, shards = new Map(), groups = new Map(), size = 0) {
+function tableOf(kind, groups, size, index) {
   let all;
+  const byKey = () => (index ??= indexOf(groups));
+  const get = (key) => byKey().get(String(key))?.record;
+
+  function changedBy(changes) {
+    const nextByKey = new Map(byKey());
+    const added = [];
+    const touched = new Set();
+    for (const { key, record } of changes) {
+      if (nextByKey.has(key)) touched.add(nextByKey.get(key).group);
+      if (record) {
+        const entry = { key, group: groupOf(kind, record), record };
+        nextByKey.set(key, entry);
+        added.push(entry);
+        touched.add(entry.group);
+      } else {
+        nextByKey.delete(key);
+      }
+    }
+
+    const addedTo = inGroups(added);
+    const nextGroups = new Map(groups);
+    const stands = (entry) => nextByKey.get(entry.key) === entry;
+    for (const name of touched) {
+      nextGroups.set(name, (groups.get(name) ?? []).concat(addedTo.get(name) ?? []).filter(stands));
+    }
+    return tableOf(kind, nextGroups, nextByKey.size, nextByKey);
+  }
+
   return {
     size,
-    get: (key) => shards.get(shardOf(String(key)))?.get(String(key)),
+    get,
     // In no particular order, like `group`.
-    all: () => (all ??= [...shards.values()].flatMap((shard) => [...shard.values()])),
-    group: (name) => [...(groups.get(name)?.values() ?? [])],
-
-    changedBy(changes) {
-      const nextShards = draftOf(shards);
-      const nextGroups = draftOf(groups);
-      let nextSize = size;
-      for (const { key, record } of changes) {
-        const shard = nextShards.open(shardOf(key));
-        const previous = shard.get(key);
-        if (previous) {
-          shard.delete(key);
-          if (groupOf) nextGroups.open(groupOf(previous)).delete(key);
-          nextSize -= 1;
-        }
-        if (record) {
-          shard.set(key, record);
-          if (groupOf) nextGroups.open(groupOf(record)).set(key, record);
-          nextSize += 1;
-        }
-      }
-      return createTable(groupOf, nextShards.maps, nextGroups.maps, nextSize);
-    },
+    all: () => (all ??= recordsOf([...byKey().values()])),
+    group: (name) => recordsOf(groups.get(String(name))),
+    isDamagedAt: (key) => byKey().has(key) && !get(key),
+    changedBy,
   };
 }
+
+export const createTable = (kind, entries = []) => tableOf(kind, inGroups(entries), entries.length);

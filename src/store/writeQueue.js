@@ -12,14 +12,15 @@ export function createWriteQueue(storage, { onProgress, onError }) {
   let retryTimer;
   let closed = false;
 
-  async function write(extra = []) {
+  async function write(extra = new Map()) {
     if (closed) throw new Error('The store is closed');
     const taken = new Map(unsaved);
-    const batch = new Map([...taken, ...extra.map((change) => [rowId(change), change])]);
+    const waiting = [...taken].filter(([id]) => !extra.has(id)).map(([, change]) => toRow(change));
     const savedAt = new Date().toISOString();
-    await storage.apply([...[...batch.values()].map(toRow), headerRow(savedAt)]);
-    for (const [id, change] of taken) if (unsaved.get(id) === change) unsaved.delete(id);
-    for (const change of extra) unsaved.delete(rowId(change));
+    await storage.apply([...waiting, ...extra.values(), headerRow(savedAt)]);
+    for (const [id, change] of unsaved) {
+      if (taken.get(id) === change || extra.has(id)) unsaved.delete(id);
+    }
     onProgress({ savedAt, saving: unsaved.size === 0 ? 'done' : 'underWay' });
   }
 
@@ -47,10 +48,11 @@ export function createWriteQueue(storage, { onProgress, onError }) {
       flush();
     },
 
-    // One attempt and no retry. `onWritten` runs before any later write, and gives the result.
-    writeNow: (changes, onWritten) =>
+    // One attempt and no retry at `rows`, a Map by `rowId`. `onWritten` runs before any later
+    // write, and gives the result.
+    writeNow: (rows, onWritten) =>
       inTurn(async () => {
-        await write(changes);
+        await write(rows);
         return onWritten?.();
       }),
 

@@ -1,5 +1,6 @@
 // Long enough to get work done, and short enough for a tap to feel answered.
 const WORK_MS = 50;
+const WORK_BEFORE_LONG_STEP_MS = 10;
 const ITEMS_AT_A_TIME = 50;
 
 // File calls on a phone answer without leaving the JavaScript thread, so long work must pause
@@ -9,21 +10,28 @@ export function createProgress({ signal, onProgress } = {}) {
   let total = 0;
   let resumedAt = Date.now();
 
+  async function pauseAfter(workMs) {
+    if (Math.abs(Date.now() - resumedAt) >= workMs) {
+      onProgress?.(total === 0 ? 0 : done / total);
+      await new Promise((resolve) => setTimeout(resolve));
+      resumedAt = Date.now();
+    }
+    if (signal?.aborted) throw new Error('The work was cancelled');
+  }
+
   const progress = {
     expect(amount) {
       done = 0;
       total = amount;
     },
 
-    async advance(amount) {
+    advance(amount) {
       done += amount;
-      if (Math.abs(Date.now() - resumedAt) >= WORK_MS) {
-        onProgress?.(total === 0 ? 0 : done / total);
-        await new Promise((resolve) => setTimeout(resolve));
-        resumedAt = Date.now();
-      }
-      if (signal?.aborted) throw new Error('The work was cancelled');
+      return pauseAfter(WORK_MS);
     },
+
+    // Pauses early, ahead of work that cannot be split.
+    beforeLongStep: () => pauseAfter(WORK_BEFORE_LONG_STEP_MS),
 
     // Visits many small items, which together are `amount` of the work.
     async each(items, visit, amount = 0) {

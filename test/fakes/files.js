@@ -1,4 +1,4 @@
-import { assertBytes } from './bytes.js';
+import { assertBytes, joinBytes } from './bytes.js';
 
 const isPosition = (value) => Number.isSafeInteger(value) && value >= 0;
 
@@ -41,7 +41,8 @@ export function createFakeFiles() {
     failsToShare: false,
 
     choose(name, content) {
-      chosen = { name, bytes: new Uint8Array(Buffer.from(content)) };
+      const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
+      chosen = { name, bytes: joinBytes([bytes]) };
     },
 
     async pickFolder() {
@@ -77,18 +78,18 @@ export function createFakeFiles() {
           assertBytes(bytes);
           if (bytes.length > files.freeBytes) throw new Error('No space left on device');
           files.freeBytes -= bytes.length;
-          parts.push(Buffer.from(bytes));
+          parts.push(joinBytes([bytes]));
         },
         async share() {
           ensureOpen();
           await close();
           await showSheet(files.failsToShare);
-          files.shared.push({ name, mimeType, bytes: new Uint8Array(Buffer.concat(parts)) });
+          files.shared.push({ name, mimeType, bytes: joinBytes(parts) });
         },
         async saveIn(folder) {
           ensureOpen();
           await close();
-          folder.set(name, new Uint8Array(Buffer.concat(parts)));
+          folder.set(name, joinBytes(parts));
         },
         discard: close,
       };

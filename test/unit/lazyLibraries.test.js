@@ -1,7 +1,7 @@
 import { readdirSync } from 'node:fs';
 import { resolve } from 'node:path';
 
-const HEAVY = ['encoding-japanese', 'fflate', 'ical.js', 'papaparse'];
+const HEAVY = ['crc-32', 'encoding-japanese', 'fflate', 'ical.js', 'papaparse'];
 
 test('the file libraries load with the two lazy entries, and with no service', async () => {
   const loaded = [];

@@ -259,7 +259,8 @@ describe('the sweep after a start', () => {
     ['a damaged photo record', 'photos', '{"id":"a","fileNa', ['a.jpg', 'b.jpg']],
     ['an unknown record that names it', 'albums', '{"cover":"a.jpg"}', ['a.jpg']],
   ])('spares what may belong to %s', async (_, kind, json, spared) => {
-    app = await startTestApp({ storage: createFakeStorage([{ kind, key: 'a', json }]) });
+    const row = { kind, key: 'a', group: '2027-01', json };
+    app = await startTestApp({ storage: createFakeStorage([row]) });
     await Promise.all(['a.jpg', 'b.jpg'].map(leave));
     await upkeep();
     expect(fileNames(app)).toEqual(spared);

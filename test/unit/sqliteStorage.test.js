@@ -1,5 +1,6 @@
 import { createSqliteStorage } from '../../src/device/sqliteStorage.js';
 import { drop, put } from '../../src/store/changes.js';
+import { range } from '../../src/utils/collections.js';
 import { openSqlJsDatabase } from '../fakes/sqliteDatabase.js';
 import { aTodo } from '../support/records.js';
 import { startTestApp } from '../support/testApp.js';
@@ -20,13 +21,20 @@ test('added, changed and deleted records are as they were left when the file is 
   expect(reopened.store.data().todos.all()).toEqual([changed]);
 });
 
-test('a batch that fails half-way leaves no trace', async () => {
+test('a large batch is stored whole, or leaves no trace when it fails at its end', async () => {
   const storage = createSqliteStorage(openSqlJsDatabase);
   await storage.load();
-  const row = { kind: 'todos', key: 'a', json: '{}' };
+  const row = { kind: 'todos', key: 'a', group: 'open', json: '{}' };
   await storage.apply([row]);
 
   const keyless = { kind: 'todos', key: null, json: '{}' };
-  await expect(storage.apply([{ ...row, json: null }, keyless])).rejects.toThrow('NOT NULL');
+  const batch = [
+    { ...row, json: null },
+    ...range(1, 4500).map((key) => ({ ...row, key: `${key}` })),
+  ];
+  await expect(storage.apply([...batch, keyless])).rejects.toThrow('NOT NULL');
   expect(await storage.load()).toEqual([row]);
+
+  await storage.apply(batch);
+  expect(await storage.load()).toEqual(batch.slice(1));
 });

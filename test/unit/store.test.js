@@ -1,8 +1,10 @@
+import { SWEEP_AFTER_MS } from '../../src/services/photos/strayPhotoFiles.js';
 import { drop, put, setting } from '../../src/store/changes.js';
 import { toRow } from '../../src/store/rows.js';
 import { FORMAT } from '../../src/store/schemas/index.js';
 import { createFakeStorage } from '../fakes/storage.js';
-import { anEvent, aTodo } from '../support/records.js';
+import { backUp, restore } from '../support/backups.js';
+import { aLeaveDay, anEvent, aTodo } from '../support/records.js';
 import { restartTestApp, startTestApp } from '../support/testApp.js';
 
 const todo = aTodo();
@@ -147,4 +149,56 @@ test('an unreadable record is kept aside, where a later save does not overwrite 
   expect(data.todos.all()).toEqual([todo]);
   expect(data.memos.get(0).body).toBe('new');
   expect(data.setAside.all()).toMatchObject([{ kind: 'memos', key: '0', text: damaged.json }]);
+});
+
+describe('a damaged row in a table that is read by the month', () => {
+  const sound = aLeaveDay({ date: '2027-01-18' });
+  const damaged = toRow(put('leave', aLeaveDay({ date: '2027-01-19', amount: 7 })));
+  const setAside = [{ kind: 'leave', key: damaged.key, text: damaged.json }];
+  const start = (row = damaged) =>
+    startTestApp({ storage: createFakeStorage([row, toRow(put('leave', sound))]) });
+
+  test.each([
+    ['a wrong value', damaged],
+    ['a record under another’s key', { ...toRow(put('leave', sound)), key: damaged.key }],
+    ['half a record', { ...damaged, json: '{"date":"20' }],
+  ])('is never given out: %s', async (_, row) => {
+    const { leave } = (await start(row)).store.data();
+    expect(leave.group('2027-01')).toEqual([sound]);
+    expect(leave.get(damaged.key)).toBeUndefined();
+    expect(leave.all()).toEqual([sound]);
+  });
+
+  test('is set aside soon after the start, though nothing has read it', async () => {
+    jest.useFakeTimers();
+    const app = await start();
+    await jest.advanceTimersByTimeAsync(SWEEP_AFTER_MS);
+    const data = (await restartTestApp(app)).store.data();
+    expect(data.setAside.all()).toMatchObject(setAside);
+    expect(data.leave.size).toBe(1);
+  });
+
+  test.each(['commit', 'commitDurably'])('is set aside before %s replaces it', async (method) => {
+    const app = await start();
+    const replacement = aLeaveDay({ date: damaged.key });
+    await app.store[method]([put('leave', replacement)]);
+    const data = (await restartTestApp(app)).store.data();
+    expect(data.setAside.all()).toMatchObject(setAside);
+    expect(data.leave.get(damaged.key)).toEqual(replacement);
+  });
+
+  test('is in a backup that is made at once', async () => {
+    const elsewhere = await startTestApp();
+    await restore(elsewhere, await backUp(await start()));
+    expect(elsewhere.store.data().setAside.all()).toMatchObject(setAside);
+  });
+});
+
+test.each(['2031-05', undefined])('a sound row in the group %p is filed anew', async (group) => {
+  const day = aLeaveDay({ date: '2027-01-18' });
+  const storage = createFakeStorage([{ ...toRow(put('leave', day)), group }]);
+  const app = await startTestApp({ storage });
+  await app.store.checkAll();
+  const data = (await restartTestApp(app)).store.data();
+  expect([data.leave.group('2027-01'), data.setAside.all()]).toEqual([[day], []]);
 });

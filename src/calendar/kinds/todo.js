@@ -1,6 +1,6 @@
 import { formatDate } from '../../i18n/formatDate.js';
 import { localDate, monthNumberOf } from '../../utils/dates.js';
-import { countTodos, repeatText, todoDateLine } from '../todos.js';
+import { countTodos, openTodos, repeatText, todoDateLine } from '../todos.js';
 import { foldedOnce, linkToRecord, searchEntry } from './parts.js';
 import { monthlyRule, yearlyRule } from './repeatRules.js';
 
@@ -24,8 +24,8 @@ const RULES = {
   year: ({ due, repeat }) => yearlyRule(monthNumberOf(due), repeat.day),
 };
 
-function caption({ todos }, { today, t }) {
-  const { open, overdue } = countTodos(todos.all(), today);
+function caption(data, { today, t }) {
+  const { open, overdue } = countTodos(openTodos(data), today);
   if (open === 0) return [t('todo.caption.none')];
   return [
     t('todo.caption.open', { number: open }),
@@ -33,16 +33,19 @@ function caption({ todos }, { today, t }) {
   ];
 }
 
-const todoKind = (isOfKind) => ({
+const withDueDate = (data) => openTodos(data).filter(({ due }) => due !== null);
+
+const todoKind = (recordsIn) => ({
   reads: { tables: ['todos'], settings: [] },
-  itemsIn: ({ todos }, { months }) =>
-    months.flatMap((month) => todos.group(month).filter(isOfKind).map(itemOf)),
+  itemsIn: (data, range) => recordsIn(data, range).map(itemOf),
   title: ({ record }) => record.text,
   link: linkToRecord('/todo'),
 });
 
 export const todo = {
-  ...todoKind(({ done }) => !done),
+  ...todoKind((data, { from, to }) =>
+    withDueDate(data).filter(({ due }) => due >= from && due <= to),
+  ),
   label: 'items.kinds.todos',
   look: { icon: 'checkbox', colour: 'blue' },
   lookOf: () => ({ mark: '✓', colour: 'grey' }),
@@ -65,11 +68,7 @@ export const todo = {
       t('search.added', { date: formatDate(date, 'shortWithYear', t) }),
   },
   exported: {
-    items: ({ todos }) =>
-      todos
-        .all()
-        .filter(({ done, due }) => !done && due)
-        .map(itemOf),
+    items: (data) => withDueDate(data).map(itemOf),
     entry: ({ record }) => record.repeat && { rule: RULES[record.repeat.every](record) },
   },
   home: { label: 'todo.title', href: '/todo', caption },
@@ -78,7 +77,7 @@ export const todo = {
 const DONE_LOOK = { icon: 'checkmark-done', colour: 'green' };
 
 export const doneTodo = {
-  ...todoKind(({ done }) => done),
+  ...todoKind(({ todos }, { months }) => months.flatMap((month) => todos.group(month))),
   label: 'items.done',
   look: DONE_LOOK,
   lookOf: () => DONE_LOOK,

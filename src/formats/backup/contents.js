@@ -1,10 +1,11 @@
 // The JSON inside a backup, and the names of its entries.
 
-import { strFromU8, strToU8 } from 'fflate';
+import { strToU8 } from 'fflate';
 import * as v from 'valibot';
 import { Refusal, refuseUnless } from './refusal.js';
 
 const APP = 'tsukimekuri';
+const PIECE_BYTES = 64 * 1024;
 
 export const CONTENTS_ENTRY = 'tsukimekuri.json';
 
@@ -24,16 +25,30 @@ const schema = v.strictObject({
 
 export const encodeContents = (contents) => strToU8(JSON.stringify({ app: APP, ...contents }));
 
-function parseJson(bytes) {
+// A phone's TextDecoder is written in JavaScript, and is too slow to be given all at once.
+async function textOf(bytes, progress) {
+  const decoder = new TextDecoder();
+  const pieces = [];
+  for (let start = 0; start < bytes.length; start += PIECE_BYTES) {
+    const end = start + PIECE_BYTES;
+    pieces.push(decoder.decode(bytes.subarray(start, end), { stream: end < bytes.length }));
+    await progress.advance(0);
+  }
+  return pieces.join('');
+}
+
+function parseJson(text) {
   try {
-    return JSON.parse(strFromU8(bytes));
+    return JSON.parse(text);
   } catch {
     throw new Refusal('damaged');
   }
 }
 
-export function decodeContents(bytes, newestFormat) {
-  const json = parseJson(bytes);
+export async function decodeContents(bytes, newestFormat, progress) {
+  const text = await textOf(bytes, progress);
+  await progress.beforeLongStep();
+  const json = parseJson(text);
   refuseUnless(json?.app === APP, 'foreign');
   // Before the shape is checked, as a newer format may have another.
   if (typeof json.format === 'number') refuseUnless(json.format <= newestFormat, 'newer');

@@ -12,26 +12,33 @@ function folderOfBackup(entries) {
   return found[0].slice(0, -CONTENTS_ENTRY.length);
 }
 
-// Reads the contents now and each photo on request. Other entries are never unpacked.
+// Reads the contents now and each photo on request. Other entries are never unpacked. The work
+// that `progress` is told to expect includes `recordBytes` more, for checking the records.
 export async function openBackup(file, newestFormat, progress) {
-  const entries = await readZipDirectory(file);
+  const entries = await readZipDirectory(file, progress);
   const folder = folderOfBackup(entries);
-  const json = await readZipEntry(file, entries.get(folder + CONTENTS_ENTRY), progress.advance);
+  const contentsEntry = entries.get(folder + CONTENTS_ENTRY);
+  const photoFolder = folder + photoEntryName('');
+  const photos = [...entries.values()].filter(({ name }) => name.startsWith(photoFolder));
+  const [recordBytes, photoBytes] = [contentsEntry.size, sumOf(photos, 'size')];
+  progress.expect(2 * recordBytes + photoBytes);
+  const json = await readZipEntry(file, contentsEntry, progress.advance);
 
   function photoEntry(fileName) {
-    const entry = entries.get(folder + photoEntryName(fileName));
+    const entry = entries.get(photoFolder + fileName);
     refuseUnless(entry, 'damaged');
     return entry;
   }
 
   return {
-    contents: decodeContents(json, newestFormat),
+    contents: await decodeContents(json, newestFormat, progress),
+    recordBytes,
+    photoBytes,
 
     // Awaits `onPhoto(fileName, bytes)` for one photo at a time.
-    async readPhotos(fileNames, { expect, advance }, onPhoto) {
+    async readPhotos(fileNames, { advance }, onPhoto) {
       const total = sumOf(fileNames.map(photoEntry), 'size');
       refuseUnless(total <= maxPhotoBytesIn(file.size), 'tooLarge');
-      expect(total);
       for (const fileName of fileNames) {
         const bytes = await readZipEntry(file, photoEntry(fileName), advance);
         await onPhoto?.(fileName, bytes);

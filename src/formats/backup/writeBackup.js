@@ -12,7 +12,9 @@ const fitInOneZip = (entries) =>
 // `photos` are `{ fileName, size, read() }`, and only one is in memory at a time.
 // What could not be read back is refused before the first byte is written.
 export async function writeBackup(file, contents, photos, progress) {
+  await progress.beforeLongStep();
   const json = encodeContents(contents);
+  await progress.advance(0);
   const entries = [
     { name: CONTENTS_ENTRY, size: json.length, read: () => json, compress: true },
     ...photos.map(({ fileName, size, read }) => ({ name: photoEntryName(fileName), size, read })),
@@ -23,5 +25,6 @@ export async function writeBackup(file, contents, photos, progress) {
   progress.expect(sumOf(entries, 'size'));
   const zip = createZipWriter(file, progress.advance);
   for (const { name, read, compress } of entries) await zip.add(name, await read(), { compress });
+  await progress.beforeLongStep();
   await zip.end();
 }

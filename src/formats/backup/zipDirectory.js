@@ -35,7 +35,7 @@ async function findEndRecord(file) {
 }
 
 // `file` is `{ size, read(offset, length) }`. Gives its entries by name.
-export async function readZipDirectory(file) {
+export async function readZipDirectory(file, progress) {
   refuseUnless(file.size <= MAX_ZIP_BYTES, 'tooLarge');
   const { count, size, offset } = await findEndRecord(file);
   refuseUnless(count <= MAX_ENTRIES && size <= MAX_DIRECTORY_BYTES, 'tooLarge');
@@ -51,6 +51,7 @@ export async function readZipDirectory(file) {
     const name = strFromU8(bytes.subarray(nameStart, nameEnd), true).replaceAll('\\', '/');
     refuseUnless(!entries.has(name), 'damaged');
     entries.set(name, {
+      name,
       isEncrypted: record.uint16(8) % 2 === 1,
       method: record.uint16(10),
       crc: record.uint32(16),
@@ -59,6 +60,7 @@ export async function readZipDirectory(file) {
       headerOffset: record.uint32(42),
     });
     at = nameEnd + record.uint16(30) + record.uint16(32);
+    await progress.advance(0);
   }
   return entries;
 }

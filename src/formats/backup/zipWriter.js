@@ -1,6 +1,7 @@
-import { Zip, ZipDeflate, ZipPassThrough } from 'fflate';
+import CRC32 from 'crc-32';
+import { Deflate, Zip } from 'fflate';
+import { DEFLATED, STORED } from './zipMethods.js';
 
-const PIECE_BYTES = 256 * 1024;
 // Header, data descriptor and directory record. The name is in two of them.
 const ENTRY_OVERHEAD_BYTES = 30 + 16 + 46;
 const END_RECORD_BYTES = 22;
@@ -26,13 +27,18 @@ export function createZipWriter(file, advance) {
 
   return {
     async add(name, bytes, { compress = false } = {}) {
-      const entry = compress ? new ZipDeflate(name) : new ZipPassThrough(name);
+      const { number, pieceBytes } = compress ? DEFLATED : STORED;
+      // fflate's ready-made entries work out their own CRC, several times more slowly on Hermes.
+      const entry = { filename: name, size: bytes.length, crc: 0, compression: number };
       zip.add(entry);
+      const passOn = (packed, isLast) => entry.ondata(null, packed, isLast);
+      const packer = compress ? new Deflate(passOn) : { push: passOn };
       let offset = 0;
       do {
-        const piece = bytes.subarray(offset, offset + PIECE_BYTES);
+        const piece = bytes.subarray(offset, offset + pieceBytes);
         offset += piece.length;
-        entry.push(piece, offset === bytes.length);
+        entry.crc = CRC32.buf(piece, entry.crc);
+        packer.push(piece, offset === bytes.length);
         await drain();
         await advance(piece.length);
       } while (offset < bytes.length);

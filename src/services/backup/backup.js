@@ -2,7 +2,7 @@ import { setting } from '../../store/changes.js';
 import { FORMAT } from '../../store/schemas/index.js';
 import { localDate, localTime } from '../../utils/dates.js';
 import { loadBackupFormat, runBackupJob } from './backupJob.js';
-import { areSoundRecords, photosToBackUp, recordsToBackUp } from './backupRecords.js';
+import { checksOfContents, photosToBackUp, recordsToBackUp } from './backupRecords.js';
 import { shareFile } from '../shareFile.js';
 
 // The time and the suffix keep one backup from being saved over a fuller one.
@@ -25,15 +25,20 @@ async function findPhotoFiles({ photoFiles }, photos, progress) {
 
 async function fillBackup({ store, device }, file, { createdAt, withPhotos }, progress) {
   const { writeBackup } = await loadBackupFormat();
+  await store.checkAll(progress);
+  await progress.beforeLongStep();
   const data = store.data();
   const photos = withPhotos ? photosToBackUp(data) : [];
   const { found, missing } = await findPhotoFiles(device, photos, progress);
+  await progress.beforeLongStep();
   const records = {
     ...recordsToBackUp(data),
     photos: photos.map(({ photo, fileName }) => ({ ...photo, fileName })),
   };
   const contents = { format: FORMAT, createdAt, withPhotos, missingPhotos: missing, records };
-  if (!areSoundRecords(contents)) throw new Error('These records could not be restored');
+  await progress.each(checksOfContents(contents), (passes) => {
+    if (!passes()) throw new Error('These records could not be restored');
+  });
 
   await writeBackup(file, contents, found, progress);
   return { missingPhotoCount: missing.length };

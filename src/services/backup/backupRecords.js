@@ -2,7 +2,7 @@
 
 import { drop, put, setting } from '../../store/changes.js';
 import { tablesOfFormat } from '../../store/migrations/index.js';
-import { areValidRecords, keyOf, SETTINGS, TABLES } from '../../store/schemas/index.js';
+import { checksOf, keyOf, SETTINGS, TABLES } from '../../store/schemas/index.js';
 import { groupInto, sortedBy } from '../../utils/collections.js';
 
 const belongsToDevice = (kind, record) => kind === 'preferences' && SETTINGS[record.name]?.ofDevice;
@@ -13,8 +13,8 @@ export const renamedFile = (fileName, stem) => `${stem}.${fileName.split('.')[1]
 
 // Each photo with its file's name in the backup, which tells its day to someone who unzips it.
 export const photosToBackUp = (data) =>
-  daysOf(sortedBy(data.photos.all(), ({ takenAt }) => takenAt)).flatMap((day) =>
-    day.map((photo, index) => ({
+  daysOf(data.photos.all()).flatMap((day) =>
+    sortedBy(day, ({ takenAt }) => takenAt).map((photo, index) => ({
       photo,
       fileName: renamedFile(photo.fileName, `${photo.date}_${index + 1}`),
     })),
@@ -28,14 +28,14 @@ export const recordsToBackUp = (data) =>
     ]),
   );
 
-export function areSoundRecords({ records, withPhotos, format }) {
+export function checksOfContents({ records, withPhotos, format }) {
   const tables = tablesOfFormat(format);
-  return (
-    Object.keys(tables).every((kind) => kind in records || tables[kind].since > format) &&
-    areValidRecords(records, tables) &&
-    (withPhotos || records.photos.length === 0) &&
-    TABLES.photos.goTogether(records.photos)
-  );
+  return [
+    () => Object.keys(tables).every((kind) => kind in records || tables[kind].since > format),
+    ...checksOf(records, tables),
+    () => withPhotos || records.photos.length === 0,
+    () => TABLES.photos.goTogether(records.photos),
+  ];
 }
 
 function replacementOf(kind, present, restored) {

@@ -1,23 +1,26 @@
 import { refuseUnless } from '../../formats/backup/refusal.js';
-import { migrated } from '../../store/migrations/index.js';
+import { migratedWithPauses } from '../../store/migrations/index.js';
 import { FORMAT } from '../../store/schemas/index.js';
 import { loadBackupFormat, runBackupJob } from './backupJob.js';
-import { areSoundRecords, changesToRestore, renamedFile } from './backupRecords.js';
+import { changesToRestore, checksOfContents, renamedFile } from './backupRecords.js';
 import { removeStrayPhotoFiles } from '../photos/strayPhotoFiles.js';
 import { keepingForUndo } from './beforeRestore.js';
 
 async function check(file, progress) {
   const { openBackup } = await loadBackupFormat();
-  const { contents: asWritten, readPhotos } = await openBackup(file, FORMAT, progress);
-  refuseUnless(areSoundRecords(asWritten), 'damaged');
-  const contents = { ...asWritten, records: migrated(asWritten.records, asWritten.format) };
+  const opened = await openBackup(file, FORMAT, progress);
+  const asWritten = opened.contents;
+  const refuseUnlessSound = (passes) => refuseUnless(passes(), 'damaged');
+  await progress.each(checksOfContents(asWritten), refuseUnlessSound, opened.recordBytes);
+  const records = await migratedWithPauses(asWritten.records, asWritten.format, progress);
+  const contents = { ...asWritten, records };
 
   const missing = new Set(contents.missingPhotos);
   const fileNames = asWritten.records.photos
     .map(({ fileName }) => fileName)
     .filter((fileName) => !missing.has(fileName));
-  await readPhotos(fileNames, progress);
-  return { name: file.name, close: file.close, contents, fileNames, readPhotos };
+  await opened.readPhotos(fileNames, progress);
+  return { ...opened, name: file.name, close: file.close, contents, fileNames };
 }
 
 // Opens the picker and checks every byte of the choice. Gives `{ backup }`, which holds its
@@ -37,7 +40,8 @@ export const chooseBackup = (app, watcher) =>
 // Photos go beside the present ones under new names, so the one commit is the only moment at
 // which anything changes. `touched` gathers every file that may be left without a record.
 async function replaceData({ store, device }, backup, progress, touched) {
-  const { contents, fileNames, readPhotos } = backup;
+  const { contents, fileNames, readPhotos, photoBytes, recordBytes } = backup;
+  progress.expect(photoBytes + recordBytes);
   const freshName = (fileName) => renamedFile(fileName, device.newId());
   const written = new Map();
   await readPhotos(fileNames, progress, (fileName, bytes) => {
@@ -45,9 +49,8 @@ async function replaceData({ store, device }, backup, progress, touched) {
     touched.push(written.get(fileName));
     return device.photoFiles.write(written.get(fileName), bytes);
   });
-  // The last chance to cancel.
-  await progress.advance(0);
 
+  await progress.beforeLongStep();
   const data = store.data();
   const photos = contents.records.photos.map((photo) => ({
     ...photo,
@@ -62,10 +65,8 @@ async function replaceData({ store, device }, backup, progress, touched) {
   const keptSoFar = data.settings.beforeRestore?.records.photos ?? [];
   for (const { fileName } of keptSoFar) touched.push(fileName);
   const records = { ...contents.records, photos };
-  await store.commitDurably([
-    ...changesToRestore(data, { ...contents, records }),
-    keepingForUndo(data),
-  ]);
+  const changes = [...changesToRestore(data, { ...contents, records }), keepingForUndo(data)];
+  await store.commitDurably(changes, progress, recordBytes);
 }
 
 // All or nothing. Gives `{ restored }`.

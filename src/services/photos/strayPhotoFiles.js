@@ -1,4 +1,4 @@
-// Listing years of photos must not hold up the first screen.
+// Checking years of records and listing their photos must not hold up the first screen.
 export const SWEEP_AFTER_MS = 5000;
 
 function straysAmong(names, { photos, setAside, settings }) {
@@ -22,6 +22,7 @@ export const removeStrayPhotoFiles = ({ store, device, report }, names) =>
 
 // Clears what a crash or a failed write left behind.
 export async function sweepPhotoFiles(app) {
+  await app.store.checkAll();
   // A damaged photo record may have lost its file's name, so any file could be its own.
   const { setAside } = app.store.data();
   if (setAside.all().some(({ kind }) => kind === 'photos')) return;

@@ -4,7 +4,14 @@
 import { range } from '../../utils/collections.js';
 import { putsOf } from '../changes.js';
 import { parsed } from '../rows.js';
-import { areValidRecords, FORMAT, isValidRecord, keyOf, TABLES } from '../schemas/index.js';
+import {
+  areValidRecords,
+  checksOf,
+  FORMAT,
+  isValidRecord,
+  keyOf,
+  TABLES,
+} from '../schemas/index.js';
 import * as format1 from './format1/index.js';
 
 // Oldest first. Each has its `FORMAT` and `TABLES` as they were released, and `toNextFormat`.
@@ -41,6 +48,7 @@ function revived({ kind, text }) {
 
 // A row comes back only where it takes no other record's place.
 function withSetAsideRetried(records) {
+  if (records.setAside.length === 0) return records;
   const tables = Object.fromEntries(
     Object.entries(records).map(([kind, list]) => [
       kind,
@@ -62,9 +70,22 @@ function withSetAsideRetried(records) {
   );
 }
 
+const checksAfter = (format, current) => (stepsFrom(format).length > 0 ? checksOf(current) : []);
+
+function assertConverted(passes) {
+  if (!passes()) throw new Error('Records of an older format did not convert');
+}
+
 // `records` are valid in `format`. It throws rather than give one that today's would refuse.
 export function migrated(records, format) {
   const current = converted(records, format);
-  if (!areValidRecords(current)) throw new Error(`Records of format ${format} did not convert`);
+  checksAfter(format, current).forEach(assertConverted);
+  return withSetAsideRetried(current);
+}
+
+export async function migratedWithPauses(records, format, progress) {
+  await progress.beforeLongStep();
+  const current = converted(records, format);
+  await progress.each(checksAfter(format, current), assertConverted);
   return withSetAsideRetried(current);
 }

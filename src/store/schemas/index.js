@@ -51,11 +51,16 @@ export const isValidRecord = (kind, record, tables = TABLES) =>
 
 export const keyOf = (kind, record, tables = TABLES) => String(record[tables[kind].key]);
 
-// `records` has a list for each table.
-export const areValidRecords = (records, tables = TABLES) =>
-  Object.entries(records).every(
-    ([kind, list]) =>
-      Object.hasOwn(tables, kind) &&
-      list.every((record) => isValidRecord(kind, record, tables)) &&
-      areUnique(list.map((record) => keyOf(kind, record, tables))),
-  );
+// Null in a table that has no groups.
+export const groupOf = (kind, record) => TABLES[kind]?.groupOf?.(record).toString() ?? null;
+
+// `records` has a list for each table. Gives the checks that they must pass in turn, as short
+// functions between which a job can pause.
+export const checksOf = (records, tables = TABLES) =>
+  Object.entries(records).flatMap(([kind, list]) => [
+    () => Object.hasOwn(tables, kind),
+    ...list.map((record) => () => isValidRecord(kind, record, tables)),
+    () => areUnique(list.map((record) => keyOf(kind, record, tables))),
+  ]);
+
+export const areValidRecords = (records) => checksOf(records).every((passes) => passes());

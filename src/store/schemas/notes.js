@@ -2,14 +2,14 @@ import * as v from 'valibot';
 import { MEMO_INDEXES } from '../../calendar/memos.js';
 import { NO_REMINDER } from '../../calendar/notify.js';
 import { REPEAT_UNITS } from '../../calendar/todoRepeats.js';
-import { monthOf } from '../../utils/dates.js';
+import { groupOfTodo } from '../../calendar/todos.js';
 import { date, id, instant, notify, wholeNumber } from './fields.js';
 
 export const tables = {
   todos: {
     label: 'items.kinds.todos',
     key: 'id',
-    groupOf: (todo) => monthOf((todo.done ? todo.doneOn : todo.due) ?? ''),
+    groupOf: groupOfTodo,
     schema: v.pipe(
       v.strictObject({
         id,
