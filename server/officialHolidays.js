@@ -1,7 +1,9 @@
 import { namedInBothLanguages } from '../src/calendar/holidays/holidayNames.js';
-import { decodeText, isGarbled } from '../src/formats/decodeText.js';
-import { readHolidayList } from '../src/formats/holidayList/readHolidayList.js';
-import { groupInto } from '../src/utils/collections.js';
+import { plainLetters, takeFullDate } from '../src/formats/dates/spellings.js';
+import { readDelimitedText } from '../src/formats/delimitedText.js';
+import { decodeText, withoutControls } from '../src/formats/plainText.js';
+import { createCursor } from '../src/formats/textCursor.js';
+import { groupInto, sortedBy } from '../src/utils/collections.js';
 import { monthNumberOf, yearOf } from '../src/utils/dates.js';
 
 const NOVEMBER = 11;
@@ -10,20 +12,29 @@ const NOVEMBER = 11;
 const isWholeYear = (holidays) =>
   monthNumberOf(holidays[0].date) === 1 && monthNumberOf(holidays.at(-1).date) >= NOVEMBER;
 
+// Only the first row may be a header.
+function holidayIn({ line, cells }, index) {
+  const [written, name = ''] = cells;
+  if (index === 0 && !/\d/.test(written)) return [];
+  const cursor = createCursor(plainLetters(written));
+  const date = takeFullDate(cursor)?.date;
+  if (date && cursor.position === written.length) return { date, name };
+  throw new Error(
+    `Line ${line} has no clear date: "${cells.join(' ')}". Write dates as 2027/1/11.`,
+  );
+}
+
 // Reads the Cabinet Office's CSV into a map from each year to its holidays. Apps replace a whole
 // year with what the feed says, so a doubtful file is refused rather than served in part.
 export function readOfficialHolidays(bytes) {
-  const text = decodeText(bytes);
-  if (isGarbled(text)) throw new Error('It holds a control character or a damaged letter.');
-  const { holidays, problems, refusal, line } = readHolidayList(text);
+  const { rows, refusal, line } = readDelimitedText(withoutControls(decodeText(bytes)));
   if (refusal === 'openQuote') throw new Error(`A quotation mark on line ${line} is never closed.`);
   if (refusal) throw new Error('It is too long to be a list of national holidays.');
-  if (problems.length > 0) {
-    const [first] = problems;
-    throw new Error(
-      `Line ${first.line} has no clear date: "${first.title}". Write dates as 2027/1/11.`,
-    );
-  }
+  const byDate = groupInto(rows.flatMap(holidayIn), ({ date }) => date);
+  const holidays = sortedBy(
+    [...byDate.values()].map(([first]) => first),
+    ({ date }) => date,
+  );
   if (holidays.length === 0) throw new Error('It has no rows such as "2027/1/11,成人の日".');
   const unnamed = holidays.find(({ name }) => name === '');
   if (unnamed) throw new Error(`${unnamed.date} has no name.`);

@@ -15,6 +15,8 @@ export const EVENT_DEFAULTS = {
   visitNotes: [],
 };
 
+export const isImportedId = (id) => id.startsWith('imported-');
+
 // The store files an event under the month of its first day, or else under one of these names.
 export const REPEATING = 'repeating';
 const LONG = 'long';

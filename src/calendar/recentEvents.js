@@ -1,7 +1,7 @@
 import { compareText, firstInOrder } from '../utils/ordering.js';
 import { fold } from '../utils/searchText.js';
 import { leastUsedColour } from './automaticLook.js';
-import { eventLook, withTypes } from './events.js';
+import { eventLook, withTypes, isImportedId } from './events.js';
 
 const RECENT_COUNT = 8;
 
@@ -9,7 +9,7 @@ const newestFirst = (left, right) =>
   compareText(right.createdAt, left.createdAt) || compareText(left.id, right.id);
 
 // One import would push out every title that the user typed.
-const wasTyped = ({ id, title }) => title !== '' && !id.startsWith('imported-');
+const wasTyped = ({ id, title }) => title !== '' && !isImportedId(id);
 
 // Tables never change in place, so each is gone through once.
 const newestByTable = new WeakMap();

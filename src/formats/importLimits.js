@@ -2,6 +2,7 @@
 export const IMPORT_LIMITS = {
   megabytes: 16,
   rows: 20_000,
+  cells: 500_000,
   charactersInRow: 100_000,
   categories: 50,
   events: 50_000,

@@ -1,39 +1,55 @@
-import { decodeText, isGarbled } from './decodeText.js';
-import { readDelimitedText } from './delimitedText.js';
-import { garbageTableInRows } from './garbageTable/readGarbageTable.js';
-import { holidaysInRows } from './holidayList/readHolidayList.js';
+// Every reader gives a source:
+//
+//   kind     'garbageTable', 'calendar', 'list' or 'contacts', which only names it on the screen
+//   heading  Words that may tell what it is about
+//   areas    `{ name, detail, reading }` for each area or person, of which the user wants one
+//   read     (area, answers, progress) resolves to `{ entries, problems, questions }`
+//
+// An entry is one titled thing. What it becomes is not the reader's to say.
+//
+//   title, note  Its words
+//   dates        The days on which it begins, or else the `schedule` by which it does
+//   days         How many days it covers each time, and `shiftDays` if it is fewer for a shift
+//   isBirth      True of a date of birth, whose year is 0000 if it is not known
+//   context      Words beside it that may tell what it is
+//   uid          What its calendar knows it by. It `isRevised` if that says it has been changed
+//   isAside      True when its date was only mentioned in passing
+//   isWhole      True when its title is one category, however many things it names
+//
+// A question has a `key` for its answer, a `kind`, and `options` unless the answer is typed.
+
 import { joinSplitCharacters } from './ics/joinSplitCharacters.js';
 import { readCalendar } from './ics/readCalendar.js';
+import { decodeText, withoutControls } from './plainText.js';
+import { readContacts } from './readContacts.js';
+import { readRows } from './readRows.js';
 
-function readRows(text) {
-  const delimited = readDelimitedText(text);
-  if (delimited.refusal) return delimited;
-  const table = garbageTableInRows(delimited.rows);
-  if (table) return { kind: 'garbageTable', ...table };
-  const { holidays, ...list } = holidaysInRows(delimited.rows);
-  const entries = holidays?.map(({ date, name }) => ({ title: name, dates: [date] }));
-  return { kind: 'holidayList', entries, ...list };
+function sourceOf(kind, { refusal, heading = '', ...reading }, whenEmpty) {
+  if (refusal) return { refusal };
+  if (Object.values(reading).every(({ length }) => length === 0)) return { refusal: whenEmpty };
+  return { kind, heading, areas: [], read: async () => ({ questions: [], ...reading }) };
 }
 
-function readAnyKind(text, today) {
+// Tells files apart by their content, as a name may be anything. `context` is `{ today, progress }`.
+// Resolves to a source or to `{ refusal }`.
+export async function readImportText(raw, context) {
+  const text = withoutControls(raw);
   // What "Save link as" gives on a page that only shows the file.
-  if (/^<(!doctype|html|\?xml)/i.test(text.trimStart())) return { refusal: 'webPage' };
-  return /begin: ?vcalendar/i.test(text)
-    ? { kind: 'calendar', ...readCalendar(text, today) }
-    : readRows(text);
+  if (/^\s*<(!doctype|html|\?xml)/i.test(text)) return { refusal: 'webPage' };
+  if (/^\s*\{\s*"app": ?"tsukimekuri"/.test(text)) return { refusal: 'backup' };
+  if (/^\s*(\{\s*"|\[\s*\{)/.test(text)) return { refusal: 'json' };
+  await context.progress.advance(0);
+  const [, format] = /begin: ?v(calendar|card)/i.exec(text) ?? [];
+  if (!format) return readRows(text, context);
+  return format.toLowerCase() === 'card'
+    ? sourceOf('contacts', await readContacts(text, context), 'noBirthdays')
+    : sourceOf('calendar', await readCalendar(text, context), 'noEvents');
 }
 
-// Tells the three kinds apart by their content, as a file's name may be anything. Gives `{ refusal }`,
-// `{ kind, areas }` for a garbage table, or `{ kind, entries, problems }`.
-export function readImportText(text, today) {
-  const source = readAnyKind(text, today);
-  if (source.refusal) return source;
-  const found = source.areas?.length ?? source.entries.length + source.problems.length;
-  if (found > 0) return source;
-  return { refusal: source.kind === 'calendar' ? 'noEvents' : 'nothingFound' };
-}
-
-export function readImportBytes(bytes, today) {
-  const text = decodeText(joinSplitCharacters(bytes));
-  return isGarbled(text) ? { refusal: 'garbled' } : readImportText(text, today);
+export async function readImportBytes(bytes, context) {
+  const whole = joinSplitCharacters(bytes);
+  await context.progress.advance(0);
+  const text = decodeText(whole);
+  await context.progress.advance(0);
+  return readImportText(text, context);
 }

@@ -4,7 +4,7 @@ import { lengthOfMonth, FIRST_YEAR, toDate, yearOf } from '../utils/dates.js';
 import { readNumber } from '../utils/typedText.js';
 import { errorsOf, problem, textProblem } from './results.js';
 
-const MAX_NAME = 50;
+export const MAX_NAME = 50;
 const MAX_RELATION = 30;
 // Without a year, 29 February has to be possible.
 const A_LEAP_YEAR = 2000;

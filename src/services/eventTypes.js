@@ -24,7 +24,7 @@ export function eventTypeDraft(data, type) {
   return { name: '', mark: '', colour: leastUsedColour(data), notify: NO_REMINDER };
 }
 
-export const eventsOfType = ({ events }, id) => events.all().filter(({ typeId }) => typeId === id);
+const eventsOfType = ({ events }, id) => events.all().filter(({ typeId }) => typeId === id);
 
 // Types from format 1 may share a name, so only a new name has to be free.
 function takenNameProblem({ eventTypes }, id, name) {

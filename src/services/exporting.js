@@ -2,7 +2,6 @@ import { KINDS, kindsWith } from '../calendar/kinds/index.js';
 import { fiscalYearOf } from '../calendar/leave/fiscalYear.js';
 import { calendarEntries } from '../formats/export/calendarEntries.js';
 import { groupInto, sortedBy } from '../utils/collections.js';
-import { importedTypeId, SHARED_KEY } from './import/names.js';
 import { translatorOf } from './settings.js';
 import { shareFile } from './shareFile.js';
 import { failure } from './results.js';
@@ -20,14 +19,6 @@ export const leaveByFiscalYear = ({ leave, settings }) =>
     ({ date }) => fiscalYearOf(date, settings.fiscalStartMonth),
   );
 
-// An imported one-off goes out under the title that it came with, not as "Imported".
-function underOwnTitle(item) {
-  const { kind, record, type } = item;
-  if (type?.id !== importedTypeId(SHARED_KEY) || record.note === '') return item;
-  const [name, ...lines] = record.note.split('\n');
-  return { kind, record: { ...record, note: lines.join('\n') }, type: { ...type, name } };
-}
-
 // Gives the file's `name`.
 async function shareText(app, name, mimeType, write) {
   try {
@@ -44,7 +35,7 @@ export async function exportCalendar(app, kinds = EXPORTED_KINDS) {
   const state = app.store.getState();
   const { data, today } = state;
   const t = translatorOf(state);
-  const items = kinds.flatMap((kind) => KINDS[kind].exported.items(data).map(underOwnTitle));
+  const items = kinds.flatMap((kind) => KINDS[kind].exported.items(data));
   const entries = calendarEntries(items, { data, today, t });
   // A calendar file must hold at least one event.
   if (entries.length === 0) return failure('exporting.errors.nothing');

@@ -50,16 +50,27 @@ export function createModel(installed = EMPTY_DATA) {
     model.restoring !== null &&
     isRestoreOf(model.restoring, usersLinesOf(moments.at(-1)), usersLinesOf(data));
 
+  const finishesImport = (data) =>
+    model.importing !== null &&
+    areSame(...[withChanges(moments.at(-1), model.importing), data].map(usersLinesOf));
+
+  const finishesJob = (data) => finishesRestore(data) || finishesImport(data);
+
   const model = {
     // The backup that is being restored, as `{ moments, withPhotos }`.
     restoring: null,
+    // The changes of an import, or of its removal, that is being stored.
+    importing: null,
 
     now: () => moments.length - 1,
     momentsSince: (moment) => moments.slice(moment),
 
-    // Storage took the `rows` that it was handed at `moment`. A restore is stored before it is shown.
+    // Storage took the `rows` that it was handed at `moment`. A job is stored before it is shown.
     accept(moment, rows) {
-      accepted = withChanges(moments[moment], model.restoring ? readRows(rows).changes : []);
+      accepted = withChanges(
+        moments[moment],
+        (model.restoring ?? model.importing) ? readRows(rows).changes : [],
+      );
       firstUnaccepted = moment + 1;
     },
 
@@ -67,11 +78,11 @@ export function createModel(installed = EMPTY_DATA) {
       if (data !== moments.at(-1)) moments.push(data);
     },
 
-    // Data that changes between actions. Only a whole restore or one photo may arrive that way.
+    // Data that changes between actions. Only a whole job or one photo may arrive that way.
     afterSlowWork(data) {
       const [before, after] = [moments.at(-1), data].map(usersLinesOf);
       const isSmall = addsAtMostOnePhoto(before, after);
-      if (!isSmall && !finishesRestore(data)) expect(after).toEqual(before);
+      if (!isSmall && !finishesJob(data)) expect(after).toEqual(before);
       moments.push(data);
       // Once a restore is shown, no moment without it can come back.
       if (!isSmall) firstUnaccepted = model.now();
@@ -87,13 +98,14 @@ export function createModel(installed = EMPTY_DATA) {
       const found = linesOf(data);
       const isFound = (moment) => areSame(linesOf(moment), found);
       const isKnown = [accepted, ...moments.slice(firstUnaccepted)].some(isFound);
-      if (!isKnown && !finishesRestore(data)) expect(found).toEqual(linesOf(accepted));
+      if (!isKnown && !finishesJob(data)) expect(found).toEqual(linesOf(accepted));
 
       const wentBack = isKnown && !isFound(moments.at(-1));
       moments = [data];
       accepted = data;
       firstUnaccepted = 1;
       model.restoring = null;
+      model.importing = null;
       return wentBack;
     },
   };

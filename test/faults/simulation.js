@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { backUp, restore, takeRestoreBack } from './backupActions.js';
 import { createDice } from './dice.js';
+import { IMPORT_ACTIONS } from './importActions.js';
 import { answerSlowCalls, PHONE_EVENTS } from './phoneEvents.js';
 import { installFormat1, upgradeUnderKills } from './upgrade.js';
 import { USER_ACTIONS } from './userActions.js';
@@ -12,6 +13,7 @@ const LONGEST_LIFE = 500;
 
 const USER_STEPS = {
   ...USER_ACTIONS,
+  ...IMPORT_ACTIONS,
   backUp: [2, backUp],
   restore: [2, restore],
   takeRestoreBack: [4, takeRestoreBack],

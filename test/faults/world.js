@@ -76,7 +76,7 @@ export async function createWorld(count, install) {
     backups: [],
     data: () => world.app.store.data(),
     // A user can only wait while the app loads or restores.
-    canAct: () => isOpen(world.app) && model.restoring === null,
+    canAct: () => isOpen(world.app) && model.restoring === null && model.importing === null,
 
     // Work that goes on while later steps are taken.
     start(job) {

@@ -33,3 +33,8 @@ export const WEST_COAST_ZONE = [
   'END:DAYLIGHT',
   'END:VTIMEZONE',
 ];
+
+export const club = (...lines) => ['UID:club', 'SUMMARY:Club', ...lines];
+export const MONDAY = 'DTSTART;VALUE=DATE:20270301';
+export const THREE_WEEKS = 'RRULE:FREQ=WEEKLY;COUNT=3';
+export const SECOND_WEEK = 'RECURRENCE-ID;VALUE=DATE:20270308';

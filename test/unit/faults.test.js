@@ -14,6 +14,7 @@ const MUST_HAPPEN = [
     `kills during ${part} calls`,
   ]),
   'restarts that lost only unaccepted actions',
+  'imports stored',
   'restores finished',
   'restores undone',
   'kills during an upgrade',

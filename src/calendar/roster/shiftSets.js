@@ -7,7 +7,7 @@ const SHIFTS_OF_SET = {
 };
 
 // As a calendar prints its holidays.
-const DAY_OFF_COLOUR = 'red';
+export const DAY_OFF_COLOUR = 'red';
 
 export const SHIFT_SETS = Object.keys(SHIFTS_OF_SET);
 

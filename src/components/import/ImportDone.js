@@ -9,7 +9,7 @@ import { Headline } from '../common/display/Headline.js';
 import { Screen } from '../common/screens/Screen.js';
 import { resultText } from './importText.js';
 
-export function ImportDone({ items, undo, onUndone, onStartOver }) {
+export function ImportDone({ plan, undo, onUndone, onStartOver }) {
   const t = useT();
   const router = useRouter();
   const announce = useAnnounce();
@@ -37,7 +37,7 @@ export function ImportDone({ items, undo, onUndone, onStartOver }) {
       mainAction={{ label: t('importing.done.view'), onPress: viewCalendar }}
     >
       <View role="alert" style={styles.result}>
-        <Headline icon="checkmark" colour="green" title={title} message={resultText(items, t)} />
+        <Headline icon="checkmark" colour="green" title={title} message={resultText(plan, t)} />
       </View>
       <Button large variant="outline" label={t('importing.done.again')} onPress={onStartOver} />
       <Button variant="quiet" icon="arrow-undo" label={t('common.undo')} onPress={takeBack} />

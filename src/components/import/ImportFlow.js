@@ -1,58 +1,55 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
 import { useState } from 'react';
-import { useApp } from '../../hooks/useApp.js';
-import { useForm } from '../../hooks/useForm.js';
-import { readPastedText } from '../../services/import/sources.js';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
+import { useT } from '../../hooks/useT.js';
+import { Card } from '../common/display/Card.js';
+import { JobProgress } from '../common/display/JobProgress.js';
+import { Screen } from '../common/screens/Screen.js';
 import { AreaPicker } from './AreaPicker.js';
+import { ImportDone } from './ImportDone.js';
 import { ImportPreview } from './ImportPreview.js';
-import { refusalProblem } from './importText.js';
+import { Questions } from './Questions.js';
 import { SourceChooser } from './SourceChooser.js';
-import { SourceRows } from './SourceRows.js';
+import { useImportFlow } from './useImportFlow.js';
+
+// Back goes one step back, and leaves the screen only from the first.
+function useBackByStep({ source, preview, done, backToAreas, close }) {
+  const navigation = useNavigation();
+  usePreventRemove(Boolean(source) && !done, ({ data: { action } }) => {
+    if (!['GO_BACK', 'POP'].includes(action.type)) navigation.dispatch(action);
+    else if (preview && source.areas.length > 1) backToAreas();
+    else close();
+  });
+}
 
 export function ImportFlow() {
-  const app = useApp();
-  const [source, setSource] = useState(null);
-  const [area, setArea] = useState(null);
+  const t = useT();
+  const flow = useImportFlow();
+  const [text, setText] = useState('');
+  const { source, preview, done, running } = flow;
+  useBackByStep(flow);
+  useDiscardGuard(!source && text.trim() !== '');
 
-  const openArea = (chosen) => setArea(chosen && { ...chosen, ...chosen.read() });
-
-  function open(read) {
-    setSource(read);
-    openArea(read.areas?.length === 1 ? read.areas[0] : null);
+  async function commit() {
+    if ((await flow.commit()) && source.name === '') setText('');
   }
 
-  // The form outlasts its field, so that leaving the preview also asks before the text is lost.
-  const form = useForm({
-    draftOf: () => ({ text: '' }),
-    async save({ text }) {
-      const read = await readPastedText(app, text);
-      if (read.refusal) return { errors: { text: refusalProblem(read) } };
-      open({ ...read, text });
-      return { cancelled: true };
-    },
-  });
-
-  function close() {
-    if (source.text) form.change({ text: source.text });
-    setSource(null);
+  if (running?.fraction > 0) {
+    return (
+      <Screen title={t('importing.title')}>
+        <Card>
+          <JobProgress label={t(`importing.jobs.${running.name}`)} running={running} />
+        </Card>
+      </Screen>
+    );
   }
-
-  if (!source) return <SourceChooser form={form} onRead={open} />;
-
-  const header = (
-    <SourceRows source={source} area={area} onClose={close} onChangeArea={() => setArea(null)} />
-  );
-  if (source.areas && !area) {
-    return <AreaPicker areas={source.areas} header={header} onPick={openArea} />;
-  }
-  const { entries, problems } = area ?? source;
-  return (
-    <ImportPreview
-      kind={source.kind}
-      entries={entries}
-      problems={problems}
-      header={header}
-      onImported={() => source.text && form.change({ text: '' })}
-      onStartOver={() => setSource(null)}
-    />
+  if (done) return <ImportDone {...done} onUndone={flow.backToPreview} onStartOver={flow.close} />;
+  if (!source) return <SourceChooser flow={flow} text={text} onChangeText={setText} />;
+  if (!preview) return <AreaPicker flow={flow} />;
+  return flow.isAsking ? (
+    <Questions flow={flow} />
+  ) : (
+    <ImportPreview flow={flow} onImport={commit} />
   );
 }

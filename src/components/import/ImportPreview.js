@@ -1,88 +1,77 @@
-import { useMemo, useState } from 'react';
-import { useShallow } from 'zustand/react/shallow';
-import { useApp, useAppState } from '../../hooks/useApp.js';
+import { useToday } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
-import { groupsOf } from '../../services/import/groups.js';
-import {
-  commitImport,
-  initialChoices,
-  LEFT_OUT,
-  planImport,
-} from '../../services/import/planImport.js';
-import { sumOf } from '../../utils/collections.js';
-import { DateRow } from '../common/rows/DateRow.js';
+import { joinDetails } from '../../i18n/sentences.js';
+import { LIMITS_IN_WORDS } from '../../services/import/sources.js';
 import { Notice } from '../common/display/Notice.js';
+import { SummaryCard } from '../common/display/SummaryCard.js';
+import { Row } from '../common/rows/Row.js';
 import { RowGroup } from '../common/rows/RowGroup.js';
 import { Screen } from '../common/screens/Screen.js';
-import { Section } from '../common/rows/Section.js';
-import { SummaryCard } from '../common/display/SummaryCard.js';
-import { ReminderField } from '../reminders/ReminderField.js';
+import { ReminderRow } from '../reminders/ReminderRow.js';
 import { YearEndBreakRow } from '../rule/YearEndBreakRow.js';
-import { GroupRow } from './GroupRow.js';
-import { ImportDone } from './ImportDone.js';
-import { grouped } from './importText.js';
-import { ProblemList } from './ProblemList.js';
+import { ChangeList } from './ChangeList.js';
+import { EditionChoice } from './EditionChoice.js';
+import { GroupList } from './GroupList.js';
+import { grouped, isIncluded, quoted } from './importText.js';
+import { PagedRows } from './PagedRows.js';
+import { SourceRows } from './SourceRows.js';
 
-export function ImportPreview({ kind, entries, problems, header, onImported, onStartOver }) {
+function Preferences({ flow: { choices, plan, prefer } }) {
   const t = useT();
-  const app = useApp();
-  const state = useAppState(
-    useShallow(({ data, today, deviceLanguage }) => ({ data, today, deviceLanguage })),
+  const { notify, yearEndBreak } = choices;
+  const ringing = Object.keys(notify).filter((each) =>
+    plan.items.some(({ role, added }) => role === each && added > 0),
   );
-  const groups = useMemo(() => groupsOf(kind, entries), [kind, entries]);
-  const [choices, setChoices] = useState(() => initialChoices(state, groups));
-  const [done, setDone] = useState(null);
-  const plan = useMemo(
-    () => !done && planImport(state, groups, choices),
-    [done, state, groups, choices],
+  // The break stops only what repeats. A town's list of dates has it already.
+  const hasBreak = plan.items.some(
+    ({ role, group }) => role === 'garbage' && group.entries.some(({ schedule }) => schedule),
   );
-
-  if (done)
-    return <ImportDone {...done} onUndone={() => setDone(null)} onStartOver={onStartOver} />;
-
-  const { items, changes } = plan;
-  const choose = (field) => (value) => setChoices((current) => ({ ...current, [field]: value }));
-  const chooseRole = (index) => (role) =>
-    choose('roles')(choices.roles.map((each, place) => (place === index ? role : each)));
-  const totals = {
-    added: sumOf(items, 'added'),
-    updated: sumOf(items, 'updated'),
-    unusable: problems.length,
-  };
-  const isAllKnown = changes.length === 0 && items.some(({ role }) => role !== LEFT_OUT);
-
-  function commit() {
-    const result = commitImport(app, groups, choices);
-    if (!result) return;
-    setDone(result);
-    onImported();
-  }
-
-  // Below a town's dozen categories they would never be seen, so there they come first.
-  const questions = (
-    <>
-      {items.some((item) => item.takesReminder) && (
-        <ReminderField
-          label={t('importing.reminder')}
-          value={choices.notify}
-          onChange={choose('notify')}
+  if (ringing.length === 0 && !(hasBreak && plan.hasEffect)) return null;
+  return (
+    <RowGroup>
+      {ringing.map((role) => (
+        <ReminderRow
+          key={role}
+          title={t(`importing.reminders.${role}`)}
+          value={notify[role]}
+          onChange={(value) => prefer({ notify: { ...notify, [role]: value } })}
+        />
+      ))}
+      {hasBreak && (
+        <YearEndBreakRow
+          value={yearEndBreak}
+          onChange={(value) => prefer({ yearEndBreak: value })}
         />
       )}
-      {choices.roles.includes('garbage') && (
-        <RowGroup>
-          <YearEndBreakRow value={choices.yearEndBreak} onChange={choose('yearEndBreak')} />
-        </RowGroup>
-      )}
-    </>
+    </RowGroup>
+  );
+}
+
+export function ImportPreview({ flow, onImport }) {
+  const t = useT();
+  const today = useToday();
+  const { preview, plan, errors } = flow;
+  const { problems } = preview;
+  const totals = { ...plan.totals, ...(problems.length > 0 && { unusable: problems.length }) };
+  const isAllKnown =
+    !plan.hasEffect && (plan.items.some(isIncluded) || plan.items.length + problems.length === 0);
+
+  const problemRow = ({ line, title, text, reason }, index) => (
+    <Row
+      key={index}
+      look={{ icon: 'warning', colour: 'orange' }}
+      title={quoted(joinDetails([title, text], t)) || t('importing.untitled')}
+      detail={`${t('importing.problems.line', { line })}\n${t(`importing.reasons.${reason}`, LIMITS_IN_WORDS)}`}
+    />
   );
 
   return (
     <Screen
       title={t('importing.title')}
-      mainAction={{ label: t('importing.action'), disabled: changes.length === 0, onPress: commit }}
+      mainAction={{ label: t('importing.action'), disabled: !plan.hasEffect, onPress: onImport }}
     >
-      {header}
-      {kind === 'garbageTable' && questions}
+      {errors && <Notice tone="error" message={t(errors.general.key)} />}
+      <SourceRows flow={flow} />
       <SummaryCard
         figures={Object.entries(totals).map(([name, count]) => ({
           label: t(`importing.totals.${name}`),
@@ -90,31 +79,11 @@ export function ImportPreview({ kind, entries, problems, header, onImported, onS
         }))}
       />
       {isAllKnown && <Notice tone="success" message={t('importing.allKnown')} />}
-      {items.length > 0 && (
-        <Section
-          label={t('importing.contents')}
-          hint={kind === 'calendar' && t('importing.tapToChange')}
-        >
-          <RowGroup>
-            {items.map((item, index) => (
-              <GroupRow key={item.group.key} item={item} onChange={chooseRole(index)} />
-            ))}
-          </RowGroup>
-        </Section>
-      )}
-      {problems.length > 0 && <ProblemList problems={problems} />}
-      {(totals.updated > 0 || choices.changesFrom > state.today) && (
-        <Section hint={t('importing.changesFrom.hint')}>
-          <RowGroup>
-            <DateRow
-              title={t('importing.changesFrom.label')}
-              value={plan.changesFrom}
-              onChange={choose('changesFrom')}
-            />
-          </RowGroup>
-        </Section>
-      )}
-      {kind !== 'garbageTable' && questions}
+      <EditionChoice flow={flow} />
+      <ChangeList listed={plan.listed} today={today} />
+      <Preferences flow={flow} />
+      <GroupList flow={flow} />
+      <PagedRows label={t('importing.problems.label')} items={problems} rowOf={problemRow} />
     </Screen>
   );
 }

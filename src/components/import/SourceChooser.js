@@ -1,51 +1,44 @@
 import { useRouter } from 'expo-router';
-import { useState } from 'react';
-import { useApp } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
-import { readChosenFile } from '../../services/import/sources.js';
 import { Button } from '../common/controls/Button.js';
+import { TextField } from '../common/controls/TextField.js';
 import { Notice } from '../common/display/Notice.js';
 import { Row } from '../common/rows/Row.js';
 import { RowGroup } from '../common/rows/RowGroup.js';
-import { Screen } from '../common/screens/Screen.js';
 import { Section } from '../common/rows/Section.js';
-import { TextField } from '../common/controls/TextField.js';
-import { refusalProblem } from './importText.js';
-import { SOURCE_LOOKS } from './sourceLooks.js';
+import { Screen } from '../common/screens/Screen.js';
+import { ImportList } from './ImportList.js';
+import { SOURCE_LOOKS } from './SourceRows.js';
 
-// `form` holds the pasted text.
-export function SourceChooser({ form, onRead }) {
+export function SourceChooser({ flow, text, onChangeText }) {
   const t = useT();
-  const app = useApp();
   const router = useRouter();
-  const [isReading, setReading] = useState(false);
-  const [refused, setRefused] = useState(null);
-
-  async function chooseFile() {
-    const source = await readChosenFile(app, () => setReading(true));
-    setReading(false);
-    if (source?.refusal) setRefused(source);
-    else if (source) onRead(source);
-  }
-
-  const isBlank = form.draft.text.trim() === '';
-  const why = refused && refusalProblem(refused);
+  const isBlank = text.trim() === '';
+  const why = flow.errors?.general;
+  const isOfText = flow.name === '';
   const openBackup = {
     label: t('importing.openBackup'),
     onPress: () => router.navigate('/settings/backup'),
   };
 
+  function type(typed) {
+    onChangeText(typed);
+    if (why) flow.close();
+  }
+
   return (
     <Screen
       title={t('importing.title')}
-      mainAction={isBlank ? null : { label: t('importing.preview'), onPress: form.submit }}
+      mainAction={
+        isBlank ? null : { label: t('importing.preview'), onPress: () => flow.openText(text) }
+      }
     >
-      {refused ? (
+      {why && !isOfText ? (
         <Notice
           tone="error"
-          title={refused.name}
+          title={flow.name}
           message={t(why.key, why.values)}
-          action={refused.refusal === 'zip' ? openBackup : null}
+          action={['zip', 'backup'].includes(flow.refusal) ? openBackup : null}
         />
       ) : (
         <Section hint={t('importing.promise')}>
@@ -65,20 +58,22 @@ export function SourceChooser({ form, onRead }) {
         large
         icon="folder-open-outline"
         variant={isBlank ? 'main' : 'outline'}
-        label={isReading ? t('importing.reading') : t('importing.chooseFile')}
-        disabled={isReading}
-        onPress={chooseFile}
+        label={t('importing.chooseFile')}
+        onPress={flow.openFile}
       />
       <TextField
         multiline
-        numberOfLines={5}
+        numberOfLines={4}
         autoCapitalize="none"
         autoCorrect={false}
         label={t('importing.paste.label')}
         hint={t('importing.paste.hint')}
         placeholder={t('importing.paste.example')}
-        {...form.text('text')}
+        initialText={text}
+        error={isOfText ? why : undefined}
+        onChangeText={type}
       />
+      <ImportList run={flow.run} />
     </Screen>
   );
 }

@@ -1,5 +1,7 @@
 import { daysApart, monthNumberOf } from '../../utils/dates.js';
-import { ICS_WEEKDAYS } from '../icsWeekdays.js';
+
+// iCalendar's names for the weekdays, from Sunday.
+export const ICS_WEEKDAYS = ['SU', 'MO', 'TU', 'WE', 'TH', 'FR', 'SA'];
 
 const onlyIn = (months) => months.length > 0 && { bymonth: months };
 

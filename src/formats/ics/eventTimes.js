@@ -1,11 +1,12 @@
 import ICAL from 'ical.js';
-import { addDays, datesBetween, isDate } from '../../utils/dates.js';
+import { addDays, daysApart, FIRST_DATE, isDate, LAST_DATE } from '../../utils/dates.js';
 import { IMPORT_LIMITS } from '../importLimits.js';
-import { propertiesOf, textOf } from './components.js';
+import { propertiesOf, textOf, valueOf } from './components.js';
 import { UnusableEvent } from './faults.js';
 import { convertWallTime, DEVICE_ZONE, UTC, wallTimeAfter } from './zones.js';
 
 const DAY_MS = 86_400_000;
+const A_LEAP_YEAR = '2000';
 const MIDNIGHT = '00:00:00';
 // ical.js leaves `T::` after a date that was not marked as one.
 const DATE_AND_TIME = /^(\d{4}-\d\d-\d\d)(?:T::|T((?:[01]\d|2[0-3]):[0-5]\d):([0-5]\d)?(Z)?)?$/;
@@ -45,10 +46,7 @@ export function lastStartBy(start, until) {
   return time >= (start.time ?? MIDNIGHT) ? date : addDays(date, -1);
 }
 
-function lengthOf(event, start, zoneNamed) {
-  const [end] = momentsOf(event, 'dtend', zoneNamed);
-  if (end)
-    return Date.parse(`${onClockOf(start, end)}Z`) - Date.parse(`${onClockOf(start, start)}Z`);
+function durationOf(event) {
   const duration = textOf(event, 'duration').toUpperCase();
   try {
     return duration ? 1000 * ICAL.Duration.fromString(duration).toSeconds() : 0;
@@ -57,19 +55,45 @@ function lengthOf(event, start, zoneNamed) {
   }
 }
 
-// Gives the event's `start`, and `daysFrom(date)`: the days on our calendar that it covers when
-// it begins on that date of its own clock.
-export function timesOf(event, zoneNamed) {
-  const [start] = momentsOf(event, 'dtstart', zoneNamed);
-  if (!start) throw new UnusableEvent('noEventDate');
-  const length = lengthOf(event, start, zoneNamed);
-  if (length > IMPORT_LIMITS.daysInRange * DAY_MS) throw new UnusableEvent('longRange');
+const mendedMoment = (event, name, zoneNamed, mend) =>
+  propertiesOf(event, name).map(([, { tzid }, , value]) =>
+    momentOf(mend(String(value)), tzid && zoneNamed(tzid)),
+  )[0];
 
-  function daysFrom(date) {
-    const begins = wallTimeIn(start.zone === UTC ? DEVICE_ZONE : start.zone, { ...start, date });
-    // A night shift belongs to the day on which it begins. The end itself is not included.
-    const ends = length < DAY_MS ? begins : wallTimeAfter(begins, length - 1000);
-    return datesBetween(begins.slice(0, 10), ends.slice(0, 10)).filter(isDate);
+// A writer that adds one to the day's number ends March on its 32nd.
+const withDayCarried = (value) =>
+  value.replace(/^(\d{4}-\d\d)-(29|3[0-2])/, (_, month, day) => addDays(`${month}-01`, day - 1));
+
+// Apple puts a birthday whose year it does not know in 1604.
+const withKnownYear = (value) => value.replace(/^(0\d|1[0-8])\d\d/, A_LEAP_YEAR);
+
+const withinYears = (date) => [FIRST_DATE, date, LAST_DATE].sort()[1];
+
+// Gives the event's `start`, its `length` as an entry has it, and `dayOf(date)`: the day on our
+// calendar when it begins on that date of its own clock.
+export function timesOf(event, zoneNamed) {
+  const isYearly = valueOf(event, 'rrule')?.freq === 'YEARLY';
+  const start = mendedMoment(event, 'dtstart', zoneNamed, isYearly ? withKnownYear : String);
+  if (!start) throw new UnusableEvent('noEventDate');
+  const end = mendedMoment(event, 'dtend', zoneNamed, withDayCarried);
+  const shownAt = (date) =>
+    wallTimeIn(start.zone === UTC ? DEVICE_ZONE : start.zone, { ...start, date });
+
+  const begins = shownAt(start.date);
+  const between = (from, to) => Date.parse(`${to}Z`) - Date.parse(`${from}Z`);
+  const untilEnd = () =>
+    end.time
+      ? between(onClockOf(start, start), onClockOf(start, end))
+      : between(begins, `${end.date}T${MIDNIGHT}`);
+  const lasts = end ? untilEnd() : durationOf(event);
+  if (lasts > (IMPORT_LIMITS.daysInRange - (start.time ? 1 : 0)) * DAY_MS) {
+    throw new UnusableEvent('longRange');
   }
-  return { start, daysFrom };
+  // A night belongs to the day on which it begins. The end itself is not included.
+  const days = lasts < DAY_MS ? 1 : daysApart(begins, wallTimeAfter(begins, lasts - 1000)) + 1;
+  return {
+    start,
+    length: { days, shiftDays: Math.max(1, Math.round(lasts / DAY_MS)) },
+    dayOf: (date) => withinYears(start.zone === UTC ? shownAt(date).slice(0, 10) : date),
+  };
 }

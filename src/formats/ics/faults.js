@@ -13,14 +13,8 @@ function allowance(limit, reason) {
 }
 
 // Bounds the work that one file can ask for.
-export function createBudget() {
-  const spendDates = allowance(IMPORT_LIMITS.dates, 'tooManyDates');
-  return {
-    search: allowance(IMPORT_LIMITS.daysSearched, 'tooManyRepeats'),
-    write: allowance(IMPORT_LIMITS.charactersInNotes, 'tooMuchText'),
-    keep(dates) {
-      spendDates(dates.length);
-      return dates;
-    },
-  };
-}
+export const createBudget = () => ({
+  search: allowance(IMPORT_LIMITS.daysSearched, 'tooManyRepeats'),
+  write: allowance(IMPORT_LIMITS.charactersInNotes, 'tooMuchText'),
+  keep: allowance(IMPORT_LIMITS.dates, 'tooManyDates'),
+});

@@ -1,6 +1,6 @@
 import { groupInto } from '../../utils/collections.js';
 import { IMPORT_LIMITS } from '../importLimits.js';
-import { oneLine } from '../oneLine.js';
+import { oneLine } from '../plainText.js';
 import { propertiesOf, readComponents, textOf, valueOf } from './components.js';
 import { momentsOf, timesOf } from './eventTimes.js';
 import { createBudget, PastLimit, UnusableEvent } from './faults.js';
@@ -18,33 +18,45 @@ const isCancelled = (event) =>
 
 // Some towns give all their events one UID, so only a higher SEQUENCE replaces an event.
 const latestRevisions = (events) =>
-  [...groupInto(events, replacedBy).values()].flatMap((revisions) => {
-    const latest = revisions.reduce((most, event) => Math.max(most, revisionOf(event)), -Infinity);
-    return revisions.filter((event) => revisionOf(event) === latest);
-  });
+  events.length === 1
+    ? events
+    : [...groupInto(events, replacedBy).values()].flatMap((revisions) => {
+        const latest = revisions.reduce(
+          (most, event) => Math.max(most, revisionOf(event)),
+          -Infinity,
+        );
+        return revisions.filter((event) => revisionOf(event) === latest);
+      });
 
 // What a changed occurrence leaves unsaid, it shares with its series.
-const wordsOf = (event, ofSeries = { title: '', note: '' }) => ({
-  title: titleOf(event) || ofSeries.title,
-  note: noteOf(event) || ofSeries.note,
+const wordsOf = (event, series) => ({
+  title: titleOf(event) || (series ? titleOf(series) : ''),
+  note: noteOf(event) || (series ? noteOf(series) : ''),
 });
 
-function readChange(event, seriesWords, { zoneNamed, budget }) {
+function readChange(event, series, { zoneNamed }) {
   const [[, { range }]] = propertiesOf(event, 'recurrence-id');
   if (range && !/^thisandfuture$/i.test(range)) throw new UnusableEvent('unknownRepeat');
   const [moment] = momentsOf(event, 'recurrence-id', zoneNamed);
   const times = isCancelled(event) ? null : timesOf(event, zoneNamed);
+  const words = wordsOf(event, series);
+  // One with words or a length of its own leaves its series, so that it can keep them.
+  const isAlike = () =>
+    words.title === titleOf(series) &&
+    words.note === noteOf(series) &&
+    times.length.days === timesOf(series, zoneNamed).length.days;
   return {
     moment,
     times,
-    words: wordsOf(event, seriesWords),
-    days: times ? budget.keep(times.daysFrom(times.start.date)) : [],
-    isOnward: Boolean(range && seriesWords),
+    words,
+    day: times && times.dayOf(times.start.date),
+    leaves: Boolean(times) && !(series && isAlike()),
+    isOnward: Boolean(range && series),
   };
 }
 
 // Events that share a UID are a series and the occurrences of it that were changed.
-function readRelated(uid, events, context, problems) {
+function readRelated(events, context, { problems, cancelled }) {
   const orNamed = (read) => (event) => {
     try {
       if (event.isDamaged) throw new UnusableEvent('damagedEvent');
@@ -55,56 +67,78 @@ function readRelated(uid, events, context, problems) {
       return [];
     }
   };
+  const uid = textOf(events[0], 'uid');
   const series = events.filter((event) => !replacedBy(event));
   const running = series.filter((event) => !isCancelled(event));
-  if (series.length > 0 && running.length === 0) return [];
+  if (series.length > 0 && running.length === 0) {
+    if (uid) cancelled.push(uid);
+    return [];
+  }
 
-  const seriesWords = series[0] && wordsOf(series[0]);
   const changes = events
     .filter(replacedBy)
-    .flatMap(orNamed((event) => readChange(event, seriesWords, context)));
+    .flatMap(orNamed((event) => readChange(event, series[0], context)));
   const onward = changes.filter(({ isOnward }) => isOnward);
   const single = changes.filter(({ isOnward }) => !isOnward);
-
-  // An occurrence that was given words of its own leaves its series, so that it can keep them.
-  const stays = ({ words }) =>
-    words.title === seriesWords?.title && words.note === seriesWords.note;
-  const replacements = single.map((change) => (stays(change) ? change : { ...change, days: [] }));
+  const replacements = single.map(({ moment, day, leaves }) => ({
+    moment,
+    day: leaves ? null : day,
+  }));
   const readEntries = (event) => {
-    const words = wordsOf(event);
+    const { title, note } = wordsOf(event);
+    const mark = textOf(event, 'x-tsukimekuri-mark');
+    const isRevised = revisionOf(event) > 0;
     const parts = readSeries(event, { replacements, onward }, context);
-    return parts.map((part) => ({ ...words, uid, ...part }));
+    return parts.map((part) => ({ title, note, uid, mark, isRevised, ...part }));
   };
   return [
     ...running.flatMap(orNamed(readEntries)),
     ...single
-      .filter((change) => !stays(change))
-      .map(({ words, days }) => ({ ...words, uid, dates: days })),
+      .filter(({ leaves }) => leaves)
+      .map(({ words, moment, times, day }) => ({
+        ...words,
+        ...times.length,
+        uid: `${uid}/${moment.date}`,
+        dates: [day],
+      })),
   ].filter((entry) => entry.schedule || entry.dates.length > 0);
 }
 
-// Gives `{ entries, problems }` or `{ refusal }`. An entry is `{ title, note, uid }` with a `schedule`
-// or `dates`. A repeat that had to become dates `isListed`, until `listedUntil` if it goes on.
-export function readCalendar(text, today) {
-  const components = readComponents(text);
-  if (!components) return { refusal: 'cutOff' };
-  const events = components.filter(({ name }) => name === 'vevent');
-  if (events.length > IMPORT_LIMITS.events) return { refusal: 'tooManyEvents' };
+async function readEvents(components, { today, progress }) {
+  const byUid = new Map();
+  await progress.each(components, (event) => {
+    if (event.name !== 'vevent') return;
+    const uid = textOf(event, 'uid') || event;
+    if (!byUid.has(uid)) byUid.set(uid, []);
+    byUid.get(uid).push(event);
+  });
 
   const budget = createBudget();
   const context = { today, budget, zoneNamed: zonesOf(components, budget) };
-  const problems = [];
-  try {
-    const entries = [
-      ...groupInto(events, (event) => textOf(event, 'uid') || event).values(),
-    ].flatMap((related) =>
-      readRelated(textOf(related[0], 'uid'), latestRevisions(related), context, problems),
-    );
-    // Each date becomes an event with its own copy of the words.
-    for (const { title, note, dates } of entries) {
-      budget.write((title.length + note.length) * (dates?.length ?? 1));
+  const reading = { entries: [], problems: [], cancelled: [] };
+  function add(related) {
+    for (const entry of readRelated(latestRevisions(related), context, reading)) {
+      const count = entry.dates?.length ?? 1;
+      budget.keep(count * entry.days);
+      // Each date becomes an event with its own copy of the words.
+      budget.write(count * (entry.title.length + entry.note.length));
+      reading.entries.push(entry);
     }
-    return { entries, problems };
+  }
+  await progress.each([...byUid.values()], add, 0.4);
+  return reading;
+}
+
+// Gives `{ heading, entries, problems }` and the UIDs that are `cancelled`, or `{ refusal }`.
+// A repeat that had to become dates `isListed`, until `listedUntil` if it goes on.
+export async function readCalendar(text, context) {
+  const eventCount = text.match(/^begin: ?vevent/gim)?.length ?? 0;
+  if (eventCount > IMPORT_LIMITS.events) return { refusal: 'tooManyEvents' };
+  const components = await readComponents(text, context.progress, 0.6);
+  if (!components) return { refusal: 'cutOff' };
+  try {
+    const heading = components[0] ? textOf(components[0], 'x-wr-calname') : '';
+    return { heading, ...(await readEvents(components, context)) };
   } catch (error) {
     if (error instanceof PastLimit) return { refusal: error.message };
     throw error;

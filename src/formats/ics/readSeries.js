@@ -1,24 +1,21 @@
 import { scheduleOf } from '../../calendar/schedule/recurrence.js';
-import { addDays, daysApart, LAST_DATE } from '../../utils/dates.js';
+import { sortedBy } from '../../utils/collections.js';
+import { addDays, daysApart, FIRST_DATE, LAST_DATE } from '../../utils/dates.js';
 import { LISTED_DAYS } from '../importLimits.js';
 import { propertiesOf } from './components.js';
 import { lastStartBy, momentOf, momentsOf, onClockOf, timesOf } from './eventTimes.js';
 import { UnusableEvent } from './faults.js';
 import { repeatPatterns } from './repeatPatterns.js';
 import { datesOfRule, repeatRuleOf } from './repeatRule.js';
-import { stretchesOf } from './stretches.js';
 
 const SEASONS = [0, 91, 182, 273];
 
-// The days that an occurrence covers, counted from its own date. Null when summer time
-// on the device moves a UTC time across midnight for part of the year.
-function steadyOffsets(daysFrom, first) {
-  const [offsets, ...later] = SEASONS.map((days) => addDays(first, days)).map((date) =>
-    daysFrom(date).map((day) => daysApart(date, day)),
-  );
-  return offsets.length > 0 && later.every((each) => each.join() === offsets.join())
-    ? offsets
-    : null;
+// How far an occurrence's day lies from its own date. Null when summer time on the device moves
+// a UTC time across midnight for part of the year.
+function steadyOffset(dayOf, first) {
+  const dates = SEASONS.map((days) => addDays(first, days));
+  const [offset, ...later] = dates.map((date) => daysApart(date, dayOf(date)));
+  return later.every((each) => each === offset) ? offset : null;
 }
 
 // The last date on which the rule may begin an occurrence, or null for an endless one.
@@ -31,89 +28,92 @@ function endOf(recur, rule, start, budget) {
   return count ? dates.at(-1) : until;
 }
 
-// Where occurrences share days, skipping one of them would cut into its neighbours.
-function overlapsItself(rule, length, budget) {
-  const starts = length > 1 ? datesOfRule(rule, { last: LAST_DATE, count: 8 }, budget) : [];
-  return starts.slice(1).some((date, index) => daysApart(starts[index], date) < length);
-}
-
-function readRepeat({ rule, end }, { from, until, daysFrom }, changed, { today, budget }) {
+function readRepeat({ rule, end }, { from, until, dayOf }, changed, { today, budget }) {
   const [last = null] = [end, until].filter(Boolean).sort();
   const [first] = datesOfRule(rule, { first: from, last: last ?? LAST_DATE, count: 1 }, budget);
   if (!first) return { dates: [] };
 
-  const offsets = steadyOffsets(daysFrom, first);
-  const patterns = offsets && repeatPatterns(rule, offsets);
-  if (patterns && !(changed.size > 0 && overlapsItself(rule, offsets.length, budget))) {
-    // An end between two long occurrences must not reach into the later one.
-    const lastStart =
-      last && offsets.length > 1 ? datesOfRule(rule, { last }, budget).at(-1) : last;
-    const lastDay = (lastStart && daysFrom(lastStart).at(-1)) ?? null;
-    return { schedule: scheduleOf(patterns, { first: daysFrom(first)[0], last: lastDay }) };
+  const offset = steadyOffset(dayOf, first);
+  const patterns = offset !== null && repeatPatterns(rule, offset);
+  if (patterns) {
+    return { schedule: scheduleOf(patterns, { first: dayOf(first), last: last && dayOf(last) }) };
   }
   const horizon = addDays(first > today ? first : today, LISTED_DAYS);
   const isCut = (last ?? LAST_DATE) > horizon;
   const dates = datesOfRule(rule, { first, last: isCut ? horizon : (last ?? LAST_DATE) }, budget)
     .filter((date) => !changed.has(date))
-    .flatMap((date) => budget.keep(daysFrom(date)));
+    .map(dayOf);
   return { dates, isListed: true, listedUntil: isCut ? horizon : null };
 }
 
-// Pairs the days that an occurrence leaves with those it goes to. Either side may run out.
-function exceptionsFor(left, taken) {
-  const from = left.filter((date) => !taken.includes(date));
-  const to = taken.filter((date) => !left.includes(date));
-  return (from.length > to.length ? from : to).map((_, index) => ({
-    from: from[index] ?? null,
-    to: to[index] ?? null,
-  }));
-}
-
 function readStretch(stretch, { repeats, singles, changes }, context) {
-  const { from, until, daysFrom, words } = stretch;
+  const { from, until, dayOf, fields } = stretch;
   const isWithin = (date) => date >= from && date <= (until ?? date);
-  const keptDaysFrom = (date) => context.budget.keep(daysFrom(date));
   context.budget.search(changes.length + singles.length);
 
   const changed = new Map(changes.filter(([date]) => isWithin(date)));
-  const ownDays = singles
-    .filter((date) => isWithin(date) && !changed.has(date))
-    .flatMap(keptDaysFrom);
+  const ownDays = singles.filter((date) => isWithin(date) && !changed.has(date)).map(dayOf);
   const parts = repeats.map((repeat) => readRepeat(repeat, stretch, changed, context));
 
   return (parts.length > 0 ? parts : [{ dates: [] }]).map((part) => {
     if (part.dates) {
-      return { ...words, ...part, dates: [part.dates, ownDays, ...changed.values()].flat() };
+      const dates = [...part.dates, ...ownDays, ...changed.values()].filter(Boolean);
+      return { ...fields, ...part, dates };
     }
     const exceptions = [
-      ...[...changed].flatMap(([date, days]) => exceptionsFor(keptDaysFrom(date), days)),
+      ...[...changed].map(([date, to]) => ({ from: dayOf(date), to })),
       ...ownDays.map((to) => ({ from: null, to })),
-    ];
-    return { ...words, schedule: { ...part.schedule, exceptions } };
+    ].filter((exception) => exception.from !== exception.to);
+    return { ...fields, schedule: { ...part.schedule, exceptions } };
   });
 }
 
-// Reads one VEVENT as parts, each `{ schedule }` or `{ dates }`. `replacements` are its changed
-// occurrences: `{ moment, days }`, with no days for one that was cancelled. `onward` are those
-// that change all later ones too.
+// Each change to "this and all later events" begins a new stretch of its series, unless it cancels
+// them. A stretch is `{ from, until, dayOf, fields }`, and the last has a null `until`.
+function stretchesOf({ dayOf, length }, changes, dateOf) {
+  const changed = changes.map(({ moment, times, words }) => {
+    const from = dateOf(moment);
+    if (!times) return { from };
+    const shift = daysApart(from, times.start.date);
+    const fields = { ...words, ...times.length };
+    return { from, fields, dayOf: (date) => times.dayOf(addDays(date, shift)) };
+  });
+  return [{ from: FIRST_DATE, dayOf, fields: length }, ...sortedBy(changed, ({ from }) => from)]
+    .map((stretch, index, all) => ({
+      ...stretch,
+      until: all[index + 1] ? addDays(all[index + 1].from, -1) : null,
+    }))
+    .filter((stretch) => stretch.dayOf);
+}
+
+const REPEATING = ['rrule', 'rdate', 'exdate', 'exrule'];
+
+// Reads one VEVENT as parts, each with its length and a `schedule` or `dates`. `replacements` are
+// its changed occurrences: `{ moment, day }`, with a null day for one that has left it. `onward`
+// are those that change all later ones too.
 export function readSeries(event, { replacements, onward }, context) {
   const { zoneNamed, budget } = context;
-  if (propertiesOf(event, 'exrule').length > 0) throw new UnusableEvent('unknownRepeat');
   const times = timesOf(event, zoneNamed);
   const { start } = times;
+  const isOneOff = !event.properties.some(([name]) => REPEATING.includes(name));
+  if (isOneOff && replacements.length + onward.length === 0) {
+    return [{ dates: [times.dayOf(start.date)], ...times.length }];
+  }
+
+  if (propertiesOf(event, 'exrule').length > 0) throw new UnusableEvent('unknownRepeat');
   const dateOf = (moment) => onClockOf(start, moment).slice(0, 10);
   const datesOf = (name) => momentsOf(event, name, zoneNamed).map(dateOf);
-
   const repeats = propertiesOf(event, 'rrule').map(([, , , recur]) => {
     const rule = repeatRuleOf(recur, start.date);
     return { rule, end: endOf(recur, rule, start, budget) };
   });
   const singles = [...(repeats.length === 0 ? [start.date] : []), ...datesOf('rdate')];
   const changes = [
-    ...datesOf('exdate').map((date) => [date, []]),
-    ...budget.keep(replacements).map(({ moment, days }) => [dateOf(moment), days]),
+    ...datesOf('exdate').map((date) => [date, null]),
+    ...replacements.map(({ moment, day }) => [dateOf(moment), day]),
   ];
-  return stretchesOf(times, budget.keep(onward), dateOf).flatMap((stretch) =>
+  budget.keep(changes.length + onward.length);
+  return stretchesOf(times, onward, dateOf).flatMap((stretch) =>
     readStretch(stretch, { repeats, singles, changes }, context),
   );
 }

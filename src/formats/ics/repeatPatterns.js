@@ -1,10 +1,9 @@
 import { LAST } from '../../calendar/schedule/patterns.js';
 import { range } from '../../utils/collections.js';
 import { addDays, isDate, monthNumberOf } from '../../utils/dates.js';
-import { fewestPatterns } from '../fewestPatterns.js';
+import { fewestPatterns, shiftedPattern } from '../patternForms.js';
 import { countsWeekdaysInYear, weekBeginning } from './repeatRule.js';
 
-const DAYS_IN_EVERY_MONTH = 28;
 // A pattern comes round at least once a year.
 const LONGEST_CYCLE_DAYS = 366;
 
@@ -76,27 +75,10 @@ function patternsOf(original) {
   return rule.interval === 1 ? everyPeriod(rule) : EVERY_FEW[rule.freq]?.(rule);
 }
 
-function shifted(pattern, offset) {
-  if (offset === 0) return pattern;
-  if (pattern.type === 'monthDay') {
-    const staysInMonth = (day) =>
-      [day, day + offset].every((each) => each >= 1 && each <= DAYS_IN_EVERY_MONTH);
-    return pattern.days.every(staysInMonth)
-      ? { ...pattern, days: pattern.days.map((day) => day + offset) }
-      : null;
-  }
-  if (pattern.type === 'nthWeekday' || pattern.months.length > 0) return null;
-  return pattern.type === 'weekly'
-    ? { ...pattern, weekdays: pattern.weekdays.map((weekday) => (weekday + (offset % 7) + 7) % 7) }
-    : { ...pattern, start: addDays(pattern.start, offset) };
-}
-
-// Our patterns for a rule whose every occurrence covers the days `offsets` after its own date,
-// or null when they cannot express it.
-export function repeatPatterns(rule, offsets) {
-  const patterns = patternsOf(rule)?.flatMap((pattern) =>
-    offsets.map((offset) => shifted(pattern, offset)),
-  );
+// Our patterns for a rule whose every occurrence falls `offset` days after its own date, or null
+// when they cannot express it.
+export function repeatPatterns(rule, offset) {
+  const patterns = patternsOf(rule)?.map((pattern) => shiftedPattern(pattern, offset));
   const fits = (pattern) => pattern && (!pattern.start || isDate(pattern.start));
   return patterns?.every(fits) ? fewestPatterns(patterns) : null;
 }

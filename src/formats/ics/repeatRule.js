@@ -1,4 +1,4 @@
-import { distinctInOrder } from '../../calendar/schedule/patterns.js';
+import { distinctInOrder, LAST } from '../../calendar/schedule/patterns.js';
 import { range } from '../../utils/collections.js';
 import {
   addDays,
@@ -11,7 +11,7 @@ import {
   weekdayOf,
   yearOf,
 } from '../../utils/dates.js';
-import { ICS_WEEKDAYS } from '../icsWeekdays.js';
+import { ICS_WEEKDAYS } from '../export/repeatOf.js';
 import { UnusableEvent } from './faults.js';
 
 // ical.js has an iterator, but one call of it never returns on a rule that never matches,
@@ -72,7 +72,9 @@ export function repeatRuleOf(recur, start) {
     return { ...rule, days: [{ weekday: weekdayOf(start), nth: 0 }] };
   }
   if (freq === 'YEARLY' && rule.months.length === 0) rule.months = [monthNumberOf(start)];
-  return freq === 'DAILY' ? rule : { ...rule, monthDays: [dayOf(start)] };
+  // Whoever was born on 29 February still has a birthday every year.
+  const isLeapDay = freq === 'YEARLY' && start.endsWith('-02-29') && rule.months.join() === '2';
+  return freq === 'DAILY' ? rule : { ...rule, monthDays: [isLeapDay ? LAST : dayOf(start)] };
 }
 
 // A place is a pair: counted from the front, from 1, and from the back, from -1.

@@ -53,7 +53,13 @@ function systemZone(timeZone) {
   };
 }
 
-// Both throw on a zone that they cannot make sense of.
+// Outlook names a zone "(UTC-05:00) Eastern Time", and may not describe it.
+function zoneInName(tzid) {
+  const [, sign, hours, minutes = 0] = /(?:utc|gmt) ?([+-])(\d\d?)[:.]?(\d\d)?/i.exec(tzid) ?? [];
+  return sign && (() => Number(`${sign}60000`) * (60 * hours + Number(minutes)));
+}
+
+// The libraries throw on a zone that they cannot make sense of.
 function firstUsable(makers) {
   for (const make of makers) {
     try {
@@ -66,8 +72,8 @@ function firstUsable(makers) {
   return DEVICE_ZONE;
 }
 
-// Gives the zone of a TZID: as the file describes it, else as the system knows it, else the
-// device's own. Few events need an offset at all, so a zone is worked out on first use.
+// Gives the zone of a TZID: as the file describes it, else as the system knows it or its name says,
+// else the device's own. Few events need an offset at all, so a zone is worked out on first use.
 export function zonesOf(components, budget) {
   const observances = groupInto(
     components.filter(({ parent }) => parent?.name === 'vtimezone'),
@@ -81,6 +87,7 @@ export function zonesOf(components, budget) {
     const makers = [
       () => described.has(tzid) && describedZone(described.get(tzid), budget),
       () => systemZone(tzid),
+      () => zoneInName(tzid),
     ];
     return (instant) => (zone ??= firstUsable(makers))(instant);
   }

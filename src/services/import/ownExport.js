@@ -6,11 +6,13 @@ const ROLES = new Map([
   ['garbage', 'garbage'],
   ['duty', 'duty'],
   ['companyHoliday', 'holiday'],
+  ['workingDay', 'workday'],
 ]);
 const TABLES = new Map([
   ['garbage', 'rules'],
   ['duty', 'rules'],
   ['event', 'events'],
+  ['companyHoliday', 'companyHolidays'],
   ['leave', 'leave'],
   ['birthday', 'birthdays'],
   ['todo', 'todos'],

@@ -1,91 +1,184 @@
-import { NO_REMINDER } from '../../calendar/notify.js';
-import { put, setting } from '../../store/changes.js';
-import { withChanges } from '../../store/data.js';
-import { undoWhile } from '../../store/undo.js';
-import { eventsOfType } from '../eventTypes.js';
+// Works out what an import would do, and changes nothing. A plan has:
+//
+//   items    For each group: its `role`, and how many records are `added`, `updated` or were `deleted`
+//   listed   Each change to what is there: `{ type, title, dates }`, and what a field `was` and is `now`
+//   rules    The rules to store
+//   changes  What else is removed
+//   carried  What the import keeps from the edition before, beyond the dates that this one stands for
+
+import { sumOf } from '../../utils/collections.js';
 import { translatorOf } from '../settings.js';
-import { eventsByTitle, planEvents, typeOfGroup } from './planEvents.js';
-import { isAmongHolidays, planHolidays } from './planHolidays.js';
-import { planRule, ruleOfGroup } from './planRule.js';
+import { partsOfGroup } from './fileSchedule.js';
+import { isRuleRole } from './groups.js';
+import { liesIn, planRecords, thingsIn, withdrawRecords } from './planRecords.js';
+import { planRules, withdrawShare, withRosterKept } from './planRules.js';
+import { pairsOf, printOf, receiptsOf } from './receipts.js';
+import { RECORD_ROLES } from './recordRoles.js';
 
-export const LEFT_OUT = 'leftOut';
+const NO_EFFECT = { added: 0, updated: 0, deleted: 0, listed: [], claimed: [] };
 
-const PLANNERS = {
-  garbage: (group, context) => planRule(group, 'garbage', context),
-  duty: (group, context) => planRule(group, 'duty', context),
-  event: planEvents,
-  holiday: planHolidays,
-  [LEFT_OUT]: () => ({ changes: [] }),
-};
-
-// What a group has become before counts for more than what its title suggests.
-function usualRole(group, { data, today }) {
-  const earlier = [
-    ruleOfGroup(data.rules.all(), group)?.kind,
-    isAmongHolidays(data, group, today) && 'holiday',
-    typeOfGroup(data, group) && 'event',
-  ];
-  return earlier.find((role) => group.roles.includes(role)) ?? group.role;
+// A preview keeps each part of its plan, so that a choice plans again only what it touches.
+async function kept(results, key, work) {
+  const name = JSON.stringify(key);
+  if (!results.has(name)) results.set(name, await work());
+  return results.get(name);
 }
 
-// `roles` has one for each group, in their order.
-export const initialChoices = (state, groups) => ({
-  roles: groups.map((group) => usualRole(group, state)),
-  notify: NO_REMINDER,
-  yearEndBreak: state.data.settings.yearEndBreak,
-  changesFrom: state.today,
-});
-
-// Works out what an import would do, and changes nothing. Each of `items` has its `group`, `role`,
-// `look` and `next` dates, and says how many records are `added` and `updated`.
-export function planImport(state, groups, choices) {
-  const { today } = state;
-  const changesBreak =
-    choices.roles.includes('garbage') &&
-    JSON.stringify(choices.yearEndBreak) !== JSON.stringify(state.data.settings.yearEndBreak);
-  const settings = changesBreak ? [setting('yearEndBreak', choices.yearEndBreak)] : [];
-  const changesFrom = choices.changesFrom > today ? choices.changesFrom : today;
-  const shared = {
-    today,
-    groups,
-    choices,
-    t: translatorOf(state),
-    changesFrom,
-    eventsTitled: eventsByTitle(state.data),
-  };
-
-  const now = Date.now();
-  let data = withChanges(state.data, settings);
-  const items = groups.map((group, index) => {
-    const role = choices.roles[index];
-    // A day lists its items by age, so this keeps the order of the file.
-    const createdAt = new Date(now + index).toISOString();
-    const item = {
+export const thingsOfGroup = (preview, group, role, state, progress) =>
+  kept(preview.things, [group.key, role], () =>
+    thingsIn(
       group,
       role,
-      added: 0,
-      updated: 0,
-      ...PLANNERS[role](group, { ...shared, data, createdAt }),
-    };
-    data = withChanges(data, item.changes);
-    return item;
-  });
-  return { items, changesFrom, changes: [...settings, ...items.flatMap((item) => item.changes)] };
+      { ...state, t: translatorOf(state), entryCount: preview.entryCount },
+      progress,
+    ),
+  );
+
+export async function idsHeldBy(imports, progress) {
+  const ids = new Set();
+  for (const record of imports)
+    await progress.each(await receiptsOf(record, progress), ({ id }) => ids.add(id));
+  return ids;
 }
 
-// An imported type stays once the user has put events of their own in it.
-function keepingUsedTypes(store, undo) {
-  const types = store.data().eventTypes.all();
-  undo();
-  const data = store.data();
-  const isMissed = ({ id }) => !data.eventTypes.get(id) && eventsOfType(data, id).length > 0;
-  store.commit(types.filter(isMissed).map((type) => put('eventTypes', type)));
+// Pairs every group's things, whatever its role for now, so that no choice of role undoes it.
+async function matchesFor(role, preview, context, progress) {
+  const { table, canMove, finder } = RECORD_ROLES[role];
+  const { earlier, replaces, span } = context;
+  const receipts = context.receipts.filter((receipt) => receipt.table === table);
+  const things = [];
+  for (const group of receipts.length > 0 ? preview.groups : []) {
+    if (group.roles.includes(role))
+      things.push(await thingsOfGroup(preview, group, role, context, progress));
+  }
+  const isReplaced = (receipt) => replaces && liesIn(span, receipt, earlier);
+  const pairs = await pairsOf(things.flat(), receipts, { canMove, replaces: isReplaced }, progress);
+  const held = await idsHeldBy(earlier ? [earlier] : [], progress);
+  return { pairs, find: await finder(context, ({ id }) => !held.has(id), progress) };
 }
 
-// Plans again on the data as it is now, so that a second tap or another tab adds nothing.
-export function commitImport({ store }, groups, choices) {
-  const { items, changes } = planImport(store.getState(), groups, choices);
-  if (changes.length === 0) return null;
-  const undo = store.commit(changes);
-  return { items, undo: undoWhile(undo.isPossible, () => keepingUsedTypes(store, undo)) };
+async function itemsOf(preview, roles, context, progress) {
+  const { groups, plans } = preview;
+  if (!plans.has(context.data)) plans.set(context.data, new Map());
+  const { replaces, span, restores, today } = context;
+  const once = (key, work) =>
+    kept(plans.get(context.data), [key, replaces, span, restores, today], work);
+
+  const roleOf = (group) => roles[group.key];
+  const ofRules = groups.filter((group) => isRuleRole(roleOf(group)));
+  const rulePlans = await once(
+    ofRules.map((group) => [group.key, roleOf(group)]),
+    () => {
+      const wanted = ofRules.map((group) => ({
+        group,
+        role: roleOf(group),
+        file: partsOfGroup(group, today),
+      }));
+      return planRules(wanted, context, progress);
+    },
+  );
+
+  async function recordPlan(group, role) {
+    const things = await thingsOfGroup(preview, group, role, context, progress);
+    const matches = await once(role, () => matchesFor(role, preview, context, progress));
+    return planRecords(things, role, { ...context, ...matches }, progress);
+  }
+  const items = [];
+  for (const group of groups) {
+    const role = roleOf(group);
+    const plan = RECORD_ROLES[role]
+      ? await once([group.key, role], () => recordPlan(group, role))
+      : rulePlans[ofRules.indexOf(group)];
+    items.push({ ...NO_EFFECT, ...plan, group, role });
+  }
+  return items;
+}
+
+// Format 1 took every table of dates for company holidays, a roster and garbage days too.
+const mistakenHolidays = (items, { companyHolidays }) =>
+  items
+    .filter(({ role, group }) => isRuleRole(role) && isRuleRole(group.role))
+    .flatMap(({ group }) => group.entries)
+    .filter(({ title, dates }) => dates && companyHolidays.get(dates[0])?.name === title)
+    .map(({ title, dates: [date] }) => ({
+      table: 'companyHolidays',
+      id: date,
+      ...printOf({ title, date }),
+    }));
+
+// What the earlier import brought and this file no longer has.
+async function withdrawalsOf(items, { cancelled }, context, progress) {
+  const { data, earlier, replaced, span, receipts } = context;
+  const claimed = new Set(items.flatMap((item) => item.claimed));
+  const left = receipts.filter((receipt) => !claimed.has(receipt));
+  const goes = (receipt) =>
+    cancelled.includes(receipt.uid) || (replaced && liesIn(span, receipt, earlier));
+  const gone = [...left.filter(goes), ...mistakenHolidays(items, data)];
+  const others = gone.length > 0 ? data.imports.all().filter((each) => each !== earlier) : [];
+  const sharedIds = await idsHeldBy(others, progress);
+  const shares = (replaced?.rules ?? []).filter(
+    ({ id }) => !items.some((item) => item.share?.id === id),
+  );
+  return {
+    records: await withdrawRecords(gone, { data, sharedIds, keepsEdited: true }, progress),
+    rules: shares.map((share) => withdrawShare(share, context)),
+    receipts: replaced ? left.filter((receipt) => !goes(receipt)) : [],
+  };
+}
+
+// `choices` are those that `previewImport` suggests, as the user has left them.
+export async function planOf({ store, device }, preview, choices, progress) {
+  const state = store.getState();
+  const { roles, replaces, span, restores } = choices;
+  const earlier = preview.earlier && state.data.imports.get(preview.earlier.id);
+  const context = {
+    ...state,
+    t: translatorOf(state),
+    newId: () => device.newId(),
+    groups: preview.groups,
+    receipts: earlier ? await receiptsOf(earlier, progress) : [],
+    replaced: replaces ? earlier : undefined,
+    ...{ earlier, replaces, span, restores },
+  };
+  const items = await itemsOf(preview, roles, context, progress);
+  const withdrawn = await withdrawalsOf(items, preview, context, progress);
+  const touched = [...items.filter(({ share }) => share), ...withdrawn.rules];
+  const roster = withRosterKept(
+    touched.flatMap(({ rule }) => rule ?? []),
+    context,
+  );
+
+  const removals = [
+    ...withdrawn.records.changes,
+    ...withdrawn.rules.flatMap(({ removal }) => removal ?? []),
+  ];
+  const shortened = withdrawn.rules.filter(({ rule, listed }) => rule && listed.length > 0);
+  const totals = {
+    added: sumOf(items, 'added'),
+    updated: sumOf(items, 'updated') + shortened.length,
+    removed: removals.length,
+  };
+  const additions = context.replaced
+    ? items.flatMap(({ role, additions: things = [], rule, added }) =>
+        rule && added
+          ? { type: 'added', title: rule.label, dates: [] }
+          : things.map(({ title, date }) => ({ type: 'added', role, title, dates: [date] })),
+      )
+    : [];
+  return {
+    items,
+    totals,
+    hasEffect: totals.added + totals.updated + totals.removed > 0,
+    listed: [
+      ...[withdrawn.records, ...withdrawn.rules, ...items, roster].flatMap(({ listed }) => listed),
+      ...additions,
+    ],
+    replaced: context.replaced,
+    rules: roster.rules,
+    changes: removals,
+    carried: {
+      receipts: withdrawn.receipts,
+      shares: withdrawn.rules.flatMap(({ share }) => share ?? []),
+    },
+  };
 }

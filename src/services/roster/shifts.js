@@ -7,7 +7,7 @@ import { drop, put, putsOf } from '../../store/changes.js';
 import { errorsOf, problem, textProblem } from '../results.js';
 import { MAX_LABEL, MAX_MARK, newRuleDraft } from '../rules.js';
 
-const nextPlace = (data) => (shiftsOf(data).at(-1)?.shift.place ?? -1) + 1;
+export const nextPlace = (data) => (shiftsOf(data).at(-1)?.shift.place ?? -1) + 1;
 
 const newDuty = (app, fields) => ({
   ...newRuleDraft('duty', app.store.data()),

@@ -1,9 +1,10 @@
 import fc from 'fast-check';
 import { exportCalendar } from '../../../src/services/exporting.js';
 import { allDay, calendarOf } from '../../support/calendarFiles.js';
-import { daysShowing, importFile, startAppWith } from '../../support/importing.js';
+import { daysShowing, importFile, shownBy, startAppWith } from '../../support/importing.js';
 import {
   aBirthday,
+  aCompanyHoliday,
   aDuty,
   aLeaveDay,
   anEvent,
@@ -32,7 +33,8 @@ test('our own export gives the same dates in another app, and adds nothing in it
           anEvent({ typeId: type.id, schedule: visits }),
           anEvent({ typeId: type.id, date: SPAN.to }),
         ],
-        companyHolidays: [{ date: '2027-12-29', name: 'Closed' }],
+        companyHolidays: [aCompanyHoliday({ date: '2027-12-29', name: 'Closed' })],
+        workingDays: [{ date: '2027-11-05' }],
         leave: [aLeaveDay({ date: '2027-11-04' })],
         birthdays: [aBirthday()],
         todos: [aTodo({ due: '2027-11-05' })],
@@ -47,9 +49,10 @@ test('our own export gives the same dates in another app, and adds nothing in it
           daysShowing(app, title, SPAN.from, SPAN.to),
         );
       expect(shownIn(other)).toEqual(shownIn(home));
-      expect(other.store.data().companyHolidays.all()).toEqual(
-        home.store.data().companyHolidays.all(),
-      );
+      expect(shownBy(other, '2027-11-01', '2027-12-31')).toMatchObject({
+        'holiday Closed': '12-29',
+        workday: '11-05',
+      });
       expect((await importFile(home, file)).undo).toBeUndefined();
     }),
     { numRuns: 25 },
@@ -67,5 +70,19 @@ test('notes survive an export, and an imported one-off goes out under its own ti
   const other = await startAppWith();
   await importFile(other, file);
   const arrived = other.store.data().events.all();
-  expect(arrived.map(({ note }) => note).sort()).toEqual(['Dentist\nDr Sato', ...notes]);
+  expect(arrived.map(({ note }) => note).sort()).toEqual(['Dr Sato', ...notes]);
+});
+
+test('a duty keeps its mark, and no exported line passes 75 octets', async () => {
+  const duty = aDuty({ label: 'Night desk', mark: '🌙N', note: 'n'.repeat(300) });
+  const file = await exportOf(await startAppWith({ rules: [duty] }));
+  const lengths = new TextDecoder()
+    .decode(file)
+    .split('\r\n')
+    .map((line) => Buffer.byteLength(line));
+  expect(Math.max(...lengths)).toBe(75);
+
+  const other = await startAppWith();
+  await importFile(other, file);
+  expect(other.store.data().rules.all()).toMatchObject([{ label: 'Night desk', mark: '🌙N' }]);
 });

@@ -12,33 +12,32 @@ import { describeWithSamples, readSample } from '../../support/samples.js';
 const TOWNS = 'akita amagasaki ayabe hachioji hakodate ikoma kameoka kanazawa'.split(' ');
 
 const tableOf = (town) => readSample('garbage', town, 'area_days.csv');
-const rowsOf = (bytes, header) =>
-  Papa.parse(String(bytes), { header, delimiter: ',', skipEmptyLines: true }).data;
+const rowsOf = (bytes, header, skipEmptyLines = true) =>
+  Papa.parse(String(bytes), { header, delimiter: ',', skipEmptyLines }).data;
 
 describeWithSamples('the eight towns', () => {
   test('every cell that holds anything becomes a rule, but for 14 that are named', async () => {
     const app = await startAppWith();
     const faults = [];
     for (const town of TOWNS) {
-      const source = await chooseFile(app, tableOf(town));
+      const { source } = await chooseFile(app, tableOf(town));
+      const rows = rowsOf(tableOf(town), false, false);
       let cellCount = 0;
       // Many areas share their days, and one import stands for all of those.
       const alike = groupInto(source.areas.keys(), (area) =>
-        JSON.stringify(source.areas[area].read()),
+        rows[source.areas[area].line - 1].slice(2).join(),
       );
       for (const areas of alike.values()) {
-        const { problems, undo } = importSource(app, source, { area: areas[0] });
+        const { problems, undo } = await importSource(app, source, { area: areas[0] });
         cellCount += areas.length * (app.store.data().rules.size + problems.length);
         faults.push(
-          ...problems.map(
-            ({ reason, text }) => `${town} ${reason === 'wrongWeekday' ? reason : text}`,
-          ),
+          ...areas
+            .flatMap(() => problems)
+            .map(({ reason, text }) => `${town} ${reason === 'wrongWeekday' ? reason : text}`),
         );
         undo();
       }
-      const cells = rowsOf(tableOf(town))
-        .slice(1)
-        .flatMap((row) => row.slice(2));
+      const cells = rows.slice(1).flatMap((row) => row.slice(2));
       expect([town, cellCount]).toEqual([town, cells.filter((cell) => cell.trim()).length]);
     }
     const counts = [...groupInto(faults, String)].map(([fault, all]) => [fault, all.length]);
@@ -56,25 +55,25 @@ describeWithSamples('the eight towns', () => {
     expect(rows.length).toBeGreaterThan(5);
     for (const [name, categories] of groupInto(rows, (row) => row.area)) {
       const app = await startAppWith();
-      const source = await chooseFile(app, tableOf(town));
+      const { source } = await chooseFile(app, tableOf(town));
       const area = source.areas.findIndex((each) => each.name === name);
-      importSource(app, source, { area });
+      await importSource(app, source, { area });
       for (const { category, from, to, dates } of categories) {
         expect([category, daysShowing(app, category, from, to).join(' ')]).toEqual([
           category,
           dates,
         ]);
       }
-      expect(importSource(app, source, { area }).undo).toBeUndefined();
+      expect((await importSource(app, source, { area })).undo).toBeUndefined();
     }
   });
 
   test.each(TOWNS)('the depot list of %s is told apart', async (town) => {
-    const source = await chooseFile(
+    const { refusal } = await chooseFile(
       await startAppWith(),
       readSample('garbage', town, 'center.csv'),
     );
-    expect(source.refusal).toBe('depotFile');
+    expect(refusal).toBe('depotFile');
   });
 });
 
@@ -97,8 +96,8 @@ describeWithSamples('the four calendars', () => {
       ]);
     expect(Object.fromEntries(found)).toEqual({
       燃えるごみの収集日: ['burnable', 152],
-      資源物の収集日: ['other', 50],
-      燃えないごみの収集日: ['landfill', 24],
+      資源物の収集日: ['recyclables', 50],
+      燃えないごみの収集日: ['nonBurnable', 24],
       有害ごみの収集日: ['hazardous', 12],
     });
   });

@@ -1,1 +1,0 @@
-export { datesListedIn, hasDateList, withDateList } from './dateLists.js';

@@ -1,0 +1,83 @@
+// The type of a line is one of these:
+//
+//   item        A name with its dates
+//   dates       Dates alone, and `loneDate` if that is one with its year
+//   repeat      A name with weekdays
+//   name        A name alone, or a section's heading
+//   period      A year or a month alone
+//   sentence, title, letterhead, other
+
+import { findDates, periodIn } from '../dates/findDates.js';
+import { plainLetters } from '../dates/spellings.js';
+import { kindOfCell } from '../tables/cells.js';
+import { namesGarbage } from '../titles/garbageNames.js';
+import { isLabelOnly, isLetterhead, isSentence, isTitle, nameIn, namesSender } from './wording.js';
+
+const LONGEST_NAME = 40;
+const NAME_AND_DAYS = /^(.{1,40}?)(?:[\s:：…]+|(?=毎[週月]))([毎第隔月火水木金土日(（\d１-５].*)$/;
+const ONLY_PERIOD = /^[^\d]{0,3}(?:(?:\d{1,4}|元) ?年度? ?)?(?:\d\d? ?月)?$|^[a-z]+(?: \d{4})?$/;
+
+// A leaflet's line, such as 燃やすごみ：毎週月・木曜日.
+function repeatIn(text) {
+  const [, name = '', days = text] = NAME_AND_DAYS.exec(text) ?? [];
+  const kind = kindOfCell(days);
+  const saysEvery = /^[毎第隔]/.test(days) && kind === 'days';
+  if (kindOfCell(text) === 'days') return { title: '', days: text };
+  const title = nameIn(name);
+  return saysEvery || (['days', 'weekday'].includes(kind) && namesGarbage(title))
+    ? { title, days }
+    : null;
+}
+
+function typeOf({ text, runs, names }) {
+  if (isSentence(text)) return 'sentence';
+  const words = names.filter(Boolean);
+  const [{ from, to } = {}, ...more] = runs.flatMap(({ spans }) => spans);
+  const isOneFullDate = Boolean(from?.year ?? from?.readings) && !to && more.length === 0;
+  if (words.some(isTitle) && (!from || names[0])) return 'title';
+  const isOfLetter = (word) => isLetterhead(word) || namesSender(word);
+  if (words.some(isOfLetter) && (!from || isOneFullDate)) return 'letterhead';
+  if (from) return words.every(isLabelOnly) ? (isOneFullDate ? 'loneDate' : 'dates') : 'item';
+  if (periodIn(text) && ONLY_PERIOD.test(plainLetters(names[0]))) return 'period';
+  const isName =
+    !isLabelOnly(names[0]) && names[0].length <= LONGEST_NAME && !/[:：]/.test(names[0]);
+  return isName ? 'name' : 'other';
+}
+
+export function describeLine({ line, text }) {
+  const repeat = /[毎第隔曜]|[・、][月火水木金土]/.test(text) && repeatIn(text);
+  if (repeat) return { line, text, type: 'repeat', repeat };
+  const { runs, gaps } = findDates(text);
+  const names = gaps.map((gap) => nameIn(gap.split(/(?<=\S)\s*※/)[0]));
+  const described = { line, text, runs, gaps, names };
+  return { ...described, type: typeOf(described) };
+}
+
+export const isBare = (line) => ['dates', 'loneDate'].includes(line?.type);
+
+// In a letter, a lone date is the letter's own unless a name or other dates stand with it.
+export function withLetterDates(lines) {
+  const isLetter = lines.some(({ type }) => ['title', 'letterhead', 'sentence'].includes(type));
+  const dated = lines.filter(({ runs }) => runs?.length > 0);
+  if (!isLetter || dated.length < 2) return lines;
+  const titleAt = lines.findIndex(({ type }) => type === 'title');
+  const namesFollow = lines.every(
+    (line, at) => !line.runs?.length || (isBare(line) && lines[at + 1]?.type === 'name'),
+  );
+
+  function isEntry(line, at) {
+    const [above, below] = [lines[at - 1], lines[at + 1]];
+    if (line === dated[0] && at < titleAt) return false;
+    const followsDates = (isBare(above) || above?.type === 'item') && above.line === line.line - 1;
+    return (
+      above?.type === 'name' ||
+      /[時程期]|when/i.test(line.text) ||
+      namesFollow ||
+      followsDates ||
+      isBare(below)
+    );
+  }
+  return lines.map((line, at) =>
+    line.type === 'loneDate' && !isEntry(line, at) ? { ...line, type: 'letterhead' } : line,
+  );
+}

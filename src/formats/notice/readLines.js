@@ -1,0 +1,113 @@
+// Reads the lines of a notice, a letter or a loose list, and those around a table.
+
+import { periodIn } from '../dates/findDates.js';
+import { plainLetters } from '../dates/spellings.js';
+import { isBare, withLetterDates } from './lineTypes.js';
+import {
+  isLabelOnly,
+  isLetterhead,
+  isScope,
+  meaningInSentence,
+  nameIn,
+  pointsBelow,
+} from './wording.js';
+
+const EXCEL_DAY_NUMBER = /^[45]\d{4}(?=$|[ ,])/;
+const MISTYPED_DATE = /^(19|20)(\d{3,7}|\d{1,3}[-/.]\d+[-/.]\d+)(?=$|[ ,])/;
+const AROUND_TOPIC =
+  /^(?:subject|件名) ?[:：]\s*|(?:の|に関する)?(?:お知らせ|ご?案内|について|の件|一覧).*$/gi;
+
+const YEAR_IN_NAME = /(?:令和|R)?[\d０-９]+年度?の?|\b20\d\d\b/;
+
+const withoutYear = (name) => nameIn(name.replace(YEAR_IN_NAME, ''));
+
+const withoutFaults = (spans) => spans.map(({ from, to }) => ({ from, to }));
+
+function itemsIn({ runs, names }) {
+  const isWords = (name) => !isLabelOnly(name);
+  const namesLead = isWords(names[0]);
+  return runs.map(({ spans, start }, index) => {
+    const beside = [names[index], names[index + 1]];
+    const candidates = namesLead ? names.slice(0, index + 1).reverse() : names.slice(index + 1);
+    const title = candidates.find(isWords) ?? names.find(isWords);
+    const note = runs.length === 1 && beside.every(isWords) ? beside[1] : '';
+    return { title, note, spans, isInOrder: start < 2, isAside: isScope(title) };
+  });
+}
+
+// A few days in a title may be the very thing, so the user is left to choose.
+function asidesInTitle(line) {
+  const isShort = ({ spans: [{ from, to = from }] }) =>
+    [0, 1, -11].includes((to.month ?? from.month) - from.month);
+  const items = line.names.some(isLetterhead) ? [] : itemsIn(line).filter(isShort);
+  return items.map((item) => ({ ...item, isAside: true }));
+}
+
+function factsInSentence({ runs, gaps }) {
+  return runs.map(({ spans }, index) => {
+    const before = index === 0 ? gaps[0] : gaps[index].replace(/^.*[^は]、/, '');
+    const meaning = meaningInSentence(before, gaps[index + 1]);
+    return { ...meaning, spans: meaning.context === '休業' ? spans : withoutFaults(spans) };
+  });
+}
+
+function faultIn({ text }) {
+  const plain = plainLetters(text);
+  if (EXCEL_DAY_NUMBER.test(plain)) return [{ title: '', reason: 'dayNumber' }];
+  return MISTYPED_DATE.test(plain) ? [{ title: '', reason: 'noDate' }] : [];
+}
+
+// The date of a letter and the period in its title are no entries, but they place the others.
+function periodOf({ type, text, runs = [], gaps }) {
+  const { year, month } = runs[0]?.spans[0].from ?? {};
+  if (runs.length === 0) {
+    const period = periodIn(text);
+    if (type === 'sentence') return period?.year && { ...period, month: undefined };
+    return /吉日/.test(text) ? { ...period, isFirstMonth: true, isOfLetter: true } : period;
+  }
+  const isRange = Boolean(runs[0].spans[0].to);
+  if (year && ['title', 'letterhead'].includes(type)) {
+    return { year, month, isFirstMonth: true, isOfLetter: !isRange };
+  }
+  const beside = periodIn(gaps[0]);
+  return /年/.test(gaps[0]) && beside?.year && { ...beside, month: undefined };
+}
+
+// `described` come from `describeLine`. Gives their facts, in order.
+export function readLines(described) {
+  const lines = withLetterDates(described);
+  const bare = lines.flatMap((line, at) => (isBare(line) ? at : []));
+  const isNameAt = (at) => lines[at]?.type === 'name';
+  const namesFollow = !isNameAt(bare[0] - 1) && bare.every((at) => isNameAt(at + 1));
+  let [topic, label, context] = ['', '', ''];
+
+  function datedFacts(line, at) {
+    const { type, text, runs, names, repeat } = line;
+    if (type === 'title') topic = nameIn(names.find(Boolean).replace(AROUND_TOPIC, ''));
+    if (type === 'name') [label, context] = [names[0], names[0]];
+    if (type === 'title' || type === 'letterhead') [label, context] = ['', ''];
+    if (type === 'sentence' && pointsBelow(text)) [label, context] = ['', text];
+
+    if (type === 'repeat') return [{ ...repeat, title: repeat.title || label }];
+    if (runs.length === 0) return [{ heading: text }, ...faultIn(line)];
+    if (type === 'title') return [{ heading: names.join(' ') }, ...asidesInTitle(line)];
+    if (type === 'sentence') return factsInSentence(line);
+    if (type === 'item') return itemsIn(line).map((item) => ({ ...item, context }));
+    if (!isBare(line)) return [];
+    const title = namesFollow ? lines[at + 1].names[0] : withoutYear(label || topic);
+    return runs.map(({ spans }) => ({
+      title,
+      spans,
+      context: namesFollow ? '' : `${context} ${names[0]}`,
+    }));
+  }
+
+  return lines.flatMap((line, at) => {
+    const period = periodOf(line);
+    return [...(period ? [{ period }] : []), ...datedFacts(line, at)].map((fact) => ({
+      ...fact,
+      line: line.line,
+      text: line.text,
+    }));
+  });
+}

@@ -1,0 +1,170 @@
+// Tables that are laid out as a calendar is, with weekdays, days or months for their headings.
+
+import { range } from '../../utils/collections.js';
+import { findDates } from '../dates/findDates.js';
+import { plainLetters, WEEKDAY_KANJI, weekdayIn } from '../dates/spellings.js';
+import { oneLine } from '../plainText.js';
+import { namesGarbage } from '../titles/garbageNames.js';
+import { dayNumberIn, factsWhereCrossing, isBlank, kindOfCell, withWeekday } from './cells.js';
+import { HEADER_WITHIN_ROWS } from './columns.js';
+
+const DAY_LIST = /^(\d{1,2}日?(\(.{1,3}\))?([ ,、・~]+|$))+$/;
+const WEEKS_IN_CELL =
+  /[(（]?(?:隔週|第?[1-5１-５](?:[・,、，･]第?[1-5１-５])*(?:週目?|回目)?)[)）]?/;
+const DAY_AND_WORDS = /^([\d０-９]{1,2})日?(?:\s+|$|(?=[^\d０-９:：年時組/]))([^]*)$/;
+
+const placesOf = (cells, test) => cells.flatMap((cell, index) => (cell && test(cell) ? index : []));
+const isKind = (kind) => (cell) => kindOfCell(cell) === kind;
+const isDayList = (cell = '') => DAY_LIST.test(plainLetters(cell));
+const nameBefore = (cells, index) => cells.slice(0, index).filter(isKind('text')).join(' ');
+const onDaysOf = (month, list) =>
+  `${month} ${plainLetters(list)
+    .replace(/\d+(?![\d日])/g, /月/.test(month) ? '$&日' : '$&')
+    .replace(/[ ,、・]+/g, '、')}`;
+
+// Each of these takes a row that may be a header, and gives a reader of the rows below it, or null.
+
+// A wall calendar, or a week with a row for each area or category.
+function weekdaysAcross(header) {
+  const places = placesOf(header, isKind('weekday'));
+  const weekdays = places.map((index) => weekdayIn(header[index]));
+  const isWeek = weekdays.every((weekday, at) => weekday === (weekdays[0] + at) % 7);
+  if (places.length < 5 || places.length > 7 || !isWeek) return null;
+  const kanji = weekdays.map((weekday) => WEEKDAY_KANJI[weekday]);
+
+  const everyWeek = (cells) =>
+    places.flatMap((index, at) =>
+      (cells[index] ?? '').split(/\s*[/／\n]\s*(?![(（])|(?<=[)）])[、,・\s]+/).flatMap((part) => {
+        const [weeks = ''] = part.match(WEEKS_IN_CELL) ?? [];
+        const days = `${weeks.replace(/[()（）]/g, '')}${kanji[at]}曜`;
+        const cell = oneLine(part.replace(weeks, '')) || (weeks && '○');
+        return factsWhereCrossing(nameBefore(cells, places[0]), cell).map((fact) => ({
+          ...fact,
+          days,
+        }));
+      }),
+    );
+
+  let week = null;
+  return (cells) => {
+    const numbered = places.map((index) => DAY_AND_WORDS.exec(cells[index] ?? ''));
+    const isOnWall = week || !nameBefore(cells, places[0]);
+    if (isOnWall && numbered.some(Boolean)) week = numbered.map((found) => found?.[1]);
+    if (cells.length <= places[1] || /^[※*]|^\S*\d月$/.test(cells.find(Boolean))) return null;
+    if (!week) return everyWeek(cells);
+    return places.flatMap((index, at) => {
+      const title = numbered[at]?.[2] ?? cells[index];
+      return week[at] && !isBlank(title) ? { title, dates: `${week[at]}日(${kanji[at]})` } : [];
+    });
+  };
+}
+
+// A roster, with a row for each person, or a year with a row for each month.
+function daysAcross(header, above) {
+  const dayOf = (cell) =>
+    dayNumberIn(cell) ?? (isKind('date')(cell) && findDates(cell).runs[0].spans[0].from.day);
+  const places = placesOf(header, dayOf);
+  const days = places.map((index) => dayOf(header[index]));
+  const follow = days
+    .slice(1)
+    .every((day, at) => day === days[at] + 1 || (day === 1 && days[at] > 27));
+  if (places.length < 5 || places[0] === 0 || !follow) return null;
+
+  const isWeekdayRow = (cells = []) =>
+    places.every(
+      (index, at) => weekdayIn(cells[index] ?? '') === (weekdayIn(cells[places[0]] ?? '') + at) % 7,
+    );
+  let weekdays = isWeekdayRow(above) ? above : [];
+  return (cells) => {
+    if (isWeekdayRow(cells)) weekdays = cells;
+    const month = cells.slice(0, places[0]).find(isKind('month'));
+    const name = nameBefore(cells, places[0]);
+    if (places.every((index) => !cells[index])) return null;
+    if (cells === weekdays || !(month || name) || /[数計]$/.test(name)) return [];
+    return places.flatMap((index, at) => {
+      const day = dayNumberIn(header[index]) ? `${month ?? ''}${days[at]}日` : header[index];
+      const dates = withWeekday(day, weekdays[index]);
+      return factsWhereCrossing(name, cells[index]).map((fact) => ({ ...fact, dates }));
+    });
+  };
+}
+
+// A school's year, with the days down the side, or a category's days listed under each month.
+function monthsAcross(header) {
+  const places = placesOf(header, isKind('month'));
+  if (places.length < 2) return null;
+  const width = places[1] - places[0];
+
+  function factsInMonth(cells, index) {
+    const name = nameBefore(cells, places[0]);
+    if (name)
+      return isDayList(cells[index])
+        ? { title: name, dates: onDaysOf(header[index], cells[index]) }
+        : [];
+    const block = range(index, index + width - 1).map((at) => cells[at] ?? '');
+    const day = [...block, ...cells.slice(0, places[0])].find(dayNumberIn);
+    const title = block.filter(isKind('text')).join(' ');
+    if (!day || !title) return [];
+    return {
+      title,
+      dates: withWeekday(onDaysOf(header[index], day), block.find(isKind('weekday'))),
+    };
+  }
+  return (cells) =>
+    cells.filter(Boolean).length > 1
+      ? places.flatMap((index) =>
+          [factsInMonth(cells, index)].flat().map((fact) => ({ ...fact, order: index })),
+        )
+      : null;
+}
+
+// The same lists of days, with the months down the side.
+function monthsDown(header, above, below = []) {
+  const side = below.findIndex(isKind('month'));
+  const places = placesOf(
+    header,
+    (cell) => isKind('text')(cell) && !/[数計]$|時間|^(日付|date|day)$/i.test(cell),
+  ).filter((index) => index > side);
+  const isListed = places.some((index) => isDayList(below[index]));
+  if (
+    side < 0 ||
+    !isListed ||
+    isKind('month')(header[side] ?? '') ||
+    header.some((cell) => /^(日付?|date|day)$/i.test(cell))
+  )
+    return null;
+  return (cells) =>
+    isKind('month')(cells[side] ?? '')
+      ? places
+          .filter((index) => isDayList(cells[index]))
+          .map((index) => ({
+            title: oneLine(header[index]),
+            dates: onDaysOf(cells[side], cells[index]),
+          }))
+      : null;
+}
+
+const GRIDS = [monthsDown, weekdaysAcross, daysAcross, monthsAcross];
+
+// Gives `{ factsOf(row) }`, or null when the table is something else. A header may come again,
+// as it does for each month of a year.
+export function grid(rows) {
+  const readerAt = (readerUnder, at) =>
+    readerUnder(...[at, at - 1, at + 1].map((each) => rows[each]?.cells));
+  const top = rows.slice(0, HEADER_WITHIN_ROWS);
+  // Below categories, a row of weekdays or of dates is an area's.
+  const categories = top.findIndex(({ cells }) => cells.filter(namesGarbage).length > 1);
+  const places = range(0, categories < 0 ? top.length - 1 : categories).filter(
+    (at) => rows[at + 1],
+  );
+  const [found] = places.flatMap((at) => GRIDS.filter((each) => readerAt(each, at)));
+  if (!found) return null;
+
+  let read = null;
+  function factsOf({ cells }, at) {
+    const next = readerAt(found, at);
+    read = next ?? read;
+    return next ? [{ heading: cells.find(Boolean), isCorner: true }] : (read?.(cells) ?? null);
+  }
+  return { factsOf };
+}

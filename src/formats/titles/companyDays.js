@@ -1,0 +1,24 @@
+import { inUsualWidth } from '../../utils/typedText.js';
+import { withoutPictures, withoutRemarks } from './plainTitle.js';
+
+const SEASON =
+  '(?:会社|全社|一斉|指定|所定|法定外?|特別|臨時|計画|[春夏秋冬][季期]|年末・?年始|年末|年始|正月|お?盆|GW|ゴールデンウ[ィイ]ーク|創[立業](?:記念)?)';
+const HOLIDAY = new RegExp(
+  `^(?:${SEASON}{1,2}の?(?:休(?:日|暇|業日?|み)|[連年]休)|休業日?|休日|定休日|年末・?年始|創[立業]記念日)$|自設定|self-set|company holiday|(?:year-end|obon) (?:holiday|break|closure)|(?:office|plant|factory) (?:closed|closure|shutdown)`,
+  'i',
+);
+const WORK =
+  /出勤|出社日|稼[働動]日?$|営業(?:日|開始)|通常(?:営業|勤務)|仕事(?:始|納)め|work(?:ing )?day/i;
+const DEADLINE = /締め?切|〆切|期限|提出|申請|申し?込|奨励|推奨|deadline|\bdue\b|\bby$/i;
+const GATHERING =
+  /(?:[式会祭]|式典|会議|研修|訓練|健診|健康診断|棚卸し?|旅行|参観日?|遠足|給料日|meeting|party|training)$/i;
+
+const plain = (title) => inUsualWidth(withoutRemarks(withoutPictures(title)));
+
+export const namesHoliday = (title) => HOLIDAY.test(plain(title));
+
+export const namesWork = (title) => WORK.test(title);
+
+export const namesDeadline = (title) => DEADLINE.test(title);
+
+export const namesGathering = (title) => GATHERING.test(plain(title));

@@ -1,0 +1,107 @@
+// Tells whether a file is another edition of an earlier import, or goes on where one ended.
+
+import { sortedBy } from '../../utils/collections.js';
+import { daysApart, firstOfMonth, lastOfMonth, monthOf } from '../../utils/dates.js';
+import { datesNear } from './fileSchedule.js';
+import { hasUid, receiptsOf } from './receipts.js';
+import { isWithin, partsOf } from './scheduleParts.js';
+
+const ALL_DATES = { from: null, to: null };
+// Another area so soon is a slip put right. Later it is a move, and the past stays.
+const DAYS_TO_NOTICE_A_SLIP = 60;
+const FEW_DATES = 5;
+
+const countOf = (items, test) => items.reduce((count, item) => count + Boolean(test(item)), 0);
+const spanOfDates = (dates) => ({
+  from: dates.reduce((first, date) => (date < first ? date : first), dates[0]),
+  to: dates.reduce((last, date) => (date > last ? date : last), dates[0]),
+});
+
+async function likenessTo(record, { things, cancelled, source, today }, progress) {
+  const receipts = await receiptsOf(record, progress);
+  const [titles, marks] = [new Set(), new Set()];
+  await progress.each(receipts, (receipt) => {
+    titles.add(receipt.title);
+    marks.add(receipt.title + receipt.date);
+    if (hasUid(receipt)) marks.add(receipt.uid);
+  });
+  const names = new Set(record.rules.map(({ key }) => key));
+  let [related, same] = [0, 0];
+  await progress.each(things, ({ name, print }) => {
+    const isSame = names.has(name) || marks.has(print.title + print.date) || marks.has(print.uid);
+    same += isSame;
+    related += isSame || titles.has(print.title);
+  });
+  const ofRules = record.rules.flatMap(({ given }) => [
+    ...new Set([...partsOf(given).dates, ...datesNear(given, today)]),
+  ]);
+  const hasItsName = source.name !== '' && source.name === record.name;
+  const hasItsArea =
+    source.areas.length > 1 && source.areas.some(({ name }) => name === record.area);
+  const isMuch = 2 * related >= Math.min(things.length, receipts.length + record.rules.length);
+  return {
+    record,
+    hasItsArea,
+    dates: [...ofRules, ...receipts.map(({ date }) => date)],
+    isRelated:
+      hasItsArea ||
+      (related > 0 && (isMuch || hasItsName)) ||
+      cancelled.some((uid) => marks.has(uid)),
+    isAlike: hasItsArea || hasItsName || 4 * same >= things.length,
+  };
+}
+
+// A corrected February stands for February alone, and a feed that begins today keeps the past.
+function spanStoodFor({ dates, isUndated, today }, earlier, isSlip) {
+  if (isSlip || dates.length === 0) return ALL_DATES;
+  if (isUndated) return { from: today, to: null };
+  const own = spanOfDates(dates);
+  const [from, to] = [firstOfMonth(monthOf(own.from)), lastOfMonth(monthOf(own.to))];
+  const leavesOut = (test) =>
+    countOf(earlier.dates, test) > Math.max(FEW_DATES, earlier.dates.length / 4);
+  const [start] = [own.from, today].sort();
+  return {
+    from: from > start && leavesOut((date) => date < from) ? from : start,
+    to: leavesOut((date) => date > to) ? to : null,
+  };
+}
+
+function isEditionOf({ dates, isUndated }, earlier) {
+  if (!earlier.isAlike || dates.length === 0) return false;
+  if (isUndated) return true;
+  const [own, theirs] = [dates, earlier.dates].map(spanOfDates);
+  const inside = countOf(dates, (date) => isWithin(theirs, date));
+  const months = { from: firstOfMonth(monthOf(own.from)), to: `${monthOf(own.to)}-31` };
+  const isWhole =
+    earlier.hasItsArea ||
+    2 * dates.length >= countOf(earlier.dates, (date) => isWithin(months, date));
+  return 2 * inside >= dates.length && isWhole;
+}
+
+// `file` is `{ source, area, things, dates, isUndated, cancelled, today }`. Gives the `earlier`
+// import that is most like it, whether it `replaces` that, and over which `span`. Null for none.
+export async function editionOf(file, imports, progress) {
+  const all = [];
+  for (const record of imports.all()) all.push(await likenessTo(record, file, progress));
+  const own = spanOfDates(file.dates);
+  const related = all
+    .filter(({ isRelated }) => isRelated)
+    .map((each) => ({ ...each, overlap: countOf(each.dates, (date) => isWithin(own, date)) }));
+  const earlier = sortedBy(
+    related,
+    ({ overlap }) => overlap,
+    ({ record }) => record.importedAt,
+  ).at(-1);
+  if (!earlier) return null;
+
+  const { record, hasItsArea } = earlier;
+  const isOtherArea = hasItsArea && record.area !== file.area.name;
+  const isSameTable = isOtherArea && (earlier.overlap > 0 || file.source.name === record.name);
+  const isSlip = isSameTable && daysApart(record.importedAt, file.today) <= DAYS_TO_NOTICE_A_SLIP;
+  const isContacts = file.source.kind === 'contacts';
+  return {
+    earlier: record,
+    replaces: isSameTable || isEditionOf(file, earlier),
+    span: isContacts ? ALL_DATES : spanStoodFor(file, earlier, isSlip),
+  };
+}

@@ -1,0 +1,152 @@
+import { leastUsedColour } from '../../calendar/automaticLook.js';
+import { isReminderOn, NO_REMINDER } from '../../calendar/notify.js';
+import { drop, put } from '../../store/changes.js';
+import { sortedBy } from '../../utils/collections.js';
+import { isSame } from '../../utils/merging.js';
+import { runJob } from '../jobs.js';
+import { askToRemind } from '../reminders.js';
+import { translatorOf } from '../settings.js';
+import { yearEndBreakChanges } from '../yearEndBreak.js';
+import { importedId } from './names.js';
+import { idsHeldBy, planOf } from './planImport.js';
+import { withdrawRecords } from './planRecords.js';
+import { withdrawShare } from './planRules.js';
+import { receiptLine, receiptsOf } from './receipts.js';
+import { RECORD_ROLES } from './recordRoles.js';
+
+const NOT_SAVED = 'importing.notSaved';
+const LASTING_QUESTIONS = ['code', 'fortnight'];
+
+// The events of one import share a colour.
+function eventColourOf({ items }, data) {
+  const [held] = items.find((item) => item.role === 'event' && item.held.length > 0)?.held ?? [];
+  return (held && data.events.get(held.id)?.colour) || leastUsedColour(data);
+}
+
+async function recordChanges({ store, device }, plan, { notify }, progress) {
+  const data = store.data();
+  const context = { data, colour: eventColourOf(plan, data), notify: notify.event };
+  const salt = device.newId();
+  const changes = [];
+  const receipts = plan.carried.receipts.map(receiptLine);
+  const carriedIds = new Set(plan.carried.receipts.map(({ id }) => id));
+  const repeats = plan.replaced?.repeats.filter(({ id }) => carriedIds.has(id)) ?? [];
+
+  for (const item of plan.items.filter(({ role }) => RECORD_ROLES[role])) {
+    const { table, maker } = RECORD_ROLES[item.role];
+    const make = maker(context);
+    function hold({ id, thing }) {
+      receipts.push(receiptLine({ table, id, ...thing.print }));
+      if (thing.schedule) repeats.push({ id, given: thing.schedule });
+    }
+    function add(thing) {
+      changes.push(put(table, make(importedId(salt, changes.length), thing)));
+      hold({ id: changes.at(-1).key, thing });
+    }
+    await progress.each(item.held, hold);
+    await progress.each(item.additions, add, item.added / (plan.totals.added || 1));
+  }
+  return {
+    changes: [...changes, ...plan.items.flatMap((item) => item.changes ?? [])],
+    receipts,
+    repeats,
+  };
+}
+
+function ruleChanges({ rules }, plan, { notify }) {
+  const withReminder = (rule) => ({
+    ...rule,
+    notify: rule.shift?.isOff ? NO_REMINDER : notify[rule.kind],
+  });
+  return plan.rules
+    .filter((rule) => !isSame(rule, rules.get(rule.id)))
+    .map((rule) => put('rules', rules.get(rule.id) ? rule : withReminder(rule)));
+}
+
+const importRecord = ({ device }, { source, area, questions, answers }, plan) => ({
+  id: plan.replaced?.id ?? device.newId(),
+  kind: source.kind,
+  name: source.name,
+  area: area?.name ?? '',
+  importedAt: new Date().toISOString(),
+  roles: plan.items
+    .filter(({ group, role }) => role && role !== group.role)
+    .map(({ group, role }) => ({ key: group.key, role })),
+  answers: questions
+    .filter(({ kind, key }) => LASTING_QUESTIONS.includes(kind) && answers[key])
+    .map(({ key }) => ({ key, value: answers[key] })),
+  rules: [...plan.items.flatMap(({ share }) => share ?? []), ...plan.carried.shares],
+});
+
+// Plans again on the data as it is now, so that a second tap or another tab adds nothing. It resolves
+// once everything is stored, and gives the `plan` that was carried out.
+export const commitImport = (app, preview, choices, watcher) =>
+  runJob(app, watcher, NOT_SAVED, (progress) =>
+    app.store.exclusively(async () => {
+      progress.expect(2);
+      const plan = await planOf(app, preview, choices, progress);
+      if (!plan.hasEffect) return {};
+      const { changes, ...held } = await recordChanges(app, plan, choices, progress);
+      const data = app.store.data();
+      const setsBreak =
+        plan.items.some(({ role }) => role === 'garbage') &&
+        !isSame(choices.yearEndBreak, data.settings.yearEndBreak);
+      const all = [
+        ...changes,
+        ...ruleChanges(data, plan, choices),
+        ...plan.changes,
+        ...(setsBreak ? yearEndBreakChanges(app.store.getState(), choices.yearEndBreak) : []),
+        put('imports', { ...importRecord(app, preview, plan), ...held }),
+      ];
+      const undo = await app.store.commitDurably(all, progress);
+      const rings = ({ role, added }) =>
+        added > 0 && isReminderOn(choices.notify[role] ?? NO_REMINDER);
+      if (plan.items.some(rings)) askToRemind(app);
+      return { plan, undo };
+    }),
+  );
+
+export const importsByAge = (imports) =>
+  sortedBy(imports.all(), ({ importedAt }) => importedAt).reverse();
+
+export const countsOfImport = ({ rules, receipts }) => ({
+  rule: rules.length,
+  ...Object.fromEntries(
+    Object.entries(RECORD_ROLES).map(([role, { table }]) => [
+      role,
+      receipts.filter((line) => line.startsWith(table)).length,
+    ]),
+  ),
+});
+
+// Takes out all that an import brought. Days that the user or another import put into its rules
+// stay, and a repeat that it had taken over comes back.
+export const removeImport = (app, id, watcher) =>
+  runJob(app, watcher, NOT_SAVED, async (progress) => {
+    progress.expect(1);
+    const { imports } = app.store.data();
+    const replaced = imports.get(id);
+    if (!replaced) return {};
+    const receipts = await receiptsOf(replaced, progress);
+    const sharedIds = await idsHeldBy(
+      imports.all().filter((each) => each !== replaced),
+      progress,
+    );
+    const records = await withdrawRecords(
+      receipts,
+      { data: app.store.data(), sharedIds },
+      progress,
+    );
+
+    const state = app.store.getState();
+    const context = { ...state, t: translatorOf(state), replaced, span: { from: null, to: null } };
+    const rules = replaced.rules
+      .map((share) => withdrawShare(share, context))
+      .flatMap(({ rule, removal }) => removal ?? (rule ? put('rules', rule) : []));
+    return {
+      undo: await app.store.commitDurably(
+        [...records.changes, ...rules, drop('imports', id)],
+        progress,
+      ),
+    };
+  });

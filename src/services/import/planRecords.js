@@ -1,0 +1,138 @@
+import { isImportedId } from '../../calendar/events.js';
+import { drop, put } from '../../store/changes.js';
+import { LAST_DATE } from '../../utils/dates.js';
+import { isSame } from '../../utils/merging.js';
+import { recordExportedAs } from './ownExport.js';
+import { daysChanged } from './planRules.js';
+import { printOf } from './receipts.js';
+import { RECORD_ROLES, roleOfTable } from './recordRoles.js';
+import { isWithin, merged, partsOf, scheduleOfParts } from './scheduleParts.js';
+import { isUsuallyOff } from './suggestions.js';
+
+const CHANGE_OF_FIELD = { title: 'renamed', date: 'moved', days: 'resized', note: 'noted' };
+
+// The things of a group in a role, each once, and each with its `print`.
+export async function thingsIn({ entries }, role, context, progress) {
+  const things = new Map();
+  await progress.each(
+    entries,
+    (entry) => {
+      for (const thing of RECORD_ROLES[role].thingsOf(entry, context)) {
+        thing.print = printOf(thing);
+        const { title, note, date, days } = thing.print;
+        const key =
+          title + note + date + days + (thing.schedule ? JSON.stringify(thing.schedule) : '');
+        if (!things.has(key)) things.set(key, thing);
+      }
+    },
+    entries.length / context.entryCount,
+  );
+  const all = [...things.values()];
+  // A calendar of every day calls each weekday a working day.
+  const unusual =
+    role === 'workday' ? all.filter(({ date }) => isUsuallyOff(context.data, date)) : [];
+  return unusual.length > 0 ? unusual : all;
+}
+
+const fieldsThatDiffer = (print, receipt) =>
+  Object.keys(CHANGE_OF_FIELD).filter((field) => print[field] !== receipt[field]);
+
+// A field follows the file unless the user has changed it.
+function updateOf(thing, receipt, stored, { thingOf, fieldsOf }, context) {
+  const given = context.earlier.repeats.find(({ id }) => id === receipt.id)?.given ?? null;
+  const schedule = thing.schedule ?? null;
+  const inFile = fieldsThatDiffer(thing.print, receipt);
+  if (inFile.length === 0 && isSame(given, schedule)) return null;
+
+  const was = thingOf(stored, context.data);
+  const edited = fieldsThatDiffer(printOf(was), receipt);
+  const fields = inFile.filter((field) => !edited.includes(field));
+  const record = {
+    ...stored,
+    ...fieldsOf(Object.fromEntries(fields.map((field) => [field, thing[field]]))),
+  };
+  const listed = fields
+    .filter((field) => !(field === 'date' && schedule))
+    .map((field) => ({
+      type: CHANGE_OF_FIELD[field],
+      title: thing.title,
+      dates: [thing.date],
+      was: was[field],
+      now: thing[field],
+    }));
+
+  if (!isSame(given, schedule) && Boolean(given) === Boolean(stored.schedule)) {
+    const [mine, before, after] = [stored.schedule, given, schedule].map(partsOf);
+    record.schedule =
+      given && schedule ? scheduleOfParts(merged(mine, before, after), stored.schedule) : schedule;
+    const [from, to] = [stored, record].map(
+      (each) => each.schedule ?? scheduleOfParts({ ...partsOf(null), dates: [each.date] }),
+    );
+    listed.push(...daysChanged(thing.title, from, to, context));
+  }
+  return listed.length > 0 ? { record, listed } : null;
+}
+
+// What a group's things do to the calendar. Gives the `additions`, the `changes` to stored records
+// with what is `listed` of them, and the `held` pairs of a thing and the id of its record.
+export async function planRecords(things, role, { pairs, find, ...context }, progress) {
+  const { data, restores } = context;
+  const { table } = RECORD_ROLES[role];
+  const plan = { additions: [], changes: [], listed: [], held: [], claimed: [], deleted: 0 };
+
+  function planThing(thing) {
+    const receipt = pairs.get(thing);
+    const stored = receipt && data[table].get(receipt.id);
+    const shown = stored ?? recordExportedAs(thing.uid, data) ?? find(thing);
+    if (receipt) plan.claimed.push(receipt);
+    if (!shown && (!receipt || restores)) return plan.additions.push(thing);
+    if (!shown) plan.deleted += 1;
+
+    // What another import brought becomes this one's too. What the user entered stays theirs.
+    const isShared =
+      shown?.id && isImportedId(shown.id) && Boolean(shown.schedule) === Boolean(thing.schedule);
+    const id = receipt?.id ?? (isShared && shown.id);
+    if (id) plan.held.push({ id, thing });
+    const update = stored && updateOf(thing, receipt, stored, RECORD_ROLES[role], context);
+    if (update) {
+      plan.changes.push(put(table, update.record));
+      plan.listed.push(...update.listed);
+    }
+  }
+  await progress.each(things, planThing);
+  return {
+    ...plan,
+    added: plan.additions.length,
+    updated: plan.changes.length,
+    count: things.length,
+  };
+}
+
+// Whether the span that a file stands for takes in this receipt's record.
+export function liesIn(span, { table, id, date }, { repeats }) {
+  const given = table === 'events' && repeats.find((each) => each.id === id)?.given;
+  if (given) return date <= (span.to ?? date) && (given.last ?? LAST_DATE) >= (span.from ?? date);
+  return table === 'birthdays' || isWithin(span, date);
+}
+
+// Takes out the records of receipts that their file no longer has. One that another import has too
+// stays, and with `keepsEdited` so does one that the user has changed.
+export async function withdrawRecords(receipts, { data, sharedIds, keepsEdited }, progress) {
+  const plan = { changes: [], listed: [] };
+  await progress.each(receipts, (receipt) => {
+    const { table, id } = receipt;
+    const role = roleOfTable(table);
+    const stored = role && data[table].get(id);
+    if (!stored || sharedIds.has(id)) return;
+    const thing = RECORD_ROLES[role].thingOf(stored, data);
+    const stays = keepsEdited && fieldsThatDiffer(printOf(thing), receipt).length > 0;
+    if (!stays) plan.changes.push(drop(table, id));
+    plan.listed.push({
+      type: stays ? 'kept' : 'removed',
+      role,
+      title: thing.title,
+      dates: [thing.date],
+    });
+  });
+  return plan;
+}

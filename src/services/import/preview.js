@@ -1,0 +1,140 @@
+import { companyHolidaysOn } from '../../calendar/holidays/holidays.js';
+import { NO_REMINDER } from '../../calendar/notify.js';
+import { sortedBy } from '../../utils/collections.js';
+import { runJob } from '../jobs.js';
+import { usualGarbageReminder } from '../rules.js';
+import { editionOf } from './editions.js';
+import { daysCoveredBy } from './fileSchedule.js';
+import { groupsOf, isRuleRole } from './groups.js';
+import { ruleOfGroup } from './matchingRules.js';
+import { exportedRole } from './ownExport.js';
+import { planOf, thingsOfGroup } from './planImport.js';
+import { fingerprintOf } from './receipts.js';
+import { partsOf, spanOf } from './scheduleParts.js';
+import { refused } from './sources.js';
+import { LEFT_OUT } from './suggestions.js';
+
+const FAILED = 'importing.refusals.unreadable';
+
+// What a title has become before counts for more than what its words suggest.
+function usualRole(group, data, earlier) {
+  const [entry] = group.entries;
+  const chosen = earlier?.roles.find(({ key }) => key === group.key);
+  if (chosen) return chosen.role;
+  if (entry.isBirth || group.isShared || exportedRole(entry.uid)) return group.role;
+  const date = entry.dates?.[0] ?? entry.schedule.first;
+  const isHoliday =
+    date &&
+    !isRuleRole(group.role) &&
+    companyHolidaysOn(data, date).some(({ name }) => name === entry.title);
+  const roles = [
+    group.role !== LEFT_OUT && ruleOfGroup(group, data.rules.all(), data)?.kind,
+    isHoliday && group.role !== 'workday' && 'holiday',
+  ];
+  return roles.find((role) => group.roles.includes(role)) ?? group.role;
+}
+
+async function describeFile(preview, state, progress) {
+  const { source, area, groups, cancelled } = preview;
+  const { today } = state;
+  const [things, dates] = [[], []];
+  for (const group of groups) {
+    const own = await thingsOfGroup(
+      preview,
+      group,
+      group.role === 'birthday' ? 'birthday' : 'event',
+      state,
+      progress,
+    );
+    things.push(own.map(({ print }) => ({ print, name: group.name })));
+    const countsEachDay = !['event', 'birthday'].includes(group.role) && !group.isShared;
+    dates.push(
+      countsEachDay
+        ? group.entries.flatMap((entry) => daysCoveredBy(entry, today))
+        : own.map(({ date }) => date),
+    );
+  }
+  const isUndated = groups.some(
+    ({ entries }) => entries[0].schedule && spanOf(partsOf(entries[0].schedule)).from === null,
+  );
+  return { source, area, cancelled, today, isUndated, things: things.flat(), dates: dates.flat() };
+}
+
+// Dates that would push out many more, or that mostly follow the rule's own, are further days.
+function onlyAdds({ schedule, rule, listed }, { rules }) {
+  const stored = rule && rules.get(rule.id);
+  const { dates, steps } = partsOf(schedule);
+  if (!stored || steps.some(({ patterns }) => patterns.length > 0)) return false;
+  const lost = listed.find(({ type }) => type === 'removed')?.dates ?? [];
+  const end = spanOf(partsOf(stored.schedule))?.to;
+  return (
+    lost.length > 2 * dates.length ||
+    2 * dates.filter((date) => end && date > end).length > dates.length
+  );
+}
+
+async function withSuggestions(app, read, progress) {
+  const state = app.store.getState();
+  const { data, today } = state;
+  const edition =
+    data.imports.size > 0 &&
+    (await editionOf(await describeFile(read, state, progress), data.imports, progress));
+  const { earlier, replaces = true, span = { from: today, to: null } } = edition || {};
+  const preview = { ...read, earlier };
+  const suggested = {
+    roles: Object.fromEntries(
+      read.groups.map((group) => [group.key, usualRole(group, data, earlier)]),
+    ),
+    replaces,
+    span,
+    restores: false,
+    notify: { garbage: usualGarbageReminder(data), duty: NO_REMINDER, event: NO_REMINDER },
+    yearEndBreak: data.settings.yearEndBreak,
+  };
+  const plan = await planOf(app, preview, suggested, progress);
+  if (earlier || !plan.items.some((item) => onlyAdds(item, data)))
+    return { preview, choices: suggested, plan };
+  const choices = { ...suggested, replaces: false };
+  return { preview, choices, plan: await planOf(app, preview, choices, progress) };
+}
+
+// A code's meaning and a fortnight's week are asked once for an area, not for each edition.
+function earlierAnswers({ imports }, source, area) {
+  const alike = imports
+    .all()
+    .filter((each) => (area ? each.area === area.name : source.name && each.name === source.name));
+  const answers = sortedBy(alike, ({ importedAt }) => importedAt).flatMap((each) => each.answers);
+  return Object.fromEntries(answers.map(({ key, value }) => [key, value]));
+}
+
+// Reads one area of a source with the user's `answers` so far, and changes nothing. Gives the
+// `preview` with its `groups`, `problems` and `questions`, the suggested `choices`, and their `plan`.
+export const previewImport = (app, source, { area, answers: given } = {}, watcher = undefined) =>
+  runJob(app, watcher, FAILED, async (progress) => {
+    progress.expect(source.kind === 'calendar' ? 2 : 3);
+    const answers = { ...earlierAnswers(app.store.data(), source, area), ...given };
+    const {
+      refusal,
+      entries,
+      problems,
+      questions,
+      cancelled = [],
+    } = await source.read(area, answers, progress);
+    if (refusal) return refused({ refusal });
+    const read = {
+      ...{ source, area, answers, problems, questions },
+      groups: await groupsOf(source, entries, app.store.getState(), progress),
+      cancelled: cancelled.map(fingerprintOf),
+      entryCount: entries.length,
+      things: new Map(),
+      plans: new WeakMap(),
+    };
+    return withSuggestions(app, read, progress);
+  });
+
+// Gives the `plan` for other choices.
+export const planImport = (app, preview, choices, watcher) =>
+  runJob(app, watcher, FAILED, async (progress) => {
+    progress.expect(1);
+    return { plan: await planOf(app, preview, choices, progress) };
+  });

@@ -1,0 +1,132 @@
+import { datesBetween } from '../../../src/utils/dates.js';
+import { appWithFile, shownBy } from '../../support/importing.js';
+
+test.each([
+  [
+    'days across',
+    '2027年2月 勤務表\n氏名,1,2,3,4,5,休日数\n,月,火,水,木,金\n山田,早番,夜勤,,,休,1\n佐藤,休,,,早番,,1\n早番人数,1,0,0,1,0',
+  ],
+  [
+    'days across from the month before',
+    '2027年2月度\n名前,30,31,1,2,3,4,5\n,土,日,月,火,水,木,金\n山田,,,早番,夜勤,,,休\n佐藤,早番,,,,,,',
+  ],
+  ['people across', '2027年2月\n日,曜,山田,佐藤\n1,月,早番,日\n2,火,夜勤,日\n5,金,休,日'],
+  [
+    'shifts across',
+    '日付,早番,夜勤,休\n2027/2/1,山田,佐藤,\n2027/2/2,,山田・佐藤,\n2027/2/5,,,山田',
+  ],
+  [
+    'a row for each person and day',
+    '氏名,勤務日,シフト,開始\n山田,2027/2/1,早番,7:00\n佐藤,2027/2/1,夜勤,16:30\n山田,2027/2/2,夜勤,16:30\n山田,2027/2/5,休,',
+  ],
+  [
+    'a start and an end',
+    '件名,開始日時,終了日時\n早番,2027/2/1 7:00,2027/2/1 16:00\n夜勤,2027/2/2 16:30,2027/2/3 9:00\n休,2027/2/5,',
+  ],
+  ['plain lines', '2月のシフト\n2/1(月) 早番 7:00-16:00\n2/2(火) 夜勤（3階）\n2/5(金) 休'],
+])('a roster with %s', async (_, text) => {
+  const { app, problems } = await appWithFile(text, { area: '山田' });
+  expect([problems, shownBy(app)]).toEqual([
+    [],
+    { 'duty 早番': '02-01', 'duty 夜勤': '02-02', 'duty 休': '02-05' },
+  ]);
+  expect(
+    app.store
+      .data()
+      .rules.all()
+      .filter(({ shift }) => shift.isOff),
+  ).toMatchObject([{ label: '休' }]);
+});
+
+test.each([
+  [
+    'month and day in merged cells',
+    '令和9年度 行事予定\n月,日,曜,行事,担当\n4,8,木,始業式,教務\n,,,総会,PTA\n7,21,水,夏季休業,\n1,11,火,始業式,教務',
+  ],
+  [
+    'months across',
+    '令和9年度\n,4月,,7月,,1月,\n日,曜,行事,曜,行事,曜,行事\n8,木,"始業式\n総会",木,,土,\n11,日,,日,,火,始業式\n21,水,,水,夏季休業,金,',
+  ],
+  [
+    'two blocks side by side',
+    '日付,行事,日付,行事\n2027/4/8,始業式,2027/7/21,夏季休業\n2027/4/8,総会,2028/1/11,始業式',
+  ],
+  [
+    'two columns of events',
+    '日付,学校行事,PTA行事\n2027/4/8,始業式,総会\n2027/7/21,夏季休業,\n2028/1/11,始業式,',
+  ],
+])('a school’s year with %s is events, its holidays too', async (_, text) => {
+  const { app, problems } = await appWithFile(text);
+  expect([problems, shownBy(app)]).toEqual([
+    [],
+    { 'event 始業式': '04-08 2028-01-11', 'event 総会': '04-08', 'event 夏季休業': '07-21' },
+  ]);
+});
+
+test.each([
+  [
+    'a row for every day',
+    '日付,曜日,区分,備考\n2027/2/5,金,出勤,\n2027/2/6,土,出勤,\n2027/2/12,金,休日,計画年休',
+  ],
+  ['year, month and day', '年,月,日,名称,種別\n2027,2,6,棚卸,出勤日\n2027,2,12,計画年休,休日'],
+  ['those and no header', '2027,2,6,振替出勤\n2027,2,12,計画年休'],
+  [
+    'a column for each office',
+    '名称,本社,工場\n計画年休,2027/2/12,2027/2/15\n振替出勤,2027/2/6,2027/2/13',
+  ],
+])('a company’s calendar with %s', async (_, text) => {
+  const { app } = await appWithFile(text);
+  expect(shownBy(app)).toEqual({ workday: '02-06', 'holiday 計画年休': '02-12' });
+});
+
+test('Outlook’s CSV ends an all-day event at the next midnight', async () => {
+  const { app } = await appWithFile(
+    '件名,開始日,開始時刻,終了日,終了時刻,アラーム日付,場所,内容\n出張予定,2027/2/1,0:00:00,2027/2/3,0:00:00,2027/1/31,大阪,資料',
+    { roles: { 出張予定: 'event' } },
+  );
+  expect(app.store.data().events.all()).toMatchObject([
+    { date: '2027-02-01', days: 2, note: '資料' },
+  ]);
+});
+
+describe('the order of day and month', () => {
+  const GOOGLE = 'Subject,Start Date,End Date\nTrip,06/07/2027,06/08/2027';
+
+  test('is settled by any one date of the file', async () => {
+    const { app, questions } = await appWithFile(`${GOOGLE}\nExam,05/30/2027,`);
+    expect([questions, shownBy(app)]).toEqual([
+      [],
+      { 'event Exam': '05-30', 'event Trip': '06-07 06-08' },
+    ]);
+  });
+
+  test('is otherwise asked', async () => {
+    expect(shownBy((await appWithFile(GOOGLE)).app)).toEqual({});
+    const { app } = await appWithFile(GOOGLE, { answers: { order: '2027-06-07' } });
+    expect(shownBy(app)).toEqual({ 'event Trip': '06-07 06-08' });
+  });
+});
+
+const february = (rowOf) => datesBetween('2027-02-01', '2027-02-28').map(rowOf).join('\n');
+
+test.each([
+  ['bare dates', '2027/8/13\n2027/8/16'],
+  ['the weather', '日付,最高気温,天気\n2027/1/1,10.2,晴\n2027/1/2,8.1,雨'],
+  ['shopping', '日付,品目,金額\n2027/1/4,電池,300\n2027/1/5,牛乳,200\n2027/1/6,パン,150'],
+  ['national holidays', '国民の祝日・休日月日,国民の祝日・休日名称\n2027/1/11,成人の日'],
+  [
+    'a flag for every day',
+    `日付,休日フラグ\n${february((date, index) => `${date},${Number(index % 7 > 4)}`)}`,
+  ],
+  ['every day under a heading of holidays', `休日カレンダー\n${february(String)}`],
+])('%s become nothing until the user says what they are', async (_, text) => {
+  const { items, hasEffect } = await appWithFile(text);
+  expect([new Set(items.map(({ role }) => role)), hasEffect]).toEqual([new Set([null]), false]);
+});
+
+test('any title of any source can be given another role', async () => {
+  const { app } = await appWithFile('地名,可燃ごみ\n東町,20270201 20270208', {
+    roles: { 可燃ごみ: 'holiday' },
+  });
+  expect(shownBy(app)).toEqual({ 'holiday 可燃ごみ': '02-01 02-08' });
+});
