@@ -18,9 +18,8 @@
 //
 // A question has a `key` for its answer, a `kind`, and `options` unless the answer is typed.
 
-import { joinSplitCharacters } from './ics/joinSplitCharacters.js';
+import { cleanText, decodeFile } from './fileText.js';
 import { readCalendar } from './ics/readCalendar.js';
-import { decodeText, withoutControls } from './plainText.js';
 import { readContacts } from './readContacts.js';
 import { readRows } from './readRows.js';
 
@@ -33,12 +32,12 @@ function sourceOf(kind, { refusal, heading = '', ...reading }, whenEmpty) {
 // Tells files apart by their content, as a name may be anything. `context` is `{ today, progress }`.
 // Resolves to a source or to `{ refusal }`.
 export async function readImportText(raw, context) {
-  const text = withoutControls(raw);
+  const text = await cleanText(raw, context.progress);
   // What "Save link as" gives on a page that only shows the file.
   if (/^\s*<(!doctype|html|\?xml)/i.test(text)) return { refusal: 'webPage' };
   if (/^\s*\{\s*"app": ?"tsukimekuri"/.test(text)) return { refusal: 'backup' };
   if (/^\s*(\{\s*"|\[\s*\{)/.test(text)) return { refusal: 'json' };
-  await context.progress.advance(0);
+  await context.progress.beforeLongStep();
   const [, format] = /begin: ?v(calendar|card)/i.exec(text) ?? [];
   if (!format) return readRows(text, context);
   return format.toLowerCase() === 'card'
@@ -47,9 +46,5 @@ export async function readImportText(raw, context) {
 }
 
 export async function readImportBytes(bytes, context) {
-  const whole = joinSplitCharacters(bytes);
-  await context.progress.advance(0);
-  const text = decodeText(whole);
-  await context.progress.advance(0);
-  return readImportText(text, context);
+  return readImportText(await decodeFile(bytes, context.progress), context);
 }

@@ -1,8 +1,9 @@
+import { toDate, yearOf } from '../../utils/dates.js';
 import { markedName } from '../marker.js';
 import { spanText, turnRemarks } from '../rota/rotaText.js';
 import { rotaItems } from '../rota/turns.js';
 import { ruleLabel, rulesOfKind } from '../rules.js';
-import { notAfter } from '../schedule/recurrence.js';
+import { notAfter, notBefore } from '../schedule/recurrence.js';
 import { linkToRecord, repeatedItems } from './parts.js';
 import { ruleKind } from './rule.js';
 
@@ -43,12 +44,16 @@ function rings(item) {
 }
 
 // No repeat rule can say who is on, so a calendar file gets each day or band of a rota by itself.
-function split(item, data, to) {
-  const { rota, schedule } = item.record;
-  if (!rota) return [item];
-  const from = notAfter(rota.lineups[0].from, schedule.first);
-  return rotaItems(item.record, data, { from, to }).filter(beginsItsBand);
+// The last year comes first, so that turns are counted only once.
+function* yearsOfRota(rule, data, lastYear) {
+  const first = notAfter(rule.rota.lineups[0].from, rule.schedule.first);
+  for (let year = lastYear; year >= yearOf(first); year -= 1) {
+    const range = { from: notBefore(toDate(year, 1, 1), first), to: toDate(year, 12, 31) };
+    yield rotaItems(rule, data, range).filter(beginsItsBand);
+  }
 }
+
+const split = ({ record }, data, lastYear) => record.rota && yearsOfRota(record, data, lastYear);
 
 export const duty = {
   ...common,

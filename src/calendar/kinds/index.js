@@ -22,7 +22,7 @@
 //   exported.items    (data) gives one item for each record that a calendar file holds
 //   exported.entry    (item, { today, t }) gives whichever of `{ title, detail, start, rule }`
 //                     differ from the item's own words and date, if any do
-//   exported.split    (item, data, until), if a repeat cannot say it, gives the dated items to write
+//   exported.split    (item, data, lastYear), if a repeat cannot say it, gives lists of dated items
 //   home              `{ label, href }` of its own screen, for the menu
 //   home.caption      (data, { today, t }) gives the parts of the line on its tile: each a string
 //                     or `{ text, colour }`. Empty ones are dropped

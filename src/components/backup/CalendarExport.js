@@ -27,7 +27,7 @@ export function CalendarExport() {
       hint={t('exporting.calendar.hint', { year: yearOf(today) + YEARS_AHEAD })}
       emptyMessage={kinds.length === 0 && t('exporting.calendar.empty')}
       actionLabel={t('exporting.calendar.action')}
-      onExport={() => exportCalendar(app, included)}
+      onExport={(watcher) => exportCalendar(app, included, watcher)}
     >
       <IncludedKindsRow
         kinds={kinds}

@@ -2,6 +2,8 @@ import CRC32 from 'crc-32';
 import { Deflate, Zip } from 'fflate';
 import { DEFLATED, STORED } from './zipMethods.js';
 
+// The usual 6 can spend a tenth of a second on one piece of repetitive text.
+const DEFLATE_LEVEL = 3;
 // Header, data descriptor and directory record. The name is in two of them.
 const ENTRY_OVERHEAD_BYTES = 30 + 16 + 46;
 const END_RECORD_BYTES = 22;
@@ -32,7 +34,7 @@ export function createZipWriter(file, advance) {
       const entry = { filename: name, size: bytes.length, crc: 0, compression: number };
       zip.add(entry);
       const passOn = (packed, isLast) => entry.ondata(null, packed, isLast);
-      const packer = compress ? new Deflate(passOn) : { push: passOn };
+      const packer = compress ? new Deflate({ level: DEFLATE_LEVEL }, passOn) : { push: passOn };
       let offset = 0;
       do {
         const piece = bytes.subarray(offset, offset + pieceBytes);

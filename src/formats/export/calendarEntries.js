@@ -1,6 +1,6 @@
 import { closuresFor } from '../../calendar/holidays/holidays.js';
 import { itemDetail, itemTitle, kindOf } from '../../calendar/items.js';
-import { daysApart, toDate, yearOf } from '../../utils/dates.js';
+import { daysApart, yearOf } from '../../utils/dates.js';
 import { scheduleSeries, YEARS_AHEAD } from './scheduleSeries.js';
 
 // An item with a date of its own, such as one turn of a rota, is not its record's whole schedule.
@@ -10,27 +10,37 @@ function partsOf({ kind, record, date, span }, data, today) {
   return scheduleSeries(record, today, closuresFor(data, kind, record));
 }
 
-function piecesOf(item, data, today) {
-  const until = toDate(yearOf(today) + YEARS_AHEAD, 12, 31);
-  return kindOf(item).exported.split?.(item, data, until) ?? item;
+function entriesOf(item, { data, today, t }) {
+  const { kind, record } = item;
+  const entry = {
+    title: itemTitle(item, t),
+    detail: itemDetail(item, t),
+    start: item.date ?? record.date,
+    mark: record.mark,
+    ...kindOf(item).exported.entry?.(item, { today, t }),
+  };
+  return partsOf(item, data, today).map(({ part, ...series }) => ({
+    id: [kind, record.id ?? record.date, part].filter(Boolean).join('-'),
+    ...entry,
+    ...series,
+  }));
 }
 
-// Turns the items that kinds export into the entries that `writeIcs` takes.
-export const calendarEntries = (items, { data, today, t }) =>
-  items
-    .flatMap((item) => piecesOf(item, data, today))
-    .flatMap((item) => {
-      const { kind, record } = item;
-      const entry = {
-        title: itemTitle(item, t),
-        detail: itemDetail(item, t),
-        start: item.date ?? record.date,
-        mark: record.mark,
-        ...kindOf(item).exported.entry?.(item, { today, t }),
-      };
-      return partsOf(item, data, today).map(({ part, ...series }) => ({
-        id: [kind, record.id ?? record.date, part].filter(Boolean).join('-'),
-        ...entry,
-        ...series,
-      }));
-    });
+// Turns the items that kinds export into the entries that `writeIcs` takes. It is 1 of the work.
+export async function calendarEntries(items, context, progress) {
+  const lastYear = yearOf(context.today) + YEARS_AHEAD;
+  const lists = [];
+  const add = (item) => lists.push(entriesOf(item, context));
+  const oneOffs = items.filter(({ record }) => !record.schedule);
+  const repeats = items.filter(({ record }) => record.schedule);
+
+  await progress.each(oneOffs, add);
+  for (const item of repeats) {
+    await progress.beforeLongStep();
+    for (const pieces of kindOf(item).exported.split?.(item, context.data, lastYear) ?? [[item]]) {
+      await progress.each(pieces, add);
+    }
+    await progress.advance(1 / repeats.length);
+  }
+  return lists.flat();
+}

@@ -34,15 +34,16 @@ const eventOf = (
 ];
 
 // Writes `{ id, title, detail, mark, start, days, rule, skipped, added }` as all-day events.
-export function writeIcs(entries, { name, now }) {
+// It is 1 of the work.
+export async function writeIcs(entries, { name, now }, progress) {
   const stamp = `${now.toISOString().slice(0, 19)}Z`;
-  return ICAL.stringify([
-    'vcalendar',
-    [
-      text('version', '2.0'),
-      text('prodid', '-//Tsukimekuri//Calendar//EN'),
-      ['x-wr-calname', {}, 'unknown', name],
-    ],
-    entries.map((entry) => eventOf(entry, stamp)),
-  ]);
+  const heading = [
+    text('version', '2.0'),
+    text('prodid', '-//Tsukimekuri//Calendar//EN'),
+    ['x-wr-calname', {}, 'unknown', name],
+  ];
+  const lines = ['BEGIN:VCALENDAR', ...heading.map((each) => ICAL.stringify.property(each))];
+  const add = (entry) => lines.push(ICAL.stringify.component(eventOf(entry, stamp)));
+  await progress.each(entries, add, 1);
+  return [...lines, 'END:VCALENDAR', ''].join('\r\n');
 }

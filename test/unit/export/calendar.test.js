@@ -218,6 +218,19 @@ describe('the file', () => {
     }
   });
 
+  it('tells of its progress, and leaves no file when it is cancelled half-way', async () => {
+    jest.useRealTimers();
+    const app = await startAppWith(household());
+    let clock = Date.now();
+    const slowClock = jest.spyOn(Date, 'now').mockImplementation(() => (clock += 100));
+    const controller = new AbortController();
+    const onProgress = (fraction) => fraction >= 0.5 && controller.abort();
+    const result = await exportCalendar(app, undefined, { signal: controller.signal, onProgress });
+    slowClock.mockRestore();
+    expect(result).toEqual({ cancelled: true });
+    expect(app.device.files).toMatchObject({ shared: [], openCount: 0 });
+  });
+
   it('is not made when it would be empty, or when the disk is full', async () => {
     const app = await startAppWith({ rules: [aRule()] });
     expect((await exportCalendar(app, [])).errors.general.key).toBe('exporting.errors.nothing');

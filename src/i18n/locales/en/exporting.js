@@ -17,6 +17,7 @@ export default {
     action: 'Export leave',
     empty: 'Once you have marked a day as paid leave, you can export its year here.',
   },
+  working: 'Making the file…',
   done: 'File made: {{name}}',
   errors: {
     nothing: 'There is nothing to export. Include something that has dates.',
