@@ -1,5 +1,5 @@
 import { useRouter } from 'expo-router';
-import { EmptyState } from '../../src/components/common/display/EmptyState.js';
+import { Headline } from '../../src/components/common/display/Headline.js';
 import { Screen } from '../../src/components/common/screens/Screen.js';
 import { RuleList } from '../../src/components/rule/RuleList.js';
 import { useData } from '../../src/hooks/useApp.js';
@@ -9,16 +9,11 @@ export default function FixedEventsRoute() {
   const t = useT();
   const router = useRouter();
   const isEmpty = useData((data) => data.rules.size === 0);
-  const add = { icon: 'add', label: t('rule.add'), onPress: () => router.navigate('/rule/form') };
+  const add = { label: t('rule.add'), onPress: () => router.navigate('/rule/form') };
   return (
-    <Screen title={t('rule.title')} addAction={!isEmpty && add}>
+    <Screen title={t('rule.title')} addAction={add}>
       {isEmpty && (
-        <EmptyState
-          icon="repeat"
-          title={t('rule.empty.title')}
-          message={t('rule.empty.message')}
-          action={add}
-        />
+        <Headline icon="repeat" title={t('rule.empty.title')} message={t('rule.empty.message')} />
       )}
       <RuleList />
     </Screen>

@@ -3,8 +3,9 @@ import { Screen } from '../../src/components/common/screens/Screen.js';
 import { Section } from '../../src/components/common/rows/Section.js';
 import { HolidayDataRow } from '../../src/components/holidays/HolidayDataRow.js';
 import { PermissionBanner } from '../../src/components/reminders/PermissionBanner.js';
+import { CalendarSection } from '../../src/components/settings/CalendarSection.js';
 import { DataSection } from '../../src/components/settings/DataSection.js';
-import { CalendarSection, DisplaySection } from '../../src/components/settings/DisplaySection.js';
+import { DisplaySection } from '../../src/components/settings/DisplaySection.js';
 import { ErrorReportingRow } from '../../src/components/settings/ErrorReportingRow.js';
 import { LinkRow } from '../../src/components/common/rows/LinkRow.js';
 import { RemindersRow } from '../../src/components/settings/RemindersRow.js';
@@ -39,14 +40,14 @@ export default function SettingsRoute() {
           <HolidayDataRow />
         </RowGroup>
       </Section>
-      <CalendarSection />
       <DisplaySection />
+      <CalendarSection />
       <DataSection />
       <Section label={t('settings.sections.app')}>
         <RowGroup>
           <WidgetRow />
           <ErrorReportingRow />
-          <LinkRow href="/settings/about" icon="moon" title={t('about.title')} />
+          <LinkRow href="/settings/about" icon="information-circle" title={t('about.title')} />
         </RowGroup>
       </Section>
     </Screen>

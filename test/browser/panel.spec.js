@@ -91,12 +91,13 @@ test("today's panel tells tomorrow, ticks what is overdue, opens each item and f
   await expect(user.panel).toContainText('TomorrowCans');
   await user.button('Unfold the panel').click();
 
+  await expect(user.heading('More to set up')).toBeVisible();
   await skipTo(page, '2027-04-07T10:00:00+09:00');
   await user.button(/^Time for a backup.*since Jan 7, 2027/).click();
   await expect(user.heading('Backup and restore')).toBeVisible();
   await user.button('Back').click();
   await expect(user.heading('Wednesday, April 7')).toBeVisible();
-  await expect(user.panel).not.toContainText('backup');
+  await expect(user.panel).not.toContainText(/backup|More to set up/);
 });
 
 test('Day and the journal turn by swipe, and a huge day lists only its start', async ({

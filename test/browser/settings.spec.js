@@ -103,7 +103,7 @@ test('week start, theme, error reporting and language change at once and persist
 
   await user.restart();
   await expect(page.getByRole('main')).toHaveCSS('background-color', rgb(COLOURS.dark.page));
-  await expect(page.getByRole('switch')).not.toBeChecked();
+  await expect(page.getByRole('switch', { name: /^エラーレポート/ })).not.toBeChecked();
   await expect(user.text('この端末への最終保存：2027年1月7日')).toBeVisible();
   await user.button('戻る').click();
   await expect(page.getByTestId(/^day-/).first()).toHaveAttribute('data-testid', 'day-2026-12-28');

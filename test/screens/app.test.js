@@ -1,7 +1,7 @@
 // One file, because each further one loads the whole app again for both platforms.
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen, within } from 'expo-router/testing-library';
 import { readdirSync } from 'node:fs';
-import { BackHandler, DeviceEventEmitter, Modal, Platform } from 'react-native';
+import { BackHandler, DeviceEventEmitter, Dimensions, Modal, Platform } from 'react-native';
 import { DayCell } from '../../src/components/month/DayCell.js';
 import { changeSetting } from '../../src/services/settings.js';
 import { FORMAT } from '../../src/store/schemas/index.js';
@@ -28,7 +28,7 @@ describe('routes', () => {
   test.each(ROUTES)('$file shows "$heading"', async ({ file, path, heading: title, lateText }) => {
     await renderApp(path, ROUTE_RECORDS);
     expect(screen).toHaveSegments(file.split('/').filter((segment) => segment !== 'index'));
-    expect(screen.getAllByText(title)[0]).toBeVisible();
+    expect(screen.queryAllByText(title)[0] ?? screen.getByLabelText(title)).toBeVisible();
     if (lateText) expect(screen.getByText(lateText)).toBeVisible();
   });
 });
@@ -54,6 +54,19 @@ test('selecting a day redraws two cells and no other', async () => {
 
   const redrawn = drawings().filter((drawing) => !before.includes(drawing));
   expect(redrawn.map(({ testID }) => testID)).toEqual(['day-2027-01-07', 'day-2027-01-20']);
+});
+
+test("the grid follows the phone's text size, and the panel folds for it", async () => {
+  const window = Dimensions.get('window');
+  const setFontScale = (fontScale) =>
+    act(() => Dimensions.set({ window: { ...window, fontScale } }));
+  const date = () => within(screen.getByTestId('day-2027-01-14')).getByText('14');
+  await renderApp('/', { rules: [aRule()] });
+  setFontScale(1.5);
+  expect(date()).toHaveStyle({ fontSize: 22 });
+  expect(screen.getByLabelText('Unfold the panel')).toBeVisible();
+  setFontScale(1);
+  expect(date()).toHaveStyle({ fontSize: 14 });
 });
 
 test('without a feed, Settings offers no refresh, and it tells of records set aside', async () => {

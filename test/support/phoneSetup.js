@@ -1,4 +1,5 @@
 import { format } from 'node:util';
+import { Dimensions } from 'react-native';
 import { stopTestApps } from './testApp.js';
 
 // Babel would write this into the router, which Jest loads as it is.
@@ -18,6 +19,9 @@ jest.mock('react-native-reanimated/mock', () => ({
   ...jest.requireActual('react-native-reanimated/mock'),
   useReducedMotion: () => false,
 }));
+
+// The preset's own is twice as wide as a phone, with text at twice the usual size.
+beforeAll(() => Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } }));
 
 let complaints;
 

@@ -18,7 +18,7 @@ export const ROUTES = [
   ['index', '/', 'January 2027'],
   ['+not-found', '/nowhere', 'Not found'],
   ['birthday/index', '/birthday', 'Birthdays'],
-  ['birthday/form', `/birthday/form?id=${records.birthdays[0].id}`, 'Edit birthday'],
+  ['birthday/form', `/birthday/form?id=${records.birthdays[0].id}`, 'Edit memorial day'],
   ['day/[date]', '/day/2027-01-18', 'January 18'],
   ['event/form', `/event/form?id=${records.events[1].id}`, 'Edit event'],
   ['event-type/index', '/event-type', 'Custom event types'],

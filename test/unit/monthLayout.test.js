@@ -38,6 +38,8 @@ test.each([
   ['保護者会の準備', '保護者会'],
   ['歯医者 10:30', '歯医者'],
   ['電気代を払う', '電気代'],
+  ['結婚記念日', '結婚記念..'],
+  ['スイミング', 'スイミン..'],
   ['Hospital', 'Hospital'],
   ['Dentist 10:30', 'Dentist'],
   ['Graduation', 'Gradua…'],
@@ -69,7 +71,7 @@ test('in a low cell, signs share a row so that a title keeps its words', () => {
     aMarker({ words: '歯医者' }),
     aMarker({ mark: 'B', words: '花子さん' }),
   ];
-  expect(shown({ markers }, { height: MIN_CELL_HEIGHT })).toEqual(['flame', 'B 花子', '歯医者']);
+  expect(shown({ markers }, { height: MIN_CELL_HEIGHT })).toEqual(['flame', 'B 花子..', '歯医者']);
 });
 
 test('"self-set" always shows, and its own name only where there is room', () => {
@@ -83,6 +85,18 @@ test('"self-set" always shows, and its own name only where there is room', () =>
 test('at the largest text size, dates are 22 and markers 14, however low the grid is', () => {
   const size = { ...PHONE, height: MIN_CELL_HEIGHT, textScale: TEXT_SCALES.largest };
   expect(cellMetrics(size)).toMatchObject({ date: { size: 22 }, marker: { size: 14 } });
+});
+
+test('at the largest text size a cell is centred, and its 六曜 gives way to two markers', () => {
+  const size = { textScale: TEXT_SCALES.largest };
+  const fields = { rokuyo: '大安', markers: [BURNABLE] };
+  const metrics = cellMetrics({ ...PHONE, ...size });
+  for (const { x, width, isCentred } of layWeek([aCell(DATES[0], fields)], metrics)[0].pieces) {
+    expect(isCentred && x + width / 2).toBeCloseTo(metrics.width / 2);
+  }
+  expect(shown(fields, size)).toEqual(['大安', 'flame 可燃']);
+  const markers = [BURNABLE, aMarker({ words: '歯医者' })];
+  expect(shown({ ...fields, markers }, size)).toEqual(['flame 可燃', '歯医者']);
 });
 
 test('bands lie in lanes, drawn once from their first cell, and are square where they go on', () => {

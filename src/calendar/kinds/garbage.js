@@ -13,7 +13,7 @@ function caption(data, { today, t }) {
 export const garbage = {
   ...ruleKind('garbage'),
   label: 'items.kinds.garbage',
-  look: { icon: 'dustbin', colour: 'orange' },
+  look: { icon: 'flame', colour: 'orange' },
   marker: ({ record }, { t }) => ({
     ...ruleLook(record),
     words: ruleLabel(record, t),

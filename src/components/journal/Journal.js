@@ -4,7 +4,7 @@ import { useApp, useSetting } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
 import { changeSetting } from '../../services/settings.js';
 import { COLUMN, GAP } from '../../theme/tokens.js';
-import { FIRST_DATE, LAST_DATE, monthOf } from '../../utils/dates.js';
+import { addMonths, FIRST_DATE, LAST_DATE, monthOf } from '../../utils/dates.js';
 import { Button } from '../common/controls/Button.js';
 import { Chip } from '../common/controls/Chip.js';
 import { SwipeTrack } from '../common/screens/SwipeTrack.js';
@@ -15,6 +15,9 @@ export function Journal({ month, onTurn }) {
   const app = useApp();
   const { width } = useWindowDimensions();
   const showsGarbage = useSetting('journalShowsGarbage');
+  const listOf = (shown) => (
+    <JournalList key={`${shown} ${showsGarbage}`} month={shown} showsGarbage={showsGarbage} />
+  );
 
   return (
     <>
@@ -37,8 +40,9 @@ export function Journal({ month, onTurn }) {
         hasPrevious={month > monthOf(FIRST_DATE)}
         hasNext={month < monthOf(LAST_DATE)}
         onTurn={onTurn}
+        renderNeighbour={(step) => listOf(addMonths(month, step))}
       >
-        <JournalList key={`${month} ${showsGarbage}`} month={month} showsGarbage={showsGarbage} />
+        {listOf(month)}
       </SwipeTrack>
     </>
   );

@@ -27,7 +27,7 @@ export const JournalDay = memo(function JournalDay({ day }) {
   const theme = useTheme();
   const router = useRouter();
   const isToday = day.date === useToday();
-  const colour = dayColour(day) ?? 'ink';
+  const colour = dayColour(day) ?? (isToday ? 'accent' : 'ink');
   const dateText = {
     colour: isToday ? 'onInk' : colour,
     maxFontSizeMultiplier: 1.3,

@@ -6,14 +6,15 @@ import { AppText } from '../common/display/AppText.js';
 import { Card } from '../common/display/Card.js';
 import { FoldHandle } from './FoldHandle.js';
 
-// Any lower, and keeping the header, or the footer too, in place would leave no room for rows.
-const HEIGHTS_TO_PIN = [140, 230];
+// What it takes to keep parts in place: the header above a row, the footer below that row too,
+// and both around content that needs more than a row.
+const HEIGHTS_TO_PIN = [140, 185, 230];
 
 // The card below the grid, or beside it on a wide screen.
 //   share    Its part of the height, against the grid's 7
 //   bare     Drops the card, for content that is made of cards itself
 //   footer   Stays at the bottom where there is room, and else scrolls with the rest
-//   yielding Lets the header, too, scroll where there is no room
+//   yielding For rows, which can do with little room. With none, the header scrolls too
 //   topic    When it changes, the content starts afresh from its top
 //   fold     `{ isFolded, onFold, summary }`. Folded, only the header shows, with any `summary`
 //            in place of its words
@@ -23,7 +24,7 @@ export function Panel({ footer, share = 4, bare, yielding, fold, topic, children
   const [pinned, setPinned] = useState(HEIGHTS_TO_PIN.length);
   const isFolded = fold?.isFolded;
   const pinsHeader = isFolded || !yielding || pinned >= 1;
-  const pinsFooter = pinned >= 2;
+  const pinsFooter = pinned >= (yielding ? 2 : 3);
   const header = <Header bare={bare} fold={fold} draggable={pinsHeader} {...heading} />;
 
   function measure({ nativeEvent: { layout } }) {
@@ -40,7 +41,7 @@ export function Panel({ footer, share = 4, bare, yielding, fold, topic, children
     >
       {pinsHeader && header}
       {!isFolded && (
-        <ScrollView key={topic}>
+        <ScrollView key={topic} keyboardShouldPersistTaps="handled">
           {!pinsHeader && header}
           <View style={!bare && styles.content}>{children}</View>
           {footer && !pinsFooter && <View style={styles.footer}>{footer}</View>}

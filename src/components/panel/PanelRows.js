@@ -38,8 +38,9 @@ export function PanelRows({ day, saysEmpty }) {
 
   function detailOf(item) {
     const detail = clipped(itemDetail(item, t), DETAIL_LENGTH);
-    if (item.kind === 'leave')
+    if (item.kind === 'leave') {
       return joinDetails([detail, leftAfterLeave(leaveData, item.date, t)], t);
+    }
     const notify = itemNotify(item, settings);
     return detail || (notify ? reminderText(notify, t) : '');
   }

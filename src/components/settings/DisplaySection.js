@@ -1,14 +1,10 @@
-import { eraYear } from '../../calendar/almanac/era.js';
-import { useSettingControl, useToday } from '../../hooks/useApp.js';
+import { useSettingControl } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
-import { monthName, weekdayName } from '../../i18n/formatDate.js';
 import { translatorFor } from '../../i18n/index.js';
 import { TEXT_SCALES } from '../../theme/tokens.js';
-import { range } from '../../utils/collections.js';
 import { ChoiceRow } from '../common/rows/ChoiceRow.js';
 import { RowGroup } from '../common/rows/RowGroup.js';
 import { Section } from '../common/rows/Section.js';
-import { SwitchRow } from '../common/rows/SwitchRow.js';
 
 const optionsOf = (values, labelOf) => values.map((value) => ({ value, label: labelOf(value) }));
 
@@ -23,47 +19,6 @@ const themeName = (theme, t) =>
 
 const textSizeName = (size, t) =>
   size === 'system' ? t('settings.followDevice') : t(`settings.textSizes.${size}`);
-
-export function CalendarSection() {
-  const t = useT();
-  const today = useToday();
-  return (
-    <Section label={t('settings.sections.calendar')}>
-      <RowGroup>
-        <ChoiceRow
-          look={{ icon: 'calendar' }}
-          title={t('settings.weekStart')}
-          options={optionsOf([0, 1], (weekday) => weekdayName(weekday, t, 'weekday'))}
-          {...useSettingControl('weekStart')}
-        />
-        <ChoiceRow
-          look={{ icon: 'flag' }}
-          title={t('settings.fiscalStartMonth')}
-          options={optionsOf(range(1, 12), (month) => monthName(month, t, 'month'))}
-          {...useSettingControl('fiscalStartMonth')}
-        />
-        <SwitchRow
-          look={{ icon: 'moon' }}
-          title={t('settings.rokuyo')}
-          detail={t('settings.rokuyoDetail')}
-          {...useSettingControl('showsRokuyo')}
-        />
-        <SwitchRow
-          look={{ mark: '令' }}
-          title={t('settings.era')}
-          detail={t('settings.eraDetail', { year: eraYear(today, t) })}
-          {...useSettingControl('showsEra')}
-        />
-        <SwitchRow
-          look={{ icon: 'shapes' }}
-          title={t('settings.signsOnly')}
-          detail={t('settings.signsOnlyDetail')}
-          {...useSettingControl('signsOnly')}
-        />
-      </RowGroup>
-    </Section>
-  );
-}
 
 export function DisplaySection() {
   const t = useT();

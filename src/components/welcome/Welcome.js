@@ -9,7 +9,7 @@ import { AppText } from '../common/display/AppText.js';
 import { Banner } from '../common/display/Banner.js';
 import { DismissButton } from './DismissButton.js';
 
-// On a lower screen the greeting would push the tiles out of sight, so they come first.
+// On a lower screen the greeting would push the tiles out of sight, so they come first, lying flat.
 const GREETS_FIRST_FROM_HEIGHT = 740;
 
 // Greets someone who has entered nothing yet.
@@ -17,7 +17,7 @@ export function Welcome({ tiles }) {
   const t = useT();
   const router = useRouter();
   const greetsFirst = useWindowDimensions().height / useTextScale() >= GREETS_FIRST_FROM_HEIGHT;
-  const steps = <Tiles upright tiles={tiles} />;
+  const steps = <Tiles upright={greetsFirst} tiles={tiles} />;
   return (
     <View style={styles.welcome}>
       {!greetsFirst && steps}

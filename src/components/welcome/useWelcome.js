@@ -3,9 +3,12 @@ import { useShallow } from 'zustand/react/shallow';
 import { KINDS } from '../../calendar/kinds/index.js';
 import { isLeaveSetUp } from '../../calendar/leave/leaveLeft.js';
 import { rulesOfKind } from '../../calendar/rules.js';
-import { useData } from '../../hooks/useApp.js';
+import { useData, useToday } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
 import { EMPTY_DATA, hasUserChanged } from '../../store/data.js';
+import { addDays } from '../../utils/dates.js';
+
+const NEWCOMER_DAYS = 14;
 
 const hasRules = (kind) => (data) => rulesOfKind(data, kind).length > 0;
 
@@ -15,8 +18,18 @@ const STEPS = [
   { kind: 'leave', href: '/leave/tracking', isDone: isLeaveSetUp },
 ];
 
-const stepsLeft = (data) =>
-  data.settings.welcomeDismissed ? [] : STEPS.filter(({ isDone }) => !isDone(data));
+// Someone who set up weeks ago, on whatever phone or release, has all that they want.
+function isSettledIn({ rules, eventTypes }, today) {
+  const since = addDays(today, -NEWCOMER_DAYS);
+  return [rules, eventTypes].some((table) =>
+    table.all().some(({ createdAt }) => createdAt < since),
+  );
+}
+
+function stepsLeft(data, today) {
+  if (data.settings.welcomeDismissed || isSettledIn(data, today)) return [];
+  return STEPS.filter(({ isDone }) => !isDone(data));
+}
 
 const hasRecords = (data) => hasUserChanged({ ...EMPTY_DATA, settings: data.settings }, data);
 
@@ -24,7 +37,8 @@ const hasRecords = (data) => hasUserChanged({ ...EMPTY_DATA, settings: data.sett
 export function useWelcome() {
   const t = useT();
   const router = useRouter();
-  const steps = useData(useShallow(stepsLeft));
+  const today = useToday();
+  const steps = useData(useShallow((data) => stepsLeft(data, today)));
   const isFirstLaunch = useData((data) => steps.length === STEPS.length && !hasRecords(data));
   const tiles = steps.map(({ kind, href }) => ({
     look: KINDS[kind].look,

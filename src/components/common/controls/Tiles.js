@@ -34,10 +34,10 @@ function Tile({ look, title, caption, upright, onPress }) {
     >
       <IconTile {...look} />
       <View style={upright ? styles.wordsBelow : styles.wordsBeside}>
-        <AppText size="small" weight="semibold">
+        <AppText phrased size="small" weight="semibold">
           {title}
         </AppText>
-        <AppText id={captionId} size="caption" colour="secondary" numberOfLines={2}>
+        <AppText phrased id={captionId} size="caption" colour="secondary" numberOfLines={2}>
           {parts.map(({ text, colour = 'secondary' }, index) => (
             <Fragment key={index}>
               {index > 0 && t('common.dot')}

@@ -1,15 +1,8 @@
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../../hooks/useTheme.js';
 import { GAP, RADIUS } from '../../../theme/tokens.js';
 import { AppText } from './AppText.js';
 import { Icon } from './Icon.js';
-
-// Centred Japanese reads badly when a line breaks inside a word.
-const CENTRED = {
-  centred: true,
-  lineBreakStrategyIOS: 'push-out',
-  style: Platform.select({ web: { lineBreak: 'strict', wordBreak: 'auto-phrase' } }),
-};
 
 // A round icon over a centred title and sentence.
 export function Headline({ icon, colour = 'accent', title, message }) {
@@ -18,11 +11,11 @@ export function Headline({ icon, colour = 'accent', title, message }) {
       <View style={[styles.badge, useTheme().tint[colour]]}>
         <Icon name={icon} size={28} colour={colour} />
       </View>
-      <AppText role="heading" aria-level={2} size="title" weight="semibold" {...CENTRED}>
+      <AppText role="heading" aria-level={2} size="title" weight="semibold" centred>
         {title}
       </AppText>
       {Boolean(message) && (
-        <AppText size="small" colour="secondary" {...CENTRED}>
+        <AppText size="small" colour="secondary" centred>
           {message}
         </AppText>
       )}

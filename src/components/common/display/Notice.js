@@ -24,7 +24,9 @@ export function Notice({ tone = 'hint', title, message, action }) {
             {title}
           </AppText>
         )}
-        <AppText size="small">{message}</AppText>
+        <AppText phrased size="small">
+          {message}
+        </AppText>
         {action && <Button variant="outline" style={styles.action} {...action} />}
       </View>
     </View>

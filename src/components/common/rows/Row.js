@@ -32,7 +32,12 @@ export function Row({
               {title}
             </AppText>
             {Boolean(detail) && (
-              <AppText size="caption" colour="secondary" numberOfLines={detailLines}>
+              <AppText
+                phrased={!detailLines}
+                size="caption"
+                colour="secondary"
+                numberOfLines={detailLines}
+              >
                 {detail}
               </AppText>
             )}

@@ -15,7 +15,7 @@ export function Section({ label, hint, error, children }) {
       {children}
       {error && <FieldError error={error} />}
       {!error && Boolean(hint) && (
-        <AppText size="caption" colour="secondary">
+        <AppText phrased size="caption" colour="secondary">
           {hint}
         </AppText>
       )}

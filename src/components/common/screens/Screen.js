@@ -4,10 +4,10 @@ import { useGoBack } from '../../../hooks/useGoBack.js';
 import { useTheme } from '../../../hooks/useTheme.js';
 import { useT } from '../../../hooks/useT.js';
 import { COLUMN, GAP, MAIN_TARGET, TARGET } from '../../../theme/tokens.js';
-import { AppText } from '../display/AppText.js';
 import { Button } from '../controls/Button.js';
 import { IconButton } from '../controls/IconButton.js';
 import { ScreenScroll } from './ScreenScroll.js';
+import { ScreenTitle } from './ScreenTitle.js';
 import { KeyboardStickyView } from './keyboard';
 
 // `headerAction` is an IconButton's props. `mainAction` (the pill that stays above the keyboard)
@@ -23,17 +23,7 @@ export function Screen({ title, headerAction, mainAction, addAction, scrolls = t
     <View role="main" style={[styles.fill, theme.fill.page, { paddingTop: insets.top }]}>
       <View style={styles.header}>
         <IconButton icon="chevron-back" label={t('common.back')} colour="accent" onPress={goBack} />
-        <AppText
-          role="heading"
-          size="title"
-          weight="semibold"
-          centred
-          numberOfLines={2}
-          maxFontSizeMultiplier={1.4}
-          style={styles.fill}
-        >
-          {title}
-        </AppText>
+        <ScreenTitle title={title} />
         <View style={styles.corner}>{headerAction && <IconButton {...headerAction} />}</View>
       </View>
 

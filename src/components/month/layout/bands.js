@@ -39,6 +39,7 @@ export function bandPieces({ marker, from, to, lane }, week, metrics) {
   const inMonth = week[from].inMonth || week[to].inMonth;
   const piece = {
     ...linePiece(marker, { x, y, width: end - x, inMonth }, metrics),
+    isCentred: false,
     isBand: true,
     isOpenBefore,
     isOpenAfter,

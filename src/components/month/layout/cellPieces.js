@@ -1,27 +1,22 @@
 import { range } from '../../../utils/collections.js';
-import {
-  dateLineHeight,
-  datePiece,
-  isRokuyoBesideDate,
-  notePieces,
-  rokuyoNote,
-} from './datePieces.js';
+import { dateLineHeight, datePiece, notePieces, rokuyoNote } from './datePieces.js';
 import { markerPieces, rowHeight } from './markerPieces.js';
 import { namePieces } from './namePieces.js';
+
+const ROWS_BEFORE_ROKUYO = 2;
 
 const bottomOf = (pieces, least) => Math.max(least, ...pieces.map(({ y, height }) => y + height));
 
 const linesIn = (room, { small }) => Math.floor(room / small.line);
 
-// The last names that fit, and above them the 六曜 if it needs a line and leaves markers a row.
-function smallLines({ names, rokuyo, inMonth }, room, hasMarkers, metrics) {
+// The last names that fit, and above them the 六曜 if it needs a line and leaves markers their rows.
+function smallLines({ names, rokuyo, inMonth }, room, markerCount, metrics) {
   const kept = names
     .slice(Math.max(0, names.length - linesIn(room, metrics)))
     .map((name) => (inMonth ? name : { ...name, more: '' }));
-  const isLineFree = linesIn(room - (hasMarkers ? rowHeight(metrics) : 0), metrics) > kept.length;
-  return rokuyo && isLineFree && !isRokuyoBesideDate(metrics)
-    ? [rokuyoNote(rokuyo, metrics), ...kept]
-    : kept;
+  const forMarkers = Math.min(markerCount, ROWS_BEFORE_ROKUYO) * rowHeight(metrics);
+  const isLineFree = linesIn(room - forMarkers, metrics) > kept.length;
+  return rokuyo && isLineFree && metrics.isCentred ? [rokuyoNote(rokuyo, metrics), ...kept] : kept;
 }
 
 // All of a cell but its bands, which take `lanes`. Room goes first to one line for each name, then
@@ -38,7 +33,7 @@ export function cellPieces(cell, markers, lanes, metrics) {
   const markersBelow = (y) =>
     markerPieces(markers, [...freeLanes, ...rowTops(y, height)], cell.inMonth, metrics);
 
-  const lines = smallLines(cell, height - top, markers.length > 0, metrics);
+  const lines = smallLines(cell, height - top, markers.length, metrics);
   const linesEnd = top + lines.length * small.line;
   const packed = markersBelow(linesEnd);
   const spareLines = linesIn(height - bottomOf(packed, linesEnd), metrics);
@@ -48,5 +43,5 @@ export function cellPieces(cell, markers, lanes, metrics) {
 
   const hiddenCount = cell.hiddenCount + markers.length - marked.length;
   const notes = notePieces(cell, hiddenCount, bottomOf(marked, namesEnd), metrics);
-  return [datePiece(cell, metrics), ...named, ...marked, ...notes];
+  return [datePiece(cell, notes, metrics), ...named, ...marked, ...notes];
 }

@@ -12,12 +12,20 @@ export const dateLineHeight = (metrics) => insetOf(metrics) + metrics.date.line;
 
 const dateWidth = (words, { date }) => Math.max(date.line, textEms(words) * date.size + 2);
 
-export function datePiece({ number, colour, isToday, inMonth }, metrics) {
+// A centred date moves aside for the notes on its line.
+function leftOfDate(width, notes, metrics) {
+  if (!metrics.isCentred) return insetOf(metrics);
+  const beside = notes.filter(({ y }) => y < dateLineHeight(metrics));
+  return Math.min((metrics.width - width) / 2, ...beside.map(({ x }) => x - width));
+}
+
+export function datePiece({ number, colour, isToday, inMonth }, notes, metrics) {
   const words = String(number);
+  const width = dateWidth(words, metrics);
   return {
-    x: insetOf(metrics),
+    x: leftOfDate(width, notes, metrics),
     y: insetOf(metrics),
-    width: dateWidth(words, metrics),
+    width,
     height: metrics.date.line,
     size: metrics.date.size,
     words,
@@ -45,7 +53,7 @@ const roomBeside = (metrics, date = WIDEST_DATE) =>
   roomAtFoot(metrics) - insetOf(metrics) - dateWidth(date, metrics);
 
 // The same in every cell, so that the eye finds it in one place.
-export const isRokuyoBesideDate = (metrics) =>
+export const fitsRokuyoBesideDate = (metrics) =>
   noteWidth(rokuyoNote(LUCKIEST_DAY, metrics)) <= roomBeside(metrics);
 
 // From the right edge leftwards, those that there is room for.
@@ -72,7 +80,7 @@ export function notePieces({ number, rokuyo, corner }, hiddenCount, filledTo, me
   const foot = height - small.line - insetOf(metrics);
   const top = insetOf(metrics) + Math.round((date.line - small.line) / 2);
   const beside = roomBeside(metrics, String(number));
-  const byDate = rokuyo && isRokuyoBesideDate(metrics) && rokuyoNote(rokuyo, metrics);
+  const byDate = rokuyo && !metrics.isCentred && rokuyoNote(rokuyo, metrics);
   const notesIn = (room) => [
     hiddenCount > 0 && countNote(hiddenCount, room, small.size),
     corner && { icon: corner.icon, colour: corner.colour, size: small.size },

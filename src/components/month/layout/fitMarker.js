@@ -19,8 +19,11 @@ const LEAST_EMS = 1.6;
 const SPARE_GAP = 0.2;
 const LATIN = /[!-~\u00c0-\u024f’]/;
 const LAST_LATIN_WORD = new RegExp(`${LATIN.source}+$`);
-// Punctuation, or a particle after kanji or katakana.
-const LOOSE_END = /[\s,・、（(]+$|(?<=[\u30a1-\u9fff])[のをにへとが]$/;
+// Only after kanji or katakana is it sure to be one.
+const PARTICLE = /(?<=[\u30a1-\u9fff])[のをにへとが]/.source;
+const KANA_OR_KANJI = /[々ぁ-ヺー\u4e00-\u9fff]/.source;
+const LOOSE_END = new RegExp(`([\\s,・、（(]+|${PARTICLE})$`);
+const INSIDE_JAPANESE_WORD = new RegExp(`^${KANA_OR_KANJI}(?!${PARTICLE})${KANA_OR_KANJI}`);
 
 const oneLine = (words) => words.slice(0, LONGEST).replace(/\s+/g, ' ').trim();
 
@@ -35,15 +38,20 @@ function startOf(words, room) {
   return start;
 }
 
-// Japanese is cut anywhere, with no ellipsis to take a character's place. Latin text keeps its
-// whole words, and only a first word that is too long ends in an ellipsis.
+function endingIn(dots, words, room) {
+  const part = startOf(words, room - textEms(dots) * TIGHTEST).trimEnd();
+  return textEms(part) >= LEAST_EMS ? `${part}${dots}` : '';
+}
+
+// Whole words stand alone, and a word that is cut ends in dots. In Japanese those are two, as an
+// ellipsis would take a character's place, and they give way to the second character.
 function cut(words, room) {
   const start = startOf(words, room);
   const isInWord = LATIN.test(words[start.length]);
-  const whole = (isInWord ? start.replace(LAST_LATIN_WORD, '') : start).replace(LOOSE_END, '');
-  if (textEms(whole) >= LEAST_EMS) return whole;
-  const part = startOf(words, room - textEms('…') * TIGHTEST).trimEnd();
-  return textEms(part) >= LEAST_EMS ? `${part}…` : '';
+  const kept = (isInWord ? start.replace(LAST_LATIN_WORD, '') : start).replace(LOOSE_END, '');
+  if (textEms(kept) < LEAST_EMS) return endingIn('…', words, room);
+  const isWhole = !INSIDE_JAPANESE_WORD.test(words.slice(kept.length - 1));
+  return isWhole ? kept : endingIn('..', words, room) || kept;
 }
 
 export function signAlone({ icon, mark, brief, words }) {

@@ -24,7 +24,7 @@ export function linePiece(marker, { x, y, width, inMonth }, metrics) {
     height: metrics.marker.line,
     size,
     padding,
-    isCentred: Boolean(marker.leads),
+    isCentred: marker.leads || metrics.isCentred,
     ...lookOf(marker, inMonth),
     ...(metrics.signsOnly ? signAlone(marker) : fitMarker(marker, room / size)),
   };

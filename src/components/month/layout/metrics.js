@@ -1,4 +1,5 @@
 import { TEXT_SCALES } from '../../../theme/tokens.js';
+import { fitsRokuyoBesideDate } from './datePieces.js';
 
 export const GRID_LINE = 1;
 export const MIN_CELL_HEIGHT = 58;
@@ -26,6 +27,7 @@ function roominessOf(width) {
 //   width, height        Of a cell's inside
 //   margin, padding      The space on either side of a marker, and inside it
 //   date, marker, small  Each a font `size` and the height of its `line`
+//   isCentred            The date takes up most of its line, so all that follows stands under it
 export function cellMetrics({ width, height, textScale, signsOnly }) {
   const growth = Math.max(0, textScale - 1) / (TEXT_SCALES.largest - 1);
   const capacity = Math.min(width / PHONE_CELL_WIDTH, height / MIN_CELL_HEIGHT);
@@ -36,7 +38,7 @@ export function cellMetrics({ width, height, textScale, signsOnly }) {
     return { size, line: Math.ceil(size) + leading };
   }
   const markerLeading = Math.min(7, Math.max(3, Math.floor(height / 18)));
-  return {
+  const sizes = {
     width: width - GRID_LINE,
     height: height - GRID_LINE,
     signsOnly,
@@ -45,4 +47,5 @@ export function cellMetrics({ width, height, textScale, signsOnly }) {
     marker: typeOf(FONT_SIZES.marker, markerLeading, signsOnly ? SIGNS_ALONE_GROW_BY : 1),
     small: typeOf(FONT_SIZES.small, height >= TALL_FROM ? 3 : 1),
   };
+  return { ...sizes, isCentred: !fitsRokuyoBesideDate(sizes) };
 }

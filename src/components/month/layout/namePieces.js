@@ -3,7 +3,7 @@ import { fitsIn, spacingFor } from '../../../theme/textWidth.js';
 // The small lines below a date, from `top` down. `spareLines` go first to names that are too long
 // for one line, then to what follows a name.
 export function namePieces(names, top, spareLines, metrics) {
-  const { width, small } = metrics;
+  const { width, small, isCentred } = metrics;
   const padding = Math.floor(metrics.margin + metrics.padding);
   const room = (width - padding) / small.size;
   let spare = spareLines;
@@ -19,6 +19,6 @@ export function namePieces(names, top, spareLines, metrics) {
     const box = { x: 0, y, width, height: lines * small.line };
     y += box.height;
     const spacing = spacingFor(words, room);
-    return { ...box, size: small.size, padding, weight, colour, words, spacing, lines };
+    return { ...box, size: small.size, padding, isCentred, weight, colour, words, spacing, lines };
   });
 }

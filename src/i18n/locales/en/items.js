@@ -29,7 +29,7 @@ export default {
   // For a cell of the month.
   garbageShort: {
     burnable: 'Burn',
-    nonBurnable: 'Non-b.',
+    nonBurnable: 'Metal',
     recyclables: 'Recyc.',
     landfill: 'Landfill',
     cans: 'Cans',

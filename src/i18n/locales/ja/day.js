@@ -3,7 +3,7 @@ export default {
   add: 'この日に追加',
   addEvent: '予定を追加',
   empty: 'この日の予定はありません。',
-  finished_other: 'やること{{count}}件完了',
+  finished_other: 'やることを{{count}}件完了',
   previous: '前の日',
   next: '次の日',
   nthWeekday: '{{nth}}{{weekday}}',

@@ -3,7 +3,7 @@ export default {
   fold: '予定欄をたたむ',
   unfold: '予定欄を開く',
   noCollection: 'ごみの収集なし',
-  nextCollection: '次は{{date}}{{names}}',
+  nextCollection: '次回：{{date}}{{names}}',
   yearEnd: {
     title: '年末年始の休みを設定',
     detail: '年末年始は、多くの自治体で収集がお休みです。',
