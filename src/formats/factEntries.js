@@ -97,7 +97,10 @@ function withSpans(fact) {
   return {
     ...fact,
     dates,
-    spans: spans.map((span) => ({ ...span, from: { ...span.from, isInOrder } })),
+    spans: spans.map((span) => ({
+      ...span,
+      from: { ...span.from, isInOrder, monthsOn: fact.monthsOn },
+    })),
   };
 }
 

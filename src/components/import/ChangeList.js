@@ -7,7 +7,8 @@ import { Row } from '../common/rows/Row.js';
 import { counted, dateText, grouped, quoted } from './importText.js';
 import { PagedRows } from './PagedRows.js';
 
-const DATES_SHOWN = 12;
+const LINES_SHOWN = 31;
+const DATES_SHOWN = 31;
 const DATES_SHOWN_OF_REPEAT = 3;
 const LOOKS = {
   removed: { icon: 'remove', colour: 'red' },
@@ -19,15 +20,12 @@ const LOOKS = {
   kept: { icon: 'alert', colour: 'orange' },
 };
 
-// The days that one title gains or loses are one line.
-const linesOf = (listed) =>
-  [
-    ...groupInto(listed, (line) => ('was' in line ? line : `${line.type} ${line.title}`)).values(),
-  ].map((alike) =>
-    alike.length === 1
-      ? alike[0]
-      : { ...alike[0], dates: alike.flatMap(({ dates }) => dates).sort() },
-  );
+// One row for each title, in which the days that it gains or loses are one line.
+const linesOf = (ofTitle) =>
+  [...groupInto(ofTitle, (line) => ('was' in line ? line : line.type)).values()].map((alike) => ({
+    ...alike[0],
+    dates: alike.flatMap(({ dates }) => dates).sort(),
+  }));
 
 function datesText({ dates, goesOn, role }, today, t) {
   if (role === 'birthday') return dateText(dates[0], t);
@@ -52,19 +50,33 @@ function detailOf(line, today, t) {
     resized: () => ({ now: counted('importing.counts.days', now, t) }),
   };
   const words = t(`importing.changes.${type}`, values[type]?.());
+  if ('was' in line) return joinDetails([dates, words], t);
   return dates ? t('importing.changes.withDates', { words, dates }) : words;
 }
 
 export function ChangeList({ listed, today }) {
   const t = useT();
-  const lines = useMemo(() => linesOf(listed), [listed]);
-  const rowOf = (line, index) => (
-    <Row
-      key={index}
-      look={LOOKS[line.type]}
-      title={quoted(line.title) || t(`importing.roles.${line.role}`)}
-      detail={detailOf(line, today, t)}
-    />
+  const byTitle = useMemo(
+    () => [...groupInto(listed, ({ title, role }) => title || role).values()],
+    [listed],
   );
-  return <PagedRows label={t('importing.changes.label')} items={lines} rowOf={rowOf} />;
+
+  function rowOf(ofTitle, index) {
+    const lines = linesOf(ofTitle);
+    const [{ type, title, role }] = lines;
+    const hidden = lines.length - LINES_SHOWN;
+    const details = [
+      ...lines.slice(0, LINES_SHOWN).map((line) => detailOf(line, today, t)),
+      ...(hidden > 0 ? [t('common.andMore', { number: grouped(hidden) })] : []),
+    ];
+    return (
+      <Row
+        key={index}
+        look={LOOKS[lines.every((line) => line.type === type) ? type : 'moved']}
+        title={quoted(title) || t(`importing.roles.${role}`)}
+        detail={details.join('\n')}
+      />
+    );
+  }
+  return <PagedRows label={t('importing.changes.label')} items={byTitle} rowOf={rowOf} />;
 }

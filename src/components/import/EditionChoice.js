@@ -22,6 +22,7 @@ export function EditionChoice({ flow: { preview, choices, plan, choose } }) {
     <DateRow
       optional
       title={t(`importing.edition.${end}`)}
+      detail={span[end] === null && t('importing.edition.allDates')}
       value={span[end]}
       onChange={(date) => choose({ span: { ...span, [end]: date } })}
     />

@@ -14,10 +14,11 @@ import { SourceChooser } from './SourceChooser.js';
 import { useImportFlow } from './useImportFlow.js';
 
 // Back goes one step back, and leaves the screen only from the first.
-function useBackByStep({ source, preview, done, backToAreas, close }) {
+function useBackByStep({ source, preview, done, running, backToAreas, close }) {
   const navigation = useNavigation();
   usePreventRemove(Boolean(source) && !done, ({ data: { action } }) => {
     if (!['GO_BACK', 'POP'].includes(action.type)) navigation.dispatch(action);
+    else if (running) running.cancel();
     else if (preview && source.areas.length > 1) backToAreas();
     else close();
   });

@@ -44,7 +44,8 @@ export function useImportFlow() {
   const open = (read) =>
     step('reading', async (watcher) => {
       const result = await read(watcher);
-      if (!result.source || result.source.areas.length > 1) return result;
+      if (!result.source || result.source.areas.length > 1)
+        return { name: undefined, refusal: undefined, ...result };
       const { name, areas } = result.source;
       return { name, ...(await previewed(result.source, { area: areas[0] }, watcher)) };
     });

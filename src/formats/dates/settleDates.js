@@ -46,7 +46,7 @@ function orderSettler(writtens, { today, ask }) {
 // A guess at where a list lies: in the twelve months from `start`, beginning in `month`.
 // A date up to `reach` months after the one before it may run on past their end.
 function datesUnder({ start, month: opening, reach = HALF_YEAR }, writtens) {
-  let [current, firstMonth, firstDay, lastDay] = [opening];
+  let [current, named, firstMonth, firstDay, lastDay] = [opening, opening];
 
   function monthWithoutYear({ month, monthsBack }) {
     if (monthsBack && current)
@@ -58,7 +58,8 @@ function datesUnder({ start, month: opening, reach = HALF_YEAR }, writtens) {
     return runsOn ? later : within;
   }
 
-  function monthOfDay({ day, endsRange, isInOrder }) {
+  function monthOfDay({ day, endsRange, isInOrder, monthsOn }) {
+    if (named && monthsOn !== undefined) return addMonths(named, monthsOn);
     const turns = endsRange
       ? lastDay - day > DAYS_BACK_OVER_MONTH_END
       : isInOrder && day < lastDay && day < firstDay;
@@ -71,6 +72,7 @@ function datesUnder({ start, month: opening, reach = HALF_YEAR }, writtens) {
     if (month < 1 || month > 12) return { reason: 'impossibleDate' };
     if (month) current = year ? toMonth(year, month) : monthWithoutYear(written);
     else current = monthOfDay(written);
+    if (month) named = current;
     if (start && current < addMonths(start, 12)) firstMonth ??= current;
     firstDay = month ? day : (firstDay ?? day);
     lastDay = day;
@@ -109,20 +111,33 @@ function bestFitting(guesses, writtens) {
   return isTelling ? guesses.filter((_, index) => fits[index] === most) : guesses;
 }
 
+function guessesWithout(lacksMonth, from, today) {
+  if (!lacksMonth)
+    return range(-1, 1).map((count) => ({ start: toMonth(yearOf(today) + count, 1) }));
+  return range(0, 11)
+    .map((count) => addMonths(from ?? addMonths(monthOf(today), -1), count))
+    .map((start) => ({ start, month: start }));
+}
+
 function guessFor({ period, writtens }, { today, ask }) {
   const lacksYear = ({ year, month, monthsBack }) => month && !year && !monthsBack;
   const lacksMonth = writtens[0]?.day !== undefined && !writtens[0].month;
   if (!lacksMonth && !writtens.some(lacksYear)) return {};
   const headed = period && guessesUnder(period);
-  if (headed && (!lacksMonth || headed[0].month)) return bestFitting(headed, writtens)[0];
+  const isHeaded = headed && (!lacksMonth || headed[0].month);
+  const best = bestFitting(
+    isHeaded ? headed : guessesWithout(lacksMonth, headed?.[0].start, today),
+    writtens,
+  );
 
-  const from = headed?.[0].start ?? addMonths(monthOf(today), -1);
-  const starts = lacksMonth
-    ? range(0, 11).map((count) => addMonths(from, count))
-    : range(-1, 1).map((count) => toMonth(yearOf(today) + count, 1));
-  const guesses = starts.map((start) => ({ start, month: lacksMonth ? start : undefined }));
-  const best = bestFitting(guesses, writtens);
-  if (best.length === 1) return best[0];
+  // A roster from the 21st to the 20th may be named after either of its months.
+  const runsOver = () =>
+    lacksMonth &&
+    writtens.every(({ month }) => !month) &&
+    datesUnder(headed[0], writtens).some(
+      ({ date }, at) => date && !writtens[at].endsRange && monthOf(date) !== headed[0].month,
+    );
+  if (best.length === 1 || (isHeaded && !runsOver())) return best[0];
   const options = best.map((guess) => ({
     value: guess.start,
     date: datesUnder(guess, writtens).find(({ date }, at) => date && !writtens[at].year)?.date,

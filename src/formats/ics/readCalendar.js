@@ -71,7 +71,7 @@ function readRelated(events, context, { problems, cancelled }) {
   const series = events.filter((event) => !replacedBy(event));
   const running = series.filter((event) => !isCancelled(event));
   if (series.length > 0 && running.length === 0) {
-    if (uid) cancelled.push(uid);
+    cancelled.push({ uid, date: textOf(series[0], 'dtstart').slice(0, 10) });
     return [];
   }
 
@@ -129,8 +129,8 @@ async function readEvents(components, { today, progress }) {
   return reading;
 }
 
-// Gives `{ heading, entries, problems }` and the UIDs that are `cancelled`, or `{ refusal }`.
-// A repeat that had to become dates `isListed`, until `listedUntil` if it goes on.
+// Gives `{ heading, entries, problems }` with the `{ uid, date }` of each `cancelled` event, or
+// `{ refusal }`. A repeat that had to become dates `isListed`, until `listedUntil` if it goes on.
 export async function readCalendar(text, context) {
   const eventCount = text.match(/^begin: ?vevent/gim)?.length ?? 0;
   if (eventCount > IMPORT_LIMITS.events) return { refusal: 'tooManyEvents' };

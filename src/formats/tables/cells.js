@@ -1,3 +1,4 @@
+import { remembering } from '../../utils/remembering.js';
 import { findDates, TIME } from '../dates/findDates.js';
 import { MONTH_NAME, plainLetters, WEEKDAY_KANJI, WEEKDAY_NAME } from '../dates/spellings.js';
 import { oneLine } from '../plainText.js';
@@ -9,6 +10,7 @@ import { NOTHING, readCell } from './readCell.js';
 
 const whole = (source) => new RegExp(`^(?:${source})$`);
 
+const KINDS_KEPT = 2000;
 const MARK = /^[○◯〇●◎✓✔☑レ]$/;
 const HOURS = `${TIME}(?: ?[-~] ?翌?${TIME}?)?`;
 const SIMPLE_KINDS = Object.entries({
@@ -21,9 +23,7 @@ const SIMPLE_KINDS = Object.entries({
 const AROUND_DATE = whole(`[ ※*]*(?:${HOURS}|\\([^)]*\\))?[ ※*]*`);
 const NUMBER = whole('[¥￥$+-]?[\\d,.]+(?:e\\+\\d+|[円年%])?');
 
-// What a cell holds: 'blank', 'date', 'month', 'weekday', 'days' that repeat, 'time', 'number',
-// 'text', or 'other' for what no calendar shows.
-export function kindOfCell(cell) {
+function readKind(cell) {
   const text = plainLetters(cell);
   if (NOTHING.test(text)) return 'blank';
   const [kind] = SIMPLE_KINDS.find(([, pattern]) => pattern.test(text)) ?? [];
@@ -34,9 +34,18 @@ export function kindOfCell(cell) {
   return readCell(cell).patterns?.length > 0 || /^\(?隔|隔週\)?$/.test(text) ? 'days' : 'text';
 }
 
-export const isBlank = (cell = '') => NOTHING.test(plainLetters(cell));
+// What a cell holds: 'blank', 'date', 'month', 'weekday', 'days' that repeat, 'time', 'number',
+// 'text', or 'other' for what no calendar shows.
+export const kindOfCell = remembering(readKind, KINDS_KEPT, String);
 
-export const isMark = (cell) => MARK.test(cell);
+export const isKind = (kind) => (cell) => kindOfCell(cell) === kind;
+
+export const placesOf = (cells, test) =>
+  cells.flatMap((cell, index) => (cell && test(cell) ? index : []));
+
+export const nameBefore = (cells, index) => cells.slice(0, index).filter(isKind('text')).join(' ');
+
+export const isBlank = (cell = '') => NOTHING.test(plainLetters(cell));
 
 export const dayNumberIn = (cell = '') =>
   Number(/^(0?[1-9]|[12]\d|3[01])(?:\.0)?日?$/.exec(plainLetters(cell))?.[1]) || null;
@@ -61,7 +70,7 @@ export function factsWhereCrossing(heading, cell) {
   if (isBlank(cell)) return [];
   const name = oneLine(heading);
   const namesThing = isRoutine(name);
-  if (namesThing && (isMark(cell) || cell === '1')) return [{ title: name }];
+  if (namesThing && (MARK.test(cell) || cell === '1')) return [{ title: name }];
   if (namesThing && cell === '0') return [];
   if (!namesThing || isRoutine(cell) || isCode(cell)) {
     return [{ title: cell, area: namesThing ? undefined : { name } }];

@@ -1,5 +1,4 @@
 import { groupInto, sortedBy } from '../../utils/collections.js';
-import { remembering } from '../../utils/remembering.js';
 import { inUsualWidth } from '../../utils/typedText.js';
 import { oneLine } from '../plainText.js';
 import { kindOfCell } from './cells.js';
@@ -40,14 +39,15 @@ const TELLING = ['date', 'year', 'weekday', 'title', 'kind'];
 
 // The fullest row of words near the top. Only a stray line, such as the day of issue, may hold a
 // date above it.
-function findHeader(top, kindOf) {
-  const kindsOf = ({ cells }) => cells.map(kindOf);
+function findHeader(top) {
+  const kindsOf = ({ cells }) => cells.map(kindOfCell);
   const holdsDates = (row) => kindsOf(row).some((kind) => ['date', 'days'].includes(kind));
   const isNamed = ({ cells }) =>
     cells.some((cell) => TELLING.includes(meaningOf(cell))) || /^,*月,日,/.test(cells.join());
   const isWords = ({ cells }) =>
     cells.every(
-      (cell, index) => ['text', 'blank'].includes(kindOf(cell)) || (index === 0 && cell === '日'),
+      (cell, index) =>
+        ['text', 'blank'].includes(kindOfCell(cell)) || (index === 0 && cell === '日'),
     );
   const candidates = top.filter((row, index) => {
     const rivals = top.slice(0, index).filter(holdsDates);
@@ -57,8 +57,8 @@ function findHeader(top, kindOf) {
   return sortedBy(candidates, (row) => -filledCount(row))[0];
 }
 
-function kindOfColumn(cells, kindOf) {
-  const byKind = groupInto(cells, kindOf);
+function kindOfColumn(cells) {
+  const byKind = groupInto(cells, kindOfCell);
   const shareOf = (...kinds) =>
     kinds.reduce((sum, kind) => sum + (byKind.get(kind)?.length ?? 0), 0) / cells.length;
   if (cells.length === 0) return 'blank';
@@ -72,18 +72,17 @@ function kindOfColumn(cells, kindOf) {
 // Gives the `headerLine`, or 0, the `body` rows, and for each of the `columns` its `index`,
 // `heading`, the heading's `meaning`, a `sample` of its cells, and the `kind` of most of them.
 export async function describeTable(rows, progress) {
-  const kindOf = remembering(kindOfCell, SAMPLED_ROWS ** 2, String);
   const wide = rows.filter((row) => filledCount(row) > 1);
   const top = wide.slice(0, HEADER_WITHIN_ROWS);
   await progress.each(
     top.flatMap(({ cells }) => cells),
-    (cell) => kindOf(cell),
+    kindOfCell,
   );
-  const header = findHeader(top, kindOf);
+  const header = findHeader(top);
   // Below a heading that spans several columns, a second row names each.
   const next = header && wide[wide.indexOf(header) + 1];
   const isSecond =
-    next?.cells[0] === '' && next.cells.every((cell) => !cell || kindOf(cell) === 'text');
+    next?.cells[0] === '' && next.cells.every((cell) => !cell || kindOfCell(cell) === 'text');
   const lower = isSecond ? next : header;
   const headerLine = lower?.line ?? 0;
   const repeated = header?.cells.join();
@@ -96,9 +95,9 @@ export async function describeTable(rows, progress) {
   const columns = [];
   for (const [index, cells = []] of Array.from(byColumn).entries()) {
     const step = Math.ceil(cells.length / SAMPLED_ROWS);
-    const sample = cells.filter((cell, at) => at % step === 0 && kindOf(cell) !== 'blank');
+    const sample = cells.filter((cell, at) => at % step === 0 && kindOfCell(cell) !== 'blank');
     const heading = oneLine(lower?.cells[index] || header?.cells[index] || '');
-    const kind = kindOfColumn(sample, kindOf);
+    const kind = kindOfColumn(sample);
     const variety = new Set(cells).size;
     columns.push({
       index,

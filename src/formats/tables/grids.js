@@ -2,62 +2,29 @@
 
 import { range } from '../../utils/collections.js';
 import { findDates } from '../dates/findDates.js';
-import { plainLetters, WEEKDAY_KANJI, weekdayIn } from '../dates/spellings.js';
+import { plainLetters, weekdayIn } from '../dates/spellings.js';
 import { oneLine } from '../plainText.js';
 import { namesGarbage } from '../titles/garbageNames.js';
-import { dayNumberIn, factsWhereCrossing, isBlank, kindOfCell, withWeekday } from './cells.js';
+import {
+  dayNumberIn,
+  factsWhereCrossing,
+  isKind,
+  nameBefore,
+  placesOf,
+  withWeekday,
+} from './cells.js';
 import { HEADER_WITHIN_ROWS } from './columns.js';
+import { weekdaysAcross } from './weekGrid.js';
 
 const DAY_LIST = /^(\d{1,2}日?(\(.{1,3}\))?([ ,、・~]+|$))+$/;
-const WEEKS_IN_CELL =
-  /[(（]?(?:隔週|第?[1-5１-５](?:[・,、，･]第?[1-5１-５])*(?:週目?|回目)?)[)）]?/;
-const DAY_AND_WORDS = /^([\d０-９]{1,2})日?(?:\s+|$|(?=[^\d０-９:：年時組/]))([^]*)$/;
 
-const placesOf = (cells, test) => cells.flatMap((cell, index) => (cell && test(cell) ? index : []));
-const isKind = (kind) => (cell) => kindOfCell(cell) === kind;
 const isDayList = (cell = '') => DAY_LIST.test(plainLetters(cell));
-const nameBefore = (cells, index) => cells.slice(0, index).filter(isKind('text')).join(' ');
 const onDaysOf = (month, list) =>
   `${month} ${plainLetters(list)
     .replace(/\d+(?![\d日])/g, /月/.test(month) ? '$&日' : '$&')
     .replace(/[ ,、・]+/g, '、')}`;
 
 // Each of these takes a row that may be a header, and gives a reader of the rows below it, or null.
-
-// A wall calendar, or a week with a row for each area or category.
-function weekdaysAcross(header) {
-  const places = placesOf(header, isKind('weekday'));
-  const weekdays = places.map((index) => weekdayIn(header[index]));
-  const isWeek = weekdays.every((weekday, at) => weekday === (weekdays[0] + at) % 7);
-  if (places.length < 5 || places.length > 7 || !isWeek) return null;
-  const kanji = weekdays.map((weekday) => WEEKDAY_KANJI[weekday]);
-
-  const everyWeek = (cells) =>
-    places.flatMap((index, at) =>
-      (cells[index] ?? '').split(/\s*[/／\n]\s*(?![(（])|(?<=[)）])[、,・\s]+/).flatMap((part) => {
-        const [weeks = ''] = part.match(WEEKS_IN_CELL) ?? [];
-        const days = `${weeks.replace(/[()（）]/g, '')}${kanji[at]}曜`;
-        const cell = oneLine(part.replace(weeks, '')) || (weeks && '○');
-        return factsWhereCrossing(nameBefore(cells, places[0]), cell).map((fact) => ({
-          ...fact,
-          days,
-        }));
-      }),
-    );
-
-  let week = null;
-  return (cells) => {
-    const numbered = places.map((index) => DAY_AND_WORDS.exec(cells[index] ?? ''));
-    const isOnWall = week || !nameBefore(cells, places[0]);
-    if (isOnWall && numbered.some(Boolean)) week = numbered.map((found) => found?.[1]);
-    if (cells.length <= places[1] || /^[※*]|^\S*\d月$/.test(cells.find(Boolean))) return null;
-    if (!week) return everyWeek(cells);
-    return places.flatMap((index, at) => {
-      const title = numbered[at]?.[2] ?? cells[index];
-      return week[at] && !isBlank(title) ? { title, dates: `${week[at]}日(${kanji[at]})` } : [];
-    });
-  };
-}
 
 // A roster, with a row for each person, or a year with a row for each month.
 function daysAcross(header, above) {
@@ -84,7 +51,8 @@ function daysAcross(header, above) {
     return places.flatMap((index, at) => {
       const day = dayNumberIn(header[index]) ? `${month ?? ''}${days[at]}日` : header[index];
       const dates = withWeekday(day, weekdays[index]);
-      return factsWhereCrossing(name, cells[index]).map((fact) => ({ ...fact, dates }));
+      const monthsOn = days.slice(1, at + 1).filter((each) => each === 1).length;
+      return factsWhereCrossing(name, cells[index]).map((fact) => ({ ...fact, dates, monthsOn }));
     });
   };
 }
@@ -121,18 +89,11 @@ function monthsAcross(header) {
 // The same lists of days, with the months down the side.
 function monthsDown(header, above, below = []) {
   const side = below.findIndex(isKind('month'));
-  const places = placesOf(
-    header,
-    (cell) => isKind('text')(cell) && !/[数計]$|時間|^(日付|date|day)$/i.test(cell),
-  ).filter((index) => index > side);
-  const isListed = places.some((index) => isDayList(below[index]));
-  if (
-    side < 0 ||
-    !isListed ||
-    isKind('month')(header[side] ?? '') ||
-    header.some((cell) => /^(日付?|date|day)$/i.test(cell))
-  )
-    return null;
+  const hasDayColumn = header.some((cell) => /^(日付?|date|day)$/i.test(cell));
+  if (side < 0 || hasDayColumn || isKind('month')(header[side] ?? '')) return null;
+  const isCategory = (cell) => isKind('text')(cell) && !/[数計]$|時間/.test(cell);
+  const places = placesOf(header, isCategory).filter((index) => index > side);
+  if (!places.some((index) => isDayList(below[index]))) return null;
   return (cells) =>
     isKind('month')(cells[side] ?? '')
       ? places

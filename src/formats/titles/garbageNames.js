@@ -49,7 +49,7 @@ export function namesGarbage(name) {
 }
 
 const NO_COLLECTION =
-  /[\s(（【[:：※はの-]*(?:(?:収集|回収)[はのを]?)?(?:なし|無し|お?休み|休止|中止|休|ありません|しません|no collection|no pick.?up|cancell?ed)(?:です|日)?[\s)）】\]:：。-]*/i;
+  /[\s(（【[:：※はの-]{0,6}(?:(?:収集|回収)[はのを]?)?(?:なし|無し|お?休み|休止|中止|休|ありません|しません|no collection|no pick.?up|cancell?ed)(?:です|日)?[\s)）】\]:：。-]*/i;
 
 // For a title that calls a collection off: the category that it names, or '' for all. Else null.
 export function calledOffBy(title) {

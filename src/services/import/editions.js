@@ -17,7 +17,12 @@ const spanOfDates = (dates) => ({
   to: dates.reduce((last, date) => (date > last ? date : last), dates[0]),
 });
 
-async function likenessTo(record, { things, cancelled, source, today }, progress) {
+function monthsOf(dates) {
+  const { from, to } = spanOfDates(dates);
+  return { from: firstOfMonth(monthOf(from)), to: lastOfMonth(monthOf(to)) };
+}
+
+async function likenessTo(record, { things, cancelled, source, area, today }, progress) {
   const receipts = await receiptsOf(record, progress);
   const [titles, marks] = [new Set(), new Set()];
   await progress.each(receipts, (receipt) => {
@@ -35,31 +40,32 @@ async function likenessTo(record, { things, cancelled, source, today }, progress
   const ofRules = record.rules.flatMap(({ given }) => [
     ...new Set([...partsOf(given).dates, ...datesNear(given, today)]),
   ]);
-  const hasItsName = source.name !== '' && source.name === record.name;
+  const hasItsName = source.name === record.name;
   const hasItsArea =
     source.areas.length > 1 && source.areas.some(({ name }) => name === record.area);
+  const isOtherArea = hasItsArea && record.area !== area.name;
   const isMuch = 2 * related >= Math.min(things.length, receipts.length + record.rules.length);
   return {
     record,
     hasItsArea,
     dates: [...ofRules, ...receipts.map(({ date }) => date)],
+    isOtherArea,
     isRelated:
-      hasItsArea ||
-      (related > 0 && (isMuch || hasItsName)) ||
-      cancelled.some((uid) => marks.has(uid)),
-    isAlike: hasItsArea || hasItsName || 4 * same >= things.length,
+      (isOtherArea && hasItsName) ||
+      (related > 0 && isMuch) ||
+      [...cancelled].some((uid) => marks.has(uid)),
+    isAlike: hasItsArea || (hasItsName && source.name !== '') || 4 * same >= things.length,
   };
 }
 
 // A corrected February stands for February alone, and a feed that begins today keeps the past.
-function spanStoodFor({ dates, isUndated, today }, earlier, isSlip) {
+function spanStoodFor({ dates, cancelledDates, isUndated, today }, earlier, isSlip) {
   if (isSlip || dates.length === 0) return ALL_DATES;
   if (isUndated) return { from: today, to: null };
-  const own = spanOfDates(dates);
-  const [from, to] = [firstOfMonth(monthOf(own.from)), lastOfMonth(monthOf(own.to))];
+  const { from, to } = monthsOf(dates);
   const leavesOut = (test) =>
     countOf(earlier.dates, test) > Math.max(FEW_DATES, earlier.dates.length / 4);
-  const [start] = [own.from, today].sort();
+  const start = spanOfDates([...dates, ...cancelledDates, today]).from;
   return {
     from: from > start && leavesOut((date) => date < from) ? from : start,
     to: leavesOut((date) => date > to) ? to : null,
@@ -69,16 +75,15 @@ function spanStoodFor({ dates, isUndated, today }, earlier, isSlip) {
 function isEditionOf({ dates, isUndated }, earlier) {
   if (!earlier.isAlike || dates.length === 0) return false;
   if (isUndated) return true;
-  const [own, theirs] = [dates, earlier.dates].map(spanOfDates);
+  const [months, theirs] = [monthsOf(dates), spanOfDates(earlier.dates)];
   const inside = countOf(dates, (date) => isWithin(theirs, date));
-  const months = { from: firstOfMonth(monthOf(own.from)), to: `${monthOf(own.to)}-31` };
   const isWhole =
     earlier.hasItsArea ||
     2 * dates.length >= countOf(earlier.dates, (date) => isWithin(months, date));
   return 2 * inside >= dates.length && isWhole;
 }
 
-// `file` is `{ source, area, things, dates, isUndated, cancelled, today }`. Gives the `earlier`
+// `file` is a preview with its `things`, `dates`, `isUndated` and `today`. Gives the `earlier`
 // import that is most like it, whether it `replaces` that, and over which `span`. Null for none.
 export async function editionOf(file, imports, progress) {
   const all = [];
@@ -94,9 +99,9 @@ export async function editionOf(file, imports, progress) {
   ).at(-1);
   if (!earlier) return null;
 
-  const { record, hasItsArea } = earlier;
-  const isOtherArea = hasItsArea && record.area !== file.area.name;
-  const isSameTable = isOtherArea && (earlier.overlap > 0 || file.source.name === record.name);
+  const { record, isOtherArea } = earlier;
+  const months = isOtherArea && file.dates.length > 0 && monthsOf(file.dates);
+  const isSameTable = months && earlier.dates.some((date) => isWithin(months, date));
   const isSlip = isSameTable && daysApart(record.importedAt, file.today) <= DAYS_TO_NOTICE_A_SLIP;
   const isContacts = file.source.kind === 'contacts';
   return {

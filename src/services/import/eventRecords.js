@@ -69,7 +69,7 @@ function maker({ data, colour, notify }) {
   return (id, { title, note, date, days, schedule }) => {
     const typeId = types.size > 0 && types.get(nameKey(title));
     const look = typeId ? { typeId } : { title, colour, notify };
-    return { ...EVENT_DEFAULTS, id, date, days, note, schedule, createdAt, ...look };
+    return { id, ...EVENT_DEFAULTS, date, days, note, schedule, createdAt, ...look };
   };
 }
 

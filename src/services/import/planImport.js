@@ -66,17 +66,16 @@ async function itemsOf(preview, roles, context, progress) {
 
   const roleOf = (group) => roles[group.key];
   const ofRules = groups.filter((group) => isRuleRole(roleOf(group)));
-  const rulePlans = await once(
-    ofRules.map((group) => [group.key, roleOf(group)]),
-    () => {
-      const wanted = ofRules.map((group) => ({
-        group,
-        role: roleOf(group),
-        file: partsOfGroup(group, today),
-      }));
-      return planRules(wanted, context, progress);
-    },
-  );
+  async function planAllRules() {
+    const wanted = [];
+    for (const group of ofRules) {
+      wanted.push({ group, role: roleOf(group), file: partsOfGroup(group, today) });
+      await progress.advance(0);
+    }
+    return planRules(wanted, context, progress);
+  }
+  const ruleRoles = ofRules.map((group) => [group.key, roleOf(group)]);
+  const rulePlans = await once(ruleRoles, planAllRules);
 
   async function recordPlan(group, role) {
     const things = await thingsOfGroup(preview, group, role, context, progress);
@@ -112,7 +111,7 @@ async function withdrawalsOf(items, { cancelled }, context, progress) {
   const claimed = new Set(items.flatMap((item) => item.claimed));
   const left = receipts.filter((receipt) => !claimed.has(receipt));
   const goes = (receipt) =>
-    cancelled.includes(receipt.uid) || (replaced && liesIn(span, receipt, earlier));
+    cancelled.has(receipt.uid) || (replaced && liesIn(span, receipt, earlier));
   const gone = [...left.filter(goes), ...mistakenHolidays(items, data)];
   const others = gone.length > 0 ? data.imports.all().filter((each) => each !== earlier) : [];
   const sharedIds = await idsHeldBy(others, progress);
@@ -138,7 +137,10 @@ export async function planOf({ store, device }, preview, choices, progress) {
     groups: preview.groups,
     receipts: earlier ? await receiptsOf(earlier, progress) : [],
     replaced: replaces ? earlier : undefined,
-    ...{ earlier, replaces, span, restores },
+    earlier,
+    replaces,
+    span,
+    restores,
   };
   const items = await itemsOf(preview, roles, context, progress);
   const withdrawn = await withdrawalsOf(items, preview, context, progress);

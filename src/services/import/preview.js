@@ -1,6 +1,7 @@
 import { companyHolidaysOn } from '../../calendar/holidays/holidays.js';
 import { NO_REMINDER } from '../../calendar/notify.js';
 import { sortedBy } from '../../utils/collections.js';
+import { isDate } from '../../utils/dates.js';
 import { runJob } from '../jobs.js';
 import { usualGarbageReminder } from '../rules.js';
 import { editionOf } from './editions.js';
@@ -21,7 +22,8 @@ function usualRole(group, data, earlier) {
   const [entry] = group.entries;
   const chosen = earlier?.roles.find(({ key }) => key === group.key);
   if (chosen) return chosen.role;
-  if (entry.isBirth || group.isShared || exportedRole(entry.uid)) return group.role;
+  if (entry.isBirth || entry.isAside || group.isShared || exportedRole(entry.uid))
+    return group.role;
   const date = entry.dates?.[0] ?? entry.schedule.first;
   const isHoliday =
     date &&
@@ -35,17 +37,12 @@ function usualRole(group, data, earlier) {
 }
 
 async function describeFile(preview, state, progress) {
-  const { source, area, groups, cancelled } = preview;
+  const { groups } = preview;
   const { today } = state;
   const [things, dates] = [[], []];
   for (const group of groups) {
-    const own = await thingsOfGroup(
-      preview,
-      group,
-      group.role === 'birthday' ? 'birthday' : 'event',
-      state,
-      progress,
-    );
+    const role = group.role === 'birthday' ? 'birthday' : 'event';
+    const own = await thingsOfGroup(preview, group, role, state, progress);
     things.push(own.map(({ print }) => ({ print, name: group.name })));
     const countsEachDay = !['event', 'birthday'].includes(group.role) && !group.isShared;
     dates.push(
@@ -57,7 +54,7 @@ async function describeFile(preview, state, progress) {
   const isUndated = groups.some(
     ({ entries }) => entries[0].schedule && spanOf(partsOf(entries[0].schedule)).from === null,
   );
-  return { source, area, cancelled, today, isUndated, things: things.flat(), dates: dates.flat() };
+  return { ...preview, today, isUndated, things: things.flat(), dates: dates.flat() };
 }
 
 // Dates that would push out many more, or that mostly follow the rule's own, are further days.
@@ -109,22 +106,22 @@ function earlierAnswers({ imports }, source, area) {
 
 // Reads one area of a source with the user's `answers` so far, and changes nothing. Gives the
 // `preview` with its `groups`, `problems` and `questions`, the suggested `choices`, and their `plan`.
-export const previewImport = (app, source, { area, answers: given } = {}, watcher = undefined) =>
+export const previewImport = (app, source, { area, answers: given } = {}, watcher) =>
   runJob(app, watcher, FAILED, async (progress) => {
     progress.expect(source.kind === 'calendar' ? 2 : 3);
     const answers = { ...earlierAnswers(app.store.data(), source, area), ...given };
-    const {
-      refusal,
-      entries,
+    const reading = await source.read(area, answers, progress);
+    if (reading.refusal) return refused(reading);
+    const { entries, problems, questions, cancelled = [] } = reading;
+    const read = {
+      source,
+      area,
+      answers,
       problems,
       questions,
-      cancelled = [],
-    } = await source.read(area, answers, progress);
-    if (refusal) return refused({ refusal });
-    const read = {
-      ...{ source, area, answers, problems, questions },
       groups: await groupsOf(source, entries, app.store.getState(), progress),
-      cancelled: cancelled.map(fingerprintOf),
+      cancelled: new Set(cancelled.flatMap(({ uid }) => (uid ? fingerprintOf(uid) : []))),
+      cancelledDates: cancelled.map(({ date }) => date).filter(isDate),
       entryCount: entries.length,
       things: new Map(),
       plans: new WeakMap(),

@@ -6,10 +6,6 @@ test.each([
     'days across',
     '2027年2月 勤務表\n氏名,1,2,3,4,5,休日数\n,月,火,水,木,金\n山田,早番,夜勤,,,休,1\n佐藤,休,,,早番,,1\n早番人数,1,0,0,1,0',
   ],
-  [
-    'days across from the month before',
-    '2027年2月度\n名前,30,31,1,2,3,4,5\n,土,日,月,火,水,木,金\n山田,,,早番,夜勤,,,休\n佐藤,早番,,,,,,',
-  ],
   ['people across', '2027年2月\n日,曜,山田,佐藤\n1,月,早番,日\n2,火,夜勤,日\n5,金,休,日'],
   [
     'shifts across',
@@ -77,6 +73,20 @@ test.each([
 ])('a company’s calendar with %s', async (_, text) => {
   const { app } = await appWithFile(text);
   expect(shownBy(app)).toEqual({ workday: '02-06', 'holiday 計画年休': '02-12' });
+});
+
+test('a roster that runs over a month’s end goes by its weekdays, or asks', async () => {
+  const roster = (weekdays) =>
+    `2027年2月度\n名前,27,28,29,30,31,1\n${weekdays}\n山田,早番,,,,,早番`;
+  const shown = { 'duty 早番': '01-27 02-01' };
+  expect(shownBy((await appWithFile(roster(',水,木,金,土,日,月'))).app)).toEqual(shown);
+  expect(await appWithFile(roster(''))).toMatchObject({
+    questions: [{ kind: 'month' }],
+    hasEffect: false,
+  });
+  expect(
+    shownBy((await appWithFile(roster(''), { answers: { month: '2027-01-27' } })).app),
+  ).toEqual(shown);
 });
 
 test('Outlook’s CSV ends an all-day event at the next midnight', async () => {

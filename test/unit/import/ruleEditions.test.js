@@ -103,6 +103,23 @@ test('next year’s file is added, though it begins with part of December', asyn
   expect(daysShowing(app, BURNABLE, '2027-01-01', '2028-12-31')).toEqual(last);
 });
 
+test('a town’s second table, of other categories, goes beside its first', async () => {
+  const { app } = await appWithFile('地名,可燃\n東町,月\n西町,火');
+  await importFile(app, '地名,粗大ごみ\n東町,第1水\n西町,第2水');
+  expect(shownBy(app, '2027-02-01', '2027-02-07')).toEqual({
+    'garbage 可燃': '02-01',
+    'garbage 粗大ごみ': '02-03',
+  });
+});
+
+test('a past shift goes when the file cancels it, though no other is as early', async () => {
+  const shifts = (...first) =>
+    calendarOf([allDay('夜勤', '2027-01-02', ...first), allDay('夜勤', '2027-01-09')]);
+  const { app } = await appWithFile(shifts());
+  await importFile(app, shifts('STATUS:CANCELLED'));
+  expect(shownBy(app)).toEqual({ 'duty 夜勤': '01-09' });
+});
+
 test('a corrected month leaves the other months of its year', async () => {
   const mondays = datesBetween('2027-01-04', '2027-12-27').filter((_, index) => index % 7 === 0);
   const june = in2027('06-08 06-15 06-22');

@@ -21,7 +21,7 @@ export default {
   },
   kindDetails: {
     garbageTable: 'Your town’s CSV of collection days',
-    calendar: 'An .ics from a town, a school, Google or Outlook',
+    calendar: 'An .ics from a town, a school or an app',
     list: 'Holidays, shifts or events, as CSV or text',
     contacts: 'The birthdays in a .vcf',
   },
@@ -39,7 +39,7 @@ export default {
     none: 'No area matches',
   },
   person: {
-    label: 'Your name or group',
+    label: 'Your name or area',
     choose: 'Which one is yours?',
     search: 'Search names',
     none: 'No name matches',
@@ -66,6 +66,7 @@ export default {
     addsToOwn: 'Its days are added to those that your rule has.',
     from: 'Replace from',
     to: 'Replace until',
+    allDates: 'Past days change too',
     restore: 'Bring back what you deleted',
     deleted_one: '1 is still in the file',
     deleted_other: '{{number}} are still in the file',

@@ -17,7 +17,7 @@ export default {
   kinds: {
     garbageTable: 'ごみ収集日の表',
     calendar: 'カレンダー',
-    list: 'お知らせ・勤務表・予定表',
+    list: 'お知らせ・勤務表',
     contacts: '連絡先',
   },
   kindDetails: {
@@ -40,8 +40,8 @@ export default {
     none: '該当する地区がありません',
   },
   person: {
-    label: '自分の名前・所属',
-    choose: '自分の名前や所属を選んでください',
+    label: '自分の名前・地区',
+    choose: '自分の名前や地区を選んでください',
     search: '名前を検索',
     none: '該当する名前がありません',
   },
@@ -69,6 +69,7 @@ export default {
     addsToOwn: '登録済みの日に、ファイルの日程を追加します。',
     from: '置き換える最初の日',
     to: '置き換える最後の日',
+    allDates: '過去の日も置き換えます',
     restore: '自分で削除したものも戻す',
     deleted_other: 'ファイルに{{number}}件残っています',
   },
@@ -86,7 +87,7 @@ export default {
   contents: 'ファイルの内容',
   tapToChange: 'タップすると、取り込み先を変えたり除外したりできます。',
   undecided: '未選択',
-  chooseAll_other: '{{number}}件の取り込み先をまとめて選ぶ',
+  chooseAll_other: '{{number}}件まとめて選ぶ',
   noEvidence: '何の日付か、ファイルからは判断できません。',
   everyone: '全員',
   allKnown: '新しく追加するものはありません。カレンダーはそのままです。',
