@@ -9,14 +9,15 @@ import { FiscalYearView } from '../../src/components/leave/FiscalYearView.js';
 import { useLeaveData } from '../../src/components/leave/useLeaveData.js';
 import { useT } from '../../src/hooks/useT.js';
 
-const VIEWS = ['balance', 'year'];
+const VIEWS = ['year', 'balance'];
 
 export default function LeaveSummaryRoute() {
   const t = useT();
   const router = useRouter();
   const data = useLeaveData();
   const isTracked = trackingIn(data.settings) !== null;
-  const [view, setView] = useState('balance');
+  // It opens on the fiscal year. Only someone who sets grants up from here goes on to the balance.
+  const [view, setView] = useState(isTracked ? 'year' : 'balance');
   const setUp = {
     icon: 'options-outline',
     label: t('leave.setUp.title'),
@@ -42,7 +43,7 @@ export default function LeaveSummaryRoute() {
       {isTracked && view === 'balance' ? (
         <BalanceView data={data} />
       ) : (
-        <FiscalYearView data={data} />
+        <FiscalYearView data={data} onShowBalance={() => setView('balance')} />
       )}
     </Screen>
   );

@@ -3,12 +3,15 @@
 export const stepAt = (steps, point) =>
   steps.findLast(({ from }) => from === null || from <= point);
 
+export const stepsBefore = (steps, point) =>
+  steps.filter(({ from }) => from === null || from < point);
+
 export const stepsAfter = (steps, point) =>
   steps.filter(({ from }) => from !== null && from > point);
 
 // Steps that begin later stay as they are.
 export const withStep = (steps, step) => [
-  ...steps.filter(({ from }) => from === null || from < step.from),
+  ...stepsBefore(steps, step.from),
   step,
   ...stepsAfter(steps, step.from),
 ];

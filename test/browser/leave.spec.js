@@ -23,7 +23,8 @@ test('Acceptance check 7: leave on either side of 1 April falls in two fiscal ye
 }) => {
   await user.open('/day/2025-03-31');
   await user.radio('Full day').click();
-  await user.restart('/day/2025-04-01');
+  await user.button('Next day').click();
+  await expect(user.heading('April 1')).toBeVisible();
   await user.radio('Half day').click();
   await user.button('Back').click();
   await user.openFromMenu('Leave summary');
@@ -71,7 +72,7 @@ test('the first allowance serves every year, and a change applies from the year 
   }
 
   await user.openWith({ leave: [...leave, aLeaveDay({ date: '2027-01-18' })] }, '/leave');
-  await user.button(/^Allowance/).click();
+  await user.button(/^Annual allowance/).click();
   await enterAllowance('12.3');
   await expect(page.getByRole('alert')).toContainText('Use whole or half days');
   await enterAllowance('１２．５');
@@ -117,7 +118,6 @@ test('grants are set up from a hire date, edited, and put under the employer’s
   await user.button(/^Spent first/).click();
   await user.radio('Newest grant').click();
   await user.button('Save').click();
-  await user.restart();
   await expect(user.text('10 days lapse on Oct 1, 2027')).toBeVisible();
   await user.button(/^May 1, 2026/).click();
   await user.button('Use the legal minimum').click();
@@ -136,6 +136,8 @@ test('a long-serving worker starts from a payslip in hours, plans too much and s
   const planned = datesBetween('2027-02-01', '2027-02-04').map((date) => aLeaveDay({ date }));
   const leaveTracking = aTracking({ hiredOn: '2010-04-01' });
   await user.openWith({ leave: [...leave, ...planned], settings: { leaveTracking } }, '/leave');
+  await expect(figure(page, 'Total')).toHaveText('13');
+  await user.button(/^Balance: 37 days/).click();
   await user.button('Start from my payslip').click();
   await toggle('Leave by the hour');
   await user.field('Hours in a working day').fill('7.5');
@@ -151,15 +153,15 @@ test('a long-serving worker starts from a payslip in hours, plans too much and s
   await expect(user.button(/^Oct 1, 2026/)).toContainText('20 days');
   await expect(user.button(/^Oct 1, 2027/)).toContainText('11 days');
 
-  await user.restart('/day/2027-01-07');
+  await user.goTo('/day/2027-01-07', 'January 7');
   await user.radio('Hours').click();
   await user.radio('5h').click();
   await expect(user.text('2 days 6 hours left after it')).toBeVisible();
   await user.radio('Half day').click();
   await user.radio('2h').click();
 
-  await user.restart('/leave');
-  await user.button(/^Payslip balance.*3 days 3 hours/).click();
+  await user.goTo('/leave', 'Leave summary');
+  await user.button('Paid leave set-up').click();
   await user.field('Hours in a working day').fill('6');
   await expect(user.radio('From today on')).toBeChecked();
   await toggle('Leave by the hour');
@@ -167,5 +169,6 @@ test('a long-serving worker starts from a payslip in hours, plans too much and s
   await user.button('Save').click();
   await expect(user.button(/^January 2027/)).toContainText('0.5d 2h');
   await user.button('Undo').click();
+  await page.getByRole('tab', { name: 'Balance' }).click();
   await expect(figure(page, 'Balance today')).toHaveText('2 days 5 hours');
 });

@@ -46,6 +46,14 @@ describe('proposals', () => {
     ]);
   });
 
+  test('a new job’s working days count from its hire date, and can be changed before it', () => {
+    me.setUp({ hiredOn: '2026-04-01', workDays: 3 });
+    expect(daysGranted()).toEqual([5, 6]);
+    me.setUp({ hiredOn: '2027-04-01', workDays: 5 });
+    me.setUp({ workDays: 4 });
+    expect(daysGranted()).toEqual([7]);
+  });
+
   test('working days that were changed for the future can later correct the past', () => {
     me.setUp({ workDays: 4 });
     me.setUp({ correctsPast: true });

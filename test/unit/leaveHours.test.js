@@ -144,6 +144,15 @@ describe('other days off', () => {
     expect(me.goals()).toMatchObject([{ taken: 0 }]);
   });
 
+  test('keep their half of the day as a paid half comes and goes', () => {
+    setOtherDayOff(me.app, TODAY, half);
+    setLeaveHalf(me.app, TODAY, 'morning');
+    setLeave(me.app, TODAY, 0.5);
+    expect(wordsOn(TODAY)).toBe('Paid leave: Afternoon off · Day off in lieu for half the day');
+    setLeave(me.app, TODAY, 0);
+    expect(wordsOn(TODAY)).toBe('Day off in lieu: Morning off');
+  });
+
   test('share a date with paid leave as far as it has room, and the latest choice wins', () => {
     setLeave(me.app, TODAY, 0.5, 2);
     setOtherDayOff(me.app, TODAY, half);
@@ -153,6 +162,25 @@ describe('other days off', () => {
     setLeave(me.app, TODAY, 0.5);
     expect(wordsOn(TODAY)).toBe('Paid leave: Half day');
   });
+});
+
+test.each([
+  ['hours', { byHour: false }, () => me.takeHours(TODAY, 3)],
+  [
+    'special leave',
+    { offersOtherDaysOff: false },
+    () => setOtherDayOff(me.app, TODAY, { type: 'special', amount: 1 }),
+  ],
+])('a full day over %s is a loss once that is switched off, and Undo mends it', (_, off, enter) => {
+  enter();
+  expect(setLeave(me.app, TODAY, 1).lost).toBeNull();
+  enter();
+  me.setUp(off);
+  const before = me.data().leave.get(TODAY);
+  const { lost, undo } = setLeave(me.app, TODAY, 1);
+  expect(lost).toBe('choice');
+  undo();
+  expect(me.data().leave.get(TODAY)).toEqual(before);
 });
 
 describe('a week with every kind of time off', () => {

@@ -80,6 +80,17 @@ test('a filter keeps one kind, and a blank query finds nothing', () => {
   expect(find(ONE_OF_EACH, '　')).toEqual({});
 });
 
+test('leave is found by its kind', () => {
+  const leave = [
+    aLeaveDay({ date: '2026-11-04' }),
+    aLeaveDay({ date: '2026-12-07', amount: 0, other: { type: 'lieu', amount: 1 } }),
+  ];
+  expect(['有給', '代休'].map((query) => find({ leave }, query, { language: 'ja' }))).toEqual([
+    { past: ['leave 2026-11-04'] },
+    { past: ['leave 2026-12-07'] },
+  ]);
+});
+
 test('every word must match, in the name or in the note', () => {
   const events = [visit({ date: '2026-05-01', note: 'Cleaning' }), visit({ date: '2026-06-01' })];
   expect(find({ events }, 'clean dent')).toEqual({ past: ['event 2026-05-01'] });

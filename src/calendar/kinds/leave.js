@@ -1,3 +1,4 @@
+import { searchable } from '../../utils/searchText.js';
 import { isPaid } from '../leave/leave.js';
 import { leaveCaption } from '../leave/leaveLeft.js';
 import { leaveDetails, leaveTitle, lengthFigure, partOfDay } from '../leave/leaveText.js';
@@ -31,6 +32,15 @@ const noteOf = foldedOnce((record) => record.note);
 const allLeave = (data) =>
   data.leave.all().map((record) => ({ kind: 'leave', date: record.date, record }));
 
+const entries = (data, _, t) =>
+  allLeave(data).map((item) =>
+    searchEntry({
+      ...item,
+      title: searchable(leaveTitle(item.record, t)),
+      note: noteOf(item.record),
+    }),
+  );
+
 // Paid leave, and the other days off that are entered beside it.
 export const leave = {
   label: 'items.leave',
@@ -43,10 +53,7 @@ export const leave = {
   details: ({ record }, t) => leaveDetails(record, t),
   link: linkToDay,
   reminder: null,
-  search: {
-    entries: (data) =>
-      allLeave(data).map((item) => searchEntry({ ...item, note: noteOf(item.record) })),
-  },
+  search: { entries },
   exported: { items: allLeave },
   home: {
     label: 'leave.title',

@@ -18,14 +18,14 @@ export const isPaid = ({ amount, hours }) => amount > 0 || hours > 0;
 
 export const hasHalf = ({ amount, other }) => amount === 0.5 || other?.amount === 0.5;
 
-const OTHER_HALF = { morning: 'afternoon', afternoon: 'morning' };
+export const otherHalf = (half) => half && (half === 'morning' ? 'afternoon' : 'morning');
 
 // The record without its paid leave. Where both take a half, `half` is the paid one's.
 export const otherPartOf = (leave) => ({
   ...leave,
   amount: 0,
   hours: 0,
-  half: leave.half && (leave.amount > 0 ? OTHER_HALF[leave.half] : leave.half),
+  half: leave.amount > 0 ? otherHalf(leave.half) : leave.half,
 });
 
 // Leave counts as taken from its own day on.

@@ -52,8 +52,10 @@ export function statutoryGrant({ hiredOn, workWeeks }, edit) {
 
 // A hire date that moves by less than the wait for a first grant was corrected. Further on, it is
 // another job's.
+export const isLaterJob = (hiredOn, earlier) => hiredOn >= statutoryDate(earlier, 0);
+
 const isOfJob = (hiredOn) => (grant) =>
-  (grant.date ?? hiredOn) >= hiredOn && hiredOn < statutoryDate(grant.hiredOn ?? hiredOn, 0);
+  (grant.date ?? hiredOn) >= hiredOn && !isLaterJob(hiredOn, grant.hiredOn ?? hiredOn);
 
 // Gives the proposed date for an index. A first grant that came early brings the rest forward.
 function proposedDates({ hiredOn, firstGrantOn, commonDate }, firstEdit) {

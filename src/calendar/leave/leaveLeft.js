@@ -3,7 +3,7 @@
 import { fiscalYearOf } from './fiscalYear.js';
 import { hasAllowance, isPaid } from './leave.js';
 import { accountOf } from './leaveBalance.js';
-import { lengthFigure, lengthText, shortfallText } from './leaveText.js';
+import { leftAfterText, lengthFigure, lengthText } from './leaveText.js';
 import { allowanceLeft, leaveYear } from './leaveYear.js';
 import { ledgerOn } from './ledger.js';
 import { isNothing, isOwed, sizeOf } from './lengths.js';
@@ -26,20 +26,18 @@ export function leaveCaption(data, today, t) {
   return isNothing(year.planned) ? t('leave.caption.none') : worded('leave.planned', year.planned);
 }
 
-// Null where it is not known: before a payslip or the present job, and without an allowance.
-function leftAfter(data, date) {
+// What the paid leave on a date leaves. Null where there is none, or it is not known: before a
+// payslip or the present job, and without an allowance.
+export function leftAfter(data, date) {
+  const record = data.leave.get(date);
+  if (!record || !isPaid(record)) return null;
   const account = accountOf(data, date);
-  if (!account)
-    return allowanceLeft(data, fiscalYearOf(date, data.settings.fiscalStartMonth), date);
+  const year = fiscalYearOf(date, data.settings.fiscalStartMonth);
+  if (!account) return allowanceLeft(data, year, date);
   return date < (account.payslip?.date ?? account.hiredOn) ? null : ledgerOn(account, date).balance;
 }
 
-// "11 days 5 hours left after it", or nothing, for the paid leave on a date.
 export function leftAfterLeave(data, date, t) {
-  const record = data.leave.get(date);
-  const left = record && isPaid(record) && leftAfter(data, date);
-  if (!left) return '';
-  return isOwed(left)
-    ? shortfallText(left, t)
-    : t('leave.leftAfter', { length: lengthText(left, t) });
+  const left = leftAfter(data, date);
+  return left ? leftAfterText(left, t) : '';
 }

@@ -20,8 +20,9 @@ export function lengthFigure(length, t) {
   return signOf(length) + t(`leave.figure.${size.hours === 0 ? 'days' : withHours}`, size);
 }
 
-export const shortfallText = (length, t) =>
-  t('leave.short', { length: lengthText(sizeOf(length), t) });
+// "11 days left after it", or "3.5 days short".
+export const leftAfterText = (left, t) =>
+  t(isOwed(left) ? 'leave.short' : 'leave.leftAfter', { length: lengthText(sizeOf(left), t) });
 
 // 'full', 'morning', 'afternoon', or 'half' when it was not said which.
 export const partOfDay = (amount, half) => (amount === 1 ? 'full' : (half ?? 'half'));

@@ -30,7 +30,7 @@ export function BreakDates({ form }) {
           value={from}
           onChange={(date) => change(withFirstDay(draft, date))}
         />
-        {to && <DateRow title={t('holidays.form.lastDay')} {...form.control('to')} />}
+        {to && <DateRow title={t('holidays.form.lastDay')} min={from} {...form.control('to')} />}
       </RowGroup>
     </Section>
   );

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { lengthText, shortfallText } from '../../calendar/leave/leaveText.js';
+import { leftAfterText, lengthText } from '../../calendar/leave/leaveText.js';
 import { isOwed } from '../../calendar/leave/lengths.js';
 import { useT } from '../../hooks/useT.js';
 import { useTheme } from '../../hooks/useTheme.js';
@@ -7,6 +7,8 @@ import { GAP, RADIUS } from '../../theme/tokens.js';
 import { AppText } from '../common/display/AppText.js';
 import { Banner } from '../common/display/Banner.js';
 import { SmallUnits } from './SmallUnits.js';
+
+const colourOf = (length) => (isOwed(length) ? 'onSummaryRed' : 'onSummary');
 
 // Its dark ground keeps red readable on the plum end of the banner.
 function Pill({ colour = 'onSummary', children }) {
@@ -28,22 +30,14 @@ export function BalanceBanner({ balance, planned, afterPlans }) {
         <AppText size="caption" weight="semibold" colour="onSummaryAccent" style={styles.label}>
           {t('leave.balance.today')}
         </AppText>
-        <AppText
-          size="display"
-          weight="bold"
-          colour={isOwed(balance) ? 'onSummaryRed' : 'onSummary'}
-        >
+        <AppText size="display" weight="bold" colour={colourOf(balance)}>
           <SmallUnits text={lengthText(balance, t)} negative={isOwed(balance)} />
         </AppText>
       </View>
       {afterPlans && (
         <View style={styles.pills}>
           <Pill>{t('leave.planned', { length: lengthText(planned, t) })}</Pill>
-          {isOwed(afterPlans) ? (
-            <Pill colour="onSummaryRed">{shortfallText(afterPlans, t)}</Pill>
-          ) : (
-            <Pill>{t('leave.leftAfter', { length: lengthText(afterPlans, t) })}</Pill>
-          )}
+          <Pill colour={colourOf(afterPlans)}>{leftAfterText(afterPlans, t)}</Pill>
         </View>
       )}
     </Banner>

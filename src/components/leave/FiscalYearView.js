@@ -11,12 +11,13 @@ import { LinkRow } from '../common/rows/LinkRow.js';
 import { Row } from '../common/rows/Row.js';
 import { RowGroup } from '../common/rows/RowGroup.js';
 import { AllowanceSheet } from './AllowanceSheet.js';
+import { BalanceRow } from './BalanceRow.js';
 import { HourlyUse } from './HourlyUse.js';
 import { LeaveMonths } from './LeaveMonths.js';
 import { OtherDaysOff } from './OtherDaysOff.js';
 import { YearSummary } from './YearSummary.js';
 
-export function FiscalYearView({ data }) {
+export function FiscalYearView({ data, onShowBalance }) {
   const t = useT();
   const today = useToday();
   const { settings } = data;
@@ -29,7 +30,7 @@ export function FiscalYearView({ data }) {
   const allowanceRow = summary.allowance === null && (
     <Row
       look={{ icon: 'calculator-outline' }}
-      title={t('leave.year.allowance')}
+      title={t('leave.allowance.title')}
       detail={t('leave.allowance.invitation')}
       onPress={() => setEditing(true)}
     />
@@ -55,6 +56,11 @@ export function FiscalYearView({ data }) {
         onChange={setChosenYear}
       />
       <YearSummary summary={summary} onEditAllowance={() => setEditing(true)} />
+      {isTracked && (
+        <RowGroup>
+          <BalanceRow data={data} onPress={onShowBalance} />
+        </RowGroup>
+      )}
       {!isTracked && (allowanceRow || setUpRow) && (
         <RowGroup>
           {allowanceRow}

@@ -1,22 +1,28 @@
+import { fiscalYearOf, fiscalYearRange } from '../../calendar/leave/fiscalYear.js';
+import { useToday } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
-import { FULL_TIME } from '../../services/leave/leaveTracking.js';
+import { asksWorkDaysReach, FULL_TIME } from '../../services/leave/leaveTracking.js';
 import { range } from '../../utils/collections.js';
 import { Segmented } from '../common/controls/Segmented.js';
 import { Section } from '../common/rows/Section.js';
 import { DateField } from './DateField.js';
 import { ReachField } from './ReachField.js';
 
+// Most jobs in Japan begin then.
+const APRIL = 4;
 const WORK_DAYS = range(1, FULL_TIME).map((value) => ({ value, label: String(value) }));
 
 // `tracking` is what was stored when the form opened.
 export function JobFields({ form, tracking }) {
   const t = useT();
-  const { hiredOn, workDays } = form.draft;
+  const lastApril = fiscalYearRange(fiscalYearOf(useToday(), APRIL), APRIL).from;
+  const { hiredOn } = form.draft;
   return (
     <>
       <DateField
         form={form}
         name="hiredOn"
+        suggested={lastApril}
         label={t('leave.setUp.joined')}
         title={t('leave.tracking.hiredOn')}
         hint={tracking && hiredOn > tracking.hiredOn && t('leave.tracking.hiredOnHint')}
@@ -28,7 +34,7 @@ export function JobFields({ form, tracking }) {
           {...form.control('workDays')}
         />
       </Section>
-      {tracking?.workWeeks.some(({ days }) => days !== workDays) && (
+      {asksWorkDaysReach(form.draft, tracking) && (
         <ReachField of="workDays" {...form.control('correctsPast')} />
       )}
     </>

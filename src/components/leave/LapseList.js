@@ -15,7 +15,7 @@ const PAST = { icon: 'close', colour: 'grey' };
 function effectOfPlans({ left, afterPlans }, t) {
   if (!afterPlans) return t('leave.lapses.usedByPlans');
   const length = lengthText(afterPlans, t);
-  return !isSame(afterPlans, left) && t('leave.lapses.afterPlans', { length });
+  return !isSame(afterPlans, left) && t('leave.afterPlans', { length });
 }
 
 // `lapsed` is null when the records are too few to tell.

@@ -21,27 +21,19 @@ export function LeaveField({ date }) {
   const app = useApp();
   const announce = useAnnounce();
   const leave = useData((data) => leaveOn(data, date));
-  const offersHours = useSetting('hourlyLeave').isOn;
   const offersOthers = useSetting('offersOtherDaysOff');
-  const stored = () => leaveOn(app.store.data(), date);
   const [noteWaits, setNoteWaits] = useState(leave.note.length > LONG_NOTE);
   const showsStart = noteWaits && leave.note !== '';
   const note = useStoredText(leave.note, (typed) => {
     setNoteWaits(false);
     setLeaveNote(app, date, typed);
-    return { text: stored().note };
+    return { text: leaveOn(app.store.data(), date).note };
   });
 
-  // What another tap could not bring back gets an Undo.
   function change(service, ...values) {
     note.flush();
-    const before = stored();
-    const { undo } = service(app, date, ...values);
-    const isLost = (field) => Boolean(before[field]) && !stored()[field];
-    if (isLost('note')) announce(t('leave.field.removed'), { undo });
-    else if ((isLost('hours') && !offersHours) || (isLost('other') && !offersOthers)) {
-      announce(t('leave.field.changed'), { undo });
-    }
+    const { undo, lost } = service(app, date, ...values);
+    if (lost) announce(t(`leave.field.lost.${lost}`), { undo });
   }
 
   return (

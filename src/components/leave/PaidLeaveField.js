@@ -1,12 +1,13 @@
 import { mostHours } from '../../calendar/leave/hourlyLeave.js';
 import { isPaid } from '../../calendar/leave/leave.js';
-import { leftAfterLeave } from '../../calendar/leave/leaveLeft.js';
-import { lengthFigure } from '../../calendar/leave/leaveText.js';
-import { dayHoursOn } from '../../calendar/leave/lengths.js';
+import { leftAfter } from '../../calendar/leave/leaveLeft.js';
+import { leftAfterText, lengthFigure } from '../../calendar/leave/leaveText.js';
+import { dayHoursOn, isOwed } from '../../calendar/leave/lengths.js';
 import { useT } from '../../hooks/useT.js';
 import { range } from '../../utils/collections.js';
 import { ChipGroup } from '../common/controls/ChipGroup.js';
 import { Segmented } from '../common/controls/Segmented.js';
+import { AppText } from '../common/display/AppText.js';
 import { Section } from '../common/rows/Section.js';
 import { HalfChips } from './HalfChips.js';
 import { LeaveWarnings } from './LeaveWarnings.js';
@@ -40,6 +41,7 @@ export function PaidLeaveField({ date, leave, onChange }) {
   const { isOn, workHours } = data.settings.hourlyLeave;
   const offersHours = isOn || leave.hours > 0;
   const chosen = leave.amount === 0 && leave.hours > 0 ? BY_HOUR : leave.amount;
+  const left = leftAfter(data, date);
 
   function choose(value) {
     if (value === chosen) return;
@@ -48,7 +50,7 @@ export function PaidLeaveField({ date, leave, onChange }) {
   }
 
   return (
-    <Section label={t('items.leave')} hint={leftAfterLeave(data, date, t)}>
+    <Section label={t('items.leave')}>
       <Segmented
         label={t('items.leave')}
         options={[
@@ -63,6 +65,11 @@ export function PaidLeaveField({ date, leave, onChange }) {
       {chosen === 0.5 && <HalfChips date={date} half={leave.half} />}
       {offersHours && [BY_HOUR, 0.5].includes(chosen) && (
         <HourChips leave={leave} dayHours={dayHoursOn(workHours, date)} onChange={onChange} />
+      )}
+      {left && (
+        <AppText size="caption" colour={isOwed(left) ? 'red' : 'secondary'}>
+          {leftAfterText(left, t)}
+        </AppText>
       )}
       {isPaid(leave) && <LeaveWarnings leave={leave} />}
     </Section>

@@ -1,9 +1,10 @@
 import { useState } from 'react';
-import { hasAnsweredSetUp } from '../../calendar/leave/leaveLeft.js';
+import { leaveCaption } from '../../calendar/leave/leaveLeft.js';
 import { useApp, useToday } from '../../hooks/useApp.js';
 import { useAnnounce } from '../../hooks/useFeedback.js';
 import { useForm } from '../../hooks/useForm.js';
 import { useT } from '../../hooks/useT.js';
+import { joinDetails } from '../../i18n/sentences.js';
 import { saveSetUp, setUpDraft } from '../../services/leave/leaveSetUp.js';
 import { RowGroup } from '../common/rows/RowGroup.js';
 import { Section } from '../common/rows/Section.js';
@@ -30,8 +31,10 @@ export function SetUpForm({ fromPayslip }) {
     }),
     save(draft) {
       const result = saveSetUp(app, draft);
-      const replacesAnswers = result.undo && hasAnsweredSetUp(opened.settings);
-      if (replacesAnswers) announce(t('leave.setUp.saved'), result);
+      if (!result.undo) return result;
+      // From the welcome, no summary lies beneath to show what came of it.
+      const left = draft.tracksGrants && leaveCaption(app.store.data(), today, t);
+      announce(joinDetails([t('leave.setUp.saved'), left], t), result);
       return result;
     },
   });

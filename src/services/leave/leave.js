@@ -1,5 +1,5 @@
 import { mostHours } from '../../calendar/leave/hourlyLeave.js';
-import { hasHalf, isPaid } from '../../calendar/leave/leave.js';
+import { hasHalf, isPaid, otherHalf } from '../../calendar/leave/leave.js';
 import { dayHoursOn, fitsTheDay } from '../../calendar/leave/lengths.js';
 import { drop, put } from '../../store/changes.js';
 import { isSame } from '../../utils/merging.js';
@@ -11,15 +11,31 @@ export const leaveOn = (data, date) => data.leave.get(date) ?? NO_LEAVE;
 
 const dayHoursOf = ({ settings }, date) => dayHoursOn(settings.hourlyLeave.workHours, date);
 
-// The note lasts for as long as the day has any time off.
+// Where a date has two halves, `half` is the paid one's. The other stays put as that comes or goes.
+function halfAfter(before, leave) {
+  if (!hasHalf(leave)) return null;
+  const changesOwner = before.other && leave.other && before.amount !== leave.amount;
+  return changesOwner ? otherHalf(leave.half) : leave.half;
+}
+
+// What has gone that no further tap could bring back: the 'note', or a 'choice' that is switched off.
+function lossBetween(before, after, { hourlyLeave, offersOtherDaysOff }) {
+  const isGone = (field) => Boolean(before[field]) && !after[field];
+  if (isGone('note')) return 'note';
+  const losesHours = isGone('hours') && !hourlyLeave.isOn;
+  return losesHours || (isGone('other') && !offersOtherDaysOff) ? 'choice' : null;
+}
+
+// The note lasts for as long as the day has any time off. The result says what was `lost`.
 function changeLeave({ store }, date, fields) {
   const before = leaveOn(store.data(), date);
   const leave = { ...before, ...fields };
-  if (!hasHalf(leave)) leave.half = null;
-  if (isSame(leave, before)) return {};
-  if (isPaid(leave) || leave.other)
-    return { undo: store.commit([put('leave', { date, ...leave })]) };
-  return before === NO_LEAVE ? {} : { undo: store.commit([drop('leave', date)]) };
+  leave.half = halfAfter(before, leave);
+  const isOff = isPaid(leave) || leave.other !== null;
+  if (isSame(isOff ? leave : NO_LEAVE, before)) return {};
+
+  const undo = store.commit([isOff ? put('leave', { date, ...leave }) : drop('leave', date)]);
+  return { undo, lost: lossBetween(before, leaveOn(store.data(), date), store.data().settings) };
 }
 
 // `amount` is 1, 0.5 or 0 days. Another day off stays if the day has room for both.

@@ -1,9 +1,9 @@
 // The part of the set-up that gives the `leaveTracking` setting.
 
-import { monthsAfter } from '../../calendar/leave/leaveGrants.js';
+import { isLaterJob, monthsAfter } from '../../calendar/leave/leaveGrants.js';
 import { dayHoursOn } from '../../calendar/leave/lengths.js';
 import { addDays } from '../../utils/dates.js';
-import { withStep } from '../../utils/steps.js';
+import { stepAt, stepsAfter, stepsBefore } from '../../utils/steps.js';
 import { readNumber } from '../../utils/typedText.js';
 import { problem } from '../results.js';
 import { daysProblem } from './leaveDays.js';
@@ -63,11 +63,22 @@ export const trackingProblems = (draft, workHours, today) => ({
   payslipDate: draft.fromPayslip && payslipDateProblem(draft, today),
 });
 
-// New working days reach only the grants still to come, unless they correct a mistake.
-function workWeeksFrom({ workDays: days, correctsPast }, current, today) {
+// Whether the working days could be meant for the grants to come, or for all of this job's.
+export const asksWorkDaysReach = ({ hiredOn, workDays }, current) =>
+  current !== null &&
+  !isLaterJob(hiredOn, current.hiredOn) &&
+  [stepAt(current.workWeeks, hiredOn), ...stepsAfter(current.workWeeks, hiredOn)].some(
+    ({ days }) => days !== workDays,
+  );
+
+// New working days reach only the grants still to come, unless they correct a mistake or come
+// with a new job.
+function workWeeksFrom({ hiredOn, workDays: days, correctsPast }, current, today) {
   if (!current || correctsPast) return [{ from: null, days }];
-  if (current.at(-1).days === days) return current;
-  return withStep(current, { from: addDays(today, 1), days });
+  const { workWeeks } = current;
+  if (workWeeks.at(-1).days === days) return workWeeks;
+  const from = isLaterJob(hiredOn, current.hiredOn) ? hiredOn : addDays(today, 1);
+  return [...stepsBefore(workWeeks, from), { from, days }];
 }
 
 function payslipFrom({ fromPayslip, payslipDate, payslipDays, payslipHours }, current) {
@@ -81,7 +92,7 @@ export function trackingFrom(draft, current, today) {
   return {
     isOn: true,
     hiredOn,
-    workWeeks: workWeeksFrom(draft, current?.workWeeks, today),
+    workWeeks: workWeeksFrom(draft, current, today),
     payslip: payslipFrom(draft, current?.payslip),
     firstGrantOn: { sixMonths: null, hireDate: hiredOn, otherDay: firstGrantOn }[firstGrant],
     commonDate,

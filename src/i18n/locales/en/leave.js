@@ -12,6 +12,8 @@ export default {
   planned: '{{length}} planned',
   short: '{{length}} short',
   leftAfter: '{{length}} left after it',
+  afterPlans: '{{length}} after planned leave',
+  shortOfPlans: '{{length}} short of your plans',
   caption: { left: '{{length}} left', taken: '{{length}} taken', none: 'None taken yet' },
   views: { balance: 'Balance', year: 'Fiscal year' },
   states: { taken: 'Taken', planned: 'Planned' },
@@ -24,8 +26,7 @@ export default {
     halves: { morning: 'Morning', afternoon: 'Afternoon' },
     note: 'Leave note',
     noteExample: 'Trip home, city office…',
-    removed: 'Leave and its note removed',
-    changed: 'Leave changed',
+    lost: { note: 'Leave and its note removed', choice: 'Leave changed' },
     dayOff: {
       weekend: 'This is a weekend. The leave still counts.',
       holiday: 'This day is a holiday. The leave still counts.',
@@ -65,6 +66,7 @@ export default {
   },
   balance: {
     today: 'Balance today',
+    inBrief: 'Balance: {{length}}',
     carriedOver: 'Carried over',
     nextGrant: 'Next grant',
     overdrawn: 'You have taken {{length}} beyond your balance. That comes out of the next grant.',
@@ -97,7 +99,6 @@ export default {
     on_one: '{{length}} lapses on {{date}}',
     on_other: '{{length}} lapse on {{date}}',
     leftFrom: 'Left from {{date}}',
-    afterPlans: '{{length}} after planned leave',
     usedByPlans: 'Planned leave uses all of it',
     none: 'Nothing left to lapse',
     past: 'Lapsed so far',
@@ -140,7 +141,7 @@ export default {
     byHourExample: 'Such as two hours for the dentist',
     otherExample: 'In lieu, swapped, or special leave',
     left: 'How much is left now?',
-    saved: 'Leave set-up saved',
+    saved: 'Set-up saved',
   },
   tracking: {
     title: 'Track grants',

@@ -3,7 +3,7 @@ export default {
   placeholder: '歯医者、名前、場所など',
   filter: '検索する対象',
   all: 'すべて',
-  sections: { past: 'これまで', upcoming: 'これから', notes: '未完了のやることとメモ' },
+  sections: { past: 'これまで', upcoming: 'これから', notes: 'やること・メモ' },
   showAll: '{{total}}件をすべて表示',
   showEarlier: 'これより前の{{number}}回を表示',
   added: '{{date}}に追加',
