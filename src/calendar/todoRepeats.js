@@ -1,31 +1,51 @@
 // A repeat is `{ every, day }`. `day` is the day of the month that it aims for, so the 31st
-// comes back after a shorter month.
+// comes back after a shorter month. It is chosen by name: its `every`, or 'monthEnd'.
 
-import {
-  addDays,
-  addMonths,
-  dayOf,
-  isDate,
-  lastOfMonth,
-  monthOf,
-  twoDigits,
-} from '../utils/dates.js';
+import { addDays, dayOf, monthNumberOf, toDate } from '../utils/dates.js';
+import { isMonthEnd, PLAIN_REPEATS } from './plainRepeats.js';
+import { nextDates, scheduleOf } from './schedule/recurrence.js';
 
-const monthsLater = (count) => (date, day) => {
-  const month = addMonths(monthOf(date), count);
-  return `${month}-${twoDigits(Math.min(day, dayOf(lastOfMonth(month))))}`;
-};
+export const REPEAT_UNITS = ['week', 'month', 'year'];
 
-const STEPS = { week: (date) => addDays(date, 7), month: monthsLater(1), year: monthsLater(12) };
+const AS_PLAIN = { week: 'weekly', month: 'monthly', monthEnd: 'monthEnd', year: 'yearly' };
+const MONTH_END = 31;
+const A_LEAP_YEAR = 2000;
 
-export const REPEAT_UNITS = Object.keys(STEPS);
+export const REPEAT_NAMES = Object.keys(AS_PLAIN);
 
-export const repeatFrom = (due, every) => (due && every ? { every, day: dayOf(due) } : null);
-
-// Dates that had passed by the day of the tick are skipped. Null when the calendar ends first.
-export function nextDue({ due, repeat, doneOn }) {
-  let date = due;
-  do date = STEPS[repeat.every](date, repeat.day);
-  while (date < doneOn);
-  return isDate(date) ? date : null;
+export function repeatFrom(due, name) {
+  if (!due || !name) return null;
+  if (name !== 'monthEnd') return { every: name, day: dayOf(due) };
+  return { every: 'month', day: isMonthEnd(due) ? MONTH_END : dayOf(due) };
 }
+
+export const repeatName = (repeat) =>
+  repeat && (repeat.every === 'month' && repeat.day === MONTH_END ? 'monthEnd' : repeat.every);
+
+// A date that has the day which the repeat aims for, as the due date may not.
+function modelDate({ due, repeat: { every, day } }) {
+  if (every === 'week') return due;
+  return toDate(A_LEAP_YEAR, every === 'year' ? monthNumberOf(due) : 1, day);
+}
+
+const plainRepeat = ({ repeat }) => PLAIN_REPEATS[AS_PLAIN[repeatName(repeat)]];
+
+export const scheduleOfTodo = (todo) =>
+  scheduleOf(plainRepeat(todo).patterns(modelDate(todo)), { first: todo.due });
+
+// Null when the calendar ends first.
+export const firstDueFrom = (todo, date) => nextDates(scheduleOfTodo(todo), date, 1)[0] ?? null;
+
+// Even if that has passed too: a month's rent is still owed when it is late.
+export const nextDue = (todo) => firstDueFrom(todo, addDays(todo.due, 1));
+
+// `{ value, label }` of each way that a to-do could repeat from its due date.
+export const repeatChoices = ({ due, repeat: current }, t) => [
+  { value: null, label: t('event.repeats.never') },
+  ...REPEAT_NAMES.flatMap((value) => {
+    const todo = { due, repeat: value === repeatName(current) ? current : repeatFrom(due, value) };
+    if (repeatName(todo.repeat) !== value) return [];
+    const { text, remark } = plainRepeat(todo);
+    return { value, label: text(modelDate(todo), t), detail: remark?.(modelDate(todo), t) };
+  }),
+];

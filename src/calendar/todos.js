@@ -45,15 +45,19 @@ function dueLine({ due }, today, t) {
   return { text: t('todo.due.on', { date }), colour: 'secondary' };
 }
 
+// One of a repeat says which it was, as several can be ticked on one day.
+function doneText({ doneOn, due, repeat }, today, t) {
+  const done = t('todo.doneOn', { date: todoDate(doneOn, today, t) });
+  const which = repeat && due !== doneOn && t('todo.wasFor', { date: todoDate(due, today, t) });
+  return joinDetails([done, which], t);
+}
+
 export const repeatText = ({ repeat }, t) => repeat && t(`todo.every.${repeat.every}`);
 
 // The line under a to-do, as `{ text, colour }`, or null when it has no date.
 export function todoDateLine(todo, today, t) {
   if ((todo.done ? todo.doneOn : todo.due) === null) return null;
-  if (todo.done) {
-    const date = todoDate(todo.doneOn, today, t);
-    return { text: t('todo.doneOn', { date }), colour: 'secondary' };
-  }
+  if (todo.done) return { text: doneText(todo, today, t), colour: 'secondary' };
   const { text, colour } = dueLine(todo, today, t);
   return { text: joinDetails([text, repeatText(todo, t)], t), colour };
 }

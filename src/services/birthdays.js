@@ -60,8 +60,7 @@ export function saveBirthday({ store, device }, draft) {
 
   const id = draft.id ?? device.newId();
   const birthday = { id, occasion, name, ...numbersOf(draft.born), relation, memo };
-  store.commit([put('birthdays', birthday)]);
-  return { birthday };
+  return { birthday, undo: store.commit([put('birthdays', birthday)]) };
 }
 
 export const deleteBirthday = ({ store }, id) =>

@@ -1,7 +1,7 @@
 // A draft is an event as its form holds it. A null `colour` is chosen on saving. `repeat` is
 // 'never', a name in PLAIN_REPEATS or 'custom', and `schedule` outlives a passing 'never'.
 
-import { PLAIN_REPEATS, plainRepeatOf } from '../calendar/eventRepeats.js';
+import { PLAIN_REPEATS, plainRepeatOf, repeatSuiting } from '../calendar/plainRepeats.js';
 import { EVENT_DEFAULTS } from '../calendar/events.js';
 import { isDateList } from '../calendar/schedule/patterns.js';
 import { scheduleOf } from '../calendar/schedule/recurrence.js';
@@ -32,10 +32,11 @@ export const newEventDraft = (data, date) => draftOfEvent({ ...EVENT_DEFAULTS, d
 // The fields that change with the repeat. A custom one starts from the one before, or else weekly.
 export function repeatChange({ date, schedule }, repeat) {
   if (repeat === 'never') return { repeat, schedule };
-  const current = schedule ?? scheduleOf([PLAIN_REPEATS.weekly.pattern(date)], { first: date });
+  const current = schedule ?? scheduleOf(PLAIN_REPEATS.weekly.patterns(date), { first: date });
   if (repeat === 'custom') return { repeat, schedule: current };
-  const patterns = [PLAIN_REPEATS[repeat].pattern(date)];
-  return { repeat, schedule: withPeriod(current, { patterns, onHolidays: 'keep' }) };
+  const name = repeatSuiting(date, repeat);
+  const patterns = PLAIN_REPEATS[name].patterns(date);
+  return { repeat: name, schedule: withPeriod(current, { patterns, onHolidays: 'keep' }) };
 }
 
 // The fields that change with the date. A plain repeat is worked out from it again.

@@ -3,17 +3,20 @@ import { eventOnSide, withSchedule } from '../calendar/eventParts.js';
 import { EVENT_DEFAULTS, firstDayOfVisit, MAX_EVENT_DAYS } from '../calendar/events.js';
 import { closuresFor } from '../calendar/holidays/holidays.js';
 import { colourForTitle } from '../calendar/recentEvents.js';
-import { occursOn } from '../calendar/schedule/recurrence.js';
+import { nextDates, occursOn, scheduleOf } from '../calendar/schedule/recurrence.js';
 import { withToggled } from '../calendar/schedule/scheduleExceptions.js';
 import { itemsTakenOff } from '../calendar/schedule/takenOff.js';
 import { drop, put, setting } from '../store/changes.js';
 import { undoWhile } from '../store/undo.js';
+import { daysApart } from '../utils/dates.js';
 import { isSame } from '../utils/merging.js';
 import { scheduleOfDraft } from './eventDrafts.js';
 import { errorsOf, problem, textProblem } from './results.js';
 import { settleSchedule } from './schedules.js';
 
 const MAX_TITLE = 100;
+// Enough for a monthly repeat to meet February.
+const VISITS_COMPARED = 13;
 
 export const newEvent = (app, fields) => ({
   ...EVENT_DEFAULTS,
@@ -53,10 +56,20 @@ function lengthProblem(days) {
   return days > MAX_EVENT_DAYS ? problem('event.errors.tooLong', { max: MAX_EVENT_DAYS }) : null;
 }
 
+// A last day that was meant as the repeat's end would make one endless band. A file may hold such.
+function overlapProblem({ date, days }, schedule, stored) {
+  if (!schedule || days === 1) return null;
+  if (days === stored?.days && isSame(schedule.periods, stored.schedule?.periods)) return null;
+  const usual = scheduleOf(schedule.periods.at(-1).patterns, { last: schedule.last });
+  const starts = nextDates(usual, date, VISITS_COMPARED);
+  const overlaps = starts.slice(1).some((start, index) => daysApart(starts[index], start) < days);
+  return overlaps && problem('event.errors.overlaps');
+}
+
 function fieldsOfDraft(data, { title, typeId, colour, notify, date, days, note }) {
   const look = data.eventTypes.get(typeId)
     ? { typeId, colour: null, notify: null }
-    : { typeId: null, colour: colour ?? colourForTitle(data, title), notify };
+    : { typeId: null, colour: colour ?? colourForTitle(data, title, date), notify };
   return { title: title.trim(), ...look, date, days, note: note.trim() };
 }
 
@@ -71,7 +84,7 @@ export function eventOfDraft(app, draft, stored) {
   });
   const errors = errorsOf({
     title: titleProblem(fields.title, fields.typeId, stored),
-    days: lengthProblem(fields.days),
+    days: lengthProblem(fields.days) ?? overlapProblem(fields, schedule, stored),
     schedule: error,
   });
   if (errors) return { errors };

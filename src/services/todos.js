@@ -1,4 +1,4 @@
-import { nextDue, repeatFrom } from '../calendar/todoRepeats.js';
+import { firstDueFrom, nextDue, repeatFrom, repeatName } from '../calendar/todoRepeats.js';
 import { drop, put } from '../store/changes.js';
 import { isSame } from '../utils/merging.js';
 import { errorsOf, problem, textProblem } from './results.js';
@@ -19,7 +19,8 @@ function changeTodo({ store }, id, fieldsFor) {
   return todo ? { undo: store.commit([put('todos', { ...todo, ...fieldsFor(todo) })]) } : {};
 }
 
-export function addTodo({ store, device }, typed, { due = null } = {}) {
+// `repeat` is one of REPEAT_NAMES.
+export function addTodo({ store, device }, typed, { due = null, repeat } = {}) {
   const errors = errorsOf({ text: todoTextProblem(typed) });
   if (errors) return { errors };
 
@@ -28,7 +29,7 @@ export function addTodo({ store, device }, typed, { due = null } = {}) {
     text: asOneLine(typed),
     important: false,
     due,
-    repeat: null,
+    repeat: repeatFrom(due, repeat),
     createdAt: new Date().toISOString(),
     ...OPEN,
   };
@@ -45,15 +46,21 @@ export const setTodoImportant = (app, id, important) => changeTodo(app, id, () =
 // A repeat counts from the new date, and ends when the date is cleared.
 export const setTodoDue = (app, id, due) =>
   changeTodo(app, id, (todo) =>
-    due === todo.due ? {} : { due, repeat: repeatFrom(due, todo.repeat?.every) },
+    due === todo.due ? {} : { due, repeat: repeatFrom(due, repeatName(todo.repeat)) },
   );
 
-// `every` is one of REPEAT_UNITS, or null. A to-do without a date becomes due today.
-export const setTodoRepeat = (app, id, every) =>
+// `name` is one of REPEAT_NAMES, or null. A to-do without a date becomes due today.
+export const setTodoRepeat = (app, id, name) =>
   changeTodo(app, id, (todo) => {
-    if (every === (todo.repeat?.every ?? null)) return {};
+    if (name === repeatName(todo.repeat)) return {};
     const due = todo.due ?? app.store.getState().today;
-    return { due, repeat: repeatFrom(due, every) };
+    return { due, repeat: repeatFrom(due, name) };
+  });
+
+export const skipMissedDates = (app, id) =>
+  changeTodo(app, id, (todo) => {
+    const due = todo.repeat && firstDueFrom(todo, app.store.getState().today);
+    return due ? { due } : {};
   });
 
 function nextAfter(finished, id) {

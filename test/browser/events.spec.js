@@ -28,7 +28,7 @@ test('an event is added on Day with a new type, then edited, moved, deleted and 
   await expect(user.button('Add event')).toBeVisible();
   await expect(user.button(/^内科/)).toHaveCount(0);
 
-  await user.restart('/day/2027-01-21');
+  await user.button('Next day').click();
   await user.button('内科 Test results').click();
   await user.button('Delete').dblclick();
   await expect(user.button('Add event')).toBeVisible();
@@ -160,13 +160,14 @@ test('Day names its holidays and plans, and each plan opens where it is edited',
 });
 
 test('a bad date or id is not found', async ({ user }) => {
+  await user.open('/event-type');
   for (const path of [
     '/day/2027-02-30',
     '/event/form?date=soon',
     '/event/form?id=gone',
     '/event-type/form?id=gone',
   ]) {
-    await user.open(path);
-    await expect(user.text('There is nothing here')).toBeVisible();
+    await user.goTo(path, 'Not found');
+    await user.goTo('/event-type', 'Custom event types');
   }
 });

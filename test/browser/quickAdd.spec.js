@@ -89,6 +89,8 @@ test('the sheet keeps typed text, starts with the last reminder, and adds each k
   await add();
   await user.field('Title').fill('Gas bill');
   await tab('To-do');
+  await user.button(/^Repeat/).click();
+  await user.radio('Every month on the 14th').click();
   await user.field('Title').press('Enter');
 
   await add();
@@ -104,6 +106,8 @@ test('the sheet keeps typed text, starts with the last reminder, and adds each k
   await user.button('Choose photo').click();
   await (await chooser).setFiles('test/fixtures/format-1/photos/sunrise.jpg');
   await expect(user.toast).toContainText('Photo added');
-  await expect(user.day('2027-01-14')).toHaveAccessibleName(/Half day.*Dentist.*Gas bill.*Photo/);
+  await expect(user.day('2027-01-14')).toHaveAccessibleName(
+    /Half day.*Dentist.*Gas bill.*Every month.*Photo/,
+  );
   expect(await user.stored('events')).toHaveLength(2);
 });

@@ -71,7 +71,7 @@ test('a to-do is edited in its row, and refused text loses nothing', async ({ pa
   await expect(user.button('あ'.repeat(200))).toBeVisible();
 });
 
-test('a to-do is deleted by a swipe or by its button, and Undo brings it back', async ({
+test('a to-do is deleted both ways and brought back, and its due date shows as ✓ until it is done', async ({
   user,
 }) => {
   const todo = aTodo({ important: true });
@@ -87,10 +87,7 @@ test('a to-do is deleted by a swipe or by its button, and Undo brings it back', 
   await user.button('Undo').click();
   await expect(user.button('Renew pass')).toBeVisible();
   expect(await user.stored('todos')).toEqual([todo]);
-});
 
-test('a due date shows as ✓ on the calendar while the to-do is open', async ({ user }) => {
-  await user.openWith({ todos: [aTodo()] }, '/todo');
   await user.button('Renew pass').click();
   await user.button('Due date').click();
   await user.pickDate('2027-01-06');
@@ -108,7 +105,7 @@ test('a due date shows as ✓ on the calendar while the to-do is open', async ({
 test('a new to-do scrolls into view, repeats at the month’s end, and is cleared when done', async ({
   user,
 }) => {
-  const todos = range(1, 30).map((number) => aTodo({ text: `Errand ${number}` }));
+  const todos = range(1, 16).map((number) => aTodo({ text: `Errand ${number}` }));
   await user.openWith({ todos }, '/todo');
   await user.field('New to-do').fill('Rent');
   await user.button('Add').click();
@@ -118,7 +115,7 @@ test('a new to-do scrolls into view, repeats at the month’s end, and is cleare
   await user.button('Due date').click();
   await user.pickDate('2027-01-31');
   await user.button('Repeat').click();
-  await user.radio('Every month').click();
+  await user.radio('Every month on the last day').click();
   await expect(user.button(/^Reminder/)).toContainText('Off');
   await user.button('Finish editing').click();
   await user.checkbox('Done: Rent').click();
@@ -131,7 +128,7 @@ test('a new to-do scrolls into view, repeats at the month’s end, and is cleare
   await expect(user.button(/^Rent/)).toHaveText(['RentDue Jan 31 · Every month']);
 });
 
-test('among 3,000 to-dos, a linked one and a new one show without drawing the others', async ({
+test('among 3,000 to-dos, a linked one and a new one show in their places, without all above', async ({
   page,
   user,
 }) => {
@@ -140,9 +137,11 @@ test('among 3,000 to-dos, a linked one and a new one show without drawing the ot
   );
   await user.openWith({ todos }, `/todo?id=${todos[2899].id}`);
   await expect(user.button('Errand 2900')).toBeInViewport();
-  await expect(user.button('Errand 1')).toBeInViewport();
   await user.field('New to-do').fill('One more');
   await user.button('Add').click();
   await expect(user.button('One more')).toBeInViewport();
+  expect(await listed(page)).toEqual(['Errand 2998', 'Errand 2999', 'Errand 3000', 'One more']);
+  await user.button('Show the 2997 above').click();
+  await expect(user.button('Errand 1')).toBeInViewport();
   expect((await listed(page)).length).toBeLessThan(50);
 });

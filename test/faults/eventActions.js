@@ -1,5 +1,5 @@
 import { agenda } from '../../src/calendar/agenda.js';
-import { PLAIN_REPEATS } from '../../src/calendar/eventRepeats.js';
+import { PLAIN_REPEATS } from '../../src/calendar/plainRepeats.js';
 import { firstDayOfVisit } from '../../src/calendar/events.js';
 import { deleteEvent, toggleEventOn } from '../../src/services/events.js';
 import { deleteEventType, saveEventType } from '../../src/services/eventTypes.js';

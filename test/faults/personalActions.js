@@ -1,5 +1,5 @@
 import { OCCASIONS } from '../../src/calendar/birthdays.js';
-import { REPEAT_UNITS } from '../../src/calendar/todoRepeats.js';
+import { REPEAT_NAMES } from '../../src/calendar/todoRepeats.js';
 import { deleteBirthday, saveBirthday } from '../../src/services/birthdays.js';
 import { clearMemo, renameMemo, writeMemo } from '../../src/services/memos.js';
 import * as photos from '../../src/services/photos/photos.js';
@@ -30,9 +30,10 @@ export const PERSONAL_ACTIONS = {
   dateTodo: [2, onTodo(({ app, dice }, { id }) => todos.setTodoDue(app, id, someDate(dice)))],
   repeatTodo: [
     2,
-    onTodo(({ app, dice }, { id }) => todos.setTodoRepeat(app, id, dice.pick(REPEAT_UNITS))),
+    onTodo(({ app, dice }, { id }) => todos.setTodoRepeat(app, id, dice.pick(REPEAT_NAMES))),
   ],
   tickTodo: [3, onTodo(({ app }, { id, done }) => todos.setTodoDone(app, id, !done))],
+  skipMissedDates: [1, onTodo(({ app }, { id }) => todos.skipMissedDates(app, id))],
   deleteTodo: [1, onTodo(({ app }, { id }) => todos.deleteTodo(app, id))],
   clearFinishedTodos: [2, ({ app }) => todos.clearFinishedTodos(app)],
 

@@ -1,10 +1,12 @@
-import { PLAIN_REPEATS } from '../../src/calendar/eventRepeats.js';
+import { plainRepeatsFrom } from '../../src/calendar/plainRepeats.js';
 import { reminderPlan } from '../../src/calendar/reminderPlan.js';
+import { describeOccurrence } from '../../src/calendar/schedule/occurrenceOrigin.js';
 import { scheduleOf } from '../../src/calendar/schedule/recurrence.js';
 import { withPatterns } from '../../src/calendar/schedule/scheduleDraft.js';
 import { translatorFor } from '../../src/i18n/index.js';
 import { draftOfEvent } from '../../src/services/eventDrafts.js';
 import { usesOfType } from '../../src/services/eventTypes.js';
+import { draftOfVisits } from '../../src/services/eventVisits.js';
 import { moveOccurrence, restoreOccurrence } from '../../src/services/occurrences.js';
 import { addDays } from '../../src/utils/dates.js';
 import { startEventApp } from '../support/eventApp.js';
@@ -29,16 +31,38 @@ test.each([
   ['weekly', '2027-01-15', '2027-01-22', 'Every week on Friday', '毎週金曜日'],
   ['fortnightly', '2027-01-15', '2027-01-29', 'Every two weeks on Friday', '隔週金曜日'],
   ['monthly', '2027-01-15', '2027-02-15', 'Every month on the 15th', '毎月15日'],
-  ['monthly', '2027-01-31', '2027-02-28', 'Every month on the last day', '毎月末日'],
+  ['monthly', '2027-01-30', '2027-02-28', 'Every month on the 30th', '毎月30日'],
+  ['monthly', '2028-01-29', '2028-02-29', 'Every month on the 29th', '毎月29日'],
+  ['monthEnd', '2027-04-30', '2027-05-31', 'Every month on the last day', '毎月末日'],
+  ['monthEnd', '2027-01-31', '2027-02-28', 'Every month on the last day', '毎月末日'],
   ['nthWeekday', '2027-01-15', '2027-02-19', 'Every month on the 3rd Friday', '毎月第3金曜日'],
-  ['nthWeekday', '2027-01-29', '2027-02-26', 'Every month on the last Friday', '毎月最終金曜日'],
+  ['lastWeekday', '2027-02-23', '2027-03-30', 'Every month on the last Tuesday', '毎月最終火曜日'],
+  ['lastWeekday', '2027-01-29', '2027-02-26', 'Every month on the last Friday', '毎月最終金曜日'],
   ['yearly', '2027-01-15', '2028-01-15', 'Every year on January 15', '毎年1月15日'],
   ['yearly', '2028-02-29', '2029-02-28', 'Every year on February 29', '毎年2月29日'],
 ])('%s from %s comes next on %s: %s', (repeat, date, next, ...words) => {
-  const { event } = app.add('2027-01-04', { repeat, date });
+  const { event } = app.add('2027-02-28', { repeat, date });
   expect(app.dates('2027-01-01', addDays(next, 1))).toEqual([date, next]);
-  expect([en, ja].map((t) => PLAIN_REPEATS[repeat].text(date, t))).toEqual(words);
+  const [visit] = app.items(next, next);
+  expect([en, ja].map((t) => describeOccurrence(app.store.data(), visit, t))).toEqual(words);
   expect(draftOfEvent(event, app.store.getState())).toMatchObject({ repeat, date });
+});
+
+test.each([
+  ['monthly', '2027-01-31', 'monthEnd'],
+  ['monthEnd', '2027-01-15', 'monthly'],
+  ['nthWeekday', '2027-01-29', 'lastWeekday'],
+  ['lastWeekday', '2027-01-22', 'nthWeekday'],
+])('%s is not offered for %s, and a move there makes it %s', (repeat, date, suiting) => {
+  const { event } = app.add('2027-02-28', { repeat, date });
+  expect(plainRepeatsFrom(date)).not.toContain(repeat);
+  expect(draftOfEvent(event, app.store.getState()).repeat).toBe(suiting);
+});
+
+test('every two weeks is still that from a later visit', () => {
+  const { id } = app.add('2027-01-13', { repeat: 'fortnightly' }).event;
+  const visits = { id, date: '2027-02-10', reach: 'later' };
+  expect(draftOfVisits(app.store.getState(), visits).repeat).toBe('fortnightly');
 });
 
 describe('no edit loses a visit', () => {

@@ -110,13 +110,14 @@ describe('a title', () => {
     expect(new Set([...colours, type.colour]).size).toBe(3);
   });
 
-  test('is among the recent ones once, newest first, unless it was imported', () => {
+  test('is among the recent ones once, newest first, unless it was imported or is far off', () => {
     for (const title of ['PTA', 'Swimming', '', 'PTA', 'Zoo']) {
       jest.advanceTimersByTime(1);
       app.add('2027-01-20', { title, typeId: type.id });
     }
     app.store.commit(changesOf({ events: [aTitledEvent({ id: 'imported-1' })] }));
-    const titles = recentEvents(app.store.data()).map(({ record }) => record.title);
+    app.add('2025-01-20', { title: 'Long ago' });
+    const titles = recentEvents(app.store.data(), TODAY).map(({ record }) => record.title);
     expect(titles).toEqual(['Zoo', 'PTA', 'Swimming']);
   });
 
@@ -183,14 +184,22 @@ describe('an event of several days', () => {
     expect(app.januaryDays()).toEqual([20, 21, 22]);
   });
 
-  test('can repeat, and a visit ends where the next begins', () => {
-    const { event } = app.add('2026-12-31', { days: 2, repeat: 'fortnightly' });
-    expect(app.januaryDays()).toEqual([1, 14, 15, 28, 29]);
-    app.edit(event, { days: 20 });
+  test('can repeat, and a visit that is moved up to the next ends where that begins', () => {
+    const { event } = app.add('2026-12-31', { days: 3, repeat: 'fortnightly' });
+    expect(app.januaryDays()).toEqual([1, 2, 14, 15, 16, 28, 29, 30]);
+    app.edit(event, { date: '2027-01-12' }, 'one', '2026-12-31');
     expect(app.lines('2027-01-13', '2027-01-14')).toEqual([
-      '01-13 Piano Day 14 of 14',
-      '01-14 Piano Day 1 of 14',
+      '01-13 Piano Day 2 of 2 · Moved from Dec 31',
+      '01-14 Piano Day 1 of 3',
     ]);
+  });
+
+  test.each([
+    ['weekly', 7],
+    ['monthly', 28],
+  ])('that is %s can last %i days, and no more', (repeat, days) => {
+    const { event } = app.add('2027-01-10', { repeat, days });
+    expect(app.edit(event, { days: days + 1 }).errors.days.key).toBe('event.errors.overlaps');
   });
 });
 

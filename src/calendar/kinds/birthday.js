@@ -2,8 +2,8 @@ import { relativeDay } from '../../i18n/formatDate.js';
 import { monthNumberOf, yearOf } from '../../utils/dates.js';
 import { birthdayIn, nextBirthdays, OCCASIONS } from '../birthdays.js';
 import { aboutParts, reminderName, yearsText } from '../birthdayText.js';
+import { LAST } from '../schedule/patterns.js';
 import { foldedOnce, linkToRecord, searchEntry } from './parts.js';
-import { yearlyRule } from './repeatRules.js';
 
 const nameOf = foldedOnce((record) => record.name);
 const noteOf = foldedOnce(({ relation, memo }) => [relation, memo].filter(Boolean).join(' · '));
@@ -21,11 +21,17 @@ const entries = ({ birthdays }, today) =>
     searchEntry({ kind: 'birthday', record, date, title: nameOf(record), note: noteOf(record) }),
   );
 
+// A plain yearly rule would give 29 February in leap years only.
+const yearlyRule = ({ month, day }) => ({
+  freq: 'YEARLY',
+  ...(month === 2 && day === 29 && { bymonth: [2], bymonthday: [LAST] }),
+});
+
 const exportedEntry = ({ record }, { today, t }) => ({
   title: t(`birthday.exported.${record.occasion}`, { name: record.name }),
   detail: record.relation,
   start: birthdayIn(record, record.year ?? yearOf(today) - 1).date,
-  rule: yearlyRule(record.month, record.day),
+  rule: yearlyRule(record),
 });
 
 function caption({ birthdays }, { today, t }) {

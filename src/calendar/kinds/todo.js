@@ -1,8 +1,8 @@
 import { formatDate } from '../../i18n/formatDate.js';
-import { localDate, monthNumberOf } from '../../utils/dates.js';
+import { localDate } from '../../utils/dates.js';
+import { scheduleOfTodo } from '../todoRepeats.js';
 import { countTodos, openTodos, repeatText, todoDateLine } from '../todos.js';
 import { foldedOnce, linkToRecord, searchEntry } from './parts.js';
-import { monthlyRule, yearlyRule } from './repeatRules.js';
 
 const textOf = foldedOnce((record) => record.text);
 
@@ -18,11 +18,10 @@ function entryOf(record) {
   return searchEntry({ ...item, date, title: textOf(record) });
 }
 
-const RULES = {
-  week: () => ({ freq: 'WEEKLY' }),
-  month: ({ repeat }) => monthlyRule(repeat.day),
-  year: ({ due, repeat }) => yearlyRule(monthNumberOf(due), repeat.day),
-};
+const exportedItem = (record) =>
+  record.repeat
+    ? { kind: 'todo', record: { ...record, schedule: scheduleOfTodo(record) } }
+    : itemOf(record);
 
 function caption(data, { today, t }) {
   const { open, overdue } = countTodos(openTodos(data), today);
@@ -68,8 +67,7 @@ export const todo = {
       t('search.added', { date: formatDate(date, 'shortWithYear', t) }),
   },
   exported: {
-    items: (data) => withDueDate(data).map(itemOf),
-    entry: ({ record }) => record.repeat && { rule: RULES[record.repeat.every](record) },
+    items: (data) => withDueDate(data).map(exportedItem),
   },
   home: { label: 'todo.title', href: '/todo', caption },
 };

@@ -1,5 +1,6 @@
 import { firstDayOfVisit } from '../events.js';
 import { closuresFor } from '../holidays/holidays.js';
+import { plainRepeatText } from '../plainRepeats.js';
 import { isDateList } from './patterns.js';
 import { periodOn } from './recurrence.js';
 import { arrivalOn, landingFrom } from './scheduleExceptions.js';
@@ -19,7 +20,8 @@ export function describeOccurrence(data, item, t) {
   }));
   const closures = closuresFor(data, kind, record);
   const isExtra = landingFrom({ ...schedule, periods }, origin, closures) === undefined;
-  return isExtra ? t('schedule.occurrence.extra') : describeSchedule(schedule, t, origin);
+  if (isExtra) return t('schedule.occurrence.extra');
+  return (kind === 'event' && plainRepeatText(record, t)) || describeSchedule(schedule, t, origin);
 }
 
 // The day that an item would be on if the user had not moved it, or null.

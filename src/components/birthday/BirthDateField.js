@@ -15,7 +15,7 @@ export function BirthDateField({ occasion, value, error, onChange }) {
   const typed = value.year.trim();
   const year = /^[^\d０-９]/.test(typed) && readYear(typed);
   const hint = year
-    ? t('birthday.form.yearRead', { typed, year })
+    ? t('birthday.form.yearRead', { year })
     : t(`birthday.form.yearHint.${occasion}`);
   return (
     <Section hint={hint} error={error}>

@@ -1,5 +1,6 @@
 import { OCCASIONS } from '../../calendar/birthdays.js';
 import { useApp } from '../../hooks/useApp.js';
+import { useAnnounce } from '../../hooks/useFeedback.js';
 import { useForm } from '../../hooks/useForm.js';
 import { useT } from '../../hooks/useT.js';
 import { birthdayDraft, deleteBirthday, saveBirthday } from '../../services/birthdays.js';
@@ -15,11 +16,17 @@ import { BirthDateField } from './BirthDateField.js';
 export function BirthdayForm({ birthday }) {
   const t = useT();
   const app = useApp();
+  const announce = useAnnounce();
   const reminder = useReminderSetting('birthdayNotify');
   const form = useForm({
     read: ({ birthdays }) => birthdays.get(birthday?.id),
     draftOf: birthdayDraft,
-    save: (draft) => saveBirthday(app, draft),
+    save(draft) {
+      const result = saveBirthday(app, draft);
+      // Its place in the list may be far out of sight.
+      if (result.undo) announce(t('birthday.saved', { name: result.birthday.name }), result);
+      return result;
+    },
   });
   const { occasion } = form.draft;
   const textField = (name) => ({

@@ -1,4 +1,4 @@
-import { PLAIN_REPEATS } from '../../calendar/eventRepeats.js';
+import { PLAIN_REPEATS, plainRepeatsFrom } from '../../calendar/plainRepeats.js';
 import { lastDayOf } from '../../calendar/events.js';
 import { notBefore } from '../../calendar/schedule/recurrence.js';
 import { useApp, useToday } from '../../hooks/useApp.js';
@@ -17,7 +17,10 @@ import { ScheduleEditor } from '../schedule/ScheduleEditor.js';
 
 const repeatOptions = (date, t) => [
   { value: 'never', label: t('event.repeats.never') },
-  ...Object.entries(PLAIN_REPEATS).map(([value, { text }]) => ({ value, label: text(date, t) })),
+  ...plainRepeatsFrom(date).map((value) => {
+    const { text, remark } = PLAIN_REPEATS[value];
+    return { value, label: text(date, t), detail: remark?.(date, t) };
+  }),
   { value: 'custom', label: t('event.repeats.custom'), detail: t('event.repeats.customDetail') },
 ];
 
@@ -78,7 +81,8 @@ export function EventDays({ form, canRepeat, isWhole }) {
               title={t('event.repeat')}
               options={repeatOptions(draft.date, t)}
               value={draft.repeat}
-              onChange={(repeat) => change(repeatChange(draft, repeat))}
+              // Naming the length as well clears its error.
+              onChange={(repeat) => change({ ...repeatChange(draft, repeat), days: draft.days })}
             />
           )}
           {schedule && isPlain && (

@@ -16,8 +16,8 @@ import { useDeleteVisits } from './useDeleteVisits.js';
 import { useEventForm } from './useEventForm.js';
 
 function OwnColourRow({ form }) {
-  const { title, colour: chosen } = form.draft;
-  const colour = useData((data) => chosen ?? colourForTitle(data, title));
+  const { title, date, colour: chosen } = form.draft;
+  const colour = useData((data) => chosen ?? colourForTitle(data, title, date));
   const look = eventLook({ record: { title: title.trim() || '●', colour } });
   return <ColourRow look={look} onChange={form.control('colour').onChange} />;
 }
@@ -50,7 +50,7 @@ export function EventForm({ visits, begun, onReopen }) {
       <TextField
         label={t('event.title')}
         placeholder={t('event.titleExample')}
-        autoFocus={!visits.id && !begun}
+        autoFocus={!visits.id && !begun?.title && !begun?.typeId}
         autoComplete="off"
         {...form.text('title')}
       />

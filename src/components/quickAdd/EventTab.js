@@ -17,7 +17,7 @@ const CHIP_LENGTH = 20;
 export function EventTab({ form }) {
   const t = useT();
   const data = useData((all) => all);
-  const recent = recentEvents(data);
+  const recent = recentEvents(data, form.draft.date);
   return (
     <>
       {recent.length > 0 && (

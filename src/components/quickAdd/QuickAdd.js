@@ -80,5 +80,5 @@ export function QuickAdd({ date, onClose }) {
   );
 }
 
-// As tall as a first event's page, so that the tabs stay under the finger.
-const styles = StyleSheet.create({ page: { minHeight: 216, gap: GAP.medium } });
+// As tall as the to-do's page, so that the tabs stay under the finger.
+const styles = StyleSheet.create({ page: { minHeight: 222, gap: GAP.medium } });

@@ -13,8 +13,8 @@ import { addTodo } from '../../services/todos.js';
 
 const SAVE = {
   event: saveEvent,
-  todo(app, { title, date }) {
-    const { errors, undo } = addTodo(app, title, { due: date });
+  todo(app, { title, date, todoRepeat }) {
+    const { errors, undo } = addTodo(app, title, { due: date, repeat: todoRepeat });
     return errors ? { errors: { title: errors.text } } : { undo };
   },
 };
@@ -66,7 +66,8 @@ export function useQuickAdd(date, onClose) {
   }
 
   function openFullForm() {
-    app.store.setState({ begunEvent: draft });
+    const { todoRepeat, ...begunEvent } = draft;
+    app.store.setState({ begunEvent });
     onClose();
     router.navigate(`/event/form?date=${date}`);
   }

@@ -2,9 +2,9 @@ import { useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useT } from '../../hooks/useT.js';
 import { GAP, MAIN_TARGET, TARGET } from '../../theme/tokens.js';
+import { Button } from '../common/controls/Button.js';
 import { AppText } from '../common/display/AppText.js';
 import { EmptyState } from '../common/display/EmptyState.js';
-import { Section } from '../common/rows/Section.js';
 import { KeyboardAwareScrollView } from '../common/screens/keyboard';
 import { ScreenList } from '../common/screens/ScreenList.js';
 import { FinishedHeading } from './FinishedHeading.js';
@@ -14,7 +14,14 @@ import { TodoSummary } from './TodoSummary.js';
 import { useScrollToRow } from './useScrollToRow.js';
 import { useTodoOrder } from './useTodoOrder.js';
 
-const FURTHEST_SCROLL_ROWS = 60;
+const FURTHEST_SCROLL_ROWS = 40;
+const ROWS_KEPT_ABOVE = 3;
+
+// Scrolling to a row draws all those above it. For a far one, most of them are folded away.
+function rowsToFold(index, folded = 0) {
+  if (folded <= index && index < folded + FURTHEST_SCROLL_ROWS) return folded;
+  return index < FURTHEST_SCROLL_ROWS ? 0 : index - ROWS_KEPT_ABOVE;
+}
 
 // Keeps the row being edited, with its buttons, above the keyboard and the quick entry.
 const renderScroller = (props) => (
@@ -26,22 +33,18 @@ export function TodoList({ linkedId }) {
   const todos = useTodoOrder();
   const list = useRef(null);
   const [editingId, setEditingId] = useState(null);
-  const [addedId, setAddedId] = useState(null);
-  // Scrolling to a row draws all those above it, so one that may be far down is lifted to the top.
-  const [lifted, setLifted] = useState({ id: linkedId, label: 'todo.linked' });
-  const listed = useMemo(() => todos.filter(({ id }) => id !== lifted.id), [todos, lifted]);
-  const addedIndex = listed.findIndex(({ id }) => id === addedId);
-  const scrollFurther = useScrollToRow(list, addedId, addedIndex);
+  const [sought, seek] = useState(() => ({
+    id: linkedId,
+    folded: rowsToFold(todos.findIndex(({ id }) => id === linkedId)),
+  }));
+  const folded = sought.folded < todos.length ? sought.folded : 0;
+  const listed = useMemo(() => todos.slice(folded), [todos, folded]);
+  const soughtIndex = listed.findIndex(({ id }) => id === sought.id);
+  const scrollFurther = useScrollToRow(list, sought.id, soughtIndex);
 
-  function show({ id }) {
-    if (todos.filter(({ done }) => !done).length < FURTHEST_SCROLL_ROWS) return setAddedId(id);
-    setLifted({ id, label: 'todo.justAdded' });
-    list.current.scrollToOffset({ offset: 0 });
-  }
-
-  const row = (id, first, last) => (
-    <TodoRow id={id} first={first} last={last} editing={id === editingId} onEdit={setEditingId} />
-  );
+  // A new to-do comes after all the open ones.
+  const show = ({ id }) =>
+    seek({ id, folded: rowsToFold(todos.filter(({ done }) => !done).length, folded) });
 
   // The open ones share a card, and so do the finished ones.
   function renderItem({ item: { id, done }, index }) {
@@ -49,7 +52,12 @@ export function TodoList({ linkedId }) {
     return (
       <>
         {done && first && <FinishedHeading />}
-        {row(id, first, last)}
+        <TodoRow
+          {...{ id, first, last }}
+          highlighted={id === linkedId}
+          editing={id === editingId}
+          onEdit={setEditingId}
+        />
       </>
     );
   }
@@ -57,10 +65,13 @@ export function TodoList({ linkedId }) {
   const header = (
     <>
       <TodoSummary />
-      {listed.length < todos.length && (
-        <Section key={lifted.id} label={t(lifted.label)}>
-          {row(lifted.id, true, true)}
-        </Section>
+      {folded > 0 && (
+        <Button
+          variant="outline"
+          icon="chevron-up"
+          label={t('todo.showAbove', { number: folded })}
+          onPress={() => seek({ id: null, folded: 0 })}
+        />
       )}
     </>
   );

@@ -10,7 +10,7 @@ import { TodoLine } from './TodoLine.js';
 import { TodoText } from './TodoText.js';
 
 // Each row follows its own record, so a tick redraws one row and not the list.
-export const TodoRow = memo(function TodoRow({ id, first, last, editing, onEdit }) {
+export const TodoRow = memo(function TodoRow({ id, first, last, highlighted, editing, onEdit }) {
   const t = useT();
   const app = useApp();
   const announce = useAnnounce();
@@ -48,7 +48,7 @@ export const TodoRow = memo(function TodoRow({ id, first, last, editing, onEdit 
               onClose={close}
             />
           ) : (
-            <TodoLine todo={todo} swiping={swiping}>
+            <TodoLine todo={todo} swiping={swiping} highlighted={highlighted}>
               <TodoText todo={todo} onPress={() => swiping || onEdit(id)} />
             </TodoLine>
           )

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { REPEAT_UNITS } from '../../calendar/todoRepeats.js';
+import { repeatChoices, repeatName } from '../../calendar/todoRepeats.js';
 import { repeatText, todoDate } from '../../calendar/todos.js';
 import { useApp, useToday } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
@@ -9,15 +9,15 @@ import { GAP } from '../../theme/tokens.js';
 import { Button } from '../common/controls/Button.js';
 import { ChoiceSheet } from '../common/overlays/ChoiceSheet.js';
 import { DateSheet } from '../common/overlays/DateSheet.js';
-import { ReminderRow } from '../reminders/ReminderRow.js';
-import { useReminderSetting } from '../reminders/useReminderSetting.js';
+import { SkipButton } from './SkipButton.js';
+import { TodoReminderRow } from './TodoReminderRow.js';
 
 // When a to-do is due, how it repeats, and the setting that reminds of it.
-export function TodoTiming({ todo: { id, due, repeat, done } }) {
+export function TodoTiming({ todo }) {
   const t = useT();
   const app = useApp();
   const today = useToday();
-  const reminder = useReminderSetting('todoNotify');
+  const { id, due, repeat, done } = todo;
   const [sheet, setSheet] = useState(null);
   const close = () => setSheet(null);
 
@@ -46,9 +46,10 @@ export function TodoTiming({ todo: { id, due, repeat, done } }) {
           />
         )}
       </View>
+      <SkipButton todo={todo} />
       {due && !done && (
         <View style={styles.reminder}>
-          <ReminderRow detail={t('event.quickAdd.forAllTodos')} {...reminder} />
+          <TodoReminderRow />
         </View>
       )}
       {sheet === 'due' && (
@@ -63,11 +64,8 @@ export function TodoTiming({ todo: { id, due, repeat, done } }) {
       {sheet === 'repeat' && (
         <ChoiceSheet
           title={t('todo.repeat')}
-          options={[
-            { value: null, label: t('todo.noRepeat') },
-            ...REPEAT_UNITS.map((value) => ({ value, label: t(`todo.every.${value}`) })),
-          ]}
-          value={repeat?.every ?? null}
+          options={repeatChoices({ due: due ?? today, repeat }, t)}
+          value={repeatName(repeat)}
           onPick={(every) => setTodoRepeat(app, id, every)}
           onClose={close}
         />

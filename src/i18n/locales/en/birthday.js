@@ -36,6 +36,7 @@ export default {
   bornOnLeapDay: 'born on Feb 29',
   onLeapDay: 'Feb 29 in leap years',
   caption: { none: 'None yet', next: '{{name}}, {{when}}' },
+  saved: 'Saved “{{name}}”',
   deleted: {
     birthday: 'Birthday deleted',
     anniversary: 'Anniversary deleted',
@@ -65,7 +66,7 @@ export default {
       anniversary: 'Add the year, as 2015 or Heisei 27, to count the years.',
       memorial: 'Add the year, as 2021 or Reiwa 3, to see when services fall.',
     },
-    yearRead: '{{typed}} is {{year}}.',
+    yearRead: 'That year is {{year}}.',
     relation: 'Relationship',
     memo: 'Memo',
     examples: {

@@ -23,9 +23,11 @@ export default {
     weekly: 'Every week on {{weekday}}',
     fortnightly: 'Every two weeks on {{weekday}}',
     monthly: 'Every month on the {{day}}',
+    inFebruary: 'In February, on its last day',
     monthEnd: 'Every month on the last day',
     nthWeekday: 'Every month on the {{nth}} {{weekday}}',
     yearly: 'Every year on {{date}}',
+    until: '{{repeat}} until {{date}}',
     custom: 'Custom',
     customDetail: 'Several weekdays, picked dates, holidays',
     pastStays: 'Its past visits stay on the calendar.',
@@ -57,7 +59,6 @@ export default {
     recent: 'Recent',
     more: 'More: last day, repeat, note',
     due: 'Due',
-    forAllTodos: 'For all to-dos',
     added: {
       event: 'Added to {{date}}',
       todo: 'To-do added, due {{date}}',
@@ -67,6 +68,7 @@ export default {
   errors: {
     noTitle: 'Give it a title to save.',
     endsEarly: 'The last day cannot be before the first.',
+    overlaps: 'Each one must end before the next begins. To end the repeat, set Until.',
     tooLong: 'An event can last at most {{max}} days.',
   },
   types: {

@@ -26,6 +26,7 @@ export default {
   bornOnLeapDay: '2月29日生まれ',
   onLeapDay: 'うるう年は2月29日',
   caption: { none: '未登録', next: '{{when}} {{name}}' },
+  saved: '「{{name}}」を保存しました',
   deleted: {
     birthday: '誕生日を削除しました',
     anniversary: '記念日を削除しました',
@@ -46,7 +47,7 @@ export default {
       anniversary: '最初の年（2015、平成27など）を入れると、何周年かがわかります。',
       memorial: '亡くなった年（2021、令和3など）を入れると、回忌がわかります。',
     },
-    yearRead: '{{typed}}は西暦{{year}}年です。',
+    yearRead: '西暦{{year}}年として登録します。',
     relation: '間柄',
     memo: 'メモ',
     examples: {

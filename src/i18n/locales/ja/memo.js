@@ -1,7 +1,7 @@
 export default {
   title: 'メモ',
   pages: 'メモのページ',
-  blankCaption: '自由に3ページ',
+  blankCaption: '3ページ使えます',
   defaultTitle: 'メモ{{number}}',
   titleField: 'タイトル',
   bodyField: '本文',
