@@ -1,5 +1,6 @@
 import { scheduleOf } from '../calendar/schedule/recurrence.js';
-import { addDays, daysApart, FIRST_DATE, weekdayOf } from '../utils/dates.js';
+import { groupInto } from '../utils/collections.js';
+import { addDays, datesBetween, daysApart, FIRST_DATE, weekdayOf } from '../utils/dates.js';
 import { inUsualWidth } from '../utils/typedText.js';
 import { findDates } from './dates/findDates.js';
 import { settleDates } from './dates/settleDates.js';
@@ -83,6 +84,18 @@ function daysOf({ title, text, dates = '', spans, mayBeRange, endsAtMidnight, is
   return isUnclear ? faulty('twoDates') : { parts };
 }
 
+const eachDayOf = (parts = []) =>
+  parts.flatMap(({ dates: [first], days }) => datesBetween(first, addDays(first, days - 1)));
+
+// `omissions` are facts that take days out of this one.
+function daysLeft(fact, omissions, settled) {
+  const read = daysOf(fact, settled);
+  if (!omissions || !read.parts) return read;
+  const omitted = omissions.flatMap((each) => eachDayOf(daysOf(each, settled).parts));
+  const dates = eachDayOf(read.parts).filter((date) => !omitted.includes(date));
+  return { parts: dates.map((date) => ({ dates: [date], days: 1 })) };
+}
+
 function withSpans(fact) {
   // A leaflet lists its dates without years, which only the whole file can settle.
   const listsDates =
@@ -118,6 +131,10 @@ export async function entriesOfFacts(written, { today, answers, progress }) {
   await progress.each(written, (fact) => facts.push(withSpans(fact)), 0.5);
   const settled = settleDates(facts, { today, ask });
   const named = codeReader(facts, ask);
+  const omissions = groupInto(
+    facts.filter(({ omits }) => omits),
+    ({ line }) => line,
+  );
   const entries = [];
   const problems = [];
   let dateCount = 0;
@@ -126,7 +143,9 @@ export async function entriesOfFacts(written, { today, answers, progress }) {
     const { line, title, note = '', context = '', isAside = false, spans, days, reason } = fact;
     if (reason) problems.push({ line, text: fact.text, reason });
     if (!spans && !days) return;
-    const { parts = [], problem } = spans ? daysOf(fact, settled) : repeatOf(fact, { today, ask });
+    const { parts = [], problem } = spans
+      ? daysLeft(fact, omissions.get(line), settled)
+      : repeatOf(fact, { today, ask });
     if (problem && !isAside) problems.push({ line, ...problem });
     for (const each of titlesIn(title).map((part) => named(oneLine(part)))) {
       for (const part of parts) {

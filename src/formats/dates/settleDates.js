@@ -139,13 +139,13 @@ function guessFor({ period, writtens }, { today, ask }) {
     );
   if (best.length === 1 || (isHeaded && !runsOver())) return best[0];
   const options = best.map((guess) => ({
-    value: guess.start,
+    value: guess.month ?? guess.start,
     date: datesUnder(guess, writtens).find(({ date }, at) => date && !writtens[at].year)?.date,
   }));
   const possible = options.filter(({ date }) => date);
   if (possible.length === 0) return best[0];
   const answer = ask({ kind: lacksMonth ? 'month' : 'year', options: possible });
-  return best.find(({ start }) => start === answer) ?? {};
+  return best.find(({ month, start }) => (month ?? start) === answer) ?? {};
 }
 
 // Each heading with a year begins a section. A letter's own date does so only where none has yet.

@@ -23,7 +23,7 @@ const NUMBER = '(\\d{1,2})';
 const ORDINAL = `${NUMBER}(?:st|nd|rd|th)?`;
 const DAY_SIGN = ' ?日(?![間目])';
 // 日 may wait until the end of a range or a list: 8月13〜16日.
-const MONTH_AND_DAY = `${NUMBER} {0,2}月 {0,2}${NUMBER}(?:${DAY_SIGN}|(?= ?(?:$|[(~・、,-])))`;
+const MONTH_AND_DAY = `${NUMBER} {0,2}月[ :]{0,3}${NUMBER}(?:${DAY_SIGN}|(?= ?(?:$|[(~・、,-])))`;
 const IN_BRACKETS = `[(【[〔<] ?(?:[祝休]日?[・/、, ]?)?([${WEEKDAY_KANJI}])(?:曜日?)?(?:[・/、, 祝休][^)】\\]〕>]{0,12})?[)】\\]〕>]`;
 
 // Every character keeps its place, so that a position also points into the original text.

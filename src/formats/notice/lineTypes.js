@@ -29,12 +29,20 @@ function repeatIn(text) {
     : null;
 }
 
+// A year or half a year to the day is what a list covers, and not one of its entries.
+function isWholeTerm(from, to) {
+  const endsMonth = from?.day === 1 && to?.day >= 28;
+  const months = to?.month - from?.month + Number(endsMonth);
+  return (endsMonth || to?.day === from?.day - 1) && months % 6 === 0;
+}
+
 function typeOf({ text, runs, names }) {
   if (isSentence(text)) return 'sentence';
   const words = names.filter(Boolean);
   const [{ from, to } = {}, ...more] = runs.flatMap(({ spans }) => spans);
   const isOneFullDate = Boolean(from?.year ?? from?.readings) && !to && more.length === 0;
   if (words.some(isTitle) && (!from || names[0])) return 'title';
+  if (isWholeTerm(from, to)) return 'title';
   const isOfLetter = (word) => isLetterhead(word) || namesSender(word);
   if (words.some(isOfLetter) && (!from || isOneFullDate)) return 'letterhead';
   if (from) return words.every(isLabelOnly) ? (isOneFullDate ? 'loneDate' : 'dates') : 'item';
@@ -57,7 +65,9 @@ export const isBare = (line) => ['dates', 'loneDate'].includes(line?.type);
 
 // In a letter, a lone date is the letter's own unless a name or other dates stand with it.
 export function withLetterDates(lines) {
-  const isLetter = lines.some(({ type }) => ['title', 'letterhead', 'sentence'].includes(type));
+  const has = (...types) => lines.some(({ type }) => types.includes(type));
+  const opensWithDate = lines[0]?.type === 'loneDate' && lines[1]?.type === 'name' && has('item');
+  const isLetter = opensWithDate || has('title', 'letterhead', 'sentence');
   const dated = lines.filter(({ runs }) => runs?.length > 0);
   if (!isLetter || dated.length < 2) return lines;
   const titleAt = lines.findIndex(({ type }) => type === 'title');

@@ -2,6 +2,9 @@
 
 import { periodIn } from '../dates/findDates.js';
 import { plainLetters } from '../dates/spellings.js';
+import { namesWork } from '../titles/companyDays.js';
+import { dutyNamedBy } from '../titles/dutyNames.js';
+import { namesGarbage } from '../titles/garbageNames.js';
 import { isBare, withLetterDates } from './lineTypes.js';
 import {
   isLabelOnly,
@@ -23,15 +26,44 @@ const withoutYear = (name) => nameIn(name.replace(YEAR_IN_NAME, ''));
 
 const withoutFaults = (spans) => spans.map(({ from, to }) => ({ from, to }));
 
-function itemsIn({ runs, names }) {
-  const isWords = (name) => !isLabelOnly(name);
+const isWords = (name) => !isLabelOnly(name);
+
+// A later date with no name before it is a remark on the first: 8/11〜16（13日を除く）.
+function remarkIn({ runs, gaps, names }, index) {
+  const [before, after] = [names[index], names[index + 1]];
+  const spans = withoutFaults(runs[index].spans);
+  if (/except|excluding/i.test(before) || /^[をは]?(除[くき]|以外)/.test(after))
+    return { title: '', spans, omits: true };
+  const isRemark =
+    !isWords(before) && isWords(after) && (/[(（※]/.test(gaps[index]) || /^は/.test(after));
+  return isRemark && { title: after.replace(/^[はも]/, ''), spans, isAside: !namesWork(after) };
+}
+
+function itemsIn(line) {
+  const { runs, names } = line;
   const namesLead = isWords(names[0]);
   return runs.map(({ spans, start }, index) => {
-    const beside = [names[index], names[index + 1]];
+    const remark = index > 0 && remarkIn(line, index);
+    if (remark) return remark;
     const candidates = namesLead ? names.slice(0, index + 1).reverse() : names.slice(index + 1);
-    const title = candidates.find(isWords) ?? names.find(isWords);
-    const note = runs.length === 1 && beside.every(isWords) ? beside[1] : '';
-    return { title, note, spans, isInOrder: start < 2, isAside: isScope(title) };
+    const title = candidates.find(isWords) ?? names.find(isWords) ?? '';
+    const note = runs.length === 1 && names.every(isWords) ? names[1] : '';
+    const [{ from, to }] = spans;
+    // 合計 10日 counts days.
+    const mayBeCount =
+      namesLead &&
+      spans.length === 1 &&
+      !to &&
+      !from.month &&
+      !from.readings &&
+      from.weekday === undefined;
+    return {
+      title,
+      note,
+      spans,
+      isInOrder: start < 2,
+      isAside: isScope(title) || (mayBeCount && !namesGarbage(title) && !dutyNamedBy(title)),
+    };
   });
 }
 
@@ -83,7 +115,8 @@ export function readLines(described) {
 
   function datedFacts(line, at) {
     const { type, text, runs, names, repeat } = line;
-    if (type === 'title') topic = nameIn(names.find(Boolean).replace(AROUND_TOPIC, ''));
+    if (type === 'title')
+      topic = nameIn((names.find(isWords) ?? (label || topic)).replace(AROUND_TOPIC, ''));
     if (type === 'name') [label, context] = [names[0], names[0]];
     if (type === 'title' || type === 'letterhead') [label, context] = ['', ''];
     if (type === 'sentence' && pointsBelow(text)) [label, context] = ['', text];

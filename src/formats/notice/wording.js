@@ -51,7 +51,7 @@ export const isTitle = test(
 );
 // Words that go with a letter's own date.
 export const isLetterhead = test(
-  /各位|wrote$|書きました|\S@\S|皆様|御中|[部課局](作成|発行)|^(記|以上|敬具|拝啓|吉日)$|^(最終)?(作成|発行|更新|改[訂定]|掲載|配[布付]|出力|印刷|送信|受信)(日時?|者)?($|[ :])|^(現在|時点|付け?)$|^(sent|from|to|cc|dear|regards|(last )?updated|issued|revised|created|exported|printed|generated|as of)\b/,
+  /各位|wrote$|書きました|\S@\S|皆様|皆さ[んま]へ|御中|[部課局](作成|発行)|^(記|以上|敬具|拝啓|吉日)$|^(最終)?(作成|発行|更新|改[訂定]|掲載|配[布付]|出力|印刷|送信|受信)(日時?|者)?($|[ :])|^(現在|時点|付け?)$|^(sent|from|to|cc|dear|regards|(last )?updated|issued|revised|created|exported|printed|generated|as of)\b/,
 );
 export const namesSender = test(
   /((株式|有限|合同)会社|\(株\)|㈱)(?!.*(休|記念|[会式]$))|((総務|人事|管理|労務)[部課]|事務局|[校園社会]長)(長| [^休]{1,8})?$/,
@@ -64,7 +64,7 @@ export const isLabelOnly = test(
 export const isScope = test(/^(対象|適用|有効)期間/);
 export const pointsBelow = test(/以下|下記|次の|following|below/);
 
-const DAYS_OFF = '(?:休業日?|休暇|休日|連休|お?休み|休診|休館)';
+const DAYS_OFF = '(?:休業日?|休暇|休日|連休|お?休み)';
 const NAMED_DAYS_OFF = `((?:お盆|[一-龠ァ-ヶーA-ZＡ-Ｚ]{0,10}?)の?${DAYS_OFF})`;
 const AS_TOPIC = new RegExp(`${NAMED_DAYS_OFF}の?(?:期間)?(?:は|を|として|につきましては)、?\\s*$`);
 const AS_PREDICATE = new RegExp(`${NAMED_DAYS_OFF}(?:期間)?(?:と|に|を|いた|致|させ|し|です|$)`);
@@ -81,8 +81,9 @@ export function meaningInSentence(before, after) {
   const clause = rest.replace(/^[のは間、,\s]+/, '').split(/[、,]/)[0];
   const [, ...names] = AS_TOPIC.exec(lead) ?? CLOSED.exec(lead) ?? CLOSED.exec(rest) ?? [];
   const isDeadline = /^\s*(までに|迄に|以降)/.test(rest);
+  const isOfTown = /収集|回収/.test(lead + rest);
   const daysOff = names.find(Boolean) ?? AS_PREDICATE.exec(clause)?.[1];
-  if (daysOff && !isDeadline)
+  if (daysOff && !isDeadline && !isOfTown)
     return { title: capitalised(daysOff.replace(/^の/, '')), context: '休業' };
   const [work] = WORKS.exec(clause) ?? [];
   if (work && !isDeadline) return { title: work, context: '出勤' };

@@ -72,7 +72,7 @@ export function factsWhereCrossing(heading, cell) {
   const namesThing = isRoutine(name);
   if (namesThing && (MARK.test(cell) || cell === '1')) return [{ title: name }];
   if (namesThing && cell === '0') return [];
-  if (!namesThing || isRoutine(cell) || isCode(cell)) {
+  if (!namesThing || namesGarbage(name) || isRoutine(cell) || isCode(cell)) {
     return [{ title: cell, area: namesThing ? undefined : { name } }];
   }
   return cell

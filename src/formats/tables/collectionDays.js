@@ -53,7 +53,11 @@ function dayColumnsOf(columns, titles) {
   const holdsDays = (column) => {
     const repeats = ['days', 'weekday'].includes(column.kind) && column.meaning !== 'note';
     if (titles || !headsGarbage(column)) return repeats && !hasDates;
-    return repeats || column.kind === 'date';
+    return (
+      repeats ||
+      column.kind === 'date' ||
+      mostly(column, (cell) => /曜|毎週|^[月火水木金土][・(（]/.test(cell))
+    );
   };
   if (!columns.some(holdsDays)) return [];
   // A category with unreadable days must still be named as a problem.

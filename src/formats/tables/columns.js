@@ -23,7 +23,7 @@ const MEANINGS = Object.entries({
   kind: /(区分|種別|種類|分類|品目)名?$|^(type|kind|category|categories)$/,
   area: /地区|地域|地名|町丁|住所|区域|校下|自治会|町会|コース|エリア|大字|事業所|拠点|[市区町村]名?$|area|district|ward|zone|town|address/,
   title:
-    /(名|名称|名前|内容|タイトル|行事|予定|勤務|シフト|摘要|項目)等?$|^(\w+.?)?(name|title)$|^(subject|event|shift|summary|holiday)$/,
+    /(名|名称|名前|内容|タイトル|行事|予定|勤務|シフト|摘要|項目)等?$|^(\w+.?)?(name|title)$|^(ごみ|ゴミ|分別|subject|event|shift|summary|holiday)$/,
 });
 
 function meaningOf(cell) {

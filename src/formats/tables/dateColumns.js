@@ -87,7 +87,12 @@ export function dateColumns(columns) {
   if (others.length > 0 && dated.every(({ heading, meaning }) => heading && meaning !== 'date')) {
     return { used: dated, offices: dated };
   }
-  const listed = start.heading ? [start] : dated;
+  // Beside a range, 4日 is its length.
+  const isCount = (column) =>
+    column !== start &&
+    column === columns.at(-1) &&
+    mostly(column, (cell) => dayNumberIn(cell) && dayNumberIn(cell) < 10);
+  const listed = start.heading ? [start] : dated.filter((column) => !isCount(column));
   const datesOf = (cells) => {
     const texts = listed.map(({ index }) => cells[index]).filter(Boolean);
     return {

@@ -84,9 +84,21 @@ const BARE_NTHS = new RegExp(
 );
 const DATE_AND_WEEKDAY = new RegExp(`(\\d{4}[-/.年]\\d+[-/.月]\\d+日?) ?(${DAY})曜日?`, 'g');
 
+const HARMLESS_REMARK =
+  /\((?:祝祭?日[もを]?(?:収集|回収|含む)|(?:朝|午前)?\d[\d:時分半]{1,5}まで)\)/g;
+const SEASON = /\((\d\d?)月? ?[~〜] ?(\d\d?)月(?:のみ)?\)/g;
+
+const monthsBetween = (first, last) =>
+  range(first, last < first ? last + 12 : last).map((month) => ((month - 1) % 12) + 1);
+
 const plainWording = (cell) =>
   inUsualWidth(cell)
     .toLowerCase()
+    .replace(HARMLESS_REMARK, ' ')
+    .replace(
+      SEASON,
+      (_, first, last) => `:${monthsBetween(Number(first), Number(last)).join(' ')};`,
+    )
     .replace(EVERY_WEEK, '毎週')
     .replace(/[*※]\d*|毎月/g, ' ')
     .replace(/[一二三四五]/g, (number) => KANJI_NUMBERS.indexOf(number) + 1)

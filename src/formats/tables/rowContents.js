@@ -1,6 +1,7 @@
 // What the rows of a dated table say, once their dates are set aside. It stands in one column, or in
 // a column for each area, person or category.
 
+import { dutyNamedBy } from '../titles/dutyNames.js';
 import { isCode } from '../titles/plainTitle.js';
 import { areaReader } from './areas.js';
 import { factsWhereCrossing, isBlank, isRoutine } from './cells.js';
@@ -15,6 +16,10 @@ const means =
   ({ meaning }) =>
     wanted.includes(meaning);
 
+// Its cells are marks, or say whose turn it is.
+const namesItsThing = (column) =>
+  Boolean(dutyNamedBy(column.heading)) || (isRoutine(column.heading) && mostly(column, isCode));
+
 function columnsAcross(columns) {
   const texts = columns.filter(isText);
   if (texts.some(means('title', 'kind'))) return [];
@@ -25,7 +30,7 @@ function columnsAcross(columns) {
       isRoutine(column.heading) ||
       (holdsRoutine(column) && !(hasWords && column.kind === 'number')),
   );
-  if (routine.length > 1 || routine.some(({ heading }) => isRoutine(heading))) return routine;
+  if (routine.length > 1 || routine.some(namesItsThing)) return routine;
   // A column for each class or team.
   const plain = texts.filter((column) => column.heading && !column.meaning);
   return routine.length === 0 && plain.length > 1 ? plain : [];

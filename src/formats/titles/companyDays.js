@@ -9,7 +9,8 @@ const HOLIDAY = new RegExp(
 );
 const WORK =
   /出勤|出社日|稼[働動]日?$|営業(?:日|開始)|通常(?:営業|勤務)|仕事(?:始|納)め|work(?:ing )?day/i;
-const DEADLINE = /締め?切|〆切|期限|提出|申請|申し?込|奨励|推奨|deadline|\bdue\b|\bby$/i;
+const DEADLINE =
+  /締め?切|〆切|期限|提出|申請|申し?込|施行|適用|発効|奨励|推奨|deadline|\bdue\b|\bby$/i;
 const GATHERING =
   /(?:[式会祭]|式典|会議|研修|訓練|健診|健康診断|棚卸し?|旅行|参観日?|遠足|給料日|meeting|party|training)$/i;
 

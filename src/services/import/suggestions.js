@@ -16,6 +16,7 @@ import { exportedRole } from './ownExport.js';
 export const LEFT_OUT = 'leftOut';
 
 const TITLES_SAMPLED = 300;
+const LONGEST_BREAK = 31;
 const SCHOOL =
   /[小中]学校|学[校年級園]|保育|幼稚|始業式|終業式|入[学園]式|卒[業園]式|授業|保護者|\bschool\b/i;
 const NOT_A_COMPANY_HOLIDAY = /有給|有休|取得|申請|国民の祝日|診療|当番|leave/i;
@@ -89,8 +90,9 @@ export function roleSuggester(source, entries) {
 export const isUsuallyOff = (data, date) =>
   Boolean(data.workingDays.get(date) ?? dayOffKind(data, date));
 
-// No company lists a month of days one by one and has most of them off.
+// No company has most days off for weeks on end.
 function fillsMostDays(entries) {
+  if (entries.some(({ days }) => days > LONGEST_BREAK)) return true;
   const dates = entries.flatMap((entry) => entry.dates ?? []).sort();
   return dates.length >= 20 && new Set(dates).size > 0.6 * daysApart(dates[0], dates.at(-1));
 }

@@ -32,6 +32,13 @@ test.each([
     'a name on the line above',
     '休日一覧（2027/4/1〜2028/3/31）\n＜夏季休業＞\n期間：8/11（山の日）〜8/16（6日間）\n\n2027/3/1',
   ],
+  [
+    'the year that it covers',
+    '2027年1月7日\n会社休日\n期間：2027/4/1〜2028/3/31\n8/11〜16 夏季休業\n施行日 2027/4/1',
+  ],
+  ['a remark about another day', '2027年 休日\n夏季休業 8/11〜8/16（8/17より通常出勤）'],
+  ['counts of days', '2027年 休日\n夏季休業\t8/11(水)〜8/16(月)\t6日\n合計\t\t6日'],
+  ['a month and then its days', '2027年 夏季休業\n8月：11日〜15日、16日'],
   ['dates in brackets', '2027年度\n(1) 夏季休業（8/11〜8/16、6日間）※本社のみ'],
   ['a sentence about it', '2027年の夏季休業は、8月11日から16日までです。'],
   ['only weekdays to tell the year', '● 夏季休業 … 8月11日（水）午後〜8月16日（月）'],
@@ -76,6 +83,13 @@ test.each([
   '2027/2/10\n授業参観\n2027/2/24\n避難訓練',
 ])('a school’s letter gives its events (%#)', async (text) => {
   expect(await shownFrom(text)).toEqual({ 'event 授業参観': '02-10', 'event 避難訓練': '02-24' });
+});
+
+test('a day that a remark leaves out is no holiday, and nor is a town’s break', async () => {
+  expect(await shownFrom('2027年 休日\nGW 4/29〜5/1（4/30を除く）')).toEqual({
+    'holiday GW': '04-29 05-01',
+  });
+  expect(await shownFrom('2027年12月30日から1月3日までは収集をお休みします。')).toEqual({});
 });
 
 test('a dash that begins each line joins no range', async () => {
