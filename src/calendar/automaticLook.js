@@ -4,10 +4,11 @@ import { sortedBy } from '../utils/collections.js';
 // Leave is green, birthdays are plum and burnable waste is orange, so those come last.
 const SUGGESTED_COLOURS = ['blue', 'violet', 'teal', 'gold', 'red', 'orange', 'plum', 'green'];
 
-// `alsoTaken` are colours of things that are about to be saved with it.
-export function leastUsedColour({ rules, eventTypes }, alsoTaken = []) {
+// `alsoTaken` are colours of things that are about to be saved with it. It is none of `barred`.
+export function leastUsedColour({ rules, eventTypes }, alsoTaken = [], barred = []) {
   const taken = [...rules.all(), ...eventTypes.all()].map(({ colour }) => colour).concat(alsoTaken);
-  return sortedBy(SUGGESTED_COLOURS, (colour) => taken.filter((each) => each === colour).length)[0];
+  const offered = SUGGESTED_COLOURS.filter((colour) => !barred.includes(colour));
+  return sortedBy(offered, (colour) => taken.filter((each) => each === colour).length)[0];
 }
 
 // An empty mark stands for the name's first character.

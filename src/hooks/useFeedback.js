@@ -14,5 +14,5 @@ export function useConfirm() {
     ask({ icon: 'trash-outline', ...question, actions: [{ label: action, danger: true }] });
 }
 
-// announce(message, { undo }) shows a toast.
+// announce(message, { undo }) shows a toast. A null message takes away those on show.
 export const useAnnounce = () => use(AnnounceContext);

@@ -1,12 +1,12 @@
 import { firstDayOfVisit } from '../calendar/events.js';
 import { closuresFor } from '../calendar/holidays/holidays.js';
-import { withOneShiftADay } from '../calendar/roster/shiftDays.js';
 import { unmovedDateOf } from '../calendar/schedule/occurrenceOrigin.js';
 import { occursOn } from '../calendar/schedule/recurrence.js';
 import { withMoved, withRestored, withSkipped } from '../calendar/schedule/scheduleExceptions.js';
 import { takenOff } from '../calendar/schedule/takenOff.js';
 import { put } from '../store/changes.js';
 import { failure, problem } from './results.js';
+import { recordsWithDays } from './schedules.js';
 
 const TAKEN = { errors: { to: problem('schedule.errors.taken') } };
 
@@ -22,7 +22,7 @@ function seriesOf(app, { kind, record: { id } }) {
     isOn: (date) => occursOn(record.schedule, date, closures),
     hasLeft: (date) => takenOff(record.schedule, date, closures) !== null,
     save(schedule) {
-      const records = withOneShiftADay(app.store.data(), [{ ...record, schedule }]);
+      const records = recordsWithDays(app.store.getState(), record, schedule);
       return { undo: app.store.commit(records.map((each) => put(table, each))) };
     },
   };

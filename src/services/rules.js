@@ -9,13 +9,15 @@ import { hasDates, isOver, scheduleOf } from '../calendar/schedule/recurrence.js
 import { draftOfSchedule } from '../calendar/schedule/scheduleDraft.js';
 import { withToggled } from '../calendar/schedule/scheduleExceptions.js';
 import { splitSchedule } from '../calendar/schedule/splitSchedule.js';
-import { drop, put } from '../store/changes.js';
+import { isRunning, timelineOf } from '../calendar/schedule/timeline.js';
+import { drop, put, putsOf } from '../store/changes.js';
 import { EMPTY_DATA } from '../store/data.js';
 import { sortedBy } from '../utils/collections.js';
 import { addDays } from '../utils/dates.js';
 import { isSame } from '../utils/merging.js';
+import { stepsAfter } from '../utils/steps.js';
 import { errorsOf, textProblem } from './results.js';
-import { settleSchedule } from './schedules.js';
+import { recordsWithDays, settleSchedule } from './schedules.js';
 
 export const MAX_LABEL = 60;
 export const MAX_MARK = 2;
@@ -44,8 +46,13 @@ export const newRuleDraft = (kind, data = EMPTY_DATA) => ({
   notify: kind === 'duty' ? NO_REMINDER : usualGarbageReminder(data),
 });
 
+// A draft's empty mark follows its name.
+export const chosenMark = ({ label, mark }) =>
+  mark === markOf({ name: label, mark: '' }) ? '' : mark;
+
 export const draftOfRule = (rule, today) => ({
   ...rule,
+  mark: chosenMark(rule),
   garbageType: rule.garbageType ?? 'burnable',
   colour: rule.colour === usualColour(rule) ? null : rule.colour,
   schedule: draftOfSchedule(rule.schedule, today),
@@ -59,15 +66,12 @@ export function withKind(draft, kind, data) {
   return { ...draft, kind, colour: following('colour'), notify: following('notify') };
 }
 
-// A stored duty may go without a mark, while a new one takes it from its name.
-const markOfDuty = ({ id, label, mark }) => markOf({ name: id ? '' : label, mark });
-
 // How the draft's rule is named and drawn.
 export const appearanceOf = (draft) => ({
   kind: draft.kind,
   garbageType: draft.kind === 'garbage' ? draft.garbageType : null,
   label: draft.label.trim(),
-  mark: draft.kind === 'duty' ? markOfDuty(draft) : '',
+  mark: draft.kind === 'duty' ? markOf({ name: draft.label, mark: draft.mark }) : '',
   colour: draft.colour ?? usualColour(draft),
 });
 
@@ -76,24 +80,40 @@ export function isRenamed(stored, draft) {
   return Boolean(stored) && NAMING.some((field) => stored[field] !== appearance[field]);
 }
 
-// The days before `since` stay under the old name, as a rule of their own that has ended.
-function splitAt({ store, device }, stored, rule, since) {
-  const closures = closuresFor(store.data(), stored.kind, stored);
-  const { before, after } = splitSchedule(rule.schedule, since, closures);
-  if (!hasDates(before, closures)) return [rule];
+// The rule's schedule `before` a date and `after` it, or null when it has no day before.
+function partedAt(data, rule, date) {
+  const closures = closuresFor(data, rule.kind, rule);
+  const parts = splitSchedule(rule.schedule, date, closures);
+  return hasDates(parts.before, closures) ? { ...parts, closures } : null;
+}
+
+export const hasPast = ({ data, today }, rule) => partedAt(data, rule, today) !== null;
+
+// A shift that has ended gives up its key, and its past days stay shifts.
+const ended = (rule, schedule) => ({
+  ...rule,
+  schedule,
+  shift: rule.shift && { ...rule.shift, place: null },
+});
+
+// The rules to store for one that is renamed. Its days before `since` stay under the old name, as a
+// rule of their own that has ended.
+export function renamedFrom({ store, device }, stored, rule, since) {
+  const parts = since && partedAt(store.data(), { ...stored, schedule: rule.schedule }, since);
+  if (!parts) return [rule];
   return [
-    { ...rule, schedule: after },
-    { ...stored, id: device.newId(), schedule: before, notify: rule.notify },
+    { ...rule, schedule: parts.after },
+    { ...ended(stored, parts.before), id: device.newId(), notify: rule.notify },
   ];
 }
 
-// What saving would do, as `{ errors }` or `{ rule, since, changes }`.
+// What saving would do, as `{ errors }` or `{ rule, since, isGuess, changes }`.
 // With `asksScope`, something else changes too that applies from the schedule's chosen date.
 export function ruleChanges(app, draft, { asksScope = false } = {}) {
   const stored = app.store.data().rules.get(draft.id);
   const appearance = appearanceOf(draft);
   const renames = isRenamed(stored, draft);
-  const { schedule, since, error } = settleSchedule(app, {
+  const { schedule, since, isGuess, error } = settleSchedule(app, {
     kind: draft.kind,
     record: draft,
     stored: stored?.schedule,
@@ -109,8 +129,8 @@ export function ruleChanges(app, draft, { asksScope = false } = {}) {
 
   const { id = app.device.newId(), createdAt = new Date().toISOString() } = draft;
   const whole = { ...draft, ...appearance, id, note: draft.note.trim(), schedule, createdAt };
-  const rules = renames && since ? splitAt(app, stored, whole, since) : [whole];
-  return { rule: rules[0], since, changes: rules.map((rule) => put('rules', rule)) };
+  const rules = renames ? renamedFrom(app, stored, whole, since) : [whole];
+  return { rule: rules[0], since, isGuess, changes: putsOf({ rules }) };
 }
 
 export function saveRule(app, draft) {
@@ -121,23 +141,24 @@ export function saveRule(app, draft) {
 export const deleteRule = ({ store }, id) =>
   store.data().rules.get(id) ? { undo: store.commit([drop('rules', id)]) } : {};
 
-// The rule's `schedule` if it ended today, and the days set by hand that would be `lost`. Null when
-// it has no past to keep, or has ended already.
+// The rule's `schedule` if it ended today, the days set by hand that would be `lost`, and the start
+// of any `coming` period, which goes too. Null when it has no past to keep, or has ended already.
 export function endingOf({ data, today }, id) {
   const rule = data.rules.get(id);
   const tomorrow = addDays(today, 1);
-  if (!rule || isOver(rule.schedule, tomorrow)) return null;
-  const closures = closuresFor(data, rule.kind, rule);
-  const { before, after } = splitSchedule(rule.schedule, tomorrow, closures);
-  if (!hasDates(before, closures)) return null;
-  return { schedule: before, lost: datesSetByHand(after, closures).sort() };
+  const parts = rule && !isOver(rule.schedule, tomorrow) && partedAt(data, rule, tomorrow);
+  if (!parts) return null;
+  return {
+    schedule: parts.before,
+    lost: datesSetByHand(parts.after, parts.closures).sort(),
+    coming: stepsAfter(timelineOf(rule.schedule), today).find(isRunning)?.from,
+  };
 }
 
 export function endRule({ store }, id) {
   const ending = endingOf(store.getState(), id);
   if (!ending) return {};
-  // A shift that has ended gives up its key in the roster.
-  const rule = { ...store.data().rules.get(id), schedule: ending.schedule, shift: null };
+  const rule = ended(store.data().rules.get(id), ending.schedule);
   return { undo: store.commit([put('rules', rule)]) };
 }
 
@@ -146,5 +167,6 @@ export function toggleRuleDate(app, ruleId, date) {
   const rule = data.rules.get(ruleId);
   if (!rule) return {};
   const schedule = withToggled(rule.schedule, date, closuresFor(data, rule.kind, rule));
-  return { undo: app.store.commit([put('rules', { ...rule, schedule })]) };
+  const rules = recordsWithDays(app.store.getState(), rule, schedule);
+  return { undo: app.store.commit(putsOf({ rules })) };
 }

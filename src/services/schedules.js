@@ -1,4 +1,6 @@
 import { closuresFor } from '../calendar/holidays/holidays.js';
+import { withOneShiftADay } from '../calendar/roster/shiftDays.js';
+import { withComingListsInStep } from '../calendar/rota/keepingTurns.js';
 import { datesSetByHand } from '../calendar/schedule/dateLists.js';
 import { changesIn } from '../calendar/schedule/draftScope.js';
 import { splitByWeekday } from '../calendar/schedule/everyWeeks.js';
@@ -59,8 +61,8 @@ function outcomeProblem({ schedule, since }, { kind, stored, edited, renames, to
   return isEmpty && problemAt(list, 'schedule.errors.missing.dates');
 }
 
-// Checks the draft `edited`, and gives `{ error }` or the `{ schedule, since }` to store. `stored` is
-// null for a new record, and `edited` for one that does not repeat.
+// Checks the draft `edited`, and gives `{ error }` or the `schedule` to store, with the `since` and
+// `isGuess` of `scopeOf`. `stored` is null for a new record, and `edited` for one that does not repeat.
 export function settleSchedule(app, { kind, record, stored, edited, renames }) {
   if (!edited) return { schedule: null, since: null };
   const missing = missingChoice(edited.periods[0]);
@@ -68,7 +70,15 @@ export function settleSchedule(app, { kind, record, stored, edited, renames }) {
 
   const { data, today } = app.store.getState();
   const context = { today, renames, closures: closuresFor(data, kind, record) };
-  const { schedule, since } = withDraft(stored, edited, context);
+  const { schedule, since, isGuess } = withDraft(stored, edited, context);
   const error = outcomeProblem({ schedule, since }, { kind, stored, edited, ...context });
-  return error ? { error } : { schedule, since };
+  return error ? { error } : { schedule, since, isGuess };
+}
+
+// The records to store when single days of a rule or an event change, leaving it with `schedule`.
+export function recordsWithDays({ data, today }, record, schedule) {
+  const changed = { ...record, schedule };
+  return record.rota
+    ? [withComingListsInStep(changed, data, { earlier: { rule: record, data }, today })]
+    : withOneShiftADay(data, [changed]);
 }

@@ -81,14 +81,15 @@ export function stampsOf({ rules, eventTypes }, today, t) {
 // `dayOff` warns of leave that was put on a weekend or holiday.
 export function stampDay(app, stamp, date) {
   const removedWords = stamp.wordsOn?.(agenda(app.store.data(), date, date)[0]);
-  const { undo } = stamp.toggle(app, date);
+  const { undo, keptLeave } = stamp.toggle(app, date);
   const dayOff = stamp.dayOffOn?.(app.store.data(), date) ?? null;
-  return { undo, removedWords, dayOff };
+  return { undo, removedWords, keptLeave, dayOff };
 }
 
 // What there is to say of a stamp's result, if anything.
-export function remarkOn({ removedWords, dayOff }, t) {
+export function remarkOn({ removedWords, keptLeave, dayOff }, t) {
   if (removedWords) return t('stamp.removed', { words: removedWords });
+  if (keptLeave) return t('stamp.keptLeave');
   return dayOff ? t(`leave.field.dayOff.${dayOff}`) : '';
 }
 

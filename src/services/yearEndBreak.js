@@ -1,4 +1,4 @@
-import { withPastTurnsKept } from '../calendar/rota/lineups.js';
+import { withComingListsInStep, withPastTurnsKept } from '../calendar/rota/keepingTurns.js';
 import { put, setting } from '../store/changes.js';
 import { withChanges } from '../store/data.js';
 
@@ -6,10 +6,14 @@ import { withChanges } from '../store/data.js';
 export function yearEndBreakChanges({ data, today }, yearEndBreak) {
   const change = setting('yearEndBreak', yearEndBreak);
   const changed = withChanges(data, [change]);
+  function withTurnsKept(rule) {
+    const before = { earlier: { rule, data }, today };
+    return withComingListsInStep(withPastTurnsKept(rule, changed, before), changed, before);
+  }
   const rotas = data.rules
     .all()
     .filter(({ rota }) => rota?.pausesAtYearEnd)
-    .map((rule) => withPastTurnsKept(rule, changed, { earlier: { rule, data }, today }))
+    .map(withTurnsKept)
     .filter((rule) => rule !== data.rules.get(rule.id));
   return [change, ...rotas.map((rule) => put('rules', rule))];
 }

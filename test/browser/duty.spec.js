@@ -52,7 +52,7 @@ test('a rota of six households takes at most 16 taps, and its turns can change h
   );
   await user.button('Save').click();
   await expect(user.heading('Fixed events')).toBeVisible();
-  await user.restart('/');
+  await user.button('Back').click();
   await expectOn('2027-01-07', 'Suzuki');
   await expectOn('2027-01-31', 'Ito');
   await expectOn('2027-02-01', 'Abe');
@@ -67,12 +67,20 @@ test('a month of shifts is 31 taps, and a fixed rotation carries on from there',
   const expectOn = (date, shift) =>
     expect(user.day(date)).toHaveAccessibleName(new RegExp(`2027, ${shift}$`));
 
+  await page.setViewportSize({ width: 320, height: 568 });
   await user.open('/rule/roster');
   await user.button(/^Days and nights/).click();
   await user.button('Enter shifts').click();
   await expect(user.heading('Fri, Jan 1')).toBeVisible();
+  await expect(user.button('Undo the last key')).toBeInViewport({ ratio: 1 });
+  // A thumb does not look for each key again, so they must stay where they are.
+  const places = await Promise.all(ROUND.map((name) => key(name).boundingBox()));
   const taps = await countTaps(page, async () => {
-    for (let day = 0; day < 31; day += 1) await key(ROUND[day % ROUND.length]).click();
+    await key(ROUND[0]).click();
+    for (let day = 1; day < 31; day += 1) {
+      const { x, y, width, height } = places[day % ROUND.length];
+      await page.mouse.click(x + width / 2, y + height / 2);
+    }
   });
   expect(taps).toBe(31);
   await expect(user.panel).toContainText('Day13 daysNight6 daysRest6 daysOff6 days');

@@ -102,7 +102,14 @@ describe('a new rule', () => {
     );
     expect(duties.map(({ mark }) => mark)).toEqual(['早', '遅', '👨‍👩‍👧']);
     expect(new Set(duties.map(({ colour }) => colour)).size).toBe(3);
-    expect(saveRule(app, { ...draftOfRule(duties[0]), mark: '' }).rule.mark).toBe('');
+  });
+
+  test.each([
+    ['', '遅'],
+    ['A', 'A'],
+  ])('for duty with the mark "%s" has %s once it is renamed', (mark, expected) => {
+    const { rule } = saveRule(app, { ...fresh('duty'), label: '早番', mark });
+    expect(saveRule(app, { ...draftOfRule(rule), label: '遅番' }).rule.mark).toBe(expected);
   });
 
   test('takes the other kind’s colour and reminder, unless they were chosen', () => {
@@ -123,6 +130,13 @@ describe('ending a rule today', () => {
     expect(duty.januaryDays()).toEqual([4, 7, 11, 14]);
     undo();
     expect(duty.record()).toEqual(before);
+  });
+
+  test('names a coming period that goes', () => {
+    const schedule = scheduleOf([weekly(1)]);
+    const april = { from: '2027-04-01', patterns: [weekly(2)], onHolidays: 'keep' };
+    duty.set({ ...schedule, periods: [...schedule.periods, april] });
+    expect(endingOf(app.store.getState(), duty.id).coming).toBe('2027-04-01');
   });
 
   test.each([

@@ -22,7 +22,7 @@ import {
   restoreOccurrence,
   skipOccurrence,
 } from '../../src/services/occurrences.js';
-import { draftOfRule, saveRule, toggleRuleDate } from '../../src/services/rules.js';
+import { draftOfRule, ruleChanges, saveRule, toggleRuleDate } from '../../src/services/rules.js';
 import { changeSetting } from '../../src/services/settings.js';
 import { addDays, dayOf, firstOfMonth, lastOfMonth, toDate } from '../../src/utils/dates.js';
 import { aDuty, aRule, changesOf, weekly } from '../support/records.js';
@@ -117,6 +117,14 @@ describe('new days', () => {
     ],
   ])('that %s are refused', (_, error, fields) => {
     expect(edit(fields).errors.schedule.key).toBe(`schedule.errors.${error}`);
+  });
+
+  test.each([
+    [{}, true],
+    [{ scope: 'fromToday' }, false],
+    [{ first: dec(1) }, false],
+  ])('with %j, whether Save has to ask when they apply: %s', (fields, isGuess) => {
+    expect(Boolean(ruleChanges(app, edited({ period, ...fields })).isGuess)).toBe(isGuess);
   });
 
   test.each([

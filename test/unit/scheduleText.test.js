@@ -29,7 +29,7 @@ test.each([
     'everyWeeks',
     { start: '2026-12-28', weeks: 2 },
     'Every 2 weeks on Mon from Dec 28, 2026',
-    '2026年12月28日から2週間ごとの月曜日',
+    '2026年12月28日から隔週の月曜日',
   ],
   [
     'cycle',

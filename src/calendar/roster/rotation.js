@@ -3,9 +3,10 @@
 
 import { range, sortedBy } from '../../utils/collections.js';
 import { daysApart } from '../../utils/dates.js';
+import { datesNamedIn } from '../schedule/dateLists.js';
 import { patternOfType } from '../schedule/patterns.js';
 import { mapBetween, scheduleFrom, timelineOf } from '../schedule/timeline.js';
-import { datesNamedIn, shiftOn, shiftsOf, withEntries } from './shiftDays.js';
+import { everyShift, hasKey, shiftOn, shiftsOf, withEntries } from './shiftDays.js';
 
 // The latest rotation, unless it has an end. Else null.
 export function rotationOf(data) {
@@ -26,7 +27,7 @@ export function rotationOf(data) {
 
 // The days from its start that the user set one by one to something else, as `{ date, id }`.
 export function entriesAgainst({ start, sequence }, data) {
-  const named = new Set(shiftsOf(data).flatMap(({ schedule }) => datesNamedIn(schedule)));
+  const named = new Set(everyShift(data).flatMap(({ schedule }) => datesNamedIn(schedule)));
   return [...named]
     .filter((date) => date >= start)
     .sort()
@@ -41,7 +42,7 @@ function withItsCycle(shift, { start, sequence }) {
       ? patternOfType('cycle', { start, length: sequence.length, on })
       : patternOfType('dates');
   const steps = mapBetween(timelineOf(shift.schedule), start, null, () => ({
-    patterns: [pattern],
+    patterns: hasKey(shift) ? [pattern] : [],
     onHolidays: 'keep',
   }));
   const ifEarlier = (date) => (date !== null && date < start ? date : null);
@@ -55,7 +56,7 @@ function withItsCycle(shift, { start, sequence }) {
 // An empty sequence ends a rotation.
 export const shiftsWithRotation = (rotation, kept, data) =>
   withEntries(
-    shiftsOf(data).map((shift) => withItsCycle(shift, rotation)),
+    everyShift(data).map((shift) => withItsCycle(shift, rotation)),
     kept,
     data,
   );

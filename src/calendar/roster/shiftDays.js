@@ -2,13 +2,18 @@
 
 import { sortedBy } from '../../utils/collections.js';
 import { closuresFor } from '../holidays/holidays.js';
-import { listedDates } from '../schedule/dateLists.js';
+import { datesNamedIn } from '../schedule/dateLists.js';
 import { occursOn } from '../schedule/recurrence.js';
 import { withDay } from '../schedule/scheduleExceptions.js';
 
-export const shiftsOf = ({ rules }) =>
+// Those that have ended too, as they still have their past days.
+export const everyShift = ({ rules }) => rules.all().filter(({ shift }) => shift);
+
+export const hasKey = ({ shift }) => Boolean(shift) && shift.place !== null;
+
+export const shiftsOf = (data) =>
   sortedBy(
-    rules.all().filter(({ shift }) => shift),
+    everyShift(data).filter(hasKey),
     ({ shift }) => shift.place,
     ({ id }) => id,
   );
@@ -16,13 +21,8 @@ export const shiftsOf = ({ rules }) =>
 const isWorkedOn = ({ schedule }, date, data) =>
   occursOn(schedule, date, closuresFor(data, 'duty'));
 
-export const shiftOn = (data, date) => shiftsOf(data).find((rule) => isWorkedOn(rule, date, data));
-
-// Every date that a schedule speaks of one by one.
-export const datesNamedIn = (schedule) =>
-  [...listedDates(schedule), ...schedule.exceptions.flatMap(({ from, to }) => [from, to])].filter(
-    Boolean,
-  );
+export const shiftOn = (data, date) =>
+  everyShift(data).find((rule) => isWorkedOn(rule, date, data));
 
 // Each entry is `{ date, id }`: that day has that shift alone, or none for a null id.
 // A shift that this does not change stays the same object.
@@ -45,7 +45,7 @@ function daysGained(rule, data) {
 // The rules that are about to be stored, with any shift that gives up a day to one of them.
 export function withOneShiftADay(data, rules) {
   const changed = rules.filter(({ shift }) => shift);
-  const others = shiftsOf(data).filter(({ id }) => !rules.some((rule) => rule.id === id));
+  const others = everyShift(data).filter(({ id }) => !rules.some((rule) => rule.id === id));
   const entries = changed.flatMap((rule) => daysGained(rule, data));
   return [
     ...rules.filter(({ shift }) => !shift),

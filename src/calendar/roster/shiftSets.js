@@ -16,7 +16,7 @@ export function shiftsOfSet(set, data, t) {
   const taken = [DAY_OFF_COLOUR];
   return SHIFTS_OF_SET[set].map((name) => {
     const isOff = name === 'off';
-    const colour = isOff ? DAY_OFF_COLOUR : leastUsedColour(data, taken);
+    const colour = isOff ? DAY_OFF_COLOUR : leastUsedColour(data, [], taken);
     taken.push(colour);
     return { label: t(`roster.names.${name}`), colour, isOff };
   });

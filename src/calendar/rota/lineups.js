@@ -1,11 +1,11 @@
 // Changes to who takes a rota's turns. Each gives the whole rule.
 
-import { addDays } from '../../utils/dates.js';
 import { isSame } from '../../utils/merging.js';
 import { withStep } from '../../utils/steps.js';
 import { nameAfterEdit, nextAfterEdit } from './names.js';
-import { dueNameOf, originOf, startOfTurn } from './turnNumbers.js';
-import { firstTurnFrom, rotaDays } from './turns.js';
+import { originOf } from './turnCounts.js';
+import { dueNameOf, startOfTurn } from './turnNumbers.js';
+import { firstTurnFrom } from './turns.js';
 
 export const withLineups = (rule, lineups) => ({ ...rule, rota: { ...rule.rota, lineups } });
 
@@ -35,7 +35,7 @@ function carriedHandovers(due, lineup, firstNumber) {
 }
 
 // Gives `next` the first turn from `date`, in a lineup that begins on or before it.
-function withLineupFrom(from, rule, data, { order, date, next, due }) {
+export function withLineupFrom(from, rule, data, { order, date, next, due }) {
   const blank = { from, ...order, startsAt: 0, handovers: [] };
   const number = firstTurnFrom(withLineups(rule, [blank]), data, date)?.number ?? 0;
   const lineup = { ...blank, startsAt: wrapped(order.names.indexOf(next) - number, order.names) };
@@ -82,25 +82,4 @@ export function withNamesCorrected(rule, before, after) {
     return { ...lineup, names: lineup.names.map(corrected), handovers };
   });
   return withLineups(rule, lineups);
-}
-
-// Gives each day before `today` the name that it had in `earlier`, which is `{ rule, data }`. A new
-// year-end break takes days out of past years too, and that would shift every turn since.
-export function withPastTurnsKept(rule, data, { earlier, today }) {
-  const past = [rule.rota.lineups[0].from, addDays(today, -1)];
-  const turns = new Map(
-    rotaDays(earlier.rule, earlier.data, ...past).map(({ date, turn }) => [date, turn]),
-  );
-  const hasShifted = ({ date, turn }) => turn && turn.name !== (turns.get(date) ?? turn).name;
-
-  function keptAfter(checked, kept) {
-    const day = rotaDays(kept, data, ...past).find(
-      (each) => each.date > checked && hasShifted(each),
-    );
-    if (!day) return kept;
-    const due = turns.get(day.date);
-    const choices = { order: orderOf(due.lineup), date: originOf(day), next: due.dueName, due };
-    return keptAfter(day.date, withLineupFrom(choices.date, kept, data, choices));
-  }
-  return keptAfter('', rule);
 }

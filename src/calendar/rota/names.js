@@ -1,11 +1,18 @@
 const BETWEEN_NAMES = /[\r\n\t,、，;；→⇒]/;
 const BULLET = /^(?:[-*•・●○]|[①-⑳]|[0-9０-９]+[.．)）])\s*/;
 
-// Reads a typed or pasted list. A space parts two names only where nothing else does, as it may
-// stand between a family name and a given name.
+// Rows of a spreadsheet, such as a room and a name, are one name each. A space parts two names only
+// where nothing else does, as it may stand between a family name and a given name.
+function partsOf(text) {
+  const lines = text.split(/[\r\n]+/);
+  const isTable = lines.length > 1 && lines.every((line) => line.includes('\t'));
+  if (isTable) return lines.map((line) => line.replace(/\t+/g, ' '));
+  return text.split(BETWEEN_NAMES.test(text) ? BETWEEN_NAMES : /[\s・]/);
+}
+
+// Reads a typed or pasted list.
 export const readNames = (text) =>
-  text
-    .split(BETWEEN_NAMES.test(text) ? BETWEEN_NAMES : /[\s・]/)
+  partsOf(text.trim())
     .map((name) => name.trim().replace(BULLET, ''))
     .filter(Boolean);
 

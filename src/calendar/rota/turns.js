@@ -10,7 +10,8 @@ import { groupInto } from '../../utils/collections.js';
 import { addDays, FIRST_DATE, LAST_DATE } from '../../utils/dates.js';
 import { closuresFor } from '../holidays/holidays.js';
 import { occurrences, periodOn } from '../schedule/recurrence.js';
-import { dueNameOf, originOf, turnNumber } from './turnNumbers.js';
+import { originOf } from './turnCounts.js';
+import { dueNameOf, turnNumber } from './turnNumbers.js';
 
 // How far a turn can stretch from any one of its days.
 const REACH = { occurrence: 0, week: 6, month: 30 };

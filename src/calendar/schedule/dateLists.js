@@ -18,6 +18,12 @@ export const listedDates = (schedule) =>
     ),
   );
 
+// Every date that a schedule speaks of one by one.
+export const datesNamedIn = (schedule) =>
+  [...listedDates(schedule), ...schedule.exceptions.flatMap(({ from, to }) => [from, to])].filter(
+    Boolean,
+  );
+
 // Leaves the period with one sorted list, in the place of its first.
 export function withDateList(period, dates) {
   const place = period.patterns.findIndex(isDateList);

@@ -45,7 +45,8 @@ function impliedStart({ periods: [period], first, last }, changes, { today, rena
 }
 
 // When a draft's changes apply, as `{ isAsked, scope, since }`. `since` is null for all dates.
-// `renames` tells that the type or the name changes too.
+// It `isGuess` when the user has named no date at all. `renames` tells that the type or the name
+// changes too.
 export function scopeOf(draft, stored, { today, renames }) {
   if (!stored) return { isAsked: false, scope: 'allDates', since: null };
   const changes = changesIn(draft, stored, today);
@@ -63,5 +64,5 @@ export function scopeOf(draft, stored, { today, renames }) {
   }
   const since = impliedStart(draft, changes, { today, renames });
   const dated = since === today ? 'fromToday' : 'fromDate';
-  return { isAsked, scope: since ? dated : 'allDates', since };
+  return { isAsked, isGuess: since === today, scope: since ? dated : 'allDates', since };
 }

@@ -21,6 +21,7 @@ export function describeOccurrence(data, item, t) {
   const closures = closuresFor(data, kind, record);
   const isExtra = landingFrom({ ...schedule, periods }, origin, closures) === undefined;
   if (isExtra) return t('schedule.occurrence.extra');
+  if (record.shift && patterns[0].type === 'cycle') return t('roster.rotation.title');
   return (kind === 'event' && plainRepeatText(record, t)) || describeSchedule(schedule, t, origin);
 }
 

@@ -5,6 +5,7 @@ import { monthOf, weekdaysFrom, yearOf } from '../../utils/dates.js';
 import { joinedByWeek } from './everyWeeks.js';
 import { distinctInOrder, LAST } from './patterns.js';
 import { periodInUse } from './recurrence.js';
+import { comingStep } from './timeline.js';
 
 const MONDAY = 1;
 const DATES_NAMED = 60;
@@ -36,7 +37,7 @@ const PATTERN_TEXTS = {
   },
   dates: ({ dates }, t) => t('schedule.text.dates', { count: dates.length }),
   everyWeeks: ({ start, weeks, weekdays }, t) =>
-    t('schedule.text.everyWeeks', {
+    t(weeks === 2 ? 'schedule.text.fortnightly' : 'schedule.text.everyWeeks', {
       count: weeks,
       weekdays: weekdayList(weekdays, t),
       start: fullDate(start, t),
@@ -107,6 +108,15 @@ export function describeSchedule(schedule, t, date) {
   const closes = period === schedule.periods.at(-1);
   const limits = [opens && limitText('first', first, t), closes && limitText('last', last, t)];
   return inClauses([describePeriod(period, t), ...limits], t);
+}
+
+// The next change of days after `date`, if one is to come.
+export function describeComing(schedule, t, date) {
+  const step = comingStep(schedule, date);
+  return (
+    step &&
+    t('schedule.text.coming', { date: fullDate(step.from, t), days: describePeriod(step, t) })
+  );
 }
 
 // "Jan 7 · 11 · Feb 1": each date leaves out what the one before has said.

@@ -37,6 +37,10 @@ export const runningSteps = (steps) =>
     })
     .filter(isRunning);
 
+// The first of them that begins after `date`, other than the one to describe on that date.
+export const comingStep = (schedule, date) =>
+  runningSteps(timelineOf(schedule)).filter(({ last }) => last === null || last >= date)[1];
+
 const areAlike = (step, other) =>
   repeatAlike(step.patterns, other.patterns) &&
   hasDateList(step) === hasDateList(other) &&

@@ -3,8 +3,7 @@ import { itemKey, itemTitle } from '../../calendar/items.js';
 import { KINDS } from '../../calendar/kinds/index.js';
 import { useT } from '../../hooks/useT.js';
 import { listSome } from '../../i18n/sentences.js';
-import { Icon } from '../common/display/Icon.js';
-import { Row } from '../common/rows/Row.js';
+import { FoldRow } from '../common/rows/FoldRow.js';
 import { Rows } from '../common/rows/RowGroup.js';
 import { SomeRows } from '../common/rows/SomeRows.js';
 import { TodoItemRow } from './TodoItemRow.js';
@@ -17,16 +16,13 @@ export function FinishedTodos({ items }) {
   const [isOpen, setOpen] = useState(false);
   return (
     <Rows>
-      <Row
-        aria-expanded={isOpen}
+      <FoldRow
         look={KINDS.doneTodo.look}
         title={t('day.finished', { count: items.length })}
         detail={!isOpen && listSome(items, MOST_NAMED, (item) => itemTitle(item, t), t)}
         detailLines={1}
-        indicator={
-          <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={18} colour="secondary" />
-        }
-        onPress={() => setOpen(!isOpen)}
+        isOpen={isOpen}
+        onChange={setOpen}
       />
       {isOpen && (
         <SomeRows

@@ -1,4 +1,4 @@
-import { shiftsOf } from '../../calendar/roster/shiftDays.js';
+import { hasKey, shiftsOf } from '../../calendar/roster/shiftDays.js';
 import { ruleLabel, rulesOfKind } from '../../calendar/rules.js';
 import { useData } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
@@ -15,7 +15,7 @@ export function DutySection() {
   return (
     <RuleSection
       label={t('rule.kinds.duty')}
-      rules={rulesOfKind({ rules }, 'duty').filter(({ shift }) => !shift)}
+      rules={rulesOfKind({ rules }, 'duty').filter((rule) => !hasKey(rule))}
     >
       {shiftNames.length > 0 && (
         <LinkRow

@@ -34,7 +34,7 @@ export function CalendarView({ position }) {
 
   return (
     <View style={[styles.view, wide && styles.sideBySide, { marginBottom: insets.bottom }]}>
-      <MonthGrid position={position} onPressDay={pressDay} />
+      <MonthGrid position={position} yielding={isStamping} onPressDay={pressDay} />
       {isStamping ? (
         <StampPanel stamping={stamping} position={position} />
       ) : (

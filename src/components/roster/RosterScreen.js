@@ -20,6 +20,8 @@ export function RosterScreen() {
   const exists = useData((data) => shiftsOf(data).length > 0);
 
   function enterShifts() {
+    // A toast would put its Undo over the keys.
+    announce(null);
     startRosterEntry(app);
     router.dismissTo('/');
   }

@@ -4,7 +4,13 @@ import { useApp, useData } from '../../hooks/useApp.js';
 import { useAnnounce } from '../../hooks/useFeedback.js';
 import { useForm } from '../../hooks/useForm.js';
 import { useT } from '../../hooks/useT.js';
-import { draftOfShift, saveShift, setInRoster } from '../../services/roster/shifts.js';
+import {
+  draftOfShift,
+  renamesPastDays,
+  saveShift,
+  setInRoster,
+  shiftErrors,
+} from '../../services/roster/shifts.js';
 import { ColourRow } from '../common/rows/ColourRow.js';
 import { Row } from '../common/rows/Row.js';
 import { RowGroup } from '../common/rows/RowGroup.js';
@@ -14,23 +20,35 @@ import { MonthlyCounts } from '../duty/MonthlyCounts.js';
 import { ReminderField } from '../reminders/ReminderField.js';
 import { TextRow } from '../rule/TextRow.js';
 import { useRuleRemoval } from '../rule/useRuleRemoval.js';
+import { useScopeQuestion } from '../schedule/useScopeQuestion.js';
+
+function useSaveShift() {
+  const t = useT();
+  const app = useApp();
+  const announce = useAnnounce();
+  const askScope = useScopeQuestion();
+  return async (draft) => {
+    const state = app.store.getState();
+    const isAsked = !shiftErrors(state.data, draft) && renamesPastDays(state, draft);
+    const scope = isAsked ? await askScope(['fromToday', 'allDates']) : 'allDates';
+    if (!scope) return { cancelled: true };
+    const result = saveShift(app, draft, scope === 'fromToday' ? state.today : null);
+    // A new one shows for itself, and a toast would cover its key.
+    if (draft.id && !result.errors) announce(t('roster.shift.saved'), result);
+    return result;
+  };
+}
 
 // Edits one shift of the roster, or adds one. Its days are entered on Month, or by a rotation.
 export function ShiftForm({ rule }) {
   const t = useT();
   const app = useApp();
-  const announce = useAnnounce();
   const read = ({ rules }) => rules.get(rule?.id);
   const latest = useData(read);
   const form = useForm({
     read,
     draftOf: draftOfShift,
-    save(fields) {
-      const result = saveShift(app, fields);
-      // A new one shows for itself, and a toast would cover its key.
-      if (rule && !result.errors) announce(t('roster.shift.saved'), result);
-      return result;
-    },
+    save: useSaveShift(),
   });
   const remove = useRuleRemoval(rule, form);
   const { label, mark, colour, isOff } = form.draft;

@@ -3,8 +3,7 @@ import { describeSchedule } from '../../calendar/schedule/scheduleText.js';
 import { useToday } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
 import { withEveryDay } from '../../services/rota/rotaDraft.js';
-import { Icon } from '../common/display/Icon.js';
-import { Row } from '../common/rows/Row.js';
+import { FoldRow } from '../common/rows/FoldRow.js';
 import { SwitchRow } from '../common/rows/SwitchRow.js';
 import { ScheduleEditor } from '../schedule/ScheduleEditor.js';
 import { PaceField } from './PaceField.js';
@@ -20,14 +19,11 @@ export function RotaDays({ form: { draft, errors, change }, days, outcome }) {
     <>
       <PaceField draft={draft} onChange={change}>
         {days.stored ? (
-          <Row
+          <FoldRow
             title={t('rota.days')}
             detail={!isOpen && describeSchedule(outcome.schedule, t, today)}
-            aria-expanded={isOpen}
-            indicator={
-              <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={18} colour="secondary" />
-            }
-            onPress={() => setOpen(!isOpen)}
+            isOpen={isOpen}
+            onChange={setOpen}
           />
         ) : (
           <SwitchRow

@@ -2,8 +2,6 @@ import { useMemo } from 'react';
 import { nextTurns } from '../../calendar/rota/turns.js';
 import { useCalendarData } from '../../hooks/useAgenda.js';
 import { useApp, useToday } from '../../hooks/useApp.js';
-import { useAnnounce } from '../../hooks/useFeedback.js';
-import { useForm } from '../../hooks/useForm.js';
 import { useT } from '../../hooks/useT.js';
 import { rotaChanges, saveRota } from '../../services/rota/rota.js';
 import {
@@ -12,15 +10,14 @@ import {
   draftOfRota,
   newRotaDraft,
 } from '../../services/rota/rotaDraft.js';
-import { isRenamed } from '../../services/rules.js';
 import { TextField } from '../common/controls/TextField.js';
 import { RowGroup } from '../common/rows/RowGroup.js';
 import { FormScreen } from '../common/screens/FormScreen.js';
 import { MonthlyCounts } from '../duty/MonthlyCounts.js';
 import { TextRow } from '../rule/TextRow.js';
+import { useRuleForm } from '../rule/useRuleForm.js';
 import { useRuleRemoval } from '../rule/useRuleRemoval.js';
 import { ScopeField } from '../schedule/ScopeField.js';
-import { useDraftOutcome } from '../schedule/useDraftOutcome.js';
 import { ComingTurns } from './ComingTurns.js';
 import { LaterLineups } from './LaterLineups.js';
 import { NameChoices } from './NameChoices.js';
@@ -44,20 +41,13 @@ function usePreview(draft, count) {
 // Edits the rota `rule`, or makes a new one.
 export function RotaForm({ rule }) {
   const t = useT();
-  const app = useApp();
   const today = useToday();
-  const announce = useAnnounce();
-  const read = ({ rules }) => rules.get(rule?.id);
-  const latest = read(useCalendarData());
-
-  const form = useForm({
-    read,
-    draftOf: (stored, data) => (stored ? draftOfRota(stored, today) : newRotaDraft(data)),
-    save(fields) {
-      const result = saveRota(app, fields);
-      if (!result.errors) announce(t('rota.saved'), result);
-      return result;
-    },
+  const { form, stored, days, outcome, sheet } = useRuleForm(rule, {
+    draftOf: (latest, data) => (latest ? draftOfRota(latest, today) : newRotaDraft(data)),
+    plan: rotaChanges,
+    save: saveRota,
+    savedText: t('rota.saved'),
+    changesMore: (draft) => changesTurns(choicesOf(draft, today)),
   });
   const remove = useRuleRemoval(rule, form);
   const { draft } = form;
@@ -65,15 +55,6 @@ export function RotaForm({ rule }) {
   const lines = linesFor(choices.order.names);
   const { turns, namesError } = usePreview(draft, lines);
   const changeRota = (fields) => form.change({ rota: { ...draft.rota, ...fields } });
-
-  const days = {
-    ...form.control('schedule'),
-    kind: 'duty',
-    record: draft,
-    stored: latest?.schedule,
-    renames: isRenamed(rule, draft) || changesTurns(choices),
-  };
-  const outcome = useDraftOutcome(days);
 
   return (
     <FormScreen title={rule ? t('rota.edit') : t('rota.new')} form={form} onDelete={remove}>
@@ -112,7 +93,8 @@ export function RotaForm({ rule }) {
       )}
       {turns.length > 0 && <ComingTurns turns={turns} />}
       <RotaOptions form={form} knowsOwnName={choices.ownName !== ''} onChange={changeRota} />
-      {latest && <MonthlyCounts rule={latest} />}
+      {stored && <MonthlyCounts rule={stored} />}
+      {sheet}
     </FormScreen>
   );
 }

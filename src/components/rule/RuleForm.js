@@ -1,13 +1,11 @@
 import { ruleLabel, ruleLook } from '../../calendar/rules.js';
-import { useApp, useData, useToday } from '../../hooks/useApp.js';
-import { useAnnounce } from '../../hooks/useFeedback.js';
-import { useForm } from '../../hooks/useForm.js';
+import { useApp, useToday } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
 import {
   appearanceOf,
   draftOfRule,
-  isRenamed,
   newRuleDraft,
+  ruleChanges,
   saveRule,
   withKind,
 } from '../../services/rules.js';
@@ -21,6 +19,7 @@ import { ReminderField } from '../reminders/ReminderField.js';
 import { ScheduleEditor } from '../schedule/ScheduleEditor.js';
 import { GarbageTypeField } from './GarbageTypeField.js';
 import { TextRow } from './TextRow.js';
+import { useRuleForm } from './useRuleForm.js';
 import { useRuleRemoval } from './useRuleRemoval.js';
 
 // Edits `rule`, or makes a new one of `kind`.
@@ -28,21 +27,11 @@ export function RuleForm({ rule, kind }) {
   const t = useT();
   const app = useApp();
   const today = useToday();
-  const announce = useAnnounce();
-  const read = ({ rules }) => rules.get(rule?.id);
-  const latest = useData(read);
-
-  function save(fields) {
-    const result = saveRule(app, fields);
-    if (result.errors) return result;
-    announce(t('rule.saved'), { undo: result.undo });
-    return result;
-  }
-
-  const form = useForm({
-    read,
-    draftOf: (stored, data) => (stored ? draftOfRule(stored, today) : newRuleDraft(kind, data)),
-    save,
+  const { form, stored, days, sheet } = useRuleForm(rule, {
+    draftOf: (latest, data) => (latest ? draftOfRule(latest, today) : newRuleDraft(kind, data)),
+    plan: ruleChanges,
+    save: saveRule,
+    savedText: t('rule.saved'),
   });
   const remove = useRuleRemoval(rule, form);
   const { draft, errors } = form;
@@ -71,13 +60,7 @@ export function RuleForm({ rule, kind }) {
           />
         )}
       </RowGroup>
-      <ScheduleEditor
-        kind={draft.kind}
-        stored={latest?.schedule}
-        renames={isRenamed(rule, draft)}
-        error={errors.schedule}
-        {...form.control('schedule')}
-      />
+      <ScheduleEditor {...days} error={errors.schedule} />
       <ReminderField {...form.control('notify')}>
         <TextRow
           label={t('rule.note')}
@@ -86,7 +69,8 @@ export function RuleForm({ rule, kind }) {
         />
         <ColourRow look={ruleLook(appearance)} onChange={(colour) => form.change({ colour })} />
       </ReminderField>
-      {latest?.kind === 'duty' && <MonthlyCounts rule={latest} />}
+      {stored?.kind === 'duty' && <MonthlyCounts rule={stored} />}
+      {sheet}
     </FormScreen>
   );
 }

@@ -1,12 +1,13 @@
 import { useRouter } from 'expo-router';
+import { useMemo } from 'react';
+import { closuresFor } from '../../calendar/holidays/holidays.js';
 import { itemLink } from '../../calendar/items.js';
 import { describeRota, nextTurnText } from '../../calendar/rota/rotaText.js';
 import { ruleLabel, ruleLook } from '../../calendar/rules.js';
-import { isOver } from '../../calendar/schedule/recurrence.js';
-import { describeSchedule } from '../../calendar/schedule/scheduleText.js';
+import { isOver, nextDates } from '../../calendar/schedule/recurrence.js';
+import { describeComing, describeSchedule } from '../../calendar/schedule/scheduleText.js';
 import { useCalendarData } from '../../hooks/useAgenda.js';
 import { useToday } from '../../hooks/useApp.js';
-import { useNextDates } from '../schedule/useNextDates.js';
 import { useT } from '../../hooks/useT.js';
 import { formatDate, relativeDay } from '../../i18n/formatDate.js';
 import { daysApart, yearOf } from '../../utils/dates.js';
@@ -18,22 +19,23 @@ function nameOfDay(date, today, t) {
   return formatDate(date, yearOf(date) === yearOf(today) ? 'shortWithWeekday' : 'shortFull', t);
 }
 
-// How it repeats, and when it is next.
-function useDetailLines(rule) {
-  const t = useT();
-  const today = useToday();
-  const data = useCalendarData();
-  const [date] = useNextDates(rule.schedule, rule.kind, 1);
+// How it repeats, when it is next, and how its days are about to change.
+function detailLines(rule, data, today, t) {
+  const { schedule } = rule;
+  const [date] = nextDates(schedule, today, 1, closuresFor(data, rule.kind, rule));
   if (date && rule.rota) return [describeRota(rule, today, t), nextTurnText(rule, data, today, t)];
   const next = date ? t('rule.next', { date: nameOfDay(date, today, t) }) : t('schedule.noNext');
-  return [describeSchedule(rule.schedule, t, today), next];
+  return [describeSchedule(schedule, t, today), next, describeComing(schedule, t, today)].filter(
+    Boolean,
+  );
 }
 
 export function RuleRow({ rule }) {
   const t = useT();
   const router = useRouter();
   const today = useToday();
-  const lines = useDetailLines(rule);
+  const data = useCalendarData();
+  const lines = useMemo(() => detailLines(rule, data, today, t), [rule, data, today, t]);
   const hasEnded = isOver(rule.schedule, today);
   return (
     <Row

@@ -1,11 +1,16 @@
 import { StyleSheet, View } from 'react-native';
+import { useTextScale } from '../../hooks/useTextScale.js';
 import { GAP, TARGET } from '../../theme/tokens.js';
 import { AppText } from '../common/display/AppText.js';
 import { FieldError } from '../common/controls/FieldError.js';
 import { Input } from '../common/controls/Input.js';
 
+// With less room than this, the field drops below its label.
+const LEAST_WIDTH = 140;
+
 // A short text that is typed straight into a card's row.
 export function TextRow({ label, error, ...props }) {
+  const room = { flexBasis: LEAST_WIDTH * useTextScale() };
   return (
     <View style={error && styles.withError}>
       <View style={styles.line}>
@@ -17,7 +22,7 @@ export function TextRow({ label, error, ...props }) {
           label={label}
           aria-invalid={Boolean(error)}
           enterKeyHint="done"
-          style={styles.input}
+          style={[styles.input, room]}
           {...props}
         />
       </View>
@@ -27,7 +32,20 @@ export function TextRow({ label, error, ...props }) {
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', gap: GAP.medium, paddingVertical: GAP.hair },
-  input: { flex: 1, minHeight: TARGET, paddingHorizontal: GAP.hair, textAlign: 'right' },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: GAP.medium,
+    paddingVertical: GAP.hair,
+  },
+  input: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: 0,
+    minHeight: TARGET,
+    paddingHorizontal: GAP.hair,
+    textAlign: 'right',
+  },
   withError: { paddingBottom: GAP.small },
 });

@@ -3,6 +3,7 @@ import { describeDates } from '../../calendar/schedule/scheduleText.js';
 import { useApp } from '../../hooks/useApp.js';
 import { useAsk } from '../../hooks/useFeedback.js';
 import { useT } from '../../hooks/useT.js';
+import { formatDate } from '../../i18n/formatDate.js';
 import { deleteRule, endingOf, endRule } from '../../services/rules.js';
 
 // What a rule form's bin does: asks whether to delete the rule, or to end it and keep its past.
@@ -21,6 +22,8 @@ export function useRuleRemoval(rule, form) {
       message: [
         t('rule.delete.message'),
         ending && t('rule.delete.orEnd'),
+        ending?.coming &&
+          t('rule.delete.coming', { date: formatDate(ending.coming, 'shortWithYear', t) }),
         dates && t('rule.delete.lost', { dates }),
       ]
         .filter(Boolean)

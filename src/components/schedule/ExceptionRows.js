@@ -1,6 +1,8 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { itemKey, itemLook, itemTitle } from '../../calendar/items.js';
+import { shiftOn } from '../../calendar/roster/shiftDays.js';
+import { ruleLabel } from '../../calendar/rules.js';
 import { itemsTakenOff } from '../../calendar/schedule/takenOff.js';
 import { useCalendarData } from '../../hooks/useAgenda.js';
 import { useApp } from '../../hooks/useApp.js';
@@ -18,7 +20,15 @@ import { SheetRow } from '../common/rows/SheetRow.js';
 import { ClosedDaySheet } from './ClosedDaySheet.js';
 import { useDayAction } from './useDayAction.js';
 
-function ExceptionRow({ item }) {
+function skippedText({ record, date }, data, t) {
+  if (!record.shift) return t('schedule.occurrence.skipped');
+  const other = shiftOn(data, date);
+  return other
+    ? t('roster.shift.replacedBy', { name: ruleLabel(other, t) })
+    : t('roster.shift.erased');
+}
+
+function ExceptionRow({ item, data }) {
   const t = useT();
   const app = useApp();
   const { finish, error } = useDayAction();
@@ -44,7 +54,7 @@ function ExceptionRow({ item }) {
     <View style={error && styles.withError}>
       <View style={styles.line}>
         <View style={styles.item}>
-          <Row {...content} detail={moved ?? t('schedule.occurrence.skipped')} />
+          <Row {...content} detail={moved ?? skippedText(item, data, t)} />
         </View>
         <Button
           variant="outline"
@@ -69,7 +79,7 @@ export function ExceptionRows({ date }) {
     <Section label={t('schedule.occurrence.takenOff')}>
       <RowGroup>
         {items.map((item) => (
-          <ExceptionRow key={itemKey(item)} item={item} />
+          <ExceptionRow key={itemKey(item)} item={item} data={data} />
         ))}
       </RowGroup>
     </Section>

@@ -5,9 +5,8 @@ import { describeSchedule } from '../../calendar/schedule/scheduleText.js';
 import { useToday } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
 import { missingChoice } from '../../services/schedules.js';
-import { Icon } from '../common/display/Icon.js';
 import { DateRow } from '../common/rows/DateRow.js';
-import { Row } from '../common/rows/Row.js';
+import { FoldRow } from '../common/rows/FoldRow.js';
 import { RowGroup } from '../common/rows/RowGroup.js';
 import { Section } from '../common/rows/Section.js';
 import { PeriodOptions } from './PeriodOptions.js';
@@ -32,14 +31,7 @@ export function MoreOptions({ draft, editing, kind, error, onChange }) {
   return (
     <Section hint={open && canBeSaid && describeSchedule(draft, t, today)} error={error}>
       <RowGroup>
-        <Row
-          title={t('schedule.moreOptions')}
-          aria-expanded={open}
-          indicator={
-            <Icon name={open ? 'chevron-up' : 'chevron-down'} size={18} colour="secondary" />
-          }
-          onPress={() => setOpen(!open)}
-        />
+        <FoldRow title={t('schedule.moreOptions')} isOpen={open} onChange={setOpen} />
         {open && <PeriodOptions editing={editing} kind={kind} />}
         {/* An event's own date is its first. */}
         {open && kind !== 'event' && (

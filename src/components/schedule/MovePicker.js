@@ -14,7 +14,7 @@ export function MovePicker({ from, move, onMoved }) {
   function confirm() {
     const result = move(to);
     if (result.errors) setChoice({ to, error: result.errors.to });
-    else onMoved(t('schedule.occurrence.movedTo', on(to)), result);
+    else onMoved(t('schedule.occurrence.moved', on(to)), result);
   }
 
   return (

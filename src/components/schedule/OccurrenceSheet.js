@@ -16,21 +16,28 @@ import { Rows } from '../common/rows/RowGroup.js';
 import { MovePicker } from './MovePicker.js';
 import { useDayAction } from './useDayAction.js';
 
+const WORDING = {
+  skip: 'schedule.occurrence.skip',
+  skipped: 'schedule.occurrence.skippedOn',
+  edit: 'rule.edit',
+};
+const EVENT_WORDING = { edit: 'schedule.occurrence.editEvent' };
+
 // What can be done with one day of a rule or of a repeating event. `children` are further rows,
-// and a `page` that one of them has opened takes the place of all.
-export function OccurrenceSheet({ item, onClose, onEdit, editLabel, page, children }) {
+// and a `page` that one of them has opened takes the place of all. `wording` replaces keys of WORDING.
+export function OccurrenceSheet({ item, onClose, onEdit, wording, page, children }) {
   const t = useT();
   const app = useApp();
   const data = useCalendarData();
   const { finish, error } = useDayAction(onClose);
   const [moving, setMoving] = useState(false);
+  const keys = { ...WORDING, ...(item.kind === 'event' && EVENT_WORDING), ...wording };
   const date = firstDayOfVisit(item);
   const sentence = describeOccurrence(data, item, t);
   const unmoved = unmovedDateOf(data, item);
   const on = (day) => ({ date: formatDate(day, 'shortWithWeekday', t) });
 
-  const skip = () =>
-    finish(t('schedule.occurrence.skippedOn', on(date)), skipOccurrence(app, item));
+  const skip = () => finish(t(keys.skipped, on(date)), skipOccurrence(app, item));
   const moveBack = () =>
     finish(t('schedule.occurrence.backOn', on(unmoved)), moveOccurrenceBack(app, item));
 
@@ -57,7 +64,7 @@ export function OccurrenceSheet({ item, onClose, onEdit, editLabel, page, childr
               {children}
               <Row
                 look={{ icon: 'close-circle-outline' }}
-                title={t('schedule.occurrence.skip')}
+                title={t(keys.skip)}
                 indicator={null}
                 onPress={skip}
               />
@@ -74,14 +81,7 @@ export function OccurrenceSheet({ item, onClose, onEdit, editLabel, page, childr
                   onPress={moveBack}
                 />
               )}
-              <Row
-                look={{ icon: 'create-outline' }}
-                title={
-                  editLabel ??
-                  t(item.kind === 'event' ? 'schedule.occurrence.editEvent' : 'rule.edit')
-                }
-                onPress={edit}
-              />
+              <Row look={{ icon: 'create-outline' }} title={t(keys.edit)} onPress={edit} />
             </Rows>
           </View>
           {error && <FieldError error={error} />}

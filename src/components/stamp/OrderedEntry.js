@@ -1,6 +1,6 @@
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KINDS } from '../../calendar/kinds/index.js';
 import { useApp, useAppState } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
@@ -8,7 +8,7 @@ import { formatDate } from '../../i18n/formatDate.js';
 import { joinDetails } from '../../i18n/sentences.js';
 import { enterLeave, enterShift, eraseEntry } from '../../services/roster/entry.js';
 import { remarkOn } from '../../services/stamps.js';
-import { GAP } from '../../theme/tokens.js';
+import { GAP, NARROW_BELOW } from '../../theme/tokens.js';
 import { addDays, LAST_DATE } from '../../utils/dates.js';
 import { Chip } from '../common/controls/Chip.js';
 import { IconButton } from '../common/controls/IconButton.js';
@@ -20,6 +20,7 @@ export function OrderedEntry({ shifts, position: { month, selected, select, show
   const t = useT();
   const app = useApp();
   const router = useRouter();
+  const isNarrow = useWindowDimensions().width < NARROW_BELOW;
   const [steps, setSteps] = useState([]);
   const last = steps.at(-1);
   const canUndo = useAppState(() => last !== undefined && (last.undo?.isPossible() ?? true));
@@ -73,12 +74,14 @@ export function OrderedEntry({ shifts, position: { month, selected, select, show
           disabled={!canUndo}
           onPress={undo}
         />
-        <IconButton
-          icon="add"
-          label={t('roster.add')}
-          fill="page"
-          onPress={() => router.navigate('/rule/shift')}
-        />
+        {!isNarrow && (
+          <IconButton
+            icon="add"
+            label={t('roster.add')}
+            fill="page"
+            onPress={() => router.navigate('/rule/shift')}
+          />
+        )}
       </View>
       {/* A toast would cover the keys. */}
       {Boolean(last?.remark) && (

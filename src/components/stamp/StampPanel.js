@@ -32,6 +32,7 @@ export function StampPanel({ stamping, position }) {
     <Panel
       title={inOrder ? formatDate(position.selected, 'shortWithWeekday', t) : t('stamp.title')}
       subtitle={inOrder ? t('stamp.hints.inOrder') : tapHint}
+      topic={String(inOrder)}
       actions={<Button label={t('common.done')} onPress={stop} />}
       footer={shifts.length > 0 && <WayOfEntry />}
     >

@@ -1,18 +1,21 @@
 import { dayOffKind } from '../../calendar/leave/leave.js';
 import { leaveBeyondStamp } from '../../calendar/leave/leaveText.js';
-import { shiftOn, shiftsOf, withEntries } from '../../calendar/roster/shiftDays.js';
+import { everyShift, shiftOn, withEntries } from '../../calendar/roster/shiftDays.js';
 import { putsOf } from '../../store/changes.js';
 import { undoWhile } from '../../store/undo.js';
 import { leaveOn, setLeave } from '../leave/leave.js';
 
-// Makes that shift the day's only one. A null `id` leaves the day with none.
+// Makes that shift the day's only one. A null `id` leaves the day with none. A full day of leave is
+// never taken off in passing, so `keptLeave` tells of it.
 export function enterShift({ store }, date, id) {
-  const shifts = shiftsOf(store.data());
+  const shifts = everyShift(store.data());
   if (id !== null && !shifts.some((shift) => shift.id === id)) return {};
   const rules = withEntries(shifts, [{ date, id }], store.data()).filter(
     (rule) => !shifts.includes(rule),
   );
-  return rules.length > 0 ? { undo: store.commit(putsOf({ rules })) } : {};
+  if (rules.length === 0) return {};
+  const keptLeave = leaveOn(store.data(), date).amount === 1;
+  return { undo: store.commit(putsOf({ rules })), keptLeave };
 }
 
 export const toggleShift = (app, id, date) =>

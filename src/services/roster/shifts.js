@@ -1,11 +1,11 @@
-import { markOf } from '../../calendar/automaticLook.js';
+import { leastUsedColour, markOf } from '../../calendar/automaticLook.js';
 import { NO_REMINDER } from '../../calendar/notify.js';
-import { shiftsOf } from '../../calendar/roster/shiftDays.js';
+import { everyShift, hasKey, shiftsOf } from '../../calendar/roster/shiftDays.js';
 import { shiftsOfSet } from '../../calendar/roster/shiftSets.js';
 import { rulesInForce } from '../../calendar/rules.js';
 import { drop, put, putsOf } from '../../store/changes.js';
 import { errorsOf, problem, textProblem } from '../results.js';
-import { MAX_LABEL, MAX_MARK, newRuleDraft } from '../rules.js';
+import { chosenMark, hasPast, MAX_LABEL, MAX_MARK, newRuleDraft, renamedFrom } from '../rules.js';
 
 export const nextPlace = (data) => (shiftsOf(data).at(-1)?.shift.place ?? -1) + 1;
 
@@ -23,6 +23,13 @@ const asShift = (duty, shift) => ({
   notify: shift.isOff ? NO_REMINDER : duty.notify,
 });
 
+// Shifts are told apart at a glance, so a plain black duty gets a colour and a mark as it joins.
+const withOwnLook = (duty, colour) => ({
+  ...duty,
+  mark: markOf({ name: duty.label, mark: duty.mark }),
+  colour: duty.colour === 'ink' ? colour : duty.colour,
+});
+
 export const dutiesOutsideRoster = (data, today) =>
   rulesInForce(data, 'duty', today).filter(({ rota, shift }) => !rota && !shift);
 
@@ -33,49 +40,62 @@ export function createRoster(app, set, t) {
   const rules = shiftsOfSet(set, data, t).map(({ label, colour, isOff }, place) => {
     const duty =
       dutiesOutsideRoster(data, today).find((each) => each.label === label) ??
-      newDuty(app, { label, mark: markOf({ name: label, mark: '' }), colour });
-    return asShift(duty, { place, isOff });
+      newDuty(app, { label, colour });
+    return asShift(withOwnLook(duty, colour), { place, isOff });
   });
   return { undo: app.store.commit(putsOf({ rules })) };
 }
 
 export const deleteRoster = ({ store }) => ({
-  undo: store.commit(shiftsOf(store.data()).map(({ id }) => drop('rules', id))),
+  undo: store.commit(everyShift(store.data()).map(({ id }) => drop('rules', id))),
 });
 
 export function setInRoster({ store }, id, isIn) {
   const duty = store.data().rules.get(id);
   if (duty?.kind !== 'duty' || duty.rota) return {};
   const shift = isIn ? { place: nextPlace(store.data()), isOff: false } : null;
-  return { undo: store.commit([put('rules', { ...duty, shift })]) };
+  const drawn = isIn ? withOwnLook(duty, leastUsedColour(store.data())) : duty;
+  return { undo: store.commit([put('rules', { ...drawn, shift })]) };
 }
 
-// A draft's empty mark follows its name.
 export function draftOfShift(rule, data) {
   const { id, label, mark, note, colour, notify, shift } = rule ?? newRuleDraft('duty', data);
-  const isAutomatic = mark === markOf({ name: label, mark: '' });
   const isOff = shift?.isOff ?? false;
-  return { id, label, mark: isAutomatic ? '' : mark, note, colour, notify, isOff };
+  return { id, label, mark: chosenMark({ label, mark }), note, colour, notify, isOff };
 }
 
-export function saveShift(app, { id, isOff, ...draft }) {
-  const data = app.store.data();
+export function renamesPastDays(state, { id, label }) {
+  const stored = state.data.rules.get(id);
+  return (
+    Boolean(stored) && hasKey(stored) && stored.label !== label.trim() && hasPast(state, stored)
+  );
+}
+
+export function shiftErrors(data, draft) {
   const label = draft.label.trim();
-  const mark = markOf({ name: label, mark: draft.mark });
-  const isTaken = shiftsOf(data).some((other) => other.id !== id && other.label === label);
-  const errors = errorsOf({
+  const isTaken = shiftsOf(data).some((other) => other.id !== draft.id && other.label === label);
+  return errorsOf({
     label:
       textProblem(label, { required: true, max: MAX_LABEL }) ??
       (isTaken && problem('roster.shift.nameTaken')),
-    mark: textProblem(mark, { max: MAX_MARK }),
+    mark: textProblem(draft.mark.trim(), { max: MAX_MARK }),
   });
+}
+
+// A new name applies from the date `since`, or to all dates without one.
+export function saveShift(app, draft, since) {
+  const data = app.store.data();
+  const errors = shiftErrors(data, draft);
   if (errors) return { errors };
 
+  const { id, isOff, ...fields } = draft;
+  const label = draft.label.trim();
+  const mark = markOf({ name: label, mark: draft.mark });
   const stored = data.rules.get(id) ?? newDuty(app);
-  const place = stored.shift?.place ?? nextPlace(data);
-  const rule = asShift(
-    { ...stored, ...draft, label, mark, note: draft.note.trim() },
-    { place, isOff },
+  const shift = asShift(
+    { ...stored, ...fields, label, mark, note: draft.note.trim() },
+    { place: nextPlace(data), ...stored.shift, isOff },
   );
-  return { rule, undo: app.store.commit([put('rules', rule)]) };
+  const rules = renamedFrom(app, stored, shift, since);
+  return { rule: rules[0], undo: app.store.commit(putsOf({ rules })) };
 }

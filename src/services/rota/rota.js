@@ -1,17 +1,10 @@
-import {
-  orderOf,
-  withFirstLineup,
-  withLineups,
-  withNamesCorrected,
-  withOrder,
-  withPastTurnsKept,
-} from '../../calendar/rota/lineups.js';
+import { withFirstLineup } from '../../calendar/rota/lineups.js';
 import { startOfTurn } from '../../calendar/rota/turnNumbers.js';
-import { firstTurnFrom, lineupInUse } from '../../calendar/rota/turns.js';
-import { notAfter, notBefore } from '../../calendar/schedule/recurrence.js';
+import { notAfter } from '../../calendar/schedule/recurrence.js';
 import { put } from '../../store/changes.js';
 import { errorsOf, problem, textProblem } from '../results.js';
 import { ruleChanges } from '../rules.js';
+import { editedTurns } from './editedTurns.js';
 import { changesTurns, choicesOf } from './rotaDraft.js';
 
 export const MAX_NAME = 20;
@@ -33,37 +26,13 @@ function begun(draft, today) {
   return { ...draft, schedule: { ...draft.schedule, first } };
 }
 
-function editedTurns({ data, today }, stored, { rule: edited, since, changes }, choices) {
-  const { order, opened, next, changesOrder } = choices;
-  // "All dates" corrects a spelling everywhere, but no one joins or leaves in the past.
-  const named = since === null ? withNamesCorrected(edited, opened.names, order.names) : edited;
-  // Nor does pausing at the year's end, or ceasing to, shift what is past.
-  const asItWas = withLineups(stored, named.rota.lineups);
-  const withOldDays = withPastTurnsKept({ ...stored, rota: named.rota }, data, {
-    earlier: { rule: asItWas, data },
-    today,
-  });
-  const rule = { ...named, rota: withOldDays.rota };
-
-  const date = notBefore(since ?? today, rule.rota.lineups[0].from);
-  const lineup = lineupInUse(rule.rota, date);
-  // A week or a month is someone's whatever its days are.
-  const due = firstTurnFrom(lineup.changes === 'occurrence' ? withOldDays : rule, data, date);
-  const wanted = changesOrder ? order : orderOf(due?.lineup ?? lineup);
-  const chosen = wanted.names.includes(next) ? next : null;
-  // Under a new label, the earlier turns stay behind in a rule of their own.
-  const ownFrom = changes.length > 1 ? rule.rota.lineups.indexOf(lineup) : 0;
-  const continuing = withLineups(rule, rule.rota.lineups.slice(ownFrom));
-  return { date, rule: withOrder(continuing, data, { order: wanted, date, due, next: chosen }) };
-}
-
 function firstTurns({ data, today }, { rule }, { order, next }) {
   const from = notAfter(today, rule.schedule.first);
   const choices = { from, order, date: today, next: next ?? order.names[0] };
   return { date: today, rule: withFirstLineup(rule, data, choices) };
 }
 
-// What saving would do, as `{ errors }` or `{ rule, date, changes }`. The names apply from `date`.
+// What saving would do, as `ruleChanges` gives it, with the `date` from which the names apply.
 export function rotaChanges(app, draft) {
   const state = app.store.getState();
   const stored = state.data.rules.get(draft.id);
@@ -83,7 +52,7 @@ export function rotaChanges(app, draft) {
     ? editedTurns(state, stored, plan, choices)
     : firstTurns(state, plan, choices);
   const others = plan.changes.filter(({ key }) => key !== rule.id);
-  return { rule, date, changes: [put('rules', rule), ...others] };
+  return { ...plan, rule, date, changes: [put('rules', rule), ...others] };
 }
 
 export function saveRota(app, draft) {

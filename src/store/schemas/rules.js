@@ -31,7 +31,8 @@ const rota = v.strictObject({
   pausesAtYearEnd: v.boolean(),
 });
 
-const shift = v.strictObject({ place: position, isOff: v.boolean() });
+// `place` orders the roster's keys, and is null once the shift has ended.
+const shift = v.strictObject({ place: v.nullable(position), isOff: v.boolean() });
 
 const fitsItsKind = (rule) =>
   rule.kind === 'duty'

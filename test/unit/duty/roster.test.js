@@ -4,6 +4,7 @@ import { KINDS } from '../../../src/calendar/kinds/index.js';
 import { wantsReminders } from '../../../src/calendar/reminderPlan.js';
 import { rotationOf } from '../../../src/calendar/roster/rotation.js';
 import { shiftsOf } from '../../../src/calendar/roster/shiftDays.js';
+import { rulesInForce } from '../../../src/calendar/rules.js';
 import { scheduleOf } from '../../../src/calendar/schedule/recurrence.js';
 import { itemsTakenOff } from '../../../src/calendar/schedule/takenOff.js';
 import { translatorFor } from '../../../src/i18n/index.js';
@@ -19,8 +20,14 @@ import {
   endRotation,
   saveRotation,
 } from '../../../src/services/roster/rotation.js';
-import { createRoster, draftOfShift, saveShift } from '../../../src/services/roster/shifts.js';
+import {
+  createRoster,
+  draftOfShift,
+  renamesPastDays,
+  saveShift,
+} from '../../../src/services/roster/shifts.js';
 import { endRule } from '../../../src/services/rules.js';
+import { remarkOn } from '../../../src/services/stamps.js';
 import { datesBetween } from '../../../src/utils/dates.js';
 import { dutyItems, startAppOn } from '../../support/dutyApp.js';
 import { aDuty, changesOf, weekly } from '../../support/records.js';
@@ -49,6 +56,8 @@ test.each([
   ['earlyLate', '早番 遅番 休み', '早遅休'],
   ['three', '日勤 準夜 深夜 休み', '日準深休'],
 ])('the set %s gives each shift a mark and a colour of its own', (set, labels, marks) => {
+  const inUse = ['blue', 'violet', 'teal', 'gold', 'orange', 'plum', 'green'];
+  app.store.commit(changesOf({ rules: [...inUse, ...inUse].map((colour) => aDuty({ colour })) }));
   createRoster(app, set, translatorFor('ja'));
   const shifts = shiftsOf(data());
   expect(shifts.map(({ label }) => label).join(' ')).toBe(labels);
@@ -58,10 +67,10 @@ test.each([
 
 test('a duty that has the name of a shift joins the roster, and another stays beside it', () => {
   const schedule = scheduleOf([weekly(4)]);
-  const rules = [aDuty({ label: 'Night', mark: 'N', schedule }), aDuty({ mark: 'X', schedule })];
+  const rules = [aDuty({ label: 'Night', schedule }), aDuty({ mark: 'X', schedule })];
   app.store.commit(changesOf({ rules }));
   createRoster(app, 'nights', t);
-  expect(idOf('N')).toBe(rules[0].id);
+  expect(shiftMarked('N')).toMatchObject({ id: rules[0].id, colour: 'violet' });
   enterShift(app, TODAY, idOf('D'));
   expect([...marksOn(TODAY)].sort()).toEqual(['D', 'X']);
 });
@@ -123,10 +132,36 @@ describe('with days and nights', () => {
     expect(rotationOf(data())).toBeNull();
   });
 
-  test('a shift that is ended keeps its past and leaves the roster', () => {
+  test('a shift that is ended gives up its key, and its past days stay shifts', () => {
+    rotate('2027-01-03', 'DO');
+    endRule(app, idOf('O'));
+    rotate('2027-01-09', 'N');
+    expect([marksIn('2027-01-04', '2027-01-10'), idOf('O')]).toEqual(['O D O D - N N', null]);
+    expect(KINDS.duty.marker(dutyItems(data(), '2027-01-04')[0], { t }).tintsDay).toBe(true);
+    enterShift(app, '2027-01-06', idOf('N'));
+    expect(marksOn('2027-01-06')).toBe('N');
+    expect(rulesInForce(data(), 'duty', '2027-01-08')).toHaveLength(3);
+  });
+
+  test('a shift with a past is renamed from today or on all dates, and keeps its one key', () => {
+    const renamed = () => ({ ...draftOfShift(shiftsOf(data())[0]), label: 'Long day' });
+    expect(renamesPastDays(app.store.getState(), renamed())).toBe(false);
     rotate('2027-01-05', 'DN');
-    endRule(app, idOf('N'));
-    expect([marksIn('2027-01-05', '2027-01-08'), idOf('N')]).toEqual(['D N D -', null]);
+    expect(renamesPastDays(app.store.getState(), renamed())).toBe(true);
+    const { undo } = saveShift(app, renamed(), TODAY);
+    expect(marksIn('2027-01-05', '2027-01-09')).toBe('D N L N L');
+    expect(rotationOf(data()).sequence).toEqual([...'LN'].map(idOf));
+    expect(shiftsOf(data())).toHaveLength(4);
+    undo();
+    saveShift(app, renamed());
+    expect(marksIn('2027-01-05', '2027-01-09')).toBe('L N L N L');
+  });
+
+  test('a shift put on a day of leave says that the leave is still there', () => {
+    enterLeave(app, TODAY);
+    expect(remarkOn(enterShift(app, TODAY, idOf('D')), t)).toBe(
+      'That day still has its paid leave.',
+    );
   });
 
   test('a rotation asks before it replaces an entered day, and refuses to be empty', () => {

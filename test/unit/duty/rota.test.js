@@ -162,6 +162,37 @@ describe('on the 15th, after A, B and C have had a turn', () => {
     expect(itemOn('2027-01-19').turn.name).toBe('A');
   });
 
+  test('a day added on all dates leaves past turns with their names', () => {
+    swapTurns(app, id, '2027-01-11', '2027-01-14');
+    const past = () => namesByDate(app.store.data(), '2027-01-01', '2027-01-14');
+    const before = past();
+    edit({ days: [1, 2, 4, 6], scope: { scope: 'allDates' } });
+    expect(past()).toMatchObject(before);
+    expect(namesIn('2027-01-15', '2027-01-21')).toBe('ABCA');
+  });
+
+  test('a name added from a past date is still there after a later change of turn', () => {
+    edit({ next: 'C' });
+    setToday('2027-01-19');
+    edit({ names: 'A B C D', scope: from('2027-01-10') });
+    expect(january()).toBe('ABCCDAB');
+  });
+
+  test('an earlier first date gives its days names', () => {
+    edit({ scope: { first: '2026-12-28' }, rota: { pausesAtYearEnd: false } });
+    expect(namesIn('2026-12-01', '2027-01-14')).toBe('ABCABC');
+  });
+
+  test.each([
+    ['a skipped day', () => skipOccurrence(app, itemOn('2027-01-18'))],
+    ['a break', () => changeSetting(app, 'yearEndBreak', { from: '01-17', to: '01-19' })],
+  ])('%s before a coming list costs no one a turn', (_, act) => {
+    edit({ names: 'A B C D', scope: from('2027-01-25') });
+    expect(january()).toBe('ABCABCD');
+    act();
+    expect(namesIn('2027-01-01', '2027-02-01')).toBe('ABCABCD');
+  });
+
   test('saving without a change stores the same rota', () => {
     const before = app.store.data().rules.get(id);
     expect(edit({}).rule).toEqual(before);
@@ -180,7 +211,7 @@ describe('on the 15th, after A, B and C have had a turn', () => {
   test('a coming list stays through an earlier change, and can be withdrawn', () => {
     edit({ names: 'X Y', scope: from('2027-01-25') });
     edit({ next: 'C' });
-    expect(january()).toBe('ABCCAXY');
+    expect(january()).toBe('ABCCAYX');
     edit({ rota: { lineups: openDraft().rota.lineups.slice(0, -1) } });
     expect(january()).toBe('ABCCABC');
   });
@@ -192,6 +223,12 @@ test('a name added in the middle of a week leaves that week in one piece', () =>
   edit({ names: 'A B C D' });
   expect(itemOn('2027-01-13').span).toEqual({ first: '2027-01-11', last: '2027-01-17' });
   expect(itemOn('2027-01-25').turn.name).toBe('D');
+});
+
+test('on all dates, saying whose week it is corrects the whole week', () => {
+  create({ changes: 'week', days: null });
+  edit({ next: 'B', scope: { scope: 'allDates' } });
+  expect(namesIn('2027-01-04', '2027-01-11')).toBe('BBBBBBBC');
 });
 
 test('a calendar file has each turn under its name', async () => {

@@ -6,6 +6,7 @@ import { KINDS } from '../../../src/calendar/kinds/index.js';
 import { reminderPlan } from '../../../src/calendar/reminderPlan.js';
 import { readNames } from '../../../src/calendar/rota/names.js';
 import { nextTurnText } from '../../../src/calendar/rota/rotaText.js';
+import { patternOfType } from '../../../src/calendar/schedule/patterns.js';
 import { scheduleOf } from '../../../src/calendar/schedule/recurrence.js';
 import { translatorFor } from '../../../src/i18n/index.js';
 import { ROTA_CHANGES } from '../../../src/store/schemas/rules.js';
@@ -72,28 +73,39 @@ test('turns and own days agree with a queue that is walked day by day', () => {
 });
 
 describe('thirty years on', () => {
-  const rule = aRota({ schedule: scheduleOf([weekly(1, 4)], { onHolidays: 'skip' }) });
-  const contents = { rules: [rule], settings: { yearEndBreak: YEAR_END } };
+  const withDays = (patterns, onHolidays) => {
+    const exceptions = [{ from: '2031-03-03', to: '2033-05-01' }];
+    const rule = aRota({ schedule: scheduleOf(patterns, { onHolidays, exceptions }) });
+    return { rule, data: dataOf({ rules: [rule], settings: { yearEndBreak: YEAR_END } }) };
+  };
 
-  test('the names are those of a walk through every day', () => {
-    const data = dataOf(contents);
-    const walked = naiveNames(rule, '2027-01-01', '2057-01-31', closuresFor(data, 'duty', rule));
-    expect(Object.entries(namesByDate(data, '2057-01-01', '2057-01-31'))).toEqual(
+  test.each([
+    ['skip', [weekly(1, 4)]],
+    [
+      'keep',
+      [weekly(1), patternOfType('nthWeekday', { weekdays: [3], nth: [5], months: [2, 12] })],
+    ],
+    ['keep', [patternOfType('everyWeeks', { start: '2029-06-04', weeks: 3 })]],
+  ])('the names are those of a walk through every day (%#)', (onHolidays, patterns) => {
+    const { rule, data } = withDays(patterns, onHolidays);
+    const walked = naiveNames(rule, '2027-01-01', '2057-03-31', closuresFor(data, 'duty', rule));
+    expect(Object.entries(namesByDate(data, '2057-01-01', '2057-03-31'))).toEqual(
       Object.entries(walked).filter(([date]) => date >= '2057'),
     );
   });
 
-  test('a day that is asked for again looks at no more of the calendar than tomorrow does', () => {
-    const data = dataOf(contents);
-    const looks = jest.spyOn(data.holidayYears, 'get');
-    function looksFor(date) {
-      looks.mockClear();
-      dutyItems(data, date);
+  test('the first answer for seventy years on looks at no more days than that for thirty', () => {
+    function looksFor(year) {
+      const pattern = weekly(1, 4);
+      const { data } = withDays([pattern], 'keep');
+      const looks = jest.spyOn(
+        data.rules.all()[0].schedule.periods[0].patterns[0].weekdays,
+        'includes',
+      );
+      expect(dutyItems(data, `${year}-01-08`, `${year}-01-14`)).toHaveLength(2);
       return looks.mock.calls.length;
     }
-    looksFor('2057-03-01');
-    expect(looksFor('2057-01-18')).toBe(looksFor('2027-01-14'));
-    looks.mockRestore();
+    expect(looksFor(2097)).toBe(looksFor(2057));
   });
 });
 
@@ -151,6 +163,8 @@ test.each([
   ['Sato\r\n\nSuzuki \nTanaka\n', ['Sato', 'Suzuki', 'Tanaka']],
   ['山田 太郎、山本 花子', ['山田 太郎', '山本 花子']],
   ['佐藤　鈴木・田中', ['佐藤', '鈴木', '田中']],
+  ['佐藤　鈴木\n', ['佐藤', '鈴木']],
+  ['101\t佐藤\r\n102\t鈴木\r\n', ['101 佐藤', '102 鈴木']],
   ['101 → 102 → 201', ['101', '102', '201']],
   ['1. Sato\n②Suzuki\n・Tanaka\t３）Ito', ['Sato', 'Suzuki', 'Tanaka', 'Ito']],
 ])('%j is read as a list of names', (text, names) => {

@@ -28,6 +28,7 @@ export function ToastHost({ children }) {
 
   // Phones speak the announcement; a browser reads the status region below.
   const announce = useCallback((message, { undo } = {}) => {
+    if (message === null) return setToasts([]);
     setToasts((earlier) => [...earlier.filter((each) => each.undo), { message, undo }]);
     AccessibilityInfo.announceForAccessibility(message);
   }, []);

@@ -35,6 +35,10 @@ export default {
     saved: 'Shift saved',
     nameTaken: 'Another shift has this name.',
     change: 'This day’s shift',
+    erase: 'Erase this day’s shift',
+    erasedOn: 'Shift erased on {{date}}',
+    erased: 'Erased',
+    replacedBy: 'Replaced by {{name}}',
     changed: 'Changed to {{name}}',
   },
   delete: {

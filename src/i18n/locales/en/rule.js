@@ -15,6 +15,7 @@ export default {
   withNote: '{{name}} ({{note}})',
   saved: 'Rule saved',
   next: 'Next: {{date}}',
+  ended: 'Ended ({{number}})',
   empty: {
     title: 'No fixed events yet',
     message: 'Enter garbage days and duty shifts once, and they appear on every month.',
@@ -23,6 +24,7 @@ export default {
     title: 'Delete “{{name}}”?',
     message: 'All its days, past ones too, leave the calendar, and its reminders are cancelled.',
     orEnd: 'To keep its past, end it today instead.',
+    coming: 'Either way, the new days from {{date}} go.',
     lost: 'Either way, these days that were set by hand go: {{dates}}',
     end: 'End it today',
     ended: 'Rule ended',

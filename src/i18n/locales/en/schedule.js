@@ -82,6 +82,9 @@ export default {
   },
   scope: {
     title: 'Apply this change',
+    question: 'When does this change apply?',
+    explanation:
+      'Earlier days stay as they are. To correct a mistake in them too, choose all dates.',
     fromToday: 'From today on',
     fromDate: 'From a date',
     allDates: 'All dates',
@@ -112,6 +115,7 @@ export default {
     moveFrom: 'Move from {{date}}',
     chooseDate: 'Choose a date',
     moveTo: 'Move to {{date}}',
+    moved: 'Moved to {{date}}',
     movedTo: 'Moved to {{date}}',
     moveBack: 'Move back to {{date}}',
     backOn: 'Back on {{date}}',
@@ -135,6 +139,7 @@ export default {
     noDates: 'No dates chosen yet',
     dates_one: '{{count}} chosen date',
     dates_other: '{{count}} chosen dates',
+    fortnightly: 'Every 2 weeks on {{weekdays}} from {{start}}',
     everyWeeks_one: 'Every {{weekdays}} from {{start}}',
     everyWeeks_other: 'Every {{count}} weeks on {{weekdays}} from {{start}}',
     monthDay: '{{days}} of the month',
@@ -153,6 +158,7 @@ export default {
     first: 'from {{date}}',
     last: 'until {{date}}',
     span: '{{first}} – {{last}}',
+    coming: 'From {{date}}: {{days}}',
     always: 'all the time',
   },
 };

@@ -3,7 +3,7 @@ export default {
   hints: {
     choose: 'Choose a stamp, then tap days.',
     tap: 'Tap days to put it on or take it off.',
-    inOrder: 'A key fills this day and moves on.',
+    inOrder: 'Each key moves on a day.',
   },
   way: { label: 'Way of entry', tap: 'Tap days', inOrder: 'In date order' },
   companyHoliday: 'Company holiday',
@@ -12,5 +12,6 @@ export default {
   skip: 'Skip',
   undo: 'Undo the last key',
   newDuty: 'New duty',
+  keptLeave: 'That day still has its paid leave.',
   removed: 'Removed “{{words}}”',
 };

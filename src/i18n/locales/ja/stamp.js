@@ -12,5 +12,6 @@ export default {
   skip: 'とばす',
   undo: '1つ戻す',
   newDuty: '当番を追加',
+  keptLeave: 'その日の有給休暇は残っています。',
   removed: '「{{words}}」を削除しました',
 };

@@ -1,0 +1,59 @@
+import { useState } from 'react';
+import { likelyStartAfter, SCOPES } from '../../calendar/schedule/draftScope.js';
+import { useApp, useData, useToday } from '../../hooks/useApp.js';
+import { useAnnounce } from '../../hooks/useFeedback.js';
+import { useForm } from '../../hooks/useForm.js';
+import { useT } from '../../hooks/useT.js';
+import { hasPast, isRenamed } from '../../services/rules.js';
+import { DateSheet } from '../common/overlays/DateSheet.js';
+import { useDraftOutcome } from '../schedule/useDraftOutcome.js';
+import { useScopeQuestion } from '../schedule/useScopeQuestion.js';
+
+// The form of a rule or a rota. Save asks when a change applies, unless the user has said so.
+//   plan, save   Services that tell what saving a draft would do, and do it
+//   changesMore  (draft) tells whether something besides its name and days changes from a date
+// Also gives the rule as it is `stored` now, ScheduleEditor's props as `days`, their `outcome`, and
+// a `sheet` to draw.
+export function useRuleForm(rule, { draftOf, plan, save, savedText, changesMore }) {
+  const t = useT();
+  const app = useApp();
+  const today = useToday();
+  const announce = useAnnounce();
+  const askScope = useScopeQuestion();
+  const [isPickingDate, setPickingDate] = useState(false);
+  const read = ({ rules }) => rules.get(rule?.id);
+  const stored = useData(read);
+  const form = useForm({ read, draftOf, save: askAndSave });
+  const { draft } = form;
+  const days = {
+    ...form.control('schedule'),
+    kind: draft.kind,
+    record: draft.rota && draft,
+    stored: stored?.schedule,
+    renames: isRenamed(rule, draft) || Boolean(changesMore?.(draft)),
+  };
+  const outcome = useDraftOutcome(days);
+
+  async function askAndSave(fields) {
+    const isOpen = plan(app, fields).isGuess && hasPast(app.store.getState(), stored);
+    const scope = isOpen ? await askScope(SCOPES) : fields.schedule.scope;
+    if (isOpen && (scope === null || scope === 'fromDate')) {
+      // The form stays, to show what the date leads to.
+      setPickingDate(scope === 'fromDate');
+      return { cancelled: true };
+    }
+    const result = save(app, { ...fields, schedule: { ...fields.schedule, scope } });
+    if (!result.errors) announce(savedText, result);
+    return result;
+  }
+
+  const sheet = isPickingDate && (
+    <DateSheet
+      title={t('schedule.scope.since')}
+      suggested={likelyStartAfter(today)}
+      onPick={(since) => days.onChange({ ...days.value, scope: 'fromDate', since })}
+      onClose={() => setPickingDate(false)}
+    />
+  );
+  return { form, stored, days, outcome, sheet };
+}
