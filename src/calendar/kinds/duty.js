@@ -58,7 +58,7 @@ const split = ({ record }, data, lastYear) => record.rota && yearsOfRota(record,
 export const duty = {
   ...common,
   label: 'items.duty',
-  look: { icon: 'briefcase', colour: 'ink' },
+  look: { icon: 'briefcase', colour: 'violet' },
   itemsIn,
   marker,
   details: (item, t) => [

@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { KINDS } from '../../calendar/kinds/index.js';
 import { useApp, useSetting } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
@@ -7,6 +7,7 @@ import { COLUMN, GAP } from '../../theme/tokens.js';
 import { addMonths, FIRST_DATE, LAST_DATE, monthOf } from '../../utils/dates.js';
 import { Button } from '../common/controls/Button.js';
 import { Chip } from '../common/controls/Chip.js';
+import { Toolbar } from '../common/controls/Toolbar.js';
 import { SwipeTrack } from '../common/screens/SwipeTrack.js';
 import { JournalList } from './JournalList.js';
 
@@ -21,12 +22,13 @@ export function Journal({ month, onTurn }) {
 
   return (
     <>
-      <View style={styles.tools}>
+      <Toolbar style={styles.tools}>
         <Chip
           icon={KINDS.garbage.look.icon}
           label={t('journal.garbage')}
           selected={showsGarbage}
           onPress={() => changeSetting(app, 'journalShowsGarbage', !showsGarbage)}
+          style={styles.filter}
         />
         <Button
           variant="outline"
@@ -34,7 +36,7 @@ export function Journal({ month, onTurn }) {
           label={t('journal.calendar')}
           onPress={() => changeSetting(app, 'monthView', 'grid')}
         />
-      </View>
+      </Toolbar>
       <SwipeTrack
         width={width}
         hasPrevious={month > monthOf(FIRST_DATE)}
@@ -51,11 +53,10 @@ export function Journal({ month, onTurn }) {
 const styles = StyleSheet.create({
   tools: {
     ...COLUMN,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
     justifyContent: 'space-between',
     gap: GAP.small,
     paddingHorizontal: GAP.large,
     paddingBottom: GAP.small,
   },
+  filter: { flexShrink: 1 },
 });

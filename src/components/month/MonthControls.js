@@ -2,33 +2,27 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useToday } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
-import { TextScaleContext, useTextScale } from '../../hooks/useTextScale.js';
 import { GAP } from '../../theme/tokens.js';
 import { monthOf } from '../../utils/dates.js';
 import { Button } from '../common/controls/Button.js';
 import { IconButton } from '../common/controls/IconButton.js';
-
-// Any larger, and Today would leave the title no room.
-const LARGEST_SCALE = 1.15;
+import { Toolbar } from '../common/controls/Toolbar.js';
 
 export const MonthControls = memo(function MonthControls({ onTurn, onJump, onMenu }) {
   const t = useT();
   const today = useToday();
-  const textScale = Math.min(LARGEST_SCALE, useTextScale());
   return (
-    <>
+    <Toolbar>
       <IconButton icon="chevron-back" label={t('dates.previousMonth')} onPress={() => onTurn(-1)} />
-      <TextScaleContext value={textScale}>
-        <Button
-          variant="outline"
-          label={t('dates.today')}
-          onPress={() => onJump(monthOf(today))}
-          style={styles.today}
-        />
-      </TextScaleContext>
+      <Button
+        variant="outline"
+        label={t('dates.today')}
+        onPress={() => onJump(monthOf(today))}
+        style={styles.today}
+      />
       <IconButton icon="chevron-forward" label={t('dates.nextMonth')} onPress={() => onTurn(1)} />
       <IconButton icon="menu" size={26} label={t('menu.title')} onPress={onMenu} />
-    </>
+    </Toolbar>
   );
 });
 

@@ -1,10 +1,9 @@
 import { useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTextScale } from '../../hooks/useTextScale.js';
-import { GAP, TARGET, WIDE_FROM } from '../../theme/tokens.js';
-import { AppText } from '../common/display/AppText.js';
+import { GAP, WIDE_FROM } from '../../theme/tokens.js';
 import { Card } from '../common/display/Card.js';
-import { FoldHandle } from './FoldHandle.js';
+import { PANEL_EDGE, PanelHeader } from './PanelHeader.js';
 
 // What it takes to keep parts in place: the header above a row, the footer below that row too,
 // and both around content that needs more than a row.
@@ -25,7 +24,7 @@ export function Panel({ footer, share = 4, bare, yielding, fold, topic, children
   const isFolded = fold?.isFolded;
   const pinsHeader = isFolded || !yielding || pinned >= 1;
   const pinsFooter = pinned >= (yielding ? 2 : 3);
-  const header = <Header bare={bare} fold={fold} draggable={pinsHeader} {...heading} />;
+  const header = <PanelHeader bare={bare} fold={fold} draggable={pinsHeader} {...heading} />;
 
   function measure({ nativeEvent: { layout } }) {
     // In a browser, a screen beneath another measures as nothing.
@@ -41,7 +40,7 @@ export function Panel({ footer, share = 4, bare, yielding, fold, topic, children
     >
       {pinsHeader && header}
       {!isFolded && (
-        <ScrollView key={topic} keyboardShouldPersistTaps="handled">
+        <ScrollView key={topic} persistentScrollbar keyboardShouldPersistTaps="handled">
           {!pinsHeader && header}
           <View style={!bare && styles.content}>{children}</View>
           {footer && !pinsFooter && <View style={styles.footer}>{footer}</View>}
@@ -52,51 +51,9 @@ export function Panel({ footer, share = 4, bare, yielding, fold, topic, children
   );
 }
 
-function Header({ title, subtitle, actions, bare, fold, draggable }) {
-  const isFolded = fold?.isFolded;
-  return (
-    <View style={[styles.header, isFolded && styles.foldedHeader, bare && styles.bareHeader]}>
-      {fold && <FoldHandle isFolded={isFolded} draggable={draggable} onFold={fold.onFold} />}
-      <View style={styles.words}>
-        {(isFolded && fold.summary) || (
-          <>
-            <AppText role="heading" aria-level={2} weight="bold" maxFontSizeMultiplier={1.3}>
-              {title}
-            </AppText>
-            <AppText
-              size="caption"
-              colour="secondary"
-              numberOfLines={isFolded ? 1 : 3}
-              maxFontSizeMultiplier={1.5}
-            >
-              {subtitle}
-            </AppText>
-          </>
-        )}
-      </View>
-      {actions}
-    </View>
-  );
-}
-
-const EDGE = 10;
-
 const styles = StyleSheet.create({
   beside: { width: '30%', minWidth: 300, maxWidth: 400 },
   bare: { backgroundColor: 'transparent', borderWidth: 0, borderRadius: 0 },
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
-    paddingTop: GAP.medium,
-    paddingBottom: GAP.hair,
-    paddingLeft: GAP.large,
-    paddingRight: EDGE,
-  },
-  foldedHeader: { paddingTop: GAP.large, paddingBottom: EDGE },
-  bareHeader: { paddingTop: 0, paddingBottom: GAP.small },
-  // A tap on the words goes through to the handle beneath.
-  words: { flex: 1, minHeight: TARGET, justifyContent: 'center', pointerEvents: 'none' },
   content: { paddingHorizontal: GAP.large, paddingVertical: GAP.hair },
-  footer: { padding: EDGE, paddingTop: GAP.hair },
+  footer: { padding: PANEL_EDGE, paddingTop: GAP.hair },
 });

@@ -1,5 +1,6 @@
 import { useRouter } from 'expo-router';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useT } from '../../hooks/useT.js';
 import { useTextScale } from '../../hooks/useTextScale.js';
 import { GAP, TARGET } from '../../theme/tokens.js';
@@ -10,13 +11,15 @@ import { Banner } from '../common/display/Banner.js';
 import { DismissButton } from './DismissButton.js';
 
 // On a lower screen the greeting would push the tiles out of sight, so they come first, lying flat.
-const GREETS_FIRST_FROM_HEIGHT = 740;
+const GREETS_FIRST_FROM_HEIGHT = 755;
 
 // Greets someone who has entered nothing yet.
 export function Welcome({ tiles }) {
   const t = useT();
   const router = useRouter();
-  const greetsFirst = useWindowDimensions().height / useTextScale() >= GREETS_FIRST_FROM_HEIGHT;
+  const { top, bottom } = useSafeAreaInsets();
+  const height = useWindowDimensions().height - top - bottom;
+  const greetsFirst = height / useTextScale() >= GREETS_FIRST_FROM_HEIGHT;
   const steps = <Tiles upright={greetsFirst} tiles={tiles} />;
   return (
     <View style={styles.welcome}>
@@ -28,7 +31,7 @@ export function Welcome({ tiles }) {
         <AppText role="heading" aria-level={3} size="title" weight="bold" colour="onSummary">
           {t('welcome.title')}
         </AppText>
-        <AppText size="small" colour="onSummary">
+        <AppText phrased size="small" colour="onSummary">
           {t('welcome.message')}
         </AppText>
         <DismissButton colour="onSummary" style={styles.dismiss} />

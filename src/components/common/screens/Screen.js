@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useGoBack } from '../../../hooks/useGoBack.js';
 import { useTheme } from '../../../hooks/useTheme.js';
@@ -6,8 +6,8 @@ import { useT } from '../../../hooks/useT.js';
 import { COLUMN, GAP, MAIN_TARGET, TARGET } from '../../../theme/tokens.js';
 import { Button } from '../controls/Button.js';
 import { IconButton } from '../controls/IconButton.js';
+import { FittedText } from '../display/FittedText.js';
 import { ScreenScroll } from './ScreenScroll.js';
-import { ScreenTitle } from './ScreenTitle.js';
 import { KeyboardStickyView } from './keyboard';
 
 // `headerAction` is an IconButton's props. `mainAction` (the pill that stays above the keyboard)
@@ -17,13 +17,24 @@ export function Screen({ title, headerAction, mainAction, addAction, scrolls = t
   const theme = useTheme();
   const goBack = useGoBack();
   const insets = useSafeAreaInsets();
+  const titleRoom = useWindowDimensions().width - 2 * (TARGET + GAP.small);
   const roomBelow = GAP.section + (mainAction ? 0 : insets.bottom) + (addAction ? MAIN_TARGET : 0);
 
   return (
     <View role="main" style={[styles.fill, theme.fill.page, { paddingTop: insets.top }]}>
       <View style={styles.header}>
         <IconButton icon="chevron-back" label={t('common.back')} colour="accent" onPress={goBack} />
-        <ScreenTitle title={title} />
+        <FittedText
+          role="heading"
+          size="title"
+          weight="semibold"
+          centred
+          numberOfLines={2}
+          room={titleRoom}
+          style={styles.fill}
+        >
+          {title}
+        </FittedText>
         <View style={styles.corner}>{headerAction && <IconButton {...headerAction} />}</View>
       </View>
 

@@ -1,7 +1,7 @@
 export default {
   eyebrow: 'TSUKIMEKURI',
   title: '月めくりへようこそ',
-  message: 'ごみの日も当番も、その日の記録も、この1枚に。\nデータはこの端末だけに保存されます。',
+  message: 'ごみの日も当番も、日々の記録もこの1枚に。\nデータはこの端末だけに保存されます。',
   nextSteps: 'ほかにも設定できます',
   dismiss: '案内を閉じる',
   restore: 'バックアップから復元',
