@@ -83,7 +83,8 @@ test('the viewer pages, zooms and keeps captions, and both it and Day delete', a
   await thumbnails(user).nth(1).click();
   await position('2 of 3');
   await user.field('Caption').fill('初日の出 {{sunrise}}');
-  const stage = page.getByRole('img', { name: /^(Photo|初日の出)/ });
+  const named = { name: /^(Photo|初日の出)/ };
+  const stage = page.getByRole('img', named).or(page.getByRole('group', named));
   await expect(stage.locator('img')).toHaveCount(3);
   const { width, height } = await stage.boundingBox();
   await stage.dragTo(stage, {
@@ -97,6 +98,12 @@ test('the viewer pages, zooms and keeps captions, and both it and Day delete', a
   await stage.dblclick();
   const shownWidth = async () => (await stage.locator('img').last().boundingBox()).width;
   await expect.poll(shownWidth).toBeCloseTo(4 * width);
+  await user.button('Zoom in').press('Enter');
+  await expect.poll(shownWidth).toBeCloseTo(3 * width);
+  const leftEdge = async () => (await stage.locator('img').boundingBox()).x;
+  await expect.poll(leftEdge).toBe(-width);
+  for (const key of ['Tab', 'ArrowRight']) await page.keyboard.press(key);
+  await expect.poll(leftEdge).toBeLessThan(-width);
   await expect(user.button('Next photo')).toBeDisabled();
   await user.field('Caption').fill('Typed just before leaving');
   await user.button('Back').click();
@@ -111,7 +118,7 @@ test('the viewer pages, zooms and keeps captions, and both it and Day delete', a
   await expect.poll(() => fileNames(page)).toHaveLength(2);
   expect(await cameraRollIds(page)).toHaveLength(2);
 
-  await user.restart(DAY);
+  await user.button('Back').click();
   await expect(thumbnails(user)).toHaveCount(2);
   await user.button('Delete photo 1').click();
   await expect(page.getByRole('dialog')).toContainText('The original that you chose stays.');
@@ -184,6 +191,5 @@ test('a photo whose file has gone says so, and an unknown one is not found', asy
   const photo = aPhoto();
   await user.openWith({ photos: [photo] }, `/photo/${photo.id}`);
   await expect(user.text('This photo’s file could not be opened.')).toBeVisible();
-  await user.open('/photo/unknown');
-  await expect(user.text('There is nothing here')).toBeVisible();
+  await user.goTo('/photo/unknown', 'Not found');
 });

@@ -6,6 +6,7 @@ import { useT } from '../../hooks/useT.js';
 import { formatDate } from '../../i18n/formatDate.js';
 import { EmptyState } from '../common/display/EmptyState.js';
 import { Screen } from '../common/screens/Screen.js';
+import { Magnifier } from './Magnifier.js';
 import { PhotoStage } from './PhotoStage.js';
 import { ViewerFooter } from './ViewerFooter.js';
 
@@ -43,7 +44,9 @@ export function PhotoViewer({ opened }) {
         onPress: () => confirmDelete(photo),
       }}
     >
-      <PhotoStage photos={photos} index={index} onShow={setShownId} />
+      <Magnifier photo={photo}>
+        <PhotoStage photos={photos} index={index} onShow={setShownId} />
+      </Magnifier>
       <ViewerFooter photo={photo} number={index + 1} total={photos.length} onTurn={turn} />
     </Screen>
   );

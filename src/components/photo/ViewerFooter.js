@@ -15,9 +15,6 @@ export function ViewerFooter({ photo, number, total, onTurn }) {
   return (
     <KeyboardStickyView offset={{ opened: bottom }} style={theme.fill.page}>
       <View style={[styles.footer, { marginBottom: bottom }]}>
-        <AppText size="caption" colour="secondary" centred>
-          {t('photo.zoomHint')}
-        </AppText>
         {total > 1 && (
           <View style={styles.paging}>
             <IconButton
