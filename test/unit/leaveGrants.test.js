@@ -78,11 +78,13 @@ describe('the employer’s rules, for someone hired on 2025-04-01', () => {
     );
   });
 
-  test('a first grant moved to the hire date brings the next one forward', () => {
+  test('a first grant moved to the hire date brings the next one forward, in that job alone', () => {
     me.setUp({ hiredOn: '2026-04-01' });
     me.saveGrant(grantOn('2026-10-01'), { date: '2026-04-01' });
     expect(me.grantLines()).toEqual(['2026-04-01 10 edited', '2027-04-01 11 statutory']);
     expect(me.balance('2027-04-01')).toBe('21 days');
+    me.setUp({ hiredOn: '2021-04-01' });
+    expect(me.grantLines()).toContain('2026-10-01 18 statutory');
   });
 
   test('a grant whose days were edited follows a common date there and back', () => {

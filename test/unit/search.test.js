@@ -80,6 +80,13 @@ test('a filter keeps one kind, and a blank query finds nothing', () => {
   expect(find(ONE_OF_EACH, '　')).toEqual({});
 });
 
+test('a company break is found once', () => {
+  const companyHolidays = [13, 14, 15].map((day) =>
+    aCompanyHoliday({ date: `2027-08-${day}`, name: 'Obon' }),
+  );
+  expect(find({ companyHolidays }, 'obon')).toEqual({ upcoming: ['companyHoliday 2027-08-13'] });
+});
+
 test('leave is found by its kind', () => {
   const leave = [
     aLeaveDay({ date: '2026-11-04' }),

@@ -1,4 +1,5 @@
-import { isDate } from '../../utils/dates.js';
+import { addDays, isDate } from '../../utils/dates.js';
+import { companyHolidaysOn } from '../holidays/holidays.js';
 import { dateIn, datesOfHoliday, monthDayOf } from '../holidays/yearlyHolidays.js';
 import { foldedOnce, linkToDay, searchEntry } from './parts.js';
 
@@ -8,11 +9,13 @@ const nameOf = foldedOnce((record) => record.name);
 const allHolidays = ({ companyHolidays }) =>
   companyHolidays.all().map((record) => ({ kind: 'companyHoliday', date: record.date, record }));
 
-// A yearly one is listed under its next date, or else its last.
+// A break is listed under its first day, and a yearly one under its next, or else its last.
 const entries = (data, today) =>
-  allHolidays(data).map((item) => {
+  allHolidays(data).flatMap((item) => {
     const dates = datesOfHoliday(item.record);
     const date = dates.find((each) => each >= today) ?? dates.at(-1) ?? item.date;
+    const dayBefore = companyHolidaysOn(data, addDays(date, -1));
+    if (dayBefore.some(({ name }) => name === item.record.name)) return [];
     return searchEntry({ ...item, date, title: nameOf(item.record) });
   });
 

@@ -54,8 +54,13 @@ export function statutoryGrant({ hiredOn, workWeeks }, edit) {
 // another job's.
 export const isLaterJob = (hiredOn, earlier) => hiredOn >= statutoryDate(earlier, 0);
 
-const isOfJob = (hiredOn) => (grant) =>
-  (grant.date ?? hiredOn) >= hiredOn && !isLaterJob(hiredOn, grant.hiredOn ?? hiredOn);
+// An edit to a first grant never passes to a later one, however far the hire date moves back.
+function isOfJob(hiredOn, grant) {
+  const savedUnder = grant.hiredOn ?? hiredOn;
+  const wasFirst = grant.replaces && indexOf(savedUnder, grant) === 0;
+  if (wasFirst && indexOf(hiredOn, grant) !== 0) return false;
+  return (grant.date ?? hiredOn) >= hiredOn && !isLaterJob(hiredOn, savedUnder);
+}
 
 // Gives the proposed date for an index. A first grant that came early brings the rest forward.
 function proposedDates({ hiredOn, firstGrantOn, commonDate }, firstEdit) {
@@ -72,7 +77,10 @@ function proposedDates({ hiredOn, firstGrantOn, commonDate }, firstEdit) {
 export function grantsOf(tracking, stored, today) {
   const { hiredOn, workWeeks } = tracking;
   // Of two edits to one grant, the one made for this very hire date wins.
-  const own = sortedBy(stored.filter(isOfJob(hiredOn)), (grant) => grant.hiredOn === hiredOn);
+  const own = sortedBy(
+    stored.filter((grant) => isOfJob(hiredOn, grant)),
+    (grant) => grant.hiredOn === hiredOn,
+  );
   const edits = new Map(
     own.filter(({ replaces }) => replaces).map((edit) => [indexOf(hiredOn, edit), edit]),
   );

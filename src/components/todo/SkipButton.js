@@ -20,7 +20,7 @@ export function SkipButton({ todo }) {
     <Button
       variant="outline"
       icon="play-skip-forward-outline"
-      label={t('todo.skipTo', { date })}
+      label={t('todo.skip')}
       onPress={() => announce(t('todo.skipped', { date }), skipMissedDates(app, todo.id))}
     />
   );

@@ -10,7 +10,7 @@ export default {
   dueDate: 'Due date',
   repeat: 'Repeat',
   every: { week: 'Every week', month: 'Every month', year: 'Every year' },
-  skipTo: 'Skip to {{date}}',
+  skip: 'Skip missed dates',
   skipped: 'Next due {{date}}',
   forAll: 'For all to-dos',
   finishEditing: 'Finish editing',

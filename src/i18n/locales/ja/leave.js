@@ -64,7 +64,7 @@ export default {
   },
   balance: {
     today: '今日の残日数',
-    inBrief: '残り {{length}}',
+    inBrief: '今日の残日数 {{length}}',
     carriedOver: '繰越日数',
     nextGrant: '次回の付与',
     overdrawn: '残日数を{{length}}超えて取得しています。次回の付与から差し引かれます。',

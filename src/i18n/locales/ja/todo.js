@@ -10,7 +10,7 @@ export default {
   dueDate: '期限',
   repeat: '繰り返し',
   every: { week: '毎週', month: '毎月', year: '毎年' },
-  skipTo: '{{date}}の回までスキップ',
+  skip: '過ぎた回をスキップ',
   skipped: '次回を{{date}}にしました',
   forAll: 'すべてのやることに共通',
   finishEditing: '編集を終了',
