@@ -1,5 +1,5 @@
 import { Stack } from 'expo-router';
-import { useReducedMotion } from 'react-native-reanimated';
+import { useReducedMotion } from '../src/components/common/gestures';
 import { DialogHost } from '../src/components/common/overlays/DialogHost.js';
 import { ToastHost } from '../src/components/common/overlays/ToastHost.js';
 import { usePhotoRecovery } from '../src/components/photo/usePhotoRecovery.js';

@@ -1,10 +1,14 @@
 import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
-import { Fragment, useLayoutEffect } from 'react';
+import { Fragment, useEffect, useLayoutEffect } from 'react';
 import { AppFrame } from './components/shell/AppFrame.js';
 import './i18n/pluralRules';
+import { fetchLaterScreens, routes } from './routes';
 
-const routes = require.context('../app', true, /\.js$/);
+function Screens() {
+  useEffect(() => void fetchLaterScreens(), []);
+  return <ExpoRoot context={routes} />;
+}
 
 // Returns the app's root component. `Surround` wraps the screens.
 export function createRoot(app, Surround = Fragment) {
@@ -16,7 +20,7 @@ export function createRoot(app, Surround = Fragment) {
     return (
       <AppFrame app={app}>
         <Surround>
-          <ExpoRoot context={routes} />
+          <Screens />
         </Surround>
       </AppFrame>
     );

@@ -35,6 +35,7 @@ test('arrows, a swipe, the title and Today all change the month', async ({ page,
   await page.mouse.down();
   await page.mouse.move(before.x - 200, before.y + before.height / 2, { steps: 10 });
   await expect.poll(async () => (await cell.boundingBox()).x).toBeLessThan(before.x - 150);
+  await expect(user.text('Coming of Age Day')).toBeInViewport();
   await page.mouse.up();
   await expect(user.button('January 2027')).toBeVisible();
   await expect(user.day('2027-01-07')).toBeInViewport({ ratio: 1 });
@@ -46,6 +47,32 @@ test('arrows, a swipe, the title and Today all change the month', async ({ page,
 
   await user.button('Today').click();
   await expect(user.day('2027-01-07')).toHaveAttribute('aria-pressed', 'true');
+});
+
+test.describe('on a touch screen', () => {
+  test.use({ hasTouch: true, contextOptions: { reducedMotion: 'no-preference' } });
+
+  test('two swipes in a row turn two months, and one turns a day that scrolls', async ({
+    page,
+    user,
+  }) => {
+    const screen = await page.context().newCDPSession(page);
+    const touch = (type, ...touchPoints) =>
+      screen.send('Input.dispatchTouchEvent', { type, touchPoints });
+    async function swipeLeft() {
+      await touch('touchStart', { x: 300, y: 150 });
+      for (const x of [260, 220, 160, 100]) await touch('touchMove', { x, y: 150 });
+      await touch('touchEnd');
+    }
+
+    await user.open();
+    await swipeLeft();
+    await swipeLeft();
+    await expect(user.day('2027-03-15')).toBeInViewport({ ratio: 1 });
+    await user.goTo('/day/2027-03-15', 'March 15');
+    await swipeLeft();
+    await expect(user.heading('March 16')).toBeVisible();
+  });
 });
 
 test('a tap selects a day, and a second tap opens it', async ({ page, user }) => {

@@ -3,10 +3,9 @@ import { WEEKS_SHOWN } from '../../calendar/monthGrid.js';
 import { useTheme } from '../../hooks/useTheme.js';
 import { range } from '../../utils/collections.js';
 import { isSame } from '../../utils/merging.js';
-import { glyphOf } from '../common/display/Icon.js';
 import { CellButton, CellRing, CellSign, CellText } from './cellElements';
 import { GRID_LINE } from './layout/metrics.js';
-import { pieceStyle } from './pieceStyle.js';
+import { pieceStyle, pieceText } from './pieceStyle.js';
 
 const share = (count, whole) => `${(100 * count) / whole}%`;
 
@@ -20,33 +19,21 @@ const PLACES = range(0, 7 * WEEKS_SHOWN - 1).map((place) => ({
   borderRightWidth: place % 7 < 6 ? GRID_LINE : 0,
 }));
 
-function contentOf({ icon, mark, words, size, signSpacing = 0 }) {
-  if (!icon && !(mark && words)) return words ?? mark;
-  const { fontFamily, character } = icon ? glyphOf(icon) : { character: mark };
-  const letterSpacing = signSpacing * size;
-  return (
-    <>
-      <CellSign
-        style={icon ? { letterSpacing, fontFamily, fontWeight: 'normal' } : { letterSpacing }}
-      >
-        {character}
-      </CellSign>
-      {icon ? words : ` ${words}`}
-    </>
-  );
-}
-
 const drawPieces = (pieces, theme) =>
-  pieces.map((piece, index) => (
-    <CellText
-      key={index}
-      lines={piece.lines}
-      isBand={piece.isBand}
-      style={pieceStyle(piece, theme)}
-    >
-      {contentOf(piece)}
-    </CellText>
-  ));
+  pieces.map((piece, index) => {
+    const { sign, signStyle, words } = pieceText(piece);
+    return (
+      <CellText
+        key={index}
+        lines={piece.lines}
+        isBand={piece.isBand}
+        style={pieceStyle(piece, theme)}
+      >
+        {sign && <CellSign style={signStyle}>{sign}</CellSign>}
+        {words}
+      </CellText>
+    );
+  });
 
 const isSameCell = (a, b) => a === b || (a.label === b.label && isSame(a, b));
 

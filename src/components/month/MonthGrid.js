@@ -3,17 +3,10 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { WEEKS_SHOWN } from '../../calendar/monthGrid.js';
 import { useSetting } from '../../hooks/useApp.js';
 import { useTextScale } from '../../hooks/useTextScale.js';
-import { GAP } from '../../theme/tokens.js';
-import {
-  addDays,
-  addMonths,
-  FIRST_DATE,
-  LAST_DATE,
-  monthNumberOf,
-  monthOf,
-} from '../../utils/dates.js';
+import { GAP, TARGET } from '../../theme/tokens.js';
+import { addDays, addMonths, FIRST_DATE, LAST_DATE, monthOf } from '../../utils/dates.js';
 import { Card } from '../common/display/Card.js';
-import { Pager } from '../common/screens/Pager.js';
+import { SwipeTrack } from '../common/screens/SwipeTrack.js';
 import { CellRules } from './cellElements';
 import { cellMetrics, MIN_CELL_HEIGHT } from './layout/metrics.js';
 import { MonthPage } from './MonthPage.js';
@@ -21,9 +14,11 @@ import { WEEKDAY_HEADER_HEIGHT, WeekdayHeader } from './WeekdayHeader.js';
 
 const ARROW_DAYS = { ArrowLeft: -1, ArrowRight: 1, ArrowUp: -7, ArrowDown: 7 };
 const MIN_WEEKS_HEIGHT = WEEKS_SHOWN * MIN_CELL_HEIGHT;
+const AROUND_WEEKS = WEEKDAY_HEADER_HEIGHT + GAP.hair + 2;
 const USUAL_MARGINS = 22;
 
-export function MonthGrid({ position, onPressDay }) {
+// A `yielding` grid lets its weeks shrink further, for the sake of the panel.
+export function MonthGrid({ position, yielding, onPressDay }) {
   const { month, selected, turn, showDate } = position;
   const screen = useWindowDimensions();
   // A close guess, so that the markers rarely change shape once the grid has been measured.
@@ -57,27 +52,25 @@ export function MonthGrid({ position, onPressDay }) {
   const measure = ({ nativeEvent: { layout } }) => layout.width > 0 && setSize(layout);
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, yielding && styles.yielding]}>
       <CellRules />
       <WeekdayHeader />
       <View onLayout={measure} onKeyDown={moveByArrow} style={styles.weeks}>
-        <Pager
-          index={monthNumberOf(month)}
+        <SwipeTrack
           width={width}
           hasPrevious={month > monthOf(FIRST_DATE)}
           hasNext={month < monthOf(LAST_DATE)}
           onTurn={turn}
-          renderPage={(step) => (
-            <MonthPage
-              month={addMonths(month, step)}
-              metrics={metrics}
-              isOnShow={step === 0}
-              selected={step === 0 ? selected : null}
-              selectedRef={selectedCell}
-              onPressDay={onPressDay}
-            />
-          )}
-        />
+          renderNeighbour={(step) => <MonthPage month={addMonths(month, step)} metrics={metrics} />}
+        >
+          <MonthPage
+            month={month}
+            metrics={metrics}
+            selected={selected}
+            selectedRef={selectedCell}
+            onPressDay={onPressDay}
+          />
+        </SwipeTrack>
       </View>
     </Card>
   );
@@ -86,9 +79,10 @@ export function MonthGrid({ position, onPressDay }) {
 const styles = StyleSheet.create({
   card: {
     flex: 7,
-    minHeight: WEEKDAY_HEADER_HEIGHT + MIN_WEEKS_HEIGHT + GAP.hair + 2,
+    minHeight: AROUND_WEEKS + MIN_WEEKS_HEIGHT,
     paddingHorizontal: 2,
     paddingBottom: GAP.hair,
   },
+  yielding: { minHeight: AROUND_WEEKS + WEEKS_SHOWN * TARGET },
   weeks: { flex: 1 },
 });

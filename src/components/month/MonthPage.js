@@ -1,25 +1,42 @@
-import { memo } from 'react';
+import { memo, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useCalendarData } from '../../hooks/useAgenda.js';
+import { useSetting, useToday } from '../../hooks/useApp.js';
+import { useT } from '../../hooks/useT.js';
 import { DayCell } from './DayCell.js';
-import { useMonthCells } from './useMonthCells.js';
+import { layMonth } from './layout/layMonth.js';
 
 // Cells are keyed by position, so a page takes another month by updating them, not by building
-// new ones.
+// new ones. A page that only passes by during a swipe has no `onPressDay`.
 export const MonthPage = memo(function MonthPage({
   month,
-  isOnShow,
   metrics,
   selected,
   selectedRef,
   onPressDay,
 }) {
-  return useMonthCells(month, metrics, isOnShow)?.map((cell, place) => (
-    <DayCell
-      key={place}
-      place={place}
-      ref={cell.date === selected ? selectedRef : undefined}
-      cell={cell}
-      selected={cell.date === selected}
-      onPress={isOnShow ? onPressDay : undefined}
-    />
-  ));
+  const t = useT();
+  const today = useToday();
+  const data = useCalendarData();
+  const weekStart = useSetting('weekStart');
+  const showsRokuyo = useSetting('showsRokuyo');
+  const cells = useMemo(
+    () => layMonth(data, month, metrics, { weekStart, today, t, showsRokuyo }),
+    [data, month, metrics, weekStart, today, t, showsRokuyo],
+  );
+
+  return (
+    <View style={StyleSheet.absoluteFill}>
+      {cells.map((cell, place) => (
+        <DayCell
+          key={place}
+          place={place}
+          ref={cell.date === selected ? selectedRef : undefined}
+          cell={cell}
+          selected={cell.date === selected}
+          onPress={onPressDay}
+        />
+      ))}
+    </View>
+  );
 });

@@ -1,6 +1,6 @@
 import { useTheme } from '../../hooks/useTheme.js';
 
-// Three months have some 400 of these. Plain elements need no hooks, listeners or class lookups,
+// A month has some 250 of these. Plain elements need no hooks, listeners or class lookups,
 // and the browser itself gives a button its keys, focus ring and pressed state.
 
 const rulesFor = ({ colours, tints }) => `

@@ -1,4 +1,5 @@
 import { WEIGHTS } from '../../theme/fonts.js';
+import { glyphOf } from '../common/display/Icon.js';
 
 const CORNER = 4;
 
@@ -44,4 +45,19 @@ export function pieceStyle(piece, theme) {
     style.borderBottomRightRadius = corner;
   }
   return style;
+}
+
+// Its `words`, and before them any `sign` that needs a `signStyle` of its own.
+export function pieceText({ icon, mark, words, size, signSpacing = 0 }) {
+  const letterSpacing = signSpacing * size;
+  if (icon) {
+    const { fontFamily, character } = glyphOf(icon);
+    return {
+      sign: character,
+      signStyle: { letterSpacing, fontFamily, fontWeight: 'normal' },
+      words,
+    };
+  }
+  if (mark && words) return { sign: mark, signStyle: { letterSpacing }, words: ` ${words}` };
+  return { words: words ?? mark };
 }

@@ -2,7 +2,6 @@ import { useFonts } from 'expo-font';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { AppContext } from '../../hooks/useApp.js';
@@ -18,6 +17,7 @@ import { DataUnavailable } from './DataUnavailable.js';
 import { SystemBars } from './SystemBars';
 import { TextScaleProvider } from './TextScaleProvider.js';
 import { ICON_FONTS } from '../common/display/Icon.js';
+import { GestureRoot } from '../common/gestures';
 import { KeyboardProvider } from '../common/screens/keyboard';
 
 // Gives everything below it the app, the theme and the language, once data and fonts are there.
@@ -43,7 +43,7 @@ function Providers({ app, children }) {
     <AppContext value={app}>
       <ThemeContext value={theme}>
         <TranslatorContext value={t}>
-          <GestureHandlerRootView style={[styles.frame, theme.fill.page]}>
+          <GestureRoot style={[styles.frame, theme.fill.page]}>
             <SafeAreaProvider initialMetrics={initialWindowMetrics}>
               <KeyboardProvider>
                 <TextScaleProvider>
@@ -52,7 +52,7 @@ function Providers({ app, children }) {
               </KeyboardProvider>
             </SafeAreaProvider>
             <SystemBars chosenTheme={chosenTheme} theme={theme} />
-          </GestureHandlerRootView>
+          </GestureRoot>
         </TranslatorContext>
       </ThemeContext>
     </AppContext>

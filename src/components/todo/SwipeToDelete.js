@@ -1,12 +1,9 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { useTheme } from '../../hooks/useTheme.js';
 import { GAP, RADIUS, TARGET } from '../../theme/tokens.js';
 import { Icon } from '../common/display/Icon.js';
-
-// A swipe to the right belongs to the stack, which goes back with it.
-const NEVER = Number.MAX_SAFE_INTEGER;
+import { SwipeAway } from '../common/gestures';
 
 // A row of a CardSlice that is deleted by a swipe to the left. A mouse drag ends in a click,
 // so `children(swiping)` is told until just after it to ignore presses.
@@ -15,24 +12,22 @@ export function SwipeToDelete({ enabled, onDelete, children }) {
   const [swiping, setSwiping] = useState(false);
 
   return (
-    <ReanimatedSwipeable
+    <SwipeAway
       enabled={enabled}
-      rightThreshold={2 * TARGET}
-      dragOffsetFromLeftEdge={NEVER}
-      overshootRight={false}
-      onSwipeableOpenStartDrag={() => setSwiping(true)}
-      onSwipeableWillClose={() => setTimeout(setSwiping, 0, false)}
-      onSwipeableWillOpen={onDelete}
-      containerStyle={styles.container}
-      childrenContainerStyle={theme.fill.card}
-      renderRightActions={() => (
+      threshold={2 * TARGET}
+      onBegin={() => setSwiping(true)}
+      onBack={() => setTimeout(setSwiping, 0, false)}
+      onAway={onDelete}
+      style={styles.container}
+      rowStyle={theme.fill.card}
+      beneath={
         <View style={[styles.beneath, swiping && theme.fill.red]}>
           {swiping && <Icon name="trash" colour="onInk" />}
         </View>
-      )}
+      }
     >
       {children(swiping)}
-    </ReanimatedSwipeable>
+    </SwipeAway>
   );
 }
 

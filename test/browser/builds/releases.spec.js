@@ -6,6 +6,7 @@ import { createServer } from 'node:http';
 import { text } from 'node:stream/consumers';
 import sirv from 'sirv';
 import { createFeed } from '../../../server/feed.js';
+import { ROUTES } from '../../support/routes.js';
 import { expect, test as base } from '../support/fixtures.js';
 import { FEED_PORT, RELEASES, RELEASES_PORT, SENTRY_PORT } from '../support/sites.js';
 
@@ -48,6 +49,7 @@ test.use({ expectedComplaint: /ERR_CONNECTION_REFUSED|Hanako/ });
 
 const untilKeptOffline = (page) => page.waitForFunction(() => navigator.serviceWorker.controller);
 
+const ROUTES_WITHOUT_RECORDS = ROUTES.filter(({ path }) => !/id=|^\/photo/.test(path));
 const REFRESH = /^Refresh holiday data/;
 
 test('it can be installed, and offline it reloads, opens any route and makes a backup', async ({
@@ -71,10 +73,38 @@ test('it can be installed, and offline it reloads, opens any route and makes a b
   await hosts.goOffline();
   await page.reload();
   await expect(user.field('Memo text')).toHaveValue('Milk');
+  for (const route of ROUTES_WITHOUT_RECORDS) await user.visit(route);
   await user.open('/settings/backup');
   const download = page.waitForEvent('download');
   await user.button('Create backup').click();
   expect((await download).suggestedFilename()).toMatch(/\.zip$/);
+});
+
+test.describe('before there is a service worker', () => {
+  test.use({ serviceWorkers: 'block' });
+
+  test('the other screens follow Month, and then open offline', async ({ hosts, page, user }) => {
+    hosts.publish(RELEASES.plain);
+    await user.open();
+    await page.waitForLoadState('networkidle');
+    await hosts.goOffline();
+    for (const route of ROUTES_WITHOUT_RECORDS) await user.goTo(route.path, route.heading);
+  });
+
+  test('a screen that did not arrive says so, and opens on "Try again"', async ({
+    hosts,
+    page,
+    user,
+  }) => {
+    hosts.publish(RELEASES.plain);
+    await page.route('**/garbage-*.js', (route) => route.abort('connectionrefused'));
+    await user.open();
+    await user.button(/Add garbage days/).click();
+    await expect(user.heading('No connection')).toBeFocused();
+    await page.unrouteAll();
+    await user.button('Try again').click();
+    await expect(user.heading('Garbage days')).toBeFocused();
+  });
 });
 
 test('a new release shows at the next load, and the old one never comes back', async ({

@@ -1,24 +1,28 @@
 import { usePathname } from 'expo-router';
 import { useEffect, useState } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { Animated, Modal, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../../hooks/useTheme.js';
 import { GAP } from '../../../theme/tokens.js';
+import { useReducedMotion } from '../gestures';
 import { KeyboardAvoidingView } from '../screens/keyboard';
 import { Scrim } from './Scrim.js';
+
+const RISE = { toValue: 0, duration: 160, useNativeDriver: Platform.OS !== 'web' };
 
 // What sheets and dialogs share. Modal holds the focus, and closes on Escape or
 // Android's back button.
 export function Overlay({ label, onClose, placement, style, children }) {
   const theme = useTheme();
   const insets = useSafeAreaInsets();
-  const drop = useSharedValue(GAP.section);
-  const rising = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }));
+  const isStill = useReducedMotion();
+  const [drop] = useState(() => new Animated.Value(isStill ? 0 : GAP.section));
   const pathname = usePathname();
   const [opener] = useState(() => ({ pathname, control: globalThis.document?.activeElement }));
 
-  useEffect(() => drop.set(withTiming(0, { duration: 160 })), [drop]);
+  useEffect(() => {
+    if (!isStill) Animated.timing(drop, RISE).start();
+  }, [drop, isStill]);
 
   // A tapped reminder or the browser's back button can change the screen beneath.
   useEffect(() => {
@@ -41,7 +45,7 @@ export function Overlay({ label, onClose, placement, style, children }) {
         <View style={[styles.passThrough, placement, { marginTop: insets.top + GAP.section }]}>
           <Animated.View
             onAccessibilityEscape={onClose}
-            style={[styles.surface, theme.fill.card, style, rising]}
+            style={[styles.surface, theme.fill.card, style, { transform: [{ translateY: drop }] }]}
           >
             {children}
           </Animated.View>

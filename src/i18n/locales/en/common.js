@@ -38,6 +38,12 @@ export default {
     action: 'Discard',
     cancel: 'Keep editing',
   },
+  loading: 'Loading',
+  notLoaded: {
+    title: 'No connection',
+    heading: 'This screen could not be loaded',
+    message: 'Check your connection, then try again.',
+  },
   notFound: {
     title: 'Not found',
     heading: 'There is nothing here',

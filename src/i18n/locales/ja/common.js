@@ -38,6 +38,12 @@ export default {
     action: '破棄する',
     cancel: '編集を続ける',
   },
+  loading: '読み込み中',
+  notLoaded: {
+    title: '接続できません',
+    heading: 'この画面を読み込めませんでした',
+    message: '通信状況を確認して、もう一度お試しください。',
+  },
   notFound: {
     title: '見つかりません',
     heading: 'このページはありません',
