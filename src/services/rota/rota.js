@@ -1,7 +1,8 @@
+import { withPastTurnsKept } from '../../calendar/rota/keepingTurns.js';
 import { withFirstLineup } from '../../calendar/rota/lineups.js';
 import { startOfTurn } from '../../calendar/rota/turnNumbers.js';
 import { notAfter } from '../../calendar/schedule/recurrence.js';
-import { put } from '../../store/changes.js';
+import { putsOf } from '../../store/changes.js';
 import { errorsOf, problem, textProblem } from '../results.js';
 import { ruleChanges } from '../rules.js';
 import { editedTurns } from './editedTurns.js';
@@ -51,8 +52,11 @@ export function rotaChanges(app, draft) {
   const { rule, date } = stored
     ? editedTurns(state, stored, plan, choices)
     : firstTurns(state, plan, choices);
-  const others = plan.changes.filter(({ key }) => key !== rule.id);
-  return { ...plan, rule, date, changes: [put('rules', rule), ...others] };
+  const past = { earlier: { rule: stored, data: state.data }, today: date };
+  const ended = plan.changes
+    .filter(({ key }) => key !== rule.id)
+    .map(({ record }) => withPastTurnsKept(record, state.data, past));
+  return { ...plan, rule, date, changes: putsOf({ rules: [rule, ...ended] }) };
 }
 
 export function saveRota(app, draft) {

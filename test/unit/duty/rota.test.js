@@ -178,6 +178,12 @@ describe('on the 15th, after A, B and C have had a turn', () => {
     expect(january()).toBe('ABCCDAB');
   });
 
+  test('a new label leaves past turns alone when a day was moved across today', () => {
+    moveOccurrence(app, itemOn('2027-01-11'), '2027-01-16');
+    edit({ label: 'Sweeping' });
+    expect(namesIn('2027-01-01', '2027-01-14')).toBe('AC');
+  });
+
   test('an earlier first date gives its days names', () => {
     edit({ scope: { first: '2026-12-28' }, rota: { pausesAtYearEnd: false } });
     expect(namesIn('2026-12-01', '2027-01-14')).toBe('ABCABC');
