@@ -11,14 +11,18 @@ export function groupInto(items, keyOf) {
 
 // Returns a sorted copy. Later keys break the ties of earlier ones.
 export function sortedBy(items, ...keysOf) {
-  return [...items].sort((left, right) => {
+  function compare(left, right) {
     for (const keyOf of keysOf) {
       const a = keyOf(left);
       const b = keyOf(right);
       if (a !== b) return a < b ? -1 : 1;
     }
     return 0;
-  });
+  }
+  // Hermes takes as long over a list that is in order already, as most lists of dates are.
+  const copy = [...items];
+  const isInOrder = copy.every((item, at) => at === 0 || compare(copy[at - 1], item) <= 0);
+  return isInOrder ? copy : copy.sort(compare);
 }
 
 // Both ends are included.

@@ -6,6 +6,7 @@ export const LAST_YEAR = 2099;
 export const FIRST_DATE = `${FIRST_YEAR}-01-01`;
 export const LAST_DATE = `${LAST_YEAR}-12-31`;
 
+const DATE_SHAPE = /^\d{4}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[1-3]\d)$/;
 const DAY_MS = 86_400_000;
 const MONTH_LENGTHS = [31, 28, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31];
 
@@ -29,10 +30,11 @@ export const lengthOfMonth = (year, month) =>
   month === 2 && isLeapYear(year) ? 29 : MONTH_LENGTHS[month - 1];
 
 export function isDate(value) {
-  if (typeof value !== 'string' || !/^\d{4}-\d\d-\d\d$/.test(value)) return false;
+  if (typeof value !== 'string' || !DATE_SHAPE.test(value)) return false;
   if (value < FIRST_DATE || value > LAST_DATE) return false;
-  const day = dayOf(value);
-  return day >= 1 && day <= lengthOfMonth(yearOf(value), monthNumberOf(value));
+  // Every month has 28 days, which spares most of a roster's thousands of dates the arithmetic.
+  if (value.slice(8) <= '28') return true;
+  return dayOf(value) <= lengthOfMonth(yearOf(value), monthNumberOf(value));
 }
 
 const utcMidnight = (date) => Date.UTC(yearOf(date), monthNumberOf(date) - 1, dayOf(date));
