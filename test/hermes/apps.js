@@ -3,9 +3,10 @@ import { commitImport } from '../../src/services/import/imports.js';
 import { previewImport } from '../../src/services/import/preview.js';
 import { readChosenFile } from '../../src/services/import/sources.js';
 import { createFakeDevice } from '../fakes/device.js';
-import { nextTurn } from './host.js';
 
 export const TODAY = '2027-01-07';
+
+export const nextTurn = () => new Promise((resolve) => setTimeout(resolve));
 
 // Runs the task with the real store and services on fakes.
 export async function withApp(deviceParts, task) {

@@ -1,5 +1,6 @@
 // Runs on the engine. Each area lists its checks by name.
-import { answer } from './host.js';
+import './host.js';
+import { answer } from './answer.js';
 import { calendar } from './checks/calendar.js';
 import { formats } from './checks/formats.js';
 import { migration } from './checks/migration.js';
