@@ -20,7 +20,9 @@ function tableOf(kind, groups, size, index) {
   const get = (key) => byKey().get(String(key))?.record;
 
   function changedBy(changes) {
-    const nextByKey = new Map(byKey());
+    // The next table takes the index over. This one makes another if it is ever asked again.
+    const nextByKey = byKey();
+    index = undefined;
     const added = [];
     const touched = new Set();
     for (const { key, record } of changes) {

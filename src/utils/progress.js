@@ -1,5 +1,5 @@
 // Long enough to get work done, and short enough for a tap to feel answered.
-const WORK_MS = 50;
+const WORK_MS = 40;
 const WORK_BEFORE_LONG_STEP_MS = 10;
 const ITEMS_AT_A_TIME = 50;
 

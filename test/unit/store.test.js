@@ -1,10 +1,11 @@
 import { SWEEP_AFTER_MS } from '../../src/services/photos/strayPhotoFiles.js';
 import { drop, put, setting } from '../../src/store/changes.js';
+import { withChanges } from '../../src/store/data.js';
 import { toRow } from '../../src/store/rows.js';
 import { FORMAT } from '../../src/store/schemas/index.js';
 import { createFakeStorage } from '../fakes/storage.js';
 import { backUp, restore } from '../support/backups.js';
-import { aLeaveDay, anEvent, aTodo } from '../support/records.js';
+import { aLeaveDay, anEvent, aTodo, dataOf } from '../support/records.js';
 import { restartTestApp, startTestApp } from '../support/testApp.js';
 
 const todo = aTodo();
@@ -201,4 +202,16 @@ test.each(['2031-05', undefined])('a sound row in the group %p is filed anew', a
   await app.store.checkAll();
   const data = (await restartTestApp(app)).store.data();
   expect([data.leave.group('2027-01'), data.setAside.all()]).toEqual([[day], []]);
+});
+
+test('earlier data still finds its own records by key, and can be changed apart', () => {
+  const before = dataOf({ todos: [todo] });
+  const replaced = withChanges(before, [drop('todos', todo.id), put('todos', other)]);
+  const extended = withChanges(before, [put('todos', other)]);
+  const found = ({ todos }) => [todos.get(todo.id), todos.get(other.id)];
+  expect([before, replaced, extended].map(found)).toEqual([
+    [todo, undefined],
+    [undefined, other],
+    [todo, other],
+  ]);
 });
