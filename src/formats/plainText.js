@@ -3,10 +3,12 @@ import Encoding from 'encoding-japanese';
 const ENCODINGS = ['UTF8', 'SJIS', 'UTF16', 'EUCJP'];
 
 // Hermes decodes only UTF-8, and Japanese Excel saves Shift_JIS or UTF-16.
-export const decodeText = (bytes, from = Encoding.detect(bytes, ENCODINGS)) =>
-  Encoding.convert(bytes, { to: 'UNICODE', from, type: 'string' });
-
-export const fitsEncoding = (bytes, encoding) => Encoding.detect(bytes, encoding) === encoding;
+export const decodeText = (bytes) =>
+  Encoding.convert(bytes, {
+    to: 'UNICODE',
+    from: Encoding.detect(bytes, ENCODINGS),
+    type: 'string',
+  });
 
 // Word ends a line with a vertical tab. No other unseen character means anything here.
 export const withoutControls = (text) =>

@@ -18,8 +18,9 @@
 //
 // A question has a `key` for its answer, a `kind`, and `options` unless the answer is typed.
 
-import { cleanText, decodeFile } from './fileText.js';
+import { joinSplitCharacters } from './ics/joinSplitCharacters.js';
 import { readCalendar } from './ics/readCalendar.js';
+import { decodeText, withoutControls } from './plainText.js';
 import { readContacts } from './readContacts.js';
 import { readRows } from './readRows.js';
 
@@ -32,7 +33,7 @@ function sourceOf(kind, { refusal, heading = '', ...reading }, whenEmpty) {
 // Tells files apart by their content, as a name may be anything. `context` is `{ today, progress }`.
 // Resolves to a source or to `{ refusal }`.
 export async function readImportText(raw, context) {
-  const text = await cleanText(raw, context.progress);
+  const text = withoutControls(raw);
   // What "Save link as" gives on a page that only shows the file.
   if (/^\s*<(!doctype|html|\?xml)/i.test(text)) return { refusal: 'webPage' };
   if (/^\s*\{\s*"app": ?"tsukimekuri"/.test(text)) return { refusal: 'backup' };
@@ -46,5 +47,9 @@ export async function readImportText(raw, context) {
 }
 
 export async function readImportBytes(bytes, context) {
-  return readImportText(await decodeFile(bytes, context.progress), context);
+  const whole = joinSplitCharacters(bytes);
+  await context.progress.beforeLongStep();
+  const text = decodeText(whole);
+  await context.progress.beforeLongStep();
+  return readImportText(text, context);
 }

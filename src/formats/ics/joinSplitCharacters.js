@@ -2,15 +2,13 @@ const CR = 0x0d;
 const LF = 0x0a;
 const isBlank = (byte) => byte === 0x20 || byte === 0x09;
 
-// A line that continues the one before it does not count.
-export const startsLine = (bytes, at) => bytes[at - 1] === LF && !isBlank(bytes[at]);
-
-export const isCalendar = (bytes) =>
+const isCalendar = (bytes) =>
   /begin:vcalendar/i.test(String.fromCharCode(...bytes.subarray(0, 32)));
 
 // iCalendar folds lines by bytes, so a fold may fall inside a Japanese character and has to go
 // before the text is decoded. Each leaves an empty line behind, which keeps the line numbers.
 export function joinSplitCharacters(source) {
+  if (!isCalendar(source)) return source;
   const bytes = new Uint8Array(source.length);
   let length = 0;
   let folds = 0;
