@@ -11,11 +11,9 @@ import { formatDate, weekdayName } from '../../../i18n/formatDate.js';
 import { joinDetails } from '../../../i18n/sentences.js';
 import { FOCUS_RING, GAP, RADIUS, TARGET, TYPE } from '../../../theme/tokens.js';
 import {
-  addMonths,
   dayOf,
   FIRST_DATE,
   firstOfMonth,
-  isDate,
   LAST_DATE,
   lastOfMonth,
   monthOf,
@@ -24,42 +22,12 @@ import {
 } from '../../../utils/dates.js';
 import { AppText } from '../display/AppText.js';
 import { Card } from '../display/Card.js';
-import { Icon } from '../display/Icon.js';
-import { MonthSheet } from '../overlays/MonthSheet.js';
-import { IconButton } from './IconButton.js';
+import { MonthStepper } from './MonthStepper.js';
 import { Touchable } from './Touchable.js';
 
 const IN_A_CELL = { weight: 'semibold', centred: true, maxFontSizeMultiplier: 1.4 };
 
 const nearestDate = (date) => [FIRST_DATE, date, LAST_DATE].sort()[1];
-
-function Header({ month, onChange }) {
-  const t = useT();
-  const [jumping, setJumping] = useState(false);
-  const turning = (step) => ({
-    size: 18,
-    disabled: !isDate(firstOfMonth(addMonths(month, step))),
-    onPress: () => onChange(addMonths(month, step)),
-  });
-  return (
-    <View style={styles.header}>
-      <IconButton icon="chevron-back" label={t('dates.previousMonth')} {...turning(-1)} />
-      <Touchable aria-live="polite" onPress={() => setJumping(true)} style={styles.title}>
-        <AppText {...IN_A_CELL}>{formatDate(month, 'monthWithYear', t)}</AppText>
-        <Icon name="chevron-down" size={14} colour="secondary" />
-      </Touchable>
-      <IconButton icon="chevron-forward" label={t('dates.nextMonth')} {...turning(1)} />
-      {jumping && (
-        <MonthSheet
-          title={t('month.jump')}
-          value={firstOfMonth(month)}
-          onPick={(date) => onChange(monthOf(date))}
-          onClose={() => setJumping(false)}
-        />
-      )}
-    </View>
-  );
-}
 
 function Day({ day, isChosen, single, disabled, onPress }) {
   const t = useT();
@@ -112,7 +80,7 @@ export function MiniCalendar({ around, min, chosen, onPress, single }) {
 
   return (
     <Card style={styles.card}>
-      <Header month={month} onChange={setMonth} />
+      <View style={styles.header}><MonthStepper month={month} onChange={setMonth} /></View>
       <View aria-hidden style={styles.weekdays}>
         {weekdays.map((weekday) => (
           <AppText
@@ -157,15 +125,7 @@ const FACE_SIZE = TARGET - 6;
 // The days and the holidays' names keep their height, so the arrows stay under the finger.
 const styles = StyleSheet.create({
   card: { paddingVertical: GAP.hair },
-  header: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: GAP.hair },
-  title: {
-    flex: 1,
-    minHeight: TARGET,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: GAP.hair,
-  },
+  header: { paddingHorizontal: GAP.hair, paddingBottom: GAP.small },
   weekdays: { flexDirection: 'row', paddingVertical: GAP.hair },
   days: { height: WEEKS_SHOWN * TARGET, flexDirection: 'row', flexWrap: 'wrap' },
   // Rounded down, so that rounding never wraps the last column.

@@ -1,11 +1,14 @@
 import { useLayoutEffect, useRef } from 'react';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { useTextScale } from '../../../hooks/useTextScale.js';
 import { useTheme } from '../../../hooks/useTheme.js';
+import { typeAt } from '../../../theme/fonts.js';
 import { RADIUS, TARGET } from '../../../theme/tokens.js';
 import { AppText } from '../display/AppText.js';
 
 const IS_WEB = Platform.OS === 'web';
 const ROWS_AROUND = 2;
+const LARGEST_SCALE = 1.3;
 const STEPS = {
   ArrowUp: -1,
   ArrowDown: 1,
@@ -20,6 +23,8 @@ const STEPS = {
 // One column of `{ value, label }`. It takes a drag, a tap, the mouse wheel and arrow keys.
 export function Wheel({ label, options, value, onChange }) {
   const theme = useTheme();
+  const { lineHeight } = typeAt(Math.min(LARGEST_SCALE, useTextScale())).body;
+  const rowStyle = [styles.option, { paddingTop: (TARGET - lineHeight) / 2 }];
   const scroller = useRef(null);
   const scrolledTo = useRef(null);
   const index = options.findIndex((option) => option.value === value);
@@ -83,14 +88,13 @@ export function Wheel({ label, options, value, onChange }) {
         {options.map((option) => (
           <AppText
             key={option.value}
-            centred
             suppressHighlighting
             numberOfLines={1}
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={LARGEST_SCALE}
             weight={option.value === value ? 'bold' : 'regular'}
             colour={option.value === value ? 'ink' : 'secondary'}
             onPress={() => onChange(option.value)}
-            style={styles.option}
+            style={rowStyle}
           >
             {option.label}
           </AppText>
@@ -117,7 +121,7 @@ const styles = StyleSheet.create({
   options: { paddingVertical: TARGET * ROWS_AROUND },
   option: {
     height: TARGET,
-    paddingTop: 11,
+    textAlign: 'center',
     userSelect: 'none',
     ...(IS_WEB && { scrollSnapAlign: 'center' }),
   },
