@@ -56,6 +56,8 @@ test.describe('in both themes, axe finds no violation', () => {
     await check(user.button(/^Date/), page.getByTestId('pick-2027-01-11'));
     const monthName = page.getByRole('dialog').getByRole('button', { name: 'January 2027' });
     await check(monthName, page.getByRole('slider', { name: 'Year' }));
+    await page.keyboard.press('Escape');
+    await expect(monthName).toBeFocused();
   });
 
   test('in stamp mode, the journal, sheets, errors, a dialog or a toast', async ({

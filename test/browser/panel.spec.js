@@ -126,7 +126,11 @@ test('Day and the journal turn by swipe, and a huge day lists only its start', a
   await expect(user.field('Leave note')).toHaveValue(note);
 
   await user.goTo('/day/2027-02-02', 'February 2');
-  await user.swipe(banner, -150);
+  await banner.hover();
+  await page.mouse.down();
+  await page.mouse.move(20, 110, { steps: 8 });
+  await expect(user.text(/Setsubun/)).toBeInViewport();
+  await page.mouse.up();
   await expect(page).toHaveURL('/day/2027-02-03');
   await expect(banner).toContainText(/Setsubun.*Next holiday: National Foundation Day/);
   await user.button('Previous day').click();

@@ -1,14 +1,15 @@
 import fc from 'fast-check';
 import { GARBAGE_TYPES } from '../../src/calendar/garbageTypes.js';
 import { layWeek } from '../../src/components/month/layout/layWeek.js';
-import { cellMetrics, MIN_CELL_HEIGHT } from '../../src/components/month/layout/metrics.js';
+import { cellMetrics, leastCellHeight } from '../../src/components/month/layout/metrics.js';
 import { translatorFor } from '../../src/i18n/index.js';
-import { TEXT_SCALES } from '../../src/theme/tokens.js';
+import { TARGET, TEXT_SCALES } from '../../src/theme/tokens.js';
 import { datesBetween, dayOf } from '../../src/utils/dates.js';
 
 const DATES = datesBetween('2027-01-17', '2027-01-23');
 // A cell at 390 by 844.
 const PHONE = { width: 368 / 7, height: 76, textScale: 1, signsOnly: false };
+const LOWEST = leastCellHeight(PHONE.width);
 
 const aCell = (date, fields) => ({
   date,
@@ -71,19 +72,20 @@ test('in a low cell, signs share a row so that a title keeps its words', () => {
     aMarker({ words: '歯医者' }),
     aMarker({ mark: 'B', words: '花子さん' }),
   ];
-  expect(shown({ markers }, { height: MIN_CELL_HEIGHT })).toEqual(['flame', 'B 花子..', '歯医者']);
+  expect(shown({ markers }, { height: LOWEST })).toEqual(['flame', 'B 花子..', '歯医者']);
 });
 
 test('"self-set" always shows, and its own name only where there is room', () => {
   const names = [{ words: 'self-set', more: 'Obon' }];
   expect(shown({ names })).toEqual(['self-set', 'Obon']);
-  expect(
-    shown({ names, markers: [BURNABLE] }, { height: MIN_CELL_HEIGHT, textScale: 1.3 }),
-  ).toEqual(['self-set', 'flame 可燃']);
+  expect(shown({ names, markers: [BURNABLE] }, { height: LOWEST, textScale: 1.3 })).toEqual([
+    'self-set',
+    'flame 可燃',
+  ]);
 });
 
 test('at the largest text size, dates are 22 and markers 14, however low the grid is', () => {
-  const size = { ...PHONE, height: MIN_CELL_HEIGHT, textScale: TEXT_SCALES.largest };
+  const size = { ...PHONE, height: LOWEST, textScale: TEXT_SCALES.largest };
   expect(cellMetrics(size)).toMatchObject({ date: { size: 22 }, marker: { size: 14 } });
 });
 
@@ -128,7 +130,7 @@ describe('in any week at any size', () => {
   const ends = fc.tuple(fc.constantFrom(...DATES), fc.constantFrom(...DATES));
   const size = fc.record({
     width: fc.oneof(fc.integer({ min: 42, max: 60 }), fc.integer({ min: 60, max: 180 })),
-    height: fc.integer({ min: MIN_CELL_HEIGHT, max: 130 }),
+    height: fc.integer({ min: TARGET, max: 130 }),
     textScale: fc.constantFrom(0.8, ...Object.values(TEXT_SCALES), 2),
     signsOnly: fc.boolean(),
   });

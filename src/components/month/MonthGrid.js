@@ -8,12 +8,11 @@ import { addDays, addMonths, FIRST_DATE, LAST_DATE, monthOf } from '../../utils/
 import { Card } from '../common/display/Card.js';
 import { SwipeTrack } from '../common/screens/SwipeTrack.js';
 import { CellRules } from './cellElements';
-import { cellMetrics, MIN_CELL_HEIGHT } from './layout/metrics.js';
+import { cellMetrics, leastCellHeight } from './layout/metrics.js';
 import { MonthPage } from './MonthPage.js';
 import { WEEKDAY_HEADER_HEIGHT, WeekdayHeader } from './WeekdayHeader.js';
 
 const ARROW_DAYS = { ArrowLeft: -1, ArrowRight: 1, ArrowUp: -7, ArrowDown: 7 };
-const MIN_WEEKS_HEIGHT = WEEKS_SHOWN * MIN_CELL_HEIGHT;
 const AROUND_WEEKS = WEEKDAY_HEADER_HEIGHT + GAP.hair + 2;
 const USUAL_MARGINS = 22;
 
@@ -24,7 +23,7 @@ export function MonthGrid({ position, yielding, onPressDay }) {
   // A close guess, so that the markers rarely change shape once the grid has been measured.
   const [{ width, height }, setSize] = useState({
     width: screen.width - USUAL_MARGINS,
-    height: Math.max(MIN_WEEKS_HEIGHT, 0.53 * screen.height),
+    height: Math.max(WEEKS_SHOWN * TARGET, 0.53 * screen.height),
   });
   const textScale = useTextScale();
   const signsOnly = useSetting('signsOnly');
@@ -32,6 +31,7 @@ export function MonthGrid({ position, yielding, onPressDay }) {
     () => cellMetrics({ width: width / 7, height: height / WEEKS_SHOWN, textScale, signsOnly }),
     [width, height, textScale, signsOnly],
   );
+  const minHeight = AROUND_WEEKS + WEEKS_SHOWN * (yielding ? TARGET : leastCellHeight(width / 7));
   const selectedCell = useRef(null);
   const movedByKey = useRef(false);
 
@@ -52,7 +52,7 @@ export function MonthGrid({ position, yielding, onPressDay }) {
   const measure = ({ nativeEvent: { layout } }) => layout.width > 0 && setSize(layout);
 
   return (
-    <Card style={[styles.card, yielding && styles.yielding]}>
+    <Card style={[styles.card, { minHeight }]}>
       <CellRules />
       <WeekdayHeader />
       <View onLayout={measure} onKeyDown={moveByArrow} style={styles.weeks}>
@@ -77,12 +77,6 @@ export function MonthGrid({ position, yielding, onPressDay }) {
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flex: 7,
-    minHeight: AROUND_WEEKS + MIN_WEEKS_HEIGHT,
-    paddingHorizontal: 2,
-    paddingBottom: GAP.hair,
-  },
-  yielding: { minHeight: AROUND_WEEKS + WEEKS_SHOWN * TARGET },
+  card: { flex: 7, paddingHorizontal: 2, paddingBottom: GAP.hair },
   weeks: { flex: 1 },
 });

@@ -80,7 +80,9 @@ export function MiniCalendar({ around, min, chosen, onPress, single }) {
 
   return (
     <Card style={styles.card}>
-      <View style={styles.header}><MonthStepper month={month} onChange={setMonth} /></View>
+      <View style={styles.header}>
+        <MonthStepper month={month} onChange={setMonth} />
+      </View>
       <View aria-hidden style={styles.weekdays}>
         {weekdays.map((weekday) => (
           <AppText

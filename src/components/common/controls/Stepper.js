@@ -27,9 +27,17 @@ export function Stepper({
         onPress={() => onStep(-1)}
       />
       <Touchable aria-live="polite" onPress={() => setChoosing(true)} style={styles.name}>
-<View style={styles.titleLine}><AppText weight="bold" centred maxFontSizeMultiplier={1.5} style={styles.title}>{title}</AppText>
-<Icon name="chevron-down" size={14} colour="secondary" /></View>
-{Boolean(detail) && <AppText size="caption" colour="secondary" centred>{detail}</AppText>}
+        <View style={styles.titleLine}>
+          <AppText weight="bold" centred maxFontSizeMultiplier={1.5} style={styles.title}>
+            {title}
+          </AppText>
+          <Icon name="chevron-down" size={14} colour="secondary" />
+        </View>
+        {Boolean(detail) && (
+          <AppText size="caption" colour="secondary" centred>
+            {detail}
+          </AppText>
+        )}
       </Touchable>
       <IconButton
         icon="chevron-forward"
@@ -46,6 +54,11 @@ const styles = StyleSheet.create({
   // Sits close to the card that it heads.
   stepper: { flexDirection: 'row', alignItems: 'center', marginBottom: -GAP.small },
   name: { flex: 1, minHeight: TARGET, justifyContent: 'center' },
-  titleLine: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: GAP.hair },
+  titleLine: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: GAP.hair,
+  },
   title: { flexShrink: 1 },
 });

@@ -1,5 +1,5 @@
 import { usePathname } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { createContext, use, useEffect, useLayoutEffect, useState } from 'react';
 import { Animated, Modal, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../../hooks/useTheme.js';
@@ -10,6 +10,8 @@ import { Scrim } from './Scrim.js';
 
 const RISE = { toValue: 0, duration: 160, useNativeDriver: Platform.OS !== 'web' };
 
+const SetCoveredContext = createContext(null);
+
 // What sheets and dialogs share. Modal holds the focus, and closes on Escape or
 // Android's back button.
 export function Overlay({ label, onClose, placement, style, children }) {
@@ -19,6 +21,14 @@ export function Overlay({ label, onClose, placement, style, children }) {
   const [drop] = useState(() => new Animated.Value(isStill ? 0 : GAP.section));
   const pathname = usePathname();
   const [opener] = useState(() => ({ pathname, control: globalThis.document?.activeElement }));
+
+  // A browser's Modal beneath another is no dialog any more, yet stays within a screen reader's reach.
+  const [isCovered, setCovered] = useState(false);
+  const setCoveredBeneath = use(SetCoveredContext);
+  useLayoutEffect(() => {
+    setCoveredBeneath?.(true);
+    return () => setCoveredBeneath?.(false);
+  }, [setCoveredBeneath]);
 
   useEffect(() => {
     if (!isStill) Animated.timing(drop, RISE).start();
@@ -38,6 +48,7 @@ export function Overlay({ label, onClose, placement, style, children }) {
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
+      aria-hidden={Platform.OS === 'web' && isCovered}
       onRequestClose={onClose}
     >
       <Scrim onPress={onClose} />
@@ -47,7 +58,7 @@ export function Overlay({ label, onClose, placement, style, children }) {
             onAccessibilityEscape={onClose}
             style={[styles.surface, theme.fill.card, style, { transform: [{ translateY: drop }] }]}
           >
-            {children}
+            <SetCoveredContext value={setCovered}>{children}</SetCoveredContext>
           </Animated.View>
         </View>
       </KeyboardAvoidingView>

@@ -2,7 +2,6 @@ import { TEXT_SCALES } from '../../../theme/tokens.js';
 import { fitsRokuyoBesideDate } from './datePieces.js';
 
 export const GRID_LINE = 1;
-export const MIN_CELL_HEIGHT = 58;
 
 const FONT_SIZES = {
   date: { usual: 14, largest: 22 },
@@ -11,7 +10,7 @@ const FONT_SIZES = {
 };
 const SMALLEST_WANTED = 10;
 // A cell of a phone 390 wide, which just holds the largest sizes.
-const PHONE_CELL_WIDTH = 52;
+const PHONE_CELL = { width: 52, height: 58 };
 const NARROW_BELOW = 46;
 const ROOMY_FROM = 72;
 const TALL_FROM = 90;
@@ -22,6 +21,10 @@ function roominessOf(width) {
   return width < NARROW_BELOW ? 0.93 : 1;
 }
 
+// A narrower phone is a lower one too, and its panel needs the height.
+export const leastCellHeight = (width) =>
+  Math.ceil(PHONE_CELL.height * Math.min(1, width / PHONE_CELL.width));
+
 // The sizes that all cells share. Text grows with `textScale` as far as a cell can hold it.
 //
 //   width, height        Of a cell's inside
@@ -30,7 +33,7 @@ function roominessOf(width) {
 //   isCentred            The date takes up most of its line, so all that follows stands under it
 export function cellMetrics({ width, height, textScale, signsOnly }) {
   const growth = Math.max(0, textScale - 1) / (TEXT_SCALES.largest - 1);
-  const capacity = Math.min(width / PHONE_CELL_WIDTH, height / MIN_CELL_HEIGHT);
+  const capacity = Math.min(width / PHONE_CELL.width, height / PHONE_CELL.height);
   function typeOf({ usual, largest }, leading, boost = 1) {
     const wanted = (usual + growth * (largest - usual)) * roominessOf(width) * boost;
     const held = Math.min(Math.max(wanted, SMALLEST_WANTED), largest * capacity);
