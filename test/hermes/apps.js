@@ -31,13 +31,18 @@ export const lastShared = ({ device }) => device.files.shared.at(-1);
 
 export const pickNext = ({ device }, { name, bytes }) => device.files.choose(name, bytes);
 
-// Imports the file's first area as it is suggested. Reading the preview takes the user a turn.
-export async function importFile(app, file, watcher) {
+export async function readFile(app, file, watcher) {
   pickNext(app, file);
-  const { source } = succeeded(await readChosenFile(app, watcher));
+  return succeeded(await readChosenFile(app, watcher)).source;
+}
+
+// Imports the first area as it is suggested. Reading the preview takes the user a turn.
+export async function importSource(app, source, watcher) {
   const [area] = source.areas;
   const { preview, choices } = succeeded(await previewImport(app, source, { area }, watcher));
   await nextTurn();
   const { undo } = succeeded(await commitImport(app, preview, choices, watcher));
   if (!undo) throw new Error('Nothing was imported');
 }
+
+export const importFile = async (app, file) => importSource(app, await readFile(app, file));
