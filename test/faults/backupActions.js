@@ -29,6 +29,8 @@ export async function restore(world) {
     const { restored } = await restoreBackup(app, backup);
     await backup.close();
     count(restored ? 'restores finished' : 'restores that failed');
+    // The next change ends the offer, so chance alone seldom takes it up.
+    if (restored && dice.chance(0.6)) await takeRestoreBack(world);
   }
   model.restoring = null;
 }
