@@ -4,6 +4,7 @@ import { repeatLike, withoutYears } from '../calendar/holidays/yearlyHolidays.js
 import { drop, put } from '../store/changes.js';
 import { addDays, datesBetween, daysApart, isDate, LAST_DATE, yearOf } from '../utils/dates.js';
 import { errorsOf, problem, textProblem } from './results.js';
+import { keepingTurns } from './rota/closedDays.js';
 
 export const COMPANY_HOLIDAY_NAME_MAX = 30;
 
@@ -87,6 +88,9 @@ function holidayChanges({ store, device }, { dates, name, isYearly }, replaced, 
   return [...removalsOf(data, gone, reach), ...added];
 }
 
+const commitAny = (store, changes) =>
+  changes.length > 0 ? { undo: store.commit(keepingTurns(store.getState(), changes)) } : {};
+
 // Saves a draft in place of the break that it is `replacing`, if any.
 export function saveCompanyBreak(app, draft, { replacing, reach = 'onward' } = {}) {
   const errors = breakErrors(draft);
@@ -105,12 +109,11 @@ export function saveCompanyBreak(app, draft, { replacing, reach = 'onward' } = {
         ...dates.map((date) => put('workingDays', { date })),
       ]
     : holidayChanges(app, holidays, replaced, reach);
-  return changes.length > 0 ? { undo: app.store.commit(changes) } : {};
+  return commitAny(app.store, changes);
 }
 
 export function deleteCompanyBreak({ store }, { days }, reach = 'onward') {
-  const changes = removalsOf(store.data(), days, reach);
-  return changes.length > 0 ? { undo: store.commit(changes) } : {};
+  return commitAny(store, removalsOf(store.data(), days, reach));
 }
 
 // Taking a yearly holiday off leaves its other years.

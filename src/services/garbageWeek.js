@@ -9,10 +9,11 @@ import { rulesInForce } from '../calendar/rules.js';
 import { firstWeekChoices } from '../calendar/schedule/everyWeeks.js';
 import { patternOfType } from '../calendar/schedule/patterns.js';
 import { scheduleOf } from '../calendar/schedule/recurrence.js';
+import { setting } from '../store/changes.js';
 import { isSame } from '../utils/merging.js';
 import { errorsOf, failure } from './results.js';
+import { keepingTurns } from './rota/closedDays.js';
 import { newRuleDraft, ruleChanges } from './rules.js';
-import { yearEndBreakChanges } from './yearEndBreak.js';
 
 const inWeeksOfMonth =
   (preset) =>
@@ -77,6 +78,7 @@ export function saveGarbageWeek(app, draft) {
   if (errors) return { errors };
 
   const changes = plans.flatMap((plan) => plan.changes);
-  if (changesBreak) changes.push(...yearEndBreakChanges({ data, today }, draft.yearEndBreak));
+  if (changesBreak)
+    changes.push(...keepingTurns({ data, today }, [setting('yearEndBreak', draft.yearEndBreak)]));
   return { rules: plans.map(({ rule }) => rule), undo: app.store.commit(changes) };
 }

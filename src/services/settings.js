@@ -1,11 +1,9 @@
 import { translatorFor } from '../i18n/index.js';
 import { setting } from '../store/changes.js';
-import { yearEndBreakChanges } from './yearEndBreak.js';
+import { keepingTurns } from './rota/closedDays.js';
 
 export function changeSetting({ store }, name, value) {
-  const changes =
-    name === 'yearEndBreak' ? yearEndBreakChanges(store.getState(), value) : [setting(name, value)];
-  return { undo: store.commit(changes) };
+  return { undo: store.commit(keepingTurns(store.getState(), [setting(name, value)])) };
 }
 
 // The `t` function for the language in force.

@@ -22,20 +22,28 @@ export async function restore(world) {
   model.restoring = chosen;
   phone.files.choose(chosen.name, chosen.bytes);
 
-  const { backup, error } = await chooseBackup(app);
+  const { backup, errors } = await chooseBackup(app);
   // The picker may fail, but a file that the app made is never refused.
-  expect(error?.key ?? '').not.toContain('refusals');
+  expect(errors?.general.key ?? '').not.toContain('refusals');
   if (backup) {
     const { restored } = await restoreBackup(app, backup);
     await backup.close();
     count(restored ? 'restores finished' : 'restores that failed');
-    // The next change ends the offer, so chance alone seldom takes it up.
-    if (restored && dice.chance(0.6)) await takeRestoreBack(world);
   }
   model.restoring = null;
 }
 
-export async function takeRestoreBack({ app, model, count, data }) {
+// The next change ends the offer to undo, so chance alone seldom takes it up.
+export async function restoreAndUndo(world) {
+  for (const action of [backUp, restore]) {
+    await world.catchUp();
+    world.act(action);
+  }
+  await world.catchUp();
+  world.act(takeRestoreBack);
+}
+
+async function takeRestoreBack({ app, model, count, data }) {
   const kept = data().settings.beforeRestore;
   if (!kept) return;
   model.restoring = { moments: [dataOf(kept.records)], withPhotos: true };

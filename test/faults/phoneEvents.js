@@ -1,5 +1,5 @@
 import { askToRemind } from '../../src/services/reminders.js';
-import { restore } from './backupActions.js';
+import { restore, restoreAndUndo } from './backupActions.js';
 import { PARTS } from './phone.js';
 import { USER_ACTIONS } from './userActions.js';
 
@@ -102,6 +102,7 @@ export const PHONE_EVENTS = {
   ],
   catchUp: [3, ({ catchUp }) => catchUp()],
   restartAndCheck: [4, restartAndCheck],
+  restoreAndUndo: [1, restoreAndUndo],
   killMidway: [3, killMidway],
   killBehindCamera: [1, killBehindCamera],
   // The faults go on through this launch, so it can itself fail or be cut off. The data is checked

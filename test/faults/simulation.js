@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { backUp, restore, takeRestoreBack } from './backupActions.js';
+import { backUp, restore } from './backupActions.js';
 import { createDice } from './dice.js';
 import { IMPORT_ACTIONS } from './importActions.js';
 import { answerSlowCalls, PHONE_EVENTS } from './phoneEvents.js';
@@ -16,7 +16,6 @@ const USER_STEPS = {
   ...IMPORT_ACTIONS,
   backUp: [2, backUp],
   restore: [2, restore],
-  takeRestoreBack: [4, takeRestoreBack],
 };
 
 const anyStep = fc.tuple(

@@ -1,12 +1,12 @@
 import { leastUsedColour } from '../../calendar/automaticLook.js';
 import { isReminderOn, NO_REMINDER } from '../../calendar/notify.js';
-import { drop, put } from '../../store/changes.js';
+import { drop, put, setting } from '../../store/changes.js';
 import { sortedBy } from '../../utils/collections.js';
 import { isSame } from '../../utils/merging.js';
 import { runJob } from '../jobs.js';
 import { askToRemind } from '../reminders.js';
+import { keepingTurns } from '../rota/closedDays.js';
 import { translatorOf } from '../settings.js';
-import { yearEndBreakChanges } from '../yearEndBreak.js';
 import { importedId } from './names.js';
 import { idsHeldBy, planOf } from './planImport.js';
 import { withdrawRecords } from './planRecords.js';
@@ -95,10 +95,10 @@ export const commitImport = (app, preview, choices, watcher) =>
         ...changes,
         ...ruleChanges(data, plan, choices),
         ...plan.changes,
-        ...(setsBreak ? yearEndBreakChanges(app.store.getState(), choices.yearEndBreak) : []),
+        ...(setsBreak ? [setting('yearEndBreak', choices.yearEndBreak)] : []),
         put('imports', { ...importRecord(app, preview, plan), ...held }),
       ];
-      const undo = await app.store.commitDurably(all, progress);
+      const undo = await app.store.commitDurably(keepingTurns(app.store.getState(), all), progress);
       const rings = ({ role, added }) =>
         added > 0 && isReminderOn(choices.notify[role] ?? NO_REMINDER);
       if (plan.items.some(rings)) askToRemind(app);

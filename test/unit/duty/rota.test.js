@@ -1,12 +1,14 @@
 import fc from 'fast-check';
 import ICAL from 'ical.js';
 import { withPatterns } from '../../../src/calendar/schedule/scheduleDraft.js';
+import { toggleCompanyHoliday } from '../../../src/services/companyHolidays.js';
 import { exportCalendar } from '../../../src/services/exporting.js';
 import { moveOccurrence, skipOccurrence } from '../../../src/services/occurrences.js';
 import { giveTurn, swapTurns } from '../../../src/services/rota/handovers.js';
 import { saveRota } from '../../../src/services/rota/rota.js';
 import { draftOfRota, newRotaDraft, withPace } from '../../../src/services/rota/rotaDraft.js';
 import { changeSetting } from '../../../src/services/settings.js';
+import { put } from '../../../src/store/changes.js';
 import { ROTA_CHANGES } from '../../../src/store/schemas/rules.js';
 import { addDays } from '../../../src/utils/dates.js';
 import { dutyItems, namesByDate, startAppOn } from '../../support/dutyApp.js';
@@ -197,6 +199,19 @@ describe('on the 15th, after A, B and C have had a turn', () => {
     expect(january()).toBe('ABCABCD');
     act();
     expect(namesIn('2027-01-01', '2027-02-01')).toBe('ABCABCD');
+  });
+
+  test('company holidays change no past name, and cost no one a turn before a coming list', () => {
+    const rule = app.store.data().rules.get(id);
+    const periods = rule.schedule.periods.map((period) => ({ ...period, onHolidays: 'skip' }));
+    app.store.commit([put('rules', { ...rule, schedule: { ...rule.schedule, periods } })]);
+    edit({ names: 'A B C D', scope: from('2027-01-25') });
+    // The 11th is a national holiday.
+    expect(january()).toBe('ABCABC');
+    toggleCompanyHoliday(app, '2027-01-18');
+    expect(january()).toBe('ABCAB');
+    toggleCompanyHoliday(app, '2027-01-07');
+    expect(january()).toBe('BCAB');
   });
 
   test('saving without a change stores the same rota', () => {
