@@ -33,10 +33,13 @@ test('a mouse swipe in the viewer that ends on a button does not press it', asyn
     aPhoto({ id, fileName: `${id}.jpg`, caption: `Shot ${id}` }),
   );
   await user.openWith({ photos }, '/photo/a');
-  const { x, y, width } = await page.getByRole('img', { name: 'Shot a' }).boundingBox();
-  await page.mouse.move(x + width - 40, y + 40);
+  const stage = page.getByRole('img', { name: 'Shot a' });
+  // These photos have no files, which the gallery says once it is there to be swiped.
+  await expect(stage).not.toBeEmpty();
+  const { x, y, width, height } = await stage.boundingBox();
+  await page.mouse.move(x + width - 40, y + height / 2);
   await page.mouse.down();
-  await page.mouse.move(x + 30, y + 40, { steps: 8 });
+  await page.mouse.move(x + 30, y + height / 2, { steps: 8 });
   await user.button('Back').hover({ force: true });
   await page.mouse.up();
   await expect(user.field('Caption')).toHaveValue('Shot b');
