@@ -59,33 +59,36 @@ test('a named range is added, edited, deleted and brought back', async ({ user, 
   );
 });
 
-test('Acceptance check 10: a refresh in airplane mode keeps the holidays and their date', async ({
-  user,
-  page,
-  context,
-}) => {
-  await user.open('/settings');
-  const refresh = user.button(/^Refresh holiday data/);
-  await expect(refresh).toContainText('Last updated: Jan 7, 2027');
+test.describe(() => {
+  // The other screens' code may still be on its way when the network goes.
+  test.use({ expectedComplaint: /ERR_INTERNET_DISCONNECTED/ });
 
-  // The other screens' code is still on its way.
-  await page.waitForLoadState('networkidle');
-  await page.clock.setSystemTime(new Date('2027-01-09T10:00:00+09:00'));
-  await context.setOffline(true);
-  await user.setAnswers({ feed: 'offline' });
-  await refresh.click();
-  await expect(refresh).toHaveAttribute('aria-busy', 'false');
-  await expect(refresh).toContainText('Last updated: Jan 7, 2027');
-  await expect(user.toast).toBeEmpty();
-  await expect(page.getByRole('alert')).toHaveCount(0);
-  await context.setOffline(false);
-  await user.setAnswers({ feed: 'list' });
-  await user.button('Back').click();
-  await expect(user.day('2027-01-11')).toContainText('Coming of Age Day');
+  test('Acceptance check 10: a refresh in airplane mode keeps the holidays and their date', async ({
+    user,
+    page,
+    context,
+  }) => {
+    await user.open('/settings');
+    const refresh = user.button(/^Refresh holiday data/);
+    await expect(refresh).toContainText('Last updated: Jan 7, 2027');
 
-  await user.openFromMenu('Settings');
-  await refresh.click();
-  await expect(refresh).toContainText('Last updated: Jan 9, 2027');
+    await page.clock.setSystemTime(new Date('2027-01-09T10:00:00+09:00'));
+    await context.setOffline(true);
+    await user.setAnswers({ feed: 'offline' });
+    await refresh.click();
+    await expect(refresh).toHaveAttribute('aria-busy', 'false');
+    await expect(refresh).toContainText('Last updated: Jan 7, 2027');
+    await expect(user.toast).toBeEmpty();
+    await expect(page.getByRole('alert')).toHaveCount(0);
+    await context.setOffline(false);
+    await user.setAnswers({ feed: 'list' });
+    await user.button('Back').click();
+    await expect(user.day('2027-01-11')).toContainText('Coming of Age Day');
+
+    await user.openFromMenu('Settings');
+    await refresh.click();
+    await expect(refresh).toContainText('Last updated: Jan 9, 2027');
+  });
 });
 
 test('week start, theme, error reporting and language change at once and persist', async ({
