@@ -32,7 +32,7 @@ function gapBetweenColumns(lines) {
     const byWidth = [...groupInto(filled, (line) => line.trim().split(gap).length)];
     const [width, rows] = sortedBy(byWidth, ([, alike]) => -alike.length)[0] ?? [];
     const isMost = width > 2 && rows.length > Math.max(1, 0.7 * filled.length);
-    return isMost && !/^\s*[\d０-９]|[\d０-９][-/／年月][\d０-９]|[\t,;|]/.test(rows[0]);
+    return isMost && !/^\s*[\d０-９]|[\d０-９][-/／年月][\d０-９]|[\t,;|]|[:：]\s/.test(rows[0]);
   });
 }
 

@@ -4,12 +4,13 @@ import { addDays, datesBetween, daysApart, FIRST_DATE, weekdayOf } from '../util
 import { inUsualWidth } from '../utils/typedText.js';
 import { findDates } from './dates/findDates.js';
 import { settleDates } from './dates/settleDates.js';
+import { EXCEL_DAY_NUMBER } from './dates/spellings.js';
 import { IMPORT_LIMITS } from './importLimits.js';
 import { oneLine } from './plainText.js';
 import { kindOfCell } from './tables/cells.js';
 import { readCell } from './tables/readCell.js';
-import { namesGarbage } from './titles/garbageNames.js';
-import { isCode } from './titles/plainTitle.js';
+import { namesCategory, namesGarbage } from './titles/garbageNames.js';
+import { isCode, namesCancelled } from './titles/plainTitle.js';
 
 const MOST_CODES = 20;
 const KEY_TO_CODE = /(?:^|[\s,、※(])([^\s※(]{1,3}?) ?(?:[:=]|\.{3}|は) ?([^\s,、。()]+)/g;
@@ -18,8 +19,7 @@ const KEY_TO_CODE = /(?:^|[\s,、※(])([^\s※(]{1,3}?) ?(?:[:=]|\.{3}|は) ?([
 function titlesIn(cell) {
   const apart = cell.split(/\s*(?:[\n\u3000]| {2})\s*/);
   if (apart.length === 1) return [cell];
-  const isCategory = (part) => namesGarbage(part) && !/^(ごみ|ゴミ|容器包装|[(（])/.test(part);
-  if (apart.every(isCategory)) return apart;
+  if (apart.every(namesCategory)) return apart;
   return namesGarbage(oneLine(cell)) ? [cell] : cell.split(/\s*\n\s*(?![(（\d])/);
 }
 
@@ -65,7 +65,7 @@ function daysOf({ title, text, dates = '', spans, mayBeRange, endsAtMidnight, is
   const faulty = (reason) => ({
     problem: text ? { text, reason } : { title, text: dates, reason },
   });
-  if (spans.length === 0) return faulty(/^[45]\d{4}\b/.test(dates) ? 'dayNumber' : 'noDate');
+  if (spans.length === 0) return faulty(EXCEL_DAY_NUMBER.test(dates) ? 'dayNumber' : 'noDate');
   const ends = spans.map(({ from, to = from }) => [from, to].map((each) => settled.get(each)));
   const { reason } = [...spans, ...ends.flat()].find((each) => each.reason) ?? {};
   if (reason) return faulty(reason);
@@ -140,7 +140,8 @@ export async function entriesOfFacts(written, { today, answers, progress }) {
   let dateCount = 0;
 
   function add(fact) {
-    const { line, title, note = '', context = '', isAside = false, spans, days, reason } = fact;
+    const { line, title, note = '', context = '', spans, days, reason } = fact;
+    const isAside = fact.isAside || namesCancelled(note);
     if (reason) problems.push({ line, text: fact.text, reason });
     if (!spans && !days) return;
     const { parts = [], problem } = spans

@@ -3,12 +3,12 @@ import { groupInto } from '../utils/collections.js';
 import { FIRST_YEAR, isDate, toDate, yearOf } from '../utils/dates.js';
 import { wordsOf } from '../utils/searchText.js';
 import { eachContentLine } from './contentLines.js';
+import { A_LEAP_YEAR } from './dates/spellings.js';
 import { oneLine } from './plainText.js';
 
 // ical.js refuses the bare parameters of vCard 2.1, so it is given only a name and a value.
 const WANTED_LINE = /^(?:\w+\.)?(begin|fn|n|bday)((?:;[^:]*)?):(.*)$/i;
 const BIRTH_DATE = /^(\d{4}|-)[-/.]?(\d\d|\d(?=\D))[-/.]?(\d\d?)(?:$|[T ])/;
-const A_LEAP_YEAR = 2000;
 
 const valueOf = (name, text) => ICAL.parse.property(`${name}:${text}`, ICAL.design.vcard)[3];
 

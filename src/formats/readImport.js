@@ -2,6 +2,7 @@
 //
 //   kind     'garbageTable', 'calendar', 'list' or 'contacts', which only names it on the screen
 //   heading  Words that may tell what it is about
+//   mentions (words) tells whether a table or a notice holds them
 //   areas    `{ name, detail, reading }` for each area or person, of which the user wants one
 //   read     (area, answers, progress) resolves to `{ entries, problems, questions }`
 //

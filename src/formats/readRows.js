@@ -94,10 +94,12 @@ export async function readRows(text, { today, progress }) {
   const firstTitled = facts.findIndex(({ title, isAside }) => title !== undefined && !isAside);
   const titles = facts.flatMap(({ title }) => title ?? []).slice(0, TITLES_SAMPLED);
   if (titles.length === 0) return { refusal: 'nothingFound' };
+  const isOfGarbage = layout.hasDepots || 2 * titles.filter(namesGarbage).length > titles.length;
   const above = firstTitled < 0 ? facts : facts.slice(0, firstTitled);
   return {
-    kind: 2 * titles.filter(namesGarbage).length > titles.length ? 'garbageTable' : 'list',
+    kind: isOfGarbage ? 'garbageTable' : 'list',
     heading: above.flatMap(({ heading }) => heading ?? []).join('\n'),
+    mentions: (words) => text.includes(words),
     areas: areasIn(facts),
     read: (area, answers, pace) =>
       entriesOfFacts(

@@ -39,7 +39,7 @@ export function ImportFlow() {
   if (running?.fraction > 0) {
     return (
       <Screen title={t('importing.title')}>
-        <Card>
+        <Card padded>
           <JobProgress label={t(`importing.jobs.${running.name}`)} running={running} />
         </Card>
       </Screen>

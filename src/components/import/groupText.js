@@ -4,6 +4,7 @@ import { joinDetails } from '../../i18n/sentences.js';
 import { isRuleRole } from '../../services/import/groups.js';
 import { shortened } from '../../services/import/names.js';
 import { comesEveryYear, RECORD_ROLES } from '../../services/import/recordRoles.js';
+import { LEFT_OUT } from '../../services/import/suggestions.js';
 import { MAX_LABEL } from '../../services/rules.js';
 import { counted, dateText, isIncluded, quoted } from './importText.js';
 
@@ -22,6 +23,7 @@ function someTitles({ entries }, t) {
   return titles.length > TITLES_SHOWN ? `${shown}…` : shown;
 }
 
+// Gives a few words, and a line of its own for a range.
 function extentOf({ group: { entries, extent }, schedule }, today, t) {
   const repeat = schedule ?? (entries.length === 1 && entries[0].schedule);
   if (repeat && !repeat.periods.every(({ patterns }) => patterns.every(isDateList))) {
@@ -30,18 +32,26 @@ function extentOf({ group: { entries, extent }, schedule }, today, t) {
   const [first, last] = [extent.first, extent.last].map((date) => dateText(date, t));
   if (first === last) return [first];
   return [
-    t('importing.counts.between', { first, last }),
     counted('importing.counts.days', extent.count, t),
+    t('importing.counts.between', { first, last }),
   ];
+}
+
+function roleText({ group, role }, t) {
+  if (role === null) return t('importing.undecided');
+  return role === LEFT_OUT && group.role === LEFT_OUT
+    ? t('importing.calledOff')
+    : t(`importing.roles.${role}`);
 }
 
 // What a group holds, what it becomes and when it next comes, a line for each.
 export function itemSummary(item, today, t) {
-  const { group, role, next } = item;
-  const becomes = role === null ? t('importing.undecided') : t(`importing.roles.${role}`);
+  const { group, next } = item;
+  const [days, range] = extentOf(item, today, t);
   return [
     group.isShared && someTitles(group, t),
-    joinDetails([group.roles.length > 1 && becomes, ...extentOf(item, today, t)], t),
+    joinDetails([group.roles.length > 1 && roleText(item, t), days], t),
+    range,
     next?.length > 0 &&
       group.extent.count > 1 &&
       t('importing.next', { dates: describeDates(next, today, t) }),

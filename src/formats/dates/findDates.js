@@ -8,21 +8,24 @@ import {
   yearWritten,
 } from './spellings.js';
 
-export const TIME =
+const TIME =
   '(?:(?:午前|午後)?\\d{1,2}(?::\\d\\d(?::\\d\\d)?|時(?:\\d{1,2}分|半)?)(?: ?[ap]m\\b)?)';
+export const HOURS = `${TIME}(?: ?[-~] ?翌?${TIME}?)?`;
 
 const TIMESTAMP = sticky('t\\d\\d:[\\d:.]+(?:z|[+-]\\d\\d:?\\d\\d)?| 0?0:00(?::00)?(?![~-])');
 // What may stand between a range's first day and its sign.
 const ASIDE = sticky(`(?: ?(?:[(【[][^)】\\]]{0,20}[)】\\]]|${TIME}|午前|午後|正午)){1,3}`);
 const RANGE_SIGN = sticky(
-  ' {0,3}(?:(?:から|より) ?~?|[~→…]|\\.{2,3}|--?|\\b(?:to|through|thru|until|till)\\b) {0,3}',
+  ' {0,20}(?:(?:から|より) ?~?|[~…]|\\.{2,3}|--?|(?:至|終了日?) ?:?|\\b(?:to|through|thru|until|till)\\b) {0,20}(?:至 ?|翌年?|同[年月])?',
 );
+const ARROW = sticky(' {0,3}(?:[→⇒]|[-=]>|を、?(?=.{1,30}に(?:変更|延期))) {0,3}');
+const SAYS_CHANGED = sticky('(?= ?[にへ(]?(?:変更|延期|順延))');
 const NEEDS_LAST_DAY = sticky(' {0,3}(?:~|から|より)');
 const RANGE_CLOSE = sticky(' ?まで(?!に)');
 const LIST_SIGN = sticky(' ?(?:,? ?and|[,、・&と]|及び|および) ?');
 const DAY_OR_COUNT = sticky('[ (]{1,3}(\\d{1,2})(日間| days)?(?=$|[ ()])');
 // In 5月3日の振替, the date is part of a name.
-const NAME_GOES_ON = sticky('の?(?:分|振替|振り替|代休|代わり)');
+const NAME_GOES_ON = sticky('の?(?:分|振替|振り替|代休|代わり|成人式)');
 // A range from August to "7/18" is a slip, not eleven months off.
 const MONTHS_BACK_OVER_NEW_YEAR = 6;
 
@@ -38,14 +41,28 @@ function sharingParts(first, last) {
 
 function takeSpan(cursor, first) {
   cursor.take(TIMESTAMP);
+  const start = cursor.position;
   const last = cursor.attempt(() => {
     cursor.take(ASIDE);
     return cursor.take(RANGE_SIGN) && takeWrittenDate(cursor, 'afterDate');
   });
   if (!last) return { from: first, ...(cursor.take(NEEDS_LAST_DAY) && { reason: 'openRange' }) };
   cursor.take(TIMESTAMP);
+  if (cursor.textSince(start).includes('から') && cursor.take(SAYS_CHANGED))
+    return { from: first, reason: 'rangeOrChange' };
   cursor.take(RANGE_CLOSE);
   return sharingParts(first, last);
+}
+
+// After an arrow come the new dates. Between two single days it may as well mean a range.
+function takeChange(cursor, [{ from, to }], written) {
+  const month = written.month ?? from.month;
+  const turnsYear = from.month - month >= MONTHS_BACK_OVER_NEW_YEAR;
+  const year = written.year ?? (from.year && from.year + turnsYear);
+  const spans = takeList(cursor, { ...written, year, month });
+  return to || spans[0].to || cursor.take(SAYS_CHANGED)
+    ? spans
+    : [{ from, reason: 'rangeOrChange' }];
 }
 
 function takeList(cursor, first) {
@@ -82,7 +99,9 @@ export function findDates(original) {
     const first = takeWrittenDate(cursor, placeOf(text, match.index));
     const previous = runs.at(-1);
     if (!first || (previous && cursor.take(NAME_GOES_ON))) continue;
-    const spans = takeList(cursor, first);
+    const listed = takeList(cursor, first);
+    const next = cursor.attempt(() => cursor.take(ARROW) && takeWrittenDate(cursor, 'afterDate'));
+    const spans = next ? takeChange(cursor, listed, next) : listed;
     const end = cursor.position;
     if (previous && /^[ ;]*$/.test(text.slice(previous.end, match.index))) {
       previous.spans.push(...spans);

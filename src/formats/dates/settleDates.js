@@ -3,9 +3,8 @@
 
 import { range } from '../../utils/collections.js';
 import { addMonths, monthNumberOf, monthOf, toMonth, yearOf } from '../../utils/dates.js';
-import { checkedDate } from './spellings.js';
+import { APRIL, checkedDate } from './spellings.js';
 
-const APRIL = 4;
 const YEARS_AROUND = 10;
 const SHORT_YEARS_AROUND = 3;
 const HALF_YEAR = 6;

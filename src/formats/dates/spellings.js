@@ -14,6 +14,9 @@ const MONTH_NAMES =
   );
 const YEAR_BEFORE_ERA = { 令和: 2018, '㋿': 2018, r: 2018, 平成: 1988, h: 1988 };
 
+export const APRIL = 4;
+export const A_LEAP_YEAR = 2000;
+export const EXCEL_DAY_NUMBER = /^[45]\d{4}(?=$|[ ,.~(、])/;
 export const ERA_YEAR = `(?:${Object.keys(YEAR_BEFORE_ERA).join('|')})\\.? ?(?:\\d{1,2}|元)`;
 export const MONTH_NAME = `\\b(${MONTH_NAMES.map((name) => `${name}|${name.slice(0, 3)}`).join('|')}|sept)(?![a-z])\\.?`;
 export const WEEKDAY_NAME = `\\b(${WEEKDAY_NAMES.join('|')})(?:[a-z]{0,3}day|r?s)?\\b\\.?`;
@@ -93,6 +96,7 @@ const ANYWHERE = [
     ([day, month, year, short]) => parts(year ?? (short && `20${short}`), monthNamed(month), day),
   ),
   spelling(`(?:${YEAR}年 ?)?${NUMBER}/${NUMBER}(?![\\d/])`, inOrder),
+  spelling(`${NUMBER}\\.${NUMBER}(?= ?${IN_BRACKETS})`, withoutYear),
   spelling(`${NUMBER}${DAY_SIGN}(?= ?(?:${IN_BRACKETS}|~|から|より))`, dayAlone),
 ];
 

@@ -1,12 +1,12 @@
 import ICAL from 'ical.js';
 import { addDays, daysApart, FIRST_DATE, isDate, LAST_DATE } from '../../utils/dates.js';
+import { A_LEAP_YEAR } from '../dates/spellings.js';
 import { IMPORT_LIMITS } from '../importLimits.js';
 import { propertiesOf, textOf, valueOf } from './components.js';
 import { UnusableEvent } from './faults.js';
 import { convertWallTime, DEVICE_ZONE, UTC, wallTimeAfter } from './zones.js';
 
 const DAY_MS = 86_400_000;
-const A_LEAP_YEAR = '2000';
 const MIDNIGHT = '00:00:00';
 // ical.js leaves `T::` after a date that was not marked as one.
 const DATE_AND_TIME = /^(\d{4}-\d\d-\d\d)(?:T::|T((?:[01]\d|2[0-3]):[0-5]\d):([0-5]\d)?(Z)?)?$/;
@@ -29,6 +29,9 @@ export const momentsOf = (event, name, zoneNamed) =>
 
 const wallTimeIn = (zone, { date, time = MIDNIGHT, zone: own }) =>
   convertWallTime(`${date}T${time}`, own ?? zone ?? DEVICE_ZONE, zone ?? DEVICE_ZONE);
+
+export const dayOfMoment = (moment) =>
+  moment.zone === UTC ? wallTimeIn(DEVICE_ZONE, moment).slice(0, 10) : moment.date;
 
 // A moment as a wall time on the clock of the event that begins at `start`.
 export function onClockOf(start, moment) {
@@ -76,10 +79,7 @@ export function timesOf(event, zoneNamed) {
   const start = mendedMoment(event, 'dtstart', zoneNamed, isYearly ? withKnownYear : String);
   if (!start) throw new UnusableEvent('noEventDate');
   const end = mendedMoment(event, 'dtend', zoneNamed, withDayCarried);
-  const shownAt = (date) =>
-    wallTimeIn(start.zone === UTC ? DEVICE_ZONE : start.zone, { ...start, date });
-
-  const begins = shownAt(start.date);
+  const begins = wallTimeIn(start.zone === UTC ? DEVICE_ZONE : start.zone, start);
   const between = (from, to) => Date.parse(`${to}Z`) - Date.parse(`${from}Z`);
   const untilEnd = () =>
     end.time
@@ -94,6 +94,6 @@ export function timesOf(event, zoneNamed) {
   return {
     start,
     length: { days, shiftDays: Math.max(1, Math.round(lasts / DAY_MS)) },
-    dayOf: (date) => withinYears(start.zone === UTC ? shownAt(date).slice(0, 10) : date),
+    dayOf: (date) => withinYears(dayOfMoment({ ...start, date })),
   };
 }

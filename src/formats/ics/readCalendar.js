@@ -1,11 +1,14 @@
 import { groupInto } from '../../utils/collections.js';
+import { groupPaced } from '../../utils/groupPaced.js';
 import { IMPORT_LIMITS } from '../importLimits.js';
 import { oneLine } from '../plainText.js';
 import { propertiesOf, readComponents, textOf, valueOf } from './components.js';
-import { momentsOf, timesOf } from './eventTimes.js';
+import { dayOfMoment, momentsOf, timesOf } from './eventTimes.js';
 import { createBudget, PastLimit, UnusableEvent } from './faults.js';
 import { readSeries } from './readSeries.js';
 import { zonesOf } from './zones.js';
+
+const OUTLOOKS_CANCELLED = /^(?:cancell?ed|キャンセル済み|取り消し済み?) ?[:：] ?/i;
 
 const titleOf = (event) => oneLine(textOf(event, 'summary'));
 const noteOf = (event) => textOf(event, 'description').trim();
@@ -70,8 +73,19 @@ function readRelated(events, context, { problems, cancelled }) {
   const uid = textOf(events[0], 'uid');
   const series = events.filter((event) => !replacedBy(event));
   const running = series.filter((event) => !isCancelled(event));
+  const callOff = (title, moments, fields) =>
+    cancelled.push({
+      title: title.replace(OUTLOOKS_CANCELLED, ''),
+      dates: moments.map(dayOfMoment),
+      ...fields,
+    });
   if (series.length > 0 && running.length === 0) {
-    cancelled.push({ uid, date: textOf(series[0], 'dtstart').slice(0, 10) });
+    const cancel = (event) =>
+      callOff(titleOf(event), momentsOf(event, 'dtstart', context.zoneNamed), {
+        uid,
+        isSeries: Boolean(valueOf(event, 'rrule')),
+      });
+    series.forEach(orNamed(cancel));
     return [];
   }
 
@@ -80,6 +94,9 @@ function readRelated(events, context, { problems, cancelled }) {
     .flatMap(orNamed((event) => readChange(event, series[0], context)));
   const onward = changes.filter(({ isOnward }) => isOnward);
   const single = changes.filter(({ isOnward }) => !isOnward);
+  // An occurrence that is sent without its series leaves its day in whatever was imported of that.
+  for (const { words, moment } of series.length === 0 ? single : [])
+    callOff(words.title, [moment], { uid: `${uid}/${moment.date}` });
   const replacements = single.map(({ moment, day, leaves }) => ({
     moment,
     day: leaves ? null : day,
@@ -105,14 +122,8 @@ function readRelated(events, context, { problems, cancelled }) {
 }
 
 async function readEvents(components, { today, progress }) {
-  const byUid = new Map();
-  await progress.each(components, (event) => {
-    if (event.name !== 'vevent') return;
-    const uid = textOf(event, 'uid') || event;
-    if (!byUid.has(uid)) byUid.set(uid, []);
-    byUid.get(uid).push(event);
-  });
-
+  const events = components.filter(({ name }) => name === 'vevent');
+  const byUid = await groupPaced(events, (event) => textOf(event, 'uid') || event, progress);
   const budget = createBudget();
   const context = { today, budget, zoneNamed: zonesOf(components, budget) };
   const reading = { entries: [], problems: [], cancelled: [] };
@@ -129,8 +140,9 @@ async function readEvents(components, { today, progress }) {
   return reading;
 }
 
-// Gives `{ heading, entries, problems }` with the `{ uid, date }` of each `cancelled` event, or
-// `{ refusal }`. A repeat that had to become dates `isListed`, until `listedUntil` if it goes on.
+// Gives `{ heading, entries, problems }` and each `cancelled` event's `{ uid, title, dates,
+// isSeries }`, or `{ refusal }`. A repeat that had to become dates `isListed`, until `listedUntil`
+// if it goes on.
 export async function readCalendar(text, context) {
   const eventCount = text.match(/^begin: ?vevent/gim)?.length ?? 0;
   if (eventCount > IMPORT_LIMITS.events) return { refusal: 'tooManyEvents' };

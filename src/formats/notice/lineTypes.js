@@ -14,19 +14,26 @@ import { namesGarbage } from '../titles/garbageNames.js';
 import { isLabelOnly, isLetterhead, isSentence, isTitle, nameIn, namesSender } from './wording.js';
 
 const LONGEST_NAME = 40;
-const NAME_AND_DAYS = /^(.{1,40}?)(?:[\s:：…]+|(?=毎[週月]))([毎第隔月火水木金土日(（\d１-５].*)$/;
+const NAME_AND_DAYS =
+  /^(.{1,40}?)(?:[\s:：…]+|は|(?=毎[週月]))([毎第隔月火水木金土日(（\d１-５].*)$/;
+const DAYS_AND_NAME = /^(.{1,40}曜日?)[\s:：…]+(.{1,40})$/;
+const BEFORE_REMARK = /(?<=\S)\s*※|[(（](?:予備日|雨天)[^)）]*$/;
 const ONLY_PERIOD = /^[^\d]{0,3}(?:(?:\d{1,4}|元) ?年度? ?)?(?:\d\d? ?月)?$|^[a-z]+(?: \d{4})?$/;
 
-// A leaflet's line, such as 燃やすごみ：毎週月・木曜日.
-function repeatIn(text) {
-  const [, name = '', days = text] = NAME_AND_DAYS.exec(text) ?? [];
-  const kind = kindOfCell(days);
-  const saysEvery = /^[毎第隔]/.test(days) && kind === 'days';
+// A leaflet's line, such as 燃やすごみ：毎週月・木曜日 or 火曜日 プラスチック.
+function repeatIn(line) {
+  const text = line.replace(/です。?$/, '');
   if (kindOfCell(text) === 'days') return { title: '', days: text };
-  const title = nameIn(name);
-  return saysEvery || (['days', 'weekday'].includes(kind) && namesGarbage(title))
-    ? { title, days }
-    : null;
+  const [, name = '', days = text] = NAME_AND_DAYS.exec(text) ?? [];
+  const [, daysFirst = '', nameLast = ''] = DAYS_AND_NAME.exec(nameIn(text)) ?? [];
+  return [
+    { title: nameIn(name), days },
+    { title: nameIn(nameLast), days: daysFirst },
+  ].find((repeat) => {
+    const kind = kindOfCell(repeat.days);
+    const saysEvery = /^[毎第隔]/.test(repeat.days) && kind === 'days' && !isSentence(repeat.title);
+    return saysEvery || (['days', 'weekday'].includes(kind) && namesGarbage(repeat.title));
+  });
 }
 
 // A year or half a year to the day is what a list covers, and not one of its entries.
@@ -56,7 +63,7 @@ export function describeLine({ line, text }) {
   const repeat = /[毎第隔曜]|[・、][月火水木金土]/.test(text) && repeatIn(text);
   if (repeat) return { line, text, type: 'repeat', repeat };
   const { runs, gaps } = findDates(text);
-  const names = gaps.map((gap) => nameIn(gap.split(/(?<=\S)\s*※/)[0]));
+  const names = gaps.map((gap) => nameIn(gap.split(BEFORE_REMARK)[0]));
   const described = { line, text, runs, gaps, names };
   return { ...described, type: typeOf(described) };
 }

@@ -1,21 +1,20 @@
 // Reads the lines of a notice, a letter or a loose list, and those around a table.
 
 import { periodIn } from '../dates/findDates.js';
-import { plainLetters } from '../dates/spellings.js';
+import { EXCEL_DAY_NUMBER, plainLetters } from '../dates/spellings.js';
 import { namesWork } from '../titles/companyDays.js';
-import { dutyNamedBy } from '../titles/dutyNames.js';
+import { dutyNamedBy, fitsRoster } from '../titles/dutyNames.js';
 import { namesGarbage } from '../titles/garbageNames.js';
 import { isBare, withLetterDates } from './lineTypes.js';
 import {
   isLabelOnly,
   isLetterhead,
-  isScope,
   meaningInSentence,
   nameIn,
   pointsBelow,
+  setsAside,
 } from './wording.js';
 
-const EXCEL_DAY_NUMBER = /^[45]\d{4}(?=$|[ ,])/;
 const MISTYPED_DATE = /^(19|20)(\d{3,7}|\d{1,3}[-/.]\d+[-/.]\d+)(?=$|[ ,])/;
 const AROUND_TOPIC =
   /^(?:subject|件名) ?[:：]\s*|(?:の|に関する)?(?:お知らせ|ご?案内|について|の件|一覧).*$/gi;
@@ -40,7 +39,7 @@ function remarkIn({ runs, gaps, names }, index) {
 }
 
 function itemsIn(line) {
-  const { runs, names } = line;
+  const { runs, gaps, names } = line;
   const namesLead = isWords(names[0]);
   return runs.map(({ spans, start }, index) => {
     const remark = index > 0 && remarkIn(line, index);
@@ -48,7 +47,7 @@ function itemsIn(line) {
     const candidates = namesLead ? names.slice(0, index + 1).reverse() : names.slice(index + 1);
     const title = candidates.find(isWords) ?? names.find(isWords) ?? '';
     const note = runs.length === 1 && names.every(isWords) ? names[1] : '';
-    const [{ from, to }] = spans;
+    const [{ from, to, reason }] = spans;
     // 合計 10日 counts days.
     const mayBeCount =
       namesLead &&
@@ -62,7 +61,10 @@ function itemsIn(line) {
       note,
       spans,
       isInOrder: start < 2,
-      isAside: isScope(title) || (mayBeCount && !namesGarbage(title) && !dutyNamedBy(title)),
+      isAside:
+        setsAside(gaps[index]) ||
+        (reason === 'openRange' && namesWork(title)) ||
+        (mayBeCount && !namesGarbage(title) && !dutyNamedBy(title)),
     };
   });
 }
@@ -114,7 +116,7 @@ export function readLines(described) {
   let [topic, label, context] = ['', '', ''];
 
   function datedFacts(line, at) {
-    const { type, text, runs, names, repeat } = line;
+    const { type, text, runs, gaps, names, repeat } = line;
     if (type === 'title')
       topic = nameIn((names.find(isWords) ?? (label || topic)).replace(AROUND_TOPIC, ''));
     if (type === 'name') [label, context] = [names[0], names[0]];
@@ -128,9 +130,10 @@ export function readLines(described) {
     if (type === 'item') return itemsIn(line).map((item) => ({ ...item, context }));
     if (!isBare(line)) return [];
     const title = namesFollow ? lines[at + 1].names[0] : withoutYear(label || topic);
-    return runs.map(({ spans }) => ({
-      title,
+    return runs.map(({ spans }, index) => ({
+      title: title || (names.find(fitsRoster) ?? ''),
       spans,
+      isAside: setsAside(gaps[index]),
       context: namesFollow ? '' : `${context} ${names[0]}`,
     }));
   }

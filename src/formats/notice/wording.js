@@ -1,16 +1,17 @@
 // How a letter or a notice words things.
 
 import { capitalised } from '../../i18n/sentences.js';
-import { TIME } from '../dates/findDates.js';
+import { HOURS } from '../dates/findDates.js';
 import { plainLetters } from '../dates/spellings.js';
 
 const BULLETS =
-  /^(?:[\s,;:：，、。・･*＊#•●○◯◎■□◆◇▼▽▶★☆※\-–—…→|｜]|\.+(?!\w)|[①-⑳]|[(（]?[\d０-９]{1,2}[.)．）](?![\d０-９]))+/;
+  /^(?:[\s,;:：，、。・･*＊#•●○◯◎■□◆◇▼▽▶★☆※\-–—…→|｜]|\.+(?!\w)|[①-⑳]|[(（]?[\d０-９]{1,2}[.)．）](?![\d０-９])|[\d０-９]\s(?=[^\0-\x7F]))+/;
 const LOOSE_END = /[\s,;:：，、・･\-–—…→|｜]$/;
 const COUNT_OF_DAYS = /[(（]?\s*の?(?:計|全)?[\d０-９]{1,3}\s*(?:日間|連休|days)\s*[)）]?/g;
 const OPENERS = '(（【[〔<＜《「『';
 const CLOSERS = ')）】]〕>＞》」』';
-const LEADING_TIME = new RegExp(`^${TIME}(?: ?[-~] ?${TIME}?)?`);
+const LEADING_TIME = new RegExp(`^${HOURS}`);
+const LABEL_AT_END = /(?:^|\s)[(（【]?(?:自|開始日|変更[前後])[)）】]?$|(?<=..休[業暇み])期間$/;
 
 // Drops brackets that have lost their other half, and a pair that holds everything.
 function withoutStrayBrackets(text) {
@@ -36,7 +37,8 @@ function trimmed(text) {
 
 // The words beside a date, as a name. A time goes to the end, where it hides none of the name.
 export function nameIn(text) {
-  const name = trimmed(withoutStrayBrackets(trimmed(text.replace(COUNT_OF_DAYS, ''))));
+  const words = withoutStrayBrackets(trimmed(text.replace(COUNT_OF_DAYS, '')));
+  const name = trimmed(words.replace(LABEL_AT_END, ''));
   const [{ length }] = LEADING_TIME.exec(plainLetters(name)) ?? [''];
   return [trimmed(name.slice(length)), name.slice(0, length)].filter(Boolean).join(' ');
 }
@@ -58,10 +60,11 @@ export const namesSender = test(
 );
 export const isLabelOnly = test(
   new RegExp(
-    `^((休[業暇日]|実施|開催)?(期 *間|日 *[時程付]|期 *日|日にち)|実施日|開催日|dates?|when|period)?( ?${TIME}( ?[-~] ?${TIME}?)?)?$`,
+    `^((休[業暇日]|実施|開催)?(期 *間|日 *[時程付]|期 *日|日にち)|実施日|開催日|dates?|when|period)?( ?${HOURS})?$`,
   ),
 );
-export const isScope = test(/^(対象|適用|有効)期間/);
+// Words before a date that is no entry: what a list covers, an old date, or one kept for rain.
+export const setsAside = test(/(対象|適用|有効)期間|変更前|雨天(の場合|時)|\((予備日|雨天)[^)]*$/);
 export const pointsBelow = test(/以下|下記|次の|following|below/);
 
 const DAYS_OFF = '(?:休業日?|休暇|休日|連休|お?休み)';
@@ -70,7 +73,7 @@ const AS_TOPIC = new RegExp(`${NAMED_DAYS_OFF}の?(?:期間)?(?:は|を|とし�
 const AS_PREDICATE = new RegExp(`${NAMED_DAYS_OFF}(?:期間)?(?:と|に|を|いた|致|させ|し|です|$)`);
 const CLOSED =
   /\b(closed|shut down|(?:company )?holidays?)(?: (?:is|are|will be))?(?: (?:on|from))?\s*$|^\s*(?:is|are|will be) an? ((?:company )?holiday)/i;
-const WORKS = /(?:通常|平常|振替)?(?:どおり|通り)?の?(?:出勤|営業|稼働|勤務)日?/;
+const WORKS = /(?:(?:通常|平常|振替)(?:どおり|通り)?の?)?(?:出勤|営業|稼働|勤務)日?/;
 const HELD = /^[^にはをで]{0,12}[には]、?(.{1,20}?)(?:を(?:行|実施|開催|予定)|があり)/;
 
 // What a sentence says of the date between two of its parts, as `{ title, context }`. Where it

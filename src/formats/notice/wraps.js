@@ -1,12 +1,12 @@
 import { isSame } from '../../utils/merging.js';
-import { findDates, TIME } from '../dates/findDates.js';
+import { findDates, HOURS } from '../dates/findDates.js';
 import { plainLetters } from '../dates/spellings.js';
 import { isSentence } from './wording.js';
 
 const ENDS_WITHIN_DATE = /([\d年月日火水木金土曜祝和()~/・-]|か?ら|か|より|\b(to|through))$/;
-const OPENS_WITHIN_DATE = /^([\d年月日火水木金土曜祝令()~/・-]|か?ら|より|[a-z])/;
+const OPENS_WITHIN_DATE = /^([\d年月日火水木金土曜祝令()~/・-]|か?ら|より|至|終了|[a-z])/;
 const OPENS_AN_ITEM = /^(- |・\d|\(?\d{1,2}[.)](?!\d))/;
-const OPEN_HOURS = new RegExp(`${TIME} ?[-~]$`);
+const OPEN_HOURS = new RegExp(`${HOURS} ?[-~]$`);
 const ENDS_WITHIN_SENTENCE = /(まで|[はをにと、])$/;
 
 function splitsRange(upper, lower) {

@@ -1,5 +1,5 @@
 import { remembering } from '../../utils/remembering.js';
-import { findDates, TIME } from '../dates/findDates.js';
+import { findDates, HOURS } from '../dates/findDates.js';
 import { MONTH_NAME, plainLetters, WEEKDAY_KANJI, WEEKDAY_NAME } from '../dates/spellings.js';
 import { oneLine } from '../plainText.js';
 import { namesHoliday, namesWork } from '../titles/companyDays.js';
@@ -12,7 +12,6 @@ const whole = (source) => new RegExp(`^(?:${source})$`);
 
 const KINDS_KEPT = 2000;
 const MARK = /^[○◯〇●◎✓✔☑レ]$/;
-const HOURS = `${TIME}(?: ?[-~] ?翌?${TIME}?)?`;
 const SIMPLE_KINDS = Object.entries({
   other: whole('true|false|https?:.*|\\S+@\\S+'),
   weekday: whole(`\\(?(?:[${WEEKDAY_KANJI}](?:曜日?)?(?:[・(]?祝日?)?|祝|${WEEKDAY_NAME})\\)?`),

@@ -66,7 +66,7 @@ function dayColumnsOf(columns, titles) {
   );
 }
 
-// Gives `{ factsOf(row) }`, `{ refusal }`, or null when the table is something else.
+// Gives `{ factsOf(row), hasDepots }`, `{ refusal }`, or null when the table is something else.
 export function collectionDays({ headerLine, body, columns }) {
   if (columns[1]?.heading.startsWith('休止開始日')) return { refusal: 'depotFile' };
   const titles = columns.find(
@@ -109,5 +109,6 @@ export function collectionDays({ headerLine, body, columns }) {
         return { title, days, area: readers.length > 1 && !areaOf ? { name: heading } : area };
       });
   }
-  return { factsOf };
+  // 5374's tables are of garbage, whatever a town calls its categories.
+  return { factsOf, hasDepots: columns[1]?.heading === 'センター' };
 }

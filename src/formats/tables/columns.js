@@ -10,13 +10,13 @@ const SAMPLED_ROWS = 60;
 const MEANINGS = Object.entries({
   money: /^お?(出金|入金|支払|預か?り|引き?出|預け?入)|残高|^(支出|収入|debit|credit|balance)/,
   ignored:
-    /(更新|確認|作成|登録|公開|発行|予備|適用開始|入社|生)(年月)?日時?$|コード|[緯経]度|場所|会場|(日数|回数|合計|計)$|^(last.?)?(updated|created|modified)|^(no|id|#|location|private|priority|sensitivity|show time as)\.?$|reminder|アラーム|all.?day|終日/,
+    /(更新|確認|作成|登録|公開|発行|予備|適用開始|入社|生)(年月)?日時?$|コード|[緯経]度|場所|会場|(日数|回数|合計|計)$|^(last.?)?(updated|created|modified)|^(no|id|#|location|private|priority|sensitivity|show time as)\.?$|reminder|url$|^pdf|アラーム|all.?day|終日/,
   year: /^(年度?|西暦|year)$/,
   month: /^(月|month)$/,
   day: /^(日|day)$/,
   weekday: /^(曜日?|weekday|day of (the )?week)$/,
-  end: /終了(年月)?日?時?$|^(最終日|まで|至|end(.?date)?|to|until)$/,
-  date: /(日付|月日|期間|期日|日にち|日程|日時|開始日?)$|^((収集|回収|実施|開催|勤務|出勤|休業)日|から|自|(\w+.?)?date|start|from)$/,
+  end: /終了(年月)?日?[時付]?$|^(最終日|末日|終わり|まで|至|ends?(.?(date|at|on))?|last day|to|until)$/,
+  date: /(日付|月日|期間|期日|日にち|日程|日時|開始日?)$|^((収集|回収|実施|開催|勤務|出勤|休業)日|初日|から|自|(\w+.?)?date|starts?(.?(at|on))?|first day|from)$/,
   note: /備考|メモ|注意|特記|説明|詳細|持ち物|出し方|^(notes?|remarks?|description|details?|comments?)$/,
   person: /氏名|担当|職員|社員名|スタッフ|従業員|当番者|^(staff|employee|person|who)/,
   block: /^(丁目|番地|街区)/,
@@ -29,6 +29,7 @@ const MEANINGS = Object.entries({
 function meaningOf(cell) {
   const heading = inUsualWidth(oneLine(cell))
     .toLowerCase()
+    .replace(/^.*\((自|至|開始|終了|から|まで)\)$/, '$1')
     .replace(/\(.*\)$|[:*]$|(?<![a-z]) /g, '')
     .trim();
   return MEANINGS.find(([, words]) => words.test(heading))?.[0];

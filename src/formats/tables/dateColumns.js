@@ -1,10 +1,9 @@
 import { sortedBy } from '../../utils/collections.js';
 import { periodIn } from '../dates/findDates.js';
-import { plainLetters } from '../dates/spellings.js';
+import { APRIL, plainLetters } from '../dates/spellings.js';
 import { dayNumberIn, isBlank, withWeekday } from './cells.js';
 import { mostly } from './columns.js';
 
-const APRIL = 4;
 const MIDNIGHT = /(^|\s)(0?0:00(:00)?|12:00(:00)? ?am)$/i;
 
 const yearIn = (cell) => periodIn(cell.replace(/(\.0|年度?)?$/, '年'))?.year;
@@ -82,7 +81,13 @@ export function dateColumns(columns) {
 
   const followsSign = ({ index }) =>
     index > 0 && mostly(columns[index - 1], (cell) => /^[~〜～]$/.test(cell));
-  const end = others.find((column) => column.meaning === 'end' || followsSign(column));
+  const sharesHeading = ({ index }) =>
+    start.heading &&
+    index > start.index &&
+    columns.slice(start.index + 1, index + 1).every(({ heading }) => !heading);
+  const end = others.find(
+    (column) => column.meaning === 'end' || followsSign(column) || sharesHeading(column),
+  );
   if (end) return firstAndLast(start, end, columns, weekday);
   if (others.length > 0 && dated.every(({ heading, meaning }) => heading && meaning !== 'date')) {
     return { used: dated, offices: dated };

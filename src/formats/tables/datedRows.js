@@ -12,7 +12,15 @@ function blockReader(columns, rowCount) {
   const mayHoldContent = ({ kind, meaning }) =>
     meaning !== 'ignored' && ['text', 'weekday', 'number', 'other'].includes(kind);
   const rest = columns.filter((column) => !when.used.includes(column) && mayHoldContent(column));
-  const thingsOf = contentReader(rest, rowCount);
+  const hours = columns.filter(({ kind }) => kind === 'time').slice(0, 2);
+  // A part-timer's roster has only the hours of each day at work.
+  const shiftIn = (cells) =>
+    isBlank(cells[hours[0].index])
+      ? []
+      : [{ title: hours.flatMap(({ index }) => cells[index] || []).join('-') }];
+  const hasWords = rest.some(({ kind, meaning }) => kind === 'text' && meaning !== 'note');
+  const isRoster = hours.length === 2 && !hasWords && /出勤|始業/.test(hours[0].heading);
+  const thingsOf = isRoster ? shiftIn : contentReader(rest, rowCount);
   const datesOf = (cells) =>
     when.offices
       ?.filter(({ index }) => !isBlank(cells[index]))

@@ -2,7 +2,7 @@ import { distinctInOrder, LAST } from '../../calendar/schedule/patterns.js';
 import { range } from '../../utils/collections.js';
 import { weekdayOf } from '../../utils/dates.js';
 import { inUsualWidth } from '../../utils/typedText.js';
-import { takeFullDate, WEEKDAY_KANJI } from '../dates/spellings.js';
+import { takeFullDate, WEEKDAY_KANJI, WEEKDAY_NAME, weekdayIn } from '../dates/spellings.js';
 import { fewestPatterns, smallestPatterns } from '../patternForms.js';
 import { createCursor, sticky } from '../textCursor.js';
 
@@ -86,19 +86,31 @@ const DATE_AND_WEEKDAY = new RegExp(`(\\d{4}[-/.年]\\d+[-/.月]\\d+日?) ?(${DA
 
 const HARMLESS_REMARK =
   /\((?:祝祭?日[もを]?(?:収集|回収|含む)|(?:朝|午前)?\d[\d:時分半]{1,5}まで)\)/g;
-const SEASON = /\((\d\d?)月? ?[~〜] ?(\d\d?)月(?:のみ)?\)/g;
+// 月2回 says nothing of which weeks, so it is dropped only where they follow.
+const HOW_OFTEN = /^(?:週\d回|毎?月\d回(?=[ (]*第)) ?(?:\(([^()]*)\))?/;
+const SOME_MONTHS = '(?:[偶奇]数|\\d\\d?(?:月? ?[~〜・,、] ?\\d\\d?){1,11})月';
+const MONTHS_BEFORE = new RegExp(`^(${SOME_MONTHS})(?:の|(?<=数月) ?)(第.*)`);
+const MONTHS_AFTER = new RegExp(`\\((${SOME_MONTHS})(?:のみ)?\\)`, 'g');
+const ENGLISH_WEEKDAY = new RegExp(WEEKDAY_NAME, 'g');
 
-const monthsBetween = (first, last) =>
-  range(first, last < first ? last + 12 : last).map((month) => ((month - 1) % 12) + 1);
+function monthsIn(text) {
+  if (/数/.test(text)) return range(1, 12).filter((month) => month % 2 === '偶奇'.indexOf(text[0]));
+  return text.split(/[・,、]/).flatMap((part) => {
+    const [first, last = first] = part.match(/\d+/g).map(Number);
+    return range(first, last < first ? last + 12 : last).map((month) => ((month - 1) % 12) + 1);
+  });
+}
 
 const plainWording = (cell) =>
   inUsualWidth(cell)
     .toLowerCase()
+    .replace(ENGLISH_WEEKDAY, (name) => `${WEEKDAY_KANJI[weekdayIn(name)]}曜`)
+    .replace(/\b([1-5])(?:st|nd|rd|th)\b/g, '第$1')
+    .replace(/^every |,? and /g, '・')
     .replace(HARMLESS_REMARK, ' ')
-    .replace(
-      SEASON,
-      (_, first, last) => `:${monthsBetween(Number(first), Number(last)).join(' ')};`,
-    )
+    .replace(HOW_OFTEN, '$1')
+    .replace(MONTHS_BEFORE, '$2($1)')
+    .replace(MONTHS_AFTER, (_, months) => `:${monthsIn(months).join(' ')};`)
     .replace(EVERY_WEEK, '毎週')
     .replace(/[*※]\d*|毎月/g, ' ')
     .replace(/[一二三四五]/g, (number) => KANJI_NUMBERS.indexOf(number) + 1)

@@ -30,4 +30,5 @@ export const namesDayOff = (title) =>
 // Alone these could be anything, but among shifts they are more of the roster.
 export const fitsRoster = (title) =>
   namesDayOff(title) ||
+  /^\d\d?(?::\d\d)? ?[-~〜–] ?\d\d?(?::\d\d)?$/.test(inUsualWidth(title)) ||
   /^(?:[早遅中日夜準深明入半当宿]|明け|入り|early|late|day|night)$/i.test(withoutPictures(title));

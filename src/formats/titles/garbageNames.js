@@ -23,12 +23,12 @@ const WORDS = {
   bulky: '粗大|大型|家電|ふとん|布団|bulky',
 };
 const MENTIONS = Object.entries(WORDS).map(([type, words]) => ({ type, words: new RegExp(words) }));
-const RECYCLABLES = '資源物?|りさいくる|廃品回収|recycl(?:ing|ables?)';
+const RECYCLABLES = '資源物?(?:[a-d1-4]\\b)?|りさいくる|廃品回収|recycl(?:ing|ables?)';
 
 const GENERAL = `ごみ|${RECYCLABLES}|食用油|garbage|rubbish|trash|waste`;
 const QUALIFIER =
   '空き?|あき|小[型物]|小さな|その他|使用済み?|廃|飲(?:料|食|み物)|食品|化粧品|家庭|[白茶無]色|[硬軟]質|製品?|容器?|包装|くず|集団|拠点|ぺっと|pet';
-const FILLER = `[類物用等の日]|など|収集|回収|出し|collection|pick.?up|day|and|[\\s・、,/&+と]`;
+const FILLER = `[類物用等の日]|など|収集|回収|出し|collection|pick.?up|day|and|[\\s・、,/&+:と]`;
 const ANY_KIND = new RegExp([...Object.values(WORDS), GENERAL].join('|'), 'g');
 const ANY_FILLER = new RegExp(`${QUALIFIER}|${FILLER}`, 'g');
 const ENDS_IN_GARBAGE = new RegExp(`(?:${GENERAL})(?:${FILLER}){0,6}$`);
@@ -41,32 +41,38 @@ export function garbageTypeOf(name) {
   return first?.type ?? (new RegExp(RECYCLABLES).test(text) ? 'recyclables' : 'other');
 }
 
+const HINT = /\s*(?:※.*|[(（]?(?:朝|午前)?[\d０-９]{1,2}[:：時][\d０-９分半]{0,3}(?:まで)?[)）]?)$/;
+
+// Without its emoji, its hour or its footnote.
+export const plainCategory = (title) => withoutPictures(title).replace(HINT, '') || title;
+
 // True of びん・缶の収集日, but not of 缶詰を買う or ごみ拾い.
 export function namesGarbage(name) {
-  const text = fold(withoutRemarks(withoutPictures(name)));
+  const text = fold(withoutRemarks(plainCategory(name)));
   const others = text.replace(ANY_KIND, '');
   return others !== text && (ENDS_IN_GARBAGE.test(text) || others.replace(ANY_FILLER, '') === '');
 }
 
 const NO_COLLECTION =
-  /[\s(（【[:：※はの-]{0,6}(?:(?:収集|回収)[はのを]?)?(?:なし|無し|お?休み|休止|中止|休|ありません|しません|no collection|no pick.?up|cancell?ed)(?:です|日)?[\s)）】\]:：。-]*/i;
+  /[\s(（【[:：※はの-]{0,6}(?:(?:収集|回収)[はのを]?)?(?:なし|無し|お?休み|休止|中止|休(?!日)|ありません|しません|no collection|no pick.?up|cancell?ed)(?:です|日)?[\s)）】\]:：。-]*/i;
 
 // For a title that calls a collection off: the category that it names, or '' for all. Else null.
 export function calledOffBy(title) {
-  if (!NO_COLLECTION.test(title)) return null;
+  if (!NO_COLLECTION.test(title) || /[雨荒]天(?!のため)|場合/.test(title)) return null;
   const rest = title.replace(NO_COLLECTION, '');
   if (namesGarbage(rest)) return garbageTypeOf(rest) === 'other' ? '' : rest;
   return /収集|回収|collection/i.test(title) ? '' : null;
 }
 
 const JOINER = /(\s*[・、,，/／&＆+＋･]\s*| and |[\s\u3000]+(?=[^\0-\x7F]))(?![^(（]*[)）])/;
-const NO_CATEGORY = /^(ごみ|ゴミ|容器包装)/;
+
+// True of a part that could be a title by itself, unlike the second of 燃やす ごみ.
+export const namesCategory = (part) =>
+  !/^(ごみ|ゴミ|容器包装|[(（])/.test(part) && (namesGarbage(part) || /^(ペット|pet)$/i.test(part));
 
 // The `parts` of a title that joins several categories, and the `joiner` between them.
 export function joinedCategories(title) {
   const pieces = title.split(JOINER);
   const parts = pieces.filter((_, index) => index % 2 === 0);
-  const isCategory = (part) =>
-    !NO_CATEGORY.test(part) && (namesGarbage(part) || /^(ペット|pet)$/i.test(part));
-  return parts.every(isCategory) ? { parts, joiner: pieces[1] } : { parts: [title] };
+  return parts.every(namesCategory) ? { parts, joiner: pieces[1] } : { parts: [title] };
 }

@@ -1,28 +1,20 @@
 // Tells whether a file is another edition of an earlier import, or goes on where one ended.
 
 import { sortedBy } from '../../utils/collections.js';
-import { daysApart, firstOfMonth, lastOfMonth, monthOf } from '../../utils/dates.js';
+import { daysApart } from '../../utils/dates.js';
 import { datesNear } from './fileSchedule.js';
 import { hasUid, receiptsOf } from './receipts.js';
-import { isWithin, partsOf } from './scheduleParts.js';
+import { partsOf } from './scheduleParts.js';
+import { ALL_DATES, isWithin, monthsOf, spanOfDates } from './spans.js';
 
-const ALL_DATES = { from: null, to: null };
 // Another area so soon is a slip put right. Later it is a move, and the past stays.
 const DAYS_TO_NOTICE_A_SLIP = 60;
 const FEW_DATES = 5;
 
 const countOf = (items, test) => items.reduce((count, item) => count + Boolean(test(item)), 0);
-const spanOfDates = (dates) => ({
-  from: dates.reduce((first, date) => (date < first ? date : first), dates[0]),
-  to: dates.reduce((last, date) => (date > last ? date : last), dates[0]),
-});
 
-function monthsOf(dates) {
-  const { from, to } = spanOfDates(dates);
-  return { from: firstOfMonth(monthOf(from)), to: lastOfMonth(monthOf(to)) };
-}
-
-async function likenessTo(record, { things, cancelled, source, area, today }, progress) {
+async function likenessTo(record, file, progress) {
+  const { things, cancelledUids, source, area, today } = file;
   const receipts = await receiptsOf(record, progress);
   const [titles, marks] = [new Set(), new Set()];
   await progress.each(receipts, (receipt) => {
@@ -31,8 +23,10 @@ async function likenessTo(record, { things, cancelled, source, area, today }, pr
     if (hasUid(receipt)) marks.add(receipt.uid);
   });
   const names = new Set(record.rules.map(({ key }) => key));
+  const ownTitles = new Set();
   let [related, same] = [0, 0];
   await progress.each(things, ({ name, print }) => {
+    ownTitles.add(print.title);
     const isSame = names.has(name) || marks.has(print.title + print.date) || marks.has(print.uid);
     same += isSame;
     related += isSame || titles.has(print.title);
@@ -45,6 +39,10 @@ async function likenessTo(record, { things, cancelled, source, area, today }, pr
     source.areas.length > 1 && source.areas.some(({ name }) => name === record.area);
   const isOtherArea = hasItsArea && record.area !== area.name;
   const isMuch = 2 * related >= Math.min(things.length, receipts.length + record.rules.length);
+  const isSameFile = hasItsArea || (hasItsName && source.name !== '');
+  // Two schools share their terms and holidays, and a couple their contacts.
+  const isMostlySame =
+    source.kind !== 'contacts' && (things.length > FEW_DATES ? 2 : 4) * same >= things.length;
   return {
     record,
     hasItsArea,
@@ -53,19 +51,21 @@ async function likenessTo(record, { things, cancelled, source, area, today }, pr
     isRelated:
       (isOtherArea && hasItsName) ||
       (related > 0 && isMuch) ||
-      [...cancelled].some((uid) => marks.has(uid)),
-    isAlike: hasItsArea || (hasItsName && source.name !== '') || 4 * same >= things.length,
+      [...cancelledUids].some((uid) => marks.has(uid)),
+    isAlike: isSameFile || isMostlySame,
+    // A notice that corrects one break or one category says nothing of the others.
+    isPartial: !isSameFile && 2 * ownTitles.size <= titles.size + names.size,
   };
 }
 
 // A corrected February stands for February alone, and a feed that begins today keeps the past.
-function spanStoodFor({ dates, cancelledDates, isUndated, today }, earlier, isSlip) {
+function spanStoodFor({ dates, cancelled, isUndated, today }, earlier, isSlip) {
   if (isSlip || dates.length === 0) return ALL_DATES;
   if (isUndated) return { from: today, to: null };
   const { from, to } = monthsOf(dates);
-  const leavesOut = (test) =>
-    countOf(earlier.dates, test) > Math.max(FEW_DATES, earlier.dates.length / 4);
-  const start = spanOfDates([...dates, ...cancelledDates, today]).from;
+  const mayHaveGone = earlier.isPartial ? 0 : Math.max(FEW_DATES, earlier.dates.length / 4);
+  const leavesOut = (test) => countOf(earlier.dates, test) > mayHaveGone;
+  const start = spanOfDates([...dates, ...cancelled.flatMap((each) => each.dates), today]).from;
   return {
     from: from > start && leavesOut((date) => date < from) ? from : start,
     to: leavesOut((date) => date > to) ? to : null,
@@ -73,7 +73,7 @@ function spanStoodFor({ dates, cancelledDates, isUndated, today }, earlier, isSl
 }
 
 function isEditionOf({ dates, isUndated }, earlier) {
-  if (!earlier.isAlike || dates.length === 0) return false;
+  if (!earlier.isAlike || dates.length === 0 || earlier.dates.length === 0) return false;
   if (isUndated) return true;
   const [months, theirs] = [monthsOf(dates), spanOfDates(earlier.dates)];
   const inside = countOf(dates, (date) => isWithin(theirs, date));
@@ -84,10 +84,11 @@ function isEditionOf({ dates, isUndated }, earlier) {
 }
 
 // `file` is a preview with its `things`, `dates`, `isUndated` and `today`. Gives the `earlier`
-// import that is most like it, whether it `replaces` that, and over which `span`. Null for none.
+// import that is most like it, whether it `replaces` that, over which `span`, and whether it then
+// `keepsOtherRules` than its own. Null for none.
 export async function editionOf(file, imports, progress) {
   const all = [];
-  for (const record of imports.all()) all.push(await likenessTo(record, file, progress));
+  for (const record of imports) all.push(await likenessTo(record, file, progress));
   const own = spanOfDates(file.dates);
   const related = all
     .filter(({ isRelated }) => isRelated)
@@ -106,6 +107,7 @@ export async function editionOf(file, imports, progress) {
   const isContacts = file.source.kind === 'contacts';
   return {
     earlier: record,
+    keepsOtherRules: earlier.isPartial && file.isUndated,
     replaces: isSameTable || isEditionOf(file, earlier),
     span: isContacts ? ALL_DATES : spanStoodFor(file, earlier, isSlip),
   };

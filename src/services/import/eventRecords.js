@@ -1,6 +1,7 @@
 // How a file's entries become events. recordRoles.js explains each field.
 
 import { EVENT_DEFAULTS } from '../../calendar/events.js';
+import { groupPaced } from '../../utils/groupPaced.js';
 import { remembering } from '../../utils/remembering.js';
 import { datesNear } from './fileSchedule.js';
 import { importedId, nameKey } from './names.js';
@@ -39,13 +40,8 @@ export const formerEventOf = ({ title, uid = '', date, schedule }, { events }) =
 
 async function finder({ data, today }, isFree, progress) {
   if (data.events.size === 0) return () => undefined;
-  const byTitle = new Map();
-  await progress.each(data.events.all(), (event) => {
-    if (!isFree(event)) return;
-    const title = titleOf(event, data);
-    if (!byTitle.has(title)) byTitle.set(title, []);
-    byTitle.get(title).push(event);
-  });
+  const titleIfFree = (event) => isFree(event) && titleOf(event, data);
+  const byTitle = await groupPaced(data.events.all(), titleIfFree, progress);
   const datesOf = ({ date, schedule }) => (schedule ? datesNear(schedule, today) : [date]);
   const shownAs = remembering(
     (title) =>

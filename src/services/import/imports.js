@@ -8,11 +8,12 @@ import { askToRemind } from '../reminders.js';
 import { keepingTurns } from '../rota/closedDays.js';
 import { translatorOf } from '../settings.js';
 import { importedId } from './names.js';
-import { idsHeldBy, planOf } from './planImport.js';
+import { planOf } from './planImport.js';
 import { withdrawRecords } from './planRecords.js';
 import { withdrawShare } from './planRules.js';
-import { receiptLine, receiptsOf } from './receipts.js';
+import { idsHeldBy, receiptLine, receiptsOf } from './receipts.js';
 import { RECORD_ROLES } from './recordRoles.js';
+import { ALL_DATES } from './spans.js';
 
 const NOT_SAVED = 'importing.notSaved';
 const LASTING_QUESTIONS = ['code', 'fortnight'];
@@ -63,20 +64,29 @@ function ruleChanges({ rules }, plan, { notify }) {
     .map((rule) => put('rules', rules.get(rule.id) ? rule : withReminder(rule)));
 }
 
-const importRecord = ({ device }, { source, area, questions, answers }, plan) => ({
-  id: plan.replaced?.id ?? device.newId(),
+const aboutFile = ({ source, area, questions, answers }, { items }) => ({
   kind: source.kind,
   name: source.name,
   area: area?.name ?? '',
-  importedAt: new Date().toISOString(),
-  roles: plan.items
+  roles: items
     .filter(({ group, role }) => role && role !== group.role)
     .map(({ group, role }) => ({ key: group.key, role })),
   answers: questions
     .filter(({ kind, key }) => LASTING_QUESTIONS.includes(kind) && answers[key])
     .map(({ key }) => ({ key, value: answers[key] })),
-  rules: [...plan.items.flatMap(({ share }) => share ?? []), ...plan.carried.shares],
 });
+
+// A file that only calls things off leaves nothing to remember. One that corrects a category of a
+// table is remembered as that table.
+function memoryChanges({ device }, preview, plan, { receipts, repeats }) {
+  const { replaced, items, carried } = plan;
+  const id = replaced?.id ?? device.newId();
+  const rules = [...items.flatMap(({ share }) => share ?? []), ...carried.shares];
+  if (rules.length + receipts.length === 0) return replaced ? [drop('imports', id)] : [];
+  const { isFormer, ...about } = (preview.keepsOtherRules && replaced) || aboutFile(preview, plan);
+  const importedAt = new Date().toISOString();
+  return [put('imports', { ...about, id, importedAt, rules, repeats, receipts })];
+}
 
 // Plans again on the data as it is now, so that a second tap or another tab adds nothing. It resolves
 // once everything is stored, and gives the `plan` that was carried out.
@@ -96,7 +106,7 @@ export const commitImport = (app, preview, choices, watcher) =>
         ...ruleChanges(data, plan, choices),
         ...plan.changes,
         ...(setsBreak ? [setting('yearEndBreak', choices.yearEndBreak)] : []),
-        put('imports', { ...importRecord(app, preview, plan), ...held }),
+        ...memoryChanges(app, preview, plan, held),
       ];
       const undo = await app.store.commitDurably(keepingTurns(app.store.getState(), all), progress);
       const rings = ({ role, added }) =>
@@ -139,7 +149,7 @@ export const removeImport = (app, id, watcher) =>
     );
 
     const state = app.store.getState();
-    const context = { ...state, t: translatorOf(state), replaced, span: { from: null, to: null } };
+    const context = { ...state, t: translatorOf(state), replaced, span: ALL_DATES };
     const rules = replaced.rules
       .map((share) => withdrawShare(share, context))
       .flatMap(({ rule, removal }) => removal ?? (rule ? put('rules', rule) : []));

@@ -3,16 +3,20 @@
 //   items    For each group: its `role`, and how many records are `added`, `updated` or were `deleted`
 //   listed   Each change to what is there: `{ type, title, dates }`, and what a field `was` and is `now`
 //   rules    The rules to store
-//   changes  What else is removed
+//   changes  What else is removed or called off
 //   carried  What the import keeps from the edition before, beyond the dates that this one stands for
 
+import { putsOf } from '../../store/changes.js';
+import { withChanges } from '../../store/data.js';
 import { sumOf } from '../../utils/collections.js';
 import { translatorOf } from '../settings.js';
+import { planCallOffs } from './callOffs.js';
 import { partsOfGroup } from './fileSchedule.js';
+import { mistakenHolidays } from './formerImports.js';
 import { isRuleRole } from './groups.js';
 import { liesIn, planRecords, thingsIn, withdrawRecords } from './planRecords.js';
 import { planRules, withdrawShare, withRosterKept } from './planRules.js';
-import { pairsOf, printOf, receiptsOf } from './receipts.js';
+import { idsHeldBy, pairsOf, receiptsOf } from './receipts.js';
 import { RECORD_ROLES } from './recordRoles.js';
 
 const NO_EFFECT = { added: 0, updated: 0, deleted: 0, listed: [], claimed: [] };
@@ -34,13 +38,6 @@ export const thingsOfGroup = (preview, group, role, state, progress) =>
     ),
   );
 
-export async function idsHeldBy(imports, progress) {
-  const ids = new Set();
-  for (const record of imports)
-    await progress.each(await receiptsOf(record, progress), ({ id }) => ids.add(id));
-  return ids;
-}
-
 // Pairs every group's things, whatever its role for now, so that no choice of role undoes it.
 async function matchesFor(role, preview, context, progress) {
   const { table, canMove, finder } = RECORD_ROLES[role];
@@ -54,6 +51,7 @@ async function matchesFor(role, preview, context, progress) {
   const isReplaced = (receipt) => replaces && liesIn(span, receipt, earlier);
   const pairs = await pairsOf(things.flat(), receipts, { canMove, replaces: isReplaced }, progress);
   const held = await idsHeldBy(earlier ? [earlier] : [], progress);
+  for (const { id } of context.mistaken) held.add(id);
   return { pairs, find: await finder(context, ({ id }) => !held.has(id), progress) };
 }
 
@@ -93,26 +91,14 @@ async function itemsOf(preview, roles, context, progress) {
   return items;
 }
 
-// Format 1 took every table of dates for company holidays, a roster and garbage days too.
-const mistakenHolidays = (items, { companyHolidays }) =>
-  items
-    .filter(({ role, group }) => isRuleRole(role) && isRuleRole(group.role))
-    .flatMap(({ group }) => group.entries)
-    .filter(({ title, dates }) => dates && companyHolidays.get(dates[0])?.name === title)
-    .map(({ title, dates: [date] }) => ({
-      table: 'companyHolidays',
-      id: date,
-      ...printOf({ title, date }),
-    }));
-
 // What the earlier import brought and this file no longer has.
-async function withdrawalsOf(items, { cancelled }, context, progress) {
+async function withdrawalsOf(items, { cancelledUids, keepsOtherRules }, context, progress) {
   const { data, earlier, replaced, span, receipts } = context;
   const claimed = new Set(items.flatMap((item) => item.claimed));
   const left = receipts.filter((receipt) => !claimed.has(receipt));
   const goes = (receipt) =>
-    cancelled.has(receipt.uid) || (replaced && liesIn(span, receipt, earlier));
-  const gone = [...left.filter(goes), ...mistakenHolidays(items, data)];
+    cancelledUids.has(receipt.uid) || (replaced && liesIn(span, receipt, earlier));
+  const gone = [...left.filter(goes), ...context.mistaken];
   const others = gone.length > 0 ? data.imports.all().filter((each) => each !== earlier) : [];
   const sharedIds = await idsHeldBy(others, progress);
   const shares = (replaced?.rules ?? []).filter(
@@ -120,7 +106,9 @@ async function withdrawalsOf(items, { cancelled }, context, progress) {
   );
   return {
     records: await withdrawRecords(gone, { data, sharedIds, keepsEdited: true }, progress),
-    rules: shares.map((share) => withdrawShare(share, context)),
+    rules: shares.map((share) =>
+      keepsOtherRules ? { share, listed: [] } : withdrawShare(share, context),
+    ),
     receipts: replaced ? left.filter((receipt) => !goes(receipt)) : [],
   };
 }
@@ -129,13 +117,15 @@ async function withdrawalsOf(items, { cancelled }, context, progress) {
 export async function planOf({ store, device }, preview, choices, progress) {
   const state = store.getState();
   const { roles, replaces, span, restores } = choices;
-  const earlier = preview.earlier && state.data.imports.get(preview.earlier.id);
+  const former = preview.earlier?.isFormer ? preview.earlier : undefined;
+  const earlier = state.data.imports.get(preview.earlier?.id) ?? former;
   const context = {
     ...state,
     t: translatorOf(state),
     newId: () => device.newId(),
     groups: preview.groups,
     receipts: earlier ? await receiptsOf(earlier, progress) : [],
+    mistaken: mistakenHolidays(preview, state.data),
     replaced: replaces ? earlier : undefined,
     earlier,
     replaces,
@@ -154,10 +144,16 @@ export async function planOf({ store, device }, preview, choices, progress) {
     ...withdrawn.records.changes,
     ...withdrawn.rules.flatMap(({ removal }) => removal ?? []),
   ];
+  const ofRules = [
+    ...putsOf({ rules: roster.rules }),
+    ...withdrawn.rules.flatMap(({ removal }) => removal ?? []),
+  ];
+  const left = withChanges(state.data, ofRules).rules.all();
+  const calledOff = planCallOffs(preview, items, left, context);
   const shortened = withdrawn.rules.filter(({ rule, listed }) => rule && listed.length > 0);
   const totals = {
     added: sumOf(items, 'added'),
-    updated: sumOf(items, 'updated') + shortened.length,
+    updated: sumOf(items, 'updated') + shortened.length + calledOff.listed.length,
     removed: removals.length,
   };
   const additions = context.replaced
@@ -172,12 +168,14 @@ export async function planOf({ store, device }, preview, choices, progress) {
     totals,
     hasEffect: totals.added + totals.updated + totals.removed > 0,
     listed: [
-      ...[withdrawn.records, ...withdrawn.rules, ...items, roster].flatMap(({ listed }) => listed),
+      ...[withdrawn.records, ...withdrawn.rules, ...items, roster, calledOff].flatMap(
+        ({ listed }) => listed,
+      ),
       ...additions,
     ],
     replaced: context.replaced,
     rules: roster.rules,
-    changes: removals,
+    changes: [...putsOf({ rules: calledOff.rules, events: calledOff.events }), ...removals],
     carried: {
       receipts: withdrawn.receipts,
       shares: withdrawn.rules.flatMap(({ share }) => share ?? []),

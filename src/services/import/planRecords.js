@@ -1,12 +1,13 @@
 import { isImportedId } from '../../calendar/events.js';
 import { drop, put } from '../../store/changes.js';
-import { LAST_DATE } from '../../utils/dates.js';
+import { addDays, LAST_DATE } from '../../utils/dates.js';
 import { isSame } from '../../utils/merging.js';
 import { recordExportedAs } from './ownExport.js';
 import { daysChanged } from './planRules.js';
 import { printOf } from './receipts.js';
 import { RECORD_ROLES, roleOfTable } from './recordRoles.js';
-import { isWithin, merged, partsOf, scheduleOfParts } from './scheduleParts.js';
+import { merged, outside, partsOf, scheduleOfParts } from './scheduleParts.js';
+import { isWithin } from './spans.js';
 import { isUsuallyOff } from './suggestions.js';
 
 const CHANGE_OF_FIELD = { title: 'renamed', date: 'moved', days: 'resized', note: 'noted' };
@@ -37,6 +38,14 @@ export async function thingsIn({ entries }, role, context, progress) {
 const fieldsThatDiffer = (print, receipt) =>
   Object.keys(CHANGE_OF_FIELD).filter((field) => print[field] !== receipt[field]);
 
+// Later visits that the user has deleted stay out, on whichever days the file now has them.
+function nextRepeat(stored, before, after) {
+  const parts = merged(...[stored, before, after].map(partsOf));
+  const isCutShort = stored.last && stored.last < (before.last ?? LAST_DATE);
+  const left = isCutShort ? outside({ from: addDays(stored.last, 1), to: null }, parts) : parts;
+  return scheduleOfParts(left, stored);
+}
+
 // A field follows the file unless the user has changed it.
 function updateOf(thing, receipt, stored, { thingOf, fieldsOf }, context) {
   const given = context.earlier.repeats.find(({ id }) => id === receipt.id)?.given ?? null;
@@ -62,9 +71,7 @@ function updateOf(thing, receipt, stored, { thingOf, fieldsOf }, context) {
     }));
 
   if (!isSame(given, schedule) && Boolean(given) === Boolean(stored.schedule)) {
-    const [mine, before, after] = [stored.schedule, given, schedule].map(partsOf);
-    record.schedule =
-      given && schedule ? scheduleOfParts(merged(mine, before, after), stored.schedule) : schedule;
+    record.schedule = given && schedule ? nextRepeat(stored.schedule, given, schedule) : schedule;
     const [from, to] = [stored, record].map(
       (each) => each.schedule ?? scheduleOfParts({ ...partsOf(null), dates: [each.date] }),
     );

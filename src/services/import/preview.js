@@ -1,11 +1,11 @@
 import { companyHolidaysOn } from '../../calendar/holidays/holidays.js';
 import { NO_REMINDER } from '../../calendar/notify.js';
 import { sortedBy } from '../../utils/collections.js';
-import { isDate } from '../../utils/dates.js';
 import { runJob } from '../jobs.js';
 import { usualGarbageReminder } from '../rules.js';
 import { editionOf } from './editions.js';
 import { daysCoveredBy } from './fileSchedule.js';
+import { formerImportOf } from './formerImports.js';
 import { groupsOf, isRuleRole } from './groups.js';
 import { ruleOfGroup } from './matchingRules.js';
 import { exportedRole } from './ownExport.js';
@@ -41,7 +41,7 @@ async function describeFile(preview, state, progress) {
   const { today } = state;
   const [things, dates] = [[], []];
   for (const group of groups) {
-    const role = group.role === 'birthday' ? 'birthday' : 'event';
+    const role = ['birthday', 'holiday'].includes(group.role) ? group.role : 'event';
     const own = await thingsOfGroup(preview, group, role, state, progress);
     things.push(own.map(({ print }) => ({ print, name: group.name })));
     const countsEachDay = !['event', 'birthday'].includes(group.role) && !group.isShared;
@@ -73,11 +73,15 @@ function onlyAdds({ schedule, rule, listed }, { rules }) {
 async function withSuggestions(app, read, progress) {
   const state = app.store.getState();
   const { data, today } = state;
+  const imports = [...data.imports.all(), await formerImportOf(app, read, progress)].filter(
+    Boolean,
+  );
   const edition =
-    data.imports.size > 0 &&
-    (await editionOf(await describeFile(read, state, progress), data.imports, progress));
-  const { earlier, replaces = true, span = { from: today, to: null } } = edition || {};
-  const preview = { ...read, earlier };
+    imports.length > 0 &&
+    (await editionOf(await describeFile(read, state, progress), imports, progress));
+  const { replaces = true, span = { from: today, to: null }, ...likeness } = edition || {};
+  const preview = { ...read, ...likeness };
+  const { earlier } = preview;
   const suggested = {
     roles: Object.fromEntries(
       read.groups.map((group) => [group.key, usualRole(group, data, earlier)]),
@@ -120,8 +124,8 @@ export const previewImport = (app, source, { area, answers: given } = {}, watche
       problems,
       questions,
       groups: await groupsOf(source, entries, app.store.getState(), progress),
-      cancelled: new Set(cancelled.flatMap(({ uid }) => (uid ? fingerprintOf(uid) : []))),
-      cancelledDates: cancelled.map(({ date }) => date).filter(isDate),
+      cancelled,
+      cancelledUids: new Set(cancelled.flatMap(({ uid }) => (uid ? fingerprintOf(uid) : []))),
       entryCount: entries.length,
       things: new Map(),
       plans: new WeakMap(),

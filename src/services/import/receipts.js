@@ -3,6 +3,7 @@
 // are enough to tell whether the file or the user has changed one since.
 
 import { daysApart } from '../../utils/dates.js';
+import { groupPaced } from '../../utils/groupPaced.js';
 import { importedId } from './names.js';
 
 const NONE = '-';
@@ -36,6 +37,13 @@ export async function receiptsOf(record, progress) {
     receiptsRead.set(record, receipts);
   }
   return receiptsRead.get(record);
+}
+
+export async function idsHeldBy(imports, progress) {
+  const ids = new Set(imports.flatMap(({ rules }) => rules.map(({ id }) => id)));
+  for (const record of imports)
+    await progress.each(await receiptsOf(record, progress), ({ id }) => ids.add(id));
+  return ids;
 }
 
 export const hasUid = ({ uid }) => uid !== NONE;
@@ -76,13 +84,7 @@ export async function pairsOf(things, receipts, { canMove, replaces }, progress)
     canMove,
     replaces,
   )) {
-    const waiting = new Map();
-    await progress.each(left, (receipt) => {
-      if (!among(receipt)) return;
-      const key = keyOf(receipt);
-      if (!waiting.has(key)) waiting.set(key, []);
-      waiting.get(key).push(receipt);
-    });
+    const waiting = await groupPaced(left, (each) => among(each) && keyOf(each), progress);
     await progress.each(open, (thing) => {
       const alike = waiting.get(keyOf(thing.print)) ?? [];
       if (alike.length === 0 || (unique && alike.length > 1) || !fits(thing, alike[0])) return;

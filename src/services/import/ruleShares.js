@@ -2,7 +2,6 @@
 // imports explains. A rule changes by the difference between a share and the one that follows it,
 // so the user's edits and other imports' days are never touched.
 
-import { isImportedId } from '../../calendar/events.js';
 import { isRunning } from '../../calendar/schedule/timeline.js';
 import { addDays } from '../../utils/dates.js';
 import { joined, merged, outside, partsOf, scheduleOfParts, spanOf } from './scheduleParts.js';
@@ -59,14 +58,10 @@ export function firstShare(rule, file, key, context) {
   const others = otherSharesIn(rule, context);
   const given = begun(file, replaces ? span.from : today);
   const mine = merged(partsOf(rule.schedule), untouched(null, {}, others), NOTHING);
-  // Only in a rule from format 1 may single dates be a file's rather than the user's.
-  const isFormer = isImportedId(rule.id) && others.length === 0;
   const inFile = new Set(given.dates);
-  const own = isFormer
-    ? { ...mine, changes: [], dates: partsOf({ ...rule.schedule, exceptions: [] }).dates }
-    : { ...mine, changes: [], dates: mine.dates.filter((date) => inFile.has(date)) };
+  const own = { ...mine, changes: [], dates: mine.dates.filter((date) => inFile.has(date)) };
   const isMadeByImports = others.some((each) => each.own === null) && !spanOf(own);
-  const canTakeOver = isFormer || own.steps.some(isRunning);
+  const canTakeOver = own.steps.some(isRunning);
   const takesOver = canTakeOver && (replaces || others.some((each) => each.takesOver));
   return {
     canTakeOver,

@@ -16,6 +16,7 @@ import { fewestPatterns, smallestPatterns } from '../../formats/patternForms.js'
 import { groupInto } from '../../utils/collections.js';
 import { addDays } from '../../utils/dates.js';
 import { stepAt } from '../../utils/steps.js';
+import { isWithin } from './spans.js';
 
 const NO_DAYS = scheduleOf([]);
 
@@ -60,7 +61,10 @@ function along(all, patternsFrom) {
   const starts = new Set(all.flatMap(({ steps }) => steps.map(({ from }) => from ?? '')));
   return [...starts].sort().map((start) => {
     const steps = all.map((each) => stepAt(each.steps, start));
-    const patterns = patternsFrom(steps.map((step) => smallestPatterns(step.patterns)));
+    const patterns = patternsFrom(
+      steps.map((step) => smallestPatterns(step.patterns)),
+      start,
+    );
     return {
       ...(steps.find(isRunning) ?? steps[0]),
       from: start || null,
@@ -91,15 +95,20 @@ function mergedList([mine, before, after]) {
 export function merged(mine, before, after) {
   const all = [mine, before, after];
   const changes = groupInto(mergedList(all.map((each) => each.changes)), ({ from }) => from);
+  // A pause of the user's, or the time that they split off, stays empty. What they ended begins
+  // again in full when the file has new days for it.
+  function mergedPatterns(lists, start) {
+    const patterns = mergedList(lists);
+    const isStopped = lists[0].length === 0 && lists[1].length > 0;
+    if (!isStopped || patterns.length === 0) return patterns;
+    return mine.steps.some((step) => isRunning(step) && step.from > start) ? [] : lists[2];
+  }
   return {
-    steps: along(all, mergedList),
+    steps: along(all, mergedPatterns),
     dates: mergedList(all.map(({ dates }) => dates)),
     changes: [...changes.values()].map(([first]) => first),
   };
 }
-
-// A span is `{ from, to }`, both included. Null is no limit.
-export const isWithin = ({ from, to }, date) => date >= (from ?? date) && date <= (to ?? date);
 
 export const outside = (span, { steps, dates, changes }) => ({
   steps: mapBetween(steps, span.from, span.to && addDays(span.to, 1), stopped),

@@ -2,14 +2,15 @@
 
 import { dayOffKind } from '../../calendar/leave/leave.js';
 import {
-  namesDeadline,
+  announcesOneBreak,
+  namesBusiness,
   namesGathering,
   namesHoliday,
   namesWork,
 } from '../../formats/titles/companyDays.js';
 import { dutyNamedBy, fitsRoster, namesDayOff } from '../../formats/titles/dutyNames.js';
 import { calledOffBy, namesGarbage } from '../../formats/titles/garbageNames.js';
-import { isCode, withoutRemarks } from '../../formats/titles/plainTitle.js';
+import { isCode, namesCancelled, withoutRemarks } from '../../formats/titles/plainTitle.js';
 import { daysApart } from '../../utils/dates.js';
 import { exportedRole } from './ownExport.js';
 
@@ -56,17 +57,24 @@ function evidenceIn({ kind, heading, name }, entries) {
     const [told] = [heading, name].map(roleOfWords).filter((role) => role !== undefined);
     return told === undefined && /予定|schedule/i.test(heading) ? 'event' : (told ?? null);
   }
-  return { isSchool, isRoster, isOfGarbage: kind === 'garbageTable', usual: usualRole() };
+  return {
+    isSchool,
+    isRoster,
+    isOfGarbage: kind === 'garbageTable',
+    isOfOneBreak: announcesOneBreak(heading) && titles.some(namesHoliday),
+    usual: usualRole(),
+  };
 }
 
 // Gives a function from an entry to its role.
 export function roleSuggester(source, entries) {
-  const { isSchool, isRoster, isOfGarbage, usual } = evidenceIn(source, entries);
+  const { isSchool, isRoster, isOfGarbage, isOfOneBreak, usual } = evidenceIn(source, entries);
 
   return ({ title, context = '', isAside, schedule, isBirth }) => {
     if (isBirth) return 'birthday';
     if (isAside) return null;
     if (calledOffBy(title) !== null) return LEFT_OUT;
+    if (namesCancelled(title)) return null;
     if (dutyNamedBy(title) || (isRoster && (fitsRoster(title) || isCode(title)))) return 'duty';
     // A town's other columns of collection days are garbage too, whatever it calls them.
     if (namesGarbage(title) || (isOfGarbage && schedule && !isCode(title))) return 'garbage';
@@ -81,8 +89,10 @@ export function roleSuggester(source, entries) {
     if (namesHoliday(title) && told !== 'event') return 'holiday';
     const role = told ?? usual;
     if (role !== 'holiday' && role !== 'duty') return role;
-    if (namesDeadline(title) || (role === 'holiday' && isCode(title))) return null;
-    return namesGathering(title) ? 'event' : role;
+    if (namesBusiness(title)) return null;
+    if (namesGathering(title)) return 'event';
+    const isBesideBreak = isOfOneBreak && !TOPICS.holiday(title);
+    return role === 'holiday' && (isCode(title) || isBesideBreak) ? null : role;
   };
 }
 
@@ -98,7 +108,7 @@ function fillsMostDays(entries) {
 }
 
 // A title's role, in the light of all its entries together.
-export function secondThought({ role, entries }, { kind }, { data, garbageShare }) {
+export function secondThought({ role, title, entries }, { kind }, { data, garbageShare }) {
   const isCalendar = kind === 'calendar';
   const isOff = ({ dates }) => dates?.some((date) => isUsuallyOff(data, date)) ?? !isCalendar;
   const isDoubtful =
@@ -108,6 +118,7 @@ export function secondThought({ role, entries }, { kind }, { data, garbageShare 
       entries[0].dates &&
       garbageShare < (isCalendar ? 0.1 : 0.5)) ||
     (role === 'workday' && !(isCalendar ? entries.every(isOff) : entries.some(isOff))) ||
+    (role === 'event' && title === '') ||
     (role === 'holiday' && fillsMostDays(entries));
   if (!isDoubtful || exportedRole(entries[0].uid)) return role;
   return isCalendar ? 'event' : null;

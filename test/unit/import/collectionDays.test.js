@@ -20,6 +20,8 @@ test.each([
       '毎週（月・木）',
       '月　木 *1',
       '毎月・木曜日',
+      '週2回（月・木）',
+      'Every Monday and Thursday',
     ],
   ],
   [
@@ -40,6 +42,10 @@ test.each([
       '1,3(水)',
       '第1;第3水曜日',
       '第 1・第 3水曜',
+      '月2回 第1・3水曜',
+      '奇数月の第1・3水曜日',
+      '第1・3水曜（3・6・9・12月）',
+      '1st & 3rd Wed',
     ],
   ],
   [
@@ -61,7 +67,7 @@ test.each([
   ['3 10 17', ['第1～3水曜', '第1〜第3水曜日']],
   ['31', ['水5', '最終水曜日']],
   ['10 25', ['毎月10日・25日', '10・25日']],
-  ['', ['', '－', '収集なし', '水曜（4〜11月）', '*1']],
+  ['', ['', '－', '収集なし', '水曜（4〜11月）', '第2水曜（偶数月）', '*1']],
 ])('March has the days "%s"', (days, cells) => {
   for (const cell of cells) expect([cell, daysOf(cell)]).toEqual([cell, days]);
 });
@@ -87,6 +93,7 @@ test.each([
   ['20270301 2027034 20270308', 'impossibleDate', '2027034'],
   ['火6', 'unknownWording', '火6'],
   ['月2回', 'unknownWording', '月2回'],
+  ['月2回（水）', 'unknownWording', '月2回(水)'],
   ['水 4月', 'unknownWording', '4月'],
   ['月 申込制', 'unknownWording', '申込制'],
 ])('%s is not guessed at', (cell, reason, text) => {

@@ -44,6 +44,7 @@ test('nobody comes twice, one who is unticked stays out, and a bad date is named
   expect(problems).toMatchObject([{ title: 'Odd', reason: 'impossibleDate' }]);
   expect((await importFile(app, file)).hasEffect).toBe(false);
 
-  await importFile(app, cards('FN:Yui\r\nBDAY:1990-05-03'));
+  const partners = cards('FN:Yui\r\nBDAY:1990-05-03', 'FN:Ken\r\nBDAY:1990-05-03');
+  expect((await importFile(app, partners, { name: 'partner.vcf' })).choices.replaces).toBe(false);
   expect(birthdaysOf(app)).toHaveLength(4);
 });

@@ -75,6 +75,14 @@ test.each([
   expect(shownBy(app)).toEqual({ workday: '02-06', 'holiday 計画年休': '02-12' });
 });
 
+test.each([
+  '日付,曜日,出勤,退勤\n2027/2/5,金,9:00,17:00\n2027/2/6,土,13:00,21:00\n2027/2/7,日,,',
+  '2/5(金) 9:00-17:00\n2/6(土) 13:00-21:00',
+])('a roster of hours alone gives a shift for each (%#)', async (text) => {
+  const { app } = await appWithFile(text);
+  expect(shownBy(app)).toEqual({ 'duty 9:00-17:00': '02-05', 'duty 13:00-21:00': '02-06' });
+});
+
 test('a roster that runs over a month’s end goes by its weekdays, or asks', async () => {
   const roster = (weekdays) =>
     `2027年2月度\n名前,27,28,29,30,31,1\n${weekdays}\n山田,早番,,,,,早番`;

@@ -142,6 +142,21 @@ describe('a repeating event', () => {
     expect(shownInFebruary(app)).toEqual({ 'event Yoga': '02-01 02-08' });
   });
 
+  test('loses one visit to a mailed cancellation', async () => {
+    const { app } = await appWithFile(calendarOf([yoga('a', '2027-02-01')]));
+    const visit = ['UID:a', 'SUMMARY:Canceled: Yoga', 'RECURRENCE-ID:20270207T230000Z'];
+    await importFile(app, calendarOf([visit], ['METHOD:CANCEL']));
+    expect(shownInFebruary(app)).toEqual({ 'event Yoga': '02-01 02-15 02-22' });
+  });
+
+  test('changes its weekday only between the dates that the user has left it', async () => {
+    const { app } = await appWithFile(calendarOf([yoga('a', '2027-02-01')]));
+    const { schedule } = titled(app, 'Yoga');
+    edit(app, 'Yoga', { schedule: { ...schedule, first: '2027-02-08', last: '2027-02-20' } });
+    await importFile(app, calendarOf([yoga('a', '2027-02-01', ';BYDAY=FR')]));
+    expect(shownBy(app)).toEqual({ 'event Yoga': '02-12 02-19' });
+  });
+
   test('keeps every date when its calendar splits it in two', async () => {
     const { app } = await appWithFile(calendarOf([yoga('a', '2027-01-01')]));
     const fridays = shownBy(app);
@@ -151,6 +166,20 @@ describe('a repeating event', () => {
     );
     expect(shownBy(app)).toEqual(fridays);
   });
+});
+
+test('a notice that corrects one break leaves the others', async () => {
+  const { app } = await appWithFile('2027/4/30 GW休暇\n2027/8/13〜14 夏季休暇');
+  await importFile(app, '2027/8/12〜13 夏季休暇', { name: 'correction.txt' });
+  expect(shownBy(app)).toEqual({ 'holiday GW休暇': '04-30', 'holiday 夏季休暇': '08-12 08-13' });
+});
+
+test('a second school’s file is added, though some of its days are the same', async () => {
+  const common = ['x 02-01 Term', 'y 02-11 Holiday'];
+  const { app } = await appWithFile(asTable([...common, ...FIRST]));
+  const own = ['a 02-12 Visit', 'b 02-15 Exam', 'c 02-18 Match', 'd 02-25 Concert'];
+  const { totals } = await importFile(app, asTable([...common, ...own]), { name: 'other.csv' });
+  expect(totals).toEqual({ added: 4, updated: 0, removed: 0 });
 });
 
 test('a corrected notice shifts its holidays and its working day', async () => {

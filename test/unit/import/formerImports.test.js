@@ -1,6 +1,13 @@
 import { scheduleOf } from '../../../src/calendar/schedule/recurrence.js';
+import { importedId } from '../../../src/services/import/names.js';
 import { allDay, calendarOf } from '../../support/calendarFiles.js';
-import { importFile, shownInFebruary, startAppWith } from '../../support/importing.js';
+import {
+  daysShowing,
+  importFile,
+  in2027,
+  shownInFebruary,
+  startAppWith,
+} from '../../support/importing.js';
 import {
   aCompanyHoliday,
   anEvent,
@@ -66,10 +73,55 @@ test('a file that goes on from it adds to its rule', async () => {
   expect(shownInFebruary(app)).toEqual({ 'garbage 可燃': '02-01 02-08 02-15' });
 });
 
-test('a roster that it took for holidays becomes shifts in their place', async () => {
+test('a corrected edition moves and removes its events, but not one that the user edited', async () => {
+  const formerEvent = (title, date, fields) =>
+    aTitledEvent({ id: importedId('event', title, date), title, date, ...fields });
   const app = await startAppWith({
-    companyHolidays: [aCompanyHoliday({ id: '2027-02-01', date: '2027-02-01', name: '早番' })],
+    events: [
+      formerEvent('Meeting', '2027-02-03', { note: 'Mine' }),
+      formerEvent('Visit', '2027-02-10'),
+      formerEvent('Trip', '2027-02-17'),
+      formerEvent('Drill', '2027-02-18', { date: '2027-02-19' }),
+      formerEvent('Of another file', '2027-02-20', { createdAt: '2026-05-05T00:00:00.000Z' }),
+    ],
   });
-  await importFile(app, '2027/2/1,早番');
-  expect(shownInFebruary(app)).toEqual({ 'duty 早番': '02-01' });
+  await importFile(
+    app,
+    calendarOf([allDay('Meeting', '2027-02-03'), allDay('Visit', '2027-02-12')]),
+  );
+  expect(shownInFebruary(app)).toEqual({
+    'event Meeting': '02-03',
+    'event Visit': '02-12',
+    'event Drill': '02-19',
+    'event Of another file': '02-20',
+  });
+  expect(daysShowing(app, 'Mine')).toEqual(['2027-02-03']);
+});
+
+test('a corrected edition changes the weekday of its repeating event', async () => {
+  const app = await startAppWith(UPGRADED);
+  await importFile(app, FILE.replace('WEEKLY', 'WEEKLY;BYDAY=FR'));
+  expect(daysShowing(app, YOGA, '2027-02-01', '2027-02-14')).toEqual(in2027('02-05 02-12'));
+});
+
+test('the same table leaves weekdays that the user has changed since', async () => {
+  const mondays = scheduleOf([weekly(1)]);
+  const fridays = { ...mondays.periods[0], from: '2027-02-10', patterns: [weekly(5)] };
+  const schedule = { ...mondays, periods: [...mondays.periods, fridays] };
+  const app = await startAppWith({ rules: [{ ...UPGRADED.rules[0], schedule }] });
+  expect((await importFile(app, '地名,可燃\n東町,月')).hasEffect).toBe(false);
+});
+
+test.each([
+  ['早番', '2027/2/1,早番', { 'duty 早番': '02-01' }],
+  ['月見市', '市,収集日,分別\n月見市,2027/2/1,可燃', { 'garbage 可燃': '02-01' }],
+  ['休日一覧（', '休日一覧（2027/1/1〜12/31）\n2/1 創立記念日', { 'holiday 創立記念日': '02-01' }],
+  ['帰省', '2027/2/1,可燃', { 'garbage 可燃': '02-01', 'holiday 帰省': '02-01 02-02' }],
+])('holidays named %s go only if it took the file for them', async (name, file, shown) => {
+  const companyHolidays = in2027('02-01 02-02').map((date) =>
+    aCompanyHoliday({ id: date, date, name }),
+  );
+  const app = await startAppWith({ companyHolidays });
+  await importFile(app, file);
+  expect(shownInFebruary(app)).toEqual(shown);
 });

@@ -59,6 +59,7 @@ test.each([
     'a leaflet',
     '東町の収集日\n可燃ごみ：毎週月曜日\nびん\n第1・3水曜日\n朝8時までに出してください。',
   ],
+  ['a leaflet with the days first', '・月曜日　可燃ごみ\nびんは毎月第1・3水曜日です。'],
   ['marks under weekdays', ',月,火,水,木,金\n可燃ごみ,○,,,,\nびん,,,第1・3,,'],
   [
     'months across',
@@ -84,6 +85,11 @@ test('five categories on five weekdays are not a calendar’s header', async () 
     '地名,可燃,不燃,資源,プラ,古紙\n東町,月,火,水,木,金\n西町,火,水,木,金,土',
   );
   expect(shownInFebruary(app)).toMatchObject({ 'garbage 可燃': MONDAYS });
+});
+
+test('a table with depots is of garbage, whatever it calls its categories', async () => {
+  const { app } = await appWithFile('校下,センター,青い袋\n東町,東部,月');
+  expect(shownInFebruary(app)).toEqual({ 'garbage 青い袋': MONDAYS });
 });
 
 test('a faulty cell is named, and the rest of its row is read', async () => {

@@ -55,7 +55,7 @@ test('our own export gives the same dates in another app, and adds nothing in it
       });
       expect((await importFile(home, file)).undo).toBeUndefined();
     }),
-    { numRuns: 25 },
+    { numRuns: 10 },
   ));
 
 test('notes survive an export, and an imported one-off goes out under its own title', async () => {

@@ -22,12 +22,12 @@ export default {
   },
   kindDetails: {
     garbageTable: '自治体が公開しているCSV',
-    calendar: '自治体、学校、Google、Outlookの .ics',
+    calendar: '自治体・学校・Googleなどの .ics',
     list: '休日、シフト、行事のCSVやテキスト',
     contacts: '.vcf ファイルに入っている誕生日',
   },
   paste: {
-    label: 'またはお知らせや表を貼り付け',
+    label: 'または、お知らせや表を貼り付け',
     hint: 'あいさつ文も含めて、そのまま貼り付けられます。',
     example: '2027年 会社の休日\n8月13日〜16日 夏季休暇',
     name: '貼り付けたテキスト',
@@ -47,13 +47,13 @@ export default {
   },
   tryLess: '表と同じ書き方で、最初の数文字だけ入力してみてください。',
   questions: {
-    why: 'ファイルだけでは決められない点があります。正しい日に登録するため、選んでください。',
+    why: '書かれている内容だけでは日付を特定できません。当てはまるものを選んでください。',
     whyCodes:
       'この表は記号で書かれています。それぞれの名前を入力してください。空欄なら記号のまま使います。',
     yours: '選んだ内容',
-    year: '年のない最初の日付はどれですか？',
+    year: '年が書かれていません。最初の日付はどれですか？',
     month: '何月から始まりますか？',
-    order: 'ファイルの日付はどちらの意味ですか？',
+    order: '正しい日付はどれですか？',
     fortnight: '次の「{{title}}」はいつですか？',
     code: '「{{title}}」は何を表しますか？',
   },
@@ -67,11 +67,11 @@ export default {
     replacesOwn:
       '登録済みの繰り返しをファイルの日程に置き換えます。自分で設定した休みや振替は残ります。',
     addsToOwn: '登録済みの日に、ファイルの日程を追加します。',
-    from: '置き換える最初の日',
-    to: '置き換える最後の日',
+    from: '置き換えの開始日',
+    to: '置き換えの終了日',
     allDates: '過去の日も置き換えます',
     restore: '自分で削除したものも戻す',
-    deleted_other: 'ファイルに{{number}}件残っています',
+    deleted_other: '削除済みの{{number}}件がファイルに含まれています',
   },
   changes: {
     label: '変更される内容',
@@ -79,13 +79,14 @@ export default {
     added: '追加',
     removed: '削除',
     moved: '{{was}}から{{now}}に変更',
-    resized: '{{now}}に変更',
+    resized: '期間を{{now}}に変更',
     renamed: '「{{was}}」から名前を変更',
     noted: 'メモを「{{now}}」に変更',
     kept: 'ファイルにはありませんが、編集済みのため残します',
   },
-  contents: 'ファイルの内容',
-  tapToChange: 'タップすると、取り込み先を変えたり除外したりできます。',
+  contents: '読み取った内容',
+  tapToChange: 'タップすると、種類の変更や除外ができます。',
+  calledOff: '収集なし',
   undecided: '未選択',
   chooseAll_other: '{{number}}件まとめて選ぶ',
   noEvidence: '何の日付か、ファイルからは判断できません。',
@@ -107,7 +108,7 @@ export default {
   counts: {
     between: '{{first}}〜{{last}}',
     days_other: '{{number}}日分',
-    rule_other: 'ごみの日・当番{{number}}件',
+    rule_other: '{{number}}種類の日程',
     event_other: '予定{{number}}件',
     holiday_other: '会社の休日{{number}}日',
     workday_other: '出勤日{{number}}日',
@@ -124,7 +125,7 @@ export default {
     twoYears: '2年先までの日付を追加します。',
     shortened: '長い名前は{{max}}文字に短縮されます。',
   },
-  problems: { label: '読み取れなかったもの', line: '{{line}}行目' },
+  problems: { label: '読み取れなかった項目', line: '{{line}}行目' },
   list: {
     label: 'これまでの取り込み',
     remove: '{{name}}を削除',
@@ -144,9 +145,12 @@ export default {
     impossibleDate: '1900〜2099年の正しい日付ではありません。',
     wrongWeekday: '日付と曜日が合っていません。',
     openRange: '期間の終了日がありません。',
+    rangeOrChange:
+      '期間なのか日付の変更なのか判断できません。期間なら「〜」でつなぎ、変更なら新しい日付だけを残してください。',
     backwards: '期間の終了日が開始日より前です。',
     longRange: '期間が{{daysInRange}}日を超えています。',
-    twoDates: '2つの日付か期間か判断できません。「〜」でつなぐか、1行ずつに分けてください。',
+    twoDates:
+      '別々の2日なのか期間なのか判断できません。「〜」でつなぐか、1行ずつに分けてください。',
     unknownWording: '読み取れない書き方です。「月 木」「第1・第3水曜日」のように書いてください。',
     noHeading: 'この列には見出しがありません。',
     damagedEvent: '予定の一部が破損しています。',
@@ -159,7 +163,7 @@ export default {
   },
   refusals: {
     backup:
-      '月めくりのバックアップの中身です。「バックアップと復元」で元のzipファイルを選んでください。',
+      '月めくりのバックアップを展開したファイルです。「バックアップと復元」で元のzipファイルを選んでください。',
     json: 'JSONファイルは読み取れません。CSVか .ics ファイルを選ぶか、日付を下に貼り付けてください。',
     document: 'Wordなどの文書です。開いて本文をコピーし、下に貼り付けてください。',
     accounts: '入出金の明細のようです。カレンダーには取り込めません。',
@@ -167,11 +171,11 @@ export default {
     tooManyCells: 'セルが{{cells}}個を超えています。不要な列を削除してください。',
     zip: 'zipファイルです。月めくりのバックアップなら「バックアップと復元」で選んでください。Googleカレンダーのものなら、展開して中の .ics ファイルを選んでください。',
     workbook:
-      '表計算のブックです。ExcelでCSVとして保存して選ぶか、セルをコピーして下に貼り付けてください。',
+      'Excelなどの表計算ファイルです。CSV形式で保存して選び直すか、セルをコピーして下に貼り付けてください。',
     picture:
       'PDFや画像は読み取れません。CSVか .ics ファイルを選ぶか、日付を下に貼り付けてください。',
     webPage:
-      'ファイルそのものではなくウェブページです。ページのダウンロードボタンで保存したファイルを選んでください。',
+      'ウェブページを保存したものです。ページ内のダウンロードボタンからファイルを保存して、選び直してください。',
     tooMuchText:
       '件名とメモが合計{{charactersInNotes}}文字を超えています。期間を短くして書き出してください。',
     depotFile: '収集センターの一覧（center.csv）です。area_days.csv を選んでください。',
