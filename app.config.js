@@ -69,7 +69,7 @@ export default {
   name: ENGLISH.name,
   slug: 'tsukimekuri',
   scheme: 'tsukimekuri',
-  version: '1.0.0',
+  version: '1.1.0',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   platforms: ['ios', 'android', 'web'],
@@ -78,13 +78,13 @@ export default {
   locales: { en: localised(ENGLISH), ja: localised(JAPANESE) },
   ios: {
     bundleIdentifier: IDENTIFIER,
-    buildNumber: '1',
+    buildNumber: '2',
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
   },
   android: {
     package: IDENTIFIER,
-    versionCode: 1,
+    versionCode: 2,
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
