@@ -2,7 +2,7 @@
 // The dev server never runs this, so it has no service worker.
 
 import { createHash } from 'node:crypto';
-import { copyFile, readFile, writeFile } from 'node:fs/promises';
+import { copyFile, readdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { generateSW } from 'workbox-build';
 import { COLOURS } from '../src/theme/colours.js';
@@ -26,7 +26,15 @@ const MANIFEST = {
   icons: ICONS.map((icon) => ({ ...icon, type: 'image/png' })),
 };
 
+// Month waits for every font, so they are fetched beside the scripts and not after them.
+const fontTags = (await readdir(FOLDER, { recursive: true }))
+  .filter((file) => file.endsWith('.ttf'))
+  .map(
+    (file) => `<link rel="preload" as="font" href="/${file.replaceAll('\\', '/')}" crossorigin />`,
+  );
+
 const TAGS = `
+  ${fontTags.join('\n  ')}
   <link rel="manifest" href="/manifest.json" />
   <link rel="apple-touch-icon" href="/icon.png" />
   <script>addEventListener('load', () => navigator.serviceWorker?.register('/sw.js'))</script>`;

@@ -1,8 +1,7 @@
 import { reloadAppAsync } from 'expo';
-import { randomUUID } from 'expo-crypto';
 import { selectionAsync } from 'expo-haptics';
-import { getLocales } from 'expo-localization';
 import { AppState, Linking } from 'react-native';
+import { basics } from './basics';
 
 const onAppState = (matches) => (listener) => {
   const subscription = AppState.addEventListener('change', (state) => {
@@ -12,11 +11,7 @@ const onAppState = (matches) => (listener) => {
 };
 
 export const system = {
-  newId: () => randomUUID(),
-  language: () => getLocales()[0].languageCode,
-  // A browser picks its Japanese face and its reading voice by this.
-  setPageLanguage: (language) =>
-    globalThis.document?.documentElement.setAttribute('lang', language),
+  ...basics,
   reload: () => reloadAppAsync(),
   lifecycle: {
     onForeground: onAppState((state) => state === 'active'),

@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { remembering } from '../utils/remembering.js';
 import { COLOURS, tintOf, washOf } from './colours.js';
 
 const mapValues = (values, change) =>
@@ -23,4 +24,14 @@ function createTheme(scheme) {
   };
 }
 
-export const THEMES = { light: createTheme('light'), dark: createTheme('dark') };
+const themeOf = remembering(createTheme, Infinity, (scheme) => scheme);
+
+// A browser compiles every style of a theme, so each is made when it is first needed.
+export const THEMES = {
+  get light() {
+    return themeOf('light');
+  },
+  get dark() {
+    return themeOf('dark');
+  },
+};

@@ -2,6 +2,7 @@ import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSetting } from '../../hooks/useApp.js';
+import { useArrowTurns } from './useArrowTurns.js';
 import { useMonthPosition } from './useMonthPosition.js';
 import { GAP } from '../../theme/tokens.js';
 import { CalendarView } from './CalendarView.js';
@@ -14,6 +15,7 @@ export function MonthScreen({ linkedDate }) {
   const insets = useSafeAreaInsets();
   const view = useSetting('monthView');
   const position = useMonthPosition(linkedDate);
+  const { titleMonth, turnByArrow } = useArrowTurns(position);
   const [menuOpen, setMenuOpen] = useState(false);
   const openMenu = useCallback(() => setMenuOpen(true), []);
   // Today takes the journal back to today, even within this month.
@@ -30,8 +32,8 @@ export function MonthScreen({ linkedDate }) {
   return (
     <View role="main" style={[styles.screen, { paddingTop: insets.top }]}>
       <View style={styles.header}>
-        <MonthTitle month={position.month} onJump={jumpTo} />
-        <MonthControls onTurn={position.turn} onJump={jump} onMenu={openMenu} />
+        <MonthTitle month={titleMonth} onJump={jumpTo} />
+        <MonthControls onTurn={turnByArrow} onJump={jump} onMenu={openMenu} />
       </View>
       {view === 'journal' ? (
         <Journal key={jumps} month={position.month} onTurn={position.turn} />

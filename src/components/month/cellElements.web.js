@@ -12,11 +12,12 @@ const rulesFor = ({ colours, tints }) => `
   .day:active { background-color: ${tints.accent} !important; }
   .day > * {
     position: absolute; box-sizing: border-box; border: 0 solid;
-    white-space: pre; overflow: clip; pointer-events: none;
+    white-space: pre; pointer-events: none;
   }
-  .day > .name-1 { text-overflow: ellipsis; }
+  .day > .name-1 { overflow: clip; text-overflow: ellipsis; }
   .day > .name-2 {
-    white-space: normal; display: -webkit-box; -webkit-box-orient: vertical; -webkit-line-clamp: 2;
+    overflow: clip; white-space: normal;
+    display: -webkit-box; -webkit-box-orient: vertical; -webkit-line-clamp: 2;
   }
   .day > .ring { inset: -1px -1px 0 0; border: 1.5px solid ${colours.accent}; border-radius: 8px; }
 `;

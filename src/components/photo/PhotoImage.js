@@ -1,6 +1,6 @@
-import { Image } from 'expo-image';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Picture } from './Picture';
 import { usePhotoUri } from './usePhotoUri.js';
 import { useT } from '../../hooks/useT.js';
 import { GAP } from '../../theme/tokens.js';
@@ -26,24 +26,9 @@ export function PhotoImage({ photo, whole, onLoad }) {
       </View>
     );
   }
-  return (
-    <Image
-      source={{ uri }}
-      accessibilityLabel=""
-      contentFit={whole ? 'contain' : 'cover'}
-      // Zooming needs every pixel, and not only as many as the view has.
-      allowDownscaling={!whole}
-      // A disk cache would keep a copy after the photo is deleted.
-      cachePolicy="memory"
-      onLoad={onLoad}
-      onError={() => setBrokenUri(uri)}
-      style={styles.image}
-    />
-  );
+  return <Picture uri={uri} whole={whole} onLoad={onLoad} onError={() => setBrokenUri(uri)} />;
 }
 
 const styles = StyleSheet.create({
-  // A browser would drag the picture away instead of swiping.
-  image: { flex: 1, pointerEvents: 'none' },
   missing: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: GAP.small },
 });
