@@ -8,6 +8,7 @@ import { BalanceView } from '../../src/components/leave/BalanceView.js';
 import { FiscalYearView } from '../../src/components/leave/FiscalYearView.js';
 import { useLeaveData } from '../../src/components/leave/useLeaveData.js';
 import { useT } from '../../src/hooks/useT.js';
+import { optionsOf } from '../../src/utils/collections.js';
 
 const VIEWS = ['year', 'balance'];
 
@@ -35,7 +36,7 @@ export default function LeaveSummaryRoute() {
         <Segmented
           tabs
           label={t('leave.title')}
-          options={VIEWS.map((value) => ({ value, label: t(`leave.views.${value}`) }))}
+          options={optionsOf(VIEWS, (value) => t(`leave.views.${value}`))}
           value={view}
           onChange={setView}
         />

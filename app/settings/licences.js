@@ -1,7 +1,7 @@
 import { LicenceRow } from '../../src/components/about/LicenceRow.js';
 import { AppText } from '../../src/components/common/display/AppText.js';
 import { CardSlice } from '../../src/components/common/display/CardSlice.js';
-import { EmptyState } from '../../src/components/common/display/EmptyState.js';
+import { NotLoaded } from '../../src/components/common/display/NotLoaded.js';
 import { Screen } from '../../src/components/common/screens/Screen.js';
 import { ScreenList } from '../../src/components/common/screens/ScreenList.js';
 import { useLicences } from '../../src/components/about/useLicences.js';
@@ -13,12 +13,7 @@ export default function LicencesRoute() {
   return (
     <Screen title={t('about.licences')} scrolls={false}>
       {failed && (
-        <EmptyState
-          icon="cloud-offline-outline"
-          title={t('about.licencesFailed')}
-          message={t('about.licencesFailedHint')}
-          action={{ label: t('common.tryAgain'), onPress: retry }}
-        />
+        <NotLoaded title={t('about.licencesFailed')} onRetry={retry} />
       )}
       {licences && (
         <ScreenList

@@ -41,3 +41,6 @@ export const sumOf = (items, field) => items.reduce((sum, item) => sum + item[fi
 export const rowId = ({ kind, key }) => `${kind}/${key}`;
 
 export const areUnique = (values) => new Set(values).size === values.length;
+
+// What every picker takes.
+export const optionsOf = (values, labelOf = String) => values.map((value) => ({ value, label: labelOf(value) }));

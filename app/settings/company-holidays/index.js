@@ -10,9 +10,7 @@ import { CompanyBreakRow } from '../../../src/components/holidays/CompanyBreakRo
 import { useCompanyHolidayYear } from '../../../src/components/holidays/useCompanyHolidayYear.js';
 import { useCalendarData } from '../../../src/hooks/useAgenda.js';
 import { useT } from '../../../src/hooks/useT.js';
-import { formatDate } from '../../../src/i18n/formatDate.js';
 import { joinDetails } from '../../../src/i18n/sentences.js';
-import { toDate } from '../../../src/utils/dates.js';
 
 export default function CompanyHolidaysRoute() {
   const t = useT();
@@ -55,10 +53,7 @@ export default function CompanyHolidaysRoute() {
         ListHeaderComponent={
           <YearStepper
             year={year}
-            title={formatDate(toDate(year, 1, 1), 'year', t)}
             detail={joinDetails(counts, t)}
-            previousLabel={t('holidays.previousYear')}
-            nextLabel={t('holidays.nextYear')}
             onChange={showYear}
           />
         }

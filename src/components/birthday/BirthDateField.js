@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 import { readYear } from '../../calendar/almanac/typedYear.js';
-import { useTheme } from '../../hooks/useTheme.js';
 import { useT } from '../../hooks/useT.js';
 import { GAP } from '../../theme/tokens.js';
 import { Input } from '../common/controls/Input.js';
@@ -11,7 +10,6 @@ const ORDER = { en: ['month', 'day', 'year'], ja: ['year', 'month', 'day'] };
 // Typed, because a birth year lies too far back for a wheel and may not be known.
 export function BirthDateField({ occasion, value, error, onChange }) {
   const t = useT();
-  const theme = useTheme();
   const typed = value.year.trim();
   const year = /^[^\d０-９]/.test(typed) && readYear(typed);
   const hint = year
@@ -22,7 +20,6 @@ export function BirthDateField({ occasion, value, error, onChange }) {
       <View role="group" aria-label={t(`birthday.occasions.${occasion}`)} style={styles.parts}>
         {ORDER[t.lng].map((part) => {
           const label = t(`birthday.form.parts.${part}`);
-          const isWrong = error?.part === part;
           return (
             <View key={part} style={part === 'year' ? styles.long : styles.short}>
               <Section label={label}>
@@ -31,8 +28,7 @@ export function BirthDateField({ occasion, value, error, onChange }) {
                   // A year may begin with the name of its era.
                   inputMode={part === 'year' ? 'text' : 'numeric'}
                   initialText={value[part]}
-                  aria-invalid={isWrong}
-                  style={isWrong && theme.edge.red}
+                  invalid={error?.part === part}
                   onChangeText={(text) => onChange({ ...value, [part]: text })}
                 />
               </Section>

@@ -4,6 +4,7 @@ import { useAnnounce } from '../../hooks/useFeedback.js';
 import { useForm } from '../../hooks/useForm.js';
 import { useT } from '../../hooks/useT.js';
 import { birthdayDraft, deleteBirthday, saveBirthday } from '../../services/birthdays.js';
+import { optionsOf } from '../../utils/collections.js';
 import { Segmented } from '../common/controls/Segmented.js';
 import { TextField } from '../common/controls/TextField.js';
 import { RowGroup } from '../common/rows/RowGroup.js';
@@ -48,10 +49,7 @@ export function BirthdayForm({ birthday }) {
     >
       <Segmented
         label={t('birthday.form.occasion')}
-        options={Object.keys(OCCASIONS).map((value) => ({
-          value,
-          label: t(`birthday.occasions.${value}`),
-        }))}
+        options={optionsOf(Object.keys(OCCASIONS), (value) => t(`birthday.occasions.${value}`))}
         {...form.control('occasion')}
       />
       <TextField {...textField('name')} autoCapitalize="words" />

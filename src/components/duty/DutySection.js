@@ -1,8 +1,10 @@
+import { useRouter } from 'expo-router';
 import { hasKey, shiftsOf } from '../../calendar/roster/shiftDays.js';
 import { ruleLabel, rulesOfKind } from '../../calendar/rules.js';
 import { useData } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
 import { joinDetails } from '../../i18n/sentences.js';
+import { AddRow } from '../common/rows/AddRow.js';
 import { LinkRow } from '../common/rows/LinkRow.js';
 import { RuleSection } from '../rule/RuleSection.js';
 import { DUTY_WAYS } from './DutyChoices.js';
@@ -10,6 +12,7 @@ import { DUTY_WAYS } from './DutyChoices.js';
 // The roster is one row here, however many shifts it has.
 export function DutySection() {
   const t = useT();
+const router = useRouter();
   const rules = useData((data) => data.rules);
   const shiftNames = shiftsOf({ rules }).map((shift) => ruleLabel(shift, t));
   return (
@@ -24,13 +27,7 @@ export function DutySection() {
           detail={joinDetails(shiftNames, t)}
         />
       )}
-      <LinkRow
-        href="/rule/duty"
-        icon="add"
-        title={t('duty.add')}
-        titleColour="accent"
-        indicator={null}
-      />
+      <AddRow title={t('duty.add')} onPress={() => router.navigate('/rule/duty')} />
     </RuleSection>
   );
 }

@@ -34,10 +34,7 @@ export function MonthlyCounts({ rule }) {
       <Card style={styles.card}>
         <YearStepper
           year={year}
-          title={formatDate(months[0].month, 'year', t)}
           detail={t('duty.days', { count: sumOf(months, 'count') })}
-          previousLabel={t('duty.counts.previous')}
-          nextLabel={t('duty.counts.next')}
           onChange={setYear}
         />
         <View role="list" aria-label={label} style={styles.months}>

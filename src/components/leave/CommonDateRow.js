@@ -1,12 +1,9 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useT } from '../../hooks/useT.js';
 import { formatDate, monthName } from '../../i18n/formatDate.js';
-import { GAP } from '../../theme/tokens.js';
-import { range } from '../../utils/collections.js';
+import { optionsOf, range } from '../../utils/collections.js';
 import { lengthOfMonth, toDate, twoDigits } from '../../utils/dates.js';
 import { Wheel } from '../common/controls/Wheel.js';
-import { AppText } from '../common/display/AppText.js';
 import { WheelSheet } from '../common/overlays/WheelSheet.js';
 import { SheetRow } from '../common/rows/SheetRow.js';
 
@@ -22,32 +19,23 @@ function CommonDateSheet({ value, onChange, onClose }) {
   return (
     <WheelSheet
       title={t('leave.rules.commonDate')}
+hint={t('leave.rules.commonDateHint')}
       onDone={() => onChange(`${twoDigits(month)}-${twoDigits(day)}`)}
       onClear={value ? () => onChange(null) : undefined}
       onClose={onClose}
     >
-      <View style={styles.content}>
-        <AppText size="small" colour="secondary">
-          {t('leave.rules.commonDateHint')}
-        </AppText>
-        <View style={styles.wheels}>
-          <Wheel
+      <Wheel
             label={t('dates.month')}
-            options={range(1, 12).map((each) => ({ value: each, label: monthName(each, t) }))}
+            options={optionsOf(range(1, 12), (each) => monthName(each, t))}
             value={month}
             onChange={(chosen) => setWanted((wanted) => [chosen, wanted[1]])}
           />
           <Wheel
             label={t('dates.day')}
-            options={days.map((each) => ({
-              value: each,
-              label: formatDate(toDate(COMMON_YEAR, month, each), 'day', t),
-            }))}
+            options={optionsOf(days, (each) => formatDate(toDate(COMMON_YEAR, month, each), 'day', t))}
             value={day}
             onChange={(chosen) => setWanted((wanted) => [wanted[0], chosen])}
           />
-        </View>
-      </View>
     </WheelSheet>
   );
 }
@@ -66,7 +54,3 @@ export function CommonDateRow({ value, onChange }) {
   );
 }
 
-const styles = StyleSheet.create({
-  content: { flex: 1, gap: GAP.medium },
-  wheels: { flexDirection: 'row', justifyContent: 'center', gap: GAP.small },
-});

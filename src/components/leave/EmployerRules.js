@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useT } from '../../hooks/useT.js';
 import { FIRST_GRANTS } from '../../services/leave/leaveTracking.js';
+import { optionsOf } from '../../utils/collections.js';
 import { Icon } from '../common/display/Icon.js';
 import { ChoiceRow } from '../common/rows/ChoiceRow.js';
 import { DateRow } from '../common/rows/DateRow.js';
@@ -35,10 +36,7 @@ export function EmployerRules({ form }) {
       <RowGroup>
         <ChoiceRow
           title={t('leave.rules.firstGrant')}
-          options={FIRST_GRANTS.map((value) => ({
-            value,
-            label: t(`leave.rules.firstGrants.${value}`),
-          }))}
+          options={optionsOf(FIRST_GRANTS, (value) => t(`leave.rules.firstGrants.${value}`))}
           value={firstGrant}
           // Naming the date as well clears its error.
           onChange={(value) => form.change({ firstGrant: value, firstGrantOn })}

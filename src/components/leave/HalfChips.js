@@ -1,6 +1,7 @@
 import { useApp } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
 import { setLeaveHalf } from '../../services/leave/leave.js';
+import { optionsOf } from '../../utils/collections.js';
 import { ChipGroup } from '../common/controls/ChipGroup.js';
 
 const HALVES = ['morning', 'afternoon'];
@@ -11,7 +12,7 @@ export function HalfChips({ date, half }) {
   return (
     <ChipGroup
       label={t('leave.field.whichHalf')}
-      options={HALVES.map((value) => ({ value, label: t(`leave.field.halves.${value}`) }))}
+      options={optionsOf(HALVES, (value) => t(`leave.field.halves.${value}`))}
       value={half}
       onChange={(value) => setLeaveHalf(app, date, value === half ? null : value)}
     />

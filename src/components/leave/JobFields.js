@@ -2,7 +2,7 @@ import { fiscalYearOf, fiscalYearRange } from '../../calendar/leave/fiscalYear.j
 import { useToday } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
 import { asksWorkDaysReach, FULL_TIME } from '../../services/leave/leaveTracking.js';
-import { range } from '../../utils/collections.js';
+import { optionsOf, range } from '../../utils/collections.js';
 import { Segmented } from '../common/controls/Segmented.js';
 import { Section } from '../common/rows/Section.js';
 import { DateField } from './DateField.js';
@@ -10,7 +10,7 @@ import { ReachField } from './ReachField.js';
 
 // Most jobs in Japan begin then.
 const APRIL = 4;
-const WORK_DAYS = range(1, FULL_TIME).map((value) => ({ value, label: String(value) }));
+const WORK_DAYS = optionsOf(range(1, FULL_TIME));
 
 // `tracking` is what was stored when the form opened.
 export function JobFields({ form, tracking }) {

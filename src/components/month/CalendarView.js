@@ -1,10 +1,11 @@
 import { useRouter } from 'expo-router';
 import { useCallback, useDeferredValue } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useApp } from '../../hooks/useApp.js';
+import { useIsWide } from '../../hooks/useScreenWidth.js';
 import { useStamping } from '../stamp/useStamping.js';
-import { GAP, WIDE_FROM } from '../../theme/tokens.js';
+import { GAP } from '../../theme/tokens.js';
 import { isDate } from '../../utils/dates.js';
 import { DayPanel } from '../panel/DayPanel.js';
 import { MonthGrid } from './MonthGrid.js';
@@ -14,7 +15,7 @@ export function CalendarView({ position }) {
   const { device } = useApp();
   const router = useRouter();
   const insets = useSafeAreaInsets();
-  const wide = useWindowDimensions().width >= WIDE_FROM;
+  const wide = useIsWide();
   const stamping = useStamping(position);
   const { isOn: isStamping, stamp } = stamping;
   const { select } = position;

@@ -1,7 +1,8 @@
 import { useState } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useIsWide } from '../../hooks/useScreenWidth.js';
 import { useTextScale } from '../../hooks/useTextScale.js';
-import { GAP, WIDE_FROM } from '../../theme/tokens.js';
+import { GAP } from '../../theme/tokens.js';
 import { Card } from '../common/display/Card.js';
 import { PANEL_EDGE, PanelHeader } from './PanelHeader.js';
 
@@ -18,7 +19,7 @@ const HEIGHTS_TO_PIN = [140, 185, 230];
 //   fold     `{ isFolded, onFold, summary }`. Folded, only the header shows, with any `summary`
 //            in place of its words
 export function Panel({ footer, share = 4, bare, yielding, fold, topic, children, ...heading }) {
-  const wide = useWindowDimensions().width >= WIDE_FROM;
+  const wide = useIsWide();
   const scale = useTextScale();
   const [pinned, setPinned] = useState(HEIGHTS_TO_PIN.length);
   const isFolded = fold?.isFolded;

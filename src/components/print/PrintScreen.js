@@ -5,7 +5,7 @@ import { useT } from '../../hooks/useT.js';
 import { loadPageLayout, printPages } from '../../services/printing.js';
 import { addMonths, LAST_DATE, monthOf } from '../../utils/dates.js';
 import { FieldError } from '../common/controls/FieldError.js';
-import { EmptyState } from '../common/display/EmptyState.js';
+import { NotLoaded } from '../common/display/NotLoaded.js';
 import { Screen } from '../common/screens/Screen.js';
 import { PrintChoices } from './PrintChoices.js';
 import { usePages } from './usePages.js';
@@ -35,12 +35,7 @@ export function PrintScreen({ month }) {
       mainAction={{ icon: 'print', label: t('print.action'), disabled: !laidOut, onPress: print }}
     >
       {failed && (
-        <EmptyState
-          icon="cloud-offline-outline"
-          title={t('print.notLoaded')}
-          message={t('print.notLoadedHint')}
-          action={{ label: t('common.tryAgain'), onPress: retry }}
-        />
+        <NotLoaded title={t('print.notLoaded')} onRetry={retry} />
       )}
       {laidOut && (
         <PrintChoices

@@ -4,6 +4,7 @@ import { discardQuestion, useDiscardGuard } from '../../hooks/useDiscardGuard.js
 import { useT } from '../../hooks/useT.js';
 import { formatDate } from '../../i18n/formatDate.js';
 import { GAP } from '../../theme/tokens.js';
+import { optionsOf } from '../../utils/collections.js';
 import { Button } from '../common/controls/Button.js';
 import { Segmented } from '../common/controls/Segmented.js';
 import { Dialog } from '../common/overlays/Dialog.js';
@@ -46,7 +47,7 @@ export function QuickAdd({ date, onClose }) {
           tabs
           even={false}
           label={t('event.quickAdd.what')}
-          options={TABS.map((value) => ({ value, label: t(`event.quickAdd.tabs.${value}`) }))}
+          options={optionsOf(TABS, (value) => t(`event.quickAdd.tabs.${value}`))}
           value={tab}
           onChange={form.showTab}
         />

@@ -1,11 +1,9 @@
 import { useT } from '../../hooks/useT.js';
-import { useTheme } from '../../hooks/useTheme.js';
 import { Input } from '../common/controls/Input.js';
 import { Section } from '../common/rows/Section.js';
 
 export function TitleField({ form }) {
   const t = useT();
-  const theme = useTheme();
   const { error, ...field } = form.text('title');
   return (
     <Section error={error}>
@@ -14,12 +12,11 @@ export function TitleField({ form }) {
         autoFocus
         label={t('event.title')}
         placeholder={t(`event.quickAdd.example.${form.tab}`)}
-        aria-invalid={Boolean(error)}
+        invalid={Boolean(error)}
         autoComplete="off"
         enterKeyHint="done"
         blurOnSubmit={false}
         onSubmitEditing={form.submit}
-        style={error && theme.edge.red}
         {...field}
       />
     </Section>

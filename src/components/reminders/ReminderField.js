@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useNotificationPermission } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
+import { optionsOf } from '../../utils/collections.js';
 import { RowGroup } from '../common/rows/RowGroup.js';
 import { Section } from '../common/rows/Section.js';
 import { Segmented } from '../common/controls/Segmented.js';
@@ -62,10 +63,7 @@ export function ReminderField({ label, value, onChange, children }) {
       <Section label={name} hint={isSilent && t(`reminders.field.silent.${permission}`)}>
         <Segmented
           label={name}
-          options={Object.keys(DAYS_OF_MODE).map((each) => ({
-            value: each,
-            label: t(`reminders.field.modes.${each}`),
-          }))}
+          options={optionsOf(Object.keys(DAYS_OF_MODE), (each) => t(`reminders.field.modes.${each}`))}
           value={mode}
           onChange={chooseMode}
         />

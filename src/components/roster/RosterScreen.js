@@ -6,6 +6,7 @@ import { useT } from '../../hooks/useT.js';
 import { deleteRoster } from '../../services/roster/shifts.js';
 import { startRosterEntry } from '../../services/stamps.js';
 import { RowGroup } from '../common/rows/RowGroup.js';
+import { deleteAction } from '../common/screens/FormScreen.js';
 import { Screen } from '../common/screens/Screen.js';
 import { RotationRow } from './RotationRow.js';
 import { ShiftList } from './ShiftList.js';
@@ -40,12 +41,7 @@ export function RosterScreen() {
       title={t('roster.title')}
       mainAction={exists && { label: t('roster.enter'), onPress: enterShifts }}
       headerAction={
-        exists && {
-          icon: 'trash-outline',
-          label: t('common.delete'),
-          colour: 'red',
-          onPress: confirmDelete,
-        }
+        exists && deleteAction(confirmDelete, t)
       }
     >
       {exists ? (

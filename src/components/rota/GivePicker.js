@@ -2,6 +2,7 @@ import { useApp } from '../../hooks/useApp.js';
 import { useDraft } from '../../hooks/useDraft.js';
 import { useT } from '../../hooks/useT.js';
 import { giveTurn } from '../../services/rota/handovers.js';
+import { optionsOf } from '../../utils/collections.js';
 import { Button } from '../common/controls/Button.js';
 import { ChipGroup } from '../common/controls/ChipGroup.js';
 import { TextField } from '../common/controls/TextField.js';
@@ -23,7 +24,7 @@ export function GivePicker({ item: { record, date, turn }, onDone }) {
       <Section label={t('rota.give.question')}>
         <ChipGroup
           label={t('rota.give.question')}
-          options={turn.lineup.names.map((name) => ({ value: name, label: name }))}
+          options={optionsOf(turn.lineup.names)}
           value={turn.name}
           onChange={giveTo}
         />

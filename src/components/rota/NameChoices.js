@@ -1,6 +1,7 @@
 import { turnDates } from '../../calendar/rota/rotaText.js';
 import { useToday } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
+import { optionsOf } from '../../utils/collections.js';
 import { ChipGroup } from '../common/controls/ChipGroup.js';
 import { Section } from '../common/rows/Section.js';
 
@@ -8,7 +9,7 @@ import { Section } from '../common/rows/Section.js';
 export function NameChoices({ choices: { order, next, ownName }, turn, onNext, onOwnName }) {
   const t = useT();
   const today = useToday();
-  const options = order.names.map((name) => ({ value: name, label: name }));
+  const options = optionsOf(order.names);
   const question = turn?.days[0].date <= today ? t('rota.whoIsOn') : t('rota.whoIsNext');
   return (
     <>

@@ -3,6 +3,7 @@ import { useT } from '../../hooks/useT.js';
 import { weekdayName } from '../../i18n/formatDate.js';
 import { withPace } from '../../services/rota/rotaDraft.js';
 import { ROTA_CHANGES } from '../../store/schemas/rules.js';
+import { optionsOf } from '../../utils/collections.js';
 import { weekdaysFrom } from '../../utils/dates.js';
 import { Segmented } from '../common/controls/Segmented.js';
 import { ChoiceRow } from '../common/rows/ChoiceRow.js';
@@ -17,7 +18,7 @@ export function PaceField({ draft, onChange, children }) {
     <Section label={t('rota.changes.label')}>
       <Segmented
         label={t('rota.changes.label')}
-        options={ROTA_CHANGES.map((value) => ({ value, label: t(`rota.changes.${value}`) }))}
+        options={optionsOf(ROTA_CHANGES, (value) => t(`rota.changes.${value}`))}
         value={draft.changes}
         onChange={(changes) => onChange(withPace(draft, changes))}
       />
@@ -25,7 +26,7 @@ export function PaceField({ draft, onChange, children }) {
         {draft.changes === 'week' && (
           <ChoiceRow
             title={t('rota.weekday')}
-            options={weekdays.map((value) => ({ value, label: weekdayName(value, t, 'weekday') }))}
+            options={optionsOf(weekdays, (value) => weekdayName(value, t, 'weekday'))}
             value={draft.weekday}
             onChange={(weekday) => onChange({ weekday })}
           />

@@ -1,12 +1,13 @@
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { rulesInForce } from '../../calendar/rules.js';
 import { useApp, useData, useToday } from '../../hooks/useApp.js';
 import { useAnnounce } from '../../hooks/useFeedback.js';
 import { useForm } from '../../hooks/useForm.js';
+import { useIsNarrow } from '../../hooks/useScreenWidth.js';
 import { useT } from '../../hooks/useT.js';
 import { newGarbageWeek, saveGarbageWeek, typesWithoutRule } from '../../services/garbageWeek.js';
-import { GAP, NARROW_BELOW } from '../../theme/tokens.js';
+import { GAP } from '../../theme/tokens.js';
 import { Button } from '../common/controls/Button.js';
 import { FieldError } from '../common/controls/FieldError.js';
 import { Card } from '../common/display/Card.js';
@@ -30,7 +31,7 @@ export function GarbageWeek() {
   const app = useApp();
   const today = useToday();
   const announce = useAnnounce();
-  const narrow = useWindowDimensions().width < NARROW_BELOW;
+  const narrow = useIsNarrow();
   const rules = useData((data) => data.rules);
   // The new rules must not rearrange the screen while it slides away.
   const [rulesAtSave, setRulesAtSave] = useState(null);

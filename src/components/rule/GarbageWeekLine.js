@@ -1,23 +1,20 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GARBAGE_TYPES } from '../../calendar/garbageTypes.js';
-import { LAST } from '../../calendar/schedule/patterns.js';
-import { useSetting, useToday } from '../../hooks/useApp.js';
+import { useToday } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
-import { formatDate, weekdayName } from '../../i18n/formatDate.js';
+import { formatDate } from '../../i18n/formatDate.js';
 import { HOW_OFTEN, patternOfLine } from '../../services/garbageWeek.js';
 import { FOCUS_RING, GAP, TARGET } from '../../theme/tokens.js';
 import { toggled } from '../../utils/collections.js';
-import { weekdaysFrom } from '../../utils/dates.js';
 import { FieldError } from '../common/controls/FieldError.js';
 import { Touchable } from '../common/controls/Touchable.js';
 import { AppText } from '../common/display/AppText.js';
 import { Icon } from '../common/display/Icon.js';
 import { IconTile } from '../common/display/IconTile.js';
 import { ChoiceSheet } from '../common/overlays/ChoiceSheet.js';
-import { ToggleGrid } from '../schedule/ToggleGrid.js';
+import { NthGrid, WeekdayGrid } from '../schedule/WeekGrids.js';
 
-const IN_THE_MONTH = [1, 2, 3, 4, 5, LAST];
 
 function OftenButton({ name, line, onChange }) {
   const t = useT();
@@ -55,13 +52,11 @@ function OftenButton({ name, line, onChange }) {
 // One type of garbage: its weekdays, and then how often it goes out on them.
 export function GarbageWeekLine({ type, value: line, error, onChange }) {
   const t = useT();
-  const weekdays = weekdaysFrom(useSetting('weekStart'));
   const { icon, colour } = GARBAGE_TYPES[type];
   const name = t(`items.garbage.${type}`);
   const isUsed = line.weekdays.length > 0;
-  const toggling = (field, values, labelOf) => ({
+  const toggling = (field) => ({
     fill: colour,
-    cells: values.map((value) => ({ value, label: labelOf(value) })),
     chosen: line[field],
     onPress: (value) => onChange({ ...line, [field]: toggled(line[field], value) }),
   });
@@ -75,14 +70,9 @@ export function GarbageWeekLine({ type, value: line, error, onChange }) {
         </AppText>
         {isUsed && <OftenButton name={name} line={line} onChange={onChange} />}
       </View>
-      <ToggleGrid {...toggling('weekdays', weekdays, (weekday) => weekdayName(weekday, t))} />
+      <WeekdayGrid {...toggling('weekdays')} />
       {isUsed && line.often === 'chosen' && (
-        <ToggleGrid
-          label={t('schedule.weeksOfMonth')}
-          {...toggling('nth', IN_THE_MONTH, (nth) =>
-            t(`schedule.nth.${nth === LAST ? 'last' : nth}`),
-          )}
-        />
+        <NthGrid {...toggling('nth')} />
       )}
       {error && <FieldError error={error} />}
     </View>

@@ -10,6 +10,7 @@ import {
   withKind,
 } from '../../services/rules.js';
 import { RULE_KINDS } from '../../store/schemas/rules.js';
+import { optionsOf } from '../../utils/collections.js';
 import { Segmented } from '../common/controls/Segmented.js';
 import { ColourRow } from '../common/rows/ColourRow.js';
 import { RowGroup } from '../common/rows/RowGroup.js';
@@ -41,7 +42,7 @@ export function RuleForm({ rule, kind }) {
     <FormScreen title={rule ? t('rule.edit') : t('rule.new')} form={form} onDelete={remove}>
       <Segmented
         label={t('rule.kind')}
-        options={RULE_KINDS.map((value) => ({ value, label: t(`rule.kinds.${value}`) }))}
+        options={optionsOf(RULE_KINDS, (value) => t(`rule.kinds.${value}`))}
         value={draft.kind}
         onChange={(chosen) => form.change(withKind(draft, chosen, app.store.data()))}
       />

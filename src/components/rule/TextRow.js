@@ -20,7 +20,7 @@ export function TextRow({ label, error, ...props }) {
         <Input
           bare
           label={label}
-          aria-invalid={Boolean(error)}
+          invalid={Boolean(error)}
           enterKeyHint="done"
           style={[styles.input, room]}
           {...props}

@@ -1,10 +1,7 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { describeMonthDay } from '../../calendar/schedule/scheduleText.js';
 import { useT } from '../../hooks/useT.js';
-import { GAP } from '../../theme/tokens.js';
 import { datesBetween } from '../../utils/dates.js';
-import { AppText } from '../common/display/AppText.js';
 import { Icon } from '../common/display/Icon.js';
 import { Wheel } from '../common/controls/Wheel.js';
 import { WheelSheet } from '../common/overlays/WheelSheet.js';
@@ -40,25 +37,15 @@ export function YearEndBreakSheet({ value, onPick, onClose }) {
   return (
     <WheelSheet
       title={t('rule.yearEnd.title')}
+hint={t('rule.yearEnd.explanation')}
       onDone={() => onPick(chosen)}
       onClear={value ? () => onPick(null) : undefined}
       onClose={onClose}
     >
-      <View style={styles.content}>
-        <AppText size="small" colour="secondary">
-          {t('rule.yearEnd.explanation')}
-        </AppText>
-        <View style={styles.wheels}>
-          {wheel('from')}
+      {wheel('from')}
           <Icon name="arrow-forward" colour="secondary" />
           {wheel('to')}
-        </View>
-      </View>
     </WheelSheet>
   );
 }
 
-const styles = StyleSheet.create({
-  content: { flex: 1, gap: GAP.medium },
-  wheels: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: GAP.medium },
-});

@@ -2,7 +2,7 @@ import { describeMonths } from '../../calendar/schedule/scheduleText.js';
 import { useT } from '../../hooks/useT.js';
 import { monthName } from '../../i18n/formatDate.js';
 import { capitalised } from '../../i18n/sentences.js';
-import { range, toggled } from '../../utils/collections.js';
+import { optionsOf, range, toggled } from '../../utils/collections.js';
 import { Button } from '../common/controls/Button.js';
 import { Section } from '../common/rows/Section.js';
 import { Sheet } from '../common/overlays/Sheet.js';
@@ -26,7 +26,7 @@ export function MonthsRow({ pattern, onChange }) {
             <ToggleGrid
               label={title}
               columns={4}
-              cells={WHOLE_YEAR.map((value) => ({ value, label: monthName(value, t) }))}
+              cells={optionsOf(WHOLE_YEAR, (value) => monthName(value, t))}
               chosen={pattern.months}
               onPress={(month) => choose(toggled(pattern.months, month))}
             />

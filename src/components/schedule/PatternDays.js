@@ -1,19 +1,14 @@
 import { isEveryWeeks, withWeekdays } from '../../calendar/schedule/everyWeeks.js';
 import { LAST } from '../../calendar/schedule/patterns.js';
-import { useSetting } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
-import { weekdayName } from '../../i18n/formatDate.js';
-import { range, toggled } from '../../utils/collections.js';
-import { weekdaysFrom } from '../../utils/dates.js';
+import { optionsOf, range, toggled } from '../../utils/collections.js';
 import { ToggleGrid } from './ToggleGrid.js';
+import { NthGrid, WeekdayGrid } from './WeekGrids.js';
 
-const cellsOf = (values, labelOf = String) =>
-  values.map((value) => ({ value, label: labelOf(value) }));
 
 // The days of a pattern, as things to tap. Each list that the pattern has gets its grid.
 export function PatternDays({ pattern, around, onChange }) {
   const t = useT();
-  const weekStart = useSetting('weekStart');
   const withList = (field, list) =>
     isEveryWeeks(pattern) ? withWeekdays(pattern, list, around) : { ...pattern, [field]: list };
   const toggling = (field) => ({
@@ -24,34 +19,27 @@ export function PatternDays({ pattern, around, onChange }) {
   return (
     <>
       {pattern.nth && (
-        <ToggleGrid
-          label={t('schedule.weeksOfMonth')}
-          columns={6}
-          cells={[
-            ...cellsOf(range(1, 5), (nth) => t(`schedule.nth.${nth}`)),
-            { value: LAST, label: t('schedule.nth.last') },
-          ]}
+        <NthGrid columns={6}
           {...toggling('nth')}
         />
       )}
       {pattern.weekdays && (
-        <ToggleGrid
+        <WeekdayGrid
           label={t('schedule.weekdays')}
-          cells={cellsOf(weekdaysFrom(weekStart), (weekday) => weekdayName(weekday, t))}
           {...toggling('weekdays')}
         />
       )}
       {pattern.days && (
         <ToggleGrid
           label={t('schedule.types.monthDay')}
-          cells={[...cellsOf(range(1, 31)), { value: LAST, label: t('schedule.lastDay'), span: 2 }]}
+          cells={[...optionsOf(range(1, 31)), { value: LAST, label: t('schedule.lastDay'), span: 2 }]}
           {...toggling('days')}
         />
       )}
       {pattern.on && (
         <ToggleGrid
           label={t('schedule.daysOn')}
-          cells={cellsOf(range(1, pattern.length))}
+          cells={optionsOf(range(1, pattern.length))}
           {...toggling('on')}
         />
       )}

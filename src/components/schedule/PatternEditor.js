@@ -1,6 +1,7 @@
 import { isEveryWeeks } from '../../calendar/schedule/everyWeeks.js';
 import { tickedIn, withTickToggled } from '../../calendar/schedule/scheduleDraft.js';
 import { useT } from '../../hooks/useT.js';
+import { optionsOf } from '../../utils/collections.js';
 import { MiniCalendar } from '../common/controls/MiniCalendar.js';
 import { Segmented } from '../common/controls/Segmented.js';
 import { Section } from '../common/rows/Section.js';
@@ -37,7 +38,7 @@ export function PatternEditor({
       {simple ? (
         <Segmented
           label={t('schedule.pattern')}
-          options={SIMPLE_TYPES.map((value) => ({ value, label: t(`schedule.types.${value}`) }))}
+          options={optionsOf(SIMPLE_TYPES, (value) => t(`schedule.types.${value}`))}
           value={pattern.type}
           onChange={onChangeType}
         />

@@ -2,6 +2,7 @@ import { likelyStartAfter, SCOPES } from '../../calendar/schedule/draftScope.js'
 import { useToday } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
 import { formatDate } from '../../i18n/formatDate.js';
+import { optionsOf } from '../../utils/collections.js';
 import { Segmented } from '../common/controls/Segmented.js';
 import { DateRow } from '../common/rows/DateRow.js';
 import { RowGroup } from '../common/rows/RowGroup.js';
@@ -23,7 +24,7 @@ export function ScopeField({ outcome, onChange }) {
     <Section label={t('schedule.scope.title')} hint={hintFor(outcome, today, t)}>
       <Segmented
         label={t('schedule.scope.title')}
-        options={SCOPES.map((value) => ({ value, label: t(`schedule.scope.${value}`) }))}
+        options={optionsOf(SCOPES, (value) => t(`schedule.scope.${value}`))}
         value={scope}
         onChange={(chosen) => onChange({ scope: chosen, since })}
       />

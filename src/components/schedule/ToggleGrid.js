@@ -1,6 +1,7 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useIsNarrow } from '../../hooks/useScreenWidth.js';
 import { useTheme } from '../../hooks/useTheme.js';
-import { NARROW_BELOW, RADIUS, TARGET } from '../../theme/tokens.js';
+import { RADIUS, TARGET } from '../../theme/tokens.js';
 import { AppText } from '../common/display/AppText.js';
 import { Touchable } from '../common/controls/Touchable.js';
 
@@ -9,31 +10,28 @@ const INSET = 3;
 const NARROW_REACH = 10;
 const ROOMY_COLUMNS = 4;
 
-// Round choices in even columns. `cells` are `{ value, label, name, colour, span }`.
-// A screen reader says `name`, and a cell without a label is a gap. `fill` is for a card: the chosen
-// ones are discs of that colour.
-export function ToggleGrid({ label, cells, chosen, onPress, columns = 7, single, fill }) {
+// Round checkboxes in even columns. `cells` are `{ value, label, span }`. `fill` is for a card: the
+// chosen ones are discs of that colour.
+export function ToggleGrid({ label, cells, chosen, onPress, columns = 7, fill }) {
   const theme = useTheme();
-  const narrow = useWindowDimensions().width < NARROW_BELOW && columns > ROOMY_COLUMNS;
+  const narrow = useIsNarrow() && columns > ROOMY_COLUMNS;
   const resting = fill ? theme.fill.page : [styles.outlined, theme.fill.card, theme.edge.border];
 
   return (
     <View
-      role={single ? 'radiogroup' : 'group'}
+      role="group"
       aria-label={label}
       style={[styles.grid, !fill && (narrow ? styles.reaching : styles.flush)]}
     >
-      {cells.map(({ value, label: text, name, colour, span = 1 }) => {
+      {cells.map(({ value, label: text, span = 1 }) => {
         // Rounded down, so that rounding never wraps the last column.
         const size = { width: `${Math.floor((1e5 * span) / columns) / 1e3}%` };
-        if (!text) return <View key={value} style={[styles.cell, size]} />;
         const isChosen = chosen.includes(value);
         return (
           <Touchable
             key={value}
-            role={single ? 'radio' : 'checkbox'}
+            role="checkbox"
             aria-checked={isChosen}
-            aria-label={name}
             onPress={() => onPress(value)}
             style={[styles.cell, size]}
           >
@@ -47,7 +45,7 @@ export function ToggleGrid({ label, cells, chosen, onPress, columns = 7, single,
               <AppText
                 size={fill && text.length === 1 ? 'small' : 'caption'}
                 weight="semibold"
-                colour={isChosen ? 'onInk' : (colour ?? 'ink')}
+                colour={isChosen ? 'onInk' : 'ink'}
                 maxFontSizeMultiplier={1.2}
               >
                 {text}

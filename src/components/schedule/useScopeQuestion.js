@@ -1,5 +1,6 @@
 import { useAsk } from '../../hooks/useFeedback.js';
 import { useT } from '../../hooks/useT.js';
+import { optionsOf } from '../../utils/collections.js';
 
 // Asks when a change applies. Resolves to one of `scopes`, or to null on cancel.
 export function useScopeQuestion() {
@@ -10,6 +11,6 @@ export function useScopeQuestion() {
       icon: 'calendar-outline',
       title: t('schedule.scope.question'),
       message: t('schedule.scope.explanation'),
-      actions: scopes.map((value) => ({ value, label: t(`schedule.scope.${value}`) })),
+      actions: optionsOf(scopes, (value) => t(`schedule.scope.${value}`)),
     });
 }

@@ -1,16 +1,17 @@
 import { memo } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { KINDS } from '../../calendar/kinds/index.js';
 import { SEARCHED_KINDS } from '../../calendar/search.js';
+import { useIsWide } from '../../hooks/useScreenWidth.js';
 import { useT } from '../../hooks/useT.js';
-import { COLUMN, GAP, WIDE_FROM } from '../../theme/tokens.js';
+import { COLUMN, GAP } from '../../theme/tokens.js';
 import { ChipGroup } from '../common/controls/ChipGroup.js';
 import { SearchField } from '../common/controls/SearchField.js';
 
 export const SearchControls = memo(function SearchControls({ scope, onChange }) {
   const t = useT();
   // A wide screen has room to wrap the chips, and often a mouse that cannot scroll sideways.
-  const isWide = useWindowDimensions().width >= WIDE_FROM;
+  const isWide = useIsWide();
   const options = ['all', ...SEARCHED_KINDS].map((value) => ({
     value,
     label: t(value === 'all' ? 'search.all' : KINDS[value].label),

@@ -2,7 +2,7 @@ import { eraYear } from '../../calendar/almanac/era.js';
 import { useSettingControl, useToday } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
 import { monthName, weekdayName } from '../../i18n/formatDate.js';
-import { range } from '../../utils/collections.js';
+import { optionsOf, range } from '../../utils/collections.js';
 import { ChoiceRow } from '../common/rows/ChoiceRow.js';
 import { RowGroup } from '../common/rows/RowGroup.js';
 import { Section } from '../common/rows/Section.js';
@@ -17,13 +17,13 @@ export function CalendarSection() {
         <ChoiceRow
           look={{ icon: 'calendar' }}
           title={t('settings.weekStart')}
-          options={[0, 1].map((value) => ({ value, label: weekdayName(value, t, 'weekday') }))}
+          options={optionsOf([0, 1], (value) => weekdayName(value, t, 'weekday'))}
           {...useSettingControl('weekStart')}
         />
         <ChoiceRow
           look={{ icon: 'flag' }}
           title={t('settings.fiscalStartMonth')}
-          options={range(1, 12).map((value) => ({ value, label: monthName(value, t, 'month') }))}
+          options={optionsOf(range(1, 12), (value) => monthName(value, t, 'month'))}
           {...useSettingControl('fiscalStartMonth')}
         />
         <SwitchRow

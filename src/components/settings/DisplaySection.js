@@ -2,11 +2,11 @@ import { useSettingControl } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
 import { translatorFor } from '../../i18n/index.js';
 import { TEXT_SCALES } from '../../theme/tokens.js';
+import { optionsOf } from '../../utils/collections.js';
 import { ChoiceRow } from '../common/rows/ChoiceRow.js';
 import { RowGroup } from '../common/rows/RowGroup.js';
 import { Section } from '../common/rows/Section.js';
 
-const optionsOf = (values, labelOf) => values.map((value) => ({ value, label: labelOf(value) }));
 
 // Each language goes by its own name, so that it can be found from the other.
 const languageName = (language, t) =>

@@ -3,7 +3,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { create } from 'zustand';
 import { useT } from '../../hooks/useT.js';
 import { useTheme } from '../../hooks/useTheme.js';
-import { EmptyState } from '../common/display/EmptyState.js';
+import { NotLoaded } from '../common/display/NotLoaded.js';
 import { Screen } from '../common/screens/Screen.js';
 
 function Awaited({ hasFailed, load }) {
@@ -22,12 +22,7 @@ function Awaited({ hasFailed, load }) {
   }
   return (
     <Screen title={t('common.notLoaded.title')}>
-      <EmptyState
-        icon="cloud-offline-outline"
-        title={t('common.notLoaded.heading')}
-        message={t('common.notLoaded.message')}
-        action={{ label: t('common.tryAgain'), onPress: load }}
-      />
+      <NotLoaded title={t('common.notLoaded.heading')} onRetry={load} />
     </Screen>
   );
 }

@@ -1,14 +1,15 @@
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
-import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { KINDS } from '../../calendar/kinds/index.js';
 import { useApp, useAppState } from '../../hooks/useApp.js';
+import { useIsNarrow } from '../../hooks/useScreenWidth.js';
 import { useT } from '../../hooks/useT.js';
 import { formatDate } from '../../i18n/formatDate.js';
 import { joinDetails } from '../../i18n/sentences.js';
 import { enterLeave, enterShift, eraseEntry } from '../../services/roster/entry.js';
 import { remarkOn } from '../../services/stamps.js';
-import { GAP, NARROW_BELOW } from '../../theme/tokens.js';
+import { GAP } from '../../theme/tokens.js';
 import { addDays, LAST_DATE } from '../../utils/dates.js';
 import { Chip } from '../common/controls/Chip.js';
 import { IconButton } from '../common/controls/IconButton.js';
@@ -20,7 +21,7 @@ export function OrderedEntry({ shifts, position: { month, selected, select, show
   const t = useT();
   const app = useApp();
   const router = useRouter();
-  const isNarrow = useWindowDimensions().width < NARROW_BELOW;
+  const isNarrow = useIsNarrow();
   const [steps, setSteps] = useState([]);
   const last = steps.at(-1);
   const canUndo = useAppState(() => last !== undefined && (last.undo?.isPossible() ?? true));

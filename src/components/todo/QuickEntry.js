@@ -51,13 +51,13 @@ export function QuickEntry({ onAdded }) {
             ref={input}
             label={t('todo.newTodo')}
             placeholder={t('todo.newTodo')}
-            aria-invalid={error !== null}
+            invalid={error !== null}
             autoComplete="off"
             enterKeyHint="done"
             blurOnSubmit={false}
             onChangeText={change}
             onSubmitEditing={() => (text ? add() : input.current.blur())}
-            style={[styles.input, error && theme.edge.red]}
+            style={styles.input}
           />
           <IconButton
             icon="add"

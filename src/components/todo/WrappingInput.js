@@ -22,7 +22,7 @@ export function WrappingInput({ initialText, invalid, ...props }) {
         autoFocus
         blurOnSubmit
         enterKeyHint="done"
-        aria-invalid={invalid}
+        invalid={invalid}
         initialText={initialText}
         selection={selection}
         onFocus={() => setSelection(undefined)}

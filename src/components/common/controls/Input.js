@@ -11,8 +11,7 @@ export function Input({
   label,
   initialText = '',
   size = 'body',
-  bare,
-  style,
+  bare, invalid, style,
   onChangeText,
   ...props
 }) {
@@ -31,7 +30,7 @@ export function Input({
 
   return (
     <TextInput
-      aria-label={label}
+      aria-label={label} aria-invalid={invalid}
       defaultValue={defaultValue}
       onChangeText={change}
       allowFontScaling={false}
@@ -43,7 +42,7 @@ export function Input({
         // On iOS a line height pushes a single line off centre.
         props.multiline ? type : { fontSize: type.fontSize },
         theme.text.ink,
-        !bare && [styles.box, theme.fill.card, theme.edge.border],
+        !bare && [styles.box, theme.fill.card, theme.edge[invalid ? 'red' : 'border']],
         !bare && props.multiline && styles.tall,
         style,
       ]}

@@ -1,16 +1,15 @@
 import { useMemo, useState } from 'react';
 import { useT } from '../../../hooks/useT.js';
 import { formatDate, monthName } from '../../../i18n/formatDate.js';
-import { range } from '../../../utils/collections.js';
+import { optionsOf, range } from '../../../utils/collections.js';
 import { FIRST_YEAR, LAST_YEAR, monthNumberOf, toDate, yearOf } from '../../../utils/dates.js';
 import { Wheel } from '../controls/Wheel.js';
 import { WheelSheet } from './WheelSheet.js';
 
-const labelled = (values, labelOf) => values.map((value) => ({ value, label: labelOf(value) }));
 
 const optionsOfParts = (t) => ({
-  year: labelled(range(FIRST_YEAR, LAST_YEAR), (year) => formatDate(toDate(year, 1, 1), 'year', t)),
-  month: labelled(range(1, 12), (month) => monthName(month, t)),
+  year: optionsOf(range(FIRST_YEAR, LAST_YEAR), (year) => formatDate(toDate(year, 1, 1), 'year', t)),
+  month: optionsOf(range(1, 12), (month) => monthName(month, t)),
 });
 
 // Wheels for a far jump. It takes a date, and gives the first day of the chosen month.

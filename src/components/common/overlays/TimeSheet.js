@@ -1,14 +1,12 @@
 import { useState } from 'react';
 import { useT } from '../../../hooks/useT.js';
-import { range } from '../../../utils/collections.js';
+import { optionsOf, range } from '../../../utils/collections.js';
 import { twoDigits } from '../../../utils/dates.js';
 import { Wheel } from '../controls/Wheel.js';
 import { WheelSheet } from './WheelSheet.js';
 
 const upTo = (last) =>
-  range(0, last)
-    .map(twoDigits)
-    .map((digits) => ({ value: digits, label: digits }));
+  optionsOf(range(0, last).map(twoDigits));
 const HOURS = upTo(23);
 const MINUTES = upTo(59);
 

@@ -2,10 +2,11 @@ import { StyleSheet, View } from 'react-native';
 import { useT } from '../../../hooks/useT.js';
 import { GAP } from '../../../theme/tokens.js';
 import { Button } from '../controls/Button.js';
+import { AppText } from '../display/AppText.js';
 import { Sheet } from './Sheet.js';
 
 // Holds Wheels side by side.
-export function WheelSheet({ title, onDone, onClear, onClose, children }) {
+export function WheelSheet({ title, hint, onDone, onClear, onClose, children }) {
   const t = useT();
   const closeAnd = (action) => () => {
     onClose();
@@ -13,7 +14,8 @@ export function WheelSheet({ title, onDone, onClear, onClose, children }) {
   };
   return (
     <Sheet title={title} onClose={onClose}>
-      <View style={styles.line}>{children}</View>
+      {Boolean(hint) && (<AppText size="small" colour="secondary">{hint}</AppText>)}
+<View style={[styles.line, styles.wheels]}>{children}</View>
       <View style={styles.line}>
         {onClear && (
           <Button
@@ -32,5 +34,6 @@ export function WheelSheet({ title, onDone, onClear, onClose, children }) {
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', justifyContent: 'center', gap: GAP.small },
-  button: { flex: 1 },
+  wheels: { alignItems: 'center' },
+button: { flex: 1 },
 });

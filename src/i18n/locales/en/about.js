@@ -21,5 +21,4 @@ export default {
   licencesIntro:
     'Tsukimekuri is built with these packages. The source of each is on npm, under its name.',
   licencesFailed: 'The licences could not be loaded',
-  licencesFailedHint: 'Check your connection, then try again.',
 };

@@ -30,4 +30,6 @@ export default {
   minute: 'Minute',
   previousMonth: 'Previous month',
   nextMonth: 'Next month',
+previousYear: 'Previous year',
+nextYear: 'Next year',
 };

@@ -11,7 +11,5 @@ export default {
   counts: {
     label: 'Days by month',
     own: 'Your days by month',
-    previous: 'Previous year',
-    next: 'Next year',
   },
 };

@@ -3,8 +3,6 @@ export default {
   add: 'Add company holiday',
   empty: 'None in {{year}}',
   importList: 'Import a list',
-  previousYear: 'Previous year',
-  nextYear: 'Next year',
   span: '{{first}} – {{last}}',
   days_one: '{{count}} day',
   days_other: '{{count}} days',

@@ -21,7 +21,6 @@ export default {
   crowded_other: '{{count}} items in {{months}} do not fit. Choose fewer kinds to make room.',
   failed: 'The calendar could not be printed. Try again.',
   notLoaded: 'Printing could not be loaded',
-  notLoadedHint: 'Check your connection, then try again.',
   // On the page itself.
   holiday: 'Holiday',
   more: '+{{number}} more',

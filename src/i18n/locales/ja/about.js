@@ -21,5 +21,4 @@ export default {
   licencesIntro:
     '月めくりは次のソフトウェアを利用しています。ソースコードは同じ名前でnpmに公開されています。',
   licencesFailed: 'ライセンスを読み込めませんでした',
-  licencesFailedHint: '通信状況を確認して、もう一度お試しください。',
 };

@@ -30,4 +30,6 @@ export default {
   minute: '分',
   previousMonth: '前の月',
   nextMonth: '次の月',
+previousYear: '前の年',
+nextYear: '次の年',
 };

@@ -10,7 +10,5 @@ export default {
   counts: {
     label: '月ごとの日数',
     own: '月ごとの担当日数',
-    previous: '前の年',
-    next: '次の年',
   },
 };

@@ -3,8 +3,6 @@ export default {
   add: '会社の休日を追加',
   empty: '{{year}}年の登録はありません',
   importList: '一覧から取り込む',
-  previousYear: '前の年',
-  nextYear: '次の年',
   span: '{{first}}〜{{last}}',
   days_other: '{{count}}日間',
   total_other: '休日 {{count}}日',

@@ -19,7 +19,6 @@ export default {
   crowded_other: '{{months}}の{{count}}件が入りきりません。印刷する内容を絞ってください。',
   failed: '印刷できませんでした。もう一度お試しください。',
   notLoaded: '印刷の準備ができませんでした',
-  notLoadedHint: '通信状況を確認して、もう一度お試しください。',
   holiday: '祝日・休日',
   more: 'ほか{{number}}件',
   notShown: 'ほか{{number}}件はアプリで確認',
