@@ -32,3 +32,9 @@ export function itemNotify(item, settings) {
   if (!reminder) return null;
   return reminder.setting ? settings[reminder.setting] : reminder.notifyOf(item);
 }
+
+// A day's photos are drawn together as pictures, and its `others` as rows.
+export const photosApart = (items) => ({
+photos: items.filter(({ kind }) => kind === 'photo').map(({ record }) => record),
+others: items.filter(({ kind }) => kind !== 'photo'),
+});

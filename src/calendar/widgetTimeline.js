@@ -23,8 +23,7 @@ const DAYS_AN_ENTRY = 8;
 const NAMES_A_DAY = 3;
 const LONGEST_NAME = 24;
 
-// These record what was done, and a widget is for what is to come.
-const PLANS = kindsWith('itemsIn').filter((kind) => kind !== 'photo' && kind !== 'doneTodo');
+const PLANS = kindsWith('isPlan');
 
 export const timelineSources = (data) => [...agendaSources(data, PLANS), data.settings.theme];
 

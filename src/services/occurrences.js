@@ -1,5 +1,6 @@
 import { firstDayOfVisit } from '../calendar/events.js';
 import { closuresFor } from '../calendar/holidays/holidays.js';
+import { KINDS } from '../calendar/kinds/index.js';
 import { unmovedDateOf } from '../calendar/schedule/occurrenceOrigin.js';
 import { occursOn } from '../calendar/schedule/recurrence.js';
 import { withMoved, withRestored, withSkipped } from '../calendar/schedule/scheduleExceptions.js';
@@ -12,7 +13,7 @@ const TAKEN = { errors: { to: problem('schedule.errors.taken') } };
 
 // An agenda item may be out of date, so its rule or event is read again.
 function seriesOf(app, { kind, record: { id } }) {
-  const table = kind === 'event' ? 'events' : 'rules';
+  const { table } = KINDS[kind].series;
   const record = app.store.data()[table].get(id);
   if (!record?.schedule) return null;
   const closures = closuresFor(app.store.data(), kind, record);

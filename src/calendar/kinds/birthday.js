@@ -3,7 +3,8 @@ import { monthNumberOf, yearOf } from '../../utils/dates.js';
 import { birthdayIn, nextBirthdays, OCCASIONS } from '../birthdays.js';
 import { aboutParts, reminderName, yearsText } from '../birthdayText.js';
 import { LAST } from '../schedule/patterns.js';
-import { foldedOnce, linkToRecord, searchEntry } from './parts.js';
+import { linkToRecord } from './parts.js';
+import { foldedOnce, searchEntry } from './searchParts.js';
 
 const nameOf = foldedOnce((record) => record.name);
 const noteOf = foldedOnce(({ relation, memo }) => [relation, memo].filter(Boolean).join(' · '));
@@ -54,6 +55,8 @@ export const birthday = {
   title: ({ record }) => record.name,
   details: (item, t) => [...aboutParts(item.record, t), yearsText(item, t)],
   link: linkToRecord('/birthday/form'),
+  isPlan: true,
+  series: null,
   reminder: { setting: 'birthdayNotify', name: reminderName },
   search: { entries },
   exported: {

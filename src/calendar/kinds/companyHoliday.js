@@ -1,13 +1,14 @@
 import { addDays, isDate } from '../../utils/dates.js';
 import { companyHolidaysOn } from '../holidays/holidays.js';
 import { dateIn, datesOfHoliday, monthDayOf } from '../holidays/yearlyHolidays.js';
-import { foldedOnce, linkToDay, searchEntry } from './parts.js';
+import { allDatedItems, linkToDay } from './parts.js';
+import { foldedOnce, searchEntry } from './searchParts.js';
 
 const look = { icon: 'business', colour: 'red' };
 const nameOf = foldedOnce((record) => record.name);
 
 const allHolidays = ({ companyHolidays }) =>
-  companyHolidays.all().map((record) => ({ kind: 'companyHoliday', date: record.date, record }));
+  allDatedItems('companyHoliday', companyHolidays);
 
 // A break is listed under its first day, and a yearly one under its next, or else its last.
 const entries = (data, today) =>
@@ -48,6 +49,8 @@ export const companyHoliday = {
   title: ({ record }, t) => record.name || t('exporting.companyHoliday'),
   details: ({ record }, t) => [record.name && t('exporting.companyHoliday')],
   link: linkToDay,
+  isPlan: false,
+  series: null,
   reminder: null,
   search: { entries },
   exported: { items: allHolidays, entry: exportedEntry },

@@ -35,6 +35,20 @@ function editorOf({ rota, shift }) {
   return shift ? '/rule/shift' : '/rule/form';
 }
 
+// Beside a shift that is called "Off", a skipped day must not read as a day off.
+const SHIFT_WORDING = {
+  skip: 'roster.shift.erase',
+  skipped: 'roster.shift.erasedOn',
+  edit: 'roster.shift.edit',
+};
+
+function wording(record) {
+if (record.rota) return { edit: 'rota.edit' };
+return record.shift ? SHIFT_WORDING : common.series.wording(record);
+}
+
+const rotationText = ({ shift }, patterns, t) => shift && patterns[0].type === 'cycle' && t('roster.rotation.title');
+
 const beginsItsBand = ({ date, span }) => !span || span.first === date;
 
 function rings(item) {
@@ -67,6 +81,7 @@ export const duty = {
     ...common.details(item, t),
   ],
   link: (item) => linkToRecord(editorOf(item.record))(item),
-  reminder: { ...common.reminder, notifyOf: (item) => (rings(item) ? item.record.notify : null) },
+  series: { ...common.series, wording, text: rotationText },
+reminder: { ...common.reminder, notifyOf: (item) => (rings(item) ? item.record.notify : null) },
   exported: { ...common.exported, split },
 };

@@ -12,6 +12,7 @@ import { notedVisits, visitDaysBetween } from '../eventVisits.js';
 import { closuresFor } from '../holidays/holidays.js';
 import { markedName } from '../marker.js';
 import { isReminderOn } from '../notify.js';
+import { plainRepeatText } from '../plainRepeats.js';
 import { withSkipped } from '../schedule/scheduleExceptions.js';
 import { eventEntries } from './eventSearch.js';
 import { movedFromText } from './parts.js';
@@ -79,7 +80,10 @@ export const event = {
   title: eventTitle,
   details,
   link,
-  reminder: {
+  isPlan: true,
+series: {
+table: 'events', wording: () => ({ edit: 'event.edit' }), text: (record, _, t) => plainRepeatText(record, t) },
+reminder: {
     notifyOf: (item) => (item.date === firstDayOfVisit(item) ? eventNotify(item) : null),
     isWanted: ({ eventTypes, events }) =>
       eventTypes.all().some(hasReminder) || events.all().some(hasReminder),

@@ -3,8 +3,8 @@ import { withTypes } from '../events.js';
 import { notedVisits } from '../eventVisits.js';
 import { closuresFor } from '../holidays/holidays.js';
 import { datesOf } from '../schedule/recurrence.js';
-import { foldedOnce, linkToDay, searchEntry } from './parts.js';
-import { datesAround } from './repeatSearch.js';
+import { linkToDay } from './parts.js';
+import { datesAround, foldedOnce, searchEntry } from './searchParts.js';
 
 const nameOf = foldedOnce((type) => type.name);
 const titleOf = foldedOnce((record) => record.title);

@@ -10,6 +10,12 @@
 //   title             (item, t) gives its name
 //   details           (item, t) gives the parts of the line below. Empty ones are dropped
 //   link              (item) gives the route that a tap opens
+//   isPlan            True for what a widget lists: things to come, and not records of what was done
+//   series.table      Where it is stored, for a kind whose single days can be skipped or moved
+//   series.wording    (record) gives the translation key for `edit`, and its own for `skip` and
+//                     `skipped` if it has any
+//   series.text       (record, patterns, t) names its repeat, where it has better words than a
+//                     schedule's own
 //   reminder.setting  The name of the one setting that reminds of them all, if there is one
 //   reminder.notifyOf (item), or else gives the item's own `{ dayBefore, sameDay }`, or null
 //   reminder.isWanted (data), with `notifyOf`, tells whether any of them has a reminder

@@ -3,7 +3,8 @@ import { isPaid } from '../leave/leave.js';
 import { leaveCaption } from '../leave/leaveLeft.js';
 import { leaveDetails, leaveTitle, lengthFigure, partOfDay } from '../leave/leaveText.js';
 import { markedName } from '../marker.js';
-import { datedItems, foldedOnce, linkToDay, searchEntry } from './parts.js';
+import { allDatedItems, datedItems, linkToDay } from './parts.js';
+import { foldedOnce, searchEntry } from './searchParts.js';
 
 const look = { mark: '有', colour: 'green' };
 const OTHER_MARKS = { lieu: '代', swapped: '振', special: '特' };
@@ -30,7 +31,7 @@ function marker(item, { t }) {
 const noteOf = foldedOnce((record) => record.note);
 
 const allLeave = (data) =>
-  data.leave.all().map((record) => ({ kind: 'leave', date: record.date, record }));
+  allDatedItems('leave', data.leave);
 
 const entries = (data, _, t) =>
   allLeave(data).map((item) =>
@@ -52,6 +53,8 @@ export const leave = {
   title: ({ record }, t) => leaveTitle(record, t),
   details: ({ record }, t) => leaveDetails(record, t),
   link: linkToDay,
+  isPlan: true,
+  series: null,
   reminder: null,
   search: { entries },
   exported: { items: allLeave },

@@ -3,7 +3,7 @@ import { clipped } from '../../i18n/sentences.js';
 import { sortedBy } from '../../utils/collections.js';
 import { localDate } from '../../utils/dates.js';
 import { memoTitle } from '../memos.js';
-import { foldedOnce, searchEntry } from './parts.js';
+import { foldedOnce, searchEntry } from './searchParts.js';
 
 const CAPTION_LENGTH = 40;
 
@@ -38,6 +38,8 @@ export const memo = {
   title: ({ record }, t) => memoTitle(record, t),
   details: () => [],
   link,
+  isPlan: false,
+  series: null,
   reminder: null,
   search: {
     entries: ({ memos }) => memos.all().map(entryOf),

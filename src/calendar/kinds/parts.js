@@ -1,15 +1,18 @@
 // What the descriptions of several kinds are made from.
 
 import { formatDate } from '../../i18n/formatDate.js';
-import { searchable } from '../../utils/searchText.js';
 import { closuresFor } from '../holidays/holidays.js';
 import { occurrences } from '../schedule/recurrence.js';
+
+const datedItem = (kind) => (record) => ({ kind, date: record.date, record });
+
+export const allDatedItems = (kind, table) => table.all().map(datedItem(kind));
 
 // One item for each record that the table has filed under those months.
 export const datedItems = (kind, table, { months }) =>
   months
     .flatMap((month) => table.group(month))
-    .map((record) => ({ kind, date: record.date, record }));
+    .map(datedItem(kind));
 
 // One item for each day that the schedule of `series.record` gives.
 export const repeatedItems = (series, data, { from, to }) =>
@@ -26,15 +29,5 @@ export const linkToRecord =
   (pathname) =>
   ({ record }) => ({ pathname, params: { id: record.id } });
 
-const NO_TEXT = searchable('');
 
-// Records never change in place, so each is folded once for as long as it lives.
-export function foldedOnce(textOf) {
-  const kept = new WeakMap();
-  return (record) => {
-    if (!kept.has(record)) kept.set(record, searchable(textOf(record)));
-    return kept.get(record);
-  };
-}
 
-export const searchEntry = (fields) => ({ title: NO_TEXT, note: NO_TEXT, ...fields });

@@ -1,4 +1,5 @@
-import { datedItems, foldedOnce, linkToRecord, searchEntry } from './parts.js';
+import { datedItems, linkToRecord } from './parts.js';
+import { foldedOnce, searchEntry } from './searchParts.js';
 
 const look = { icon: 'camera', colour: 'grey' };
 const captionOf = foldedOnce((record) => record.caption);
@@ -21,6 +22,8 @@ export const photo = {
   title: (_, t) => t('items.photo'),
   details: ({ record }) => [record.caption],
   link: linkToRecord('/photo/[id]'),
+  isPlan: false,
+  series: null,
   reminder: null,
   search: { entries },
   exported: null,

@@ -19,7 +19,9 @@ export function ruleKind(kind, title = ({ record }, t) => ruleLabel(record, t)) 
     title,
     details: (item, t) => [item.record.note, movedFromText(item, t)],
     link: linkToRecord('/rule/form'),
-    reminder: {
+    isPlan: true,
+series: { table: 'rules', wording: () => ({ edit: 'rule.edit' }) },
+reminder: {
       notifyOf: ({ record }) => record.notify,
       isWanted: (data) => rulesOfKind(data, kind).some(({ notify }) => isReminderOn(notify)),
       name: (item, t) => withNote(title(item, t), item.record, t),

@@ -5,7 +5,7 @@ import { searchable } from '../../utils/searchText.js';
 import { closuresFor } from '../holidays/holidays.js';
 import { rotaDays, turnKey } from '../rota/turns.js';
 import { linkToDay } from './parts.js';
-import { datesAround } from './repeatSearch.js';
+import { datesAround } from './searchParts.js';
 
 // How far to look for a rota's turns, and for days that were given to a rule from before it was made.
 const REACH_DAYS = 400;

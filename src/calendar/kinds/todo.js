@@ -2,7 +2,8 @@ import { formatDate } from '../../i18n/formatDate.js';
 import { localDate } from '../../utils/dates.js';
 import { scheduleOfTodo } from '../todoRepeats.js';
 import { countTodos, openTodos, repeatText, todoDateLine } from '../todos.js';
-import { foldedOnce, linkToRecord, searchEntry } from './parts.js';
+import { linkToRecord } from './parts.js';
+import { foldedOnce, searchEntry } from './searchParts.js';
 
 const textOf = foldedOnce((record) => record.text);
 
@@ -39,6 +40,7 @@ const todoKind = (recordsIn) => ({
   itemsIn: (data, range) => recordsIn(data, range).map(itemOf),
   title: ({ record }) => record.text,
   link: linkToRecord('/todo'),
+series: null,
 });
 
 export const todo = {
@@ -55,7 +57,8 @@ export const todo = {
     ...(date < today ? { colour: 'red', brief: '✓!' } : { colour: 'grey' }),
   }),
   details: ({ record }, t) => [t('items.due'), repeatText(record, t)],
-  reminder: {
+  isPlan: true,
+reminder: {
     setting: 'todoNotify',
     name: ({ record }, t) => t('reminders.text.due', { name: record.text }),
   },
@@ -81,7 +84,8 @@ export const doneTodo = {
   lookOf: () => DONE_LOOK,
   marker: null,
   details: (_, t) => [t('items.done')],
-  reminder: null,
+  isPlan: false,
+reminder: null,
   search: null,
   exported: null,
   home: null,

@@ -1,5 +1,5 @@
 import { WORKING_DAY_LOOK } from '../holidays/holidays.js';
-import { linkToDay } from './parts.js';
+import { allDatedItems, linkToDay } from './parts.js';
 
 // Like a company holiday, it marks the day itself.
 export const workingDay = {
@@ -12,11 +12,13 @@ export const workingDay = {
   title: (_, t) => t('holidays.working.name'),
   details: () => [],
   link: linkToDay,
+  isPlan: false,
+  series: null,
   reminder: null,
   search: null,
   exported: {
     items: ({ workingDays }) =>
-      workingDays.all().map((record) => ({ kind: 'workingDay', date: record.date, record })),
+      allDatedItems('workingDay', workingDays),
   },
   home: null,
 };

@@ -1,6 +1,6 @@
-import { firstDayOfVisit } from '../events.js';
+import { firstDayOfVisit, originOfVisit } from '../events.js';
 import { closuresFor } from '../holidays/holidays.js';
-import { plainRepeatText } from '../plainRepeats.js';
+import { kindOf } from '../items.js';
 import { isDateList } from './patterns.js';
 import { periodOn } from './recurrence.js';
 import { arrivalOn, landingFrom } from './scheduleExceptions.js';
@@ -10,7 +10,7 @@ import { describeSchedule } from './scheduleText.js';
 export function describeOccurrence(data, item, t) {
   const { kind, record } = item;
   const { schedule } = record;
-  const origin = item.movedFrom ?? firstDayOfVisit(item);
+  const origin = originOfVisit(item);
   const { patterns } = periodOn(schedule, origin);
   if (patterns.length > 0 && patterns.every(isDateList)) return '';
 
@@ -21,8 +21,7 @@ export function describeOccurrence(data, item, t) {
   const closures = closuresFor(data, kind, record);
   const isExtra = landingFrom({ ...schedule, periods }, origin, closures) === undefined;
   if (isExtra) return t('schedule.occurrence.extra');
-  if (record.shift && patterns[0].type === 'cycle') return t('roster.rotation.title');
-  return (kind === 'event' && plainRepeatText(record, t)) || describeSchedule(schedule, t, origin);
+  return kindOf(item).series.text?.(record, patterns, t) || describeSchedule(schedule, t, origin);
 }
 
 // The day that an item would be on if the user had not moved it, or null.

@@ -12,20 +12,11 @@ const TURN_CHANGES = {
   give: { icon: 'person-add-outline', Picker: GivePicker },
 };
 
-const ROTA_WORDING = { edit: 'rota.edit' };
-// Beside a shift that is called "Off", a skipped day must not read as a day off.
-const SHIFT_WORDING = {
-  skip: 'roster.shift.erase',
-  skipped: 'roster.shift.erasedOn',
-  edit: 'roster.shift.edit',
-};
 
 // One day of a duty. A turn can also change hands, and a shift can become another.
 export function DutySheet(props) {
   const t = useT();
   const { item, onClose } = props;
-  const { rota, shift } = item.record;
-  const wording = (rota && ROTA_WORDING) ?? (shift && SHIFT_WORDING);
   const { finish } = useDayAction(onClose);
   const [change, setChange] = useState(null);
   const Picker = TURN_CHANGES[change]?.Picker;
@@ -33,10 +24,9 @@ export function DutySheet(props) {
   return (
     <OccurrenceSheet
       {...props}
-      wording={wording}
       page={Picker && <Picker item={item} onDone={finish} />}
     >
-      {shift && <ShiftPicker item={item} onDone={finish} />}
+      {item.record.shift && <ShiftPicker item={item} onDone={finish} />}
       {item.turn &&
         Object.entries(TURN_CHANGES).map(([name, { icon }]) => (
           <Row

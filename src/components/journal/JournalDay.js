@@ -2,7 +2,7 @@ import { useRouter } from 'expo-router';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { holidayNames } from '../../calendar/holidays/holidays.js';
-import { itemDetail, itemKey, itemLook, itemTitle } from '../../calendar/items.js';
+import { itemDetail, itemKey, itemLook, itemTitle, photosApart } from '../../calendar/items.js';
 import { dayColour } from '../../calendar/monthGrid.js';
 import { useToday } from '../../hooks/useApp.js';
 import { useTheme } from '../../hooks/useTheme.js';
@@ -33,8 +33,7 @@ export const JournalDay = memo(function JournalDay({ day }) {
     maxFontSizeMultiplier: 1.3,
     centred: true,
   };
-  const photos = day.items.filter(({ kind }) => kind === 'photo').map(({ record }) => record);
-  const others = day.items.filter(({ kind }) => kind !== 'photo');
+  const { photos, others } = photosApart(day.items);
   const names = holidayNames(day, t);
   const nameColour = day.national || day.company ? 'red' : 'grey';
   const opening = { indicator: null, onPress: () => router.navigate(`/day/${day.date}`) };

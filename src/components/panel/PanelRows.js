@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { overdueItems } from '../../calendar/whatNow.js';
-import { itemDetail, itemNotify } from '../../calendar/items.js';
+import { itemDetail, itemNotify, photosApart } from '../../calendar/items.js';
 import { leftAfterLeave } from '../../calendar/leave/leaveLeft.js';
 import { reminderText } from '../../calendar/notify.js';
 import { hasYearEndGarbage } from '../../calendar/schedule/yearEnd.js';
@@ -33,8 +33,8 @@ export function PanelRows({ day, saysEmpty }) {
   const settings = useData((data) => data.settings);
   const leaveData = useLeaveData();
   const unbackedSince = useAppState((state) => isToday && backupHintOf(state));
-  const photos = day.items.filter(({ kind }) => kind === 'photo');
-  const items = [...day.items.filter(({ kind }) => kind !== 'photo'), ...useOverdue(isToday)];
+  const { photos, others } = photosApart(day.items);
+  const items = [...others, ...useOverdue(isToday)];
 
   function detailOf(item) {
     const detail = clipped(itemDetail(item, t), DETAIL_LENGTH);
@@ -48,7 +48,7 @@ export function PanelRows({ day, saysEmpty }) {
   return (
     <Rows>
       {items.length > 0 && <ItemRows items={items} detailOf={detailOf} />}
-      {photos.length > 0 && <PanelPhotos photos={photos.map(({ record }) => record)} />}
+      {photos.length > 0 && <PanelPhotos photos={photos} />}
       {saysEmpty && items.length + photos.length === 0 && (
         <AppText size="small" colour="secondary" style={styles.empty}>
           {t('day.empty')}

@@ -1,5 +1,6 @@
+import { photosApart } from '../../calendar/items.js';
 import { useDay } from '../../hooks/useAgenda.js';
 
 // In the order that they were taken.
 export const usePhotosOn = (date) =>
-  useDay(date).items.flatMap(({ kind, record }) => (kind === 'photo' ? [record] : []));
+  photosApart(useDay(date).items).photos;

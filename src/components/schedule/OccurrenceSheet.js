@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { firstDayOfVisit } from '../../calendar/events.js';
-import { itemTitle } from '../../calendar/items.js';
+import { itemTitle, kindOf } from '../../calendar/items.js';
 import { describeOccurrence, unmovedDateOf } from '../../calendar/schedule/occurrenceOrigin.js';
 import { useCalendarData } from '../../hooks/useAgenda.js';
 import { useApp } from '../../hooks/useApp.js';
@@ -16,22 +16,17 @@ import { Rows } from '../common/rows/RowGroup.js';
 import { MovePicker } from './MovePicker.js';
 import { useDayAction } from './useDayAction.js';
 
-const WORDING = {
-  skip: 'schedule.occurrence.skip',
-  skipped: 'schedule.occurrence.skippedOn',
-  edit: 'rule.edit',
-};
-const EVENT_WORDING = { edit: 'schedule.occurrence.editEvent' };
+const WORDING = { skip: 'schedule.occurrence.skip', skipped: 'schedule.occurrence.skippedOn' };
 
 // What can be done with one day of a rule or of a repeating event. `children` are further rows,
-// and a `page` that one of them has opened takes the place of all. `wording` replaces keys of WORDING.
-export function OccurrenceSheet({ item, onClose, onEdit, wording, page, children }) {
+// and a `page` that one of them has opened takes the place of all.
+export function OccurrenceSheet({ item, onClose, onEdit, page, children }) {
   const t = useT();
   const app = useApp();
   const data = useCalendarData();
   const { finish, error } = useDayAction(onClose);
   const [moving, setMoving] = useState(false);
-  const keys = { ...WORDING, ...(item.kind === 'event' && EVENT_WORDING), ...wording };
+  const keys = { ...WORDING, ...kindOf(item).series.wording(item.record) };
   const date = firstDayOfVisit(item);
   const sentence = describeOccurrence(data, item, t);
   const unmoved = unmovedDateOf(data, item);

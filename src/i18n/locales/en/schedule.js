@@ -119,7 +119,6 @@ export default {
     movedTo: 'Moved to {{date}}',
     moveBack: 'Move back to {{date}}',
     backOn: 'Back on {{date}}',
-    editEvent: 'Edit event',
     takenOff: 'Skipped or moved',
     putBack: 'Put back',
     putBackNamed: 'Put back {{name}}',

@@ -117,7 +117,6 @@ export default {
     movedTo: '{{date}}に振替',
     moveBack: '{{date}}に戻す',
     backOn: '{{date}}に戻しました',
-    editEvent: '予定を編集',
     takenOff: '休み・振替・変更',
     putBack: '戻す',
     putBackNamed: '{{name}}を戻す',
