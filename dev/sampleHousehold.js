@@ -6,11 +6,11 @@ import { sampleRecords } from './sample/records.js';
 const WITH_CREATED_AT = ['rules', 'eventTypes', 'events', 'todos'];
 const WITH_ID = [...WITH_CREATED_AT, 'birthdays', 'photos', 'companyHolidays'];
 
-const changesOf = ([kind, records]) =>
+const changesOf = ([table, records]) =>
   records.map((record, index) =>
-    put(kind, {
-      ...(WITH_ID.includes(kind) && { id: `sample-${kind}-${index}` }),
-      ...(WITH_CREATED_AT.includes(kind) && {
+    put(table, {
+      ...(WITH_ID.includes(table) && { id: `sample-${table}-${index}` }),
+      ...(WITH_CREATED_AT.includes(table) && {
         createdAt: new Date(Date.now() + index).toISOString(),
       }),
       ...record,

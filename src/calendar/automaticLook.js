@@ -12,7 +12,7 @@ export function leastUsedColour({ rules, eventTypes }, alsoTaken = [], barred = 
 }
 
 // An empty mark stands for the name's first character.
-export function markOf({ name, mark }) {
+export function markOf({ name, mark = '' }) {
   const [initial = ''] = splitGraphemes(name.trim());
   return mark.trim() || initial;
 }

@@ -4,9 +4,9 @@ import { useApp } from './useApp.js';
 
 // The record that `?id=` names, as it was when the screen opened, so that deleting it
 // does not flash "not found" on the way out.
-export function useRouteRecord(kind) {
+export function useRouteRecord(table) {
   const { store } = useApp();
   const { id } = useLocalSearchParams();
-  const record = useMemo(() => store.data()[kind].get(id), [store, kind, id]);
+  const record = useMemo(() => store.data()[table].get(id), [store, table, id]);
   return { record, isMissing: id !== undefined && record === undefined };
 }

@@ -1,7 +1,8 @@
 import { readYear } from '../calendar/almanac/typedYear.js';
-import { drop, put } from '../store/changes.js';
+import { put } from '../store/changes.js';
 import { lengthOfMonth, FIRST_YEAR, toDate, yearOf } from '../utils/dates.js';
 import { readNumber } from '../utils/typedText.js';
+import { dropIfStored } from './commits.js';
 import { errorsOf, problem, textProblem } from './results.js';
 
 export const MAX_NAME = 50;
@@ -64,4 +65,4 @@ export function saveBirthday({ store, device }, draft) {
 }
 
 export const deleteBirthday = ({ store }, id) =>
-  store.data().birthdays.get(id) ? { undo: store.commit([drop('birthdays', id)]) } : {};
+  dropIfStored(store, 'birthdays', id);

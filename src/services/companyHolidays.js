@@ -3,13 +3,14 @@ import { companyHolidaysOn, isWorkingDay } from '../calendar/holidays/holidays.j
 import { repeatLike, withoutYears } from '../calendar/holidays/yearlyHolidays.js';
 import { drop, put } from '../store/changes.js';
 import { addDays, datesBetween, daysApart, isDate, LAST_DATE, yearOf } from '../utils/dates.js';
+import { commitAny } from './commits.js';
 import { errorsOf, problem, textProblem } from './results.js';
 import { keepingTurns } from './rota/closedDays.js';
 
 export const COMPANY_HOLIDAY_NAME_MAX = 30;
 
 // A draft of one day has a null `to`.
-export const breakDraft = ({
+export const companyBreakDraft = ({
   from,
   to = from,
   isWorking = false,
@@ -44,7 +45,7 @@ function lastDayProblem(from, to) {
     : problem('holidays.errors.tooLong', { max: BREAK_MAX_DAYS });
 }
 
-export const breakErrors = ({ from, to, isWorking, name = '' }) =>
+export const companyBreakErrors = ({ from, to, isWorking, name = '' }) =>
   errorsOf({ from: dateProblem(from), to: to && dateProblem(to) }) ??
   errorsOf({
     to: lastDayProblem(from, to ?? from),
@@ -88,12 +89,12 @@ function holidayChanges({ store, device }, { dates, name, isYearly }, replaced, 
   return [...removalsOf(data, gone, reach), ...added];
 }
 
-const commitAny = (store, changes) =>
-  changes.length > 0 ? { undo: store.commit(keepingTurns(store.getState(), changes)) } : {};
+const commitKeepingTurns = (store, changes) =>
+  commitAny(store, keepingTurns(store.getState(), changes));
 
 // Saves a draft in place of the break that it is `replacing`, if any.
 export function saveCompanyBreak(app, draft, { replacing, reach = 'onward' } = {}) {
-  const errors = breakErrors(draft);
+  const errors = companyBreakErrors(draft);
   if (errors) return { errors };
 
   const { from, to, isWorking, name = '', isYearly } = draft;
@@ -109,11 +110,11 @@ export function saveCompanyBreak(app, draft, { replacing, reach = 'onward' } = {
         ...dates.map((date) => put('workingDays', { date })),
       ]
     : holidayChanges(app, holidays, replaced, reach);
-  return commitAny(app.store, changes);
+  return commitKeepingTurns(app.store, changes);
 }
 
 export function deleteCompanyBreak({ store }, { days }, reach = 'onward') {
-  return commitAny(store, removalsOf(store.data(), days, reach));
+  return commitKeepingTurns(store, removalsOf(store.data(), days, reach));
 }
 
 // Taking a yearly holiday off leaves its other years.

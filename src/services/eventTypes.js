@@ -9,7 +9,7 @@ import { addDays, FIRST_DATE } from '../utils/dates.js';
 import { fold } from '../utils/searchText.js';
 import { errorsOf, problem, textProblem } from './results.js';
 
-export const MAX_NAME = 20;
+const MAX_NAME = 20;
 const MAX_MARK = 2;
 
 export const eventTypesInOrder = (eventTypes) =>

@@ -5,6 +5,7 @@ import { put, setting } from '../store/changes.js';
 import { date } from '../store/schemas/fields.js';
 import { groupInto, range, sortedBy } from '../utils/collections.js';
 import { yearOf } from '../utils/dates.js';
+import { isSame } from '../utils/merging.js';
 
 const YEARS_EITHER_SIDE = 2;
 const HOUR_MS = 3_600_000;
@@ -34,7 +35,7 @@ function changedYears(data, fetched) {
     .map(([year, holidays]) => ({ year, holidays }))
     .filter(
       ({ year, holidays }) =>
-        JSON.stringify(holidays) !== JSON.stringify(nationalHolidaysOf(data, year)),
+        !isSame(holidays, nationalHolidaysOf(data, year)),
     );
 }
 

@@ -10,12 +10,13 @@ import { draftOfSchedule } from '../calendar/schedule/scheduleDraft.js';
 import { withToggled } from '../calendar/schedule/scheduleExceptions.js';
 import { splitSchedule } from '../calendar/schedule/splitSchedule.js';
 import { isRunning, timelineOf } from '../calendar/schedule/timeline.js';
-import { drop, put, putsOf } from '../store/changes.js';
+import { put, putsOf } from '../store/changes.js';
 import { EMPTY_DATA } from '../store/data.js';
 import { sortedBy } from '../utils/collections.js';
 import { addDays } from '../utils/dates.js';
 import { isSame } from '../utils/merging.js';
 import { stepsAfter } from '../utils/steps.js';
+import { dropIfStored } from './commits.js';
 import { errorsOf, textProblem } from './results.js';
 import { recordsWithDays, settleSchedule } from './schedules.js';
 
@@ -48,7 +49,7 @@ export const newRuleDraft = (kind, data = EMPTY_DATA) => ({
 
 // A draft's empty mark follows its name.
 export const chosenMark = ({ label, mark }) =>
-  mark === markOf({ name: label, mark: '' }) ? '' : mark;
+  mark === markOf({ name: label }) ? '' : mark;
 
 export const draftOfRule = (rule, today) => ({
   ...rule,
@@ -139,7 +140,7 @@ export function saveRule(app, draft) {
 }
 
 export const deleteRule = ({ store }, id) =>
-  store.data().rules.get(id) ? { undo: store.commit([drop('rules', id)]) } : {};
+  dropIfStored(store, 'rules', id);
 
 // The rule's `schedule` if it ended today, the days set by hand that would be `lost`, and the start
 // of any `coming` period, which goes too. Null when it has no past to keep, or has ended already.

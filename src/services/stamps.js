@@ -1,8 +1,8 @@
 import { agenda } from '../calendar/agenda.js';
+import { dayOffKind } from '../calendar/daysOff.js';
 import { daysOnDuty } from '../calendar/dutyCounts.js';
 import { eventTypeLook } from '../calendar/events.js';
 import { KINDS } from '../calendar/kinds/index.js';
-import { dayOffKind } from '../calendar/leave/leave.js';
 import { leaveBeyondStamp } from '../calendar/leave/leaveText.js';
 import { shiftOn, shiftsOf } from '../calendar/roster/shiftDays.js';
 import { ruleLabel, ruleLook, rulesInForce } from '../calendar/rules.js';

@@ -1,6 +1,7 @@
 import { firstDueFrom, nextDue, repeatFrom, repeatName } from '../calendar/todoRepeats.js';
 import { drop, put } from '../store/changes.js';
 import { isSame } from '../utils/merging.js';
+import { dropIfStored } from './commits.js';
 import { errorsOf, problem, textProblem } from './results.js';
 
 const MAX_TEXT_LENGTH = 200;
@@ -96,9 +97,7 @@ export function setTodoDone(app, id, done) {
   return done ? tick(app, todo) : untick(app, todo);
 }
 
-export function deleteTodo({ store }, id) {
-  return store.data().todos.get(id) ? { undo: store.commit([drop('todos', id)]) } : {};
-}
+export const deleteTodo = ({ store }, id) => dropIfStored(store, 'todos', id);
 
 // Gives the `count` of those that went.
 export function clearFinishedTodos({ store }) {

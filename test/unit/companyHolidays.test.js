@@ -1,13 +1,13 @@
 import ICAL from 'ical.js';
 import { agenda } from '../../src/calendar/agenda.js';
+import { dayOffKind } from '../../src/calendar/daysOff.js';
 import { companyBreaksIn } from '../../src/calendar/holidays/companyBreaks.js';
 import { dayNames } from '../../src/calendar/holidays/dayNames.js';
 import { closuresFor, holidayNames } from '../../src/calendar/holidays/holidays.js';
-import { dayOffKind } from '../../src/calendar/leave/leave.js';
 import { dayColour } from '../../src/calendar/monthGrid.js';
 import { translatorFor } from '../../src/i18n/index.js';
 import {
-  breakDraft,
+  companyBreakDraft,
   deleteCompanyBreak,
   saveCompanyBreak,
   toggleCompanyHoliday,
@@ -32,7 +32,7 @@ const breaksIn = (year) => companyBreaksIn(app.store.data(), year).breaks;
 const holidaysIn = (from, to) =>
   agenda(app.store.data(), from, to, []).flatMap(({ date, company }) => (company ? date : []));
 const edit = (replacing, fields, reach) =>
-  saveCompanyBreak(app, { ...breakDraft(replacing), ...fields }, { replacing, reach });
+  saveCompanyBreak(app, { ...companyBreakDraft(replacing), ...fields }, { replacing, reach });
 
 test('a range saves each of its days under the trimmed name, and survives a restart', async () => {
   saveCompanyBreak(app, { from: '2028-02-28', to: '2028-03-01', name: '　棚卸し ' });
@@ -73,7 +73,7 @@ test.each([
 });
 
 test('several days from the last date that there is stay within it', () => {
-  const draft = breakDraft({ from: '2099-12-31' });
+  const draft = companyBreakDraft({ from: '2099-12-31' });
   expect(withSeveralDays(draft, true)).toEqual({ to: '2099-12-31' });
   saveCompanyBreak(app, { ...draft, isYearly: true });
   expect(breaksIn(2099)).toMatchObject([{ from: '2099-12-31', to: '2099-12-31' }]);

@@ -1,10 +1,10 @@
+import { dayOffKind } from '../../src/calendar/daysOff.js';
 import {
   fiscalYearName,
   fiscalYearOf,
   fiscalYearRange,
   fiscalYearSpan,
 } from '../../src/calendar/leave/fiscalYear.js';
-import { dayOffKind } from '../../src/calendar/leave/leave.js';
 import { lengthFigure } from '../../src/calendar/leave/leaveText.js';
 import { leaveYear } from '../../src/calendar/leave/leaveYear.js';
 import { translatorFor } from '../../src/i18n/index.js';

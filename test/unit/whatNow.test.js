@@ -1,5 +1,5 @@
 import { agenda } from '../../src/calendar/agenda.js';
-import { breakAround, nationalHolidayAfter } from '../../src/calendar/daysOff.js';
+import { daysOffAround, nationalHolidayAfter } from '../../src/calendar/daysOff.js';
 import { journalDays } from '../../src/calendar/journal.js';
 import { scheduleOf } from '../../src/calendar/schedule/recurrence.js';
 import { comingUp, overdueItems } from '../../src/calendar/whatNow.js';
@@ -44,11 +44,11 @@ test('overdue to-dos are the open ones from before today, oldest first', () => {
 
 test('a break is three or more days off in a row, company holidays included', () => {
   const plain = dataOf({});
-  expect(breakAround(plain, '2027-01-10')).toEqual({ day: 2, length: 3 });
-  expect(breakAround(plain, '2027-01-12')).toBeNull();
-  expect(breakAround(plain, '2027-01-16')).toBeNull();
+  expect(daysOffAround(plain, '2027-01-10')).toEqual({ day: 2, length: 3 });
+  expect(daysOffAround(plain, '2027-01-12')).toBeNull();
+  expect(daysOffAround(plain, '2027-01-16')).toBeNull();
   const bridged = dataOf({ companyHolidays: [aCompanyHoliday({ date: '2027-02-12' })] });
-  expect(breakAround(bridged, '2027-02-14')).toEqual({ day: 4, length: 4 });
+  expect(daysOffAround(bridged, '2027-02-14')).toEqual({ day: 4, length: 4 });
 });
 
 test('the next national holiday may be in the next year', () => {

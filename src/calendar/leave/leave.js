@@ -1,18 +1,9 @@
 import { sumOf } from '../../utils/collections.js';
-import { weekdayOf } from '../../utils/dates.js';
-import { isHolidayOn, isWorkingDay } from '../holidays/holidays.js';
 
 // Days off that are not paid leave: 代休, 振替休日 and 特別休暇.
 export const OTHER_TYPES = ['lieu', 'swapped', 'special'];
 
-const WEEKEND = [6, 0];
 
-// Leave on such a day is allowed, with a warning.
-export function dayOffKind(data, date) {
-  if (isWorkingDay(data, date)) return null;
-  if (isHolidayOn(data, date)) return 'holiday';
-  return WEEKEND.includes(weekdayOf(date)) ? 'weekend' : null;
-}
 
 export const isPaid = ({ amount, hours }) => amount > 0 || hours > 0;
 

@@ -1,6 +1,6 @@
 import { formatDate } from '../../i18n/formatDate.js';
+import { dayOffKind } from '../daysOff.js';
 import { hourlyUse } from './hourlyLeave.js';
-import { dayOffKind } from './leave.js';
 import { dayHoursOn, fitsTheDay } from './lengths.js';
 
 function capWarning(data, date, t) {

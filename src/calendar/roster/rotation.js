@@ -5,6 +5,7 @@ import { range, sortedBy } from '../../utils/collections.js';
 import { daysApart } from '../../utils/dates.js';
 import { datesNamedIn } from '../schedule/dateLists.js';
 import { patternOfType } from '../schedule/patterns.js';
+import { exceptionsWhere } from '../schedule/splitSchedule.js';
 import { mapBetween, scheduleFrom, timelineOf } from '../schedule/timeline.js';
 import { everyShift, hasKey, shiftOn, shiftsOf, withEntries } from './shiftDays.js';
 
@@ -45,10 +46,7 @@ function withItsCycle(shift, { start, sequence }) {
     patterns: hasKey(shift) ? [pattern] : [],
     onHolidays: 'keep',
   }));
-  const ifEarlier = (date) => (date !== null && date < start ? date : null);
-  const exceptions = shift.schedule.exceptions
-    .map(({ from, to }) => ({ from: ifEarlier(from), to: ifEarlier(to) }))
-    .filter(({ from, to }) => from ?? to);
+  const exceptions = exceptionsWhere((date) => date < start, shift.schedule);
   return { ...shift, schedule: scheduleFrom(steps, exceptions) };
 }
 

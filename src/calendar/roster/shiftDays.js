@@ -9,6 +9,7 @@ import { withDay } from '../schedule/scheduleExceptions.js';
 // Those that have ended too, as they still have their past days.
 export const everyShift = ({ rules }) => rules.all().filter(({ shift }) => shift);
 
+// A shift has a key to enter it with until it has ended.
 export const hasKey = ({ shift }) => Boolean(shift) && shift.place !== null;
 
 export const shiftsOf = (data) =>

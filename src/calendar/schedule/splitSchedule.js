@@ -4,7 +4,7 @@ import { dayPushedPast, withDay } from './scheduleExceptions.js';
 import { mapBetween, scheduleFrom, stopped, timelineOf } from './timeline.js';
 
 // A move across the line is a skip on one side, and an extra day on the other.
-function exceptionsWhere(isInside, { exceptions }) {
+export function exceptionsWhere(isInside, { exceptions }) {
   const own = (date) => (date !== null && isInside(date) ? date : null);
   return exceptions
     .map(({ from, to }) => ({ from: own(from), to: own(to) }))

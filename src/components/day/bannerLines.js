@@ -1,14 +1,14 @@
 import { eraYear } from '../../calendar/almanac/era.js';
 import { rokuyoOn } from '../../calendar/almanac/rokuyo.js';
 import { seasonalNames } from '../../calendar/almanac/seasons.js';
-import { breakAround, nationalHolidayAfter } from '../../calendar/daysOff.js';
+import { daysOffAround, nationalHolidayAfter } from '../../calendar/daysOff.js';
 import { holidayName, holidayNames } from '../../calendar/holidays/holidays.js';
 import { formatDate, relativeDay } from '../../i18n/formatDate.js';
 import { joinDetails } from '../../i18n/sentences.js';
 import { dayOf, yearOf } from '../../utils/dates.js';
 
 function outlookOf(data, date, t) {
-  const run = breakAround(data, date);
+  const run = daysOffAround(data, date);
   if (run) return t('day.inBreak', { day: run.day, days: run.length });
   const next = nationalHolidayAfter(data, date);
   if (!next) return '';

@@ -67,7 +67,7 @@ export function EventTypeForm({ type }) {
       <TextField
         label={t('event.types.mark')}
         hint={t('event.types.markHint')}
-        placeholder={markOf({ name: draft.name, mark: '' })}
+        placeholder={markOf({ name: draft.name })}
         autoCorrect={false}
         {...form.text('mark')}
       />

@@ -3,8 +3,8 @@ import { useAnnounce } from '../../hooks/useFeedback.js';
 import { useForm } from '../../hooks/useForm.js';
 import { useT } from '../../hooks/useT.js';
 import {
-  breakDraft,
-  breakErrors,
+  companyBreakDraft,
+  companyBreakErrors,
   deleteCompanyBreak,
   saveCompanyBreak,
 } from '../../services/companyHolidays.js';
@@ -29,13 +29,13 @@ export function CompanyHolidayForm({ companyBreak }) {
   const askReach = useYearlyReach();
   const [shownYear, showYear] = useCompanyHolidayYear();
   const suggested = shownYear === yearOf(today) ? today : toDate(shownYear, 1, 1);
-  const form = useForm({ draftOf: () => breakDraft(companyBreak ?? { from: suggested }), save });
+  const form = useForm({ draftOf: () => companyBreakDraft(companyBreak ?? { from: suggested }), save });
   const { isWorking } = form.draft;
   const words = (name, values) =>
     t(`holidays.${isWorking ? 'working' : 'holiday'}.${name}`, values);
 
   async function save(draft, opened) {
-    const errors = breakErrors(draft);
+    const errors = companyBreakErrors(draft);
     if (errors) return { errors };
     const changesRepeat = opened.isYearly && draft.isYearly && !isSame(draft, opened);
     const reach = changesRepeat ? await askReach('change') : 'onward';

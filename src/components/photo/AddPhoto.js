@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useData } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
 import { choosePhoto, takePhoto } from '../../services/photos/photos.js';
-import { DAY_FULL, isFull } from '../../services/photos/photoSaving.js';
+import { DAY_FULL, isDayFull } from '../../services/photos/photoSaving.js';
 import { GAP } from '../../theme/tokens.js';
 import { PhotoNotice } from './PhotoNotice.js';
 import { SourceTile } from './SourceTile.js';
@@ -17,7 +17,7 @@ const SOURCES = [
 // `onAdded(photo)` is called only when there is nothing to tell the user.
 export function AddPhoto({ date, onAdded }) {
   const t = useT();
-  const hasRoom = useData((data) => !isFull(data, date));
+  const hasRoom = useData((data) => !isDayFull(data, date));
   const { add, running, problem } = useAddPhoto(date, onAdded);
   const isMended = hasRoom && problem === DAY_FULL.errors.general;
 

@@ -1,7 +1,8 @@
 import { trackingIn } from '../../calendar/leave/leave.js';
 import { grantsOf, statutoryGrant } from '../../calendar/leave/leaveGrants.js';
-import { drop, put } from '../../store/changes.js';
+import { put } from '../../store/changes.js';
 import { readNumber } from '../../utils/typedText.js';
+import { dropIfStored } from '../commits.js';
 import { errorsOf, problem } from '../results.js';
 import { daysProblem } from './leaveDays.js';
 
@@ -22,7 +23,7 @@ export const grantDraft = (grant, today) => ({
 
 // Forgets what the user stored, so the proposal shows again.
 export const resetGrant = ({ store }, id) =>
-  store.data().leaveGrants.get(id) ? { undo: store.commit([drop('leaveGrants', id)]) } : {};
+  dropIfStored(store, 'leaveGrants', id);
 
 // Only what differs from the proposal is stored. The rest follows later changes to the set-up.
 function storeGrant(app, { id, date, days }) {

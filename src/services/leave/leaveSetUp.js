@@ -1,6 +1,7 @@
 import { hasAnsweredSetUp } from '../../calendar/leave/leaveLeft.js';
 import { setting } from '../../store/changes.js';
 import { isSame } from '../../utils/merging.js';
+import { commitAny } from '../commits.js';
 import { errorsOf } from '../results.js';
 import { hourlyDraft, hourlyFrom, hourlyProblems } from './hourlyLeave.js';
 import { trackingDraft, trackingFrom, trackingProblems } from './leaveTracking.js';
@@ -35,5 +36,5 @@ export function saveSetUp({ store }, draft) {
   const changes = Object.entries({ leaveTracking, hourlyLeave, offersOtherDaysOff })
     .filter(([name, value]) => !isSame(value, settings[name]))
     .map(([name, value]) => setting(name, value));
-  return changes.length > 0 ? { undo: store.commit(changes) } : {};
+  return commitAny(store, changes);
 }

@@ -11,7 +11,7 @@ import { removeStrayPhotoFiles } from './strayPhotoFiles.js';
 export const DAY_FULL = failure('photo.problems.dayFull');
 export const NOT_SAVED = failure('photo.problems.notSaved');
 
-export const isFull = ({ photos }, date) =>
+export const isDayFull = ({ photos }, date) =>
   photos.group(monthOf(date)).filter((photo) => photo.date === date).length >= MAX_PHOTOS_A_DAY;
 
 // The change, if any is needed, after which no later start looks for the request's shot.
@@ -34,7 +34,7 @@ const storePhoto = (app, request, shot) =>
   app.store.exclusively(async () => {
     const { store, device } = app;
     const { date, source } = request;
-    if (isFull(store.data(), date)) return DAY_FULL;
+    if (isDayFull(store.data(), date)) return DAY_FULL;
     const id = device.newId();
     const fileName = `${id}.${shot.extension}`;
     if (!(await copyIn(app, fileName, shot))) return NOT_SAVED;

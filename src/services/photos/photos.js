@@ -1,6 +1,6 @@
 import { drop, put, setting } from '../../store/changes.js';
 import { failure } from '../results.js';
-import { closingOf, DAY_FULL, isFull, savePhoto } from './photoSaving.js';
+import { closingOf, DAY_FULL, isDayFull, savePhoto } from './photoSaving.js';
 import { removeStrayPhotoFiles } from './strayPhotoFiles.js';
 
 const PICKERS = {
@@ -20,7 +20,7 @@ async function pickAndSave(app, request) {
 
 async function addPhoto(app, date, source) {
   const { store, device } = app;
-  if (isFull(store.data(), date)) return DAY_FULL;
+  if (isDayFull(store.data(), date)) return DAY_FULL;
   const request = { date, source, openedAt: new Date().toISOString() };
   if (!device.camera.recover) return pickAndSave(app, request);
 

@@ -2,7 +2,7 @@ import { withHandover } from '../../calendar/rota/lineups.js';
 import { rotaDays } from '../../calendar/rota/turns.js';
 import { put } from '../../store/changes.js';
 import { errorsOf, textProblem } from '../results.js';
-import { MAX_NAME } from './rota.js';
+import { MAX_NAME_LENGTH } from './rota.js';
 
 // Hands the turn of each date to the name that `takersOf` those turns gives for it.
 function handOver({ store }, id, dates, takersOf) {
@@ -20,7 +20,7 @@ function handOver({ store }, id, dates, takersOf) {
 
 export function giveTurn(app, id, date, typedName) {
   const name = typedName.trim();
-  const errors = errorsOf({ name: textProblem(name, { required: true, max: MAX_NAME }) });
+  const errors = errorsOf({ name: textProblem(name, { required: true, max: MAX_NAME_LENGTH }) });
   return errors ? { errors } : handOver(app, id, [date], () => [name]);
 }
 

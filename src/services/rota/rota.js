@@ -8,14 +8,14 @@ import { ruleChanges } from '../rules.js';
 import { editedTurns } from './editedTurns.js';
 import { changesTurns, choicesOf } from './rotaDraft.js';
 
-export const MAX_NAME = 20;
+export const MAX_NAME_LENGTH = 20;
 const MAX_NAMES = 60;
 
 function namesProblem(names) {
   if (names.length < 2) return problem('rota.errors.tooFew');
   if (names.length > MAX_NAMES) return problem('rota.errors.tooMany', { max: MAX_NAMES });
-  if (names.some((name) => textProblem(name, { max: MAX_NAME }))) {
-    return problem('rota.errors.tooLong', { max: MAX_NAME });
+  if (names.some((name) => textProblem(name, { max: MAX_NAME_LENGTH }))) {
+    return problem('rota.errors.tooLong', { max: MAX_NAME_LENGTH });
   }
   const name = names.find((each, index) => names.indexOf(each) < index);
   return name && problem('rota.errors.twice', { name });
