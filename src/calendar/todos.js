@@ -1,6 +1,6 @@
-import { formatDate } from '../i18n/formatDate.js';
+import { formatNearDate } from '../i18n/formatDate.js';
 import { joinDetails } from '../i18n/sentences.js';
-import { addDays, monthOf, yearOf } from '../utils/dates.js';
+import { addDays, monthOf } from '../utils/dates.js';
 import { compareText } from '../utils/ordering.js';
 
 const OPEN = 'open';
@@ -35,7 +35,7 @@ export function countTodos(todos, today) {
 }
 
 export const todoDate = (date, today, t) =>
-  formatDate(date, yearOf(date) === yearOf(today) ? 'short' : 'shortWithYear', t);
+  formatNearDate(date, 'short', today, t);
 
 function dueLine({ due }, today, t) {
   const date = todoDate(due, today, t);

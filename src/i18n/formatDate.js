@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 import 'dayjs/locale/ja.js';
 import utc from 'dayjs/plugin/utc.js';
-import { addDays, daysApart, localDate, localTime, toDate } from '../utils/dates.js';
+import { addDays, daysApart, localDate, localTime, toDate, yearOf } from '../utils/dates.js';
 
 dayjs.extend(utc);
 
@@ -13,6 +13,11 @@ export const formatDate = (date, style, t) =>
     .utc(date)
     .locale(t.lng)
     .format(t(`dates.formats.${style}`));
+
+const WITH_YEAR = { short: 'shortWithYear', shortWithWeekday: 'shortFull' };
+
+// Adds the year when it is not today's.
+export const formatNearDate = (date, style, today, t) => formatDate(date, yearOf(date) === yearOf(today) ? style : WITH_YEAR[style], t);
 
 export const weekdayName = (weekday, t, style = 'weekdayShort') =>
   formatDate(addDays(A_SUNDAY, weekday), style, t);

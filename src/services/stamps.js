@@ -63,7 +63,7 @@ export function stampsOf({ rules, eventTypes }, today, t) {
     },
     {
       id: 'companyHoliday',
-      label: t('stamp.companyHoliday'),
+      label: t('items.companyHoliday'),
       look: KINDS.companyHoliday.look,
       toggle: toggleCompanyHoliday,
       wordsOn: ({ company }) => company?.names.join(t('common.comma')),

@@ -61,7 +61,7 @@ export default function CompanyHolidaysRoute() {
           <EmptyState
             icon="business-outline"
             title={t('holidays.empty', { year })}
-            message={t('holidays.holiday.effect', { label: t('items.companyHoliday') })}
+            message={t('holidays.holiday.effect', { label: t('holidays.selfSet') })}
             action={add}
           />
         }

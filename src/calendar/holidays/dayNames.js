@@ -5,7 +5,7 @@ export const dayNames = ({ national, company, isWorking }, t) =>
   [
     national && { words: holidayName(national, t), more: '', colour: 'red' },
     company && {
-      words: t('items.companyHoliday'),
+      words: t('holidays.selfSet'),
       more: company.names.join(t('common.comma')),
       colour: 'red',
     },

@@ -47,7 +47,7 @@ export function holidayNames({ national, company, isWorking }, t) {
   const name = company?.names.join(t('common.comma'));
   return [
     national && holidayName(national, t),
-    name ? t('items.namedCompanyHoliday', { name }) : company && t('items.companyHoliday'),
+    name ? t('holidays.namedSelfSet', { name }) : company && t('holidays.selfSet'),
     isWorking && t('holidays.working.name'),
   ].filter(Boolean);
 }

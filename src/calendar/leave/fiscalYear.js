@@ -26,8 +26,8 @@ export const fiscalYearName = (year, t) => t('leave.fiscalYear', { year });
 
 export function fiscalYearSpan(year, startMonth, t) {
   const { from, to } = fiscalYearRange(year, startMonth);
-  return t('leave.span', {
-    from: formatDate(from, 'monthShortWithYear', t),
-    to: formatDate(to, 'monthShortWithYear', t),
+  return t('dates.span', {
+    first: formatDate(from, 'monthShortWithYear', t),
+    last: formatDate(to, 'monthShortWithYear', t),
   });
 }

@@ -7,7 +7,7 @@ const signOf = (length) => (isOwed(length) ? '-' : '');
 // "12 days 3 hours"
 export function lengthText(length, t) {
   const { days, hours } = sizeOf(length);
-  const inDays = t('leave.days', { count: days });
+  const inDays = t('dates.days', { count: days });
   const inHours = t('leave.hours', { count: hours });
   if (days === 0 || hours === 0) return signOf(length) + (hours === 0 ? inDays : inHours);
   return signOf(length) + t('leave.daysAndHours', { days: inDays, hours: inHours });

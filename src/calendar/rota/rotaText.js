@@ -1,14 +1,12 @@
-import { formatDate } from '../../i18n/formatDate.js';
+import { formatDate, formatNearDate } from '../../i18n/formatDate.js';
 import { joinDetails } from '../../i18n/sentences.js';
-import { yearOf } from '../../utils/dates.js';
 import { lineupInUse, nextTurns } from './turns.js';
 
 // "Thu, Jan 7", or "Jan 4 – Jan 10". With `today`, another year than its own is said.
 export function spanText({ first, last }, t, today = first) {
-  const isThisYear = yearOf(first) === yearOf(today);
-  if (first === last) return formatDate(first, isThisYear ? 'shortWithWeekday' : 'shortFull', t);
-  return t('rota.span', {
-    first: formatDate(first, isThisYear ? 'short' : 'shortWithYear', t),
+  if (first === last) return formatNearDate(first, 'shortWithWeekday', today, t);
+  return t('dates.span', {
+    first: formatNearDate(first, 'short', today, t),
     last: formatDate(last, 'short', t),
   });
 }

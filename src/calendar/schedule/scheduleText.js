@@ -92,7 +92,7 @@ const limitText = (limit, date, t) =>
 // When a period runs. Either end may be null.
 export function describeSpan({ from, last }, t) {
   if (from && last) {
-    return t('schedule.text.span', { first: fullDate(from, t), last: fullDate(last, t) });
+    return t('dates.span', { first: fullDate(from, t), last: fullDate(last, t) });
   }
   const limit = limitText('first', from, t) ?? limitText('last', last, t);
   return capitalised(limit ?? t('schedule.text.always'));
@@ -134,3 +134,7 @@ export function describeDates(dates, today, t) {
 
 // A break's MM-DD is read in a leap year, where every one exists.
 export const describeMonthDay = (monthDay, t) => formatDate(`2000-${monthDay}`, 'short', t);
+
+export const describeYearEnd = ({ from, to }, t) =>
+  t('dates.span', { first: describeMonthDay(from, t), last: describeMonthDay(to, t) });
+

@@ -34,7 +34,7 @@ export function MonthlyCounts({ rule }) {
       <Card style={styles.card}>
         <YearStepper
           year={year}
-          detail={t('duty.days', { count: sumOf(months, 'count') })}
+          detail={t('dates.days', { count: sumOf(months, 'count') })}
           onChange={setYear}
         />
         <View role="list" aria-label={label} style={styles.months}>

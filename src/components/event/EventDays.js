@@ -30,7 +30,7 @@ function LastDayRow({ form: { draft, change } }) {
   const { date, days } = draft;
   const repeats = draft.repeat !== 'never';
   const last = lastDayOf(draft);
-  const length = t('event.length', { count: days });
+  const length = t('dates.lasting', { count: days });
   // Beside a repeat, a last day would read as the day on which it stops.
   const words = repeats
     ? { title: t('event.eachLasts'), value: length }

@@ -6,6 +6,6 @@ import { ReminderRow } from '../reminders/ReminderRow.js';
 export function EventReminderRow({ form }) {
   const t = useT();
   const type = useData(({ eventTypes }) => eventTypes.get(form.draft.typeId));
-  if (type) return <ReminderRow detail={t('event.reminder.ofType')} value={type.notify} />;
+  if (type) return <ReminderRow detail={t('event.reminderOfType')} value={type.notify} />;
   return <ReminderRow {...form.control('notify')} />;
 }

@@ -13,7 +13,7 @@ export function BreakDates({ form }) {
   return (
     <Section
       error={errors.from ?? errors.to}
-      hint={to && to >= from && t('holidays.days', { count: daysApart(from, to) + 1 })}
+      hint={to && to >= from && t('dates.lasting', { count: daysApart(from, to) + 1 })}
     >
       <ChipGroup
         label={t('holidays.form.length')}

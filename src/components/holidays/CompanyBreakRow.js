@@ -15,7 +15,7 @@ function spanText({ from, to }, t) {
   if (from === to) return formatDate(from, 'shortWithWeekday', t);
   const style = yearOf(from) === yearOf(to) ? 'short' : 'shortWithYear';
   const [first, last] = [from, to].map((date) => formatDate(date, style, t));
-  return t('holidays.span', { first, last });
+  return t('dates.span', { first, last });
 }
 
 export function CompanyBreakRow({ companyBreak }) {
@@ -27,7 +27,7 @@ export function CompanyBreakRow({ companyBreak }) {
   const { from, to, isWorking, isYearly, days } = companyBreak;
   const name = isWorking ? t('holidays.working.name') : companyBreak.name;
   const span = spanText(companyBreak, t);
-  const length = to > from && t('holidays.days', { count: daysApart(from, to) + 1 });
+  const length = to > from && t('dates.lasting', { count: daysApart(from, to) + 1 });
 
   async function remove() {
     const reach = isYearly ? await askReach('delete') : 'onward';

@@ -53,7 +53,7 @@ export function CompanyHolidayForm({ companyBreak }) {
     form.finishWith(() => deleteCompanyBreak(app, companyBreak, reach), words('deleted'));
   }
 
-  const label = t(isWorking ? 'holidays.working.mark' : 'items.companyHoliday');
+  const label = t(isWorking ? 'holidays.working.mark' : 'holidays.selfSet');
   return (
     <FormScreen
       title={words(companyBreak ? 'edit' : 'new')}

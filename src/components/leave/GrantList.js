@@ -35,7 +35,7 @@ export function GrantList({ grants, payslip }) {
               ],
               t,
             )}
-            value={t('leave.days', { count: grant.days })}
+            value={t('dates.days', { count: grant.days })}
             onPress={() => router.navigate({ pathname: '/leave/form', params: { id: grant.id } })}
           />
         ))}

@@ -28,7 +28,7 @@ export function HourlyUse({ data, date }) {
           </AppText>
         )}
         <AppText size="caption" colour="secondary">
-          {t('leave.span', { from: written(from), to: written(to) })}
+          {t('dates.span', { first: written(from), last: written(to) })}
         </AppText>
       </Card>
     </Section>

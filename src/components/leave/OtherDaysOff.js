@@ -18,7 +18,7 @@ function TypeRow({ other }) {
       <Row
         look={otherLook(other)}
         title={otherName(other, t)}
-        value={t('leave.days', { count: other.total })}
+        value={t('dates.days', { count: other.total })}
         aria-expanded={open}
         indicator={
           <Icon name={open ? 'chevron-down' : 'chevron-forward'} size={18} colour="secondary" />

@@ -21,7 +21,7 @@ export function TrackingRows({
         />
         <Row
           title={t('leave.tracking.workDays')}
-          value={t('leave.days', { count: workWeeks.at(-1).days })}
+          value={t('dates.days', { count: workWeeks.at(-1).days })}
           onPress={onPress}
         />
         <Row

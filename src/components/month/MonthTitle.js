@@ -52,7 +52,7 @@ export const MonthTitle = memo(function MonthTitle({ month, onJump }) {
       <View role="heading" aria-live="polite">
         <Touchable
           aria-label={title}
-          accessibilityHint={t('month.jump')}
+          accessibilityHint={t('dates.goToMonth')}
           onPress={() => setJumping(true)}
           style={[styles.button, showsEra && !isYearFirst && styles.aboveEra]}
         >
@@ -76,7 +76,7 @@ export const MonthTitle = memo(function MonthTitle({ month, onJump }) {
       )}
       {jumping && (
         <MonthSheet
-          title={t('month.jump')}
+          title={t('dates.goToMonth')}
           value={firstOfMonth(month)}
           onPick={(date) => onJump(monthOf(date))}
           onClose={() => setJumping(false)}

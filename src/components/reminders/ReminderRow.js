@@ -9,7 +9,7 @@ import { ReminderField } from './ReminderField.js';
 const timesText = (notify, t) =>
   joinDetails(
     ['dayBefore', 'sameDay'].map(
-      (day) => notify[day] && t(`event.reminder.${day}`, { time: notify[day] }),
+      (day) => notify[day] && t(`reminders.row.${day}`, { time: notify[day] }),
     ),
     t,
   ) || t('reminders.field.modes.off');
@@ -24,7 +24,7 @@ export function ReminderRow({ title, detail, value, onChange }) {
       {...words}
       sheet={(close) => (
         <Sheet title={words.title} onClose={close}>
-          <ReminderField label={detail ?? t('event.reminder.when')} {...{ value, onChange }} />
+          <ReminderField label={detail ?? t('reminders.row.when')} {...{ value, onChange }} />
           <Button large label={t('common.done')} onPress={close} />
         </Sheet>
       )}

@@ -47,7 +47,7 @@ export function ShiftKeys({ rules, month, chosenId, onPress }) {
             </AppText>
             {month !== undefined && (
               <AppText size="caption" {...text}>
-                {t('duty.days', { count: daysOnDuty(rule, data, month) })}
+                {t('dates.days', { count: daysOnDuty(rule, data, month) })}
               </AppText>
             )}
           </Touchable>

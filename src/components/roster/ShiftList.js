@@ -36,7 +36,7 @@ export function ShiftList() {
             look={ruleLook(rule)}
             title={ruleLabel(rule, t)}
             detail={rule.shift.isOff ? t('roster.shift.dayOff') : reminderText(rule.notify, t)}
-            value={t('duty.days', { count: daysOnDuty(rule, data, monthOf(today)) })}
+            value={t('dates.days', { count: daysOnDuty(rule, data, monthOf(today)) })}
             onPress={() => router.navigate(itemLink({ kind: 'duty', record: rule }))}
           />
         ))}

@@ -1,6 +1,6 @@
 import { isReminderOn } from '../../calendar/notify.js';
 import { ruleLook } from '../../calendar/rules.js';
-import { describeMonthDay } from '../../calendar/schedule/scheduleText.js';
+import { describeYearEnd } from '../../calendar/schedule/scheduleText.js';
 import { useSetting } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
 import { appearanceOf } from '../../services/rules.js';
@@ -9,8 +9,6 @@ import { SwitchRow } from '../common/rows/SwitchRow.js';
 import { ReminderField } from '../reminders/ReminderField.js';
 import { TextRow } from '../rule/TextRow.js';
 
-const breakText = ({ from, to }, t) =>
-  t('rota.span', { first: describeMonthDay(from, t), last: describeMonthDay(to, t) });
 
 // `onChange` gets fields of the draft's `rota`.
 export function RotaOptions({ form, knowsOwnName, onChange }) {
@@ -29,7 +27,7 @@ export function RotaOptions({ form, knowsOwnName, onChange }) {
       )}
       <SwitchRow
         title={t('rota.pauses')}
-        detail={yearEndBreak ? breakText(yearEndBreak, t) : t('rota.pausesOnceSet')}
+        detail={yearEndBreak ? describeYearEnd(yearEndBreak, t) : t('rota.pausesOnceSet')}
         value={rota.pausesAtYearEnd}
         onChange={(pausesAtYearEnd) => onChange({ pausesAtYearEnd })}
       />

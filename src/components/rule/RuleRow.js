@@ -9,14 +9,14 @@ import { describeComing, describeSchedule } from '../../calendar/schedule/schedu
 import { useCalendarData } from '../../hooks/useAgenda.js';
 import { useToday } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
-import { formatDate, relativeDay } from '../../i18n/formatDate.js';
-import { daysApart, yearOf } from '../../utils/dates.js';
+import { formatNearDate, relativeDay } from '../../i18n/formatDate.js';
+import { daysApart } from '../../utils/dates.js';
 import { CHEVRON, Row } from '../common/rows/Row.js';
 import { ReminderBadge } from '../reminders/ReminderBadge.js';
 
 function nameOfDay(date, today, t) {
   if (daysApart(today, date) <= 1) return relativeDay(date, today, t);
-  return formatDate(date, yearOf(date) === yearOf(today) ? 'shortWithWeekday' : 'shortFull', t);
+  return formatNearDate(date, 'shortWithWeekday', today, t);
 }
 
 // How it repeats, when it is next, and how its days are about to change.

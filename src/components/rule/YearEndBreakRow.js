@@ -1,4 +1,4 @@
-import { describeMonthDay } from '../../calendar/schedule/scheduleText.js';
+import { describeMonthDay, describeYearEnd } from '../../calendar/schedule/scheduleText.js';
 import { useT } from '../../hooks/useT.js';
 import { SheetRow } from '../common/rows/SheetRow.js';
 import { YearEndBreakSheet } from './YearEndBreakSheet.js';
@@ -11,7 +11,7 @@ export function YearEndBreakRow({ value, onChange, brief }) {
     to: describeMonthDay(value.to, t),
   };
   const words = brief
-    ? { value: ends ? t('garbageWeek.breakDays', ends) : t('common.notSet') }
+    ? { value: value ? describeYearEnd(value, t) : t('common.notSet') }
     : {
         look: { icon: 'snow' },
         titleColour: ends ? 'ink' : 'accent',

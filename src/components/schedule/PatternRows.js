@@ -45,7 +45,7 @@ export function PatternRows({ pattern, showsStart, onChange, onChangeType, onRem
           title={t('schedule.cycleLength')}
           value={pattern.length}
           max={MAX_CYCLE_DAYS}
-          labelOf={(count) => t('schedule.dayCount', { count })}
+          labelOf={(count) => t('dates.days', { count })}
           onChange={(length) => change({ length, on: pattern.on.filter((day) => day <= length) })}
         />
       )}

@@ -35,7 +35,7 @@ const EXPLAINED = [
       style,
       colour,
       heading: words,
-      words: joinDetails([t('duty.days', { count: labels.length }), noteLine(record.note)], t),
+      words: joinDetails([t('dates.days', { count: labels.length }), noteLine(record.note)], t),
     }),
   },
   {

@@ -34,8 +34,6 @@ import memoEn from './en/memo.js';
 import memoJa from './ja/memo.js';
 import menuEn from './en/menu.js';
 import menuJa from './ja/menu.js';
-import monthEn from './en/month.js';
-import monthJa from './ja/month.js';
 import panelEn from './en/panel.js';
 import panelJa from './ja/panel.js';
 import photoEn from './en/photo.js';
@@ -84,7 +82,6 @@ const TEXTS = {
   leave: { en: leaveEn, ja: leaveJa },
   memo: { en: memoEn, ja: memoJa },
   menu: { en: menuEn, ja: menuJa },
-  month: { en: monthEn, ja: monthJa },
   panel: { en: panelEn, ja: panelJa },
   photo: { en: photoEn, ja: photoJa },
   print: { en: printEn, ja: printJa },

@@ -11,7 +11,7 @@ test('unit tests fail on a built-in that Hermes lacks, inside a library too', ()
 test('plurals come from the polyfill', () => {
   expect(Intl.PluralRules.polyfill).toBe(true);
   const daysIn = (language) =>
-    [1, 2].map((count) => translatorFor(language)('leave.days', { count }));
+    [1, 2].map((count) => translatorFor(language)('dates.days', { count }));
   expect(daysIn('en')).toEqual(['1 day', '2 days']);
   expect(daysIn('ja')).toEqual(['1日', '2日']);
 });

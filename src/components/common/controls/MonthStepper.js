@@ -16,7 +16,7 @@ export function MonthStepper({ month, sheetTitle, onChange, ...props }) {
       onStep={(step) => onChange(addMonths(month, step))}
       sheet={(close) => (
         <MonthSheet
-          title={sheetTitle ?? t('month.jump')}
+          title={sheetTitle ?? t('dates.goToMonth')}
           value={firstOfMonth(month)}
           onPick={(date) => onChange(monthOf(date))}
           onClose={close}

@@ -16,12 +16,12 @@ export function JobProgress({ label, running: { fraction, cancel } }) {
           {label}
         </AppText>
         <AppText size="small" colour="secondary">
-          {t('backup.percent', { percent: Math.round(100 * fraction) })}
+          {t('common.percent', { percent: Math.round(100 * fraction) })}
         </AppText>
       </View>
       <Bar fraction={fraction} label={label} />
       <AppText size="caption" colour="secondary">
-        {t('backup.keepOpen')}
+        {t('common.keepOpen')}
       </AppText>
       <Button variant="outline" label={t('common.cancel')} onPress={cancel} />
     </View>

@@ -55,8 +55,6 @@ export default {
     offer: 'You can go back to what was here before, photos included, until your next change.',
     done: 'Restore undone',
   },
-  keepOpen: 'Keep this screen open until it finishes.',
-  percent: '{{percent}}%',
   refusals: {
     foreign:
       'This is not a Tsukimekuri backup. Choose a zip file whose name starts with “tsukimekuri”.',

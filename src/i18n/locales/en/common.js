@@ -39,6 +39,8 @@ export default {
     cancel: 'Keep editing',
   },
   loading: 'Loading',
+  keepOpen: 'Keep this screen open until it finishes.',
+  percent: '{{percent}}%',
   notLoaded: {
     title: 'No connection',
     heading: 'This screen could not be loaded',

@@ -6,8 +6,6 @@ export default {
     rota: { title: 'Rota', detail: 'People or households who take turns' },
     plain: { title: 'Single duty', detail: 'One duty on set weekdays or dates' },
   },
-  days_one: '1 day',
-  days_other: '{{count}} days',
   counts: {
     label: 'Days by month',
     own: 'Your days by month',

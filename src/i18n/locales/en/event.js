@@ -13,8 +13,6 @@ export default {
   lastDayOfFirst: 'Last day of the first one',
   sameDay: 'Same day',
   eachLasts: 'Each one lasts',
-  length_one: '{{count}} day',
-  length_other: '{{count}} days',
   dayOf: 'Day {{day}} of {{days}}',
   repeat: 'Repeat',
   until: 'Until',
@@ -45,12 +43,7 @@ export default {
   nowOn: 'The event is on {{date}}',
   deleted: 'Event deleted',
   repeatDeleted: 'Event deleted, with all its repeats',
-  reminder: {
-    dayBefore: 'Day before, {{time}}',
-    sameDay: 'Same day, {{time}}',
-    when: 'When to remind you',
-    ofType: 'Set by the type',
-  },
+  reminderOfType: 'Set by the type',
   quickAdd: {
     title: 'Add to {{date}}',
     what: 'What to add',

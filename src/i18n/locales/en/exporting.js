@@ -23,5 +23,4 @@ export default {
     nothing: 'There is nothing to export. Include something that has dates.',
     failed: 'The file could not be made. Check that this device has free space, then try again.',
   },
-  companyHoliday: 'Company holiday',
 };

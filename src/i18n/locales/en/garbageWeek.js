@@ -8,7 +8,6 @@ export default {
     chosen: 'Chosen weeks',
   },
   fortnightly: 'Every other week from {{date}}',
-  breakDays: '{{from}} – {{to}}',
   nothingChosen: 'Tap the days on which each type goes out.',
   saved: 'Garbage days saved',
 };

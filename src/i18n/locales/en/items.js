@@ -57,8 +57,7 @@ export default {
   due: 'To-do due',
   done: 'Done',
   movedFrom: 'Moved from {{date}}',
-  companyHoliday: 'self-set',
-  namedCompanyHoliday: '{{name}} (self-set)',
+  companyHoliday: 'Company holiday',
   reminder: {
     dayBefore: 'Reminder the day before, {{dayBefore}}',
     sameDay: 'Reminder that day, {{sameDay}}',

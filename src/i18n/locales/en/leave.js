@@ -1,9 +1,6 @@
 export default {
   title: 'Leave summary',
   fiscalYear: 'FY{{year}}',
-  span: '{{from}} – {{to}}',
-  days_one: '{{count}} day',
-  days_other: '{{count}} days',
   hours_one: '{{count}} hour',
   hours_other: '{{count}} hours',
   daysAndHours: '{{days}} {{hours}}',

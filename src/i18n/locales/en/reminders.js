@@ -17,6 +17,11 @@ export default {
       unavailable: 'This rings only in the phone app.',
     },
   },
+  row: {
+    dayBefore: 'Day before, {{time}}',
+    sameDay: 'Same day, {{time}}',
+    when: 'When to remind you',
+  },
   permission: {
     granted: 'Notifications allowed',
     denied: 'Notification permission denied',

@@ -38,7 +38,6 @@ export default {
     twice: '“{{name}}” is in the list twice. Add an initial or a number to tell them apart.',
   },
   title: '{{label}} ({{name}})',
-  span: '{{first}} – {{last}}',
   yourTurn: 'Your turn',
   inPlaceOf: 'In place of {{name}}',
   nameCount_one: '1 name',

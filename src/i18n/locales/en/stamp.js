@@ -6,7 +6,6 @@ export default {
     inOrder: 'Each key moves on a day.',
   },
   way: { label: 'Way of entry', tap: 'Tap days', inOrder: 'In date order' },
-  companyHoliday: 'Company holiday',
   leave: 'Leave',
   erase: 'Erase',
   skip: 'Skip',

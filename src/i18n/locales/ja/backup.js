@@ -52,8 +52,6 @@ export default {
     offer: '次に何かを変更するまでは、写真も含めて復元前の状態に戻せます。',
     done: '復元前の状態に戻しました',
   },
-  keepOpen: 'この画面のままお待ちください。',
-  percent: '{{percent}}%',
   refusals: {
     foreign:
       '月めくりのバックアップではありません。名前が「tsukimekuri」で始まるzipファイルを選んでください。',

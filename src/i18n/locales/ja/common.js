@@ -39,6 +39,8 @@ export default {
     cancel: '編集を続ける',
   },
   loading: '読み込み中',
+  keepOpen: 'この画面のままお待ちください。',
+  percent: '{{percent}}%',
   notLoaded: {
     title: '接続できません',
     heading: 'この画面を読み込めませんでした',

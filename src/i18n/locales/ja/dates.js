@@ -23,7 +23,10 @@ export default {
   yesterday: '昨日',
   inDays: '{{days}}日後',
   daysAgo: '{{days}}日前',
-  year: '年',
+  days_other: '{{count}}日',
+lasting_other: '{{count}}日間',
+span: '{{first}}〜{{last}}',
+year: '年',
   month: '月',
   day: '日',
   hour: '時',
@@ -32,4 +35,5 @@ export default {
   nextMonth: '次の月',
 previousYear: '前の年',
 nextYear: '次の年',
+goToMonth: '年月を選ぶ',
 };

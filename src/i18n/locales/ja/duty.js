@@ -6,7 +6,6 @@ export default {
     rota: { title: '持ち回り当番', detail: '掃除やごみ当番を順番に交代' },
     plain: { title: '決まった日の当番', detail: '曜日や日付が決まっている自分の当番' },
   },
-  days_other: '{{count}}日',
   counts: {
     label: '月ごとの日数',
     own: '月ごとの担当日数',

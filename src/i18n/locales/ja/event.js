@@ -13,7 +13,6 @@ export default {
   lastDayOfFirst: '初回の最終日',
   sameDay: '同じ日',
   eachLasts: '1回の日数',
-  length_other: '{{count}}日間',
   dayOf: '{{day}}日目（{{days}}日間）',
   repeat: '繰り返し',
   until: '終了日',
@@ -44,12 +43,7 @@ export default {
   nowOn: '{{date}}の予定として保存しました',
   deleted: '予定を削除しました',
   repeatDeleted: '繰り返しの予定をすべて削除しました',
-  reminder: {
-    dayBefore: '前日 {{time}}',
-    sameDay: '当日 {{time}}',
-    when: '通知のタイミング',
-    ofType: '種類の設定を使います',
-  },
+  reminderOfType: '種類の設定を使います',
   quickAdd: {
     title: '{{date}}に追加',
     what: '追加するもの',

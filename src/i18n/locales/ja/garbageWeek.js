@@ -8,7 +8,6 @@ export default {
     chosen: '第何週かを選ぶ',
   },
   fortnightly: '隔週（{{date}}から）',
-  breakDays: '{{from}}〜{{to}}',
   nothingChosen: 'ごみの種類ごとに、収集の曜日を選んでください。',
   saved: 'ごみの日を保存しました',
 };

@@ -3,11 +3,11 @@ export default {
   add: '会社の休日を追加',
   empty: '{{year}}年の登録はありません',
   importList: '一覧から取り込む',
-  span: '{{first}}〜{{last}}',
-  days_other: '{{count}}日間',
   total_other: '休日 {{count}}日',
   delete: '{{span}}を削除',
   everyYear: '毎年',
+  selfSet: '自設定',
+  namedSelfSet: '{{name}}（自設定）',
   holiday: {
     name: '休日',
     new: '会社の休日を追加',

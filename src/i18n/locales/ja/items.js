@@ -51,8 +51,7 @@ export default {
   due: 'やることの期限',
   done: '完了',
   movedFrom: '{{date}}から振替',
-  companyHoliday: '自設定',
-  namedCompanyHoliday: '{{name}}（自設定）',
+  companyHoliday: '会社の休日',
   reminder: {
     dayBefore: '前日 {{dayBefore}} に通知',
     sameDay: '当日 {{sameDay}} に通知',

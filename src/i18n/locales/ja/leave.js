@@ -1,8 +1,6 @@
 export default {
   title: '有給休暇の集計',
   fiscalYear: '{{year}}年度',
-  span: '{{from}}〜{{to}}',
-  days_other: '{{count}}日',
   hours_other: '{{count}}時間',
   daysAndHours: '{{days}}{{hours}}',
   partAndHours: '{{part}}＋{{hours}}',

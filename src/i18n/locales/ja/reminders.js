@@ -17,6 +17,11 @@ export default {
       unavailable: '通知はスマートフォンのアプリでのみ届きます。',
     },
   },
+  row: {
+    dayBefore: '前日 {{time}}',
+    sameDay: '当日 {{time}}',
+    when: '通知のタイミング',
+  },
   permission: {
     granted: '許可されています',
     denied: '端末の設定でオフになっています',

@@ -6,7 +6,6 @@ export default {
     inOrder: '押すと入力して、次の日へ進みます',
   },
   way: { label: '入力方法', tap: '日を選んで押す', inOrder: '日付順に入力' },
-  companyHoliday: '会社の休日',
   leave: '有給',
   erase: '消す',
   skip: 'とばす',

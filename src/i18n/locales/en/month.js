@@ -1,3 +1,0 @@
-export default {
-  jump: 'Go to a month',
-};

@@ -1,3 +1,0 @@
-export default {
-  jump: '年月を選ぶ',
-};
