@@ -42,7 +42,7 @@ test('both languages fill in the same values', () => {
 
 test('Japanese keeps to one word for each thing', () => {
   const otherWords =
-    /ゴミ|有休|リマインダー|イベント|タスク|ルール|インポート|エクスポート|(?<!その)他の|ファイルを選ぶ$|下さい/;
+    /ゴミ|有休|残り日数|リマインダー|イベント|タスク|ルール|インポート|エクスポート|(?<!その)他の|ファイルを選ぶ$|下さい/;
   expect(entriesOf(ja).filter(([, text]) => otherWords.test(text))).toEqual([]);
 });
 

@@ -7,7 +7,7 @@ export default {
     secondAndFourth: '2nd and 4th',
     chosen: 'Chosen weeks',
   },
-  fortnightly: 'Every other week from {{date}}',
+  fortnightly: 'Every two weeks from {{date}}',
   nothingChosen: 'Tap the days on which each type goes out.',
   saved: 'Garbage days saved',
 };

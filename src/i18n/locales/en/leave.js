@@ -111,7 +111,7 @@ export default {
       added: 'Added by you',
       removed: 'Removed',
     },
-    states: { upcoming: 'Upcoming', ended: 'Expired', inPayslip: 'In the payslip' },
+    states: { upcoming: 'Upcoming', ended: 'Lapsed', inPayslip: 'In the payslip' },
     showEarlier: 'Show earlier grants',
     add: 'Add grant',
   },

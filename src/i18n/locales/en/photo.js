@@ -26,8 +26,8 @@ export default {
     cameraRollDenied:
       'To save to the camera roll too, let Tsukimekuri add photos in system settings.',
     cameraRollFailed: 'The photo could not be added to the camera roll.',
-    onlyInCameraRoll: 'The app could not keep its own copy. Free some storage, then try again.',
-    notSaved: 'Free some storage, then try again.',
+    onlyInCameraRoll: 'The app could not keep its own copy. Free some space, then try again.',
+    notSaved: 'Free some space, then try again.',
   },
   position: '{{number}} of {{total}}',
   previous: 'Previous photo',

@@ -52,7 +52,7 @@ export default {
     list: 'Coming up',
     when: '{{date}} · {{time}}',
     none: 'No reminders are pending',
-    noneHint: 'Give a garbage day, a duty or an event type a reminder, and it is listed here.',
+    noneHint: 'Give a garbage day, a duty or an event a reminder, and it is listed here.',
     noneAllowed: 'They are set as soon as notifications are allowed on your phone.',
     noneDue: 'Nothing with a reminder falls in the next {{days}} days.',
     toRules: 'Open fixed events',

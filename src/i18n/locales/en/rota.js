@@ -1,7 +1,7 @@
 export default {
   new: 'New rota',
   edit: 'Edit rota',
-  labelExample: 'Such as Cleaning',
+  labelExample: 'e.g. Cleaning',
   names: {
     label: 'Names, in order',
     example: 'Sato\nSuzuki\nTanaka',

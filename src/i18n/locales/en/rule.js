@@ -11,7 +11,7 @@ export default {
   mark: 'Mark',
   markExample: '1–2 characters',
   note: 'Note',
-  noteExamples: { garbage: 'Such as “out by 8:00”', duty: 'Such as “bring the keys”' },
+  noteExamples: { garbage: 'e.g. Out by 8:00', duty: 'e.g. Bring the keys' },
   withNote: '{{name}} ({{note}})',
   saved: 'Rule saved',
   next: 'Next: {{date}}',

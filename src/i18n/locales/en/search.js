@@ -10,7 +10,7 @@ export default {
   start: {
     title: 'When was that?',
     message:
-      'One word finds it in your events, garbage days, duties, photo captions, birthdays, to-dos and notes.',
+      'One word finds it in your events, garbage days, duties, photo captions, birthdays, to-dos and memos.',
   },
   nothing: {
     title: 'No results',

@@ -51,7 +51,7 @@ export default {
   },
   allowance: {
     title: '年間の有給日数',
-    invitation: '入力すると残り日数を表示',
+    invitation: '入力すると残日数を表示',
     days: '1年あたりの日数',
     everyYear: '変更するまで、すべての年度に適用されます。',
     onward: '{{from}}以降に適用します。前の年度は変わりません。',
@@ -101,7 +101,7 @@ export default {
     title: '付与',
     hint: '日数や付与日が違うときは、タップして変更できます。',
     origins: { statutory: '法定どおり', edited: '変更済み', added: '追加分', removed: '付与なし' },
-    states: { upcoming: '付与予定', ended: '期限切れ', inPayslip: '明細に反映済み' },
+    states: { upcoming: '付与予定', ended: '失効済み', inPayslip: '明細に反映済み' },
     showEarlier: '以前の付与を表示',
     add: '付与を追加',
   },

@@ -7,7 +7,7 @@ export default {
   restore: 'バックアップから復元',
   steps: {
     garbage: { title: 'ごみの日を登録', caption: '前の晩に通知' },
-    duty: { title: 'シフト・当番', caption: '勤務表や当番表' },
-    leave: { title: '有給休暇', caption: '残り日数を管理' },
+    duty: { title: 'シフト・当番', caption: 'シフト表や当番' },
+    leave: { title: '有給休暇', caption: '残日数を管理' },
   },
 };
