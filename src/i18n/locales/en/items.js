@@ -29,7 +29,7 @@ export default {
   // For a cell of the month.
   garbageShort: {
     burnable: 'Burn',
-    nonBurnable: 'Metal',
+    nonBurnable: 'NoBurn',
     recyclables: 'Recyc.',
     landfill: 'Landfill',
     cans: 'Cans',
