@@ -12,9 +12,7 @@ export default function LicencesRoute() {
   const { loaded: licences, failed, retry } = useLicences();
   return (
     <Screen title={t('about.licences')} scrolls={false}>
-      {failed && (
-        <NotLoaded title={t('about.licencesFailed')} onRetry={retry} />
-      )}
+      {failed && <NotLoaded title={t('about.licencesFailed')} onRetry={retry} />}
       {licences && (
         <ScreenList
           ListHeaderComponent={

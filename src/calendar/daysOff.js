@@ -12,7 +12,6 @@ export function dayOffKind(data, date) {
   return WEEKEND.includes(weekdayOf(date)) ? 'weekend' : null;
 }
 
-
 // Where a date stands in a run of three or more weekend days and holidays: `{ day, length }`.
 export function daysOffAround(data, date) {
   const isOff = (day) => isDate(day) && dayOffKind(data, day);

@@ -56,9 +56,7 @@ export const eventTitle = ({ record, type }) => record.title || type.name;
 export const eventNotify = ({ record, type }) => (type ?? record).notify;
 
 export const eventLook = ({ record, type }) =>
-  type
-    ? eventTypeLook(type)
-    : { mark: markOf({ name: record.title }), colour: record.colour };
+  type ? eventTypeLook(type) : { mark: markOf({ name: record.title }), colour: record.colour };
 
 // A visit is one time that an event takes place, on one day or several.
 export const firstDayOfVisit = ({ date, span }) => span?.first ?? date;

@@ -35,6 +35,6 @@ export function itemNotify(item, settings) {
 
 // A day's photos are drawn together as pictures, and its `others` as rows.
 export const photosApart = (items) => ({
-photos: items.filter(({ kind }) => kind === 'photo').map(({ record }) => record),
-others: items.filter(({ kind }) => kind !== 'photo'),
+  photos: items.filter(({ kind }) => kind === 'photo').map(({ record }) => record),
+  others: items.filter(({ kind }) => kind !== 'photo'),
 });

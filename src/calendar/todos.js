@@ -34,8 +34,7 @@ export function countTodos(todos, today) {
   };
 }
 
-export const todoDate = (date, today, t) =>
-  formatNearDate(date, 'short', today, t);
+export const todoDate = (date, today, t) => formatNearDate(date, 'short', today, t);
 
 function dueLine({ due }, today, t) {
   const date = todoDate(due, today, t);

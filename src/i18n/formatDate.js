@@ -17,7 +17,8 @@ export const formatDate = (date, style, t) =>
 const WITH_YEAR = { short: 'shortWithYear', shortWithWeekday: 'shortFull' };
 
 // Adds the year when it is not today's.
-export const formatNearDate = (date, style, today, t) => formatDate(date, yearOf(date) === yearOf(today) ? style : WITH_YEAR[style], t);
+export const formatNearDate = (date, style, today, t) =>
+  formatDate(date, yearOf(date) === yearOf(today) ? style : WITH_YEAR[style], t);
 
 export const weekdayName = (weekday, t, style = 'weekdayShort') =>
   formatDate(addDays(A_SUNDAY, weekday), style, t);

@@ -64,5 +64,4 @@ export function saveBirthday({ store, device }, draft) {
   return { birthday, undo: store.commit([put('birthdays', birthday)]) };
 }
 
-export const deleteBirthday = ({ store }, id) =>
-  dropIfStored(store, 'birthdays', id);
+export const deleteBirthday = ({ store }, id) => dropIfStored(store, 'birthdays', id);

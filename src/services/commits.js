@@ -2,6 +2,8 @@
 
 import { drop } from '../store/changes.js';
 
-export const commitAny = (store, changes) => changes.length > 0 ? { undo: store.commit(changes) } : {};
+export const commitAny = (store, changes) =>
+  changes.length > 0 ? { undo: store.commit(changes) } : {};
 
-export const dropIfStored = (store, table, id) => commitAny(store, store.data()[table].get(id) ? [drop(table, id)] : []);
+export const dropIfStored = (store, table, id) =>
+  commitAny(store, store.data()[table].get(id) ? [drop(table, id)] : []);

@@ -33,10 +33,7 @@ function changedYears(data, fetched) {
   const inOrder = sortedBy(fetched, (holiday) => holiday.date);
   return [...groupInto(inOrder, (holiday) => yearOf(holiday.date))]
     .map(([year, holidays]) => ({ year, holidays }))
-    .filter(
-      ({ year, holidays }) =>
-        !isSame(holidays, nationalHolidaysOf(data, year)),
-    );
+    .filter(({ year, holidays }) => !isSame(holidays, nationalHolidaysOf(data, year)));
 }
 
 // Replaces the years that the feed covers. Unless `updated` is true, nothing has changed.

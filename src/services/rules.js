@@ -48,8 +48,7 @@ export const newRuleDraft = (kind, data = EMPTY_DATA) => ({
 });
 
 // A draft's empty mark follows its name.
-export const chosenMark = ({ label, mark }) =>
-  mark === markOf({ name: label }) ? '' : mark;
+export const chosenMark = ({ label, mark }) => (mark === markOf({ name: label }) ? '' : mark);
 
 export const draftOfRule = (rule, today) => ({
   ...rule,
@@ -139,8 +138,7 @@ export function saveRule(app, draft) {
   return errors ? { errors } : { rule, undo: app.store.commit(changes) };
 }
 
-export const deleteRule = ({ store }, id) =>
-  dropIfStored(store, 'rules', id);
+export const deleteRule = ({ store }, id) => dropIfStored(store, 'rules', id);
 
 // The rule's `schedule` if it ended today, the days set by hand that would be `lost`, and the start
 // of any `coming` period, which goes too. Null when it has no past to keep, or has ended already.

@@ -43,4 +43,5 @@ export const rowId = ({ kind, key }) => `${kind}/${key}`;
 export const areUnique = (values) => new Set(values).size === values.length;
 
 // What every picker takes.
-export const optionsOf = (values, labelOf = String) => values.map((value) => ({ value, label: labelOf(value) }));
+export const optionsOf = (values, labelOf = String) =>
+  values.map((value) => ({ value, label: labelOf(value) }));

@@ -51,11 +51,7 @@ export default function CompanyHolidaysRoute() {
           </CardSlice>
         )}
         ListHeaderComponent={
-          <YearStepper
-            year={year}
-            detail={joinDetails(counts, t)}
-            onChange={showYear}
-          />
+          <YearStepper year={year} detail={joinDetails(counts, t)} onChange={showYear} />
         }
         ListEmptyComponent={
           <EmptyState

@@ -7,8 +7,7 @@ import { foldedOnce, searchEntry } from './searchParts.js';
 const look = { icon: 'business', colour: 'red' };
 const nameOf = foldedOnce((record) => record.name);
 
-const allHolidays = ({ companyHolidays }) =>
-  allDatedItems('companyHoliday', companyHolidays);
+const allHolidays = ({ companyHolidays }) => allDatedItems('companyHoliday', companyHolidays);
 
 // A break is listed under its first day, and a yearly one under its next, or else its last.
 const entries = (data, today) =>

@@ -43,11 +43,12 @@ const SHIFT_WORDING = {
 };
 
 function wording(record) {
-if (record.rota) return { edit: 'rota.edit' };
-return record.shift ? SHIFT_WORDING : common.series.wording(record);
+  if (record.rota) return { edit: 'rota.edit' };
+  return record.shift ? SHIFT_WORDING : common.series.wording(record);
 }
 
-const rotationText = ({ shift }, patterns, t) => shift && patterns[0].type === 'cycle' && t('roster.rotation.title');
+const rotationText = ({ shift }, patterns, t) =>
+  shift && patterns[0].type === 'cycle' && t('roster.rotation.title');
 
 const beginsItsBand = ({ date, span }) => !span || span.first === date;
 
@@ -82,6 +83,6 @@ export const duty = {
   ],
   link: (item) => linkToRecord(editorOf(item.record))(item),
   series: { ...common.series, wording, text: rotationText },
-reminder: { ...common.reminder, notifyOf: (item) => (rings(item) ? item.record.notify : null) },
+  reminder: { ...common.reminder, notifyOf: (item) => (rings(item) ? item.record.notify : null) },
   exported: { ...common.exported, split },
 };

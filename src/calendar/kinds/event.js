@@ -81,9 +81,12 @@ export const event = {
   details,
   link,
   isPlan: true,
-series: {
-table: 'events', wording: () => ({ edit: 'event.edit' }), text: (record, _, t) => plainRepeatText(record, t) },
-reminder: {
+  series: {
+    table: 'events',
+    wording: () => ({ edit: 'event.edit' }),
+    text: (record, _, t) => plainRepeatText(record, t),
+  },
+  reminder: {
     notifyOf: (item) => (item.date === firstDayOfVisit(item) ? eventNotify(item) : null),
     isWanted: ({ eventTypes, events }) =>
       eventTypes.all().some(hasReminder) || events.all().some(hasReminder),

@@ -30,8 +30,7 @@ function marker(item, { t }) {
 
 const noteOf = foldedOnce((record) => record.note);
 
-const allLeave = (data) =>
-  allDatedItems('leave', data.leave);
+const allLeave = (data) => allDatedItems('leave', data.leave);
 
 const entries = (data, _, t) =>
   allLeave(data).map((item) =>

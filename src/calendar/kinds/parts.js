@@ -10,9 +10,7 @@ export const allDatedItems = (kind, table) => table.all().map(datedItem(kind));
 
 // One item for each record that the table has filed under those months.
 export const datedItems = (kind, table, { months }) =>
-  months
-    .flatMap((month) => table.group(month))
-    .map(datedItem(kind));
+  months.flatMap((month) => table.group(month)).map(datedItem(kind));
 
 // One item for each day that the schedule of `series.record` gives.
 export const repeatedItems = (series, data, { from, to }) =>
@@ -28,6 +26,3 @@ export const linkToDay = ({ date }) => `/day/${date}`;
 export const linkToRecord =
   (pathname) =>
   ({ record }) => ({ pathname, params: { id: record.id } });
-
-
-

@@ -20,8 +20,8 @@ export function ruleKind(kind, title = ({ record }, t) => ruleLabel(record, t)) 
     details: (item, t) => [item.record.note, movedFromText(item, t)],
     link: linkToRecord('/rule/form'),
     isPlan: true,
-series: { table: 'rules', wording: () => ({ edit: 'rule.edit' }) },
-reminder: {
+    series: { table: 'rules', wording: () => ({ edit: 'rule.edit' }) },
+    reminder: {
       notifyOf: ({ record }) => record.notify,
       isWanted: (data) => rulesOfKind(data, kind).some(({ notify }) => isReminderOn(notify)),
       name: (item, t) => withNote(title(item, t), item.record, t),

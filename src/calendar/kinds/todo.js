@@ -40,7 +40,7 @@ const todoKind = (recordsIn) => ({
   itemsIn: (data, range) => recordsIn(data, range).map(itemOf),
   title: ({ record }) => record.text,
   link: linkToRecord('/todo'),
-series: null,
+  series: null,
 });
 
 export const todo = {
@@ -58,7 +58,7 @@ export const todo = {
   }),
   details: ({ record }, t) => [t('items.due'), repeatText(record, t)],
   isPlan: true,
-reminder: {
+  reminder: {
     setting: 'todoNotify',
     name: ({ record }, t) => t('reminders.text.due', { name: record.text }),
   },
@@ -85,7 +85,7 @@ export const doneTodo = {
   marker: null,
   details: (_, t) => [t('items.done')],
   isPlan: false,
-reminder: null,
+  reminder: null,
   search: null,
   exported: null,
   home: null,

@@ -17,8 +17,7 @@ export const workingDay = {
   reminder: null,
   search: null,
   exported: {
-    items: ({ workingDays }) =>
-      allDatedItems('workingDay', workingDays),
+    items: ({ workingDays }) => allDatedItems('workingDay', workingDays),
   },
   home: null,
 };

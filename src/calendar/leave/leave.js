@@ -3,8 +3,6 @@ import { sumOf } from '../../utils/collections.js';
 // Days off that are not paid leave: 代休, 振替休日 and 特別休暇.
 export const OTHER_TYPES = ['lieu', 'swapped', 'special'];
 
-
-
 export const isPaid = ({ amount, hours }) => amount > 0 || hours > 0;
 
 export const hasHalf = ({ amount, other }) => amount === 0.5 || other?.amount === 0.5;

@@ -137,4 +137,3 @@ export const describeMonthDay = (monthDay, t) => formatDate(`2000-${monthDay}`, 
 
 export const describeYearEnd = ({ from, to }, t) =>
   t('dates.span', { first: describeMonthDay(from, t), last: describeMonthDay(to, t) });
-

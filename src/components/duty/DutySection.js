@@ -12,7 +12,7 @@ import { DUTY_WAYS } from './DutyChoices.js';
 // The roster is one row here, however many shifts it has.
 export function DutySection() {
   const t = useT();
-const router = useRouter();
+  const router = useRouter();
   const rules = useData((data) => data.rules);
   const shiftNames = shiftsOf({ rules }).map((shift) => ruleLabel(shift, t));
   return (

@@ -12,7 +12,6 @@ const TURN_CHANGES = {
   give: { icon: 'person-add-outline', Picker: GivePicker },
 };
 
-
 // One day of a duty. A turn can also change hands, and a shift can become another.
 export function DutySheet(props) {
   const t = useT();
@@ -22,10 +21,7 @@ export function DutySheet(props) {
   const Picker = TURN_CHANGES[change]?.Picker;
 
   return (
-    <OccurrenceSheet
-      {...props}
-      page={Picker && <Picker item={item} onDone={finish} />}
-    >
+    <OccurrenceSheet {...props} page={Picker && <Picker item={item} onDone={finish} />}>
       {item.record.shift && <ShiftPicker item={item} onDone={finish} />}
       {item.turn &&
         Object.entries(TURN_CHANGES).map(([name, { icon }]) => (

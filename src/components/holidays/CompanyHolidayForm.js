@@ -29,7 +29,10 @@ export function CompanyHolidayForm({ companyBreak }) {
   const askReach = useYearlyReach();
   const [shownYear, showYear] = useCompanyHolidayYear();
   const suggested = shownYear === yearOf(today) ? today : toDate(shownYear, 1, 1);
-  const form = useForm({ draftOf: () => companyBreakDraft(companyBreak ?? { from: suggested }), save });
+  const form = useForm({
+    draftOf: () => companyBreakDraft(companyBreak ?? { from: suggested }),
+    save,
+  });
   const { isWorking } = form.draft;
   const words = (name, values) =>
     t(`holidays.${isWorking ? 'working' : 'holiday'}.${name}`, values);

@@ -19,23 +19,23 @@ function CommonDateSheet({ value, onChange, onClose }) {
   return (
     <WheelSheet
       title={t('leave.rules.commonDate')}
-hint={t('leave.rules.commonDateHint')}
+      hint={t('leave.rules.commonDateHint')}
       onDone={() => onChange(`${twoDigits(month)}-${twoDigits(day)}`)}
       onClear={value ? () => onChange(null) : undefined}
       onClose={onClose}
     >
       <Wheel
-            label={t('dates.month')}
-            options={optionsOf(range(1, 12), (each) => monthName(each, t))}
-            value={month}
-            onChange={(chosen) => setWanted((wanted) => [chosen, wanted[1]])}
-          />
-          <Wheel
-            label={t('dates.day')}
-            options={optionsOf(days, (each) => formatDate(toDate(COMMON_YEAR, month, each), 'day', t))}
-            value={day}
-            onChange={(chosen) => setWanted((wanted) => [wanted[0], chosen])}
-          />
+        label={t('dates.month')}
+        options={optionsOf(range(1, 12), (each) => monthName(each, t))}
+        value={month}
+        onChange={(chosen) => setWanted((wanted) => [chosen, wanted[1]])}
+      />
+      <Wheel
+        label={t('dates.day')}
+        options={optionsOf(days, (each) => formatDate(toDate(COMMON_YEAR, month, each), 'day', t))}
+        value={day}
+        onChange={(chosen) => setWanted((wanted) => [wanted[0], chosen])}
+      />
     </WheelSheet>
   );
 }
@@ -53,4 +53,3 @@ export function CommonDateRow({ value, onChange }) {
     />
   );
 }
-

@@ -34,9 +34,7 @@ export function PrintScreen({ month }) {
       title={t('print.title')}
       mainAction={{ icon: 'print', label: t('print.action'), disabled: !laidOut, onPress: print }}
     >
-      {failed && (
-        <NotLoaded title={t('print.notLoaded')} onRetry={retry} />
-      )}
+      {failed && <NotLoaded title={t('print.notLoaded')} onRetry={retry} />}
       {laidOut && (
         <PrintChoices
           {...laidOut}

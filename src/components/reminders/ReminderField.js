@@ -63,7 +63,9 @@ export function ReminderField({ label, value, onChange, children }) {
       <Section label={name} hint={isSilent && t(`reminders.field.silent.${permission}`)}>
         <Segmented
           label={name}
-          options={optionsOf(Object.keys(DAYS_OF_MODE), (each) => t(`reminders.field.modes.${each}`))}
+          options={optionsOf(Object.keys(DAYS_OF_MODE), (each) =>
+            t(`reminders.field.modes.${each}`),
+          )}
           value={mode}
           onChange={chooseMode}
         />

@@ -40,9 +40,7 @@ export function RosterScreen() {
     <Screen
       title={t('roster.title')}
       mainAction={exists && { label: t('roster.enter'), onPress: enterShifts }}
-      headerAction={
-        exists && deleteAction(confirmDelete, t)
-      }
+      headerAction={exists && deleteAction(confirmDelete, t)}
     >
       {exists ? (
         <>

@@ -9,7 +9,6 @@ import { SwitchRow } from '../common/rows/SwitchRow.js';
 import { ReminderField } from '../reminders/ReminderField.js';
 import { TextRow } from '../rule/TextRow.js';
 
-
 // `onChange` gets fields of the draft's `rota`.
 export function RotaOptions({ form, knowsOwnName, onChange }) {
   const t = useT();

@@ -15,7 +15,6 @@ import { IconTile } from '../common/display/IconTile.js';
 import { ChoiceSheet } from '../common/overlays/ChoiceSheet.js';
 import { NthGrid, WeekdayGrid } from '../schedule/WeekGrids.js';
 
-
 function OftenButton({ name, line, onChange }) {
   const t = useT();
   const today = useToday();
@@ -71,9 +70,7 @@ export function GarbageWeekLine({ type, value: line, error, onChange }) {
         {isUsed && <OftenButton name={name} line={line} onChange={onChange} />}
       </View>
       <WeekdayGrid {...toggling('weekdays')} />
-      {isUsed && line.often === 'chosen' && (
-        <NthGrid {...toggling('nth')} />
-      )}
+      {isUsed && line.often === 'chosen' && <NthGrid {...toggling('nth')} />}
       {error && <FieldError error={error} />}
     </View>
   );

@@ -37,15 +37,14 @@ export function YearEndBreakSheet({ value, onPick, onClose }) {
   return (
     <WheelSheet
       title={t('rule.yearEnd.title')}
-hint={t('rule.yearEnd.explanation')}
+      hint={t('rule.yearEnd.explanation')}
       onDone={() => onPick(chosen)}
       onClear={value ? () => onPick(null) : undefined}
       onClose={onClose}
     >
       {wheel('from')}
-          <Icon name="arrow-forward" colour="secondary" />
-          {wheel('to')}
+      <Icon name="arrow-forward" colour="secondary" />
+      {wheel('to')}
     </WheelSheet>
   );
 }
-

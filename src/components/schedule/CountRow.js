@@ -6,10 +6,7 @@ import { SheetRow } from '../common/rows/SheetRow.js';
 
 function CountSheet({ title, value, max, labelOf, onChange, onClose }) {
   const [count, setCount] = useState(value);
-  const options = useMemo(
-    () => optionsOf(range(1, max), labelOf),
-    [max, labelOf],
-  );
+  const options = useMemo(() => optionsOf(range(1, max), labelOf), [max, labelOf]);
   return (
     <WheelSheet title={title} onDone={() => onChange(count)} onClose={onClose}>
       <Wheel label={title} options={options} value={count} onChange={setCount} />

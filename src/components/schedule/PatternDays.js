@@ -5,7 +5,6 @@ import { optionsOf, range, toggled } from '../../utils/collections.js';
 import { ToggleGrid } from './ToggleGrid.js';
 import { NthGrid, WeekdayGrid } from './WeekGrids.js';
 
-
 // The days of a pattern, as things to tap. Each list that the pattern has gets its grid.
 export function PatternDays({ pattern, around, onChange }) {
   const t = useT();
@@ -18,21 +17,15 @@ export function PatternDays({ pattern, around, onChange }) {
 
   return (
     <>
-      {pattern.nth && (
-        <NthGrid columns={6}
-          {...toggling('nth')}
-        />
-      )}
-      {pattern.weekdays && (
-        <WeekdayGrid
-          label={t('schedule.weekdays')}
-          {...toggling('weekdays')}
-        />
-      )}
+      {pattern.nth && <NthGrid columns={6} {...toggling('nth')} />}
+      {pattern.weekdays && <WeekdayGrid label={t('schedule.weekdays')} {...toggling('weekdays')} />}
       {pattern.days && (
         <ToggleGrid
           label={t('schedule.types.monthDay')}
-          cells={[...optionsOf(range(1, 31)), { value: LAST, label: t('schedule.lastDay'), span: 2 }]}
+          cells={[
+            ...optionsOf(range(1, 31)),
+            { value: LAST, label: t('schedule.lastDay'), span: 2 },
+          ]}
           {...toggling('days')}
         />
       )}

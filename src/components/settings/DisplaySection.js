@@ -7,7 +7,6 @@ import { ChoiceRow } from '../common/rows/ChoiceRow.js';
 import { RowGroup } from '../common/rows/RowGroup.js';
 import { Section } from '../common/rows/Section.js';
 
-
 // Each language goes by its own name, so that it can be found from the other.
 const languageName = (language, t) =>
   language === 'system'

@@ -22,8 +22,7 @@ export const grantDraft = (grant, today) => ({
 });
 
 // Forgets what the user stored, so the proposal shows again.
-export const resetGrant = ({ store }, id) =>
-  dropIfStored(store, 'leaveGrants', id);
+export const resetGrant = ({ store }, id) => dropIfStored(store, 'leaveGrants', id);
 
 // Only what differs from the proposal is stored. The rest follows later changes to the set-up.
 function storeGrant(app, { id, date, days }) {

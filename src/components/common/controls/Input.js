@@ -11,7 +11,9 @@ export function Input({
   label,
   initialText = '',
   size = 'body',
-  bare, invalid, style,
+  bare,
+  invalid,
+  style,
   onChangeText,
   ...props
 }) {
@@ -30,7 +32,8 @@ export function Input({
 
   return (
     <TextInput
-      aria-label={label} aria-invalid={invalid}
+      aria-label={label}
+      aria-invalid={invalid}
       defaultValue={defaultValue}
       onChangeText={change}
       allowFontScaling={false}

@@ -4,11 +4,7 @@ import { Section } from '../rows/Section.js';
 export function TextField({ label, hint, error, ...props }) {
   return (
     <Section label={label} hint={hint} error={error}>
-      <Input
-        label={label}
-        invalid={Boolean(error)}
-        {...props}
-      />
+      <Input label={label} invalid={Boolean(error)} {...props} />
     </Section>
   );
 }

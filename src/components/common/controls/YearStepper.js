@@ -7,7 +7,10 @@ import { Stepper } from './Stepper.js';
 export function YearStepper({ year, onChange, ...props }) {
   const t = useT();
   return (
-    <Stepper title={formatDate(toDate(year, 1, 1), 'year', t)} previousLabel={t('dates.previousYear')} nextLabel={t('dates.nextYear')}
+    <Stepper
+      title={formatDate(toDate(year, 1, 1), 'year', t)}
+      previousLabel={t('dates.previousYear')}
+      nextLabel={t('dates.nextYear')}
       isFirst={year <= FIRST_YEAR}
       isLast={year >= LAST_YEAR}
       onStep={(step) => onChange(year + step)}

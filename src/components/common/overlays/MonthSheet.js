@@ -6,9 +6,10 @@ import { FIRST_YEAR, LAST_YEAR, monthNumberOf, toDate, yearOf } from '../../../u
 import { Wheel } from '../controls/Wheel.js';
 import { WheelSheet } from './WheelSheet.js';
 
-
 const optionsOfParts = (t) => ({
-  year: optionsOf(range(FIRST_YEAR, LAST_YEAR), (year) => formatDate(toDate(year, 1, 1), 'year', t)),
+  year: optionsOf(range(FIRST_YEAR, LAST_YEAR), (year) =>
+    formatDate(toDate(year, 1, 1), 'year', t),
+  ),
   month: optionsOf(range(1, 12), (month) => monthName(month, t)),
 });
 

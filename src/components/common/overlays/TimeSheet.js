@@ -5,8 +5,7 @@ import { twoDigits } from '../../../utils/dates.js';
 import { Wheel } from '../controls/Wheel.js';
 import { WheelSheet } from './WheelSheet.js';
 
-const upTo = (last) =>
-  optionsOf(range(0, last).map(twoDigits));
+const upTo = (last) => optionsOf(range(0, last).map(twoDigits));
 const HOURS = upTo(23);
 const MINUTES = upTo(59);
 

@@ -14,8 +14,12 @@ export function WheelSheet({ title, hint, onDone, onClear, onClose, children }) 
   };
   return (
     <Sheet title={title} onClose={onClose}>
-      {Boolean(hint) && (<AppText size="small" colour="secondary">{hint}</AppText>)}
-<View style={[styles.line, styles.wheels]}>{children}</View>
+      {Boolean(hint) && (
+        <AppText size="small" colour="secondary">
+          {hint}
+        </AppText>
+      )}
+      <View style={[styles.line, styles.wheels]}>{children}</View>
       <View style={styles.line}>
         {onClear && (
           <Button
@@ -35,5 +39,5 @@ export function WheelSheet({ title, hint, onDone, onClear, onClose, children }) 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', justifyContent: 'center', gap: GAP.small },
   wheels: { alignItems: 'center' },
-button: { flex: 1 },
+  button: { flex: 1 },
 });
