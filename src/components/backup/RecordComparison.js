@@ -12,10 +12,10 @@ const COUNTED = Object.keys(TABLES).filter((name) => TABLES[name].label);
 export function RecordComparison({ contents: { records, withPhotos } }) {
   const t = useT();
   const data = useData((all) => all);
-  const lines = COUNTED.filter((kind) => withPhotos || kind !== 'photos').map((kind) => ({
-    kind: t(TABLES[kind].label),
-    now: data[kind].size,
-    restored: records[kind].length,
+  const lines = COUNTED.filter((table) => withPhotos || table !== 'photos').map((table) => ({
+    kind: t(TABLES[table].label),
+    now: data[table].size,
+    restored: records[table].length,
   }));
 
   return (

@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { OCCASIONS } from '../../calendar/birthdays.js';
 import { comingParts } from '../../calendar/birthdayText.js';
+import { itemLink } from '../../calendar/items.js';
 import { useT } from '../../hooks/useT.js';
 import { useTextScale } from '../../hooks/useTextScale.js';
 import { formatDate, relativeDay } from '../../i18n/formatDate.js';
@@ -43,7 +44,7 @@ export const BirthdayRow = memo(function BirthdayRow({ record, date, age, today 
           </View>
         )
       }
-      onPress={() => router.navigate({ pathname: '/birthday/form', params: { id: record.id } })}
+      onPress={() => router.navigate(itemLink({ kind: 'birthday', record }))}
     />
   );
 });

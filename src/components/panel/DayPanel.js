@@ -15,7 +15,7 @@ import { DaySubtitle } from './DaySubtitle.js';
 import { Panel } from './Panel.js';
 import { PanelRows } from './PanelRows.js';
 import { TomorrowBanner } from './TomorrowBanner.js';
-import { useFold } from './useFold.js';
+import { usePanelFold } from './usePanelFold.js';
 
 // An empty grid can spare the height.
 const FIRST_LAUNCH = { bare: true, share: 6.5 };
@@ -27,7 +27,7 @@ export const DayPanel = memo(function DayPanel({ date, onStamp }) {
   const data = useCalendarData();
   const day = useDay(date);
   const { tiles, isFirstLaunch } = useWelcome();
-  const fold = useFold();
+  const fold = usePanelFold();
   const isFolded = !isFirstLaunch && fold?.isFolded;
   const coming = useMemo(() => date === today && comingUp(data, today), [data, date, today]);
   const [addingTo, setAddingTo] = useState(null);

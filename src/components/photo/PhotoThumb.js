@@ -1,5 +1,6 @@
 import { useRouter } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
+import { itemLink } from '../../calendar/items.js';
 import { useT } from '../../hooks/useT.js';
 import { useTheme } from '../../hooks/useTheme.js';
 import { clipped, joinDetails } from '../../i18n/sentences.js';
@@ -20,7 +21,7 @@ export function PhotoThumb({ photo, captioned }) {
   return (
     <Touchable
       aria-label={joinDetails([t('items.photo'), caption], t)}
-      onPress={() => router.navigate({ pathname: '/photo/[id]', params: { id: photo.id } })}
+      onPress={() => router.navigate(itemLink({ kind: 'photo', record: photo }))}
       style={styles.thumb}
     >
       <View style={[styles.square, theme.fill.track]}>

@@ -6,7 +6,7 @@ import { Notice } from '../common/display/Notice.js';
 import { RowGroup } from '../common/rows/RowGroup.js';
 import { Section } from '../common/rows/Section.js';
 import { SwitchRow } from '../common/rows/SwitchRow.js';
-import { PeriodStepper } from './PeriodStepper.js';
+import { MonthsStepper } from './MonthsStepper.js';
 import { Preview } from './Preview.js';
 import { TopicChips } from './TopicChips.js';
 
@@ -36,7 +36,7 @@ export function PrintChoices({ choices, onChange, pages, onOffer, hasNotes }) {
         value={count}
         onChange={setter('count')}
       />
-      <PeriodStepper first={first} count={count} onChange={setter('first')} />
+      <MonthsStepper first={first} count={count} onChange={setter('first')} />
       <Preview key={`${first} ${count}`} pages={pages} />
       <CrowdedNotice pages={pages} />
       <TopicChips onOffer={onOffer} chosen={topics} onChange={setter('topics')} />

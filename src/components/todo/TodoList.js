@@ -8,7 +8,7 @@ import { EmptyState } from '../common/display/EmptyState.js';
 import { KeyboardAwareScrollView } from '../common/screens/keyboard';
 import { ScreenList } from '../common/screens/ScreenList.js';
 import { FinishedHeading } from './FinishedHeading.js';
-import { QuickEntry } from './QuickEntry.js';
+import { NewTodoField } from './NewTodoField.js';
 import { TodoRow } from './TodoRow.js';
 import { TodoSummary } from './TodoSummary.js';
 import { useScrollToRow } from './useScrollToRow.js';
@@ -23,7 +23,7 @@ function rowsToFold(index, folded = 0) {
   return index < FURTHEST_SCROLL_ROWS ? 0 : index - ROWS_KEPT_ABOVE;
 }
 
-// Keeps the row being edited, with its buttons, above the keyboard and the quick entry.
+// Keeps the row being edited, with its buttons, above the keyboard and the field for a new one.
 const renderScroller = (props) => (
   <KeyboardAwareScrollView {...props} bottomOffset={MAIN_TARGET + 2 * (TARGET + GAP.section)} />
 );
@@ -104,7 +104,7 @@ export function TodoList({ linkedId }) {
         ListHeaderComponent={todos.length > 0 ? header : empty}
         ListFooterComponent={todos.length > 0 ? hint : null}
       />
-      <QuickEntry onAdded={show} />
+      <NewTodoField onAdded={show} />
     </>
   );
 }

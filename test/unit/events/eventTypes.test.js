@@ -1,5 +1,9 @@
 import { scheduleOf } from '../../../src/calendar/schedule/recurrence.js';
-import { deleteEventType, eventTypeDraft, saveEventType } from '../../../src/services/eventTypes.js';
+import {
+  deleteEventType,
+  eventTypeDraft,
+  saveEventType,
+} from '../../../src/services/eventTypes.js';
 import { syncReminders } from '../../../src/services/reminderSync.js';
 import { anEvent, anEventType, changesOf, weekly } from '../../support/records.js';
 import { restartTestApp, startTestApp } from '../../support/testApp.js';

@@ -14,7 +14,7 @@ import { Input } from '../common/controls/Input.js';
 import { KeyboardStickyView } from '../common/screens/keyboard';
 
 // Rides on the keyboard and keeps it up, so that several to-dos can be typed in a row.
-export function QuickEntry({ onAdded }) {
+export function NewTodoField({ onAdded }) {
   const t = useT();
   const app = useApp();
   const theme = useTheme();

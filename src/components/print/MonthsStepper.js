@@ -5,7 +5,7 @@ import { addMonths, LAST_DATE, monthOf } from '../../utils/dates.js';
 import { MonthStepper } from '../common/controls/MonthStepper.js';
 
 // Chooses the `first` of `count` months.
-export function PeriodStepper({ first, count, onChange }) {
+export function MonthsStepper({ first, count, onChange }) {
   const t = useT();
   const last = addMonths(first, count - 1);
   const [from, to] = [first, last].map((month) => formatDate(month, 'monthWithYear', t));

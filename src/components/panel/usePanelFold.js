@@ -7,7 +7,7 @@ import { TEXT_SCALES } from '../../theme/tokens.js';
 
 // Gives `{ isFolded, onFold }`, or null where the panel stands beside the grid. Until the user has
 // chosen, it is folded at the largest text, which needs the whole screen for the grid.
-export function useFold() {
+export function usePanelFold() {
   const app = useApp();
   const wide = useIsWide();
   const isLargest = useTextScale() >= TEXT_SCALES.largest;
