@@ -24,6 +24,8 @@ const DELETE_ROWS = `
   WHERE (kind, key) IN (SELECT value ->> 'kind', value ->> 'key' FROM json_each(?))`;
 
 export function createSqliteStorage(openDatabase) {
+  // A widget's update can load while the app does, or in the middle of its transaction.
+  const inTurn = oneAtATime();
   let database;
 
   async function runOn(rows, sql) {
@@ -32,24 +34,26 @@ export function createSqliteStorage(openDatabase) {
     }
   }
 
-  return {
-    async load() {
-      database ??= await openDatabase();
-      await database.execAsync(SET_UP);
-      const [groupColumn] = await database.getAllAsync(FIND_GROUP_COLUMN);
-      if (!groupColumn) await database.execAsync(ADD_GROUP_COLUMN);
-      return database.getAllAsync('SELECT kind, key, "group", json FROM records');
-    },
+  async function load() {
+    database ??= await openDatabase();
+    await database.execAsync(SET_UP);
+    const [groupColumn] = await database.getAllAsync(FIND_GROUP_COLUMN);
+    if (!groupColumn) await database.execAsync(ADD_GROUP_COLUMN);
+    return database.getAllAsync('SELECT kind, key, "group", json FROM records');
+  }
 
-    // The write queue never overlaps calls, which withTransactionAsync needs.
-    apply(rows) {
-      const deleted = rows.filter((row) => row.json === null);
-      const kept = rows.filter((row) => row.json !== null);
-      return database.withTransactionAsync(async () => {
-        await runOn(deleted, DELETE_ROWS);
-        await runOn(kept, PUT_ROWS);
-      });
-    },
+  function apply(rows) {
+    const deleted = rows.filter((row) => row.json === null);
+    const kept = rows.filter((row) => row.json !== null);
+    return database.withTransactionAsync(async () => {
+      await runOn(deleted, DELETE_ROWS);
+      await runOn(kept, PUT_ROWS);
+    });
+  }
+
+  return {
+    load: () => inTurn(load),
+    apply: (rows) => inTurn(() => apply(rows)),
 
     // A phone runs one copy of the app, so nobody else writes.
     watch: () => () => {},

@@ -21,16 +21,18 @@ export function followWidget({ store, device: { widget, lifecycle }, report }) {
   let shownSources = null;
   let timer = null;
 
-  function showIfStale() {
+  async function showIfStale() {
     clearTimeout(timer);
     timer = null;
     const sources = sourcesOf(store.getState());
     if (shallow(sources, shownSources)) return;
     shownSources = sources;
-    widget.show(timelineOf(store.getState())).catch((error) => {
+    try {
+      await widget.show(timelineOf(store.getState()));
+    } catch (error) {
       shownSources = null;
       report(error);
-    });
+    }
   }
 
   function showSoon() {

@@ -38,3 +38,13 @@ test('a large batch is stored whole, or leaves no trace when it fails at its end
   await storage.apply(batch);
   expect(await storage.load()).toEqual(batch.slice(1));
 });
+
+test('a widget’s read neither fails a load beside it nor sees half a write', async () => {
+  const database = await openSqlJsDatabase();
+  const storage = createSqliteStorage(async () => database);
+  expect(await Promise.all([storage.load(), storage.load()])).toEqual([[], []]);
+
+  const rows = range(1, 12_000).map((key) => ({ kind: 'todos', key: `${key}`, json: '{}' }));
+  const [, seen] = await Promise.all([storage.apply(rows), storage.load()]);
+  expect(seen.length).toBe(rows.length);
+});
