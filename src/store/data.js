@@ -34,7 +34,7 @@ const usersOwn = (declared) =>
     (name) => name !== 'preferences' && !declared[name].isIncidental && !declared[name].ofDevice,
   );
 
-// Leaves out what the app notes down by itself.
+// Leaves out what the app notes down by itself, and how the records are shown.
 export const hasUserChanged = (before, after) =>
   usersOwn(TABLES).some(
     (kind) => before[kind] !== after[kind] && before[kind].size + after[kind].size > 0,

@@ -1,4 +1,4 @@
-import { useAppState, useData } from '../../hooks/useApp.js';
+import { useAppState, useData, useSetting } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
 import { formatInstant } from '../../i18n/formatDate.js';
 import { Notice } from '../common/display/Notice.js';
@@ -11,6 +11,7 @@ export function DataSection() {
   const savedAt = useAppState((state) => state.savedAt);
   const setAsideCount = useData((data) => data.setAside.size);
   const hasFailed = useAppState((state) => state.saving === 'failed');
+  const canUndoRestore = useSetting('beforeRestore') !== null;
   const whenSaved = savedAt
     ? t('settings.lastSaved', { when: formatInstant(savedAt, t) })
     : t('settings.neverSaved');
@@ -20,7 +21,12 @@ export function DataSection() {
       hint={hasFailed ? t('common.notSavedYet') : whenSaved}
     >
       <RowGroup>
-        <LinkRow href="/settings/backup" icon="archive" title={t('backup.title')} />
+        <LinkRow
+          href="/settings/backup"
+          icon="archive"
+          title={t('backup.title')}
+          detail={canUndoRestore ? t('settings.canUndoRestore') : undefined}
+        />
         <LinkRow
           href="/settings/import"
           icon="download"

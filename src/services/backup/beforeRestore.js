@@ -14,10 +14,11 @@ const fileNamesOf = (photos) => photos.map(({ fileName }) => fileName);
 
 export const hasAnythingToLose = (data) => hasUserChanged(EMPTY_DATA, data);
 
-export const keepingForUndo = (data) =>
-  hasAnythingToLose(data)
-    ? setting('beforeRestore', { format: FORMAT, records: recordsToBackUp(data) })
-    : NOTHING_KEPT;
+export function keepingForUndo(data) {
+  if (!hasAnythingToLose(data)) return NOTHING_KEPT;
+  const { lastBackupAt } = data.settings;
+  return setting('beforeRestore', { format: FORMAT, lastBackupAt, records: recordsToBackUp(data) });
+}
 
 // Gives `{ undone }`.
 export const undoRestore = (app) =>
@@ -28,7 +29,12 @@ export const undoRestore = (app) =>
       const kept = data.settings.beforeRestore;
       if (!kept) return null;
       const contents = { records: migrated(kept.records, kept.format), withPhotos: true };
-      await store.commitDurably([...changesToRestore(data, contents), NOTHING_KEPT]);
+      await store.commitDurably([
+        ...changesToRestore(data, contents),
+        // Neither the restored backup nor one made since holds these records.
+        setting('lastBackupAt', kept.lastBackupAt),
+        NOTHING_KEPT,
+      ]);
       return data;
     });
     if (!replaced) return {};
@@ -40,7 +46,8 @@ export const followRestores = (app) =>
   app.store.subscribe(({ data }, previous) => {
     const kept = data.settings.beforeRestore;
     if (!kept || kept !== previous.data.settings.beforeRestore) return;
-    if (!hasUserChanged(previous.data, data)) return;
+    const wasDamageFound = data.setAside !== previous.data.setAside;
+    if (wasDamageFound || !hasUserChanged(previous.data, data)) return;
     app.store.commit([NOTHING_KEPT]);
     removeStrayPhotoFiles(app, fileNamesOf(kept.records.photos));
   });

@@ -50,6 +50,7 @@ async function replaceData({ store, device }, backup, progress, touched) {
     return device.photoFiles.write(written.get(fileName), bytes);
   });
 
+  await store.checkAll(progress);
   await progress.beforeLongStep();
   const data = store.data();
   const photos = contents.records.photos.map((photo) => ({

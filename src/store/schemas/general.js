@@ -1,18 +1,21 @@
 import * as v from 'valibot';
 import { date, instant, wholeNumber } from './fields.js';
 
+// Someone may have to change these just to read what a restore has brought.
+const ofView = (schema, initial) => ({ schema, initial, isIncidental: true });
+
 export const settings = {
-  weekStart: { schema: v.picklist([0, 1]), initial: 0 },
+  weekStart: ofView(v.picklist([0, 1]), 0),
+  language: ofView(v.picklist(['system', 'en', 'ja']), 'system'),
+  theme: ofView(v.picklist(['system', 'light', 'dark']), 'system'),
+  textSize: ofView(v.picklist(['system', 'large', 'larger', 'largest']), 'system'),
+  signsOnly: ofView(v.boolean(), false),
+  showsRokuyo: ofView(v.boolean(), false),
+  showsEra: ofView(v.boolean(), false),
+  monthView: ofView(v.picklist(['grid', 'journal']), 'grid'),
+  journalShowsGarbage: ofView(v.boolean(), true),
   fiscalStartMonth: { schema: wholeNumber(1, 12), initial: 4 },
-  language: { schema: v.picklist(['system', 'en', 'ja']), initial: 'system' },
-  theme: { schema: v.picklist(['system', 'light', 'dark']), initial: 'system' },
-  textSize: { schema: v.picklist(['system', 'large', 'larger', 'largest']), initial: 'system' },
-  signsOnly: { schema: v.boolean(), initial: false },
-  showsRokuyo: { schema: v.boolean(), initial: false },
-  showsEra: { schema: v.boolean(), initial: false },
   reportErrors: { schema: v.boolean(), initial: true },
-  monthView: { schema: v.picklist(['grid', 'journal']), initial: 'grid', isIncidental: true },
-  journalShowsGarbage: { schema: v.boolean(), initial: true, isIncidental: true },
   // Null until the user has chosen.
   panelFolded: { schema: v.nullable(v.boolean()), initial: null, ofDevice: true },
   welcomeDismissed: { schema: v.boolean(), initial: false, ofDevice: true },
@@ -32,6 +35,7 @@ export const settings = {
     schema: v.nullable(
       v.strictObject({
         format: v.number(),
+        lastBackupAt: v.nullable(instant),
         records: v.looseObject({ photos: v.array(v.looseObject({ fileName: v.string() })) }),
       }),
     ),

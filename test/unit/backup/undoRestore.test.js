@@ -27,10 +27,43 @@ test('a restore is undone, photos and all, even after a restart, a sweep and a l
   app = await restartTestApp(app);
   await sweepPhotoFiles(app);
   await backUp(app);
-  changeSetting(app, 'monthView', 'journal');
+  const ofDevice = { panelFolded: true, welcomeDismissed: true };
+  const ofView = { monthView: 'journal', language: 'ja', theme: 'dark', textSize: 'large' };
+  for (const each of Object.entries({ ...ofDevice, ...ofView })) changeSetting(app, ...each);
 
   expect(await undoRestore(app)).toEqual({ undone: true });
-  expect(belongingsOf(await restartTestApp(app))).toEqual(before);
+  const settings = { ...before.settings, ...ofDevice };
+  expect(belongingsOf(await restartTestApp(app))).toEqual({ ...before, settings });
+});
+
+test('records that an undo brings back do not pass for backed up', async () => {
+  expect(app.store.data().settings.lastBackupAt).not.toBeNull();
+  await undoRestore(app);
+  expect(app.store.data().settings.lastBackupAt).toBeNull();
+});
+
+const storedTodo = ({ storage }) =>
+  Object.values(storage.rows).find(({ kind }) => kind === 'todos');
+
+test('a damaged row that is found later does not end the offer', async () => {
+  await app.store.flush();
+  storedTodo(app.device).json = '{"id":';
+  app = await restartTestApp(app);
+  await sweepPhotoFiles(app);
+  expect(await undoRestore(app)).toEqual({ undone: true });
+  expect(belongingsOf(app)).toEqual({ ...before, setAside: [expect.anything()] });
+});
+
+test('a misfiled row that nothing has checked yet is replaced, and comes back', async () => {
+  app = await startHousehold('present');
+  const { todos } = belongingsOf(app);
+  storedTodo(app.device).group = '2031-05';
+  app = await restartTestApp(app);
+  await restore(app, backup);
+  await sweepPhotoFiles(app);
+  expect(belongingsOf(app).todos).toMatchObject([{ text: 'old' }]);
+  await undoRestore(app);
+  expect(belongingsOf(app).todos).toEqual(todos);
 });
 
 test('the next change ends the offer, and the replaced photos go', async () => {

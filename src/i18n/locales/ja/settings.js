@@ -25,6 +25,7 @@ export default {
   era: '和暦',
   eraDetail: '{{year}}のように表示します',
   followDevice: '端末に合わせる',
+  canUndoRestore: '復元前の状態に戻せます',
   importDetail: '自治体や会社のカレンダーから',
   exportDetail: 'カレンダーや表計算ソフトへ',
   lastSaved: 'この端末への最終保存：{{when}}',
