@@ -1,4 +1,5 @@
-import { aCompanyHoliday, anEvent, anEventType, aRule } from '../support/records.js';
+import { scheduleOf } from '../../src/calendar/schedule/recurrence.js';
+import { aCompanyHoliday, anEvent, anEventType, aRule, weekly } from '../support/records.js';
 import { expect, test } from './support/fixtures.js';
 
 const companyHolidays = ['Spring', 'Summer', 'Autumn'].map((name, at) =>
@@ -23,6 +24,22 @@ test.describe('on a touch screen', () => {
     await page.touchscreen.tap(x + 24, y + 22);
     await page.clock.runFor(1000);
     await expect(user.button(/^Delete/)).toHaveCount(2);
+  });
+
+  test('a double tap removes one of a rule’s patterns', async ({ page, user }) => {
+    const patterns = [1, 2, 3].map((number) => ({ ...weekly(number), months: [number] }));
+    const rule = aRule({ schedule: scheduleOf(patterns) });
+    const removers = user.button('Remove pattern');
+    await user.openWith({ rules: [rule] }, `/rule/form?id=${rule.id}`);
+    await removers.first().scrollIntoViewIfNeeded();
+    const { x, y } = await removers.first().boundingBox();
+    await page.clock.pauseAt(new Date('2027-01-07T11:00:00+09:00'));
+    await page.touchscreen.tap(x + 20, y + 20);
+    await expect(removers).toHaveCount(2);
+    await page.touchscreen.tap(x + 20, y + 20);
+    await page.clock.runFor(1000);
+    await expect(removers).toHaveCount(2);
+    expect(await removers.first().boundingBox()).toMatchObject({ x, y });
   });
 });
 

@@ -1,4 +1,4 @@
-import { use, useEffect, useRef } from 'react';
+import { use, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useT } from '../../hooks/useT.js';
 import { GAP } from '../../theme/tokens.js';
@@ -12,6 +12,13 @@ export function PatternList({ editing, error, ...shared }) {
   const lastPattern = useRef(null);
   const { patterns, changesFromBelow } = editing;
   const several = patterns.length > 1;
+  // A pattern that moves up must not inherit the button, or a double tap would remove it too.
+  const [removals, setRemovals] = useState(0);
+
+  function remove(index) {
+    setRemovals(removals + 1);
+    editing.remove(index);
+  }
 
   useEffect(() => {
     if (changesFromBelow > 0) reveal?.(lastPattern.current);
@@ -25,7 +32,7 @@ export function PatternList({ editing, error, ...shared }) {
           : t('schedule.repeats');
         return (
           <View
-            key={index}
+            key={`${removals} ${index}`}
             ref={index === patterns.length - 1 ? lastPattern : null}
             role="group"
             aria-label={label}
@@ -38,7 +45,7 @@ export function PatternList({ editing, error, ...shared }) {
               error={error?.at === index ? error : null}
               onChange={(changed) => editing.replace(index, changed)}
               onChangeType={(type) => editing.changeType(index, type)}
-              onRemove={several ? () => editing.remove(index) : undefined}
+              onRemove={several ? () => remove(index) : undefined}
               {...shared}
             />
           </View>
