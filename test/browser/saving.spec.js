@@ -42,6 +42,14 @@ test('with storage full a memo is "Not saved yet", and closing asks, until a ret
   await expect(user.field('Memo text')).toHaveValue('Milk');
 });
 
+test('with storage full a form’s toast does not say "saved"', async ({ page, user }) => {
+  await user.open('/rule/form');
+  await fillDisk(page, true);
+  await user.checkbox('Mon').click();
+  await user.button('Save').click();
+  await expect(user.toast).toHaveText(/^Not saved yet/);
+});
+
 const MISHAPS = {
   'its connection is closed': (page) =>
     page.evaluate(() => globalThis.tap.connections.forEach((connection) => connection.close())),

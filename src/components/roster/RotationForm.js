@@ -56,6 +56,7 @@ export function RotationForm() {
   const confirm = useConfirm();
   const rules = useData((data) => data.rules);
   const form = useForm({
+    read: (data) => data.rules,
     draftOf: (_, data) => draftOfRotation(data, today),
     save: useSaveRotation(),
   });

@@ -25,6 +25,8 @@ export function ToastHost({ children }) {
   const [heldToast, hold] = useState(null);
   const toast = toasts.at(-1);
   const offersUndo = useAppState(() => toast !== undefined && canUndo(toast));
+  // A toast with an Undo tells of a change, which must not pass for saved when it is not.
+  const isUnsaved = useAppState(({ saving }) => saving === 'failed' && Boolean(toast?.undo));
 
   // Phones speak the announcement; a browser reads the status region below.
   const announce = useCallback((message, { undo } = {}) => {
@@ -54,7 +56,7 @@ export function ToastHost({ children }) {
           {toast && (
             <View style={[styles.toast, theme.fill.ink, theme.edge.page]}>
               <AppText size="small" colour="onInk" numberOfLines={3} style={styles.message}>
-                {toast.message}
+                {isUnsaved ? t('common.notSavedYet') : toast.message}
               </AppText>
               {offersUndo && (
                 <Button
