@@ -2,7 +2,7 @@
 // `{ from, patterns, onHolidays }`, with no patterns wherever the schedule is not running.
 // Edits are made on it, so that a limit is one more step and cuts through no other.
 
-import { addDays, isDate } from '../../utils/dates.js';
+import { addDays, FIRST_DATE, isDate } from '../../utils/dates.js';
 import { stepAt, withStep } from '../../utils/steps.js';
 import { datesListedIn, hasDateList, withDateList } from './dateLists.js';
 import { repeatAlike } from './patterns.js';
@@ -63,7 +63,8 @@ function fewestSteps(steps) {
 
 export function scheduleFrom(steps, exceptions) {
   const periods = fewestSteps(steps);
-  const isLimit = (step) => periods.length > 1 && !isRunning(step);
+  // No last day can come before the calendar's first.
+  const isLimit = (step) => periods.length > 1 && !isRunning(step) && step.from !== FIRST_DATE;
   const last = isLimit(periods.at(-1)) ? addDays(periods.pop().from, -1) : null;
   if (isLimit(periods[0])) periods.shift();
   const [opening, ...later] = periods;
