@@ -16,11 +16,15 @@ function decoded(text) {
 }
 
 // Visits each line whole, with its number. One that starts with a space continues the one before
-// it, and so does any that follows a quoted-printable line ending in "=".
+// it, and so does any that follows a quoted-printable line ending in "=". A line that was decoded
+// also comes with its value as written, up to that first "=".
 export async function eachContentLine(source, visit, progress, amount) {
   const lineAndEnd = /([^\r\n]*)(?:\r*\n|\r|$)/y;
-  let [text, start, reported] = ['', 1, 0];
-  const finish = () => visit(decoded(text.trim()), start);
+  let [text, opening, start, reported] = ['', '', 1, 0];
+  function finish() {
+    const content = decoded(text.trim());
+    visit(content, start, content !== text.trim() && opening.replace(QUOTED_PRINTABLE, '').trim());
+  }
 
   for (let line = 1; lineAndEnd.lastIndex < source.length; line += 1) {
     const [, part] = lineAndEnd.exec(source);
@@ -28,7 +32,7 @@ export async function eachContentLine(source, visit, progress, amount) {
     else if (part[0] === ' ' || part[0] === '\t') text += part.slice(1);
     else if (part !== '') {
       finish();
-      text = part;
+      text = opening = part;
       start = line;
     }
     if (line % LINES_AT_A_TIME === 0) {

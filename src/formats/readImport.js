@@ -14,6 +14,7 @@
 //   isBirth      True of a date of birth, whose year is 0000 if it is not known
 //   context      Words beside it that may tell what it is
 //   uid          What its calendar knows it by. It `isRevised` if that says it has been changed
+//   undecoded    Its quoted-printable `summary` and `description`, which format 1 stored as written
 //   isAside      True when its date was only mentioned in passing
 //   isWhole      True when its title is one category, however many things it names
 //

@@ -15,6 +15,7 @@ import { readDelimitedText } from './delimitedText.js';
 import { entriesOfFacts } from './factEntries.js';
 import { describeLine } from './notice/lineTypes.js';
 import { readLines } from './notice/readLines.js';
+import { mixesTwoColumns } from './notice/twoColumns.js';
 import { unwrapped } from './notice/wraps.js';
 import { oneLine } from './plainText.js';
 import { collectionDays } from './tables/collectionDays.js';
@@ -26,9 +27,10 @@ import { namesGarbage } from './titles/garbageNames.js';
 const RULED_LINE = /^[-=_*`:─━\s]+$/;
 const TITLES_SAMPLED = 50;
 
-async function layoutOf(rows, progress) {
+async function layoutOf(rows, separator, progress) {
   const asGrid = grid(rows);
   if (asGrid) return asGrid;
+  if (mixesTwoColumns(rows, separator)) return { refusal: 'twoColumns' };
   const table = await describeTable(rows, progress);
   const layout = collectionDays(table) ?? datedRows(table);
   return layout ? { ...layout, headerLine: table.headerLine } : { factsOf: () => null };
@@ -87,7 +89,7 @@ export async function readRows(text, { today, progress }) {
   if (delimited.refusal) return delimited;
   const written = delimited.rows.filter(({ cells }) => !RULED_LINE.test(cells.join('')));
   const rows = await unwrapped(written, progress);
-  const layout = await layoutOf(rows, progress);
+  const layout = await layoutOf(rows, delimited.separator, progress);
   if (layout.refusal) return { refusal: layout.refusal };
 
   const facts = await factsIn(rows, layout, delimited.separator, progress);

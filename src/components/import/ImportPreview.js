@@ -6,6 +6,7 @@ import { Notice } from '../common/display/Notice.js';
 import { SummaryCard } from '../common/display/SummaryCard.js';
 import { Row } from '../common/rows/Row.js';
 import { RowGroup } from '../common/rows/RowGroup.js';
+import { SwitchRow } from '../common/rows/SwitchRow.js';
 import { Screen } from '../common/screens/Screen.js';
 import { ReminderRow } from '../reminders/ReminderRow.js';
 import { YearEndBreakRow } from '../rule/YearEndBreakRow.js';
@@ -54,7 +55,9 @@ export function ImportPreview({ flow, onImport }) {
   const { problems } = preview;
   const totals = { ...plan.totals, ...(problems.length > 0 && { unusable: problems.length }) };
   const isAllKnown =
-    !plan.hasEffect && (plan.items.some(isIncluded) || plan.items.length + problems.length === 0);
+    !plan.hasEffect &&
+    !plan.hasDoubts &&
+    (plan.items.some(isIncluded) || plan.items.length + problems.length === 0);
 
   const problemRow = ({ line, title, text, reason }, index) => (
     <Row
@@ -80,6 +83,16 @@ export function ImportPreview({ flow, onImport }) {
       />
       {isAllKnown && <Notice tone="success" message={t('importing.allKnown')} />}
       <EditionChoice flow={flow} />
+      {plan.hasDoubts && (
+        <RowGroup>
+          <SwitchRow
+            title={t('importing.edition.follow')}
+            detail={t('importing.edition.doubts')}
+            value={flow.choices.followsFile}
+            onChange={(followsFile) => flow.choose({ followsFile })}
+          />
+        </RowGroup>
+      )}
       <ChangeList listed={plan.listed} today={today} />
       <Preferences flow={flow} />
       <GroupList flow={flow} />

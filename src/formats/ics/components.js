@@ -24,7 +24,7 @@ function addProperty(component, name, text) {
 export async function readComponents(source, progress, amount) {
   const components = [];
   let open = null;
-  function add(text, line) {
+  function add(text, line, undecoded) {
     const name = PROPERTY_NAME.exec(text)?.[0].toLowerCase();
     const kind = EDGE.exec(text)?.[1].toLowerCase();
     if (kind && name === 'begin') {
@@ -33,6 +33,7 @@ export async function readComponents(source, progress, amount) {
     } else if (kind === 'vcalendar') open = null;
     else if (kind && kind === open?.name) open = open.parent;
     else if (open && USED_PROPERTIES.has(name)) addProperty(open, name, text);
+    if (open && undecoded) open.undecoded = { ...open.undecoded, [name]: undecoded };
   }
   await eachContentLine(source, add, progress, amount);
   return open ? null : components;

@@ -106,7 +106,8 @@ function readRelated(events, context, { problems, cancelled }) {
     const mark = textOf(event, 'x-tsukimekuri-mark');
     const isRevised = revisionOf(event) > 0;
     const parts = readSeries(event, { replacements, onward }, context);
-    return parts.map((part) => ({ title, note, uid, mark, isRevised, ...part }));
+    const { undecoded } = event;
+    return parts.map((part) => ({ title, note, uid, mark, isRevised, undecoded, ...part }));
   };
   return [
     ...running.flatMap(orNamed(readEntries)),

@@ -74,6 +74,8 @@ export function collectionDays({ headerLine, body, columns }) {
   );
   const dayColumns = dayColumnsOf(columns, titles);
   if (dayColumns.length === 0) return null;
+  const [first, ...later] = columns.map(({ heading }) => heading);
+  if (first && later.includes(first, dayColumns[0].index)) return { refusal: 'twoColumns' };
   if (!headerLine && !titles) {
     return dayColumns.length > 1 ? { refusal: 'noHeader' } : null;
   }

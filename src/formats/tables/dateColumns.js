@@ -92,6 +92,9 @@ export function dateColumns(columns) {
   if (others.length > 0 && dated.every(({ heading, meaning }) => heading && meaning !== 'date')) {
     return { used: dated, offices: dated };
   }
+  // Lists side by side with no header are read line by line, as a notice is.
+  const hasName = ({ index, heading }) => !heading && columns[index + 1]?.kind === 'text';
+  if (others.length > 0 && dated.every(hasName)) return null;
   // Beside a range, 4日 is its length.
   const isCount = (column) =>
     column !== start &&

@@ -15,7 +15,8 @@ const countOf = (items, test) => items.reduce((count, item) => count + Boolean(t
 
 async function likenessTo(record, file, progress) {
   const { things, cancelledUids, source, area, today } = file;
-  const receipts = await receiptsOf(record, progress);
+  const all = await receiptsOf(record, progress);
+  const receipts = all.filter(({ table }) => table !== 'rules');
   const [titles, marks] = [new Set(), new Set()];
   await progress.each(receipts, (receipt) => {
     titles.add(receipt.title);
@@ -48,6 +49,9 @@ async function likenessTo(record, file, progress) {
     hasItsArea,
     dates: [...ofRules, ...receipts.map(({ date }) => date)],
     isOtherArea,
+    isOneResent:
+      file.dates.length === 1 &&
+      all.some((each) => hasUid(each) && each.uid === things[0].print.uid),
     isRelated:
       (isOtherArea && hasItsName) ||
       (related > 0 && isMuch) ||
@@ -74,6 +78,7 @@ function spanStoodFor({ dates, cancelled, isUndated, today }, earlier, isSlip) {
 
 function isEditionOf({ dates, isUndated }, earlier) {
   if (!earlier.isAlike || dates.length === 0 || earlier.dates.length === 0) return false;
+  if (earlier.isOneResent && earlier.dates.length > 1) return false;
   if (isUndated) return true;
   const [months, theirs] = [monthsOf(dates), spanOfDates(earlier.dates)];
   const inside = countOf(dates, (date) => isWithin(theirs, date));

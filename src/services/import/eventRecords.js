@@ -15,28 +15,30 @@ function startsOf({ dates, schedule }, today) {
 }
 
 function thingsOf(entry, { today, t }) {
-  const { note, uid, isRevised, days } = entry;
+  const { note, uid, isRevised, undecoded, days } = entry;
   const title = entry.title || t('importing.untitled');
-  return startsOf(entry, today).map(({ date, schedule }) => ({
+  return startsOf(entry, today).map((start) => ({
     title,
     note,
     uid,
     isRevised,
-    date,
+    undecoded,
     days,
-    schedule,
+    ...start,
   }));
 }
 
 const titleOf = ({ title, typeId }, { eventTypes }) => title || eventTypes.get(typeId)?.name;
 
 // The event that format 1 made of this, even if the user has renamed or moved it since.
-export const formerEventOf = ({ title, uid = '', date, schedule }, { events }) =>
-  events.get(
+export function formerEventOf({ undecoded, uid = '', date, schedule, title: read }, { events }) {
+  const title = undecoded?.summary ?? read;
+  return events.get(
     schedule
       ? importedId(importedId(title, uid), 0, uid ? '' : schedule.first)
       : importedId('event', title, date),
   );
+}
 
 async function finder({ data, today }, isFree, progress) {
   if (data.events.size === 0) return () => undefined;

@@ -4,7 +4,10 @@
 //   listed   Each change to what is there: `{ type, title, dates }`, and what a field `was` and is `now`
 //   rules    The rules to store
 //   changes  What else is removed or called off
-//   carried  What the import keeps from the edition before, beyond the dates that this one stands for
+//   carried  What the import remembers besides its items' own: the UIDs of its rules' days, and what
+//            the edition before had beyond the dates that this one stands for
+//
+// It `hasDoubts` where format 1 left something that either the user or an earlier edition made.
 
 import { putsOf } from '../../store/changes.js';
 import { withChanges } from '../../store/data.js';
@@ -12,12 +15,13 @@ import { sumOf } from '../../utils/collections.js';
 import { translatorOf } from '../settings.js';
 import { planCallOffs } from './callOffs.js';
 import { partsOfGroup } from './fileSchedule.js';
-import { mistakenHolidays } from './formerImports.js';
+import { formerHolidays } from './formerHolidays.js';
 import { isRuleRole } from './groups.js';
 import { liesIn, planRecords, thingsIn, withdrawRecords } from './planRecords.js';
 import { planRules, withdrawShare, withRosterKept } from './planRules.js';
 import { idsHeldBy, pairsOf, receiptsOf } from './receipts.js';
 import { RECORD_ROLES } from './recordRoles.js';
+import { daysByUid, planResentDays } from './resentDays.js';
 
 const NO_EFFECT = { added: 0, updated: 0, deleted: 0, listed: [], claimed: [] };
 
@@ -58,9 +62,9 @@ async function matchesFor(role, preview, context, progress) {
 async function itemsOf(preview, roles, context, progress) {
   const { groups, plans } = preview;
   if (!plans.has(context.data)) plans.set(context.data, new Map());
-  const { replaces, span, restores, today } = context;
+  const { replaces, span, restores, followsFile, today } = context;
   const once = (key, work) =>
-    kept(plans.get(context.data), [key, replaces, span, restores, today], work);
+    kept(plans.get(context.data), [key, replaces, span, restores, followsFile, today], work);
 
   const roleOf = (group) => roles[group.key];
   const ofRules = groups.filter((group) => isRuleRole(roleOf(group)));
@@ -113,71 +117,96 @@ async function withdrawalsOf(items, { cancelledUids, keepsOtherRules }, context,
   };
 }
 
+const additionsIn = (items) =>
+  items.flatMap(({ role, additions = [], rule, added }) =>
+    rule && added
+      ? { type: 'added', title: rule.label, dates: [] }
+      : additions.map(({ title, date }) => ({ type: 'added', role, title, dates: [date] })),
+  );
+
+// Days that were sent again leave first, and the rest is planned on the `data` that remains.
+async function resentIn(preview, { roles, replaces, span }, state, progress) {
+  const groups = preview.groups.filter(({ key }) => isRuleRole(roles[key]));
+  const sent = await kept(preview.things, { days: groups.map(({ key }) => key) }, () =>
+    daysByUid(groups, progress),
+  );
+  const isReplaced = (record, receipt) =>
+    replaces && record.id === preview.earlier?.id && liesIn(span, receipt, record);
+  const { listed, ...records } = await planResentDays(sent, isReplaced, state, progress);
+  const data = records.imports.length > 0 ? withChanges(state.data, putsOf(records)) : state.data;
+  return { things: [...sent.values()].flat(), imports: records.imports, listed, data };
+}
+
+async function contextOf(preview, choices, state, progress) {
+  const { replaces, roles } = choices;
+  const followsFile = replaces && choices.followsFile;
+  const former = preview.earlier?.isFormer
+    ? (followsFile && preview.unedited) || preview.earlier
+    : undefined;
+  const earlier = state.data.imports.get(preview.earlier?.id) ?? former;
+  const { wrong, doubtful } = formerHolidays(preview, roles, state);
+  return {
+    ...state,
+    ...choices,
+    groups: preview.groups,
+    earlier,
+    replaced: replaces ? earlier : undefined,
+    receipts: earlier ? await receiptsOf(earlier, progress) : [],
+    mistaken: followsFile ? [...wrong, ...doubtful] : wrong,
+    hasDoubts: replaces && (Boolean(preview.unedited) || doubtful.length > 0),
+  };
+}
+
 // `choices` are those that `previewImport` suggests, as the user has left them.
 export async function planOf({ store, device }, preview, choices, progress) {
-  const state = store.getState();
-  const { roles, replaces, span, restores } = choices;
-  const former = preview.earlier?.isFormer ? preview.earlier : undefined;
-  const earlier = state.data.imports.get(preview.earlier?.id) ?? former;
-  const context = {
-    ...state,
-    t: translatorOf(state),
+  const state = {
+    ...store.getState(),
+    t: translatorOf(store.getState()),
     newId: () => device.newId(),
-    groups: preview.groups,
-    receipts: earlier ? await receiptsOf(earlier, progress) : [],
-    mistaken: mistakenHolidays(preview, state.data),
-    replaced: replaces ? earlier : undefined,
-    earlier,
-    replaces,
-    span,
-    restores,
   };
-  const items = await itemsOf(preview, roles, context, progress);
+  const { data, ...resent } = await resentIn(preview, choices, state, progress);
+  const context = await contextOf(preview, choices, { ...state, data }, progress);
+  const { replaced, hasDoubts } = context;
+  const items = await itemsOf(preview, choices.roles, context, progress);
   const withdrawn = await withdrawalsOf(items, preview, context, progress);
   const touched = [...items.filter(({ share }) => share), ...withdrawn.rules];
   const roster = withRosterKept(
     touched.flatMap(({ rule }) => rule ?? []),
     context,
   );
+  const dropped = withdrawn.rules.flatMap(({ removal }) => removal ?? []);
+  const left = withChanges(data, [...putsOf({ rules: roster.rules }), ...dropped]);
+  const calledOff = planCallOffs(preview, items, left.rules.all(), context);
+  const { rules } = withChanges(left, putsOf({ rules: calledOff.rules }));
 
-  const removals = [
-    ...withdrawn.records.changes,
-    ...withdrawn.rules.flatMap(({ removal }) => removal ?? []),
+  const removals = [...withdrawn.records.changes, ...dropped];
+  const isCounted = ({ title }) => touched.some(({ listed }) => listed.at(-1)?.title === title);
+  const shortened = [
+    ...withdrawn.rules.filter(({ rule, listed }) => rule && listed.length > 0),
+    ...resent.listed.filter((line) => !isCounted(line)),
+    ...calledOff.listed,
   ];
-  const ofRules = [
-    ...putsOf({ rules: roster.rules }),
-    ...withdrawn.rules.flatMap(({ removal }) => removal ?? []),
-  ];
-  const left = withChanges(state.data, ofRules).rules.all();
-  const calledOff = planCallOffs(preview, items, left, context);
-  const shortened = withdrawn.rules.filter(({ rule, listed }) => rule && listed.length > 0);
   const totals = {
     added: sumOf(items, 'added'),
-    updated: sumOf(items, 'updated') + shortened.length + calledOff.listed.length,
+    updated: sumOf(items, 'updated') + shortened.length,
     removed: removals.length,
   };
-  const additions = context.replaced
-    ? items.flatMap(({ role, additions: things = [], rule, added }) =>
-        rule && added
-          ? { type: 'added', title: rule.label, dates: [] }
-          : things.map(({ title, date }) => ({ type: 'added', role, title, dates: [date] })),
-      )
-    : [];
+  const parts = [resent, withdrawn.records, ...withdrawn.rules, ...items, roster, calledOff];
+  const shares = new Map(items.map(({ group, share }) => [group, share]));
+  const ofDays = resent.things
+    .filter(({ group }) => shares.get(group))
+    .map(({ group, print }) => ({ table: 'rules', id: shares.get(group).id, ...print }));
   return {
     items,
     totals,
+    replaced,
+    hasDoubts,
     hasEffect: totals.added + totals.updated + totals.removed > 0,
-    listed: [
-      ...[withdrawn.records, ...withdrawn.rules, ...items, roster, calledOff].flatMap(
-        ({ listed }) => listed,
-      ),
-      ...additions,
-    ],
-    replaced: context.replaced,
-    rules: roster.rules,
-    changes: [...putsOf({ rules: calledOff.rules, events: calledOff.events }), ...removals],
+    listed: [...parts.flatMap(({ listed }) => listed), ...(replaced ? additionsIn(items) : [])],
+    rules: rules.all().filter((rule) => rule !== state.data.rules.get(rule.id)),
+    changes: [...putsOf({ imports: resent.imports, events: calledOff.events }), ...removals],
     carried: {
-      receipts: withdrawn.receipts,
+      receipts: [...withdrawn.receipts, ...ofDays],
       shares: withdrawn.rules.flatMap(({ share }) => share ?? []),
     },
   };

@@ -2,6 +2,7 @@ import { isImportedId } from '../../calendar/events.js';
 import { drop, put } from '../../store/changes.js';
 import { addDays, LAST_DATE } from '../../utils/dates.js';
 import { isSame } from '../../utils/merging.js';
+import { shortened } from './names.js';
 import { recordExportedAs } from './ownExport.js';
 import { daysChanged } from './planRules.js';
 import { printOf } from './receipts.js';
@@ -46,29 +47,52 @@ function nextRepeat(stored, before, after) {
   return scheduleOfParts(left, stored);
 }
 
+function withFields(fields, thing, stored, was, { fieldsOf }) {
+  const values = Object.fromEntries(fields.map((field) => [field, thing[field]]));
+  const lineOf = (field) => ({
+    type: CHANGE_OF_FIELD[field],
+    title: thing.title,
+    dates: [thing.date],
+    was: was[field],
+    now: thing[field],
+  });
+  return {
+    record: { ...stored, ...fieldsOf(values) },
+    listed: fields.filter((field) => !(field === 'date' && thing.schedule)).map(lineOf),
+  };
+}
+
+// Format 1 stored quoted-printable words as written, and shortened them for the name of a type.
+function decodingOf(thing, stored, role, { data }) {
+  const was = role.thingOf(stored, data);
+  const isUndecoded = (line) =>
+    Object.values(thing.undecoded).some((text) => line && shortened(text, line.length) === line);
+  const fields = ['title', 'note'].filter(
+    (field) => was[field] !== thing[field] && was[field].split('\n').every(isUndecoded),
+  );
+  return withFields(fields, thing, stored, was, role);
+}
+
 // A field follows the file unless the user has changed it.
-function updateOf(thing, receipt, stored, { thingOf, fieldsOf }, context) {
+function updateOf(thing, receipt, stored, role, context) {
   const given = context.earlier.repeats.find(({ id }) => id === receipt.id)?.given ?? null;
   const schedule = thing.schedule ?? null;
   const inFile = fieldsThatDiffer(thing.print, receipt);
   if (inFile.length === 0 && isSame(given, schedule)) return null;
 
-  const was = thingOf(stored, context.data);
+  const was = role.thingOf(stored, context.data);
   const edited = fieldsThatDiffer(printOf(was), receipt);
-  const fields = inFile.filter((field) => !edited.includes(field));
-  const record = {
-    ...stored,
-    ...fieldsOf(Object.fromEntries(fields.map((field) => [field, thing[field]]))),
-  };
-  const listed = fields
-    .filter((field) => !(field === 'date' && schedule))
-    .map((field) => ({
-      type: CHANGE_OF_FIELD[field],
-      title: thing.title,
-      dates: [thing.date],
-      was: was[field],
-      now: thing[field],
-    }));
+  // A note of format 1 may be the user's or the file's, so a revised one goes above it.
+  const addsNote =
+    context.earlier.isFormer &&
+    thing.isRevised &&
+    edited.includes('note') &&
+    !was.note.includes(thing.note);
+  const fields = inFile.filter(
+    (field) => !edited.includes(field) || (addsNote && field === 'note'),
+  );
+  const next = addsNote ? { ...thing, note: [thing.note, was.note].join('\n') } : thing;
+  const { record, listed } = withFields(fields, next, stored, was, role);
 
   if (!isSame(given, schedule) && Boolean(given) === Boolean(stored.schedule)) {
     record.schedule = given && schedule ? nextRepeat(stored.schedule, given, schedule) : schedule;
@@ -77,7 +101,7 @@ function updateOf(thing, receipt, stored, { thingOf, fieldsOf }, context) {
     );
     listed.push(...daysChanged(thing.title, from, to, context));
   }
-  return listed.length > 0 ? { record, listed } : null;
+  return { record, listed };
 }
 
 // What a group's things do to the calendar. Gives the `additions`, the `changes` to stored records
@@ -100,8 +124,10 @@ export async function planRecords(things, role, { pairs, find, ...context }, pro
       shown?.id && isImportedId(shown.id) && Boolean(shown.schedule) === Boolean(thing.schedule);
     const id = receipt?.id ?? (isShared && shown.id);
     if (id) plan.held.push({ id, thing });
-    const update = stored && updateOf(thing, receipt, stored, RECORD_ROLES[role], context);
-    if (update) {
+    const update = stored
+      ? updateOf(thing, receipt, stored, RECORD_ROLES[role], context)
+      : isShared && thing.undecoded && decodingOf(thing, shown, RECORD_ROLES[role], context);
+    if (update?.listed?.length > 0) {
       plan.changes.push(put(table, update.record));
       plan.listed.push(...update.listed);
     }

@@ -73,14 +73,13 @@ function onlyAdds({ schedule, rule, listed }, { rules }) {
 async function withSuggestions(app, read, progress) {
   const state = app.store.getState();
   const { data, today } = state;
-  const imports = [...data.imports.all(), await formerImportOf(app, read, progress)].filter(
-    Boolean,
-  );
+  const { former, unedited } = await formerImportOf(app, read, progress);
+  const imports = [...data.imports.all(), former].filter(Boolean);
   const edition =
     imports.length > 0 &&
     (await editionOf(await describeFile(read, state, progress), imports, progress));
   const { replaces = true, span = { from: today, to: null }, ...likeness } = edition || {};
-  const preview = { ...read, ...likeness };
+  const preview = { ...read, ...likeness, unedited: likeness.earlier === former && unedited };
   const { earlier } = preview;
   const suggested = {
     roles: Object.fromEntries(
@@ -89,6 +88,7 @@ async function withSuggestions(app, read, progress) {
     replaces,
     span,
     restores: false,
+    followsFile: false,
     notify: { garbage: usualGarbageReminder(data), duty: NO_REMINDER, event: NO_REMINDER },
     yearEndBreak: data.settings.yearEndBreak,
   };

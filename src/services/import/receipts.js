@@ -48,7 +48,7 @@ export async function idsHeldBy(imports, progress) {
 
 export const hasUid = ({ uid }) => uid !== NONE;
 
-const isSameEvent = ({ print, isRevised, schedule }, { title, date }) =>
+export const isSameEvent = ({ print, isRevised, schedule }, { title, date }) =>
   isRevised ||
   print.date === date ||
   (print.title === title &&

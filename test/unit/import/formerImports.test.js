@@ -27,7 +27,10 @@ const FILE = calendarOf([
   allDay('創立記念日', '2027-02-12'),
 ]);
 
-const listing = (date) => scheduleOf([{ type: 'dates', dates: [date] }]);
+const listing = (...dates) => scheduleOf([{ type: 'dates', dates }]);
+const formerEvent = (title, date, fields) =>
+  aTitledEvent({ id: importedId('event', title, date), title, date, ...fields });
+const withFormerRule = (schedule) => startAppWith({ rules: [{ ...UPGRADED.rules[0], schedule }] });
 
 // What the first release made of FILE, once upgraded. The user has since moved the early shift.
 const UPGRADED = {
@@ -74,8 +77,6 @@ test('a file that goes on from it adds to its rule', async () => {
 });
 
 test('a corrected edition moves and removes its events, but not one that the user edited', async () => {
-  const formerEvent = (title, date, fields) =>
-    aTitledEvent({ id: importedId('event', title, date), title, date, ...fields });
   const app = await startAppWith({
     events: [
       formerEvent('Meeting', '2027-02-03', { note: 'Mine' }),
@@ -125,3 +126,92 @@ test.each([
   await importFile(app, file);
   expect(shownInFebruary(app)).toEqual(shown);
 });
+
+test.each([
+  ['on one line', '=E9=81=A0=E8=B6=B3', {}, '遠足'],
+  ['on two lines', '=E9=81=A0=\r\n=E8=B6=B3', {}, '遠足'],
+  ['that the user has replaced', '=E9=81=A0=E8=B6=B3', { title: 'Zoo' }, 'Zoo'],
+])('a quoted-printable title %s does not double', async (_, written, edits, title) => {
+  const app = await startAppWith({
+    events: [formerEvent(written.split('\r')[0], '2027-02-10', edits)],
+  });
+  const file = calendarOf([[`SUMMARY;ENCODING=QUOTED-PRINTABLE:${written}`, 'DTSTART:20270210']]);
+  await importFile(app, file);
+  expect(shownInFebruary(app)).toEqual({ [`event ${title}`]: '02-10' });
+  expect((await importFile(app, file)).hasEffect).toBe(false);
+});
+
+test.each([
+  ['SEQUENCE:0', false, 'Hall'],
+  ['SEQUENCE:1', false, 'Gym\nHall'],
+  ['SEQUENCE:0', true, 'Gym'],
+])('another note, with %s and the file’s version %s, gives %j', async (line, followsFile, note) => {
+  const app = await startAppWith({
+    events: [formerEvent('Meeting', '2027-02-03', { note: 'Hall' })],
+  });
+  const file = calendarOf([allDay('Meeting', '2027-02-03', 'DESCRIPTION:Gym', line)]);
+  expect((await importFile(app, file, { followsFile })).hasDoubts).toBe(true);
+  expect(app.store.data().events.all()).toMatchObject([{ note }]);
+});
+
+test.each([
+  ['SEQUENCE:1', false, '02-08 02-24'],
+  ['SEQUENCE:0', false, '02-23'],
+  ['SEQUENCE:0', true, '02-01 02-08 02-24'],
+])('other skips, with %s and the file’s version %s, give %s', async (line, followsFile, days) => {
+  // The file made the first two, and the user the last.
+  const exceptions = [
+    { from: '2027-02-08', to: null },
+    { from: '2027-02-22', to: '2027-02-23' },
+    { from: '2027-02-01', to: null },
+  ];
+  const app = await withFormerRule(scheduleOf([weekly(1)], { first: '2027-01-04', exceptions }));
+  const file = calendarOf([
+    allDay('可燃', '2027-01-04', 'UID:a', line, 'RRULE:FREQ=WEEKLY', 'EXDATE:20270215'),
+    allDay('可燃', '2027-02-24', 'UID:a', line, 'RECURRENCE-ID:20270222'),
+  ]);
+  await importFile(app, file, { followsFile });
+  expect(shownInFebruary(app)).toEqual({ 'garbage 可燃': days });
+});
+
+describe('a list in which the user put the 9th for the 8th and took off the 22nd', () => {
+  const mondays = (...onThe15th) =>
+    calendarOf(
+      in2027('02-01 02-08 02-15 02-22').map((date) =>
+        allDay('可燃', date, ...(date.endsWith('15') ? onThe15th : [])),
+      ),
+    );
+  test.each([
+    ['stays as they left it', mondays(), false, '02-01 02-09 02-15'],
+    ['loses only a day that the file cancels', mondays('STATUS:CANCELLED'), false, '02-01 02-09'],
+    ['follows the file when they ask', mondays(), true, '02-01 02-08 02-15 02-22'],
+    [
+      'gives way to a wholly different list',
+      '地名,可燃\n西町,20270201 20270202 20270205 20270212 20270216',
+      false,
+      '02-01 02-02 02-05 02-12 02-16',
+    ],
+  ])('%s', async (_, file, followsFile, days) => {
+    const app = await withFormerRule(listing(...in2027('02-01 02-09 02-15')));
+    await importFile(app, file, { replaces: true, followsFile });
+    expect(shownInFebruary(app)).toEqual({ 'garbage 可燃': days });
+  });
+});
+
+test.each([
+  ['2027/2/2〜3 臨時休業', false, '02-01 02-02 02-03'],
+  ['2027/2/2〜3 臨時休業', true, '02-02 02-03'],
+  [calendarOf([allDay('臨時休業', '2027-02-01', 'STATUS:CANCELLED')]), false, '02-02'],
+])(
+  'its holidays go when the file cancels them or the user asks (%#)',
+  async (file, followsFile, days) => {
+    const names = { '2027-02-01': '臨時休業', '2027-02-02': '臨時休業', '2027-02-05': '帰省' };
+    const app = await startAppWith({
+      companyHolidays: Object.entries(names).map(([date, name]) =>
+        aCompanyHoliday({ id: date, date, name }),
+      ),
+    });
+    await importFile(app, file, { followsFile });
+    expect(shownInFebruary(app)).toEqual({ 'holiday 臨時休業': days, 'holiday 帰省': '02-05' });
+  },
+);

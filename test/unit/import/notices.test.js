@@ -1,5 +1,5 @@
 import { range } from '../../../src/utils/collections.js';
-import { appWithFile, shownBy } from '../../support/importing.js';
+import { appWithFile, chooseFile, shownBy, startAppWith } from '../../support/importing.js';
 
 const SUMMER = { 'holiday 夏季休業': '08-11 08-12 08-13 08-14 08-15 08-16' };
 
@@ -122,4 +122,34 @@ test.each([
 ])('a missing %s is asked once', async (kind, date, text, shown) => {
   expect(await appWithFile(text)).toMatchObject({ questions: [{ kind }], hasEffect: false });
   expect(await shownFrom(text, { answers: { [kind]: date } })).toEqual(shown);
+});
+
+describe('text in two columns', () => {
+  test.each([
+    '1 月 朝会 15 月 クラブ\n2 火 16 火 避難訓練',
+    '1(月) 朝会 15(月) クラブ',
+    '1日(月) 朝会 15日(月) クラブ\n2日(火) 16日(火) 避難訓練',
+    '2/1 朝会 2/15 クラブ\n2/3 節分 2/17',
+    '2月の予定 3月の予定\n1日(月) 朝会 3日(水) クラブ',
+    '【夏季休業】 【年末年始休業】\n8月11日～16日 12月29日～1月4日',
+    '燃やすごみ：毎週月・木曜日 びん：第1水曜日',
+    '地区 可燃 地区 可燃\n東町 月 北町 火\n西町 水 南町 木',
+  ])('is refused as that where its lines cannot be told apart (%#)', async (text) => {
+    const { refusal } = await chooseFile(await startAppWith(), `2027年2月\n${text}`);
+    expect(refusal).toBe('twoColumns');
+  });
+
+  test.each([
+    '1日 朝会 15日 クラブ\n2日 遠足 16日 参観',
+    '2/1\t朝会\t2/15\tクラブ\n2/2\t遠足\t2/16\t参観',
+    '日 曜 行事 日 曜 行事\n1 月 朝会 15 月 クラブ\n2 火 遠足 16 火 参観',
+    '2 月 1 日 朝会 2 月 15 日 クラブ\n2 月 2 日 遠足 2 月 16 日 参観',
+  ])('is read where each date has its name (%#)', async (text) => {
+    expect(await shownFrom(`2027年2月 行事予定\n${text}`)).toEqual({
+      'event 朝会': '02-01',
+      'event 遠足': '02-02',
+      'event クラブ': '02-15',
+      'event 参観': '02-16',
+    });
+  });
 });

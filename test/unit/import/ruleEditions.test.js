@@ -126,6 +126,38 @@ test('a past shift goes when the file cancels it, though no other is as early', 
   expect(shownBy(app)).toEqual({ 'duty 夜勤': '01-09' });
 });
 
+describe('a shift that is sent again under its UID', () => {
+  const shifts = (rows, ...lines) =>
+    calendarOf(
+      rows
+        .map((row) => row.split(' '))
+        .map(([uid, date, title]) => allDay(title, `2027-${date}`, `UID:${uid}`, ...lines)),
+    );
+  const ROSTER = shifts(['1 02-01 夜勤', '2 02-10 夜勤']);
+
+  test('leaves its old day each time, and the others stay', async () => {
+    const { app } = await appWithFile(ROSTER);
+    const { listed, totals } = await importFile(app, shifts(['1 02-05 夜勤']));
+    expect([listed, totals]).toMatchObject([
+      [
+        { type: 'removed', dates: ['2027-02-01'] },
+        { type: 'added', dates: ['2027-02-05'] },
+      ],
+      { added: 0, updated: 1, removed: 0 },
+    ]);
+    await importFile(app, shifts(['1 04-20 早番'], 'SEQUENCE:1'));
+    expect(shownBy(app)).toEqual({ 'duty 夜勤': '02-10', 'duty 早番': '04-20' });
+    await importFile(app, shifts(['1 02-01 夜勤'], 'SEQUENCE:2'));
+    expect(shownBy(app)).toEqual({ 'duty 夜勤': '02-01 02-10' });
+  });
+
+  test('is not one of the next roster, which is numbered the same', async () => {
+    const { app } = await appWithFile(ROSTER);
+    await importFile(app, shifts(['1 02-15 夜勤', '2 02-24 夜勤'], 'SEQUENCE:1'));
+    expect(shownBy(app)).toEqual({ 'duty 夜勤': '02-01 02-10 02-15 02-24' });
+  });
+});
+
 test('one category’s new day leaves the other categories of its table', async () => {
   const { app } = await appWithFile('地名,可燃,缶\n東町,月,水\n西町,火,金');
   await importFile(app, '缶：毎週木曜日', { name: 'leaflet.txt' });

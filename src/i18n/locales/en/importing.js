@@ -67,6 +67,9 @@ export default {
     from: 'Replace from',
     to: 'Replace until',
     allDates: 'Past days change too',
+    follow: 'Use the file’s version',
+    doubts:
+      'Some days or notes from before the app was updated differ from this file. They may be your edits, so they stay unless you turn this on.',
     restore: 'Bring back what you deleted',
     deleted_one: '1 is still in the file',
     deleted_other: '{{number}} are still in the file',
@@ -185,6 +188,8 @@ export default {
     tooMuchText:
       'Its titles and notes come to more than {{charactersInNotes}} characters. Export a shorter period.',
     depotFile: 'This is the list of depots, center.csv. Choose area_days.csv instead.',
+    twoColumns:
+      'This was set in two columns, and its lines mix them. Copy one column at a time, and paste each below the last.',
     noHeader: 'The row that names each kind of garbage is missing. Put it above the areas.',
     nothingFound: 'No dates or collection days were found. Dates are written like 2027/8/13.',
     noEvents: 'This calendar has no events.',
