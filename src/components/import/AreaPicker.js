@@ -1,15 +1,15 @@
 import { useMemo, useState } from 'react';
 import { Keyboard } from 'react-native';
+import { areaSearch } from '../../formats/tables/areaSearch.js';
 import { useT } from '../../hooks/useT.js';
-import { areaSearch } from '../../services/import/areaSearch.js';
+import { SearchField } from '../common/controls/SearchField.js';
 import { CardSlice } from '../common/display/CardSlice.js';
 import { EmptyState } from '../common/display/EmptyState.js';
 import { Notice } from '../common/display/Notice.js';
 import { Row } from '../common/rows/Row.js';
+import { Section } from '../common/rows/Section.js';
 import { Screen } from '../common/screens/Screen.js';
 import { ScreenList } from '../common/screens/ScreenList.js';
-import { SearchField } from '../common/controls/SearchField.js';
-import { Section } from '../common/rows/Section.js';
 import { areaName } from './importText.js';
 import { SourceRows } from './SourceRows.js';
 

@@ -1,5 +1,5 @@
+import { LEFT_OUT } from '../../formats/titles/suggestions.js';
 import { useT } from '../../hooks/useT.js';
-import { LEFT_OUT } from '../../services/import/suggestions.js';
 import { SheetRow } from '../common/rows/SheetRow.js';
 import { GroupRow, RoleSheet, TickRow } from './GroupRow.js';
 import { counted, isIncluded } from './importText.js';

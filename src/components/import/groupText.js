@@ -1,10 +1,10 @@
 import { isDateList } from '../../calendar/schedule/patterns.js';
 import { describeDates, describeSchedule } from '../../calendar/schedule/scheduleText.js';
+import { shortened } from '../../formats/titles/names.js';
+import { LEFT_OUT } from '../../formats/titles/suggestions.js';
 import { joinDetails } from '../../i18n/sentences.js';
 import { isRuleRole } from '../../services/import/groups.js';
-import { shortened } from '../../services/import/names.js';
-import { comesEveryYear, RECORD_ROLES } from '../../services/import/recordRoles.js';
-import { LEFT_OUT } from '../../services/import/suggestions.js';
+import { comesEveryYear, RECORD_ROLES } from '../../services/import/plan/recordRoles.js';
 import { MAX_LABEL } from '../../services/rules.js';
 import { counted, dateText, isIncluded, quoted } from './importText.js';
 

@@ -1,9 +1,9 @@
 import { describeMonthDay } from '../../calendar/schedule/scheduleText.js';
+import { shortened } from '../../formats/titles/names.js';
+import { LEFT_OUT } from '../../formats/titles/suggestions.js';
 import { formatDate } from '../../i18n/formatDate.js';
 import { joinDetails } from '../../i18n/sentences.js';
 import { isRuleRole } from '../../services/import/groups.js';
-import { shortened } from '../../services/import/names.js';
-import { LEFT_OUT } from '../../services/import/suggestions.js';
 import { groupInto, sumOf } from '../../utils/collections.js';
 import { localDate, yearOf } from '../../utils/dates.js';
 

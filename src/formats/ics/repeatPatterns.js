@@ -1,7 +1,7 @@
 import { LAST } from '../../calendar/schedule/patterns.js';
 import { range } from '../../utils/collections.js';
 import { addDays, isDate, monthNumberOf } from '../../utils/dates.js';
-import { fewestPatterns, shiftedPattern } from '../patternForms.js';
+import { fewestPatterns, shiftedPattern } from '../schedules/patternForms.js';
 import { countsWeekdaysInYear, weekBeginning } from './repeatRule.js';
 
 // A pattern comes round at least once a year.

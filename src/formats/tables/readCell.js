@@ -3,7 +3,7 @@ import { range } from '../../utils/collections.js';
 import { weekdayOf } from '../../utils/dates.js';
 import { inUsualWidth } from '../../utils/typedText.js';
 import { takeFullDate, WEEKDAY_KANJI, WEEKDAY_NAME, weekdayIn } from '../dates/spellings.js';
-import { fewestPatterns, smallestPatterns } from '../patternForms.js';
+import { fewestPatterns, smallestPatterns } from '../schedules/patternForms.js';
 import { createCursor, sticky } from '../textCursor.js';
 
 export const NOTHING = /^([-‐–—―−ー×/ ]*|(収集|回収)?(なし|無し)|#?n\/a|null|none)$/;

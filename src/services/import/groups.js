@@ -7,16 +7,16 @@
 //   extent    `{ first, last, count }` of its days
 //   isShared  True of a group for all further titles of one role
 
+import { exportedRole } from '../../formats/export/ownExport.js';
 import { IMPORT_LIMITS } from '../../formats/importLimits.js';
+import { extentOf } from '../../formats/schedules/fileSchedule.js';
 import { dutyNamedBy } from '../../formats/titles/dutyNames.js';
+import { categorySplitter, daysCalledOff } from '../../formats/titles/garbageTitles.js';
+import { importedId, nameKey } from '../../formats/titles/names.js';
+import { LEFT_OUT, roleSuggester, secondThought } from '../../formats/titles/suggestions.js';
 import { groupInto, sortedBy } from '../../utils/collections.js';
 import { remembering } from '../../utils/remembering.js';
-import { formerEventOf } from './eventRecords.js';
-import { extentOf } from './fileSchedule.js';
-import { categorySplitter, daysCalledOff } from './garbageTitles.js';
-import { importedId, nameKey } from './names.js';
-import { exportedRole } from './ownExport.js';
-import { LEFT_OUT, roleSuggester, secondThought } from './suggestions.js';
+import { formerEventOf } from './plan/eventRecords.js';
 
 // Further titles share a group, which keeps the preview short.
 const MOST_OWN_GROUPS = 30;

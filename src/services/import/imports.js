@@ -1,5 +1,7 @@
 import { leastUsedColour } from '../../calendar/automaticLook.js';
 import { isReminderOn, NO_REMINDER } from '../../calendar/notify.js';
+import { ALL_DATES } from '../../formats/schedules/spans.js';
+import { importedId } from '../../formats/titles/names.js';
 import { drop, put, setting } from '../../store/changes.js';
 import { sortedBy } from '../../utils/collections.js';
 import { isSame } from '../../utils/merging.js';
@@ -7,13 +9,11 @@ import { runJob } from '../jobs.js';
 import { askToRemind } from '../reminders.js';
 import { keepingTurns } from '../rota/closedDays.js';
 import { translatorOf } from '../settings.js';
-import { importedId } from './names.js';
-import { planOf } from './planImport.js';
-import { withdrawRecords } from './planRecords.js';
-import { withdrawShare } from './planRules.js';
-import { idsHeldBy, receiptLine, receiptsOf } from './receipts.js';
-import { RECORD_ROLES } from './recordRoles.js';
-import { ALL_DATES } from './spans.js';
+import { idsHeldBy, receiptLine, receiptsOf } from './editions/receipts.js';
+import { planOf } from './plan/planImport.js';
+import { withdrawRecords } from './plan/planRecords.js';
+import { withdrawShare } from './plan/planRules.js';
+import { RECORD_ROLES } from './plan/recordRoles.js';
 
 const NOT_SAVED = 'importing.notSaved';
 const LASTING_QUESTIONS = ['code', 'fortnight'];

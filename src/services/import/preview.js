@@ -1,19 +1,20 @@
 import { companyHolidaysOn } from '../../calendar/holidays/holidays.js';
 import { NO_REMINDER } from '../../calendar/notify.js';
+import { exportedRole } from '../../formats/export/ownExport.js';
+import { daysCoveredBy } from '../../formats/schedules/fileSchedule.js';
+import { partsOf, spanOf } from '../../formats/schedules/scheduleParts.js';
+import { LEFT_OUT } from '../../formats/titles/suggestions.js';
 import { sortedBy } from '../../utils/collections.js';
 import { runJob } from '../jobs.js';
 import { usualGarbageReminder } from '../rules.js';
-import { editionOf } from './editions.js';
-import { daysCoveredBy } from './fileSchedule.js';
-import { formerImportOf } from './formerImports.js';
+import { editionOf } from './editions/editions.js';
+import { formerImportOf } from './editions/formerImports.js';
+import { fingerprintOf } from './editions/receipts.js';
 import { groupsOf, isRuleRole } from './groups.js';
-import { ruleOfGroup } from './matchingRules.js';
-import { exportedRole } from './ownExport.js';
-import { planOf, thingsOfGroup } from './planImport.js';
-import { fingerprintOf } from './receipts.js';
-import { partsOf, spanOf } from './scheduleParts.js';
+import { ruleOfGroup } from './plan/matchingRules.js';
+import { planOf } from './plan/planImport.js';
+import { thingsOfGroup } from './plan/planItems.js';
 import { refused } from './sources.js';
-import { LEFT_OUT } from './suggestions.js';
 
 const FAILED = 'importing.refusals.unreadable';
 

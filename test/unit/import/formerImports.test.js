@@ -1,5 +1,5 @@
 import { scheduleOf } from '../../../src/calendar/schedule/recurrence.js';
-import { importedId } from '../../../src/services/import/names.js';
+import { importedId } from '../../../src/formats/titles/names.js';
 import { allDay, calendarOf } from '../../support/calendarFiles.js';
 import {
   daysShowing,

@@ -1,4 +1,4 @@
-import { areaSearch } from '../../../src/services/import/areaSearch.js';
+import { areaSearch } from '../../../src/formats/tables/areaSearch.js';
 import {
   appWithFile,
   importFile,

@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
+import { areaSearch } from '../../../src/formats/tables/areaSearch.js';
 import { namesGarbage } from '../../../src/formats/titles/garbageNames.js';
-import { areaSearch } from '../../../src/services/import/areaSearch.js';
 import {
   appWithFile,
   chooseFile,

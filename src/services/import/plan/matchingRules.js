@@ -1,8 +1,8 @@
-import { ruleLabel } from '../../calendar/rules.js';
-import { garbageTypeOf } from '../../formats/titles/garbageNames.js';
-import { translatorFor } from '../../i18n/index.js';
-import { sortedBy } from '../../utils/collections.js';
-import { importedId, nameKey } from './names.js';
+import { ruleLabel } from '../../../calendar/rules.js';
+import { garbageTypeOf } from '../../../formats/titles/garbageNames.js';
+import { importedId, nameKey } from '../../../formats/titles/names.js';
+import { translatorFor } from '../../../i18n/index.js';
+import { sortedBy } from '../../../utils/collections.js';
 
 // Format 1 had only the second of these.
 const familyOf = (type) => (type === 'nonBurnable' ? 'landfill' : type);

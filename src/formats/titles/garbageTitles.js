@@ -1,8 +1,8 @@
-import { calledOffBy, joinedCategories, plainCategory } from '../../formats/titles/garbageNames.js';
-import { withoutRemarks } from '../../formats/titles/plainTitle.js';
 import { groupInto } from '../../utils/collections.js';
-import { daysCoveredBy } from './fileSchedule.js';
+import { daysCoveredBy } from '../schedules/fileSchedule.js';
+import { calledOffBy, joinedCategories, plainCategory } from './garbageNames.js';
 import { nameKey } from './names.js';
+import { withoutRemarks } from './plainTitle.js';
 
 const ABOUT_THE_DAY = /[(（【[][^)）】\]]*(振替|臨時|特別|変更|年[末始]|最終|[祝休]日|雨天|まで)/;
 

@@ -9,14 +9,14 @@
 //   finder    (context, isFree, progress) gives a function from a thing to a record that shows it
 //   maker     (context) gives a function from an id and a thing to a new record
 
-import { companyHolidaysOn } from '../../calendar/holidays/holidays.js';
-import { dayOf, monthNumberOf, toDate, yearOf } from '../../utils/dates.js';
-import { wordsOf } from '../../utils/searchText.js';
-import { MAX_NAME } from '../birthdays.js';
-import { COMPANY_HOLIDAY_NAME_MAX } from '../companyHolidays.js';
+import { companyHolidaysOn } from '../../../calendar/holidays/holidays.js';
+import { daysCoveredBy } from '../../../formats/schedules/fileSchedule.js';
+import { shortened } from '../../../formats/titles/names.js';
+import { dayOf, monthNumberOf, toDate, yearOf } from '../../../utils/dates.js';
+import { wordsOf } from '../../../utils/searchText.js';
+import { MAX_NAME } from '../../birthdays.js';
+import { COMPANY_HOLIDAY_NAME_MAX } from '../../companyHolidays.js';
 import { eventRecords } from './eventRecords.js';
-import { daysCoveredBy } from './fileSchedule.js';
-import { shortened } from './names.js';
 
 export function comesEveryYear({ schedule }) {
   const [{ type, days, months }, ...others] = schedule?.periods[0].patterns ?? [{}];

@@ -2,9 +2,16 @@
 // imports explains. A rule changes by the difference between a share and the one that follows it,
 // so the user's edits and other imports' days are never touched.
 
-import { isRunning } from '../../calendar/schedule/timeline.js';
-import { addDays } from '../../utils/dates.js';
-import { joined, merged, outside, partsOf, scheduleOfParts, spanOf } from './scheduleParts.js';
+import { isRunning } from '../../../calendar/schedule/timeline.js';
+import {
+  joined,
+  merged,
+  outside,
+  partsOf,
+  scheduleOfParts,
+  spanOf,
+} from '../../../formats/schedules/scheduleParts.js';
+import { addDays } from '../../../utils/dates.js';
 
 const NOTHING = partsOf(null);
 

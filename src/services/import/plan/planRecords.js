@@ -1,15 +1,20 @@
-import { isImportedId } from '../../calendar/events.js';
-import { drop, put } from '../../store/changes.js';
-import { addDays, LAST_DATE } from '../../utils/dates.js';
-import { isSame } from '../../utils/merging.js';
-import { shortened } from './names.js';
-import { recordExportedAs } from './ownExport.js';
-import { daysChanged } from './planRules.js';
-import { printOf } from './receipts.js';
+import { isImportedId } from '../../../calendar/events.js';
+import { recordExportedAs } from '../../../formats/export/ownExport.js';
+import {
+  merged,
+  outside,
+  partsOf,
+  scheduleOfParts,
+} from '../../../formats/schedules/scheduleParts.js';
+import { isWithin } from '../../../formats/schedules/spans.js';
+import { shortened } from '../../../formats/titles/names.js';
+import { isUsuallyOff } from '../../../formats/titles/suggestions.js';
+import { drop, put } from '../../../store/changes.js';
+import { addDays, LAST_DATE } from '../../../utils/dates.js';
+import { isSame } from '../../../utils/merging.js';
+import { printOf } from '../editions/receipts.js';
+import { daysChanged } from './daysChanged.js';
 import { RECORD_ROLES, roleOfTable } from './recordRoles.js';
-import { merged, outside, partsOf, scheduleOfParts } from './scheduleParts.js';
-import { isWithin } from './spans.js';
-import { isUsuallyOff } from './suggestions.js';
 
 const CHANGE_OF_FIELD = { title: 'renamed', date: 'moved', days: 'resized', note: 'noted' };
 

@@ -1,9 +1,9 @@
 import { datesOf, notAfter, scheduleOf } from '../../calendar/schedule/recurrence.js';
 import { isRunning } from '../../calendar/schedule/timeline.js';
-import { LISTED_DAYS } from '../../formats/importLimits.js';
-import { shiftedPattern } from '../../formats/patternForms.js';
 import { range } from '../../utils/collections.js';
 import { addDays, daysApart, FIRST_DATE, isDate, LAST_DATE } from '../../utils/dates.js';
+import { LISTED_DAYS } from '../importLimits.js';
+import { shiftedPattern } from './patternForms.js';
 import { joined, partsOf } from './scheduleParts.js';
 
 const SHORT_STEP_DAYS = 62;

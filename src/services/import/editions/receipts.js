@@ -2,9 +2,9 @@
 // `{ table, id, uid, title, note, date, days }`. The three texts are kept as fingerprints, which
 // are enough to tell whether the file or the user has changed one since.
 
-import { daysApart } from '../../utils/dates.js';
-import { groupPaced } from '../../utils/groupPaced.js';
-import { importedId } from './names.js';
+import { importedId } from '../../../formats/titles/names.js';
+import { daysApart } from '../../../utils/dates.js';
+import { groupPaced } from '../../../utils/groupPaced.js';
 
 const NONE = '-';
 const FIELDS = ['table', 'uid', 'title', 'note', 'date', 'days', 'id'];

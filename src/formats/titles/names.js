@@ -1,6 +1,6 @@
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
-import { namesGarbage } from '../../formats/titles/garbageNames.js';
 import { fold } from '../../utils/searchText.js';
+import { namesGarbage } from './garbageNames.js';
 
 // 燃えるゴミの収集日 and 燃えるごみ are one thing.
 export function nameKey(title) {

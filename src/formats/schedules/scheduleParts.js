@@ -12,10 +12,10 @@ import {
   stopped,
   timelineOf,
 } from '../../calendar/schedule/timeline.js';
-import { fewestPatterns, smallestPatterns } from '../../formats/patternForms.js';
 import { groupInto } from '../../utils/collections.js';
 import { addDays } from '../../utils/dates.js';
 import { stepAt } from '../../utils/steps.js';
+import { fewestPatterns, smallestPatterns } from './patternForms.js';
 import { isWithin } from './spans.js';
 
 const NO_DAYS = scheduleOf([]);

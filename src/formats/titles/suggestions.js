@@ -1,18 +1,18 @@
 // What a title becomes is suggested on evidence alone. Without any, the role is null.
 
 import { dayOffKind } from '../../calendar/daysOff.js';
+import { daysApart } from '../../utils/dates.js';
+import { exportedRole } from '../export/ownExport.js';
 import {
   announcesOneBreak,
   namesBusiness,
   namesGathering,
   namesHoliday,
   namesWork,
-} from '../../formats/titles/companyDays.js';
-import { dutyNamedBy, fitsRoster, namesDayOff } from '../../formats/titles/dutyNames.js';
-import { calledOffBy, namesGarbage } from '../../formats/titles/garbageNames.js';
-import { isCode, namesCancelled, withoutRemarks } from '../../formats/titles/plainTitle.js';
-import { daysApart } from '../../utils/dates.js';
-import { exportedRole } from './ownExport.js';
+} from './companyDays.js';
+import { dutyNamedBy, fitsRoster, namesDayOff } from './dutyNames.js';
+import { calledOffBy, namesGarbage } from './garbageNames.js';
+import { isCode, namesCancelled, withoutRemarks } from './plainTitle.js';
 
 export const LEFT_OUT = 'leftOut';
 

@@ -1,15 +1,15 @@
 // A shift or a collection that is sent again under its UID leaves the day that it had. For that,
 // each single day of a rule with a UID of its own has a receipt, whose id is the rule's.
 
-import { closuresFor } from '../../calendar/holidays/holidays.js';
-import { ruleLabel } from '../../calendar/rules.js';
-import { withUnlisted } from '../../calendar/schedule/dateLists.js';
-import { withDay } from '../../calendar/schedule/scheduleExceptions.js';
-import { groupInto } from '../../utils/collections.js';
-import { addDays, datesBetween } from '../../utils/dates.js';
-import { groupPaced } from '../../utils/groupPaced.js';
-import { daysChanged } from './planRules.js';
-import { isSameEvent, printOf, receiptLine, receiptsOf } from './receipts.js';
+import { closuresFor } from '../../../calendar/holidays/holidays.js';
+import { ruleLabel } from '../../../calendar/rules.js';
+import { withUnlisted } from '../../../calendar/schedule/dateLists.js';
+import { withDay } from '../../../calendar/schedule/scheduleExceptions.js';
+import { groupInto } from '../../../utils/collections.js';
+import { addDays, datesBetween } from '../../../utils/dates.js';
+import { groupPaced } from '../../../utils/groupPaced.js';
+import { isSameEvent, printOf, receiptLine, receiptsOf } from '../editions/receipts.js';
+import { daysChanged } from './daysChanged.js';
 
 // Gives a map from each such UID's fingerprint to its things, one for each group that it is in.
 export async function daysByUid(groups, progress) {

@@ -1,12 +1,12 @@
 // A company holiday of format 1 has its date for an id, whether a file or the user made it.
 
-import { isTitle } from '../../formats/notice/wording.js';
-import { namesHoliday } from '../../formats/titles/companyDays.js';
-import { groupInto } from '../../utils/collections.js';
-import { daysCoveredBy } from './fileSchedule.js';
-import { isRuleRole } from './groups.js';
+import { isTitle } from '../../../formats/notice/wording.js';
+import { daysCoveredBy } from '../../../formats/schedules/fileSchedule.js';
+import { ALL_DATES, isWithin, monthsOf } from '../../../formats/schedules/spans.js';
+import { namesHoliday } from '../../../formats/titles/companyDays.js';
+import { groupInto } from '../../../utils/collections.js';
+import { isRuleRole } from '../groups.js';
 import { printOf } from './receipts.js';
-import { ALL_DATES, isWithin, monthsOf } from './spans.js';
 
 // Format 1 took every table of dates for company holidays, and named them after any of its cells.
 // It did the same with the period in a notice's title. Gives a map from such a name to its span.

@@ -1,16 +1,16 @@
 // Format 1 remembered no imports. But it made each id from what the file said, and all of a file's
 // records within a second, so what one import brought can be worked out afterwards.
 
-import { groupInto, sortedBy } from '../../utils/collections.js';
-import { isSame } from '../../utils/merging.js';
-import { translatorOf } from '../settings.js';
-import { eventRecords, formerEventOf } from './eventRecords.js';
-import { daysCoveredBy, partsOfGroup } from './fileSchedule.js';
+import { daysCoveredBy, partsOfGroup } from '../../../formats/schedules/fileSchedule.js';
+import { partsOf } from '../../../formats/schedules/scheduleParts.js';
+import { spanOfDates } from '../../../formats/schedules/spans.js';
+import { importedId, nameKey } from '../../../formats/titles/names.js';
+import { groupInto, sortedBy } from '../../../utils/collections.js';
+import { isSame } from '../../../utils/merging.js';
+import { translatorOf } from '../../settings.js';
+import { eventRecords, formerEventOf } from '../plan/eventRecords.js';
 import { formerlyGiven, spanListedAlike } from './formerSchedules.js';
-import { importedId, nameKey } from './names.js';
 import { idsHeldBy, printOf, receiptLine } from './receipts.js';
-import { partsOf } from './scheduleParts.js';
-import { spanOfDates } from './spans.js';
 
 const SECOND_MS = 1000;
 

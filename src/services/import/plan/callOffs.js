@@ -1,19 +1,19 @@
 // A file may call off a day of a rule or a repeating event that it does not itself bring, as a
 // mailed cancellation or a town's "no collection" does. That is stored as the user's own skip is.
 
-import { isImportedId, REPEATING } from '../../calendar/events.js';
-import { closuresFor } from '../../calendar/holidays/holidays.js';
-import { ruleLabel } from '../../calendar/rules.js';
-import { occursOn } from '../../calendar/schedule/recurrence.js';
-import { withSkipped } from '../../calendar/schedule/scheduleExceptions.js';
-import { dutyNamedBy } from '../../formats/titles/dutyNames.js';
-import { groupInto } from '../../utils/collections.js';
+import { isImportedId, REPEATING } from '../../../calendar/events.js';
+import { closuresFor } from '../../../calendar/holidays/holidays.js';
+import { ruleLabel } from '../../../calendar/rules.js';
+import { occursOn } from '../../../calendar/schedule/recurrence.js';
+import { withSkipped } from '../../../calendar/schedule/scheduleExceptions.js';
+import { daysCoveredBy } from '../../../formats/schedules/fileSchedule.js';
+import { dutyNamedBy } from '../../../formats/titles/dutyNames.js';
+import { categoriesCalledOff, categoriesIn } from '../../../formats/titles/garbageTitles.js';
+import { nameKey } from '../../../formats/titles/names.js';
+import { LEFT_OUT } from '../../../formats/titles/suggestions.js';
+import { groupInto } from '../../../utils/collections.js';
 import { eventRecords } from './eventRecords.js';
-import { daysCoveredBy } from './fileSchedule.js';
-import { categoriesCalledOff, categoriesIn } from './garbageTitles.js';
 import { ruleOfGroup } from './matchingRules.js';
-import { nameKey } from './names.js';
-import { LEFT_OUT } from './suggestions.js';
 
 function callOffsIn(cancelled, items, today) {
   const notices = items

@@ -1,11 +1,11 @@
 // How a file's entries become events. recordRoles.js explains each field.
 
-import { EVENT_DEFAULTS } from '../../calendar/events.js';
-import { groupPaced } from '../../utils/groupPaced.js';
-import { remembering } from '../../utils/remembering.js';
-import { datesNear } from './fileSchedule.js';
-import { importedId, nameKey } from './names.js';
-import { partsOf, spanOf } from './scheduleParts.js';
+import { EVENT_DEFAULTS } from '../../../calendar/events.js';
+import { datesNear } from '../../../formats/schedules/fileSchedule.js';
+import { partsOf, spanOf } from '../../../formats/schedules/scheduleParts.js';
+import { importedId, nameKey } from '../../../formats/titles/names.js';
+import { groupPaced } from '../../../utils/groupPaced.js';
+import { remembering } from '../../../utils/remembering.js';
 
 // A table's days have no first date, which a repeating event needs.
 function startsOf({ dates, schedule }, today) {

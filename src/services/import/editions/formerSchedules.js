@@ -1,14 +1,14 @@
 // What a file is taken to have given a rule or a repeating event of format 1. Whatever this leaves
 // out counts as the user's, and so outlasts the next edition.
 
-import { isImportedId } from '../../calendar/events.js';
-import { listedDates } from '../../calendar/schedule/dateLists.js';
-import { datesOf, scheduleOf } from '../../calendar/schedule/recurrence.js';
-import { isRunning } from '../../calendar/schedule/timeline.js';
-import { LISTED_DAYS } from '../../formats/importLimits.js';
-import { addDays } from '../../utils/dates.js';
-import { joined, partsOf, scheduleOfParts } from './scheduleParts.js';
-import { ALL_DATES, isWithin, spanOfDates } from './spans.js';
+import { isImportedId } from '../../../calendar/events.js';
+import { listedDates } from '../../../calendar/schedule/dateLists.js';
+import { datesOf, scheduleOf } from '../../../calendar/schedule/recurrence.js';
+import { isRunning } from '../../../calendar/schedule/timeline.js';
+import { LISTED_DAYS } from '../../../formats/importLimits.js';
+import { joined, partsOf, scheduleOfParts } from '../../../formats/schedules/scheduleParts.js';
+import { ALL_DATES, isWithin, spanOfDates } from '../../../formats/schedules/spans.js';
+import { addDays } from '../../../utils/dates.js';
 
 // More dates than this beyond the ends of a list are new, not ones that the user took off.
 const MOST_OFF_THE_ENDS = 2;

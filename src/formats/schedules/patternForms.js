@@ -1,6 +1,6 @@
-import { distinctInOrder } from '../calendar/schedule/patterns.js';
-import { groupInto } from '../utils/collections.js';
-import { addDays, isDate } from '../utils/dates.js';
+import { distinctInOrder } from '../../calendar/schedule/patterns.js';
+import { groupInto } from '../../utils/collections.js';
+import { addDays, isDate } from '../../utils/dates.js';
 
 const LISTS = ['dates', 'days', 'nth', 'weekdays'];
 const DAYS_IN_EVERY_MONTH = 28;

@@ -1,43 +1,26 @@
-import { shiftsOf, withOneShiftADay } from '../../calendar/roster/shiftDays.js';
-import { DAY_OFF_COLOUR } from '../../calendar/roster/shiftSets.js';
-import { ruleLabel, rulesOfKind } from '../../calendar/rules.js';
-import { datesOf, hasDates } from '../../calendar/schedule/recurrence.js';
-import { LISTED_DAYS } from '../../formats/importLimits.js';
-import { namesDayOff, namesTurn } from '../../formats/titles/dutyNames.js';
-import { garbageTypeOf } from '../../formats/titles/garbageNames.js';
-import { drop, put } from '../../store/changes.js';
-import { withChanges } from '../../store/data.js';
-import { areUnique } from '../../utils/collections.js';
-import { addDays, isDate, localDate } from '../../utils/dates.js';
-import { nextPlace } from '../roster/shifts.js';
-import { appearanceOf, MAX_LABEL, MAX_MARK, newRuleDraft } from '../rules.js';
+import { shiftsOf, withOneShiftADay } from '../../../calendar/roster/shiftDays.js';
+import { DAY_OFF_COLOUR } from '../../../calendar/roster/shiftSets.js';
+import { ruleLabel, rulesOfKind } from '../../../calendar/rules.js';
+import { datesOf, hasDates } from '../../../calendar/schedule/recurrence.js';
+import { recordExportedAs } from '../../../formats/export/ownExport.js';
+import {
+  outside,
+  partsOf,
+  scheduleOfParts,
+  spanOf,
+} from '../../../formats/schedules/scheduleParts.js';
+import { namesDayOff, namesTurn } from '../../../formats/titles/dutyNames.js';
+import { garbageTypeOf } from '../../../formats/titles/garbageNames.js';
+import { nameKey, shortened } from '../../../formats/titles/names.js';
+import { drop, put } from '../../../store/changes.js';
+import { withChanges } from '../../../store/data.js';
+import { areUnique } from '../../../utils/collections.js';
+import { localDate } from '../../../utils/dates.js';
+import { nextPlace } from '../../roster/shifts.js';
+import { appearanceOf, MAX_LABEL, MAX_MARK, newRuleDraft } from '../../rules.js';
+import { daysChanged } from './daysChanged.js';
 import { ruleOfGroup, ruleOfSameType } from './matchingRules.js';
-import { nameKey, shortened } from './names.js';
-import { recordExportedAs } from './ownExport.js';
 import { firstShare, nextShare, otherSharesIn, partsAfter } from './ruleShares.js';
-import { outside, partsOf, scheduleOfParts, spanOf } from './scheduleParts.js';
-
-// The days that a schedule loses and gains, as lines for the preview.
-export function daysChanged(title, before, after, { today }) {
-  const named = [before, after]
-    .map(partsOf)
-    .flatMap(({ steps, dates, changes }) => [
-      ...steps.map(({ from }) => from),
-      ...dates,
-      ...changes.flatMap(({ from, to }) => [from, to]),
-    ]);
-  const edges = [today, ...named.filter(Boolean)].sort();
-  const last = addDays(edges.at(-1), LISTED_DAYS);
-  const [was, now] = [before, after].map(
-    (each) => new Set(datesOf(each, edges[0], last).filter(isDate)),
-  );
-  return [
-    { type: 'removed', title, dates: [...was].filter((date) => !now.has(date)) },
-    { type: 'added', title, dates: [...now].filter((date) => !was.has(date)) },
-  ]
-    .filter(({ dates }) => dates.length > 0)
-    .map((line) => ({ ...line, goesOn: line.dates.at(-1) > edges.at(-1) }));
-}
 
 function newRule({ group, role, file }, { data, isRoster, newId, createdAt }) {
   const { title, entries, name } = group;

@@ -1,11 +1,11 @@
 // Tells whether a file is another edition of an earlier import, or goes on where one ended.
 
-import { sortedBy } from '../../utils/collections.js';
-import { daysApart } from '../../utils/dates.js';
-import { datesNear } from './fileSchedule.js';
+import { datesNear } from '../../../formats/schedules/fileSchedule.js';
+import { partsOf } from '../../../formats/schedules/scheduleParts.js';
+import { ALL_DATES, isWithin, monthsOf, spanOfDates } from '../../../formats/schedules/spans.js';
+import { sortedBy } from '../../../utils/collections.js';
+import { daysApart } from '../../../utils/dates.js';
 import { hasUid, receiptsOf } from './receipts.js';
-import { partsOf } from './scheduleParts.js';
-import { ALL_DATES, isWithin, monthsOf, spanOfDates } from './spans.js';
 
 // Another area so soon is a slip put right. Later it is a move, and the past stays.
 const DAYS_TO_NOTICE_A_SLIP = 60;

@@ -1,0 +1,24 @@
+import { datesNamedIn } from '../../../calendar/schedule/dateLists.js';
+import { datesOf } from '../../../calendar/schedule/recurrence.js';
+import { timelineOf } from '../../../calendar/schedule/timeline.js';
+import { LISTED_DAYS } from '../../../formats/importLimits.js';
+import { addDays, isDate } from '../../../utils/dates.js';
+
+// The days that a schedule loses and gains, as lines for the preview.
+export function daysChanged(title, before, after, { today }) {
+  const named = [before, after].flatMap((each) => [
+    ...timelineOf(each).map(({ from }) => from),
+    ...datesNamedIn(each),
+  ]);
+  const edges = [today, ...named.filter(Boolean)].sort();
+  const last = addDays(edges.at(-1), LISTED_DAYS);
+  const [was, now] = [before, after].map(
+    (each) => new Set(datesOf(each, edges[0], last).filter(isDate)),
+  );
+  return [
+    { type: 'removed', title, dates: [...was].filter((date) => !now.has(date)) },
+    { type: 'added', title, dates: [...now].filter((date) => !was.has(date)) },
+  ]
+    .filter(({ dates }) => dates.length > 0)
+    .map((line) => ({ ...line, goesOn: line.dates.at(-1) > edges.at(-1) }));
+}
