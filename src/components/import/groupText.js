@@ -33,7 +33,7 @@ function extentOf({ group: { entries, extent }, schedule }, today, t) {
   if (first === last) return [first];
   return [
     counted('importing.counts.days', extent.count, t),
-    t('importing.counts.between', { first, last }),
+    t('dates.span', { first, last }),
   ];
 }
 

@@ -107,7 +107,6 @@ export default {
     leftOut: 'Leave out',
   },
   counts: {
-    between: '{{first}} – {{last}}',
     days_one: '1 day',
     days_other: '{{number}} days',
     rule_one: '1 rule',

@@ -17,7 +17,7 @@ export default {
   kinds: {
     garbageTable: 'ごみ収集日の表',
     calendar: 'カレンダー',
-    list: 'お知らせ・勤務表',
+    list: 'お知らせ・シフト表',
     contacts: '連絡先',
   },
   kindDetails: {
@@ -98,10 +98,10 @@ export default {
   next: '次回：{{dates}}',
   others: 'その他',
   untitled: 'タイトルなし',
-  reminders: { garbage: 'ごみの通知', duty: '当番・シフトの通知', event: '予定の通知' },
+  reminders: { garbage: 'ごみの通知', duty: 'シフト・当番の通知', event: '予定の通知' },
   roles: {
     garbage: 'ごみ',
-    duty: '当番・シフト',
+    duty: 'シフト・当番',
     event: '予定',
     holiday: '会社の休日',
     workday: '出勤日',
@@ -109,7 +109,6 @@ export default {
     leftOut: '取り込まない',
   },
   counts: {
-    between: '{{first}}〜{{last}}',
     days_other: '{{number}}日分',
     rule_other: '{{number}}種類の日程',
     event_other: '予定{{number}}件',
@@ -180,7 +179,7 @@ export default {
     webPage:
       'ウェブページを保存したものです。ページ内のダウンロードボタンからファイルを保存して、選び直してください。',
     tooMuchText:
-      '件名とメモが合計{{charactersInNotes}}文字を超えています。期間を短くして書き出してください。',
+      'タイトルとメモが合計{{charactersInNotes}}文字を超えています。期間を短くして書き出してください。',
     depotFile: '収集センターの一覧（center.csv）です。area_days.csv を選んでください。',
     twoColumns:
       '2段組みの左右が同じ行に混ざっています。1段ずつコピーして、順に貼り付けてください。',
