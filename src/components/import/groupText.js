@@ -31,10 +31,7 @@ function extentOf({ group: { entries, extent }, schedule }, today, t) {
   }
   const [first, last] = [extent.first, extent.last].map((date) => dateText(date, t));
   if (first === last) return [first];
-  return [
-    counted('importing.counts.days', extent.count, t),
-    t('dates.span', { first, last }),
-  ];
+  return [counted('importing.counts.days', extent.count, t), t('dates.span', { first, last })];
 }
 
 function roleText({ group, role }, t) {
