@@ -13,7 +13,7 @@ import { range } from '../utils/collections.js';
 import { addDays, localInstant } from '../utils/dates.js';
 import { agenda, agendaSources } from './agenda.js';
 import { holidayNames } from './holidays/holidays.js';
-import { itemLook, itemTitle, kindOf } from './items.js';
+import { itemLook, kindOf } from './items.js';
 import { kindsWith } from './kinds/index.js';
 import { dayColour } from './monthGrid.js';
 
@@ -27,10 +27,15 @@ const PLANS = kindsWith('isPlan');
 
 export const timelineSources = (data) => [...agendaSources(data, PLANS), data.settings.theme];
 
+function nameOf(item, t) {
+  const { reminder, title } = kindOf(item);
+  return (reminder?.brief ?? reminder?.name ?? title)(item, t);
+}
+
 function namesOf({ items }, t) {
   if (items.length === 0) return [{ text: t('widget.nothing'), colour: 'secondary' }];
   const names = items.slice(0, NAMES_A_DAY).map((item) => ({
-    text: clipped(kindOf(item).reminder?.name(item, t) ?? itemTitle(item, t), LONGEST_NAME),
+    text: clipped(nameOf(item, t), LONGEST_NAME),
     colour: itemLook(item).colour,
   }));
   const hidden = items.length - names.length;

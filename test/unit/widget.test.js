@@ -14,7 +14,9 @@ import {
   aBirthday,
   aDuty,
   aPhoto,
+  aRota,
   aRule,
+  aShift,
   aTodo,
   changesOf,
   dataOf,
@@ -48,6 +50,19 @@ test('a day leads with garbage and duty, and always has its date', () => {
     '明日・1月11日（月）・成人の日',
     '燃えるごみ',
   ]);
+});
+
+test('a rota leads with its name, a day off shows, and no note crowds them out', () => {
+  const schedule = scheduleOf([weekly(4)]);
+  const rules = [
+    aRule({ note: 'In the yellow bag, by 8:30' }),
+    aShift({ id: 'a', label: '公休', isOff: true, schedule }),
+    aRota({ id: 'b', label: 'Garbage station cleaning', rota: { ownName: 'Suzuki' } }),
+  ];
+  const namesIn = (language, at) =>
+    wordsOf(widgetTimeline(dataOf({ rules }), TODAY, translatorFor(language))[0].days[at]).slice(1);
+  expect(namesIn('en', 0)).toEqual(['Burnable', '公休', '★Suzuki (Garbage station…']);
+  expect(namesIn('ja', 4)).toEqual(['燃えるごみ', 'Tanaka（Garbage station c…']);
 });
 
 test('each entry takes over at its own midnight, across a clock change, and the last names no day', () => {

@@ -13,6 +13,13 @@ function title({ record, turn }, t) {
   return turn ? t('rota.title', { label, name: turn.name }) : label;
 }
 
+// The name leads, as a narrow row loses its end.
+function brief({ record, turn }, t) {
+  const label = ruleLabel(record, t);
+  if (!turn) return label;
+  return t('rota.nameFirst', { label, name: turn.isOwn ? `★${turn.name}` : turn.name });
+}
+
 const common = ruleKind('duty', title);
 
 const itemsIn = (data, range) =>
@@ -83,6 +90,10 @@ export const duty = {
   ],
   link: (item) => linkToRecord(editorOf(item.record))(item),
   series: { ...common.series, wording, text: rotationText },
-  reminder: { ...common.reminder, notifyOf: (item) => (rings(item) ? item.record.notify : null) },
+  reminder: {
+    ...common.reminder,
+    notifyOf: (item) => (rings(item) ? item.record.notify : null),
+    brief,
+  },
   exported: { ...common.exported, split },
 };

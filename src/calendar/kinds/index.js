@@ -20,6 +20,7 @@
 //   reminder.notifyOf (item), or else gives the item's own `{ dayBefore, sameDay }`, or null
 //   reminder.isWanted (data), with `notifyOf`, tells whether any of them has a reminder
 //   reminder.name     (item, t) gives what a reminder calls it
+//   reminder.brief    (item, t), where that is too long for a widget, gives what a widget calls it
 //   search.entries    (data, today, t) gives items with a searchable `title` and `note`, a `link`
 //                     where a result leads elsewhere than a tap on the item, and on a repeat's
 //                     last day `earlier()`, which gives the entries before it

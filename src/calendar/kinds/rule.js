@@ -25,6 +25,7 @@ export function ruleKind(kind, title = ({ record }, t) => ruleLabel(record, t)) 
       notifyOf: ({ record }) => record.notify,
       isWanted: (data) => rulesOfKind(data, kind).some(({ notify }) => isReminderOn(notify)),
       name: (item, t) => withNote(title(item, t), item.record, t),
+      brief: title,
     },
     search: {
       entries: (data, today, t) =>

@@ -38,6 +38,7 @@ export default {
     twice: '“{{name}}” is in the list twice. Add an initial or a number to tell them apart.',
   },
   title: '{{label}} ({{name}})',
+  nameFirst: '{{name}} ({{label}})',
   yourTurn: 'Your turn',
   inPlaceOf: 'In place of {{name}}',
   nameCount_one: '1 name',

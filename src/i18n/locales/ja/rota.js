@@ -38,6 +38,7 @@ export default {
     twice: '「{{name}}」が重複しています。下の名前や番号を付けて区別してください。',
   },
   title: '{{label}}（{{name}}）',
+  nameFirst: '{{name}}（{{label}}）',
   yourTurn: '自分の番',
   inPlaceOf: '{{name}}の代わり',
   nameCount_other: '{{count}}人',
