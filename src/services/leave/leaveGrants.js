@@ -1,6 +1,8 @@
 import { trackingIn } from '../../calendar/leave/leave.js';
 import { grantsOf, statutoryGrant } from '../../calendar/leave/leaveGrants.js';
+import { notAfter } from '../../calendar/schedule/recurrence.js';
 import { put } from '../../store/changes.js';
+import { LAST_DATE } from '../../utils/dates.js';
 import { readNumber } from '../../utils/typedText.js';
 import { dropIfStored } from '../commits.js';
 import { errorsOf, problem } from '../results.js';
@@ -34,7 +36,7 @@ function storeGrant(app, { id, date, days }) {
     id: id ?? app.device.newId(),
     date: date === proposed?.date ? null : date,
     days: days === minimum ? null : days,
-    replaces,
+    replaces: replaces && notAfter(replaces, LAST_DATE),
     hiredOn: tracking?.hiredOn ?? null,
   };
   if (grant.date === null && grant.days === null) return resetGrant(app, id);
