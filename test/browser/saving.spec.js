@@ -1,5 +1,5 @@
 import { scheduleOf } from '../../src/calendar/schedule/recurrence.js';
-import { aDuty, aTodo } from '../support/records.js';
+import { aCompanyHoliday, aDuty, aTodo, changesOf } from '../support/records.js';
 import { expect, test } from './support/fixtures.js';
 
 // Runs in the page. It keeps hold of the connections, and can refuse writes as a full disk does.
@@ -98,4 +98,16 @@ test('a form left open saves its own change, and keeps a day stamped in another 
   await user.button('Save').click();
   await expect(user.day('2027-01-20')).toHaveAccessibleName(/Night/);
   expect(await user.stored('rules')).toMatchObject([{ colour: 'teal' }]);
+});
+
+test('a break that grew while its form was open is renamed whole', async ({ page, user }) => {
+  const days = ['2027-08-13', '2027-08-14'].map((date) => aCompanyHoliday({ date, name: 'Obon' }));
+  const path = `/settings/company-holidays/form?id=${days[0].id}`;
+  await user.openWith({ companyHolidays: [days[0]] }, path);
+  await user.field('Name (optional)').fill('Summer');
+  const growth = changesOf({ companyHolidays: [days[1]] });
+  await page.evaluate((changes) => globalThis.dev.app.store.commit(changes), growth);
+  await user.button('Save').click();
+  const names = async () => (await user.stored('companyHolidays')).map(({ name }) => name);
+  await expect.poll(names).toEqual(['Summer', 'Summer']);
 });

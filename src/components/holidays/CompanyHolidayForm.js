@@ -1,3 +1,4 @@
+import { companyBreakAt } from '../../calendar/holidays/companyBreaks.js';
 import { useApp, useToday } from '../../hooks/useApp.js';
 import { useAnnounce } from '../../hooks/useFeedback.js';
 import { useForm } from '../../hooks/useForm.js';
@@ -29,8 +30,11 @@ export function CompanyHolidayForm({ companyBreak }) {
   const askReach = useYearlyReach();
   const [shownYear, showYear] = useCompanyHolidayYear();
   const suggested = shownYear === yearOf(today) ? today : toDate(shownYear, 1, 1);
+  const read = (data) =>
+    companyBreak && (companyBreakAt(data, companyBreak.days[0]) ?? companyBreak);
   const form = useForm({
-    draftOf: () => companyBreakDraft(companyBreak ?? { from: suggested }),
+    read,
+    draftOf: (stored) => companyBreakDraft(stored ?? { from: suggested }),
     save,
   });
   const { isWorking } = form.draft;
@@ -44,7 +48,7 @@ export function CompanyHolidayForm({ companyBreak }) {
     const reach = changesRepeat ? await askReach('change') : 'onward';
     if (!reach) return { cancelled: true };
 
-    const result = saveCompanyBreak(app, draft, { replacing: companyBreak, reach });
+    const result = saveCompanyBreak(app, draft, { replacing: read(app.store.data()), reach });
     if (yearOf(draft.to ?? draft.from) !== shownYear) showYear(yearOf(draft.from));
     announce(words('saved'), result);
     return result;
