@@ -26,8 +26,10 @@ const MANIFEST = {
   icons: ICONS.map((icon) => ({ ...icon, type: 'image/png' })),
 };
 
+const files = await readdir(FOLDER, { recursive: true });
+
 // Month waits for every font, so they are fetched beside the scripts and not after them.
-const fontTags = (await readdir(FOLDER, { recursive: true }))
+const fontTags = files
   .filter((file) => file.endsWith('.ttf'))
   .map(
     (file) => `<link rel="preload" as="font" href="/${file.replaceAll('\\', '/')}" crossorigin />`,
@@ -61,7 +63,8 @@ const { count, warnings } = await generateSW({
   directoryIndex: null,
   runtimeCaching: [
     {
-      urlPattern: ({ request }) => request.mode === 'navigate',
+      // A file that is opened by itself, such as the icon, must not be kept as the page.
+      urlPattern: ({ request, url }) => request.mode === 'navigate' && !url.pathname.includes('.'),
       handler: 'NetworkFirst',
       options: {
         cacheName: `page-${createHash('sha1').update(page).digest('hex')}`,
@@ -73,7 +76,8 @@ const { count, warnings } = await generateSW({
     {
       urlPattern: ({ sameOrigin, url }) => sameOrigin && /^\/(_expo|assets)\//.test(url.pathname),
       handler: 'CacheFirst',
-      options: { cacheName: 'next-release', expiration: { maxEntries: 40 } },
+      // With room for less than a release, its last screens would push out its first script.
+      options: { cacheName: 'next-release', expiration: { maxEntries: 2 * files.length } },
     },
   ],
 });
