@@ -1,4 +1,4 @@
-import { addDays, datesBetween } from '../utils/dates.js';
+import { addDays, datesBetween, notAfter, notBefore } from '../utils/dates.js';
 import { lastDayOf, originOfVisit } from './events.js';
 import { occurrences } from './schedule/recurrence.js';
 
@@ -28,7 +28,7 @@ export function visitDaysBetween(record, from, to, closures) {
     const fullEnd = lastDayOf({ date: visit.date, days });
     const last = next && next.date <= fullEnd ? addDays(next.date, -1) : fullEnd;
     const span = last > visit.date && { span: { first: visit.date, last } };
-    const shown = datesBetween(visit.date < from ? from : visit.date, last > to ? to : last);
+    const shown = datesBetween(notBefore(visit.date, from), notAfter(last, to));
     return shown.map((date) => ({ ...visit, ...span, date }));
   });
 }

@@ -1,4 +1,4 @@
-import { addDays, addMonths, LAST_DATE, monthOf } from '../utils/dates.js';
+import { addDays, addMonths, LAST_DATE, monthOf, notAfter } from '../utils/dates.js';
 import { markOf } from './automaticLook.js';
 
 export const MAX_EVENT_DAYS = 366;
@@ -33,10 +33,7 @@ export const eventsNear = ({ events }, months) => [
   ...events.group(addMonths(months[0], -1)).filter(({ days }) => days > 1),
 ];
 
-export function lastDayOf({ date, days }) {
-  const last = addDays(date, days - 1);
-  return last > LAST_DATE ? LAST_DATE : last;
-}
+export const lastDayOf = ({ date, days }) => notAfter(addDays(date, days - 1), LAST_DATE);
 
 // Each event as `{ kind, record, type }`, where `type` may be null. One whose type has gone is
 // left out.

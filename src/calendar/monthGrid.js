@@ -1,11 +1,10 @@
-import { addDays, firstOfMonth, weekdayOf } from '../utils/dates.js';
+import { addDays, firstOfMonth, startOfWeek, weekdayOf } from '../utils/dates.js';
 
 export const WEEKS_SHOWN = 6;
 
 // Always six weeks, so the grid keeps its height from month to month.
 export function gridRange(month, weekStart) {
-  const first = firstOfMonth(month);
-  const from = addDays(first, -((weekdayOf(first) - weekStart + 7) % 7));
+  const from = startOfWeek(firstOfMonth(month), weekStart);
   return { from, to: addDays(from, WEEKS_SHOWN * 7 - 1) };
 }
 

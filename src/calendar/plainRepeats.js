@@ -1,5 +1,5 @@
 import { formatDate } from '../i18n/formatDate.js';
-import { addDays, dayOf, daysApart, monthNumberOf, weekdayOf } from '../utils/dates.js';
+import { addDays, dayOf, daysApart, monthNumberOf, nthOf, weekdayOf } from '../utils/dates.js';
 import { isSame } from '../utils/merging.js';
 import { LAST, patternOfType } from './schedule/patterns.js';
 
@@ -14,7 +14,6 @@ export const isMonthEnd = (date) => isAmongLastDays(1, date);
 const onDay = (day, months = []) => patternOfType('monthDay', { days: [day], months });
 const onNth = (nth, date) =>
   patternOfType('nthWeekday', { weekdays: [weekdayOf(date)], nth: [nth] });
-const nthOf = (date) => Math.ceil(dayOf(date) / 7);
 const weekday = (date, t) => ({ weekday: formatDate(date, 'weekday', t) });
 
 // The repeats that can be worked out from one date.

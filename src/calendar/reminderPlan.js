@@ -1,14 +1,13 @@
 import { formatDate } from '../i18n/formatDate.js';
 import { listSome } from '../i18n/sentences.js';
 import { groupInto, sortedBy } from '../utils/collections.js';
-import { addDays, localDate, localInstant } from '../utils/dates.js';
+import { addDays, DAY_MS, localDate, localInstant } from '../utils/dates.js';
 import { agenda, agendaSources } from './agenda.js';
 import { itemNotify, kindOf } from './items.js';
 import { KINDS, kindsWith } from './kinds/index.js';
 import { isReminderOn, NO_REMINDER } from './notify.js';
 
 export const PLAN_DAYS = 60;
-const DAY_MS = 86_400_000;
 // Places left over go to things whose next reminder is further off, up to this far.
 const LONE_DAYS = 366;
 const LAST_CALLS = 3;

@@ -1,7 +1,7 @@
 // A repeat is `{ every, day }`. `day` is the day of the month that it aims for, so the 31st
 // comes back after a shorter month. It is chosen by name: its `every`, or 'monthEnd'.
 
-import { addDays, dayOf, monthNumberOf, toDate } from '../utils/dates.js';
+import { A_LEAP_YEAR, addDays, dayOf, monthNumberOf, toDate } from '../utils/dates.js';
 import { isMonthEnd, PLAIN_REPEATS } from './plainRepeats.js';
 import { nextDates, scheduleOf } from './schedule/recurrence.js';
 
@@ -9,7 +9,6 @@ export const REPEAT_UNITS = ['week', 'month', 'year'];
 
 const AS_PLAIN = { week: 'weekly', month: 'monthly', monthEnd: 'monthEnd', year: 'yearly' };
 const MONTH_END = 31;
-const A_LEAP_YEAR = 2000;
 
 export const REPEAT_NAMES = Object.keys(AS_PLAIN);
 

@@ -1,9 +1,8 @@
 import ICAL from 'ical.js';
 import { groupInto } from '../utils/collections.js';
-import { FIRST_YEAR, isDate, toDate, yearOf } from '../utils/dates.js';
+import { A_LEAP_YEAR, FIRST_YEAR, isDate, toDate, yearOf } from '../utils/dates.js';
 import { wordsOf } from '../utils/searchText.js';
 import { eachContentLine } from './contentLines.js';
-import { A_LEAP_YEAR } from './dates/spellings.js';
 import { oneLine } from './plainText.js';
 
 // ical.js refuses the bare parameters of vCard 2.1, so it is given only a name and a value.

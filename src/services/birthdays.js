@@ -1,14 +1,12 @@
 import { readYear } from '../calendar/almanac/typedYear.js';
 import { put } from '../store/changes.js';
-import { lengthOfMonth, FIRST_YEAR, toDate, yearOf } from '../utils/dates.js';
+import { A_LEAP_YEAR, FIRST_YEAR, lengthOfMonth, toDate, yearOf } from '../utils/dates.js';
 import { readNumber } from '../utils/typedText.js';
 import { dropIfStored } from './commits.js';
 import { errorsOf, problem, textProblem } from './results.js';
 
 export const MAX_NAME = 50;
 const MAX_RELATION = 30;
-// Without a year, 29 February has to be possible.
-const A_LEAP_YEAR = 2000;
 
 // The parts of `born` are text, as typed.
 export const birthdayDraft = (birthday) => ({

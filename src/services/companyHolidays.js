@@ -2,7 +2,7 @@ import { BREAK_MAX_DAYS } from '../calendar/holidays/companyBreaks.js';
 import { companyHolidaysOn, isWorkingDay } from '../calendar/holidays/holidays.js';
 import { repeatLike, withoutYears } from '../calendar/holidays/yearlyHolidays.js';
 import { drop, put } from '../store/changes.js';
-import { addDays, datesBetween, daysApart, isDate, LAST_DATE, yearOf } from '../utils/dates.js';
+import { addDays, datesBetween, daysApart, isDate, LAST_DATE, notAfter, yearOf } from '../utils/dates.js';
 import { commitAny } from './commits.js';
 import { errorsOf, problem, textProblem } from './results.js';
 import { keepingTurns } from './rota/closedDays.js';
@@ -24,7 +24,7 @@ export const companyBreakDraft = ({
   isYearly,
 });
 
-const daysOn = (date, days) => [addDays(date, days), LAST_DATE].sort()[0];
+const daysOn = (date, days) => notAfter(addDays(date, days), LAST_DATE);
 
 export const withSeveralDays = ({ from, to }, hasSeveral) => ({
   to: hasSeveral ? (to ?? daysOn(from, 1)) : null,

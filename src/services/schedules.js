@@ -5,8 +5,9 @@ import { datesSetByHand } from '../calendar/schedule/dateLists.js';
 import { changesIn } from '../calendar/schedule/draftScope.js';
 import { splitByWeekday } from '../calendar/schedule/everyWeeks.js';
 import { isDateList } from '../calendar/schedule/patterns.js';
-import { hasDates, notBefore, scheduleOf } from '../calendar/schedule/recurrence.js';
+import { hasDates, scheduleOf } from '../calendar/schedule/recurrence.js';
 import { withDraft } from '../calendar/schedule/withDraft.js';
+import { notBefore } from '../utils/dates.js';
 import { problem } from './results.js';
 
 // Each problem here has `at`: a pattern's index, 'last' or 'from'.

@@ -6,8 +6,12 @@ export const LAST_YEAR = 2099;
 export const FIRST_DATE = `${FIRST_YEAR}-01-01`;
 export const LAST_DATE = `${LAST_YEAR}-12-31`;
 
+export const DAY_MS = 86_400_000;
+export const MONDAY = 1;
+// Where a day without a year is read, since every one exists in it.
+export const A_LEAP_YEAR = 2000;
+
 const DATE_SHAPE = /^\d{4}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[1-3]\d)$/;
-const DAY_MS = 86_400_000;
 const MONTH_LENGTHS = [31, 28, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31];
 
 export const twoDigits = (number) => (number < 10 ? `0${number}` : `${number}`);
@@ -24,6 +28,11 @@ export const dayOf = (date) => Number(date.slice(8, 10));
 
 export const monthOf = (date) => date.slice(0, 7);
 
+export const monthDayOf = (date) => date.slice(5);
+
+// 2 for the second Monday of a month.
+export const nthOf = (date) => Math.ceil(dayOf(date) / 7);
+
 const isLeapYear = (year) => year % 4 === 0 && (year % 100 !== 0 || year % 400 === 0);
 
 export const lengthOfMonth = (year, month) =>
@@ -36,6 +45,13 @@ export function isDate(value) {
   if (value.slice(8) <= '28') return true;
   return dayOf(value) <= lengthOfMonth(yearOf(value), monthNumberOf(value));
 }
+
+// A null limit is none.
+export const notBefore = (date, limit) => (limit && limit > date ? limit : date);
+
+export const notAfter = (date, limit) => (limit && limit < date ? limit : date);
+
+export const withinYears = (date) => notAfter(notBefore(date, FIRST_DATE), LAST_DATE);
 
 const utcMidnight = (date) => Date.UTC(yearOf(date), monthNumberOf(date) - 1, dayOf(date));
 
@@ -53,6 +69,8 @@ export function addMonths(month, count) {
   const index = yearOf(month) * 12 + monthNumberOf(month) - 1 + count;
   return toMonth(Math.floor(index / 12), (index % 12) + 1);
 }
+
+export const startOfWeek = (date, weekStart) => addDays(date, -((weekdayOf(date) - weekStart + 7) % 7));
 
 export const firstOfMonth = (month) => `${month}-01`;
 

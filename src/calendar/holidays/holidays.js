@@ -1,6 +1,6 @@
-import { yearOf } from '../../utils/dates.js';
+import { monthDayOf, yearOf } from '../../utils/dates.js';
 import { bundledHolidays } from './bundledHolidays.js';
-import { isHeldIn, monthDayOf } from './yearlyHolidays.js';
+import { isHeldIn } from './yearlyHolidays.js';
 
 export const WORKING_DAY_LOOK = { icon: 'business', colour: 'grey' };
 

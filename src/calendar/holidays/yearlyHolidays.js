@@ -1,11 +1,10 @@
 // A company holiday with a `yearly` comes back on its date from its own year on.
 
 import { range } from '../../utils/collections.js';
-import { isDate, LAST_YEAR, yearOf } from '../../utils/dates.js';
+import { isDate, LAST_YEAR, monthDayOf, yearOf } from '../../utils/dates.js';
 
 const EVERY_YEAR = { lastYear: null, skippedYears: [] };
 
-export const monthDayOf = (date) => date.slice(5);
 
 export const dateIn = (year, { date }) => `${year}-${monthDayOf(date)}`;
 

@@ -1,6 +1,6 @@
-import { addDays, isDate } from '../../utils/dates.js';
+import { addDays, isDate, monthDayOf } from '../../utils/dates.js';
 import { companyHolidaysOn } from '../holidays/holidays.js';
-import { dateIn, datesOfHoliday, monthDayOf } from '../holidays/yearlyHolidays.js';
+import { dateIn, datesOfHoliday } from '../holidays/yearlyHolidays.js';
 import { allDatedItems, linkToDay } from './parts.js';
 import { foldedOnce, searchEntry } from './searchParts.js';
 

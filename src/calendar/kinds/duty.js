@@ -1,9 +1,8 @@
-import { toDate, yearOf } from '../../utils/dates.js';
+import { notAfter, notBefore, toDate, yearOf } from '../../utils/dates.js';
 import { markedName } from '../marker.js';
 import { spanText, turnRemarks } from '../rota/rotaText.js';
 import { rotaItems } from '../rota/turns.js';
 import { ruleLabel, rulesOfKind } from '../rules.js';
-import { notAfter, notBefore } from '../schedule/recurrence.js';
 import { linkToRecord, repeatedItems } from './parts.js';
 import { ruleKind } from './rule.js';
 

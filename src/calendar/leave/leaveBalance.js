@@ -1,5 +1,5 @@
 import { sortedBy } from '../../utils/collections.js';
-import { addDays } from '../../utils/dates.js';
+import { addDays, notBefore } from '../../utils/dates.js';
 import { isPaid, isPlanned, tally, trackingIn } from './leave.js';
 import { grantsOf, monthsAfter } from './leaveGrants.js';
 import { ledgerOn } from './ledger.js';
@@ -13,10 +13,9 @@ export function accountOf({ leave, leaveGrants, settings }, date) {
     leave.all().filter((day) => isPaid(day) && day.date >= tracking.hiredOn),
     (day) => day.date,
   );
-  const last = leaveDays.at(-1)?.date ?? date;
   return {
     ...tracking,
-    grants: grantsOf(tracking, leaveGrants.all(), last > date ? last : date),
+    grants: grantsOf(tracking, leaveGrants.all(), notBefore(date, leaveDays.at(-1)?.date)),
     leaveDays,
     workHours: settings.hourlyLeave.workHours,
   };

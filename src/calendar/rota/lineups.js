@@ -1,5 +1,6 @@
 // Changes to who takes a rota's turns. Each gives the whole rule.
 
+import { notBefore } from '../../utils/dates.js';
 import { isSame } from '../../utils/merging.js';
 import { withStep } from '../../utils/steps.js';
 import { nameAfterEdit, nextAfterEdit } from './names.js';
@@ -67,7 +68,7 @@ export function withOrder(rule, data, { order, date, due, next: chosen }) {
   if (!goesOn) return changed;
 
   // A turn that is under way and keeps its name stays in one piece.
-  const [, start] = [startOfTurn(order, date), due.lineup.from].sort();
+  const start = notBefore(startOfTurn(order, date), due.lineup.from);
   return withLineupFrom(start, rule, data, choices);
 }
 

@@ -4,24 +4,12 @@
 // heeds them is counted year by year.
 
 import { range, sortedBy } from '../../utils/collections.js';
-import {
-  addDays,
-  dayOf,
-  daysApart,
-  firstOfMonth,
-  lastOfMonth,
-  monthOf,
-  toDate,
-  toMonth,
-  twoDigits,
-  weekdayOf,
-  yearOf,
-} from '../../utils/dates.js';
+import { addDays, dayOf, daysApart, firstOfMonth, lastOfMonth, monthOf, notBefore, toDate, toMonth, twoDigits, weekdayOf, yearOf } from '../../utils/dates.js';
 import { remembering } from '../../utils/remembering.js';
 import { stepAt } from '../../utils/steps.js';
 import { datesNamedIn } from '../schedule/dateLists.js';
 import { dayTestFor } from '../schedule/patterns.js';
-import { firstOpenDay, notBefore, occurrences } from '../schedule/recurrence.js';
+import { firstOpenDay, occurrences } from '../schedule/recurrence.js';
 import { timelineOf } from '../schedule/timeline.js';
 import { isInBreak } from '../schedule/yearEnd.js';
 

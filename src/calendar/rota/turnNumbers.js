@@ -1,20 +1,12 @@
 // Which of a lineup's turns an occurrence belongs to, counted from 0.
 
-import {
-  addDays,
-  daysApart,
-  firstOfMonth,
-  monthNumberOf,
-  monthOf,
-  weekdayOf,
-  yearOf,
-} from '../../utils/dates.js';
+import { daysApart, firstOfMonth, monthNumberOf, monthOf, startOfWeek, yearOf } from '../../utils/dates.js';
 import { closuresFor, HOLIDAY_TABLES } from '../holidays/holidays.js';
 import { dayNumbering, originOf } from './turnCounts.js';
 
 export function startOfTurn({ changes, weekday }, date) {
   if (changes === 'month') return firstOfMonth(monthOf(date));
-  return changes === 'week' ? addDays(date, -((weekdayOf(date) - weekday + 7) % 7)) : date;
+  return changes === 'week' ? startOfWeek(date, weekday) : date;
 }
 
 const numberings = new WeakMap();

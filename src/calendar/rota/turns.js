@@ -7,7 +7,7 @@
 //   isOwn    Whether that is the user
 
 import { groupInto } from '../../utils/collections.js';
-import { addDays, FIRST_DATE, LAST_DATE } from '../../utils/dates.js';
+import { addDays, FIRST_DATE, LAST_DATE, notAfter, notBefore } from '../../utils/dates.js';
 import { closuresFor } from '../holidays/holidays.js';
 import { occurrences, periodOn } from '../schedule/recurrence.js';
 import { originOf } from './turnCounts.js';
@@ -44,9 +44,7 @@ export const rotaDays = (rule, data, from, to) =>
 // Takes in the whole of any turn that crosses either end.
 function daysOfWholeTurns(rule, data, from, to) {
   const reach = Math.max(...rule.rota.lineups.map(({ changes }) => REACH[changes]));
-  const [, start] = [FIRST_DATE, addDays(from, -reach)].sort();
-  const [end] = [LAST_DATE, addDays(to, reach)].sort();
-  return rotaDays(rule, data, start, end);
+  return rotaDays(rule, data, notBefore(addDays(from, -reach), FIRST_DATE), notAfter(addDays(to, reach), LAST_DATE));
 }
 
 export const turnKey = ({ lineup, number }) => `${lineup.from}/${number}`;

@@ -1,8 +1,7 @@
-import { addDays, addMonths, firstOfMonth, LAST_DATE, monthOf } from '../../utils/dates.js';
+import { addDays, addMonths, firstOfMonth, LAST_DATE, monthOf, notAfter } from '../../utils/dates.js';
 import { hasDateList } from './dateLists.js';
 import { splitByWeekday } from './everyWeeks.js';
 import { repeatAlike } from './patterns.js';
-import { notAfter } from './recurrence.js';
 import { draftOfSchedule } from './scheduleDraft.js';
 
 export const SCOPES = ['fromToday', 'fromDate', 'allDates'];

@@ -2,7 +2,7 @@
 // the same weeks into one, which has `weekdays` too. Weeks run from Monday, to keep a weekend whole.
 
 import { range } from '../../utils/collections.js';
-import { addDays, daysApart, isDate, weekdayOf } from '../../utils/dates.js';
+import { addDays, daysApart, isDate, MONDAY, startOfWeek, weekdayOf } from '../../utils/dates.js';
 import { isSame } from '../../utils/merging.js';
 import { patternOfType } from './patterns.js';
 
@@ -10,7 +10,7 @@ export const isEveryWeeks = (pattern) => pattern.type === 'everyWeeks';
 
 const daysSinceMonday = (weekday) => (weekday + 6) % 7;
 
-const mondayOf = (date) => addDays(date, -daysSinceMonday(weekdayOf(date)));
+const mondayOf = (date) => startOfWeek(date, MONDAY);
 
 // The first date of each weekday, in order.
 const firstDates = ({ start, weeks, weekdays }) =>

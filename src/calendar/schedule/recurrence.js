@@ -1,14 +1,5 @@
 import { sortedBy } from '../../utils/collections.js';
-import {
-  addDays,
-  addMonths,
-  dayOf,
-  FIRST_DATE,
-  LAST_DATE,
-  lastOfMonth,
-  monthOf,
-  twoDigits,
-} from '../../utils/dates.js';
+import { addDays, addMonths, dayOf, FIRST_DATE, LAST_DATE, lastOfMonth, monthOf, notAfter, notBefore, twoDigits } from '../../utils/dates.js';
 import { stepAt } from '../../utils/steps.js';
 import { dayTestFor, isDateList } from './patterns.js';
 import { isInBreak } from './yearEnd.js';
@@ -30,9 +21,6 @@ export function periodInUse(schedule, date) {
   return ahead.find(({ patterns }) => patterns.length > 0) ?? current;
 }
 
-// A null limit is none.
-export const notBefore = (date, limit) => (limit && limit > date ? limit : date);
-export const notAfter = (date, limit) => (limit && limit < date ? limit : date);
 
 function datesOfPatterns(patterns, from, to) {
   const dates = [];

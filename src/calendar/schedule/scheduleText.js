@@ -1,13 +1,12 @@
 import { formatDate, monthName, weekdayName } from '../../i18n/formatDate.js';
 import { capitalised, joinDetails } from '../../i18n/sentences.js';
 import { range } from '../../utils/collections.js';
-import { monthOf, weekdaysFrom, yearOf } from '../../utils/dates.js';
+import { A_LEAP_YEAR, MONDAY, monthOf, weekdaysFrom, yearOf } from '../../utils/dates.js';
 import { joinedByWeek } from './everyWeeks.js';
 import { distinctInOrder, LAST } from './patterns.js';
 import { periodInUse } from './recurrence.js';
 import { comingStep } from './timeline.js';
 
-const MONDAY = 1;
 const DATES_NAMED = 60;
 
 const listOf = (values, nameOf, t) => values.map(nameOf).join(t('schedule.text.and'));
@@ -132,8 +131,7 @@ export function describeDates(dates, today, t) {
   return joinDetails([...named, number > 0 && t('common.andMore', { number })], t);
 }
 
-// A break's MM-DD is read in a leap year, where every one exists.
-export const describeMonthDay = (monthDay, t) => formatDate(`2000-${monthDay}`, 'short', t);
+export const describeMonthDay = (monthDay, t) => formatDate(`${A_LEAP_YEAR}-${monthDay}`, 'short', t);
 
 export const describeYearEnd = ({ from, to }, t) =>
   t('dates.span', { first: describeMonthDay(from, t), last: describeMonthDay(to, t) });

@@ -1,5 +1,5 @@
-import { addDays, FIRST_DATE } from '../../utils/dates.js';
-import { notBefore, occursOn } from './recurrence.js';
+import { addDays, FIRST_DATE, notBefore } from '../../utils/dates.js';
+import { occursOn } from './recurrence.js';
 import { dayPushedPast, withDay } from './scheduleExceptions.js';
 import { mapBetween, scheduleFrom, stopped, timelineOf } from './timeline.js';
 

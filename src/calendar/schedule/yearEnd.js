@@ -1,8 +1,10 @@
+import { monthDayOf } from '../../utils/dates.js';
+
 // A break is a pair of MM-DD, both included. It may span New Year.
 export function isInBreak(yearEndBreak, date) {
   if (!yearEndBreak) return false;
   const { from, to } = yearEndBreak;
-  const monthDay = date.slice(5);
+  const monthDay = monthDayOf(date);
   return from <= to ? monthDay >= from && monthDay <= to : monthDay >= from || monthDay <= to;
 }
 

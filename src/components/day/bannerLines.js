@@ -5,7 +5,7 @@ import { daysOffAround, nationalHolidayAfter } from '../../calendar/daysOff.js';
 import { holidayName, holidayNames } from '../../calendar/holidays/holidays.js';
 import { formatDate, relativeDay } from '../../i18n/formatDate.js';
 import { joinDetails } from '../../i18n/sentences.js';
-import { dayOf, yearOf } from '../../utils/dates.js';
+import { nthOf, yearOf } from '../../utils/dates.js';
 
 function outlookOf(data, date, t) {
   const run = daysOffAround(data, date);
@@ -24,7 +24,7 @@ export function bannerLines(day, { data, settings, today, t }) {
   const holidays = joinDetails(holidayNames(day, t), t);
   const when = relativeDay(date, today, t);
   const nthWeekday = t('day.nthWeekday', {
-    nth: t(`schedule.nth.${Math.ceil(dayOf(date) / 7)}`),
+    nth: t(`schedule.nth.${nthOf(date)}`),
     weekday: formatDate(date, 'weekday', t),
   });
   const year = yearOf(date) !== yearOf(today) && formatDate(date, 'year', t);

@@ -1,12 +1,11 @@
 import { PLAIN_REPEATS, plainRepeatsFrom } from '../../calendar/plainRepeats.js';
 import { lastDayOf } from '../../calendar/events.js';
-import { notBefore } from '../../calendar/schedule/recurrence.js';
 import { useApp, useToday } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
 import { formatDate } from '../../i18n/formatDate.js';
 import { dateChange, repeatChange, scheduleOfDraft } from '../../services/eventDrafts.js';
 import { pastOfEvent } from '../../services/events.js';
-import { daysApart } from '../../utils/dates.js';
+import { daysApart, notBefore } from '../../utils/dates.js';
 import { DateSheet } from '../common/overlays/DateSheet.js';
 import { ChoiceRow } from '../common/rows/ChoiceRow.js';
 import { DateRow } from '../common/rows/DateRow.js';

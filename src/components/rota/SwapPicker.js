@@ -1,11 +1,11 @@
 import { View } from 'react-native';
 import { turnDates } from '../../calendar/rota/rotaText.js';
 import { nextTurns, turnKey } from '../../calendar/rota/turns.js';
-import { notAfter } from '../../calendar/schedule/recurrence.js';
 import { useCalendarData } from '../../hooks/useAgenda.js';
 import { useApp, useToday } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
 import { swapTurns } from '../../services/rota/handovers.js';
+import { notAfter } from '../../utils/dates.js';
 import { Row } from '../common/rows/Row.js';
 import { Rows } from '../common/rows/RowGroup.js';
 import { Section } from '../common/rows/Section.js';

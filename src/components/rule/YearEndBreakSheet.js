@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { describeMonthDay } from '../../calendar/schedule/scheduleText.js';
 import { useT } from '../../hooks/useT.js';
-import { datesBetween } from '../../utils/dates.js';
+import { datesBetween, monthDayOf } from '../../utils/dates.js';
 import { Icon } from '../common/display/Icon.js';
 import { Wheel } from '../common/controls/Wheel.js';
 import { WheelSheet } from '../common/overlays/WheelSheet.js';
 
 const SUGGESTED = { from: '12-31', to: '01-03' };
 
-const monthDays = (from, to) => datesBetween(from, to).map((date) => date.slice(5));
+const monthDays = (from, to) => datesBetween(from, to).map(monthDayOf);
 
 // The wheels meet at New Year's Day, so no choice can close the rest of the year by mistake.
 const CHOICES = {

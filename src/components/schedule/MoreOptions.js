@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { hasDateList } from '../../calendar/schedule/dateLists.js';
-import { notBefore } from '../../calendar/schedule/recurrence.js';
 import { describeSchedule } from '../../calendar/schedule/scheduleText.js';
 import { useToday } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
 import { missingChoice } from '../../services/schedules.js';
+import { notBefore } from '../../utils/dates.js';
 import { DateRow } from '../common/rows/DateRow.js';
 import { FoldRow } from '../common/rows/FoldRow.js';
 import { RowGroup } from '../common/rows/RowGroup.js';

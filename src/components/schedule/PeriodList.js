@@ -1,11 +1,11 @@
 import { likelyStartAfter } from '../../calendar/schedule/draftScope.js';
-import { notBefore } from '../../calendar/schedule/recurrence.js';
 import { draftOfPeriod, withComing } from '../../calendar/schedule/scheduleDraft.js';
 import { describePeriod, describeSpan } from '../../calendar/schedule/scheduleText.js';
 import { runningSteps, timelineOf } from '../../calendar/schedule/timeline.js';
 import { useToday } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
 import { joinDetails } from '../../i18n/sentences.js';
+import { notBefore } from '../../utils/dates.js';
 import { Button } from '../common/controls/Button.js';
 import { Row } from '../common/rows/Row.js';
 import { RowGroup } from '../common/rows/RowGroup.js';

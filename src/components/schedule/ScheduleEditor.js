@@ -1,7 +1,7 @@
-import { notBefore } from '../../calendar/schedule/recurrence.js';
 import { withPeriod } from '../../calendar/schedule/scheduleDraft.js';
 import { useToday } from '../../hooks/useApp.js';
 import { missingChoice } from '../../services/schedules.js';
+import { notBefore } from '../../utils/dates.js';
 import { FieldError } from '../common/controls/FieldError.js';
 import { MoreOptions } from './MoreOptions.js';
 import { NextDates } from './NextDates.js';

@@ -15,7 +15,6 @@ const MONTH_NAMES =
 const YEAR_BEFORE_ERA = { 令和: 2018, '㋿': 2018, r: 2018, 平成: 1988, h: 1988 };
 
 export const APRIL = 4;
-export const A_LEAP_YEAR = 2000;
 export const EXCEL_DAY_NUMBER = /^[45]\d{4}(?=$|[ ,.~(、])/;
 export const ERA_YEAR = `(?:${Object.keys(YEAR_BEFORE_ERA).join('|')})\\.? ?(?:\\d{1,2}|元)`;
 export const MONTH_NAME = `\\b(${MONTH_NAMES.map((name) => `${name}|${name.slice(0, 3)}`).join('|')}|sept)(?![a-z])\\.?`;

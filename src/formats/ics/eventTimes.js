@@ -1,12 +1,10 @@
 import ICAL from 'ical.js';
-import { addDays, daysApart, FIRST_DATE, isDate, LAST_DATE } from '../../utils/dates.js';
-import { A_LEAP_YEAR } from '../dates/spellings.js';
+import { A_LEAP_YEAR, addDays, DAY_MS, daysApart, isDate, withinYears } from '../../utils/dates.js';
 import { IMPORT_LIMITS } from '../importLimits.js';
 import { propertiesOf, textOf, valueOf } from './components.js';
 import { UnusableEvent } from './faults.js';
 import { convertWallTime, DEVICE_ZONE, UTC, wallTimeAfter } from './zones.js';
 
-const DAY_MS = 86_400_000;
 const MIDNIGHT = '00:00:00';
 // ical.js leaves `T::` after a date that was not marked as one.
 const DATE_AND_TIME = /^(\d{4}-\d\d-\d\d)(?:T::|T((?:[01]\d|2[0-3]):[0-5]\d):([0-5]\d)?(Z)?)?$/;
@@ -70,7 +68,6 @@ const withDayCarried = (value) =>
 // Apple puts a birthday whose year it does not know in 1604.
 const withKnownYear = (value) => value.replace(/^(0\d|1[0-8])\d\d/, A_LEAP_YEAR);
 
-const withinYears = (date) => [FIRST_DATE, date, LAST_DATE].sort()[1];
 
 // Gives the event's `start`, its `length` as an entry has it, and `dayOf(date)`: the day on our
 // calendar when it begins on that date of its own clock.

@@ -1,7 +1,7 @@
-import { datesOf, notAfter, scheduleOf } from '../../calendar/schedule/recurrence.js';
+import { datesOf, scheduleOf } from '../../calendar/schedule/recurrence.js';
 import { isRunning } from '../../calendar/schedule/timeline.js';
 import { range } from '../../utils/collections.js';
-import { addDays, daysApart, FIRST_DATE, isDate, LAST_DATE } from '../../utils/dates.js';
+import { addDays, daysApart, FIRST_DATE, isDate, LAST_DATE, notAfter } from '../../utils/dates.js';
 import { LISTED_DAYS } from '../importLimits.js';
 import { shiftedPattern } from './patternForms.js';
 import { joined, partsOf } from './scheduleParts.js';

@@ -1,8 +1,7 @@
 import { trackingIn } from '../../calendar/leave/leave.js';
 import { grantsOf, statutoryGrant } from '../../calendar/leave/leaveGrants.js';
-import { notAfter } from '../../calendar/schedule/recurrence.js';
 import { put } from '../../store/changes.js';
-import { LAST_DATE } from '../../utils/dates.js';
+import { LAST_DATE, notAfter } from '../../utils/dates.js';
 import { readNumber } from '../../utils/typedText.js';
 import { dropIfStored } from '../commits.js';
 import { errorsOf, problem } from '../results.js';

@@ -8,7 +8,7 @@ import {
 } from '../../calendar/rota/lineups.js';
 import { startOfTurn } from '../../calendar/rota/turnNumbers.js';
 import { firstTurnFrom, lineupInUse } from '../../calendar/rota/turns.js';
-import { notBefore } from '../../calendar/schedule/recurrence.js';
+import { notBefore } from '../../utils/dates.js';
 
 // The edited rota with its past intact, as `rule`, and the same on its old days, as `before`.
 function withPastIntact({ data, today }, stored, { rule: edited, since }, { order, opened }) {

@@ -1,8 +1,8 @@
 import { withPastTurnsKept } from '../../calendar/rota/keepingTurns.js';
 import { withFirstLineup } from '../../calendar/rota/lineups.js';
 import { startOfTurn } from '../../calendar/rota/turnNumbers.js';
-import { notAfter } from '../../calendar/schedule/recurrence.js';
 import { putsOf } from '../../store/changes.js';
+import { notAfter } from '../../utils/dates.js';
 import { errorsOf, problem, textProblem } from '../results.js';
 import { ruleChanges } from '../rules.js';
 import { editedTurns } from './editedTurns.js';

@@ -11,10 +11,10 @@ import { lineupInUse } from '../../calendar/rota/turns.js';
 import { patternOfType } from '../../calendar/schedule/patterns.js';
 import { withPeriod } from '../../calendar/schedule/scheduleDraft.js';
 import { range } from '../../utils/collections.js';
+import { MONDAY } from '../../utils/dates.js';
 import { isSame } from '../../utils/merging.js';
 import { draftOfRule, newRuleDraft } from '../rules.js';
 
-const MONDAY = 1;
 const EVERY_DAY = [patternOfType('weekly', { weekdays: range(0, 6) })];
 
 export function withEveryDay(draft, isEveryDay) {

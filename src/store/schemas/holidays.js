@@ -1,6 +1,5 @@
 import * as v from 'valibot';
-import { monthDayOf } from '../../calendar/holidays/yearlyHolidays.js';
-import { FIRST_YEAR, LAST_YEAR } from '../../utils/dates.js';
+import { FIRST_YEAR, LAST_YEAR, monthDayOf } from '../../utils/dates.js';
 import { date, id, instant, wholeNumber } from './fields.js';
 
 const year = wholeNumber(FIRST_YEAR, LAST_YEAR);

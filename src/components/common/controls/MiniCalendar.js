@@ -10,16 +10,7 @@ import { useTheme } from '../../../hooks/useTheme.js';
 import { formatDate, weekdayName } from '../../../i18n/formatDate.js';
 import { joinDetails } from '../../../i18n/sentences.js';
 import { FOCUS_RING, GAP, RADIUS, TARGET, TYPE } from '../../../theme/tokens.js';
-import {
-  dayOf,
-  FIRST_DATE,
-  firstOfMonth,
-  LAST_DATE,
-  lastOfMonth,
-  monthOf,
-  weekdayOf,
-  weekdaysFrom,
-} from '../../../utils/dates.js';
+import { dayOf, firstOfMonth, lastOfMonth, monthOf, weekdayOf, weekdaysFrom, withinYears } from '../../../utils/dates.js';
 import { AppText } from '../display/AppText.js';
 import { Card } from '../display/Card.js';
 import { MonthStepper } from './MonthStepper.js';
@@ -27,7 +18,6 @@ import { Touchable } from './Touchable.js';
 
 const IN_A_CELL = { weight: 'semibold', centred: true, maxFontSizeMultiplier: 1.4 };
 
-const nearestDate = (date) => [FIRST_DATE, date, LAST_DATE].sort()[1];
 
 function Day({ day, isChosen, single, disabled, onPress }) {
   const t = useT();
@@ -67,7 +57,7 @@ export function MiniCalendar({ around, min, chosen, onPress, single }) {
   const t = useT();
   const data = useCalendarData();
   const weekdays = weekdaysFrom(useSetting('weekStart'));
-  const [month, setMonth] = useState(() => monthOf(nearestDate(around)));
+  const [month, setMonth] = useState(() => monthOf(withinYears(around)));
   const days = useMemo(
     () => agenda(data, firstOfMonth(month), lastOfMonth(month), []),
     [data, month],
