@@ -3,7 +3,7 @@ import { registerRootComponent } from 'expo';
 import { createDevice } from '../src/device/index.js';
 import { createRoot } from '../src/Root.js';
 import { createApp } from '../src/services/app.js';
-import { syncReminders } from '../src/services/reminderSync.js';
+import { syncReminders } from '../src/services/reminders/reminderSync.js';
 import { answers } from './answers.js';
 import { DevFrame } from './panel/DevFrame.js';
 import { loadSampleHousehold } from './sampleHousehold.js';

@@ -1,4 +1,4 @@
-import { namedInBothLanguages } from '../src/calendar/holidays/holidayNames.js';
+import { namedInBothLanguages } from '../src/calendar/holidays/bothLanguages.js';
 import { plainLetters, takeFullDate } from '../src/formats/dates/spellings.js';
 import { readDelimitedText } from '../src/formats/delimitedText.js';
 import { decodeText, withoutControls } from '../src/formats/plainText.js';

@@ -1,6 +1,6 @@
 import { useRouter } from 'expo-router';
 import { useMemo } from 'react';
-import { nextBirthdays } from '../../src/calendar/birthdays.js';
+import { nextBirthdays } from '../../src/calendar/birthdays/birthdays.js';
 import { BirthdayRow } from '../../src/components/birthday/BirthdayRow.js';
 import { NextBanner } from '../../src/components/birthday/NextBanner.js';
 import { CardSlice } from '../../src/components/common/display/CardSlice.js';

@@ -1,5 +1,5 @@
-import { CalendarExport } from '../../src/components/backup/CalendarExport.js';
-import { LeaveExport } from '../../src/components/backup/LeaveExport.js';
+import { CalendarExport } from '../../src/components/export/CalendarExport.js';
+import { LeaveExport } from '../../src/components/export/LeaveExport.js';
 import { Screen } from '../../src/components/common/screens/Screen.js';
 import { useT } from '../../src/hooks/useT.js';
 

@@ -4,7 +4,7 @@ import { Section } from '../../src/components/common/rows/Section.js';
 import { Segmented } from '../../src/components/common/controls/Segmented.js';
 import { Sheet } from '../../src/components/common/overlays/Sheet.js';
 import { useApp } from '../../src/hooks/useApp.js';
-import { askToRemind } from '../../src/services/reminders.js';
+import { askToRemind } from '../../src/services/reminders/reminders.js';
 import { answers, POSSIBLE_ANSWERS } from '../answers.js';
 import { loadSampleHousehold } from '../sampleHousehold.js';
 import { closePanel } from './panelState.js';

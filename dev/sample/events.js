@@ -1,5 +1,5 @@
-import { EVENT_DEFAULTS } from '../../src/calendar/events.js';
-import { NO_REMINDER } from '../../src/calendar/notify.js';
+import { EVENT_DEFAULTS } from '../../src/calendar/events/events.js';
+import { NO_REMINDER } from '../../src/calendar/reminders/notify.js';
 
 export function sampleEvents({ day, say }) {
   const notify = { dayBefore: '20:00', sameDay: null };

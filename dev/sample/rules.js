@@ -1,4 +1,4 @@
-import { GARBAGE_TYPES } from '../../src/calendar/garbageTypes.js';
+import { GARBAGE_TYPES } from '../../src/calendar/rules/garbageTypes.js';
 import { scheduleOf } from '../../src/calendar/schedule/recurrence.js';
 
 const EVENING = { dayBefore: '20:00', sameDay: null };

@@ -12,10 +12,10 @@ import { COLOURS } from '../theme/colours.js';
 import { range } from '../utils/collections.js';
 import { addDays, localInstant } from '../utils/dates.js';
 import { agenda, agendaSources } from './agenda.js';
-import { holidayNames } from './holidays/holidays.js';
+import { holidayNames } from './holidays/holidayText.js';
 import { itemLook, kindOf } from './items.js';
 import { kindsWith } from './kinds/index.js';
-import { dayColour } from './monthGrid.js';
+import { dayColour } from './month/monthGrid.js';
 
 export const APP_LINK = 'tsukimekuri:///';
 const ENTRIES = 30;

@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { askOnceSaved } from '../services/reminders.js';
+import { askOnceSaved } from '../services/reminders/reminders.js';
 import { isSame, withEdits } from '../utils/merging.js';
 import { useApp } from './useApp.js';
 import { useDiscardGuard } from './useDiscardGuard.js';

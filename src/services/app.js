@@ -1,10 +1,10 @@
 import { createStore } from '../store/store.js';
 import { followRestores } from './backup/beforeRestore.js';
-import { followUnbackedChanges } from './backupHint.js';
+import { followUnbackedChanges } from './backup/backupHint.js';
 import { createErrorReporting } from './errorReporting.js';
-import { followHolidayFeed } from './holidayRefresh.js';
+import { followHolidayFeed } from './holidays/holidayRefresh.js';
 import { sweepAfterStart } from './photos/strayPhotoFiles.js';
-import { followReminders, topUpReminders } from './reminderSync.js';
+import { followReminders, topUpReminders } from './reminders/reminderSync.js';
 import { followSurroundings, readSurroundings } from './surroundings.js';
 import { entryForNow, followWidget } from './widgetSync.js';
 

@@ -1,20 +1,20 @@
 import { agenda } from '../calendar/agenda.js';
-import { dayOffKind } from '../calendar/daysOff.js';
-import { daysOnDuty } from '../calendar/dutyCounts.js';
-import { eventTypeLook } from '../calendar/events.js';
+import { dayOffKind } from '../calendar/holidays/daysOff.js';
+import { daysOnDuty } from '../calendar/rules/dutyCounts.js';
+import { eventTypeLook } from '../calendar/events/events.js';
 import { KINDS } from '../calendar/kinds/index.js';
 import { leaveBeyondStamp } from '../calendar/leave/leaveText.js';
 import { shiftOn, shiftsOf } from '../calendar/roster/shiftDays.js';
-import { ruleLabel, ruleLook, rulesInForce } from '../calendar/rules.js';
+import { ruleLabel, ruleLook, rulesInForce } from '../calendar/rules/rules.js';
 import { setting } from '../store/changes.js';
 import { sortedBy } from '../utils/collections.js';
 import { addDays, datesBetween, firstOfMonth, monthOf } from '../utils/dates.js';
-import { toggleCompanyHoliday, toggleWorkingDay } from './companyHolidays.js';
-import { toggleEventOn } from './events.js';
-import { eventTypesInOrder } from './eventTypes.js';
+import { toggleCompanyHoliday, toggleWorkingDay } from './holidays/companyHolidays.js';
+import { toggleEventOn } from './events/events.js';
+import { eventTypesInOrder } from './events/eventTypes.js';
 import { toggleLeave } from './leave/leave.js';
 import { toggleShift } from './roster/entry.js';
-import { toggleRuleDate } from './rules.js';
+import { toggleRuleDate } from './rules/rules.js';
 
 const DAYS_SEARCHED = 62;
 

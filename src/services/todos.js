@@ -1,4 +1,4 @@
-import { firstDueFrom, nextDue, repeatFrom, repeatName } from '../calendar/todoRepeats.js';
+import { firstDueFrom, nextDue, repeatFrom, repeatName } from '../calendar/todos/todoRepeats.js';
 import { drop, put } from '../store/changes.js';
 import { isSame } from '../utils/merging.js';
 import { dropIfStored } from './commits.js';

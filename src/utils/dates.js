@@ -70,7 +70,8 @@ export function addMonths(month, count) {
   return toMonth(Math.floor(index / 12), (index % 12) + 1);
 }
 
-export const startOfWeek = (date, weekStart) => addDays(date, -((weekdayOf(date) - weekStart + 7) % 7));
+export const startOfWeek = (date, weekStart) =>
+  addDays(date, -((weekdayOf(date) - weekStart + 7) % 7));
 
 export const firstOfMonth = (month) => `${month}-01`;
 

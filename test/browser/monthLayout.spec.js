@@ -1,4 +1,4 @@
-import { GARBAGE_TYPES } from '../../src/calendar/garbageTypes.js';
+import { GARBAGE_TYPES } from '../../src/calendar/rules/garbageTypes.js';
 import { scheduleOf } from '../../src/calendar/schedule/recurrence.js';
 import { TEXT_SCALES } from '../../src/theme/tokens.js';
 import { range } from '../../src/utils/collections.js';

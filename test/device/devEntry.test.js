@@ -1,5 +1,5 @@
 import '../../dev/index.js';
-import { refreshHolidays } from '../../src/services/holidayRefresh.js';
+import { refreshHolidays } from '../../src/services/holidays/holidayRefresh.js';
 import { createFakeDevice } from '../fakes/device.js';
 
 // These two need the bundler.

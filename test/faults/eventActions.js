@@ -1,9 +1,9 @@
 import { agenda } from '../../src/calendar/agenda.js';
-import { PLAIN_REPEATS } from '../../src/calendar/plainRepeats.js';
-import { firstDayOfVisit } from '../../src/calendar/events.js';
-import { deleteEvent, toggleEventOn } from '../../src/services/events.js';
-import { deleteEventType, saveEventType } from '../../src/services/eventTypes.js';
-import { deleteVisits } from '../../src/services/eventVisits.js';
+import { PLAIN_REPEATS } from '../../src/calendar/schedule/plainRepeats.js';
+import { firstDayOfVisit } from '../../src/calendar/events/events.js';
+import { deleteEvent, toggleEventOn } from '../../src/services/events/events.js';
+import { deleteEventType, saveEventType } from '../../src/services/events/eventTypes.js';
+import { deleteVisits } from '../../src/services/events/visitEdits.js';
 import { addDays } from '../../src/utils/dates.js';
 import { saveInEventForm } from '../support/eventApp.js';
 import { onOneOf, someDate, someNotify, someSchedule, someText } from './inputs.js';

@@ -1,4 +1,4 @@
-import { reminderPlan } from '../../src/calendar/reminderPlan.js';
+import { reminderPlan } from '../../src/calendar/reminders/reminderPlan.js';
 import { translatorOf } from '../../src/services/settings.js';
 import { groupInto } from '../../src/utils/collections.js';
 

@@ -1,6 +1,6 @@
 import { companyBreaksIn } from '../../src/calendar/holidays/companyBreaks.js';
 import { OTHER_TYPES } from '../../src/calendar/leave/leave.js';
-import * as company from '../../src/services/companyHolidays.js';
+import * as company from '../../src/services/holidays/companyHolidays.js';
 import { setLeave, setLeaveNote, setOtherDayOff } from '../../src/services/leave/leave.js';
 import { setAllowance } from '../../src/services/leave/leaveAllowance.js';
 import { grantDraft, grantsIn, saveGrant } from '../../src/services/leave/leaveGrants.js';

@@ -1,5 +1,5 @@
-import { OCCASIONS } from '../../src/calendar/birthdays.js';
-import { REPEAT_NAMES } from '../../src/calendar/todoRepeats.js';
+import { OCCASIONS } from '../../src/calendar/birthdays/birthdays.js';
+import { REPEAT_NAMES } from '../../src/calendar/todos/todoRepeats.js';
 import { deleteBirthday, saveBirthday } from '../../src/services/birthdays.js';
 import { clearMemo, renameMemo, writeMemo } from '../../src/services/memos.js';
 import * as photos from '../../src/services/photos/photos.js';

@@ -1,4 +1,4 @@
-import { askToRemind } from '../../src/services/reminders.js';
+import { askToRemind } from '../../src/services/reminders/reminders.js';
 import { restore, restoreAndUndo } from './backupActions.js';
 import { PARTS } from './phone.js';
 import { USER_ACTIONS } from './userActions.js';

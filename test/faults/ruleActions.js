@@ -1,11 +1,12 @@
 import { agenda } from '../../src/calendar/agenda.js';
 import { itemsTakenOff } from '../../src/calendar/schedule/takenOff.js';
+import { draftOfRule, newRuleDraft } from '../../src/services/rules/ruleDrafts.js';
 import {
   moveOccurrence,
   restoreOccurrence,
   skipOccurrence,
-} from '../../src/services/occurrences.js';
-import * as rules from '../../src/services/rules.js';
+} from '../../src/services/schedule/occurrences.js';
+import * as rules from '../../src/services/rules/rules.js';
 import { addDays, localDate } from '../../src/utils/dates.js';
 import { onOneOf, someDate, someNotify, someSchedule, someScope, someText } from './inputs.js';
 
@@ -22,8 +23,8 @@ const onTakenOff = onItemAmong(({ date }, data) => itemsTakenOff(data, date));
 
 function saveRule({ app, dice, data }, rule) {
   const draft = rule
-    ? rules.draftOfRule(rule, localDate())
-    : rules.newRuleDraft(dice.pick(['garbage', 'duty']), data());
+    ? draftOfRule(rule, localDate())
+    : newRuleDraft(dice.pick(['garbage', 'duty']), data());
   const scope = dice.chance(0.3) ? 'fromDate' : someScope(dice);
   return rules.saveRule(app, {
     ...draft,

@@ -1,5 +1,9 @@
-import { GARBAGE_TYPES } from '../../src/calendar/garbageTypes.js';
-import { HOW_OFTEN, newGarbageWeek, saveGarbageWeek } from '../../src/services/garbageWeek.js';
+import { GARBAGE_TYPES } from '../../src/calendar/rules/garbageTypes.js';
+import {
+  HOW_OFTEN,
+  newGarbageWeek,
+  saveGarbageWeek,
+} from '../../src/services/rules/garbageWeek.js';
 import { someNotify } from './inputs.js';
 
 const someLine = (dice) => ({

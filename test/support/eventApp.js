@@ -1,8 +1,8 @@
 import { agenda } from '../../src/calendar/agenda.js';
 import { itemDetail, itemTitle } from '../../src/calendar/items.js';
 import { translatorFor } from '../../src/i18n/index.js';
-import { dateChange, repeatChange } from '../../src/services/eventDrafts.js';
-import { draftOfVisits, saveVisits } from '../../src/services/eventVisits.js';
+import { dateChange, repeatChange } from '../../src/services/events/eventDrafts.js';
+import { draftOfVisits, saveVisits } from '../../src/services/events/visitEdits.js';
 import { changesOf } from './records.js';
 import { startTestApp } from './testApp.js';
 

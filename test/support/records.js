@@ -1,5 +1,5 @@
-import { EVENT_DEFAULTS } from '../../src/calendar/events.js';
-import { NO_REMINDER } from '../../src/calendar/notify.js';
+import { EVENT_DEFAULTS } from '../../src/calendar/events/events.js';
+import { NO_REMINDER } from '../../src/calendar/reminders/notify.js';
 import { scheduleOf } from '../../src/calendar/schedule/recurrence.js';
 import { putsOf, setting } from '../../src/store/changes.js';
 import { EMPTY_DATA, withChanges } from '../../src/store/data.js';

@@ -1,7 +1,7 @@
 import { eraYear } from '../../src/calendar/almanac/era.js';
 import { oldCalendarDate, rokuyoOn } from '../../src/calendar/almanac/rokuyo.js';
 import { seasonalNames } from '../../src/calendar/almanac/seasons.js';
-import { gridRange } from '../../src/calendar/monthGrid.js';
+import { gridRange } from '../../src/calendar/month/monthGrid.js';
 import { translatorFor } from '../../src/i18n/index.js';
 import { datesBetween } from '../../src/utils/dates.js';
 

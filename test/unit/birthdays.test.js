@@ -1,6 +1,6 @@
 import { agenda } from '../../src/calendar/agenda.js';
-import { birthdayIn, nextBirthdays } from '../../src/calendar/birthdays.js';
-import { comingParts } from '../../src/calendar/birthdayText.js';
+import { birthdayIn, nextBirthdays } from '../../src/calendar/birthdays/birthdays.js';
+import { comingParts } from '../../src/calendar/birthdays/birthdayText.js';
 import { itemDetail } from '../../src/calendar/items.js';
 import { KINDS } from '../../src/calendar/kinds/index.js';
 import { translatorFor } from '../../src/i18n/index.js';

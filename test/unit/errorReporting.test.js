@@ -3,7 +3,7 @@ import { chooseBackup } from '../../src/services/backup/restore.js';
 import { exportCalendar } from '../../src/services/exporting.js';
 import { readChosenFile } from '../../src/services/import/sources.js';
 import { takePhoto } from '../../src/services/photos/photos.js';
-import { syncReminders } from '../../src/services/reminderSync.js';
+import { syncReminders } from '../../src/services/reminders/reminderSync.js';
 import { changeSetting } from '../../src/services/settings.js';
 import { addTodo } from '../../src/services/todos.js';
 import { createFakeErrorReporter } from '../fakes/errorReporter.js';

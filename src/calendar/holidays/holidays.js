@@ -28,8 +28,6 @@ export const isHolidayOn = (data, date) =>
   (nationalHolidayOn(data, date) !== null || companyHolidaysOn(data, date).length > 0) &&
   !isWorkingDay(data, date);
 
-export const holidayName = (holiday, t) => (t.lng === 'ja' ? holiday.nameJa : holiday.name);
-
 // A town knows nothing of company holidays. Its year-end break also stops a rota that asks for it.
 export const closuresFor = (data, kind, record) =>
   kind === 'garbage'
@@ -41,13 +39,3 @@ export const closuresFor = (data, kind, record) =>
         isHoliday: (date) => isHolidayOn(data, date),
         yearEndBreak: record?.rota?.pausesAtYearEnd ? data.settings.yearEndBreak : null,
       };
-
-// A company holiday on a national holiday gives both names, and a working day says so last.
-export function holidayNames({ national, company, isWorking }, t) {
-  const name = company?.names.join(t('common.comma'));
-  return [
-    national && holidayName(national, t),
-    name ? t('holidays.namedSelfSet', { name }) : company && t('holidays.selfSet'),
-    isWorking && t('holidays.working.name'),
-  ].filter(Boolean);
-}

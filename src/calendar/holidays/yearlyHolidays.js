@@ -5,7 +5,6 @@ import { isDate, LAST_YEAR, monthDayOf, yearOf } from '../../utils/dates.js';
 
 const EVERY_YEAR = { lastYear: null, skippedYears: [] };
 
-
 export const dateIn = (year, { date }) => `${year}-${monthDayOf(date)}`;
 
 export function isHeldIn({ date, yearly }, year) {

@@ -1,7 +1,7 @@
 import { relativeDay } from '../../i18n/formatDate.js';
 import { monthNumberOf, yearOf } from '../../utils/dates.js';
-import { birthdayIn, nextBirthdays, OCCASIONS } from '../birthdays.js';
-import { aboutParts, reminderName, yearsText } from '../birthdayText.js';
+import { birthdayIn, nextBirthdays, OCCASIONS } from '../birthdays/birthdays.js';
+import { aboutParts, reminderName, yearsText } from '../birthdays/birthdayText.js';
 import { LAST } from '../schedule/patterns.js';
 import { linkToRecord } from './parts.js';
 import { foldedOnce, searchEntry } from './searchParts.js';

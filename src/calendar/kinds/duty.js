@@ -1,8 +1,8 @@
 import { notAfter, notBefore, toDate, yearOf } from '../../utils/dates.js';
-import { markedName } from '../marker.js';
+import { markedName } from '../month/marker.js';
 import { spanText, turnRemarks } from '../rota/rotaText.js';
 import { rotaItems } from '../rota/turns.js';
-import { ruleLabel, rulesOfKind } from '../rules.js';
+import { ruleLabel, rulesOfKind } from '../rules/rules.js';
 import { linkToRecord, repeatedItems } from './parts.js';
 import { ruleKind } from './rule.js';
 

@@ -7,12 +7,12 @@ import {
   firstDayOfVisit,
   noteOfVisit,
   withTypes,
-} from '../events.js';
-import { notedVisits, visitDaysBetween } from '../eventVisits.js';
+} from '../events/events.js';
+import { notedVisits, visitDaysBetween } from '../events/eventVisits.js';
 import { closuresFor } from '../holidays/holidays.js';
-import { markedName } from '../marker.js';
-import { isReminderOn } from '../notify.js';
-import { plainRepeatText } from '../plainRepeats.js';
+import { markedName } from '../month/marker.js';
+import { isReminderOn } from '../reminders/notify.js';
+import { plainRepeatText } from '../schedule/plainRepeats.js';
 import { withSkipped } from '../schedule/scheduleExceptions.js';
 import { eventEntries } from './eventSearch.js';
 import { movedFromText } from './parts.js';

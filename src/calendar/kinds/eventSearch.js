@@ -1,6 +1,6 @@
 import { addDays, FIRST_DATE } from '../../utils/dates.js';
-import { withTypes } from '../events.js';
-import { notedVisits } from '../eventVisits.js';
+import { withTypes } from '../events/events.js';
+import { notedVisits } from '../events/eventVisits.js';
 import { closuresFor } from '../holidays/holidays.js';
 import { datesOf } from '../schedule/recurrence.js';
 import { linkToDay } from './parts.js';

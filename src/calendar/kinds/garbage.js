@@ -1,4 +1,4 @@
-import { ruleLabel, ruleLook, rulesInForce } from '../rules.js';
+import { ruleLabel, ruleLook, rulesInForce } from '../rules/rules.js';
 import { ruleKind } from './rule.js';
 
 // The one screen lists duty too.

@@ -6,7 +6,7 @@
 //   reads             `{ tables, settings }`: the names of all that `itemsIn` reads
 //   itemsIn           (data, { from, to, months }) gives its items. Any outside the range are dropped
 //   lookOf            (item) gives that item's look
-//   marker            (item, { today, t }) gives its line in a cell, as ../marker.js describes
+//   marker            (item, { today, t }) gives its line in a cell: see ../month/marker.js
 //   title             (item, t) gives its name
 //   details           (item, t) gives the parts of the line below. Empty ones are dropped
 //   link              (item) gives the route that a tap opens

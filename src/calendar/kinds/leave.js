@@ -2,7 +2,7 @@ import { searchable } from '../../utils/searchText.js';
 import { isPaid } from '../leave/leave.js';
 import { leaveCaption } from '../leave/leaveLeft.js';
 import { leaveDetails, leaveTitle, lengthFigure, partOfDay } from '../leave/leaveText.js';
-import { markedName } from '../marker.js';
+import { markedName } from '../month/marker.js';
 import { allDatedItems, datedItems, linkToDay } from './parts.js';
 import { foldedOnce, searchEntry } from './searchParts.js';
 

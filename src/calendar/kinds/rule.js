@@ -1,6 +1,6 @@
 import { clipped } from '../../i18n/sentences.js';
-import { isReminderOn } from '../notify.js';
-import { ruleLabel, ruleLook, rulesOfKind } from '../rules.js';
+import { isReminderOn } from '../reminders/notify.js';
+import { ruleLabel, ruleLook, rulesOfKind } from '../rules/rules.js';
 import { linkToRecord, movedFromText, repeatedItems } from './parts.js';
 import { ruleEntries } from './ruleSearch.js';
 

@@ -1,7 +1,7 @@
 import { formatDate } from '../../i18n/formatDate.js';
 import { localDate } from '../../utils/dates.js';
-import { scheduleOfTodo } from '../todoRepeats.js';
-import { countTodos, openTodos, repeatText, todoDateLine } from '../todos.js';
+import { scheduleOfTodo } from '../todos/todoRepeats.js';
+import { countTodos, openTodos, repeatText, todoDateLine } from '../todos/todos.js';
 import { linkToRecord } from './parts.js';
 import { foldedOnce, searchEntry } from './searchParts.js';
 

@@ -1,5 +1,5 @@
 import { formatDate } from '../../i18n/formatDate.js';
-import { dayOffKind } from '../daysOff.js';
+import { dayOffKind } from '../holidays/daysOff.js';
 import { hourlyUse } from './hourlyLeave.js';
 import { dayHoursOn, fitsTheDay } from './lengths.js';
 

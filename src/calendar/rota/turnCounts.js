@@ -4,7 +4,20 @@
 // heeds them is counted year by year.
 
 import { range, sortedBy } from '../../utils/collections.js';
-import { addDays, dayOf, daysApart, firstOfMonth, lastOfMonth, monthOf, notBefore, toDate, toMonth, twoDigits, weekdayOf, yearOf } from '../../utils/dates.js';
+import {
+  addDays,
+  dayOf,
+  daysApart,
+  firstOfMonth,
+  lastOfMonth,
+  monthOf,
+  notBefore,
+  toDate,
+  toMonth,
+  twoDigits,
+  weekdayOf,
+  yearOf,
+} from '../../utils/dates.js';
 import { remembering } from '../../utils/remembering.js';
 import { stepAt } from '../../utils/steps.js';
 import { datesNamedIn } from '../schedule/dateLists.js';

@@ -1,6 +1,13 @@
 // Which of a lineup's turns an occurrence belongs to, counted from 0.
 
-import { daysApart, firstOfMonth, monthNumberOf, monthOf, startOfWeek, yearOf } from '../../utils/dates.js';
+import {
+  daysApart,
+  firstOfMonth,
+  monthNumberOf,
+  monthOf,
+  startOfWeek,
+  yearOf,
+} from '../../utils/dates.js';
 import { closuresFor, HOLIDAY_TABLES } from '../holidays/holidays.js';
 import { dayNumbering, originOf } from './turnCounts.js';
 

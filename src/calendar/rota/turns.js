@@ -44,7 +44,12 @@ export const rotaDays = (rule, data, from, to) =>
 // Takes in the whole of any turn that crosses either end.
 function daysOfWholeTurns(rule, data, from, to) {
   const reach = Math.max(...rule.rota.lineups.map(({ changes }) => REACH[changes]));
-  return rotaDays(rule, data, notBefore(addDays(from, -reach), FIRST_DATE), notAfter(addDays(to, reach), LAST_DATE));
+  return rotaDays(
+    rule,
+    data,
+    notBefore(addDays(from, -reach), FIRST_DATE),
+    notAfter(addDays(to, reach), LAST_DATE),
+  );
 }
 
 export const turnKey = ({ lineup, number }) => `${lineup.from}/${number}`;

@@ -1,4 +1,11 @@
-import { addDays, addMonths, firstOfMonth, LAST_DATE, monthOf, notAfter } from '../../utils/dates.js';
+import {
+  addDays,
+  addMonths,
+  firstOfMonth,
+  LAST_DATE,
+  monthOf,
+  notAfter,
+} from '../../utils/dates.js';
 import { hasDateList } from './dateLists.js';
 import { splitByWeekday } from './everyWeeks.js';
 import { repeatAlike } from './patterns.js';

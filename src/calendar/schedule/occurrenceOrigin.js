@@ -1,4 +1,4 @@
-import { firstDayOfVisit, originOfVisit } from '../events.js';
+import { firstDayOfVisit, originOfVisit } from '../events/events.js';
 import { closuresFor } from '../holidays/holidays.js';
 import { kindOf } from '../items.js';
 import { isDateList } from './patterns.js';

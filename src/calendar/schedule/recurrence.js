@@ -1,5 +1,16 @@
 import { sortedBy } from '../../utils/collections.js';
-import { addDays, addMonths, dayOf, FIRST_DATE, LAST_DATE, lastOfMonth, monthOf, notAfter, notBefore, twoDigits } from '../../utils/dates.js';
+import {
+  addDays,
+  addMonths,
+  dayOf,
+  FIRST_DATE,
+  LAST_DATE,
+  lastOfMonth,
+  monthOf,
+  notAfter,
+  notBefore,
+  twoDigits,
+} from '../../utils/dates.js';
 import { stepAt } from '../../utils/steps.js';
 import { dayTestFor, isDateList } from './patterns.js';
 import { isInBreak } from './yearEnd.js';
@@ -20,7 +31,6 @@ export function periodInUse(schedule, date) {
   const ahead = schedule.periods.slice(schedule.periods.indexOf(current));
   return ahead.find(({ patterns }) => patterns.length > 0) ?? current;
 }
-
 
 function datesOfPatterns(patterns, from, to) {
   const dates = [];

@@ -131,7 +131,8 @@ export function describeDates(dates, today, t) {
   return joinDetails([...named, number > 0 && t('common.andMore', { number })], t);
 }
 
-export const describeMonthDay = (monthDay, t) => formatDate(`${A_LEAP_YEAR}-${monthDay}`, 'short', t);
+export const describeMonthDay = (monthDay, t) =>
+  formatDate(`${A_LEAP_YEAR}-${monthDay}`, 'short', t);
 
 export const describeYearEnd = ({ from, to }, t) =>
   t('dates.span', { first: describeMonthDay(from, t), last: describeMonthDay(to, t) });

@@ -1,5 +1,5 @@
 import { sortedBy } from '../../utils/collections.js';
-import { REPEATING, withTypes } from '../events.js';
+import { REPEATING, withTypes } from '../events/events.js';
 import { closuresFor } from '../holidays/holidays.js';
 import { occursOn } from './recurrence.js';
 import { departureFrom, exceptionFrom, landingFrom } from './scheduleExceptions.js';

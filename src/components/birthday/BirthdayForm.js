@@ -1,4 +1,4 @@
-import { OCCASIONS } from '../../calendar/birthdays.js';
+import { OCCASIONS } from '../../calendar/birthdays/birthdays.js';
 import { useApp } from '../../hooks/useApp.js';
 import { useAnnounce } from '../../hooks/useFeedback.js';
 import { useForm } from '../../hooks/useForm.js';

@@ -1,8 +1,8 @@
 import { useRouter } from 'expo-router';
 import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { OCCASIONS } from '../../calendar/birthdays.js';
-import { comingParts } from '../../calendar/birthdayText.js';
+import { OCCASIONS } from '../../calendar/birthdays/birthdays.js';
+import { comingParts } from '../../calendar/birthdays/birthdayText.js';
 import { itemLink } from '../../calendar/items.js';
 import { useT } from '../../hooks/useT.js';
 import { useTextScale } from '../../hooks/useTextScale.js';

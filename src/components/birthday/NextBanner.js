@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { yearsText } from '../../calendar/birthdayText.js';
+import { yearsText } from '../../calendar/birthdays/birthdayText.js';
 import { useT } from '../../hooks/useT.js';
 import { formatDate, relativeDay } from '../../i18n/formatDate.js';
 import { joinDetails, listSome } from '../../i18n/sentences.js';

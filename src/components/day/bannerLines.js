@@ -1,8 +1,8 @@
 import { eraYear } from '../../calendar/almanac/era.js';
 import { rokuyoOn } from '../../calendar/almanac/rokuyo.js';
 import { seasonalNames } from '../../calendar/almanac/seasons.js';
-import { daysOffAround, nationalHolidayAfter } from '../../calendar/daysOff.js';
-import { holidayName, holidayNames } from '../../calendar/holidays/holidays.js';
+import { daysOffAround, nationalHolidayAfter } from '../../calendar/holidays/daysOff.js';
+import { holidayName, holidayNames } from '../../calendar/holidays/holidayText.js';
 import { formatDate, relativeDay } from '../../i18n/formatDate.js';
 import { joinDetails } from '../../i18n/sentences.js';
 import { nthOf, yearOf } from '../../utils/dates.js';

@@ -1,6 +1,6 @@
 import { useRouter } from 'expo-router';
 import { hasKey, shiftsOf } from '../../calendar/roster/shiftDays.js';
-import { ruleLabel, rulesOfKind } from '../../calendar/rules.js';
+import { ruleLabel, rulesOfKind } from '../../calendar/rules/rules.js';
 import { useData } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
 import { joinDetails } from '../../i18n/sentences.js';

@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { daysOnDuty } from '../../calendar/dutyCounts.js';
+import { daysOnDuty } from '../../calendar/rules/dutyCounts.js';
 import { useCalendarData } from '../../hooks/useAgenda.js';
 import { useToday } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';

@@ -1,10 +1,10 @@
-import { PLAIN_REPEATS, plainRepeatsFrom } from '../../calendar/plainRepeats.js';
-import { lastDayOf } from '../../calendar/events.js';
+import { PLAIN_REPEATS, plainRepeatsFrom } from '../../calendar/schedule/plainRepeats.js';
+import { lastDayOf } from '../../calendar/events/events.js';
 import { useApp, useToday } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
 import { formatDate } from '../../i18n/formatDate.js';
-import { dateChange, repeatChange, scheduleOfDraft } from '../../services/eventDrafts.js';
-import { pastOfEvent } from '../../services/events.js';
+import { dateChange, repeatChange, scheduleOfDraft } from '../../services/events/eventDrafts.js';
+import { pastOfEvent } from '../../services/events/events.js';
 import { daysApart, notBefore } from '../../utils/dates.js';
 import { DateSheet } from '../common/overlays/DateSheet.js';
 import { ChoiceRow } from '../common/rows/ChoiceRow.js';

@@ -1,8 +1,8 @@
-import { eventLook } from '../../calendar/events.js';
-import { colourForTitle } from '../../calendar/recentEvents.js';
+import { eventLook } from '../../calendar/events/events.js';
+import { colourForTitle } from '../../calendar/events/recentEvents.js';
 import { useData } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
-import { editsForAnyReach } from '../../services/eventVisits.js';
+import { editsForAnyReach } from '../../services/events/visitEdits.js';
 import { TextField } from '../common/controls/TextField.js';
 import { ChoiceRow } from '../common/rows/ChoiceRow.js';
 import { ColourRow } from '../common/rows/ColourRow.js';

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useApp } from '../../hooks/useApp.js';
-import { visitOn } from '../../services/eventVisits.js';
+import { visitOn } from '../../services/events/visitEdits.js';
 import { EventForm } from './EventForm.js';
 import { ReachQuestion } from './ReachQuestion.js';
 

@@ -8,7 +8,7 @@ import {
   eventTypeDraft,
   saveEventType,
   usesOfType,
-} from '../../services/eventTypes.js';
+} from '../../services/events/eventTypes.js';
 import { ColourRow } from '../common/rows/ColourRow.js';
 import { FormScreen } from '../common/screens/FormScreen.js';
 import { RowGroup } from '../common/rows/RowGroup.js';

@@ -1,6 +1,6 @@
 import { useRouter } from 'expo-router';
-import { eventTypeLook } from '../../calendar/events.js';
-import { reminderText } from '../../calendar/notify.js';
+import { eventTypeLook } from '../../calendar/events/events.js';
+import { reminderText } from '../../calendar/reminders/notify.js';
 import { useEventTypes } from './useEventTypes.js';
 import { useT } from '../../hooks/useT.js';
 import { EmptyState } from '../common/display/EmptyState.js';

@@ -1,4 +1,4 @@
-import { eventLook, eventTitle, withTypes } from '../../calendar/events.js';
+import { eventLook, eventTitle, withTypes } from '../../calendar/events/events.js';
 import { describeSchedule } from '../../calendar/schedule/scheduleText.js';
 import { useApp } from '../../hooks/useApp.js';
 import { useAnnounce } from '../../hooks/useFeedback.js';

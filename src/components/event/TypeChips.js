@@ -1,4 +1,4 @@
-import { eventTypeLook } from '../../calendar/events.js';
+import { eventTypeLook } from '../../calendar/events/events.js';
 import { useT } from '../../hooks/useT.js';
 import { Chip } from '../common/controls/Chip.js';
 import { useEventTypes } from './useEventTypes.js';

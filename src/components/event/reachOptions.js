@@ -1,5 +1,5 @@
 import { formatDate } from '../../i18n/formatDate.js';
-import { REACHES } from '../../services/eventVisits.js';
+import { REACHES } from '../../services/events/visitEdits.js';
 
 const ICONS = { one: 'today-outline', later: 'arrow-forward', all: 'repeat' };
 

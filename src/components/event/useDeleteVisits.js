@@ -2,7 +2,7 @@ import { useApp } from '../../hooks/useApp.js';
 import { useAsk } from '../../hooks/useFeedback.js';
 import { useT } from '../../hooks/useT.js';
 import { formatDate } from '../../i18n/formatDate.js';
-import { deleteVisits } from '../../services/eventVisits.js';
+import { deleteVisits } from '../../services/events/visitEdits.js';
 import { reachOptions } from './reachOptions.js';
 
 // Gives the bin's action, which asks for the `reach` if `visits` has none.

@@ -4,7 +4,7 @@ import { useAnnounce } from '../../hooks/useFeedback.js';
 import { useForm } from '../../hooks/useForm.js';
 import { useT } from '../../hooks/useT.js';
 import { formatDate } from '../../i18n/formatDate.js';
-import { draftOfVisits, eventOfVisits, saveVisits } from '../../services/eventVisits.js';
+import { draftOfVisits, eventOfVisits, saveVisits } from '../../services/events/visitEdits.js';
 
 // The day beneath may no longer show the event, so a moved one says where it is.
 function savedText({ date, reach }, draft, opened, t) {

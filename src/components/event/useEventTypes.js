@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { eventTypesInOrder } from '../../services/eventTypes.js';
+import { eventTypesInOrder } from '../../services/events/eventTypes.js';
 import { useData } from '../../hooks/useApp.js';
 
 export function useEventTypes() {

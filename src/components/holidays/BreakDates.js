@@ -1,5 +1,5 @@
 import { useT } from '../../hooks/useT.js';
-import { withFirstDay, withSeveralDays } from '../../services/companyHolidays.js';
+import { withFirstDay, withSeveralDays } from '../../services/holidays/companyHolidays.js';
 import { daysApart } from '../../utils/dates.js';
 import { ChipGroup } from '../common/controls/ChipGroup.js';
 import { DateRow } from '../common/rows/DateRow.js';

@@ -5,7 +5,7 @@ import { useAnnounce } from '../../hooks/useFeedback.js';
 import { useT } from '../../hooks/useT.js';
 import { formatDate } from '../../i18n/formatDate.js';
 import { joinDetails } from '../../i18n/sentences.js';
-import { deleteCompanyBreak } from '../../services/companyHolidays.js';
+import { deleteCompanyBreak } from '../../services/holidays/companyHolidays.js';
 import { daysApart, yearOf } from '../../utils/dates.js';
 import { IconButton } from '../common/controls/IconButton.js';
 import { Row } from '../common/rows/Row.js';

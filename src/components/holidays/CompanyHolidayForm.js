@@ -8,7 +8,7 @@ import {
   companyBreakErrors,
   deleteCompanyBreak,
   saveCompanyBreak,
-} from '../../services/companyHolidays.js';
+} from '../../services/holidays/companyHolidays.js';
 import { toDate, yearOf } from '../../utils/dates.js';
 import { isSame } from '../../utils/merging.js';
 import { Segmented } from '../common/controls/Segmented.js';

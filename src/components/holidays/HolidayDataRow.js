@@ -5,7 +5,7 @@ import { useAnnounce } from '../../hooks/useFeedback.js';
 import { useTheme } from '../../hooks/useTheme.js';
 import { useT } from '../../hooks/useT.js';
 import { formatInstant } from '../../i18n/formatDate.js';
-import { refreshHolidays } from '../../services/holidayRefresh.js';
+import { refreshHolidays } from '../../services/holidays/holidayRefresh.js';
 import { Icon } from '../common/display/Icon.js';
 import { Row } from '../common/rows/Row.js';
 

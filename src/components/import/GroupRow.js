@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { closuresFor } from '../../calendar/holidays/holidays.js';
 import { KINDS } from '../../calendar/kinds/index.js';
-import { ruleLook } from '../../calendar/rules.js';
+import { ruleLook } from '../../calendar/rules/rules.js';
 import { nextDates } from '../../calendar/schedule/recurrence.js';
 import { LEFT_OUT } from '../../formats/titles/suggestions.js';
 import { useApp, useToday } from '../../hooks/useApp.js';

@@ -5,7 +5,7 @@ import { LEFT_OUT } from '../../formats/titles/suggestions.js';
 import { joinDetails } from '../../i18n/sentences.js';
 import { isRuleRole } from '../../services/import/groups.js';
 import { comesEveryYear, RECORD_ROLES } from '../../services/import/plan/recordRoles.js';
-import { MAX_LABEL } from '../../services/rules.js';
+import { MAX_LABEL } from '../../services/rules/rules.js';
 import { counted, dateText, isIncluded, quoted } from './importText.js';
 
 const TITLES_SHOWN = 3;

@@ -1,9 +1,9 @@
 import { useRouter } from 'expo-router';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { holidayNames } from '../../calendar/holidays/holidays.js';
+import { holidayNames } from '../../calendar/holidays/holidayText.js';
 import { itemDetail, itemKey, itemLook, itemTitle, photosApart } from '../../calendar/items.js';
-import { dayColour } from '../../calendar/monthGrid.js';
+import { dayColour } from '../../calendar/month/monthGrid.js';
 import { useToday } from '../../hooks/useApp.js';
 import { useTheme } from '../../hooks/useTheme.js';
 import { useT } from '../../hooks/useT.js';

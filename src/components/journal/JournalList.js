@@ -1,6 +1,6 @@
 import { useCallback, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
-import { journalDays } from '../../calendar/journal.js';
+import { journalDays } from '../../calendar/month/journal.js';
 import { useAgenda } from '../../hooks/useAgenda.js';
 import { useToday } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';

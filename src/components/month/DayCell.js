@@ -1,5 +1,5 @@
 import { memo, useMemo } from 'react';
-import { WEEKS_SHOWN } from '../../calendar/monthGrid.js';
+import { WEEKS_SHOWN } from '../../calendar/month/monthGrid.js';
 import { useTheme } from '../../hooks/useTheme.js';
 import { range } from '../../utils/collections.js';
 import { isSame } from '../../utils/merging.js';

@@ -1,6 +1,6 @@
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { WEEKS_SHOWN } from '../../calendar/monthGrid.js';
+import { WEEKS_SHOWN } from '../../calendar/month/monthGrid.js';
 import { useSetting } from '../../hooks/useApp.js';
 import { useTextScale } from '../../hooks/useTextScale.js';
 import { GAP, TARGET } from '../../theme/tokens.js';

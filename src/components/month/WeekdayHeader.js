@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { weekdayColour } from '../../calendar/monthGrid.js';
+import { weekdayColour } from '../../calendar/month/monthGrid.js';
 import { useSetting } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
 import { weekdayName } from '../../i18n/formatDate.js';

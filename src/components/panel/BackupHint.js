@@ -2,7 +2,7 @@ import { useRouter } from 'expo-router';
 import { useApp } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
 import { formatDate } from '../../i18n/formatDate.js';
-import { dismissBackupHint } from '../../services/backupHint.js';
+import { dismissBackupHint } from '../../services/backup/backupHint.js';
 import { IconButton } from '../common/controls/IconButton.js';
 import { Row } from '../common/rows/Row.js';
 

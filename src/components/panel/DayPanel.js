@@ -1,6 +1,6 @@
 import { useRouter } from 'expo-router';
 import { memo, useMemo, useState } from 'react';
-import { comingUp } from '../../calendar/whatNow.js';
+import { comingUp } from '../../calendar/month/whatNow.js';
 import { useCalendarData, useDay } from '../../hooks/useAgenda.js';
 import { useToday } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';

@@ -1,6 +1,6 @@
 import { Text } from 'react-native';
 import { rokuyoOn } from '../../calendar/almanac/rokuyo.js';
-import { holidayNames } from '../../calendar/holidays/holidays.js';
+import { holidayNames } from '../../calendar/holidays/holidayText.js';
 import { itemTitle } from '../../calendar/items.js';
 import { useSetting, useToday } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';

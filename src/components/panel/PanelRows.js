@@ -1,14 +1,14 @@
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
-import { overdueItems } from '../../calendar/whatNow.js';
+import { overdueItems } from '../../calendar/month/whatNow.js';
 import { itemDetail, itemNotify, photosApart } from '../../calendar/items.js';
 import { leftAfterLeave } from '../../calendar/leave/leaveLeft.js';
-import { reminderText } from '../../calendar/notify.js';
+import { reminderText } from '../../calendar/reminders/notify.js';
 import { hasYearEndGarbage } from '../../calendar/schedule/yearEnd.js';
 import { useAppState, useData, useToday } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
 import { clipped, joinDetails } from '../../i18n/sentences.js';
-import { backupHintOf } from '../../services/backupHint.js';
+import { backupHintOf } from '../../services/backup/backupHint.js';
 import { GAP } from '../../theme/tokens.js';
 import { AppText } from '../common/display/AppText.js';
 import { Rows } from '../common/rows/RowGroup.js';

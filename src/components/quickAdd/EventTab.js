@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { eventLook } from '../../calendar/events.js';
-import { recentEvents } from '../../calendar/recentEvents.js';
+import { eventLook } from '../../calendar/events/events.js';
+import { recentEvents } from '../../calendar/events/recentEvents.js';
 import { useData } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
 import { clipped } from '../../i18n/sentences.js';

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { repeatChoices, repeatFrom, repeatName } from '../../calendar/todoRepeats.js';
+import { repeatChoices, repeatFrom, repeatName } from '../../calendar/todos/todoRepeats.js';
 import { useT } from '../../hooks/useT.js';
 import { ChoiceRow } from '../common/rows/ChoiceRow.js';
 import { DateRow } from '../common/rows/DateRow.js';

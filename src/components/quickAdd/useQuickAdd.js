@@ -1,14 +1,14 @@
 import { useRouter } from 'expo-router';
 import { useReducer, useRef, useState } from 'react';
-import { withRecentTitle } from '../../calendar/recentEvents.js';
+import { withRecentTitle } from '../../calendar/events/recentEvents.js';
 import { useApp } from '../../hooks/useApp.js';
 import { useDraft } from '../../hooks/useDraft.js';
 import { useAnnounce } from '../../hooks/useFeedback.js';
 import { useT } from '../../hooks/useT.js';
 import { formatDate } from '../../i18n/formatDate.js';
-import { newEventDraft } from '../../services/eventDrafts.js';
-import { saveEvent } from '../../services/events.js';
-import { askOnceSaved } from '../../services/reminders.js';
+import { newEventDraft } from '../../services/events/eventDrafts.js';
+import { saveEvent } from '../../services/events/events.js';
+import { askOnceSaved } from '../../services/reminders/reminders.js';
 import { addTodo } from '../../services/todos.js';
 
 const SAVE = {

@@ -1,5 +1,5 @@
 import { useRouter } from 'expo-router';
-import { PLAN_DAYS, wantsReminders } from '../../calendar/reminderPlan.js';
+import { PLAN_DAYS, wantsReminders } from '../../calendar/reminders/reminderPlan.js';
 import { useData, useNotificationPermission } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
 import { EmptyState } from '../common/display/EmptyState.js';

@@ -1,4 +1,4 @@
-import { lastOfRun, PLAN_DAYS } from '../../calendar/reminderPlan.js';
+import { lastOfRun, PLAN_DAYS } from '../../calendar/reminders/reminderPlan.js';
 import { useT } from '../../hooks/useT.js';
 import { formatDate } from '../../i18n/formatDate.js';
 import { localDate } from '../../utils/dates.js';

@@ -1,7 +1,7 @@
-import { wantsReminders } from '../../calendar/reminderPlan.js';
+import { wantsReminders } from '../../calendar/reminders/reminderPlan.js';
 import { useApp, useData, useNotificationPermission } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
-import { askToRemind } from '../../services/reminders.js';
+import { askToRemind } from '../../services/reminders/reminders.js';
 import { Notice } from '../common/display/Notice.js';
 
 // Says why reminders cannot ring, and how to change that.

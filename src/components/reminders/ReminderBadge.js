@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { isReminderOn, reminderText } from '../../calendar/notify.js';
+import { isReminderOn, reminderText } from '../../calendar/reminders/notify.js';
 import { useT } from '../../hooks/useT.js';
 import { AppText } from '../common/display/AppText.js';
 import { Icon } from '../common/display/Icon.js';

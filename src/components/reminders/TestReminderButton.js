@@ -1,7 +1,7 @@
 import { useApp, useNotificationPermission } from '../../hooks/useApp.js';
 import { useAnnounce } from '../../hooks/useFeedback.js';
 import { useT } from '../../hooks/useT.js';
-import { sendTestReminder } from '../../services/reminders.js';
+import { sendTestReminder } from '../../services/reminders/reminders.js';
 import { Button } from '../common/controls/Button.js';
 
 export function TestReminderButton() {

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { pendingReminders } from '../../services/reminders.js';
+import { pendingReminders } from '../../services/reminders/reminders.js';
 import { useApp, useAppState } from '../../hooks/useApp.js';
 
 const LONGEST_WAIT_MS = 60_000;

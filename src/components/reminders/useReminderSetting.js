@@ -1,5 +1,5 @@
 import { useApp, useSettingControl } from '../../hooks/useApp.js';
-import { askOnceSaved } from '../../services/reminders.js';
+import { askOnceSaved } from '../../services/reminders/reminders.js';
 
 // The props of a control for a reminder that is a setting, and so is saved as it is chosen.
 export function useReminderSetting(name) {

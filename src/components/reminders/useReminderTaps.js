@@ -1,6 +1,6 @@
 import { useRouter } from 'expo-router';
 import { useEffect } from 'react';
-import { followReminderTaps } from '../../services/reminders.js';
+import { followReminderTaps } from '../../services/reminders/reminders.js';
 import { useApp } from '../../hooks/useApp.js';
 
 export function useReminderTaps() {

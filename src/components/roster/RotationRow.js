@@ -1,5 +1,5 @@
 import { rotationOf } from '../../calendar/roster/rotation.js';
-import { ruleLabel } from '../../calendar/rules.js';
+import { ruleLabel } from '../../calendar/rules/rules.js';
 import { useData } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
 import { formatDate } from '../../i18n/formatDate.js';

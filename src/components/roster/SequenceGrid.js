@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { ruleLabel } from '../../calendar/rules.js';
+import { ruleLabel } from '../../calendar/rules/rules.js';
 import { useData } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
 import { useTheme } from '../../hooks/useTheme.js';

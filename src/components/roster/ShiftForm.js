@@ -1,5 +1,5 @@
 import { markOf } from '../../calendar/automaticLook.js';
-import { ruleLook } from '../../calendar/rules.js';
+import { ruleLook } from '../../calendar/rules/rules.js';
 import { useApp, useData } from '../../hooks/useApp.js';
 import { useAnnounce } from '../../hooks/useFeedback.js';
 import { useForm } from '../../hooks/useForm.js';
@@ -18,7 +18,7 @@ import { SwitchRow } from '../common/rows/SwitchRow.js';
 import { FormScreen } from '../common/screens/FormScreen.js';
 import { MonthlyCounts } from '../duty/MonthlyCounts.js';
 import { ReminderField } from '../reminders/ReminderField.js';
-import { TextRow } from '../rule/TextRow.js';
+import { TextRow } from '../common/rows/TextRow.js';
 import { useRuleRemoval } from '../rule/useRuleRemoval.js';
 import { useScopeQuestion } from '../schedule/useScopeQuestion.js';
 

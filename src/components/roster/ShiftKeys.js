@@ -1,6 +1,6 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { daysOnDuty } from '../../calendar/dutyCounts.js';
-import { ruleLabel } from '../../calendar/rules.js';
+import { daysOnDuty } from '../../calendar/rules/dutyCounts.js';
+import { ruleLabel } from '../../calendar/rules/rules.js';
 import { useCalendarData } from '../../hooks/useAgenda.js';
 import { useT } from '../../hooks/useT.js';
 import { useTheme } from '../../hooks/useTheme.js';

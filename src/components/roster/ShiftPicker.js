@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { shiftsOf } from '../../calendar/roster/shiftDays.js';
-import { ruleLabel } from '../../calendar/rules.js';
+import { ruleLabel } from '../../calendar/rules/rules.js';
 import { useApp, useData } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
 import { enterShift } from '../../services/roster/entry.js';

@@ -1,13 +1,13 @@
-import { isReminderOn } from '../../calendar/notify.js';
-import { ruleLook } from '../../calendar/rules.js';
+import { isReminderOn } from '../../calendar/reminders/notify.js';
+import { ruleLook } from '../../calendar/rules/rules.js';
 import { describeYearEnd } from '../../calendar/schedule/scheduleText.js';
 import { useSetting } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
-import { appearanceOf } from '../../services/rules.js';
+import { appearanceOf } from '../../services/rules/ruleDrafts.js';
 import { ColourRow } from '../common/rows/ColourRow.js';
 import { SwitchRow } from '../common/rows/SwitchRow.js';
 import { ReminderField } from '../reminders/ReminderField.js';
-import { TextRow } from '../rule/TextRow.js';
+import { TextRow } from '../common/rows/TextRow.js';
 
 // `onChange` gets fields of the draft's `rota`.
 export function RotaOptions({ form, knowsOwnName, onChange }) {

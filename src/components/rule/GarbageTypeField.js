@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { GARBAGE_TYPES } from '../../calendar/garbageTypes.js';
+import { GARBAGE_TYPES } from '../../calendar/rules/garbageTypes.js';
 import { useT } from '../../hooks/useT.js';
 import { GAP } from '../../theme/tokens.js';
 import { Button } from '../common/controls/Button.js';

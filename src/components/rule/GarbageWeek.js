@@ -1,12 +1,16 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { rulesInForce } from '../../calendar/rules.js';
+import { rulesInForce } from '../../calendar/rules/rules.js';
 import { useApp, useData, useToday } from '../../hooks/useApp.js';
 import { useAnnounce } from '../../hooks/useFeedback.js';
 import { useForm } from '../../hooks/useForm.js';
 import { useIsNarrow } from '../../hooks/useScreenWidth.js';
 import { useT } from '../../hooks/useT.js';
-import { newGarbageWeek, saveGarbageWeek, typesWithoutRule } from '../../services/garbageWeek.js';
+import {
+  newGarbageWeek,
+  saveGarbageWeek,
+  typesWithoutRule,
+} from '../../services/rules/garbageWeek.js';
 import { GAP } from '../../theme/tokens.js';
 import { Button } from '../common/controls/Button.js';
 import { FieldError } from '../common/controls/FieldError.js';

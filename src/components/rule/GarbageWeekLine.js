@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GARBAGE_TYPES } from '../../calendar/garbageTypes.js';
+import { GARBAGE_TYPES } from '../../calendar/rules/garbageTypes.js';
 import { useToday } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
 import { formatDate } from '../../i18n/formatDate.js';
-import { HOW_OFTEN, patternOfLine } from '../../services/garbageWeek.js';
+import { HOW_OFTEN, patternOfLine } from '../../services/rules/garbageWeek.js';
 import { FOCUS_RING, GAP, TARGET } from '../../theme/tokens.js';
 import { toggled } from '../../utils/collections.js';
 import { FieldError } from '../common/controls/FieldError.js';

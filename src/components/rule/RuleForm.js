@@ -1,14 +1,13 @@
-import { ruleLabel, ruleLook } from '../../calendar/rules.js';
+import { ruleLabel, ruleLook } from '../../calendar/rules/rules.js';
 import { useApp, useToday } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
 import {
   appearanceOf,
   draftOfRule,
   newRuleDraft,
-  ruleChanges,
-  saveRule,
   withKind,
-} from '../../services/rules.js';
+} from '../../services/rules/ruleDrafts.js';
+import { ruleChanges, saveRule } from '../../services/rules/rules.js';
 import { RULE_KINDS } from '../../store/schemas/rules.js';
 import { optionsOf } from '../../utils/collections.js';
 import { Segmented } from '../common/controls/Segmented.js';
@@ -19,7 +18,7 @@ import { MonthlyCounts } from '../duty/MonthlyCounts.js';
 import { ReminderField } from '../reminders/ReminderField.js';
 import { ScheduleEditor } from '../schedule/ScheduleEditor.js';
 import { GarbageTypeField } from './GarbageTypeField.js';
-import { TextRow } from './TextRow.js';
+import { TextRow } from '../common/rows/TextRow.js';
 import { useRuleForm } from './useRuleForm.js';
 import { useRuleRemoval } from './useRuleRemoval.js';
 

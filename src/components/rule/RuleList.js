@@ -1,5 +1,5 @@
 import { useRouter } from 'expo-router';
-import { rulesOfKind } from '../../calendar/rules.js';
+import { rulesOfKind } from '../../calendar/rules/rules.js';
 import { useData, useSettingControl } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
 import { AddRow } from '../common/rows/AddRow.js';

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { closuresFor } from '../../calendar/holidays/holidays.js';
 import { itemLink } from '../../calendar/items.js';
 import { describeRota, nextTurnText } from '../../calendar/rota/rotaText.js';
-import { ruleLabel, ruleLook } from '../../calendar/rules.js';
+import { ruleLabel, ruleLook } from '../../calendar/rules/rules.js';
 import { isOver, nextDates } from '../../calendar/schedule/recurrence.js';
 import { describeComing, describeSchedule } from '../../calendar/schedule/scheduleText.js';
 import { useCalendarData } from '../../hooks/useAgenda.js';

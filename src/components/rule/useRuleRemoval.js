@@ -1,10 +1,10 @@
-import { ruleLabel } from '../../calendar/rules.js';
+import { ruleLabel } from '../../calendar/rules/rules.js';
 import { describeDates } from '../../calendar/schedule/scheduleText.js';
 import { useApp } from '../../hooks/useApp.js';
 import { useAsk } from '../../hooks/useFeedback.js';
 import { useT } from '../../hooks/useT.js';
 import { formatDate } from '../../i18n/formatDate.js';
-import { deleteRule, endingOf, endRule } from '../../services/rules.js';
+import { deleteRule, endingOf, endRule } from '../../services/rules/rules.js';
 
 // What a rule form's bin does: asks whether to delete the rule, or to end it and keep its past.
 export function useRuleRemoval(rule, form) {

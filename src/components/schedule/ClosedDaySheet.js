@@ -4,7 +4,7 @@ import { itemTitle } from '../../calendar/items.js';
 import { useApp } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
 import { formatDate } from '../../i18n/formatDate.js';
-import { moveTakenOff, restoreOccurrence } from '../../services/occurrences.js';
+import { moveTakenOff, restoreOccurrence } from '../../services/schedule/occurrences.js';
 import { AppText } from '../common/display/AppText.js';
 import { Sheet } from '../common/overlays/Sheet.js';
 import { Row } from '../common/rows/Row.js';

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useToday } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
-import { comingPeriodProblem } from '../../services/schedules.js';
+import { comingPeriodProblem } from '../../services/schedule/schedules.js';
 import { Button } from '../common/controls/Button.js';
 import { Sheet } from '../common/overlays/Sheet.js';
 import { DateRow } from '../common/rows/DateRow.js';

@@ -3,7 +3,7 @@ import { hasDateList } from '../../calendar/schedule/dateLists.js';
 import { describeSchedule } from '../../calendar/schedule/scheduleText.js';
 import { useToday } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
-import { missingChoice } from '../../services/schedules.js';
+import { missingChoice } from '../../services/schedule/schedules.js';
 import { notBefore } from '../../utils/dates.js';
 import { DateRow } from '../common/rows/DateRow.js';
 import { FoldRow } from '../common/rows/FoldRow.js';

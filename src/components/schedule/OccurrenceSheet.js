@@ -1,13 +1,17 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { firstDayOfVisit } from '../../calendar/events.js';
+import { firstDayOfVisit } from '../../calendar/events/events.js';
 import { itemTitle, kindOf } from '../../calendar/items.js';
 import { describeOccurrence, unmovedDateOf } from '../../calendar/schedule/occurrenceOrigin.js';
 import { useCalendarData } from '../../hooks/useAgenda.js';
 import { useApp } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
 import { formatDate } from '../../i18n/formatDate.js';
-import { moveOccurrence, moveOccurrenceBack, skipOccurrence } from '../../services/occurrences.js';
+import {
+  moveOccurrence,
+  moveOccurrenceBack,
+  skipOccurrence,
+} from '../../services/schedule/occurrences.js';
 import { FieldError } from '../common/controls/FieldError.js';
 import { AppText } from '../common/display/AppText.js';
 import { Sheet } from '../common/overlays/Sheet.js';

@@ -1,6 +1,6 @@
 import { withPeriod } from '../../calendar/schedule/scheduleDraft.js';
 import { useToday } from '../../hooks/useApp.js';
-import { missingChoice } from '../../services/schedules.js';
+import { missingChoice } from '../../services/schedule/schedules.js';
 import { notBefore } from '../../utils/dates.js';
 import { FieldError } from '../common/controls/FieldError.js';
 import { MoreOptions } from './MoreOptions.js';

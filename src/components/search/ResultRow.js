@@ -8,7 +8,7 @@ import { useTheme } from '../../hooks/useTheme.js';
 import { formatDate, relativeDay } from '../../i18n/formatDate.js';
 import { joinDetails } from '../../i18n/sentences.js';
 import { GAP, TARGET } from '../../theme/tokens.js';
-import { passagesOf } from '../../utils/passages.js';
+import { passagesOf } from '../../calendar/search/passages.js';
 import { Touchable } from '../common/controls/Touchable.js';
 import { AppText } from '../common/display/AppText.js';
 import { IconTile } from '../common/display/IconTile.js';

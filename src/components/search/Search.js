@@ -1,5 +1,5 @@
 import { useCallback, useRef, useState } from 'react';
-import { search, SEARCHED_KINDS } from '../../calendar/search.js';
+import { search, SEARCHED_KINDS } from '../../calendar/search/search.js';
 import { useToday } from '../../hooks/useApp.js';
 import { useSearchIndex } from './useSearchIndex.js';
 import { wordsOf } from '../../utils/searchText.js';

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { KINDS } from '../../calendar/kinds/index.js';
-import { SEARCHED_KINDS } from '../../calendar/search.js';
+import { SEARCHED_KINDS } from '../../calendar/search/search.js';
 import { useIsWide } from '../../hooks/useScreenWidth.js';
 import { useT } from '../../hooks/useT.js';
 import { COLUMN, GAP } from '../../theme/tokens.js';

@@ -1,6 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useMemo, useState } from 'react';
-import { createSearchIndex, SEARCHED_KINDS } from '../../calendar/search.js';
+import { createSearchIndex, SEARCHED_KINDS } from '../../calendar/search/search.js';
 import { useApp, useData, useToday } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
 

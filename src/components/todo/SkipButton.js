@@ -1,5 +1,5 @@
-import { firstDueFrom } from '../../calendar/todoRepeats.js';
-import { isOverdue, todoDate } from '../../calendar/todos.js';
+import { firstDueFrom } from '../../calendar/todos/todoRepeats.js';
+import { isOverdue, todoDate } from '../../calendar/todos/todos.js';
 import { useApp, useToday } from '../../hooks/useApp.js';
 import { useAnnounce } from '../../hooks/useFeedback.js';
 import { useT } from '../../hooks/useT.js';

@@ -1,4 +1,4 @@
-import { todoDate } from '../../calendar/todos.js';
+import { todoDate } from '../../calendar/todos/todos.js';
 import { useApp } from '../../hooks/useApp.js';
 import { useAnnounce } from '../../hooks/useFeedback.js';
 import { useT } from '../../hooks/useT.js';

@@ -1,4 +1,4 @@
-import { countTodos } from '../../calendar/todos.js';
+import { countTodos } from '../../calendar/todos/todos.js';
 import { useData, useToday } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
 import { SummaryCard } from '../common/display/SummaryCard.js';

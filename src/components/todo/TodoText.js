@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { todoDateLine } from '../../calendar/todos.js';
+import { todoDateLine } from '../../calendar/todos/todos.js';
 import { useToday } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
 import { GAP, TARGET } from '../../theme/tokens.js';

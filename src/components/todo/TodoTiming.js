@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { repeatChoices, repeatName } from '../../calendar/todoRepeats.js';
-import { repeatText, todoDate } from '../../calendar/todos.js';
+import { repeatChoices, repeatName } from '../../calendar/todos/todoRepeats.js';
+import { repeatText, todoDate } from '../../calendar/todos/todos.js';
 import { useApp, useToday } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
 import { setTodoDue, setTodoRepeat } from '../../services/todos.js';

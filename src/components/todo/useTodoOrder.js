@@ -1,5 +1,5 @@
 import { useEffect, useMemo, useState } from 'react';
-import { orderTodos } from '../../calendar/todos.js';
+import { orderTodos } from '../../calendar/todos/todos.js';
 import { useApp } from '../../hooks/useApp.js';
 
 const SETTLE_MS = 350;

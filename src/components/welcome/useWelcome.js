@@ -2,7 +2,7 @@ import { useRouter } from 'expo-router';
 import { useShallow } from 'zustand/react/shallow';
 import { KINDS } from '../../calendar/kinds/index.js';
 import { isLeaveSetUp } from '../../calendar/leave/leaveLeft.js';
-import { rulesOfKind } from '../../calendar/rules.js';
+import { rulesOfKind } from '../../calendar/rules/rules.js';
 import { useData, useToday } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
 import { EMPTY_DATA, hasUserChanged } from '../../store/data.js';

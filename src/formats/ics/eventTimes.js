@@ -68,7 +68,6 @@ const withDayCarried = (value) =>
 // Apple puts a birthday whose year it does not know in 1604.
 const withKnownYear = (value) => value.replace(/^(0\d|1[0-8])\d\d/, A_LEAP_YEAR);
 
-
 // Gives the event's `start`, its `length` as an entry has it, and `dayOf(date)`: the day on our
 // calendar when it begins on that date of its own clock.
 export function timesOf(event, zoneNamed) {

@@ -1,5 +1,5 @@
 import { groupInto } from '../../utils/collections.js';
-import { groupPaced } from '../../utils/groupPaced.js';
+import { groupPaced } from '../../utils/progress.js';
 import { IMPORT_LIMITS } from '../importLimits.js';
 import { oneLine } from '../plainText.js';
 import { propertiesOf, readComponents, textOf, valueOf } from './components.js';

@@ -1,6 +1,6 @@
 // What lasts several days runs along the foot of its week, so the room to write stays in one piece.
 
-import { bandsInLanes } from '../../calendar/bandLanes.js';
+import { bandsInLanes } from '../../calendar/month/bandLanes.js';
 import { joinDetails } from '../../i18n/sentences.js';
 import { textEms } from '../../theme/textWidth.js';
 import { sortedBy } from '../../utils/collections.js';

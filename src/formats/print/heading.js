@@ -1,4 +1,4 @@
-import { weekdayColour } from '../../calendar/monthGrid.js';
+import { weekdayColour } from '../../calendar/month/monthGrid.js';
 import { formatDate } from '../../i18n/formatDate.js';
 import { textEms } from '../../theme/textWidth.js';
 import { dayOf, monthNumberOf, weekdayOf } from '../../utils/dates.js';

@@ -1,4 +1,4 @@
-// A label is a marker, as src/calendar/marker.js describes it, whose `words` are its name in full.
+// A label is a marker, as calendar/month/marker.js describes it, whose `words` are its name in full.
 //
 //   date     The day that it is on
 //   remark   What is always said below the words, such as "Morning off"
@@ -8,10 +8,10 @@
 //   item     The item that it shows. A day's own names have none
 
 import { seasonalNames } from '../../calendar/almanac/seasons.js';
-import { yearsText } from '../../calendar/birthdayText.js';
-import { markerOf } from '../../calendar/dayCell.js';
-import { noteOfVisit } from '../../calendar/events.js';
-import { holidayNames } from '../../calendar/holidays/holidays.js';
+import { yearsText } from '../../calendar/birthdays/birthdayText.js';
+import { markerOf } from '../../calendar/month/dayCell.js';
+import { noteOfVisit } from '../../calendar/events/events.js';
+import { holidayNames } from '../../calendar/holidays/holidayText.js';
 import { itemTitle, kindOf } from '../../calendar/items.js';
 import { movedFromText } from '../../calendar/kinds/parts.js';
 import { leaveDetails } from '../../calendar/leave/leaveText.js';

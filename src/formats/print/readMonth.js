@@ -2,7 +2,7 @@ import { agenda } from '../../calendar/agenda.js';
 import { eraYear } from '../../calendar/almanac/era.js';
 import { rokuyoOn } from '../../calendar/almanac/rokuyo.js';
 import { kindsWith } from '../../calendar/kinds/index.js';
-import { dayColour, gridRange } from '../../calendar/monthGrid.js';
+import { dayColour, gridRange } from '../../calendar/month/monthGrid.js';
 import { range, sortedBy } from '../../utils/collections.js';
 import { addDays, addMonths, daysApart, firstOfMonth, lastOfMonth } from '../../utils/dates.js';
 import { labelOf, nameLabels } from './labels.js';

@@ -1,6 +1,6 @@
 // What a title becomes is suggested on evidence alone. Without any, the role is null.
 
-import { dayOffKind } from '../../calendar/daysOff.js';
+import { dayOffKind } from '../../calendar/holidays/daysOff.js';
 import { daysApart } from '../../utils/dates.js';
 import { exportedRole } from '../export/ownExport.js';
 import {

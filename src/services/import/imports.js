@@ -1,12 +1,12 @@
 import { leastUsedColour } from '../../calendar/automaticLook.js';
-import { isReminderOn, NO_REMINDER } from '../../calendar/notify.js';
+import { isReminderOn, NO_REMINDER } from '../../calendar/reminders/notify.js';
 import { ALL_DATES } from '../../formats/schedules/spans.js';
 import { importedId } from '../../formats/titles/names.js';
 import { drop, put, setting } from '../../store/changes.js';
 import { sortedBy } from '../../utils/collections.js';
 import { isSame } from '../../utils/merging.js';
 import { runJob } from '../jobs.js';
-import { askToRemind } from '../reminders.js';
+import { askToRemind } from '../reminders/reminders.js';
 import { keepingTurns } from '../rota/closedDays.js';
 import { translatorOf } from '../settings.js';
 import { idsHeldBy, receiptLine, receiptsOf } from './editions/receipts.js';

@@ -1,12 +1,12 @@
 import { companyHolidaysOn } from '../../calendar/holidays/holidays.js';
-import { NO_REMINDER } from '../../calendar/notify.js';
+import { NO_REMINDER } from '../../calendar/reminders/notify.js';
 import { exportedRole } from '../../formats/export/ownExport.js';
 import { daysCoveredBy } from '../../formats/schedules/fileSchedule.js';
 import { partsOf, spanOf } from '../../formats/schedules/scheduleParts.js';
 import { LEFT_OUT } from '../../formats/titles/suggestions.js';
 import { sortedBy } from '../../utils/collections.js';
 import { runJob } from '../jobs.js';
-import { usualGarbageReminder } from '../rules.js';
+import { usualGarbageReminder } from '../rules/ruleDrafts.js';
 import { editionOf } from './editions/editions.js';
 import { formerImportOf } from './editions/formerImports.js';
 import { fingerprintOf } from './editions/receipts.js';

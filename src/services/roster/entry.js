@@ -1,4 +1,4 @@
-import { dayOffKind } from '../../calendar/daysOff.js';
+import { dayOffKind } from '../../calendar/holidays/daysOff.js';
 import { leaveBeyondStamp } from '../../calendar/leave/leaveText.js';
 import { everyShift, shiftOn, withEntries } from '../../calendar/roster/shiftDays.js';
 import { putsOf } from '../../store/changes.js';

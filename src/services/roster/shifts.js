@@ -1,11 +1,12 @@
 import { leastUsedColour, markOf } from '../../calendar/automaticLook.js';
-import { NO_REMINDER } from '../../calendar/notify.js';
+import { NO_REMINDER } from '../../calendar/reminders/notify.js';
 import { everyShift, hasKey, shiftsOf } from '../../calendar/roster/shiftDays.js';
 import { shiftsOfSet } from '../../calendar/roster/shiftSets.js';
-import { rulesInForce } from '../../calendar/rules.js';
+import { rulesInForce } from '../../calendar/rules/rules.js';
 import { drop, put, putsOf } from '../../store/changes.js';
 import { errorsOf, problem, textProblem } from '../results.js';
-import { chosenMark, hasPast, MAX_LABEL, MAX_MARK, newRuleDraft, renamedFrom } from '../rules.js';
+import { chosenMark, newRuleDraft } from '../rules/ruleDrafts.js';
+import { hasPast, MAX_LABEL, MAX_MARK, renamedFrom } from '../rules/rules.js';
 
 export const nextPlace = (data) => (shiftsOf(data).at(-1)?.shift.place ?? -1) + 1;
 

@@ -4,7 +4,7 @@ import { startOfTurn } from '../../calendar/rota/turnNumbers.js';
 import { putsOf } from '../../store/changes.js';
 import { notAfter } from '../../utils/dates.js';
 import { errorsOf, problem, textProblem } from '../results.js';
-import { ruleChanges } from '../rules.js';
+import { ruleChanges } from '../rules/rules.js';
 import { editedTurns } from './editedTurns.js';
 import { changesTurns, choicesOf } from './rotaDraft.js';
 

@@ -13,7 +13,7 @@ import { withPeriod } from '../../calendar/schedule/scheduleDraft.js';
 import { range } from '../../utils/collections.js';
 import { MONDAY } from '../../utils/dates.js';
 import { isSame } from '../../utils/merging.js';
-import { draftOfRule, newRuleDraft } from '../rules.js';
+import { draftOfRule, newRuleDraft } from '../rules/ruleDrafts.js';
 
 const EVERY_DAY = [patternOfType('weekly', { weekdays: range(0, 6) })];
 

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
-import { OCCASIONS } from '../../calendar/birthdays.js';
-import { NO_REMINDER } from '../../calendar/notify.js';
+import { OCCASIONS } from '../../calendar/birthdays/birthdays.js';
+import { NO_REMINDER } from '../../calendar/reminders/notify.js';
 import { FIRST_YEAR, LAST_YEAR } from '../../utils/dates.js';
 import { id, notify, wholeNumber } from './fields.js';
 

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
-import { groupOfEvent, MAX_EVENT_DAYS } from '../../calendar/events.js';
-import { NO_REMINDER } from '../../calendar/notify.js';
+import { groupOfEvent, MAX_EVENT_DAYS } from '../../calendar/events/events.js';
+import { NO_REMINDER } from '../../calendar/reminders/notify.js';
 import { colour, date, id, instant, notify, wholeNumber } from './fields.js';
 import { schedule } from './schedule.js';
 

@@ -1,8 +1,8 @@
 import * as v from 'valibot';
 import { MEMO_INDEXES } from '../../calendar/memos.js';
-import { NO_REMINDER } from '../../calendar/notify.js';
-import { REPEAT_UNITS } from '../../calendar/todoRepeats.js';
-import { groupOfTodo } from '../../calendar/todos.js';
+import { NO_REMINDER } from '../../calendar/reminders/notify.js';
+import { REPEAT_UNITS } from '../../calendar/todos/todoRepeats.js';
+import { groupOfTodo } from '../../calendar/todos/todos.js';
 import { date, id, instant, notify, wholeNumber } from './fields.js';
 
 export const tables = {

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { GARBAGE_TYPES } from '../../calendar/garbageTypes.js';
+import { GARBAGE_TYPES } from '../../calendar/rules/garbageTypes.js';
 import { isDate } from '../../utils/dates.js';
 import { colour, date, id, instant, notify, wholeNumber } from './fields.js';
 import { schedule } from './schedule.js';

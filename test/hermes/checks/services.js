@@ -1,4 +1,4 @@
-import { reminderPlan } from '../../../src/calendar/reminderPlan.js';
+import { reminderPlan } from '../../../src/calendar/reminders/reminderPlan.js';
 import { translatorFor } from '../../../src/i18n/index.js';
 import { createBackup } from '../../../src/services/backup/backup.js';
 import { takePhoto } from '../../../src/services/photos/photos.js';

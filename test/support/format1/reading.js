@@ -2,7 +2,7 @@
 
 import { agenda } from '../../../src/calendar/agenda.js';
 import { bundledHolidays } from '../../../src/calendar/holidays/bundledHolidays.js';
-import { holidayNames } from '../../../src/calendar/holidays/holidays.js';
+import { holidayNames } from '../../../src/calendar/holidays/holidayText.js';
 import { itemNotify, itemTitle } from '../../../src/calendar/items.js';
 import { translatorFor } from '../../../src/i18n/index.js';
 import { datesBetween, isDate, yearOf } from '../../../src/utils/dates.js';

@@ -1,4 +1,4 @@
-import { backupHintOf, dismissBackupHint } from '../../../src/services/backupHint.js';
+import { backupHintOf, dismissBackupHint } from '../../../src/services/backup/backupHint.js';
 import { changeSetting } from '../../../src/services/settings.js';
 import { addTodo } from '../../../src/services/todos.js';
 import { backUp, restore, startAppWith, startHousehold } from '../../support/backups.js';

@@ -2,7 +2,7 @@ import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { createScheduler } from '../../../src/device/scheduler.js';
 import { createScheduler as createWebScheduler } from '../../../src/device/scheduler.web.js';
-import { askToRemind } from '../../../src/services/reminders.js';
+import { askToRemind } from '../../../src/services/reminders/reminders.js';
 import { startTestApp } from '../../support/testApp.js';
 
 jest.mock('react-native', () => ({ Platform: {} }));

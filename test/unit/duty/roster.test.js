@@ -1,14 +1,14 @@
 import fc from 'fast-check';
-import { daysOnDuty } from '../../../src/calendar/dutyCounts.js';
+import { daysOnDuty } from '../../../src/calendar/rules/dutyCounts.js';
 import { KINDS } from '../../../src/calendar/kinds/index.js';
-import { wantsReminders } from '../../../src/calendar/reminderPlan.js';
+import { wantsReminders } from '../../../src/calendar/reminders/reminderPlan.js';
 import { rotationOf } from '../../../src/calendar/roster/rotation.js';
 import { shiftsOf } from '../../../src/calendar/roster/shiftDays.js';
-import { rulesInForce } from '../../../src/calendar/rules.js';
+import { rulesInForce } from '../../../src/calendar/rules/rules.js';
 import { scheduleOf } from '../../../src/calendar/schedule/recurrence.js';
 import { itemsTakenOff } from '../../../src/calendar/schedule/takenOff.js';
 import { translatorFor } from '../../../src/i18n/index.js';
-import { moveOccurrence, restoreOccurrence } from '../../../src/services/occurrences.js';
+import { moveOccurrence, restoreOccurrence } from '../../../src/services/schedule/occurrences.js';
 import {
   enterLeave,
   enterShift,
@@ -26,7 +26,7 @@ import {
   renamesPastDays,
   saveShift,
 } from '../../../src/services/roster/shifts.js';
-import { endRule } from '../../../src/services/rules.js';
+import { endRule } from '../../../src/services/rules/rules.js';
 import { remarkOn } from '../../../src/services/stamps.js';
 import { datesBetween } from '../../../src/utils/dates.js';
 import { dutyItems, startAppOn } from '../../support/dutyApp.js';

@@ -3,8 +3,8 @@ import {
   deleteEventType,
   eventTypeDraft,
   saveEventType,
-} from '../../../src/services/eventTypes.js';
-import { syncReminders } from '../../../src/services/reminderSync.js';
+} from '../../../src/services/events/eventTypes.js';
+import { syncReminders } from '../../../src/services/reminders/reminderSync.js';
 import { anEvent, anEventType, changesOf, weekly } from '../../support/records.js';
 import { restartTestApp, startTestApp } from '../../support/testApp.js';
 

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
-import { noteOfVisit } from '../../../src/calendar/events.js';
-import { deleteVisits, REACHES } from '../../../src/services/eventVisits.js';
+import { noteOfVisit } from '../../../src/calendar/events/events.js';
+import { deleteVisits, REACHES } from '../../../src/services/events/visitEdits.js';
 import { exportCalendar } from '../../../src/services/exporting.js';
-import { moveOccurrence } from '../../../src/services/occurrences.js';
+import { moveOccurrence } from '../../../src/services/schedule/occurrences.js';
 import { addDays } from '../../../src/utils/dates.js';
 import { startEventApp } from '../../support/eventApp.js';
 

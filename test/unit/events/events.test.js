@@ -1,12 +1,12 @@
 import { itemLook } from '../../../src/calendar/items.js';
 import { KINDS } from '../../../src/calendar/kinds/index.js';
-import { NO_REMINDER } from '../../../src/calendar/notify.js';
-import { recentEvents, withRecentTitle } from '../../../src/calendar/recentEvents.js';
-import { reminderPlan } from '../../../src/calendar/reminderPlan.js';
-import { createSearchIndex, search } from '../../../src/calendar/search.js';
+import { NO_REMINDER } from '../../../src/calendar/reminders/notify.js';
+import { recentEvents, withRecentTitle } from '../../../src/calendar/events/recentEvents.js';
+import { reminderPlan } from '../../../src/calendar/reminders/reminderPlan.js';
+import { createSearchIndex, search } from '../../../src/calendar/search/search.js';
 import { translatorFor } from '../../../src/i18n/index.js';
-import { deleteEvent, toggleEventOn } from '../../../src/services/events.js';
-import { deleteEventType } from '../../../src/services/eventTypes.js';
+import { deleteEvent, toggleEventOn } from '../../../src/services/events/events.js';
+import { deleteEventType } from '../../../src/services/events/eventTypes.js';
 import { localDate } from '../../../src/utils/dates.js';
 import { wordsOf } from '../../../src/utils/searchText.js';
 import { startEventApp } from '../../support/eventApp.js';

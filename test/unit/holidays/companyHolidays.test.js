@@ -1,10 +1,10 @@
 import ICAL from 'ical.js';
 import { agenda } from '../../../src/calendar/agenda.js';
-import { dayOffKind } from '../../../src/calendar/daysOff.js';
+import { dayOffKind } from '../../../src/calendar/holidays/daysOff.js';
 import { companyBreaksIn } from '../../../src/calendar/holidays/companyBreaks.js';
-import { dayNames } from '../../../src/calendar/holidays/dayNames.js';
-import { closuresFor, holidayNames } from '../../../src/calendar/holidays/holidays.js';
-import { dayColour } from '../../../src/calendar/monthGrid.js';
+import { closuresFor } from '../../../src/calendar/holidays/holidays.js';
+import { dayNames, holidayNames } from '../../../src/calendar/holidays/holidayText.js';
+import { dayColour } from '../../../src/calendar/month/monthGrid.js';
 import { translatorFor } from '../../../src/i18n/index.js';
 import {
   companyBreakDraft,
@@ -14,7 +14,7 @@ import {
   toggleWorkingDay,
   withFirstDay,
   withSeveralDays,
-} from '../../../src/services/companyHolidays.js';
+} from '../../../src/services/holidays/companyHolidays.js';
 import { exportCalendar } from '../../../src/services/exporting.js';
 import { dayOf } from '../../../src/utils/dates.js';
 import { restartTestApp, startTestApp } from '../../support/testApp.js';

@@ -1,6 +1,6 @@
 import { FEED_ANSWERS } from '../../../dev/standIns/holidayFeed.js';
 import { nationalHolidayOn } from '../../../src/calendar/holidays/holidays.js';
-import { refreshHolidays } from '../../../src/services/holidayRefresh.js';
+import { refreshHolidays } from '../../../src/services/holidays/holidayRefresh.js';
 import { createFakeHolidayFeed } from '../../fakes/holidayFeed.js';
 import { restartTestApp, startTestApp } from '../../support/testApp.js';
 

@@ -1,13 +1,13 @@
 import fc from 'fast-check';
 import { scheduleOf } from '../../../src/calendar/schedule/recurrence.js';
 import { importsByAge, removeImport } from '../../../src/services/import/imports.js';
+import { draftOfRule } from '../../../src/services/rules/ruleDrafts.js';
 import {
   deleteRule,
-  draftOfRule,
   endRule,
   saveRule,
   toggleRuleDate,
-} from '../../../src/services/rules.js';
+} from '../../../src/services/rules/rules.js';
 import { put } from '../../../src/store/changes.js';
 import { datesBetween } from '../../../src/utils/dates.js';
 import { allDay, calendarOf } from '../../support/calendarFiles.js';

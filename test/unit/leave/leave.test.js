@@ -1,4 +1,4 @@
-import { dayOffKind } from '../../../src/calendar/daysOff.js';
+import { dayOffKind } from '../../../src/calendar/holidays/daysOff.js';
 import {
   fiscalYearName,
   fiscalYearOf,

@@ -1,5 +1,5 @@
-import { NO_REMINDER } from '../../../src/calendar/notify.js';
-import { eventTypeDraft, saveEventType } from '../../../src/services/eventTypes.js';
+import { NO_REMINDER } from '../../../src/calendar/reminders/notify.js';
+import { eventTypeDraft, saveEventType } from '../../../src/services/events/eventTypes.js';
 import { createFakeStorage } from '../../fakes/storage.js';
 import { records } from '../../fixtures/format-1/expected.js';
 import { saveInEventForm } from '../../support/eventApp.js';

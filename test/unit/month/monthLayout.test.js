@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { GARBAGE_TYPES } from '../../../src/calendar/garbageTypes.js';
+import { GARBAGE_TYPES } from '../../../src/calendar/rules/garbageTypes.js';
 import { layWeek } from '../../../src/components/month/layout/layWeek.js';
 import { cellMetrics, leastCellHeight } from '../../../src/components/month/layout/metrics.js';
 import { translatorFor } from '../../../src/i18n/index.js';

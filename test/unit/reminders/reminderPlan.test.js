@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { agenda } from '../../../src/calendar/agenda.js';
 import { itemTitle } from '../../../src/calendar/items.js';
-import { gridRange } from '../../../src/calendar/monthGrid.js';
+import { gridRange } from '../../../src/calendar/month/monthGrid.js';
 import { scheduleOf } from '../../../src/calendar/schedule/recurrence.js';
-import { lastOfRun, reminderPlan } from '../../../src/calendar/reminderPlan.js';
+import { lastOfRun, reminderPlan } from '../../../src/calendar/reminders/reminderPlan.js';
 import { translatorFor } from '../../../src/i18n/index.js';
 import { range } from '../../../src/utils/collections.js';
 import { addDays, addMonths, localDate, localTime, monthOf } from '../../../src/utils/dates.js';

@@ -5,8 +5,8 @@ import {
   followReminderTaps,
   pendingReminders,
   sendTestReminder,
-} from '../../../src/services/reminders.js';
-import { syncReminders } from '../../../src/services/reminderSync.js';
+} from '../../../src/services/reminders/reminders.js';
+import { syncReminders } from '../../../src/services/reminders/reminderSync.js';
 import { drop, put } from '../../../src/store/changes.js';
 import { range } from '../../../src/utils/collections.js';
 import { addDays, twoDigits } from '../../../src/utils/dates.js';

@@ -1,6 +1,6 @@
 import { agenda } from '../../../src/calendar/agenda.js';
 import { scheduleOf } from '../../../src/calendar/schedule/recurrence.js';
-import { newGarbageWeek, saveGarbageWeek } from '../../../src/services/garbageWeek.js';
+import { newGarbageWeek, saveGarbageWeek } from '../../../src/services/rules/garbageWeek.js';
 import { dayOf } from '../../../src/utils/dates.js';
 import { aRule, changesOf, weekly } from '../../support/records.js';
 import { startTestApp } from '../../support/testApp.js';

@@ -1,18 +1,16 @@
 import fc from 'fast-check';
-import { NO_REMINDER } from '../../../src/calendar/notify.js';
+import { NO_REMINDER } from '../../../src/calendar/reminders/notify.js';
 import { patternOfType } from '../../../src/calendar/schedule/patterns.js';
 import { scheduleOf } from '../../../src/calendar/schedule/recurrence.js';
 import { scheduleFrom } from '../../../src/calendar/schedule/timeline.js';
+import { draftOfRule, newRuleDraft, withKind } from '../../../src/services/rules/ruleDrafts.js';
 import {
   deleteRule,
-  draftOfRule,
   endingOf,
   endRule,
-  newRuleDraft,
   saveRule,
   toggleRuleDate,
-  withKind,
-} from '../../../src/services/rules.js';
+} from '../../../src/services/rules/rules.js';
 import { toggled } from '../../../src/utils/collections.js';
 import { weekly } from '../../support/records.js';
 import { startRuleApp } from '../../support/ruleApp.js';

@@ -6,8 +6,8 @@ import {
   moveOccurrence,
   restoreOccurrence,
   skipOccurrence,
-} from '../../../src/services/occurrences.js';
-import { deleteRule, toggleRuleDate } from '../../../src/services/rules.js';
+} from '../../../src/services/schedule/occurrences.js';
+import { deleteRule, toggleRuleDate } from '../../../src/services/rules/rules.js';
 import { toggled } from '../../../src/utils/collections.js';
 import { toDate } from '../../../src/utils/dates.js';
 import { aCompanyHoliday, anEvent, anEventType, changesOf, weekly } from '../../support/records.js';

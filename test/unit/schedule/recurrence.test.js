@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import { agenda } from '../../../src/calendar/agenda.js';
 import { closuresFor, nationalHolidayOn } from '../../../src/calendar/holidays/holidays.js';
-import { gridRange } from '../../../src/calendar/monthGrid.js';
+import { gridRange } from '../../../src/calendar/month/monthGrid.js';
 import { patternOfType, LAST } from '../../../src/calendar/schedule/patterns.js';
 import { nextDates, occurrences, scheduleOf } from '../../../src/calendar/schedule/recurrence.js';
-import { reminderPlan } from '../../../src/calendar/reminderPlan.js';
+import { reminderPlan } from '../../../src/calendar/reminders/reminderPlan.js';
 import { withDraft } from '../../../src/calendar/schedule/withDraft.js';
 import { translatorFor } from '../../../src/i18n/index.js';
 import { addDays, localDate, localInstant, localTime } from '../../../src/utils/dates.js';

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { scheduleOf } from '../../../src/calendar/schedule/recurrence.js';
-import { createSearchIndex, search, SEARCHED_KINDS } from '../../../src/calendar/search.js';
+import { createSearchIndex, search, SEARCHED_KINDS } from '../../../src/calendar/search/search.js';
 import { translatorFor } from '../../../src/i18n/index.js';
 import { put } from '../../../src/store/changes.js';
 import { withChanges } from '../../../src/store/data.js';

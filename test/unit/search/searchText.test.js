@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import { excerpt } from '../../../src/utils/excerpt.js';
-import { passagesOf } from '../../../src/utils/passages.js';
+import { excerpt } from '../../../src/calendar/search/excerpt.js';
+import { passagesOf } from '../../../src/calendar/search/passages.js';
 import { foldLoosely, searchable, wordsOf } from '../../../src/utils/searchText.js';
 import { inUsualWidth } from '../../../src/utils/typedText.js';
 

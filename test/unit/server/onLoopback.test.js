@@ -7,7 +7,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { nationalHolidayOn } from '../../../src/calendar/holidays/holidays.js';
 import { createHolidayFeed } from '../../../src/device/holidayFeed.js';
-import { refreshHolidays } from '../../../src/services/holidayRefresh.js';
+import { refreshHolidays } from '../../../src/services/holidays/holidayRefresh.js';
 import { startTestApp } from '../../support/testApp.js';
 
 const YEAR = new Date().getFullYear();

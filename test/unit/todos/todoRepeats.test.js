@@ -1,6 +1,6 @@
 import ICAL from 'ical.js';
-import { repeatChoices } from '../../../src/calendar/todoRepeats.js';
-import { todoDateLine } from '../../../src/calendar/todos.js';
+import { repeatChoices } from '../../../src/calendar/todos/todoRepeats.js';
+import { todoDateLine } from '../../../src/calendar/todos/todos.js';
 import { translatorFor } from '../../../src/i18n/index.js';
 import { exportCalendar } from '../../../src/services/exporting.js';
 import {

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { countTodos, orderTodos, todoDateLine } from '../../../src/calendar/todos.js';
+import { countTodos, orderTodos, todoDateLine } from '../../../src/calendar/todos/todos.js';
 import { translatorFor } from '../../../src/i18n/index.js';
 import {
   addTodo,

@@ -1,8 +1,8 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { agenda } from '../../../calendar/agenda.js';
-import { holidayName } from '../../../calendar/holidays/holidays.js';
-import { dayColour, weekdayColour, WEEKS_SHOWN } from '../../../calendar/monthGrid.js';
+import { holidayName } from '../../../calendar/holidays/holidayText.js';
+import { dayColour, weekdayColour, WEEKS_SHOWN } from '../../../calendar/month/monthGrid.js';
 import { useCalendarData } from '../../../hooks/useAgenda.js';
 import { useSetting, useToday } from '../../../hooks/useApp.js';
 import { useT } from '../../../hooks/useT.js';
@@ -10,14 +10,21 @@ import { useTheme } from '../../../hooks/useTheme.js';
 import { formatDate, weekdayName } from '../../../i18n/formatDate.js';
 import { joinDetails } from '../../../i18n/sentences.js';
 import { FOCUS_RING, GAP, RADIUS, TARGET, TYPE } from '../../../theme/tokens.js';
-import { dayOf, firstOfMonth, lastOfMonth, monthOf, weekdayOf, weekdaysFrom, withinYears } from '../../../utils/dates.js';
+import {
+  dayOf,
+  firstOfMonth,
+  lastOfMonth,
+  monthOf,
+  weekdayOf,
+  weekdaysFrom,
+  withinYears,
+} from '../../../utils/dates.js';
 import { AppText } from '../display/AppText.js';
 import { Card } from '../display/Card.js';
 import { MonthStepper } from './MonthStepper.js';
 import { Touchable } from './Touchable.js';
 
 const IN_A_CELL = { weight: 'semibold', centred: true, maxFontSizeMultiplier: 1.4 };
-
 
 function Day({ day, isChosen, single, disabled, onPress }) {
   const t = useT();

@@ -1,4 +1,4 @@
-import { bandsInLanes } from '../../../calendar/bandLanes.js';
+import { bandsInLanes } from '../../../calendar/month/bandLanes.js';
 import { dateLineHeight } from './datePieces.js';
 import { signEms } from './fitMarker.js';
 import { linePiece, rowHeight } from './markerPieces.js';

@@ -1,6 +1,6 @@
 import { agenda } from '../../../calendar/agenda.js';
-import { dayCell } from '../../../calendar/dayCell.js';
-import { gridRange, WEEKS_SHOWN } from '../../../calendar/monthGrid.js';
+import { dayCell } from '../../../calendar/month/dayCell.js';
+import { gridRange, WEEKS_SHOWN } from '../../../calendar/month/monthGrid.js';
 import { range } from '../../../utils/collections.js';
 import { monthOf } from '../../../utils/dates.js';
 import { layWeek } from './layWeek.js';

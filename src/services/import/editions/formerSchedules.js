@@ -1,7 +1,7 @@
 // What a file is taken to have given a rule or a repeating event of format 1. Whatever this leaves
 // out counts as the user's, and so outlasts the next edition.
 
-import { isImportedId } from '../../../calendar/events.js';
+import { isImportedId } from '../../../calendar/events/events.js';
 import { listedDates } from '../../../calendar/schedule/dateLists.js';
 import { datesOf, scheduleOf } from '../../../calendar/schedule/recurrence.js';
 import { isRunning } from '../../../calendar/schedule/timeline.js';

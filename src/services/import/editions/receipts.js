@@ -4,7 +4,7 @@
 
 import { importedId } from '../../../formats/titles/names.js';
 import { daysApart } from '../../../utils/dates.js';
-import { groupPaced } from '../../../utils/groupPaced.js';
+import { groupPaced } from '../../../utils/progress.js';
 
 const NONE = '-';
 const FIELDS = ['table', 'uid', 'title', 'note', 'date', 'days', 'id'];

@@ -1,9 +1,9 @@
 // A file may call off a day of a rule or a repeating event that it does not itself bring, as a
 // mailed cancellation or a town's "no collection" does. That is stored as the user's own skip is.
 
-import { isImportedId, REPEATING } from '../../../calendar/events.js';
+import { isImportedId, REPEATING } from '../../../calendar/events/events.js';
 import { closuresFor } from '../../../calendar/holidays/holidays.js';
-import { ruleLabel } from '../../../calendar/rules.js';
+import { ruleLabel } from '../../../calendar/rules/rules.js';
 import { occursOn } from '../../../calendar/schedule/recurrence.js';
 import { withSkipped } from '../../../calendar/schedule/scheduleExceptions.js';
 import { daysCoveredBy } from '../../../formats/schedules/fileSchedule.js';

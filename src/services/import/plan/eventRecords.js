@@ -1,10 +1,10 @@
 // How a file's entries become events. recordRoles.js explains each field.
 
-import { EVENT_DEFAULTS } from '../../../calendar/events.js';
+import { EVENT_DEFAULTS } from '../../../calendar/events/events.js';
 import { datesNear } from '../../../formats/schedules/fileSchedule.js';
 import { partsOf, spanOf } from '../../../formats/schedules/scheduleParts.js';
 import { importedId, nameKey } from '../../../formats/titles/names.js';
-import { groupPaced } from '../../../utils/groupPaced.js';
+import { groupPaced } from '../../../utils/progress.js';
 import { remembering } from '../../../utils/remembering.js';
 
 // A table's days have no first date, which a repeating event needs.

@@ -1,4 +1,4 @@
-import { ruleLabel } from '../../../calendar/rules.js';
+import { ruleLabel } from '../../../calendar/rules/rules.js';
 import { garbageTypeOf } from '../../../formats/titles/garbageNames.js';
 import { importedId, nameKey } from '../../../formats/titles/names.js';
 import { translatorFor } from '../../../i18n/index.js';

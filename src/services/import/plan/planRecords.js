@@ -1,4 +1,4 @@
-import { isImportedId } from '../../../calendar/events.js';
+import { isImportedId } from '../../../calendar/events/events.js';
 import { recordExportedAs } from '../../../formats/export/ownExport.js';
 import {
   merged,

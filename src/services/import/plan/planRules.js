@@ -1,6 +1,6 @@
 import { shiftsOf, withOneShiftADay } from '../../../calendar/roster/shiftDays.js';
 import { DAY_OFF_COLOUR } from '../../../calendar/roster/shiftSets.js';
-import { ruleLabel, rulesOfKind } from '../../../calendar/rules.js';
+import { ruleLabel, rulesOfKind } from '../../../calendar/rules/rules.js';
 import { datesOf, hasDates } from '../../../calendar/schedule/recurrence.js';
 import { recordExportedAs } from '../../../formats/export/ownExport.js';
 import {
@@ -17,7 +17,8 @@ import { withChanges } from '../../../store/data.js';
 import { areUnique } from '../../../utils/collections.js';
 import { localDate } from '../../../utils/dates.js';
 import { nextPlace } from '../../roster/shifts.js';
-import { appearanceOf, MAX_LABEL, MAX_MARK, newRuleDraft } from '../../rules.js';
+import { appearanceOf, newRuleDraft } from '../../rules/ruleDrafts.js';
+import { MAX_LABEL, MAX_MARK } from '../../rules/rules.js';
 import { daysChanged } from './daysChanged.js';
 import { ruleOfGroup, ruleOfSameType } from './matchingRules.js';
 import { firstShare, nextShare, otherSharesIn, partsAfter } from './ruleShares.js';

@@ -15,7 +15,7 @@ import { shortened } from '../../../formats/titles/names.js';
 import { dayOf, monthNumberOf, toDate, yearOf } from '../../../utils/dates.js';
 import { wordsOf } from '../../../utils/searchText.js';
 import { MAX_NAME } from '../../birthdays.js';
-import { COMPANY_HOLIDAY_NAME_MAX } from '../../companyHolidays.js';
+import { COMPANY_HOLIDAY_NAME_MAX } from '../../holidays/companyHolidays.js';
 import { eventRecords } from './eventRecords.js';
 
 export function comesEveryYear({ schedule }) {

@@ -2,12 +2,12 @@
 // each single day of a rule with a UID of its own has a receipt, whose id is the rule's.
 
 import { closuresFor } from '../../../calendar/holidays/holidays.js';
-import { ruleLabel } from '../../../calendar/rules.js';
+import { ruleLabel } from '../../../calendar/rules/rules.js';
 import { withUnlisted } from '../../../calendar/schedule/dateLists.js';
 import { withDay } from '../../../calendar/schedule/scheduleExceptions.js';
 import { groupInto } from '../../../utils/collections.js';
 import { addDays, datesBetween } from '../../../utils/dates.js';
-import { groupPaced } from '../../../utils/groupPaced.js';
+import { groupPaced } from '../../../utils/progress.js';
 import { isSameEvent, printOf, receiptLine, receiptsOf } from '../editions/receipts.js';
 import { daysChanged } from './daysChanged.js';
 
