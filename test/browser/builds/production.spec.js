@@ -10,7 +10,9 @@ test('the web build works from a static server, and asks no other origin for any
   const requested = [];
   context.on('request', (request) => requested.push(request.url()));
   page.on('websocket', (socket) => requested.push(socket.url()));
-  const scripts = () => new Set(requested.filter((url) => url.endsWith('.js')));
+  // The service worker fetches everything, so only the page's own requests tell what it needs.
+  const scripts = new Set();
+  page.on('request', (request) => request.url().endsWith('.js') && scripts.add(request.url()));
 
   await user.open();
   await expect(user.button('Dev panel')).toBeHidden();
@@ -28,10 +30,10 @@ test('the web build works from a static server, and asks no other origin for any
 
   await user.openFromMenu('Settings');
   await user.button('About').click();
-  const loadedBefore = scripts().size;
+  const loadedBefore = scripts.size;
   await user.button('Open-source licences').click();
   await expect(user.button(/^@babel\/runtime/)).toBeVisible();
-  expect(scripts().size).toBeGreaterThan(loadedBefore);
+  expect(scripts.size).toBeGreaterThan(loadedBefore);
 
   const origins = new Set(requested.map((url) => new URL(url).origin));
   expect([...origins]).toEqual([PRODUCTION_BUILD.origin]);

@@ -6,8 +6,8 @@ let lastTap = null;
 // A double tap's second half lands on whatever the first half uncovered or moved under the finger,
 // such as the next row's bin. A key or a screen reader has no spot, and a mouse has its own guard.
 export function isStrayTap(control, event) {
-  const { pageX, pageY, pointerType = 'touch' } = event?.nativeEvent ?? {};
-  if (pageX === undefined || pointerType !== 'touch') return false;
+  const { pageX, pageY, detail, pointerType = 'touch' } = event?.nativeEvent ?? {};
+  if (pageX === undefined || detail === 0 || pointerType !== 'touch') return false;
   const at = Date.now();
   const isStray =
     lastTap !== null &&
