@@ -38,7 +38,7 @@ export default function CompanyHolidaysRoute() {
       headerAction={{
         icon: 'download-outline',
         label: t('holidays.importList'),
-        onPress: () => router.navigate('/settings/import'),
+        onPress: () => router.navigate('/settings/import?of=holidays'),
       }}
       addAction={breaks.length > 0 && add}
     >

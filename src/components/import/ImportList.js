@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { useApp, useData } from '../../hooks/useApp.js';
 import { useAnnounce, useConfirm } from '../../hooks/useFeedback.js';
 import { useT } from '../../hooks/useT.js';
@@ -15,7 +16,8 @@ export function ImportList({ run }) {
   const app = useApp();
   const confirm = useConfirm();
   const announce = useAnnounce();
-  const imports = importsByAge(useData((data) => data.imports));
+  const data = useData((all) => all);
+  const imports = useMemo(() => importsByAge(data, t), [data, t]);
 
   async function remove(id, name, contents) {
     const question = {

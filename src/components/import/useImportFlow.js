@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useApp } from '../../hooks/useApp.js';
 import { useJob } from '../../hooks/useJob.js';
@@ -15,6 +16,7 @@ export const isAnswered = ({ key, options }, answers) =>
 export function useImportFlow() {
   const app = useApp();
   const job = useJob();
+  const expected = useLocalSearchParams().of === 'holidays' ? 'holiday' : undefined;
   const [state, setState] = useState({});
   const { source, area, preview, choices } = state;
 
@@ -47,7 +49,10 @@ export function useImportFlow() {
       if (!result.source || result.source.areas.length > 1)
         return { name: undefined, refusal: undefined, ...result };
       const { name, areas } = result.source;
-      return { name, ...(await previewed(result.source, { area: areas[0] }, watcher)) };
+      return {
+        name,
+        ...(await previewed({ ...result.source, expected }, { area: areas[0] }, watcher)),
+      };
     });
 
   return {

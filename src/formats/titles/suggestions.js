@@ -37,8 +37,8 @@ function roleOfWords(text) {
   return roles.length > 1 ? null : roles[0];
 }
 
-// What holds for the file as a whole.
-function evidenceIn({ kind, heading, name }, entries) {
+// What holds for the file as a whole. `expected` is the role that the user set out to import.
+function evidenceIn({ kind, heading, name, expected }, entries) {
   const step = Math.ceil(entries.length / TITLES_SAMPLED);
   const titles = entries.filter((_, index) => index % step === 0).map(({ title }) => title);
   const mostly = (test) => 2 * titles.filter(test).length >= titles.length;
@@ -54,7 +54,9 @@ function evidenceIn({ kind, heading, name }, entries) {
         : 'event';
     if (isSchool || isRoster) return 'event';
     if (kind === 'garbageTable') return null;
-    const [told] = [heading, name].map(roleOfWords).filter((role) => role !== undefined);
+    const [told] = [...[heading, name].map(roleOfWords), expected].filter(
+      (role) => role !== undefined,
+    );
     return told === undefined && /予定|schedule/i.test(heading) ? 'event' : (told ?? null);
   }
   return {

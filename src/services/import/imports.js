@@ -1,4 +1,5 @@
 import { leastUsedColour } from '../../calendar/automaticLook.js';
+import { isImportedId } from '../../calendar/events/events.js';
 import { isReminderOn, NO_REMINDER } from '../../calendar/reminders/notify.js';
 import { ALL_DATES } from '../../formats/schedules/spans.js';
 import { importedId } from '../../formats/titles/names.js';
@@ -9,7 +10,7 @@ import { runJob } from '../jobs.js';
 import { askToRemind } from '../reminders/reminders.js';
 import { keepingTurns } from '../rota/closedDays.js';
 import { translatorOf } from '../settings.js';
-import { idsHeldBy, receiptLine, receiptsOf } from './editions/receipts.js';
+import { idsHeldBy, printOf, readReceipt, receiptLine, receiptsOf } from './editions/receipts.js';
 import { planOf } from './plan/planImport.js';
 import { withdrawRecords } from './plan/planRecords.js';
 import { withdrawShare } from './plan/planRules.js';
@@ -116,8 +117,33 @@ export const commitImport = (app, preview, choices, watcher) =>
     }),
   );
 
-export const importsByAge = (imports) =>
-  sortedBy(imports.all(), ({ importedAt }) => importedAt).reverse();
+// Format 1 remembered no imports, and its one-offs had a type that could delete them all.
+// They are listed as one import instead.
+function unrememberedImport({ imports, events }, t) {
+  const held = new Set(
+    imports.all().flatMap(({ receipts }) => receipts.map((line) => readReceipt(line).id)),
+  );
+  const left = events
+    .all()
+    .filter(({ id, typeId }) => isImportedId(id) && !typeId && !held.has(id));
+  if (left.length === 0) return [];
+  return {
+    id: 'unremembered',
+    kind: 'calendar',
+    name: t('importing.list.otherEvents'),
+    area: '',
+    importedAt: left[0].createdAt,
+    rules: [],
+    receipts: left.map((event) =>
+      receiptLine({ table: 'events', id: event.id, ...printOf(event) }),
+    ),
+  };
+}
+
+export const importsByAge = (data, t) =>
+  sortedBy(data.imports.all(), ({ importedAt }) => importedAt)
+    .reverse()
+    .concat(unrememberedImport(data, t));
 
 export const countsOfImport = ({ rules, receipts }) => ({
   rule: rules.length,
@@ -135,7 +161,8 @@ export const removeImport = (app, id, watcher) =>
   runJob(app, watcher, NOT_SAVED, async (progress) => {
     progress.expect(1);
     const { imports } = app.store.data();
-    const replaced = imports.get(id);
+    const listed = importsByAge(app.store.data(), translatorOf(app.store.getState()));
+    const replaced = listed.find((each) => each.id === id);
     if (!replaced) return {};
     const receipts = await receiptsOf(replaced, progress);
     const sharedIds = await idsHeldBy(

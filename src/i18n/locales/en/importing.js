@@ -136,6 +136,7 @@ export default {
   problems: { label: 'Cannot be used', line: 'Line {{line}}' },
   list: {
     label: 'Earlier imports',
+    otherEvents: 'Other imported events',
     remove: 'Remove {{name}}',
     removeTitle: 'Remove “{{name}}”?',
     removeMessage:

@@ -130,6 +130,7 @@ export default {
   problems: { label: '読み取れなかった項目', line: '{{line}}行目' },
   list: {
     label: 'これまでの取り込み',
+    otherEvents: 'そのほかの取り込んだ予定',
     remove: '{{name}}を削除',
     removeTitle: '「{{name}}」を削除しますか？',
     removeMessage:

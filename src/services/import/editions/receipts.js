@@ -23,7 +23,7 @@ export const printOf = ({ uid, title, note, date, days = 1 }) => ({
 
 export const receiptLine = (receipt) => FIELDS.map((field) => receipt[field]).join(' ');
 
-function readReceipt(line) {
+export function readReceipt(line) {
   const [table, uid, title, note, date, days, id] = line.split(' ');
   return { table, uid, title, note, date, days, id };
 }
