@@ -1,5 +1,5 @@
-import expo from 'eslint-config-expo/flat.js';
 import { defineConfig } from 'eslint/config';
+import expo from 'eslint-config-expo/flat.js';
 import globals from 'globals';
 import {
   MISSING_GLOBALS,
@@ -97,6 +97,7 @@ export default defineConfig([
     settings: { 'import/ignore': ['node_modules'] },
     rules: {
       eqeqeq: 'error',
+      'import/order': ['error', { groups: [['builtin', 'external'], 'parent', ['sibling', 'index']], alphabetize: { order: 'asc', caseInsensitive: true } }],
       'prefer-const': 'error',
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
       'import/no-restricted-paths': ['error', { zones }],

@@ -3,12 +3,12 @@ import { useReducedMotion } from '../src/components/common/gestures';
 import { DialogHost } from '../src/components/common/overlays/DialogHost.js';
 import { ToastHost } from '../src/components/common/overlays/ToastHost.js';
 import { usePhotoRecovery } from '../src/components/photo/usePhotoRecovery.js';
+import { useReminderTaps } from '../src/components/reminders/useReminderTaps.js';
 import { CrashBoundary } from '../src/components/shell/CrashBoundary.js';
 import { CrashNotice } from '../src/components/shell/CrashNotice.js';
 import { RouteFrame } from '../src/components/shell/RouteFrame';
 import { useApp } from '../src/hooks/useApp.js';
 import { useTheme } from '../src/hooks/useTheme.js';
-import { useReminderTaps } from '../src/components/reminders/useReminderTaps.js';
 
 // Puts Month beneath any route that is opened directly.
 export const unstable_settings = { anchor: 'index' };

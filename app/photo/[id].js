@@ -3,8 +3,8 @@ import { StatusBar } from 'expo-status-bar';
 import { DialogHost } from '../../src/components/common/overlays/DialogHost.js';
 import { NotFound } from '../../src/components/common/screens/NotFound.js';
 import { PhotoViewer } from '../../src/components/photo/PhotoViewer.js';
-import { ThemeContext } from '../../src/hooks/useTheme.js';
 import { useRouteRecord } from '../../src/hooks/useRouteRecord.js';
+import { ThemeContext } from '../../src/hooks/useTheme.js';
 import { THEMES } from '../../src/theme/themes.js';
 
 // Dark in both themes, its dialog included.

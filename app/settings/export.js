@@ -1,6 +1,6 @@
+import { Screen } from '../../src/components/common/screens/Screen.js';
 import { CalendarExport } from '../../src/components/export/CalendarExport.js';
 import { LeaveExport } from '../../src/components/export/LeaveExport.js';
-import { Screen } from '../../src/components/common/screens/Screen.js';
 import { useT } from '../../src/hooks/useT.js';
 
 export default function ExportRoute() {

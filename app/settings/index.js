@@ -1,13 +1,13 @@
+import { LinkRow } from '../../src/components/common/rows/LinkRow.js';
 import { RowGroup } from '../../src/components/common/rows/RowGroup.js';
-import { Screen } from '../../src/components/common/screens/Screen.js';
 import { Section } from '../../src/components/common/rows/Section.js';
+import { Screen } from '../../src/components/common/screens/Screen.js';
 import { HolidayDataRow } from '../../src/components/holidays/HolidayDataRow.js';
 import { PermissionBanner } from '../../src/components/reminders/PermissionBanner.js';
 import { CalendarSection } from '../../src/components/settings/CalendarSection.js';
 import { DataSection } from '../../src/components/settings/DataSection.js';
 import { DisplaySection } from '../../src/components/settings/DisplaySection.js';
 import { ErrorReportingRow } from '../../src/components/settings/ErrorReportingRow.js';
-import { LinkRow } from '../../src/components/common/rows/LinkRow.js';
 import { RemindersRow } from '../../src/components/settings/RemindersRow.js';
 import { WidgetRow } from '../../src/components/widget/WidgetRow.js';
 import { useT } from '../../src/hooks/useT.js';

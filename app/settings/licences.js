@@ -1,10 +1,10 @@
 import { LicenceRow } from '../../src/components/about/LicenceRow.js';
+import { useLicences } from '../../src/components/about/useLicences.js';
 import { AppText } from '../../src/components/common/display/AppText.js';
 import { CardSlice } from '../../src/components/common/display/CardSlice.js';
 import { NotLoaded } from '../../src/components/common/display/NotLoaded.js';
 import { Screen } from '../../src/components/common/screens/Screen.js';
 import { ScreenList } from '../../src/components/common/screens/ScreenList.js';
-import { useLicences } from '../../src/components/about/useLicences.js';
 import { useT } from '../../src/hooks/useT.js';
 
 export default function LicencesRoute() {

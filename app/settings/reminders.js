@@ -1,16 +1,16 @@
 import { CardSlice } from '../../src/components/common/display/CardSlice.js';
 import { Notice } from '../../src/components/common/display/Notice.js';
+import { Section } from '../../src/components/common/rows/Section.js';
 import { Screen } from '../../src/components/common/screens/Screen.js';
 import { ScreenList } from '../../src/components/common/screens/ScreenList.js';
-import { Section } from '../../src/components/common/rows/Section.js';
 import { NothingPending } from '../../src/components/reminders/NothingPending.js';
 import { PendingRow } from '../../src/components/reminders/PendingRow.js';
 import { PendingSummary } from '../../src/components/reminders/PendingSummary.js';
 import { PermissionBanner } from '../../src/components/reminders/PermissionBanner.js';
 import { ReminderSetting } from '../../src/components/reminders/ReminderField.js';
 import { TestReminderButton } from '../../src/components/reminders/TestReminderButton.js';
-import { useAppState } from '../../src/hooks/useApp.js';
 import { usePendingReminders } from '../../src/components/reminders/usePendingReminders.js';
+import { useAppState } from '../../src/hooks/useApp.js';
 import { useT } from '../../src/hooks/useT.js';
 
 export default function RemindersRoute() {

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
-import { AppText } from '../../src/components/common/display/AppText.js';
 import { Touchable } from '../../src/components/common/controls/Touchable.js';
+import { AppText } from '../../src/components/common/display/AppText.js';
 import { useTheme } from '../../src/hooks/useTheme.js';
 import { DeliveredReminders } from './DeliveredReminders.js';
 import { DevPanel } from './DevPanel.js';

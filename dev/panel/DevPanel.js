@@ -1,8 +1,8 @@
 import { useStore } from 'zustand';
 import { Button } from '../../src/components/common/controls/Button.js';
-import { Section } from '../../src/components/common/rows/Section.js';
 import { Segmented } from '../../src/components/common/controls/Segmented.js';
 import { Sheet } from '../../src/components/common/overlays/Sheet.js';
+import { Section } from '../../src/components/common/rows/Section.js';
 import { useApp } from '../../src/hooks/useApp.js';
 import { askToRemind } from '../../src/services/reminders/reminders.js';
 import { answers, POSSIBLE_ANSWERS } from '../answers.js';

@@ -2,8 +2,8 @@ import { Rows } from '../../src/components/common/rows/RowGroup.js';
 import { Section } from '../../src/components/common/rows/Section.js';
 import { PendingRow } from '../../src/components/reminders/PendingRow.js';
 import { PermissionBanner } from '../../src/components/reminders/PermissionBanner.js';
-import { useNotificationPermission } from '../../src/hooks/useApp.js';
 import { usePendingReminders } from '../../src/components/reminders/usePendingReminders.js';
+import { useNotificationPermission } from '../../src/hooks/useApp.js';
 
 export function PendingReminders() {
   const pending = usePendingReminders() ?? [];

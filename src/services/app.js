@@ -1,6 +1,6 @@
 import { createStore } from '../store/store.js';
-import { followRestores } from './backup/beforeRestore.js';
 import { followUnbackedChanges } from './backup/backupHint.js';
+import { followRestores } from './backup/beforeRestore.js';
 import { createErrorReporting } from './errorReporting.js';
 import { followHolidayFeed } from './holidays/holidayRefresh.js';
 import { sweepAfterStart } from './photos/strayPhotoFiles.js';

@@ -4,9 +4,9 @@ import { calendarEntries } from '../formats/export/calendarEntries.js';
 import { groupInto, sortedBy } from '../utils/collections.js';
 import { compareText } from '../utils/ordering.js';
 import { runJob } from './jobs.js';
+import { failure } from './results.js';
 import { translatorOf } from './settings.js';
 import { shareFile } from './shareFile.js';
-import { failure } from './results.js';
 
 // National holidays are left out, as every calendar app has its own.
 const EXPORTED_KINDS = kindsWith('exported');

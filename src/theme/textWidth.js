@@ -1,8 +1,8 @@
 // Widths are worked out in ems and never measured, so a month is laid out in one pass.
 
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
-import DRAWING_GLYPHS from './drawingGlyphs.js';
 import { remembering } from '../utils/remembering.js';
+import DRAWING_GLYPHS from './drawingGlyphs.js';
 
 // Work Sans SemiBold from the space to the tilde, in hundredths of an em.
 const ASCII = [

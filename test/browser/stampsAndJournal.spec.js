@@ -1,3 +1,4 @@
+import { scheduleOf } from '../../src/calendar/schedule/recurrence.js';
 import {
   aDuty,
   aLeaveDay,
@@ -8,7 +9,6 @@ import {
   aTodo,
   weekly,
 } from '../support/records.js';
-import { scheduleOf } from '../../src/calendar/schedule/recurrence.js';
 import { expect, test } from './support/fixtures.js';
 import { skipTo } from './support/reminders.js';
 

@@ -1,6 +1,6 @@
 import { agenda } from '../../src/calendar/agenda.js';
-import { PLAIN_REPEATS } from '../../src/calendar/schedule/plainRepeats.js';
 import { firstDayOfVisit } from '../../src/calendar/events/events.js';
+import { PLAIN_REPEATS } from '../../src/calendar/schedule/plainRepeats.js';
 import { deleteEvent, toggleEventOn } from '../../src/services/events/events.js';
 import { deleteEventType, saveEventType } from '../../src/services/events/eventTypes.js';
 import { deleteVisits } from '../../src/services/events/visitEdits.js';

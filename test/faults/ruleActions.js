@@ -1,12 +1,12 @@
 import { agenda } from '../../src/calendar/agenda.js';
 import { itemsTakenOff } from '../../src/calendar/schedule/takenOff.js';
 import { draftOfRule, newRuleDraft } from '../../src/services/rules/ruleDrafts.js';
+import * as rules from '../../src/services/rules/rules.js';
 import {
   moveOccurrence,
   restoreOccurrence,
   skipOccurrence,
 } from '../../src/services/schedule/occurrences.js';
-import * as rules from '../../src/services/rules/rules.js';
 import { addDays, localDate } from '../../src/utils/dates.js';
 import { onOneOf, someDate, someNotify, someSchedule, someScope, someText } from './inputs.js';
 

@@ -1,5 +1,5 @@
-import { createHash, randomUUID } from 'node:crypto';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
+import { createHash, randomUUID } from 'node:crypto';
 import { createBackup } from '../../src/services/backup/backup.js';
 import { chooseBackup, restoreBackup } from '../../src/services/backup/restore.js';
 import { keyOf, TABLES } from '../../src/store/schemas/index.js';

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { manyPhotos } from './backups.js';
 import {
   aBirthday,
   aCompanyHoliday,
@@ -13,7 +14,6 @@ import {
   aTitledEvent,
   aTodo,
 } from './records.js';
-import { manyPhotos } from './backups.js';
 
 const AWKWARD = [
   '👨‍👩‍👧',

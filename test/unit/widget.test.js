@@ -1,6 +1,6 @@
 import config from '../../app.config.js';
-import { APP_LINK, widgetTimeline } from '../../src/calendar/widgetTimeline.js';
 import { scheduleOf } from '../../src/calendar/schedule/recurrence.js';
+import { APP_LINK, widgetTimeline } from '../../src/calendar/widgetTimeline.js';
 import { translatorFor } from '../../src/i18n/index.js';
 import { createApp } from '../../src/services/app.js';
 import { writeMemo } from '../../src/services/memos.js';

@@ -1,11 +1,11 @@
 import { useRouter } from 'expo-router';
 import { useMemo } from 'react';
 import { companyBreaksIn } from '../../../src/calendar/holidays/companyBreaks.js';
+import { YearStepper } from '../../../src/components/common/controls/YearStepper.js';
 import { CardSlice } from '../../../src/components/common/display/CardSlice.js';
 import { EmptyState } from '../../../src/components/common/display/EmptyState.js';
 import { Screen } from '../../../src/components/common/screens/Screen.js';
 import { ScreenList } from '../../../src/components/common/screens/ScreenList.js';
-import { YearStepper } from '../../../src/components/common/controls/YearStepper.js';
 import { CompanyBreakRow } from '../../../src/components/holidays/CompanyBreakRow.js';
 import { useCompanyHolidayYear } from '../../../src/components/holidays/useCompanyHolidayYear.js';
 import { useCalendarData } from '../../../src/hooks/useAgenda.js';

@@ -1,10 +1,10 @@
 // The parts into which an edit can cut a repeating event. Each is a whole record.
 
-import { noteOfVisit, originOfVisit } from './events.js';
-import { notedVisits } from './eventVisits.js';
 import { hasDates, occurrences } from '../schedule/recurrence.js';
 import { exceptionFrom, withSkipped } from '../schedule/scheduleExceptions.js';
 import { splitSchedule } from '../schedule/splitSchedule.js';
+import { noteOfVisit, originOfVisit } from './events.js';
+import { notedVisits } from './eventVisits.js';
 
 // An extra day on a date that another visit has left would share that visit's origin, and so its
 // note. It takes the origin over, and the other becomes the extra day.

@@ -1,6 +1,6 @@
 import { addDays, datesBetween, notAfter, notBefore } from '../../utils/dates.js';
-import { lastDayOf, originOfVisit } from './events.js';
 import { occurrences } from '../schedule/recurrence.js';
+import { lastDayOf, originOfVisit } from './events.js';
 
 // No run of holidays moves a visit further than this.
 const FURTHEST_PUSH_DAYS = 100;

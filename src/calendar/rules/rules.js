@@ -1,5 +1,5 @@
-import { GARBAGE_TYPES } from './garbageTypes.js';
 import { isOver } from '../schedule/recurrence.js';
+import { GARBAGE_TYPES } from './garbageTypes.js';
 
 export const rulesOfKind = ({ rules }, kind) => rules.all().filter((rule) => rule.kind === kind);
 

@@ -1,6 +1,6 @@
 import { useT } from '../../hooks/useT.js';
-import { AppText } from '../common/display/AppText.js';
 import { Button } from '../common/controls/Button.js';
+import { AppText } from '../common/display/AppText.js';
 import { Sheet } from '../common/overlays/Sheet.js';
 import { SheetRow } from '../common/rows/SheetRow.js';
 

@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { useApp } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
 import { chooseBackup } from '../../services/backup/restore.js';
-import { AppText } from '../common/display/AppText.js';
 import { Button } from '../common/controls/Button.js';
+import { AppText } from '../common/display/AppText.js';
 import { Card } from '../common/display/Card.js';
-import { Section } from '../common/rows/Section.js';
 import { JobProgress } from '../common/display/JobProgress.js';
+import { Section } from '../common/rows/Section.js';
 
 // `job` comes from useJob.
 export function ChooseBackupSection({ job: { running, run }, onChosen }) {

@@ -3,13 +3,13 @@ import { useApp, useData } from '../../hooks/useApp.js';
 import { useAnnounce } from '../../hooks/useFeedback.js';
 import { useT } from '../../hooks/useT.js';
 import { createBackup } from '../../services/backup/backup.js';
-import { AppText } from '../common/display/AppText.js';
 import { Button } from '../common/controls/Button.js';
+import { AppText } from '../common/display/AppText.js';
 import { Card } from '../common/display/Card.js';
+import { JobProgress } from '../common/display/JobProgress.js';
 import { Notice } from '../common/display/Notice.js';
 import { Section } from '../common/rows/Section.js';
 import { SwitchRow } from '../common/rows/SwitchRow.js';
-import { JobProgress } from '../common/display/JobProgress.js';
 
 // `job` comes from useJob. Before a restore it is a lesser action, and says why it is there.
 export function CreateBackupSection({ job: { running, run }, isBeforeRestore }) {

@@ -9,12 +9,12 @@ import { restoreBackup } from '../../services/backup/restore.js';
 import { translatorOf } from '../../services/settings.js';
 import { Button } from '../common/controls/Button.js';
 import { Card } from '../common/display/Card.js';
+import { JobProgress } from '../common/display/JobProgress.js';
 import { Notice } from '../common/display/Notice.js';
 import { Row } from '../common/rows/Row.js';
 import { RowGroup } from '../common/rows/RowGroup.js';
-import { Screen } from '../common/screens/Screen.js';
 import { Section } from '../common/rows/Section.js';
-import { JobProgress } from '../common/display/JobProgress.js';
+import { Screen } from '../common/screens/Screen.js';
 import { CreateBackupSection } from './CreateBackupSection.js';
 import { RecordComparison } from './RecordComparison.js';
 

@@ -1,5 +1,5 @@
-import { PLAIN_REPEATS, plainRepeatsFrom } from '../../calendar/schedule/plainRepeats.js';
 import { lastDayOf } from '../../calendar/events/events.js';
+import { PLAIN_REPEATS, plainRepeatsFrom } from '../../calendar/schedule/plainRepeats.js';
 import { useApp, useToday } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
 import { formatDate } from '../../i18n/formatDate.js';

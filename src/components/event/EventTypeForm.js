@@ -9,10 +9,10 @@ import {
   saveEventType,
   usesOfType,
 } from '../../services/events/eventTypes.js';
-import { ColourRow } from '../common/rows/ColourRow.js';
-import { FormScreen } from '../common/screens/FormScreen.js';
-import { RowGroup } from '../common/rows/RowGroup.js';
 import { TextField } from '../common/controls/TextField.js';
+import { ColourRow } from '../common/rows/ColourRow.js';
+import { RowGroup } from '../common/rows/RowGroup.js';
+import { FormScreen } from '../common/screens/FormScreen.js';
 import { ReminderField } from '../reminders/ReminderField.js';
 
 function whatGoesText({ oneOffs, repeats, pastVisits }, t) {

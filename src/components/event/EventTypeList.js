@@ -1,13 +1,13 @@
 import { useRouter } from 'expo-router';
 import { eventTypeLook } from '../../calendar/events/events.js';
 import { reminderText } from '../../calendar/reminders/notify.js';
-import { useEventTypes } from './useEventTypes.js';
 import { useT } from '../../hooks/useT.js';
 import { EmptyState } from '../common/display/EmptyState.js';
 import { Row } from '../common/rows/Row.js';
 import { RowGroup } from '../common/rows/RowGroup.js';
-import { Screen } from '../common/screens/Screen.js';
 import { Section } from '../common/rows/Section.js';
+import { Screen } from '../common/screens/Screen.js';
+import { useEventTypes } from './useEventTypes.js';
 
 export function EventTypeList() {
   const t = useT();

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
-import { eventTypesInOrder } from '../../services/events/eventTypes.js';
 import { useData } from '../../hooks/useApp.js';
+import { eventTypesInOrder } from '../../services/events/eventTypes.js';
 
 export function useEventTypes() {
   const table = useData((data) => data.eventTypes);

@@ -2,8 +2,8 @@ import { View } from 'react-native';
 import { KINDS } from '../../calendar/kinds/index.js';
 import { useT } from '../../hooks/useT.js';
 import { Button } from '../common/controls/Button.js';
-import { Rows } from '../common/rows/RowGroup.js';
 import { Sheet } from '../common/overlays/Sheet.js';
+import { Rows } from '../common/rows/RowGroup.js';
 import { SheetRow } from '../common/rows/SheetRow.js';
 import { SwitchRow } from '../common/rows/SwitchRow.js';
 

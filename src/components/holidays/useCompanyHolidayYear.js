@@ -1,5 +1,5 @@
-import { yearOf } from '../../utils/dates.js';
 import { useApp, useAppState } from '../../hooks/useApp.js';
+import { yearOf } from '../../utils/dates.js';
 
 // The year that the list shows. The form turns it to the year that it has saved to.
 export function useCompanyHolidayYear() {

@@ -5,17 +5,17 @@ import { holidayNames } from '../../calendar/holidays/holidayText.js';
 import { itemDetail, itemKey, itemLook, itemTitle, photosApart } from '../../calendar/items.js';
 import { dayColour } from '../../calendar/month/monthGrid.js';
 import { useToday } from '../../hooks/useApp.js';
-import { useTheme } from '../../hooks/useTheme.js';
 import { useT } from '../../hooks/useT.js';
+import { useTheme } from '../../hooks/useTheme.js';
 import { formatDate } from '../../i18n/formatDate.js';
 import { clipped } from '../../i18n/sentences.js';
 import { GAP, RADIUS, TARGET } from '../../theme/tokens.js';
 import { dayOf } from '../../utils/dates.js';
+import { Touchable } from '../common/controls/Touchable.js';
 import { AppText } from '../common/display/AppText.js';
 import { Row } from '../common/rows/Row.js';
 import { RowGroup } from '../common/rows/RowGroup.js';
 import { SomeRows } from '../common/rows/SomeRows.js';
-import { Touchable } from '../common/controls/Touchable.js';
 import { JournalPhotos } from './JournalPhotos.js';
 
 // An imported note can be pages long.

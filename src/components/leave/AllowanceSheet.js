@@ -11,8 +11,8 @@ import {
 } from '../../services/leave/leaveAllowance.js';
 import { stepsAfter } from '../../utils/steps.js';
 import { Button } from '../common/controls/Button.js';
-import { Sheet } from '../common/overlays/Sheet.js';
 import { TextField } from '../common/controls/TextField.js';
+import { Sheet } from '../common/overlays/Sheet.js';
 
 // Says which years a change would reach.
 function reachOfChange(allowances, year, t) {

@@ -11,9 +11,9 @@ import {
   resetGrant,
   saveGrant,
 } from '../../services/leave/leaveGrants.js';
-import { FormScreen } from '../common/screens/FormScreen.js';
-import { Notice } from '../common/display/Notice.js';
 import { TextField } from '../common/controls/TextField.js';
+import { Notice } from '../common/display/Notice.js';
+import { FormScreen } from '../common/screens/FormScreen.js';
 import { DateField } from './DateField.js';
 
 export function GrantForm({ grant }) {

@@ -3,18 +3,18 @@ import { StyleSheet, View } from 'react-native';
 import { defaultMemoTitle, memoPage, memoTitle } from '../../calendar/memos.js';
 import { useApp, useAppState, useData } from '../../hooks/useApp.js';
 import { useAnnounce, useConfirm } from '../../hooks/useFeedback.js';
-import { useTheme } from '../../hooks/useTheme.js';
 import { useStoredText } from '../../hooks/useStoredText.js';
 import { useT } from '../../hooks/useT.js';
+import { useTheme } from '../../hooks/useTheme.js';
 import { formatInstant } from '../../i18n/formatDate.js';
 import { clearMemo, renameMemo, writeMemo } from '../../services/memos.js';
 import { hasUnsaved } from '../../store/state.js';
 import { WEIGHTS } from '../../theme/fonts.js';
 import { GAP, MAIN_TARGET } from '../../theme/tokens.js';
-import { AppText } from '../common/display/AppText.js';
 import { Button } from '../common/controls/Button.js';
-import { Card } from '../common/display/Card.js';
 import { Input } from '../common/controls/Input.js';
+import { AppText } from '../common/display/AppText.js';
+import { Card } from '../common/display/Card.js';
 import { selectText } from './selectText';
 
 // Apart from the page, so that typing redraws no field.

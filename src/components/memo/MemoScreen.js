@@ -5,10 +5,10 @@ import { MEMO_INDEXES, memoPage, memoTitle } from '../../calendar/memos.js';
 import { useData } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
 import { COLUMN, GAP } from '../../theme/tokens.js';
-import { Screen } from '../common/screens/Screen.js';
 import { Segmented } from '../common/controls/Segmented.js';
-import { MemoPage } from './MemoPage.js';
 import { KeyboardAvoidingView, useKeyboardState } from '../common/screens/keyboard';
+import { Screen } from '../common/screens/Screen.js';
+import { MemoPage } from './MemoPage.js';
 
 export function MemoScreen({ index, match, onTurn }) {
   const t = useT();

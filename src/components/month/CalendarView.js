@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useApp } from '../../hooks/useApp.js';
 import { useIsWide } from '../../hooks/useScreenWidth.js';
-import { useStamping } from '../stamp/useStamping.js';
 import { GAP } from '../../theme/tokens.js';
 import { isDate } from '../../utils/dates.js';
 import { DayPanel } from '../panel/DayPanel.js';
-import { MonthGrid } from './MonthGrid.js';
 import { StampPanel } from '../stamp/StampPanel.js';
+import { useStamping } from '../stamp/useStamping.js';
+import { MonthGrid } from './MonthGrid.js';
 
 export function CalendarView({ position }) {
   const { device } = useApp();

@@ -2,14 +2,14 @@ import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSetting } from '../../hooks/useApp.js';
-import { useArrowTurns } from './useArrowTurns.js';
-import { useMonthPosition } from './useMonthPosition.js';
 import { GAP } from '../../theme/tokens.js';
-import { CalendarView } from './CalendarView.js';
 import { Journal } from '../journal/Journal.js';
 import { Menu } from '../menu/Menu.js';
+import { CalendarView } from './CalendarView.js';
 import { MonthControls } from './MonthControls.js';
 import { MonthTitle } from './MonthTitle.js';
+import { useArrowTurns } from './useArrowTurns.js';
+import { useMonthPosition } from './useMonthPosition.js';
 
 export function MonthScreen({ linkedDate }) {
   const insets = useSafeAreaInsets();

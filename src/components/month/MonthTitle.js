@@ -4,12 +4,12 @@ import { eraYear } from '../../calendar/almanac/era.js';
 import { useSetting } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
 import { formatDate } from '../../i18n/formatDate.js';
+import { textEms } from '../../theme/textWidth.js';
 import { GAP, TARGET } from '../../theme/tokens.js';
 import { firstOfMonth, monthOf } from '../../utils/dates.js';
 import { Touchable } from '../common/controls/Touchable.js';
 import { AppText } from '../common/display/AppText.js';
 import { MonthSheet } from '../common/overlays/MonthSheet.js';
-import { textEms } from '../../theme/textWidth.js';
 
 const USUAL_CONTROLS_WIDTH = 220;
 const NAME_SIZE = { most: 28, least: 20 };

@@ -1,6 +1,6 @@
 import { useCallback, useState } from 'react';
-import { addMonths, firstOfMonth, isDate, monthOf } from '../../utils/dates.js';
 import { useAppState, useToday } from '../../hooks/useApp.js';
+import { addMonths, firstOfMonth, isDate, monthOf } from '../../utils/dates.js';
 
 const at = (date) => ({ month: monthOf(date), selected: date });
 

@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
-import { overdueItems } from '../../calendar/month/whatNow.js';
 import { itemDetail, itemNotify, photosApart } from '../../calendar/items.js';
 import { leftAfterLeave } from '../../calendar/leave/leaveLeft.js';
+import { overdueItems } from '../../calendar/month/whatNow.js';
 import { reminderText } from '../../calendar/reminders/notify.js';
 import { hasYearEndGarbage } from '../../calendar/schedule/yearEnd.js';
 import { useAppState, useData, useToday } from '../../hooks/useApp.js';

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../hooks/useTheme.js';
 import { GAP, RADIUS, TARGET } from '../../theme/tokens.js';
-import { Icon } from '../common/display/Icon.js';
 import { Touchable } from '../common/controls/Touchable.js';
+import { Icon } from '../common/display/Icon.js';
 
 // Lies over a thumbnail's corner. It is drawn smaller than its target, to hide little of the photo.
 export function DeleteBadge({ label, onPress }) {

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Picture } from './Picture';
-import { usePhotoUri } from './usePhotoUri.js';
 import { useT } from '../../hooks/useT.js';
 import { GAP } from '../../theme/tokens.js';
 import { AppText } from '../common/display/AppText.js';
 import { Icon } from '../common/display/Icon.js';
+import { Picture } from './Picture';
+import { usePhotoUri } from './usePhotoUri.js';
 
 // Fills its parent, which names it. `whole` shows all of the photo instead of cropping it.
 export function PhotoImage({ photo, whole, onLoad }) {

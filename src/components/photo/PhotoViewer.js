@@ -1,13 +1,13 @@
 import { useState } from 'react';
-import { useDeletePhoto } from './useDeletePhoto.js';
 import { useGoBack } from '../../hooks/useGoBack.js';
-import { usePhotosOn } from './usePhotosOn.js';
 import { useT } from '../../hooks/useT.js';
 import { formatDate } from '../../i18n/formatDate.js';
 import { EmptyState } from '../common/display/EmptyState.js';
 import { Screen } from '../common/screens/Screen.js';
 import { Magnifier } from './Magnifier.js';
 import { PhotoStage } from './PhotoStage.js';
+import { useDeletePhoto } from './useDeletePhoto.js';
+import { usePhotosOn } from './usePhotosOn.js';
 import { ViewerFooter } from './ViewerFooter.js';
 
 // Pages through the photos of one day, starting at `opened`.

@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useTheme } from '../../hooks/useTheme.js';
 import { useT } from '../../hooks/useT.js';
+import { useTheme } from '../../hooks/useTheme.js';
 import { COLUMN, GAP } from '../../theme/tokens.js';
-import { AppText } from '../common/display/AppText.js';
 import { IconButton } from '../common/controls/IconButton.js';
-import { CaptionField } from './CaptionField.js';
+import { AppText } from '../common/display/AppText.js';
 import { KeyboardStickyView } from '../common/screens/keyboard';
+import { CaptionField } from './CaptionField.js';
 
 export function ViewerFooter({ photo, number, total, onTurn }) {
   const t = useT();

@@ -1,7 +1,7 @@
-import { deletePhoto } from '../../services/photos/photos.js';
 import { useApp } from '../../hooks/useApp.js';
 import { useAnnounce, useConfirm } from '../../hooks/useFeedback.js';
 import { useT } from '../../hooks/useT.js';
+import { deletePhoto } from '../../services/photos/photos.js';
 
 function whatStays({ source, cameraRollId }, t) {
   if (source === 'backup') return t('photo.delete.fromBackup');

@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { useNotificationPermission } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
 import { optionsOf } from '../../utils/collections.js';
+import { Segmented } from '../common/controls/Segmented.js';
+import { TimeSheet } from '../common/overlays/TimeSheet.js';
 import { RowGroup } from '../common/rows/RowGroup.js';
 import { Section } from '../common/rows/Section.js';
-import { Segmented } from '../common/controls/Segmented.js';
 import { SheetRow } from '../common/rows/SheetRow.js';
-import { TimeSheet } from '../common/overlays/TimeSheet.js';
 import { useReminderSetting } from './useReminderSetting.js';
 
 const DEFAULT_TIMES = { dayBefore: '20:00', sameDay: '07:00' };

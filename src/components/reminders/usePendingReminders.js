@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
-import { pendingReminders } from '../../services/reminders/reminders.js';
 import { useApp, useAppState } from '../../hooks/useApp.js';
+import { pendingReminders } from '../../services/reminders/reminders.js';
 
 const LONGEST_WAIT_MS = 60_000;
 

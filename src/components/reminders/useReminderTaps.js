@@ -1,7 +1,7 @@
 import { useRouter } from 'expo-router';
 import { useEffect } from 'react';
-import { followReminderTaps } from '../../services/reminders/reminders.js';
 import { useApp } from '../../hooks/useApp.js';
+import { followReminderTaps } from '../../services/reminders/reminders.js';
 
 export function useReminderTaps() {
   const app = useApp();

@@ -15,10 +15,10 @@ import { ColourRow } from '../common/rows/ColourRow.js';
 import { Row } from '../common/rows/Row.js';
 import { RowGroup } from '../common/rows/RowGroup.js';
 import { SwitchRow } from '../common/rows/SwitchRow.js';
+import { TextRow } from '../common/rows/TextRow.js';
 import { FormScreen } from '../common/screens/FormScreen.js';
 import { MonthlyCounts } from '../duty/MonthlyCounts.js';
 import { ReminderField } from '../reminders/ReminderField.js';
-import { TextRow } from '../common/rows/TextRow.js';
 import { useRuleRemoval } from '../rule/useRuleRemoval.js';
 import { useScopeQuestion } from '../schedule/useScopeQuestion.js';
 

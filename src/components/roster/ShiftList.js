@@ -1,8 +1,8 @@
 import { useRouter } from 'expo-router';
-import { daysOnDuty } from '../../calendar/rules/dutyCounts.js';
 import { itemLink } from '../../calendar/items.js';
 import { reminderText } from '../../calendar/reminders/notify.js';
 import { shiftsOf } from '../../calendar/roster/shiftDays.js';
+import { daysOnDuty } from '../../calendar/rules/dutyCounts.js';
 import { ruleLabel, ruleLook } from '../../calendar/rules/rules.js';
 import { useCalendarData } from '../../hooks/useAgenda.js';
 import { useApp, useToday } from '../../hooks/useApp.js';

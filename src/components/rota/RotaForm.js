@@ -12,9 +12,9 @@ import {
 } from '../../services/rota/rotaDraft.js';
 import { TextField } from '../common/controls/TextField.js';
 import { RowGroup } from '../common/rows/RowGroup.js';
+import { TextRow } from '../common/rows/TextRow.js';
 import { FormScreen } from '../common/screens/FormScreen.js';
 import { MonthlyCounts } from '../duty/MonthlyCounts.js';
-import { TextRow } from '../common/rows/TextRow.js';
 import { useRuleForm } from '../rule/useRuleForm.js';
 import { useRuleRemoval } from '../rule/useRuleRemoval.js';
 import { ScopeField } from '../schedule/ScopeField.js';

@@ -6,8 +6,8 @@ import { useT } from '../../hooks/useT.js';
 import { appearanceOf } from '../../services/rules/ruleDrafts.js';
 import { ColourRow } from '../common/rows/ColourRow.js';
 import { SwitchRow } from '../common/rows/SwitchRow.js';
-import { ReminderField } from '../reminders/ReminderField.js';
 import { TextRow } from '../common/rows/TextRow.js';
+import { ReminderField } from '../reminders/ReminderField.js';
 
 // `onChange` gets fields of the draft's `rota`.
 export function RotaOptions({ form, knowsOwnName, onChange }) {

@@ -13,12 +13,12 @@ import { optionsOf } from '../../utils/collections.js';
 import { Segmented } from '../common/controls/Segmented.js';
 import { ColourRow } from '../common/rows/ColourRow.js';
 import { RowGroup } from '../common/rows/RowGroup.js';
+import { TextRow } from '../common/rows/TextRow.js';
 import { FormScreen } from '../common/screens/FormScreen.js';
 import { MonthlyCounts } from '../duty/MonthlyCounts.js';
 import { ReminderField } from '../reminders/ReminderField.js';
 import { ScheduleEditor } from '../schedule/ScheduleEditor.js';
 import { GarbageTypeField } from './GarbageTypeField.js';
-import { TextRow } from '../common/rows/TextRow.js';
 import { useRuleForm } from './useRuleForm.js';
 import { useRuleRemoval } from './useRuleRemoval.js';
 

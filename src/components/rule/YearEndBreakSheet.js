@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { describeMonthDay } from '../../calendar/schedule/scheduleText.js';
 import { useT } from '../../hooks/useT.js';
 import { datesBetween, monthDayOf } from '../../utils/dates.js';
-import { Icon } from '../common/display/Icon.js';
 import { Wheel } from '../common/controls/Wheel.js';
+import { Icon } from '../common/display/Icon.js';
 import { WheelSheet } from '../common/overlays/WheelSheet.js';
 
 const SUGGESTED = { from: '12-31', to: '01-03' };

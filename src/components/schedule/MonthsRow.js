@@ -4,8 +4,8 @@ import { monthName } from '../../i18n/formatDate.js';
 import { capitalised } from '../../i18n/sentences.js';
 import { optionsOf, range, toggled } from '../../utils/collections.js';
 import { Button } from '../common/controls/Button.js';
-import { Section } from '../common/rows/Section.js';
 import { Sheet } from '../common/overlays/Sheet.js';
+import { Section } from '../common/rows/Section.js';
 import { SheetRow } from '../common/rows/SheetRow.js';
 import { ToggleGrid } from './ToggleGrid.js';
 

@@ -3,8 +3,8 @@ import { isEveryWeeks, startingOn } from '../../calendar/schedule/everyWeeks.js'
 import { useT } from '../../hooks/useT.js';
 import { MAX_CYCLE_DAYS, MAX_WEEKS_APART } from '../../store/schemas/schedule.js';
 import { GAP } from '../../theme/tokens.js';
-import { DateRow } from '../common/rows/DateRow.js';
 import { IconButton } from '../common/controls/IconButton.js';
+import { DateRow } from '../common/rows/DateRow.js';
 import { RowGroup } from '../common/rows/RowGroup.js';
 import { CountRow } from './CountRow.js';
 import { MonthsRow } from './MonthsRow.js';

@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import { useIsNarrow } from '../../hooks/useScreenWidth.js';
 import { useTheme } from '../../hooks/useTheme.js';
 import { RADIUS, TARGET } from '../../theme/tokens.js';
-import { AppText } from '../common/display/AppText.js';
 import { Touchable } from '../common/controls/Touchable.js';
+import { AppText } from '../common/display/AppText.js';
 
 const INSET = 3;
 // Seven full-size targets fit the narrowest phone only by reaching into the page's margins.

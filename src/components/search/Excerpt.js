@@ -1,7 +1,7 @@
 import { StyleSheet, Text } from 'react-native';
+import { excerpt } from '../../calendar/search/excerpt.js';
 import { useTheme } from '../../hooks/useTheme.js';
 import { WEIGHTS } from '../../theme/fonts.js';
-import { excerpt } from '../../calendar/search/excerpt.js';
 import { AppText } from '../common/display/AppText.js';
 
 export function Excerpt({ passage, words, ...props }) {

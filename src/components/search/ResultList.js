@@ -3,8 +3,8 @@ import { useT } from '../../hooks/useT.js';
 import { GAP } from '../../theme/tokens.js';
 import { Button } from '../common/controls/Button.js';
 import { CardSlice } from '../common/display/CardSlice.js';
-import { ScreenList } from '../common/screens/ScreenList.js';
 import { Section } from '../common/rows/Section.js';
+import { ScreenList } from '../common/screens/ScreenList.js';
 import { ResultRow } from './ResultRow.js';
 
 function rowsOf(section) {

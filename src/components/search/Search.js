@@ -1,11 +1,11 @@
 import { useCallback, useRef, useState } from 'react';
 import { search, SEARCHED_KINDS } from '../../calendar/search/search.js';
 import { useToday } from '../../hooks/useApp.js';
-import { useSearchIndex } from './useSearchIndex.js';
 import { wordsOf } from '../../utils/searchText.js';
 import { NoResults } from './NoResults.js';
 import { ResultList } from './ResultList.js';
 import { SearchControls } from './SearchControls.js';
+import { useSearchIndex } from './useSearchIndex.js';
 
 const AT_ITS_SHORTEST = { expanded: [], unfolded: [] };
 

@@ -2,9 +2,9 @@ import { useAppState, useData, useSetting } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
 import { formatInstant } from '../../i18n/formatDate.js';
 import { Notice } from '../common/display/Notice.js';
+import { LinkRow } from '../common/rows/LinkRow.js';
 import { RowGroup } from '../common/rows/RowGroup.js';
 import { Section } from '../common/rows/Section.js';
-import { LinkRow } from '../common/rows/LinkRow.js';
 
 export function DataSection() {
   const t = useT();

@@ -5,20 +5,20 @@ import { StyleSheet, useColorScheme } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { AppContext } from '../../hooks/useApp.js';
-import { ThemeContext } from '../../hooks/useTheme.js';
-import { useStrayClickGuard } from './useStrayClickGuard';
 import { TranslatorContext } from '../../hooks/useT.js';
+import { ThemeContext } from '../../hooks/useTheme.js';
 import { translatorOf } from '../../services/settings.js';
 import { FONT_FILES } from '../../theme/fonts.js';
 import { THEMES } from '../../theme/themes.js';
+import { ICON_FONTS } from '../common/display/Icon.js';
+import { GestureRoot } from '../common/gestures';
+import { KeyboardProvider } from '../common/screens/keyboard';
 import { BareCrashNotice } from './BareCrashNotice.js';
 import { CrashBoundary } from './CrashBoundary.js';
 import { DataUnavailable } from './DataUnavailable.js';
 import { SystemBars } from './SystemBars';
 import { TextScaleProvider } from './TextScaleProvider.js';
-import { ICON_FONTS } from '../common/display/Icon.js';
-import { GestureRoot } from '../common/gestures';
-import { KeyboardProvider } from '../common/screens/keyboard';
+import { useStrayClickGuard } from './useStrayClickGuard';
 
 // Gives everything below it the app, the theme and the language, once data and fonts are there.
 function Providers({ app, children }) {

@@ -3,8 +3,8 @@ import { todoDateLine } from '../../calendar/todos/todos.js';
 import { useToday } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
 import { GAP, TARGET } from '../../theme/tokens.js';
-import { AppText } from '../common/display/AppText.js';
 import { Touchable } from '../common/controls/Touchable.js';
+import { AppText } from '../common/display/AppText.js';
 
 // A `strong` one stands among other rows, whose titles all have that weight.
 export function TodoText({ todo, strong = todo.important, onPress }) {

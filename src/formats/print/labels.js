@@ -9,12 +9,12 @@
 
 import { seasonalNames } from '../../calendar/almanac/seasons.js';
 import { yearsText } from '../../calendar/birthdays/birthdayText.js';
-import { markerOf } from '../../calendar/month/dayCell.js';
 import { noteOfVisit } from '../../calendar/events/events.js';
 import { holidayNames } from '../../calendar/holidays/holidayText.js';
 import { itemTitle, kindOf } from '../../calendar/items.js';
 import { movedFromText } from '../../calendar/kinds/parts.js';
 import { leaveDetails } from '../../calendar/leave/leaveText.js';
+import { markerOf } from '../../calendar/month/dayCell.js';
 import { clipped, joinDetails } from '../../i18n/sentences.js';
 import { FIRST_DATE } from '../../utils/dates.js';
 

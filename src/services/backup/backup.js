@@ -1,9 +1,9 @@
 import { setting } from '../../store/changes.js';
 import { FORMAT } from '../../store/schemas/index.js';
 import { localDate, localTime } from '../../utils/dates.js';
+import { shareFile } from '../shareFile.js';
 import { loadBackupFormat, runBackupJob } from './backupJob.js';
 import { checksOfContents, photosToBackUp, recordsToBackUp } from './backupRecords.js';
-import { shareFile } from '../shareFile.js';
 
 // The time and the suffix keep one backup from being saved over a fuller one.
 function backupName(now, withPhotos) {

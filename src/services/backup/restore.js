@@ -1,9 +1,9 @@
 import { refuseUnless } from '../../formats/backup/refusal.js';
 import { migratedWithPauses } from '../../store/migrations/index.js';
 import { FORMAT } from '../../store/schemas/index.js';
+import { removeStrayPhotoFiles } from '../photos/strayPhotoFiles.js';
 import { loadBackupFormat, runBackupJob } from './backupJob.js';
 import { changesToRestore, checksOfContents, renamedFile } from './backupRecords.js';
-import { removeStrayPhotoFiles } from '../photos/strayPhotoFiles.js';
 import { keepingForUndo } from './beforeRestore.js';
 
 async function check(file, progress) {

@@ -1,13 +1,13 @@
 // A draft is an event as its form holds it. A null `colour` is chosen on saving. `repeat` is
 // 'never', a name in PLAIN_REPEATS or 'custom', and `schedule` outlives a passing 'never'.
 
+import { EVENT_DEFAULTS } from '../../calendar/events/events.js';
+import { isDateList } from '../../calendar/schedule/patterns.js';
 import {
   PLAIN_REPEATS,
   plainRepeatOf,
   repeatSuiting,
 } from '../../calendar/schedule/plainRepeats.js';
-import { EVENT_DEFAULTS } from '../../calendar/events/events.js';
-import { isDateList } from '../../calendar/schedule/patterns.js';
 import { scheduleOf } from '../../calendar/schedule/recurrence.js';
 import { draftOfSchedule, withPeriod, withStart } from '../../calendar/schedule/scheduleDraft.js';
 

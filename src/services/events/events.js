@@ -1,8 +1,8 @@
 import { agenda } from '../../calendar/agenda.js';
 import { eventOnSide, withSchedule } from '../../calendar/events/eventParts.js';
 import { EVENT_DEFAULTS, firstDayOfVisit, MAX_EVENT_DAYS } from '../../calendar/events/events.js';
-import { closuresFor } from '../../calendar/holidays/holidays.js';
 import { colourForTitle } from '../../calendar/events/recentEvents.js';
+import { closuresFor } from '../../calendar/holidays/holidays.js';
 import { nextDates, occursOn, scheduleOf } from '../../calendar/schedule/recurrence.js';
 import { withToggled } from '../../calendar/schedule/scheduleExceptions.js';
 import { itemsTakenOff } from '../../calendar/schedule/takenOff.js';
@@ -10,9 +10,9 @@ import { drop, put, setting } from '../../store/changes.js';
 import { undoWhile } from '../../store/undo.js';
 import { daysApart } from '../../utils/dates.js';
 import { isSame } from '../../utils/merging.js';
-import { scheduleOfDraft } from './eventDrafts.js';
 import { errorsOf, problem, textProblem } from '../results.js';
 import { settleSchedule } from '../schedule/schedules.js';
+import { scheduleOfDraft } from './eventDrafts.js';
 
 const MAX_TITLE = 100;
 // Enough for a monthly repeat to meet February.

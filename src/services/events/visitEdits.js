@@ -11,9 +11,9 @@ import { visitsBetween } from '../../calendar/events/eventVisits.js';
 import { closuresFor } from '../../calendar/holidays/holidays.js';
 import { withMoved } from '../../calendar/schedule/scheduleExceptions.js';
 import { isSame } from '../../utils/merging.js';
+import { problem } from '../results.js';
 import { draftOfEvent, newEventDraft } from './eventDrafts.js';
 import { deleteEvent, eventOfDraft, newEvent, replaceEvent, saveEvent } from './events.js';
-import { problem } from '../results.js';
 
 export const REACHES = ['one', 'later', 'all'];
 

@@ -2,9 +2,9 @@ import { isReminderOn } from '../../calendar/reminders/notify.js';
 import { wantsReminders } from '../../calendar/reminders/reminderPlan.js';
 import { sortedBy } from '../../utils/collections.js';
 import { isDate } from '../../utils/dates.js';
-import { syncReminders } from './reminderSync.js';
 import { failure } from '../results.js';
 import { changeSetting, translatorOf } from '../settings.js';
+import { syncReminders } from './reminderSync.js';
 
 const TAPS_REMEMBERED = 50;
 

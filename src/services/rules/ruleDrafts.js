@@ -1,6 +1,6 @@
 import { leastUsedColour, markOf } from '../../calendar/automaticLook.js';
-import { GARBAGE_TYPES } from '../../calendar/rules/garbageTypes.js';
 import { NO_REMINDER } from '../../calendar/reminders/notify.js';
+import { GARBAGE_TYPES } from '../../calendar/rules/garbageTypes.js';
 import { rulesOfKind } from '../../calendar/rules/rules.js';
 import { patternOfType } from '../../calendar/schedule/patterns.js';
 import { scheduleOf } from '../../calendar/schedule/recurrence.js';

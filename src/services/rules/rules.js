@@ -9,8 +9,8 @@ import { addDays } from '../../utils/dates.js';
 import { stepsAfter } from '../../utils/steps.js';
 import { dropIfStored } from '../commits.js';
 import { errorsOf, textProblem } from '../results.js';
-import { appearanceOf, isRenamed } from './ruleDrafts.js';
 import { recordsWithDays, settleSchedule } from '../schedule/schedules.js';
+import { appearanceOf, isRenamed } from './ruleDrafts.js';
 
 export const MAX_LABEL = 60;
 export const MAX_MARK = 2;

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { agenda } from '../../../src/calendar/agenda.js';
-import { dayCell } from '../../../src/calendar/month/dayCell.js';
 import { closuresFor } from '../../../src/calendar/holidays/holidays.js';
 import { accountOf, leaveBalance } from '../../../src/calendar/leave/leaveBalance.js';
+import { dayCell } from '../../../src/calendar/month/dayCell.js';
 import { datesOf } from '../../../src/calendar/schedule/recurrence.js';
 import { createSearchIndex, search, SEARCHED_KINDS } from '../../../src/calendar/search/search.js';
 import { translatorFor } from '../../../src/i18n/index.js';

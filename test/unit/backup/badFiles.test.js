@@ -1,6 +1,6 @@
-import { constants, deflateRawSync } from 'node:zlib';
 import fc from 'fast-check';
 import { strToU8, zipSync } from 'fflate';
+import { constants, deflateRawSync } from 'node:zlib';
 import { chooseBackup } from '../../../src/services/backup/restore.js';
 import {
   backUp,

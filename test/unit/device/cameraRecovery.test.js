@@ -2,9 +2,9 @@
 import { reloadAppAsync } from 'expo';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { createCamera } from '../../../src/device/camera.js';
+import { createPhotoFiles } from '../../../src/device/photoFiles.js';
 import { recoverPhoto } from '../../../src/services/photos/photoRecovery.js';
 import { choosePhoto, takePhoto } from '../../../src/services/photos/photos.js';
-import { createPhotoFiles } from '../../../src/device/photoFiles.js';
 import { disk } from '../../fakes/expoFileSystem.js';
 import { android } from '../../fakes/expoImagePicker.js';
 import { startTestApp } from '../../support/testApp.js';

@@ -1,14 +1,13 @@
 import fc from 'fast-check';
-import { daysOnDuty } from '../../../src/calendar/rules/dutyCounts.js';
 import { KINDS } from '../../../src/calendar/kinds/index.js';
 import { wantsReminders } from '../../../src/calendar/reminders/reminderPlan.js';
 import { rotationOf } from '../../../src/calendar/roster/rotation.js';
 import { shiftsOf } from '../../../src/calendar/roster/shiftDays.js';
+import { daysOnDuty } from '../../../src/calendar/rules/dutyCounts.js';
 import { rulesInForce } from '../../../src/calendar/rules/rules.js';
 import { scheduleOf } from '../../../src/calendar/schedule/recurrence.js';
 import { itemsTakenOff } from '../../../src/calendar/schedule/takenOff.js';
 import { translatorFor } from '../../../src/i18n/index.js';
-import { moveOccurrence, restoreOccurrence } from '../../../src/services/schedule/occurrences.js';
 import {
   enterLeave,
   enterShift,
@@ -27,6 +26,7 @@ import {
   saveShift,
 } from '../../../src/services/roster/shifts.js';
 import { endRule } from '../../../src/services/rules/rules.js';
+import { moveOccurrence, restoreOccurrence } from '../../../src/services/schedule/occurrences.js';
 import { remarkOn } from '../../../src/services/stamps.js';
 import { datesBetween } from '../../../src/utils/dates.js';
 import { dutyItems, startAppOn } from '../../support/dutyApp.js';

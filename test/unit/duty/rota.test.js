@@ -1,12 +1,12 @@
 import fc from 'fast-check';
 import ICAL from 'ical.js';
 import { withPatterns } from '../../../src/calendar/schedule/scheduleDraft.js';
-import { toggleCompanyHoliday } from '../../../src/services/holidays/companyHolidays.js';
 import { exportCalendar } from '../../../src/services/exporting.js';
-import { moveOccurrence, skipOccurrence } from '../../../src/services/schedule/occurrences.js';
+import { toggleCompanyHoliday } from '../../../src/services/holidays/companyHolidays.js';
 import { giveTurn, swapTurns } from '../../../src/services/rota/handovers.js';
 import { saveRota } from '../../../src/services/rota/rota.js';
 import { draftOfRota, newRotaDraft, withPace } from '../../../src/services/rota/rotaDraft.js';
+import { moveOccurrence, skipOccurrence } from '../../../src/services/schedule/occurrences.js';
 import { changeSetting } from '../../../src/services/settings.js';
 import { put } from '../../../src/store/changes.js';
 import { ROTA_CHANGES } from '../../../src/store/schemas/rules.js';

@@ -1,11 +1,11 @@
 import fc from 'fast-check';
-import { daysOnDuty } from '../../../src/calendar/rules/dutyCounts.js';
 import { closuresFor } from '../../../src/calendar/holidays/holidays.js';
 import { itemDetail, itemTitle } from '../../../src/calendar/items.js';
 import { KINDS } from '../../../src/calendar/kinds/index.js';
 import { reminderPlan } from '../../../src/calendar/reminders/reminderPlan.js';
 import { readNames } from '../../../src/calendar/rota/names.js';
 import { nextTurnText } from '../../../src/calendar/rota/rotaText.js';
+import { daysOnDuty } from '../../../src/calendar/rules/dutyCounts.js';
 import { patternOfType } from '../../../src/calendar/schedule/patterns.js';
 import { scheduleOf } from '../../../src/calendar/schedule/recurrence.js';
 import { translatorFor } from '../../../src/i18n/index.js';

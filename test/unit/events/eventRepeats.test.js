@@ -1,6 +1,6 @@
-import { plainRepeatsFrom } from '../../../src/calendar/schedule/plainRepeats.js';
 import { reminderPlan } from '../../../src/calendar/reminders/reminderPlan.js';
 import { describeOccurrence } from '../../../src/calendar/schedule/occurrenceOrigin.js';
+import { plainRepeatsFrom } from '../../../src/calendar/schedule/plainRepeats.js';
 import { scheduleOf } from '../../../src/calendar/schedule/recurrence.js';
 import { withPatterns } from '../../../src/calendar/schedule/scheduleDraft.js';
 import { translatorFor } from '../../../src/i18n/index.js';

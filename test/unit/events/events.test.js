@@ -1,7 +1,7 @@
+import { recentEvents, withRecentTitle } from '../../../src/calendar/events/recentEvents.js';
 import { itemLook } from '../../../src/calendar/items.js';
 import { KINDS } from '../../../src/calendar/kinds/index.js';
 import { NO_REMINDER } from '../../../src/calendar/reminders/notify.js';
-import { recentEvents, withRecentTitle } from '../../../src/calendar/events/recentEvents.js';
 import { reminderPlan } from '../../../src/calendar/reminders/reminderPlan.js';
 import { createSearchIndex, search } from '../../../src/calendar/search/search.js';
 import { translatorFor } from '../../../src/i18n/index.js';

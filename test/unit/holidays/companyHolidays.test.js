@@ -1,11 +1,12 @@
 import ICAL from 'ical.js';
 import { agenda } from '../../../src/calendar/agenda.js';
-import { dayOffKind } from '../../../src/calendar/holidays/daysOff.js';
 import { companyBreaksIn } from '../../../src/calendar/holidays/companyBreaks.js';
+import { dayOffKind } from '../../../src/calendar/holidays/daysOff.js';
 import { closuresFor } from '../../../src/calendar/holidays/holidays.js';
 import { dayNames, holidayNames } from '../../../src/calendar/holidays/holidayText.js';
 import { dayColour } from '../../../src/calendar/month/monthGrid.js';
 import { translatorFor } from '../../../src/i18n/index.js';
+import { exportCalendar } from '../../../src/services/exporting.js';
 import {
   companyBreakDraft,
   deleteCompanyBreak,
@@ -15,7 +16,6 @@ import {
   withFirstDay,
   withSeveralDays,
 } from '../../../src/services/holidays/companyHolidays.js';
-import { exportCalendar } from '../../../src/services/exporting.js';
 import { dayOf } from '../../../src/utils/dates.js';
 import { restartTestApp, startTestApp } from '../../support/testApp.js';
 

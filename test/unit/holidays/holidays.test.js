@@ -1,5 +1,5 @@
-import { bundledHolidays } from '../../../src/calendar/holidays/bundledHolidays.js';
 import { namedInBothLanguages } from '../../../src/calendar/holidays/bothLanguages.js';
+import { bundledHolidays } from '../../../src/calendar/holidays/bundledHolidays.js';
 import { isHolidayOn, nationalHolidayOn } from '../../../src/calendar/holidays/holidays.js';
 import { range } from '../../../src/utils/collections.js';
 import { addDays, FIRST_YEAR, LAST_YEAR, toDate, weekdayOf } from '../../../src/utils/dates.js';

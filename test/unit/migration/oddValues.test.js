@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { agenda } from '../../../src/calendar/agenda.js';
-import { dayCell } from '../../../src/calendar/month/dayCell.js';
 import { KINDS, kindsWith } from '../../../src/calendar/kinds/index.js';
 import { leaveYear } from '../../../src/calendar/leave/leaveYear.js';
+import { dayCell } from '../../../src/calendar/month/dayCell.js';
 import { reminderPlan } from '../../../src/calendar/reminders/reminderPlan.js';
 import { describeSchedule } from '../../../src/calendar/schedule/scheduleText.js';
 import { createSearchIndex, SEARCHED_KINDS } from '../../../src/calendar/search/search.js';

@@ -1,7 +1,7 @@
 import { agenda } from '../../../src/calendar/agenda.js';
 import { dayCell } from '../../../src/calendar/month/dayCell.js';
-import { GARBAGE_TYPES } from '../../../src/calendar/rules/garbageTypes.js';
 import { gridRange } from '../../../src/calendar/month/monthGrid.js';
+import { GARBAGE_TYPES } from '../../../src/calendar/rules/garbageTypes.js';
 import { translatorFor } from '../../../src/i18n/index.js';
 import DRAWING_GLYPHS from '../../../src/theme/drawingGlyphs.js';
 import { DRAWINGS } from '../../../src/theme/drawings.js';

@@ -1,8 +1,8 @@
 import { agenda } from '../../../src/calendar/agenda.js';
 import { daysOffAround, nationalHolidayAfter } from '../../../src/calendar/holidays/daysOff.js';
 import { journalDays } from '../../../src/calendar/month/journal.js';
-import { scheduleOf } from '../../../src/calendar/schedule/recurrence.js';
 import { comingUp, overdueItems } from '../../../src/calendar/month/whatNow.js';
+import { scheduleOf } from '../../../src/calendar/schedule/recurrence.js';
 import { aCompanyHoliday, aDuty, aRule, aTodo, dataOf, weekly } from '../../support/records.js';
 
 const burnable = aRule({ id: 'burnable' });

@@ -1,8 +1,8 @@
 import { printAsync } from 'expo-print';
 import { createPrinter } from '../../../src/device/printer.js';
 import { printPages } from '../../../src/services/printing.js';
-import { pageOf } from '../../support/printing.js';
 import { everyKind } from '../../support/everyKind.js';
+import { pageOf } from '../../support/printing.js';
 import { aRule } from '../../support/records.js';
 import { startTestApp } from '../../support/testApp.js';
 

@@ -2,12 +2,12 @@ import fc from 'fast-check';
 import { agenda } from '../../../src/calendar/agenda.js';
 import { scheduleOf } from '../../../src/calendar/schedule/recurrence.js';
 import { itemsTakenOff } from '../../../src/calendar/schedule/takenOff.js';
+import { deleteRule, toggleRuleDate } from '../../../src/services/rules/rules.js';
 import {
   moveOccurrence,
   restoreOccurrence,
   skipOccurrence,
 } from '../../../src/services/schedule/occurrences.js';
-import { deleteRule, toggleRuleDate } from '../../../src/services/rules/rules.js';
 import { toggled } from '../../../src/utils/collections.js';
 import { toDate } from '../../../src/utils/dates.js';
 import { aCompanyHoliday, anEvent, anEventType, changesOf, weekly } from '../../support/records.js';

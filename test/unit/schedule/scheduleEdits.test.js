@@ -15,6 +15,8 @@ import { describeSchedule } from '../../../src/calendar/schedule/scheduleText.js
 import { itemsTakenOff } from '../../../src/calendar/schedule/takenOff.js';
 import { translatorFor } from '../../../src/i18n/index.js';
 import { toggleCompanyHoliday } from '../../../src/services/holidays/companyHolidays.js';
+import { draftOfRule } from '../../../src/services/rules/ruleDrafts.js';
+import { ruleChanges, saveRule, toggleRuleDate } from '../../../src/services/rules/rules.js';
 import {
   moveOccurrence,
   moveOccurrenceBack,
@@ -22,8 +24,6 @@ import {
   restoreOccurrence,
   skipOccurrence,
 } from '../../../src/services/schedule/occurrences.js';
-import { draftOfRule } from '../../../src/services/rules/ruleDrafts.js';
-import { ruleChanges, saveRule, toggleRuleDate } from '../../../src/services/rules/rules.js';
 import { changeSetting } from '../../../src/services/settings.js';
 import { addDays, dayOf, firstOfMonth, lastOfMonth, toDate } from '../../../src/utils/dates.js';
 import { aDuty, aRule, changesOf, weekly } from '../../support/records.js';

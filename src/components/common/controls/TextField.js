@@ -1,5 +1,5 @@
-import { Input } from './Input.js';
 import { Section } from '../rows/Section.js';
+import { Input } from './Input.js';
 
 export function TextField({ label, hint, error, ...props }) {
   return (

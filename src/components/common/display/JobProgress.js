@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { useT } from '../../../hooks/useT.js';
 import { GAP } from '../../../theme/tokens.js';
+import { Button } from '../controls/Button.js';
 import { AppText } from './AppText.js';
 import { Bar } from './Bar.js';
-import { Button } from '../controls/Button.js';
 
 // It stands in the page and not in a modal, as iOS cannot open the share sheet while a modal
 // closes. Cancel sits below where the button was, out of reach of a double tap.

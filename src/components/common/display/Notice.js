@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../../hooks/useTheme.js';
 import { GAP, RADIUS } from '../../../theme/tokens.js';
-import { AppText } from './AppText.js';
 import { Button } from '../controls/Button.js';
+import { AppText } from './AppText.js';
 import { Icon } from './Icon.js';
 
 const TONES = {

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../../hooks/useTheme.js';
 import { GAP, RADIUS } from '../../../theme/tokens.js';
+import { Touchable } from '../controls/Touchable.js';
 import { AppText } from './AppText.js';
 import { Icon } from './Icon.js';
-import { Touchable } from '../controls/Touchable.js';
 
 // `figures` are `{ label, value, negative, onPress }`. One with `onPress` shows a pencil.
 export function SummaryCard({ figures, children }) {

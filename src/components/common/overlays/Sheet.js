@@ -3,10 +3,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useT } from '../../../hooks/useT.js';
 import { useTheme } from '../../../hooks/useTheme.js';
 import { COLUMN, GAP, RADIUS } from '../../../theme/tokens.js';
-import { AppText } from '../display/AppText.js';
 import { IconButton } from '../controls/IconButton.js';
-import { Overlay } from './Overlay.js';
+import { AppText } from '../display/AppText.js';
 import { RevealContext } from '../screens/ScreenScroll.js';
+import { Overlay } from './Overlay.js';
 
 // Open while it is mounted. iOS shows a second modal only inside the first, so a further
 // sheet belongs among its children, and a sheet closes before a dialog is asked for.

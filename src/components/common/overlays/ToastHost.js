@@ -3,11 +3,11 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppState } from '../../../hooks/useApp.js';
 import { AnnounceContext } from '../../../hooks/useFeedback.js';
-import { useTheme } from '../../../hooks/useTheme.js';
 import { useT } from '../../../hooks/useT.js';
+import { useTheme } from '../../../hooks/useTheme.js';
 import { GAP, MAIN_TARGET, RADIUS, READABLE_WIDTH, TARGET } from '../../../theme/tokens.js';
-import { AppText } from '../display/AppText.js';
 import { Button } from '../controls/Button.js';
+import { AppText } from '../display/AppText.js';
 import { KeyboardStickyView } from '../screens/keyboard';
 
 const SHOWN_MS = 3500;

@@ -1,7 +1,7 @@
 import { useT } from '../../../hooks/useT.js';
 import { ITEM_COLOURS } from '../../../theme/colours.js';
-import { ChoiceRow } from './ChoiceRow.js';
 import { IconTile } from '../display/IconTile.js';
+import { ChoiceRow } from './ChoiceRow.js';
 import { CHEVRON } from './Row.js';
 
 // `look` is the icon or mark to show in each colour.

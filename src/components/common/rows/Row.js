@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { GAP } from '../../../theme/tokens.js';
+import { Touchable } from '../controls/Touchable.js';
 import { AppText } from '../display/AppText.js';
 import { Icon } from '../display/Icon.js';
 import { IconTile } from '../display/IconTile.js';
-import { Touchable } from '../controls/Touchable.js';
 
 export const CHEVRON = <Icon name="chevron-forward" size={18} colour="secondary" />;
 

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { GAP } from '../../../theme/tokens.js';
-import { AppText } from '../display/AppText.js';
 import { FieldError } from '../controls/FieldError.js';
+import { AppText } from '../display/AppText.js';
 
 // A label above a field or a card, with its hint or error below.
 export function Section({ label, hint, error, children }) {

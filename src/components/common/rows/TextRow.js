@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { useTextScale } from '../../../hooks/useTextScale.js';
 import { GAP, TARGET } from '../../../theme/tokens.js';
-import { AppText } from '../display/AppText.js';
 import { FieldError } from '../controls/FieldError.js';
 import { Input } from '../controls/Input.js';
+import { AppText } from '../display/AppText.js';
 
 // With less room than this, the field drops below its label.
 const LEAST_WIDTH = 140;

@@ -1,14 +1,14 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useGoBack } from '../../../hooks/useGoBack.js';
-import { useTheme } from '../../../hooks/useTheme.js';
 import { useT } from '../../../hooks/useT.js';
+import { useTheme } from '../../../hooks/useTheme.js';
 import { COLUMN, GAP, MAIN_TARGET, TARGET } from '../../../theme/tokens.js';
 import { Button } from '../controls/Button.js';
 import { IconButton } from '../controls/IconButton.js';
 import { FittedText } from '../display/FittedText.js';
-import { ScreenScroll } from './ScreenScroll.js';
 import { KeyboardStickyView } from './keyboard';
+import { ScreenScroll } from './ScreenScroll.js';
 
 // `headerAction` is an IconButton's props. `mainAction` (the pill that stays above the keyboard)
 // and `addAction` (the round button) are `{ label, onPress }`.

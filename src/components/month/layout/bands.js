@@ -1,9 +1,9 @@
 import { bandsInLanes } from '../../../calendar/month/bandLanes.js';
+import { textEms } from '../../../theme/textWidth.js';
 import { dateLineHeight } from './datePieces.js';
 import { signEms } from './fitMarker.js';
 import { linePiece, rowHeight } from './markerPieces.js';
 import { GRID_LINE } from './metrics.js';
-import { textEms } from '../../../theme/textWidth.js';
 
 const RULE_GAP = 5;
 
