@@ -5,7 +5,7 @@ const PAGE = { light: '#F5F5F5', dark: '#121316' };
 const WORK_SANS = Object.entries({ 400: 'Regular', 600: 'SemiBold', 700: 'Bold' }).map(
   ([weight, style]) => ({
     weight: Number(weight),
-    path: `@expo-google-fonts/work-sans/${weight}${style}/WorkSans_${weight}${style}.ttf`,
+    path: `./assets/fonts/WorkSans_${weight}${style}.ttf`,
   }),
 );
 

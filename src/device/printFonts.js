@@ -1,8 +1,8 @@
 import { Asset } from 'expo-asset';
 
 const FILES = [
-  [400, require('@expo-google-fonts/work-sans/400Regular/WorkSans_400Regular.ttf')],
-  [600, require('@expo-google-fonts/work-sans/600SemiBold/WorkSans_600SemiBold.ttf')],
+  [400, require('../../assets/fonts/WorkSans_400Regular.ttf')],
+  [600, require('../../assets/fonts/WorkSans_600SemiBold.ttf')],
 ];
 
 // A page that is being printed cannot reach the app's fonts, so it carries its own.

@@ -5,9 +5,9 @@ import { TYPE } from './tokens.js';
 // Phone builds embed the family through app.config.js. A browser loads a file for each weight.
 export const FONT_FILES = Platform.select({
   web: {
-    WorkSans400: require('@expo-google-fonts/work-sans/400Regular/WorkSans_400Regular.ttf'),
-    WorkSans600: require('@expo-google-fonts/work-sans/600SemiBold/WorkSans_600SemiBold.ttf'),
-    WorkSans700: require('@expo-google-fonts/work-sans/700Bold/WorkSans_700Bold.ttf'),
+    WorkSans400: require('../../assets/fonts/WorkSans_400Regular.ttf'),
+    WorkSans600: require('../../assets/fonts/WorkSans_600SemiBold.ttf'),
+    WorkSans700: require('../../assets/fonts/WorkSans_700Bold.ttf'),
   },
   default: {},
 });

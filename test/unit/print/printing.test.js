@@ -15,8 +15,8 @@ jest.mock('expo-asset', () => ({
 jest.mock('expo-file-system', () => ({
   File: jest.fn((uri) => ({ base64: async () => btoa(uri) })),
 }));
-jest.mock('@expo-google-fonts/work-sans/400Regular/WorkSans_400Regular.ttf', () => 'regular');
-jest.mock('@expo-google-fonts/work-sans/600SemiBold/WorkSans_600SemiBold.ttf', () => 'semibold');
+jest.mock('../../../assets/fonts/WorkSans_400Regular.ttf', () => 'regular');
+jest.mock('../../../assets/fonts/WorkSans_600SemiBold.ttf', () => 'semibold');
 
 async function startWatchedApp(deviceParts) {
   const app = await startTestApp(deviceParts);
