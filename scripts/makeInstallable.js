@@ -49,7 +49,7 @@ await writeFile(inBuild('index.html'), page);
 const { count, warnings } = await generateSW({
   globDirectory: FOLDER,
   globPatterns: ['**/*'],
-  // The default would leave out the fonts, which lie under assets/node_modules.
+  // The default would leave out the router's images, which lie under assets/node_modules.
   globIgnores: ['**/*.map', 'metadata.json'],
   maximumFileSizeToCacheInBytes: 8 * 1024 * 1024,
   dontCacheBustURLsMatching: /^(_expo|assets)\//,

@@ -2,17 +2,21 @@ import dayjs from 'dayjs';
 import 'dayjs/locale/ja.js';
 import utc from 'dayjs/plugin/utc.js';
 import { addDays, daysApart, localDate, localTime, toDate, yearOf } from '../utils/dates.js';
+import { remembering } from '../utils/remembering.js';
 
 dayjs.extend(utc);
 
 const A_SUNDAY = '2023-01-01';
+const DATES_KEPT = 1000;
+
+const written = remembering(
+  (date, format, language) => dayjs.utc(date).locale(language).format(format),
+  DATES_KEPT,
+  (date, format, language) => language + format + date,
+);
 
 // `style` is a key of `dates.formats`. A YYYY-MM month works too.
-export const formatDate = (date, style, t) =>
-  dayjs
-    .utc(date)
-    .locale(t.lng)
-    .format(t(`dates.formats.${style}`));
+export const formatDate = (date, style, t) => written(date, t(`dates.formats.${style}`), t.lng);
 
 const WITH_YEAR = { short: 'shortWithYear', shortWithWeekday: 'shortFull' };
 

@@ -1,5 +1,5 @@
 import { useRouter } from 'expo-router';
-import { useCallback, useDeferredValue } from 'react';
+import { memo, useCallback, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useApp } from '../../hooks/useApp.js';
@@ -11,7 +11,7 @@ import { StampPanel } from '../stamp/StampPanel.js';
 import { useStamping } from '../stamp/useStamping.js';
 import { MonthGrid } from './MonthGrid.js';
 
-export function CalendarView({ position }) {
+export const CalendarView = memo(function CalendarView({ position }) {
   const { device } = useApp();
   const router = useRouter();
   const insets = useSafeAreaInsets();
@@ -43,7 +43,7 @@ export function CalendarView({ position }) {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   view: { flex: 1, gap: GAP.small, paddingHorizontal: GAP.small, paddingBottom: GAP.small },

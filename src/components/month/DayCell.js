@@ -24,7 +24,7 @@ const drawPieces = (pieces, theme) =>
     const { sign, signStyle, words } = pieceText(piece);
     return (
       <CellText
-        key={index}
+        key={piece.key ?? index}
         lines={piece.lines}
         isBand={piece.isBand}
         style={pieceStyle(piece, theme)}

@@ -4,7 +4,7 @@ import { useCalendarData } from '../../hooks/useAgenda.js';
 import { useSetting, useToday } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
 import { DayCell } from './DayCell.js';
-import { layMonth } from './layout/layMonth.js';
+import { layMonth, monthCells } from './layout/layMonth.js';
 
 // Cells are keyed by position, so a page takes another month by updating them, not by building
 // new ones. A page that only passes by during a swipe has no `onPressDay`.
@@ -20,10 +20,11 @@ export const MonthPage = memo(function MonthPage({
   const data = useCalendarData();
   const weekStart = useSetting('weekStart');
   const showsRokuyo = useSetting('showsRokuyo');
-  const cells = useMemo(
-    () => layMonth(data, month, metrics, { weekStart, today, t, showsRokuyo }),
-    [data, month, metrics, weekStart, today, t, showsRokuyo],
+  const days = useMemo(
+    () => monthCells(data, month, { weekStart, today, t, showsRokuyo }),
+    [data, month, weekStart, today, t, showsRokuyo],
   );
+  const cells = useMemo(() => layMonth(days, metrics), [days, metrics]);
 
   return (
     <View style={StyleSheet.absoluteFill}>

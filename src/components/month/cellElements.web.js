@@ -2,12 +2,14 @@ import { useTheme } from '../../hooks/useTheme.js';
 
 // A month has some 250 of these. Plain elements need no hooks, listeners or class lookups,
 // and the browser itself gives a button its keys, focus ring and pressed state.
+// Japanese punctuation keeps the full width that was worked out for it.
 
 const rulesFor = ({ colours, tints }) => `
   .day {
     position: absolute; box-sizing: border-box; margin: 0; padding: 0;
     border: 0 solid ${colours.line}; background: none; text-align: left; outline-offset: -3px;
     cursor: pointer; user-select: none; -webkit-user-select: none;
+    contain: size layout style; text-spacing-trim: space-all;
   }
   .day:active { background-color: ${tints.accent} !important; }
   .day > * {

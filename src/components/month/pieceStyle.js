@@ -19,6 +19,11 @@ function paintOf({ style, colour, height }, { colours, tints }) {
   }
 }
 
+const bandCorners = ({ isOpenBefore, isOpenAfter }, corner) => ({
+  ...(!isOpenBefore && { borderTopLeftRadius: corner, borderBottomLeftRadius: corner }),
+  ...(!isOpenAfter && { borderTopRightRadius: corner, borderBottomRightRadius: corner }),
+});
+
 // Only properties that mean the same to a phone and to a browser.
 export function pieceStyle(piece, theme) {
   const { corner, ...paint } = paintOf(piece, theme);
@@ -36,14 +41,8 @@ export function pieceStyle(piece, theme) {
   if (piece.isCentred) style.textAlign = 'center';
   else if (piece.padding) style.paddingLeft = piece.padding - border;
   if (piece.spacing) style.letterSpacing = piece.spacing * piece.size;
-  if (corner && !piece.isOpenBefore) {
-    style.borderTopLeftRadius = corner;
-    style.borderBottomLeftRadius = corner;
-  }
-  if (corner && !piece.isOpenAfter) {
-    style.borderTopRightRadius = corner;
-    style.borderBottomRightRadius = corner;
-  }
+  if (corner && piece.isBand) Object.assign(style, bandCorners(piece, corner));
+  else if (corner) style.borderRadius = corner;
   return style;
 }
 

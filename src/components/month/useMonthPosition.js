@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useAppState, useToday } from '../../hooks/useApp.js';
 import { addMonths, firstOfMonth, isDate, monthOf } from '../../utils/dates.js';
 
@@ -28,11 +28,13 @@ export function useMonthPosition(linkedDate) {
     [today],
   );
 
-  return {
-    ...position,
-    turn: useCallback((months) => showMonth((month) => addMonths(month, months)), [showMonth]),
-    jumpTo: useCallback((month) => showMonth(() => month), [showMonth]),
-    showDate: useCallback((date) => isDate(date) && setPosition(at(date)), []),
-    select: useCallback((selected) => setPosition(({ month }) => ({ month, selected })), []),
-  };
+  const turn = useCallback((months) => showMonth((month) => addMonths(month, months)), [showMonth]);
+  const jumpTo = useCallback((month) => showMonth(() => month), [showMonth]);
+  const showDate = useCallback((date) => isDate(date) && setPosition(at(date)), []);
+  const select = useCallback((selected) => setPosition(({ month }) => ({ month, selected })), []);
+
+  return useMemo(
+    () => ({ ...position, turn, jumpTo, showDate, select }),
+    [position, turn, jumpTo, showDate, select],
+  );
 }

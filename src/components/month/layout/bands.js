@@ -20,12 +20,12 @@ export function bandsIn(week, metrics) {
 }
 
 // A quiet band has no fill, so a line runs on from its words, as a pen would draw it.
-function ruleAfter(piece) {
+function ruleAfter(piece, key) {
   const { x, y, width, height, size, padding, colour, words = '' } = piece;
   const used = padding + (signEms(piece) + textEms(words)) * size + RULE_GAP;
   if (used + RULE_GAP > width) return [];
   const box = { x: x + used, y: y + Math.floor(height / 2), width: width - used, height: 1 };
-  return [{ ...box, size, weight: 'regular', colour, style: 'solid', isBand: true }];
+  return [{ ...box, key, size, weight: 'regular', colour, style: 'solid', isBand: true }];
 }
 
 // Placed from its first cell. An end is square where the thing goes on.
@@ -39,10 +39,11 @@ export function bandPieces({ marker, from, to, lane }, week, metrics) {
   const inMonth = week[from].inMonth || week[to].inMonth;
   const piece = {
     ...linePiece(marker, { x, y, width: end - x, inMonth }, metrics),
+    key: `band ${lane}`,
     isCentred: false,
     isBand: true,
     isOpenBefore,
     isOpenAfter,
   };
-  return marker.style === 'quiet' ? [piece, ...ruleAfter(piece)] : [piece];
+  return marker.style === 'quiet' ? [piece, ...ruleAfter(piece, `rule ${lane}`)] : [piece];
 }

@@ -69,7 +69,7 @@ function inRow(notes, y, room, metrics) {
 }
 
 function countNote(count, room, size) {
-  const note = { words: `+${count}`, size, colour: 'secondary' };
+  const note = { key: 'count', words: `+${count}`, size, colour: 'secondary' };
   return noteWidth(note) <= room ? note : { ...note, words: count > 99 ? '99+' : '9+' };
 }
 
@@ -83,7 +83,7 @@ export function notePieces({ number, rokuyo, corner }, hiddenCount, filledTo, me
   const byDate = rokuyo && !metrics.isCentred && rokuyoNote(rokuyo, metrics);
   const notesIn = (room) => [
     hiddenCount > 0 && countNote(hiddenCount, room, small.size),
-    corner && { icon: corner.icon, colour: corner.colour, size: small.size },
+    corner && { key: 'corner', icon: corner.icon, colour: corner.colour, size: small.size },
   ];
   if (filledTo > foot) return inRow([...notesIn(beside), byDate], top, beside, metrics);
   const across = roomAtFoot(metrics);

@@ -8,6 +8,7 @@
 //   padding, isCentred   The space before its text, unless that is centred
 //   lines                On a name: how many lines it may take before it ends in an ellipsis
 //   isBand               It may leave its cell. `isOpenBefore` and `isOpenAfter` square its ends
+//   key                  On a note or a band, so that a turn keeps its element and restyles little
 
 import { bandPieces, bandsIn } from './bands.js';
 import { cellPieces } from './cellPieces.js';
