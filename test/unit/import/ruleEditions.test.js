@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { scheduleOf } from '../../../src/calendar/schedule/recurrence.js';
+import { translatorFor } from '../../../src/i18n/index.js';
 import { importsByAge, removeImport } from '../../../src/services/import/imports.js';
 import { draftOfRule } from '../../../src/services/rules/ruleDrafts.js';
 import {
@@ -27,7 +28,8 @@ const table = (cell, category = BURNABLE) => `地名,センター,${category}\n�
 const list = (title, dates) => dates.map((date) => `${date},${title}\n`).join('');
 const rulesOf = (app) => app.store.data().rules.all();
 const inJanuary = (app, title = BURNABLE) => daysShowing(app, title, '2027-01-01', '2027-01-20');
-const removeLatest = (app) => removeImport(app, importsByAge(app.store.data().imports)[0].id);
+const removeLatest = (app) =>
+  removeImport(app, importsByAge(app.store.data(), translatorFor('en'))[0].id);
 
 const MIXED_CALENDAR = calendarOf([
   allDay(BURNABLE, '2026-12-07', 'RRULE:FREQ=WEEKLY', 'EXDATE:20270111', 'RDATE:20270112'),
