@@ -43,6 +43,8 @@ export const launchOptions = {
     '--disable-component-update',
     '--disable-sync',
     '--disable-quic',
+    // As on a phone, letters are not widened to whole pixels.
+    '--font-render-hinting=none',
     `--disable-features=${UNWANTED_FEATURES}`,
   ],
 };
