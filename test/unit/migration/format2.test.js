@@ -18,7 +18,7 @@ it('restores a backup of format 2', async () => {
   expect(await restore(app, fixture('backup.zip'))).toEqual({ restored: true });
   expect(tablesOf(app.store.data())).toMatchObject({
     ...records,
-    photos: records.photos.map(({ fileName, ...photo }) => photo),
+    photos: records.photos.map(({ fileName, ...photo }) => ({ ...photo, source: 'backup' })),
     preferences: expect.arrayContaining(records.preferences),
   });
   expect(app.device.photoFiles.files.size).toBe(records.photos.length);
