@@ -97,7 +97,13 @@ export default defineConfig([
     settings: { 'import/ignore': ['node_modules'] },
     rules: {
       eqeqeq: 'error',
-      'import/order': ['error', { groups: [['builtin', 'external'], 'parent', ['sibling', 'index']], alphabetize: { order: 'asc', caseInsensitive: true } }],
+      'import/order': [
+        'error',
+        {
+          groups: [['builtin', 'external'], 'parent', ['sibling', 'index']],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
       'prefer-const': 'error',
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
       'import/no-restricted-paths': ['error', { zones }],
