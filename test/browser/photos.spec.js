@@ -31,11 +31,14 @@ async function openChooser(user, press = 'click', name = 'Take photo') {
   return chooser;
 }
 
+// A photo shows first, and for a moment after that it has both its original and a small copy.
+const untilSaved = (user) => expect(user.toast.page().locator('[aria-busy=true]')).toHaveCount(0);
+
 async function takePhoto(user, number, width) {
   const chooser = await openChooser(user);
   await chooser.setFiles(await aPicture(chooser.page(), number * 110, width));
   await expect(user.text(`Photos · ${number} of 3`)).toBeVisible();
-  await expect(chooser.page().locator('[aria-busy=true]')).toHaveCount(0);
+  await untilSaved(user);
 }
 
 const cameraRollIds = (page) =>
@@ -184,6 +187,7 @@ test('two tabs do not make a fourth photo', async ({ user, otherTab, page }) => 
   const refusals = (tab) => tab.text('This day already has three photos').count();
   await expect.poll(async () => (await refusals(user)) + (await refusals(otherTab))).toBe(1);
   for (const tab of [user, otherTab]) await expect(thumbnails(tab)).toHaveCount(3);
+  for (const tab of [user, otherTab]) await untilSaved(tab);
   expect(await fileNames(page)).toHaveLength(3);
 });
 
