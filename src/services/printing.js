@@ -1,4 +1,4 @@
-import { failure } from './results.js';
+import { runJob } from './jobs.js';
 import { translatorOf } from './settings.js';
 
 export const loadPageLayout = () => import('../formats/print/index.js');
@@ -14,14 +14,10 @@ async function fontsFor(app) {
 }
 
 // Opens the system's print dialog on pages from layPage. Only an iPhone tells of a cancel.
-export async function printPages(app, pages) {
-  try {
+export const printPages = (app, pages) =>
+  runJob(app, {}, 'print.failed', async () => {
     const [{ pagesHtml }, fonts] = await Promise.all([loadPageLayout(), fontsFor(app)]);
     const html = pagesHtml(pages, fonts, translatorOf(app.store.getState()));
     const [{ width, height }] = pages;
     return (await app.device.printer.print({ html, width, height })) ? {} : { cancelled: true };
-  } catch (error) {
-    app.report(error);
-    return failure('print.failed');
-  }
-}
+  });
