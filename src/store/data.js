@@ -34,8 +34,11 @@ const usersOwn = (declared) =>
     (name) => name !== 'preferences' && !declared[name].isIncidental && !declared[name].ofDevice,
   );
 
+const USERS_TABLES = usersOwn(TABLES);
+const USERS_SETTINGS = usersOwn(SETTINGS);
+
 // Leaves out what the app notes down by itself, and how the records are shown.
 export const hasUserChanged = (before, after) =>
-  usersOwn(TABLES).some(
+  USERS_TABLES.some(
     (kind) => before[kind] !== after[kind] && before[kind].size + after[kind].size > 0,
-  ) || usersOwn(SETTINGS).some((name) => before.settings[name] !== after.settings[name]);
+  ) || USERS_SETTINGS.some((name) => before.settings[name] !== after.settings[name]);
