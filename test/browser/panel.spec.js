@@ -100,6 +100,52 @@ test("today's panel tells tomorrow, ticks what is overdue, opens each item and f
   await expect(user.panel).not.toContainText(/backup|More to set up/);
 });
 
+test("a long day's photo is read once it is scrolled to, and the next day starts at its top", async ({
+  page,
+  user,
+}) => {
+  const daily = scheduleOf([weekly(0, 1, 2, 3, 4, 5, 6)]);
+  const filesRead = () => page.evaluate(() => globalThis.filesRead);
+  await user.openWith({
+    rules: range(1, 8).map((number) =>
+      aRule({ id: `${number}`, label: `Bin ${number}`, schedule: daily }),
+    ),
+    photos: [aPhoto({ date: '2027-01-20', fileName: 'late.jpg' })],
+  });
+  await page.evaluate(() => {
+    const { photoFiles } = globalThis.dev.app.device;
+    const { borrow } = photoFiles;
+    globalThis.filesRead = [];
+    photoFiles.borrow = (name) => globalThis.filesRead.push(name) && borrow(name);
+  });
+
+  await user.day('2027-01-20').click();
+  await expect(user.button('Photo')).toBeAttached();
+  await expect(user.button(/^Bin 1/)).toBeInViewport();
+  expect(await filesRead()).toEqual([]);
+  await user.button('Photo').scrollIntoViewIfNeeded();
+  await expect.poll(filesRead).toEqual(['late.jpg']);
+  await expect(user.button(/^Bin 1/)).not.toBeInViewport();
+
+  await user.day('2027-01-21').click();
+  await expect(user.button(/^Bin 1/)).toBeInViewport();
+});
+
+test("a row's sheet closes with its day, and never passes to the row that takes its place", async ({
+  page,
+  user,
+}) => {
+  await user.openWith({ rules: [aRule({ schedule: scheduleOf([weekly(4, 5)]) })] });
+  await user.button(/^Burnable/).click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await skipTo(page, '2027-01-08T00:01:00+09:00');
+  await expect(page.getByRole('dialog')).toBeHidden();
+
+  await user.day(TODAY).click();
+  await expect(user.heading('Thursday, January 7')).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
+
 test('Day and the journal turn by swipe, and a huge day lists only its start', async ({
   page,
   user,

@@ -13,7 +13,9 @@ const MOST_NAMED = 3;
 // One line for all that was ticked off on a day. A tap lists them.
 export function FinishedTodos({ items }) {
   const t = useT();
-  const [isOpen, setOpen] = useState(false);
+  const [{ date }] = items;
+  const [openOn, setOpenOn] = useState(null);
+  const isOpen = openOn === date;
   return (
     <Rows>
       <FoldRow
@@ -22,7 +24,7 @@ export function FinishedTodos({ items }) {
         detail={!isOpen && listSome(items, MOST_NAMED, (item) => itemTitle(item, t), t)}
         detailLines={1}
         isOpen={isOpen}
-        onChange={setOpen}
+        onChange={(opens) => setOpenOn(opens ? date : null)}
       />
       {isOpen && (
         <SomeRows

@@ -3,7 +3,7 @@ import { groupInto } from '../../utils/collections.js';
 import { Rows } from '../common/rows/RowGroup.js';
 import { SomeRows } from '../common/rows/SomeRows.js';
 import { FinishedTodos } from './FinishedTodos.js';
-import { PlanRow } from './PlanRow.js';
+import { PlanRows } from './PlanRows.js';
 import { TodoItemRow } from './TodoItemRow.js';
 
 const LISTED_APART = ['todo', 'doneTodo'];
@@ -17,14 +17,7 @@ export function ItemRows({ items, detailOf }) {
   );
   return (
     <Rows>
-      {plans && (
-        <SomeRows
-          items={plans}
-          renderRow={(item) => (
-            <PlanRow key={itemKey(item)} item={item} detail={detailOf?.(item)} />
-          )}
-        />
-      )}
+      {plans && <PlanRows items={plans} detailOf={detailOf} />}
       {todo && (
         <SomeRows
           items={todo}

@@ -5,6 +5,7 @@ import { useTextScale } from '../../hooks/useTextScale.js';
 import { GAP } from '../../theme/tokens.js';
 import { Card } from '../common/display/Card.js';
 import { PANEL_EDGE, PanelHeader } from './PanelHeader.js';
+import { useBackToTop } from './useBackToTop.js';
 
 // What it takes to keep parts in place: the header above a row, the footer below that row too,
 // and both around content that needs more than a row.
@@ -15,12 +16,13 @@ const HEIGHTS_TO_PIN = [140, 185, 230];
 //   bare     Drops the card, for content that is made of cards itself
 //   footer   Stays at the bottom where there is room, and else scrolls with the rest
 //   yielding For rows, which can do with little room. With none, the header scrolls too
-//   topic    When it changes, the content starts afresh from its top
+//   topic    When it changes, the content goes back to its top
 //   fold     `{ isFolded, onFold, summary }`. Folded, only the header shows, with any `summary`
 //            in place of its words
 export function Panel({ footer, share = 4, bare, yielding, fold, topic, children, ...heading }) {
   const wide = useIsWide();
   const scale = useTextScale();
+  const scroller = useBackToTop(topic);
   const [pinned, setPinned] = useState(HEIGHTS_TO_PIN.length);
   const isFolded = fold?.isFolded;
   const pinsHeader = isFolded || !yielding || pinned >= 1;
@@ -41,7 +43,7 @@ export function Panel({ footer, share = 4, bare, yielding, fold, topic, children
     >
       {pinsHeader && header}
       {!isFolded && (
-        <ScrollView key={topic} persistentScrollbar keyboardShouldPersistTaps="handled">
+        <ScrollView {...scroller} persistentScrollbar keyboardShouldPersistTaps="handled">
           {!pinsHeader && header}
           <View style={!bare && styles.content}>{children}</View>
           {footer && !pinsFooter && <View style={styles.footer}>{footer}</View>}

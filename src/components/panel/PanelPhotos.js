@@ -3,17 +3,20 @@ import { clipped } from '../../i18n/sentences.js';
 import { GAP } from '../../theme/tokens.js';
 import { AppText } from '../common/display/AppText.js';
 import { PhotoThumb } from '../photo/PhotoThumb.js';
+import { useIsSeen } from './useIsSeen';
 
 const CAPTION_LENGTH = 100;
 
-// Small thumbnails, with their captions beside them.
+// Small thumbnails, with their captions beside them. Below a long list, they are read only once
+// the user scrolls to them.
 export function PanelPhotos({ photos }) {
   const captions = photos.map(({ caption }) => clipped(caption, CAPTION_LENGTH)).filter(Boolean);
+  const [ref, isSeen] = useIsSeen(photos[0].date);
   return (
-    <View style={styles.photos}>
-      {photos.map((photo) => (
-        <View key={photo.id} style={styles.photo}>
-          <PhotoThumb photo={photo} />
+    <View ref={ref} style={styles.photos}>
+      {photos.map((photo, place) => (
+        <View key={place} style={styles.photo}>
+          <PhotoThumb photo={photo} waits={!isSeen} />
         </View>
       ))}
       <AppText

@@ -12,8 +12,9 @@ import { PhotoImage } from './PhotoImage.js';
 // The viewer has all of a longer one.
 const CAPTION_LENGTH = 120;
 
-// A square that opens the viewer. `captioned` puts the caption below it.
-export function PhotoThumb({ photo, captioned }) {
+// A square that opens the viewer. `captioned` puts the caption below it, and one that `waits`
+// does not read its file yet.
+export function PhotoThumb({ photo, captioned, waits }) {
   const t = useT();
   const theme = useTheme();
   const router = useRouter();
@@ -25,7 +26,7 @@ export function PhotoThumb({ photo, captioned }) {
       style={styles.thumb}
     >
       <View style={[styles.square, theme.fill.track]}>
-        <PhotoImage photo={photo} />
+        {!waits && <PhotoImage photo={photo} />}
       </View>
       {captioned && caption !== '' && (
         <AppText size="caption" numberOfLines={3} style={styles.caption}>

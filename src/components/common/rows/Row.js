@@ -22,32 +22,37 @@ export function Row({
   ...props
 }) {
   const Body = onPress ? Touchable : View;
+  const heading = (
+    <View style={value ? styles.heading : styles.filling}>
+      <AppText weight="semibold" colour={titleColour}>
+        {title}
+      </AppText>
+      {Boolean(detail) && (
+        <AppText
+          phrased={!detailLines}
+          size="caption"
+          colour="secondary"
+          numberOfLines={detailLines}
+        >
+          {detail}
+        </AppText>
+      )}
+    </View>
+  );
   return (
     <View style={styles.row}>
       <Body onPress={onPress} style={styles.body} {...props}>
         {look && <IconTile {...look} />}
-        <View style={styles.words}>
-          <View style={styles.heading}>
-            <AppText weight="semibold" colour={titleColour}>
-              {title}
-            </AppText>
-            {Boolean(detail) && (
-              <AppText
-                phrased={!detailLines}
-                size="caption"
-                colour="secondary"
-                numberOfLines={detailLines}
-              >
-                {detail}
-              </AppText>
-            )}
-          </View>
-          {Boolean(value) && (
+        {value ? (
+          <View style={styles.words}>
+            {heading}
             <AppText size="small" style={styles.value}>
               {value}
             </AppText>
-          )}
-        </View>
+          </View>
+        ) : (
+          heading
+        )}
         {indicator}
       </Body>
       {action}
@@ -74,5 +79,6 @@ const styles = StyleSheet.create({
     columnGap: GAP.small,
   },
   heading: { flexGrow: 1, maxWidth: '100%' },
+  filling: { flex: 1 },
   value: { maxWidth: '100%' },
 });

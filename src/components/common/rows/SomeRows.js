@@ -11,7 +11,7 @@ export function SomeRows({ items, renderRow, first = 12 }) {
   const [shown, setShown] = useState(first);
   return (
     <Rows>
-      {items.slice(0, shown).map((item) => renderRow(item))}
+      {items.slice(0, shown).map((item, place) => renderRow(item, place))}
       {items.length > shown && (
         <Row
           look={{ icon: 'ellipsis-horizontal' }}
