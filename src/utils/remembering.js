@@ -3,10 +3,12 @@ export function remembering(compute, limit, keyOf) {
   const results = new Map();
   return (...values) => {
     const key = keyOf(...values);
-    if (!results.has(key)) {
+    let result = results.get(key);
+    if (result === undefined) {
+      result = compute(...values);
       if (results.size >= limit) results.clear();
-      results.set(key, compute(...values));
+      results.set(key, result);
     }
-    return results.get(key);
+    return result;
   };
 }

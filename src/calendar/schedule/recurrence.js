@@ -82,8 +82,12 @@ export function patternDays({ periods, first, last }, from, to, closures) {
   });
 }
 
+export const isOver = ({ last, exceptions }, date) =>
+  last !== null && last < date && exceptions.every(({ to }) => to === null || to < date);
+
 // Lists `{ date, movedFrom }` in order, at most one a day. `closures` is `{ isHoliday, yearEndBreak }`.
 export function occurrences(schedule, from, to, closures) {
+  if (isOver(schedule, from)) return [];
   const found = new Map();
   function place(origin, date) {
     if (date === null || date < from || date > to) return;
@@ -127,6 +131,3 @@ export function nextDates(schedule, from, count, closures) {
 export const hasDates = (schedule, closures) =>
   schedule.exceptions.some(({ to }) => to !== null) ||
   nextDates(schedule, schedule.first ?? FIRST_DATE, 1, closures).length > 0;
-
-export const isOver = ({ last, exceptions }, today) =>
-  last !== null && last < today && exceptions.every(({ to }) => to === null || to < today);

@@ -19,21 +19,28 @@ const PLACES = range(0, 7 * WEEKS_SHOWN - 1).map((place) => ({
   borderRightWidth: place % 7 < 6 ? GRID_LINE : 0,
 }));
 
+function contentOf(piece) {
+  const { sign, signStyle, words } = pieceText(piece);
+  if (!sign) return words;
+  return (
+    <>
+      <CellSign style={signStyle}>{sign}</CellSign>
+      {words}
+    </>
+  );
+}
+
 const drawPieces = (pieces, theme) =>
-  pieces.map((piece, index) => {
-    const { sign, signStyle, words } = pieceText(piece);
-    return (
-      <CellText
-        key={piece.key ?? index}
-        lines={piece.lines}
-        isBand={piece.isBand}
-        style={pieceStyle(piece, theme)}
-      >
-        {sign && <CellSign style={signStyle}>{sign}</CellSign>}
-        {words}
-      </CellText>
-    );
-  });
+  pieces.map((piece, index) => (
+    <CellText
+      key={piece.key ?? index}
+      lines={piece.lines}
+      isBand={piece.isBand}
+      style={pieceStyle(piece, theme)}
+    >
+      {contentOf(piece)}
+    </CellText>
+  ));
 
 const isSameCell = (a, b) => a === b || (a.label === b.label && isSame(a, b));
 

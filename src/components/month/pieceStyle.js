@@ -24,6 +24,8 @@ const bandCorners = ({ isOpenBefore, isOpenAfter }, corner) => ({
   ...(!isOpenAfter && { borderTopRightRadius: corner, borderBottomRightRadius: corner }),
 });
 
+const faceOf = (icon) => ({ fontFamily: glyphOf(icon).fontFamily, fontWeight: 'normal' });
+
 // Only properties that mean the same to a phone and to a browser.
 export function pieceStyle(piece, theme) {
   const { corner, ...paint } = paintOf(piece, theme);
@@ -35,7 +37,7 @@ export function pieceStyle(piece, theme) {
     height: piece.height,
     fontSize: piece.size,
     lineHeight: piece.height / (piece.lines ?? 1) - 2 * border,
-    ...WEIGHTS[piece.weight],
+    ...(piece.icon && !piece.words ? faceOf(piece.icon) : WEIGHTS[piece.weight]),
     ...paint,
   };
   if (piece.isCentred) style.textAlign = 'center';
@@ -48,15 +50,9 @@ export function pieceStyle(piece, theme) {
 
 // Its `words`, and before them any `sign` that needs a `signStyle` of its own.
 export function pieceText({ icon, mark, words, size, signSpacing = 0 }) {
+  const sign = icon ? glyphOf(icon).character : mark;
+  if (!sign || !words) return { words: words || sign };
   const letterSpacing = signSpacing * size;
-  if (icon) {
-    const { fontFamily, character } = glyphOf(icon);
-    return {
-      sign: character,
-      signStyle: { letterSpacing, fontFamily, fontWeight: 'normal' },
-      words,
-    };
-  }
-  if (mark && words) return { sign: mark, signStyle: { letterSpacing }, words: ` ${words}` };
-  return { words: words ?? mark };
+  if (icon) return { sign, signStyle: { letterSpacing, ...faceOf(icon) }, words };
+  return { sign, signStyle: { letterSpacing }, words: ` ${words}` };
 }
