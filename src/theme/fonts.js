@@ -2,18 +2,9 @@ import { Platform, StyleSheet } from 'react-native';
 import { remembering } from '../utils/remembering.js';
 import { TYPE } from './tokens.js';
 
-// Phone builds embed the family through app.config.js. A browser loads a file for each weight.
-export const FONT_FILES = Platform.select({
-  web: {
-    WorkSans400: require('../../assets/fonts/WorkSans_400Regular.ttf'),
-    WorkSans600: require('../../assets/fonts/WorkSans_600SemiBold.ttf'),
-    WorkSans700: require('../../assets/fonts/WorkSans_700Bold.ttf'),
-  },
-  default: {},
-});
-
 const JAPANESE_FACES = '"Hiragino Sans", "Noto Sans CJK JP", "Yu Gothic UI", sans-serif';
 
+// Phone builds embed the family through app.config.js, and a browser has one for each weight.
 // The weight is stated as well, so that the system's Japanese face follows it.
 const face = (fontWeight) =>
   Platform.select({

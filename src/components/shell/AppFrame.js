@@ -1,4 +1,3 @@
-import { useFonts } from 'expo-font';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
@@ -8,9 +7,7 @@ import { AppContext } from '../../hooks/useApp.js';
 import { TranslatorContext } from '../../hooks/useT.js';
 import { ThemeContext } from '../../hooks/useTheme.js';
 import { translatorOf } from '../../services/settings.js';
-import { FONT_FILES } from '../../theme/fonts.js';
 import { THEMES } from '../../theme/themes.js';
-import { ICON_FONTS } from '../common/display/Icon.js';
 import { GestureRoot } from '../common/gestures';
 import { KeyboardProvider } from '../common/screens/keyboard';
 import { BareCrashNotice } from './BareCrashNotice.js';
@@ -18,17 +15,18 @@ import { CrashBoundary } from './CrashBoundary.js';
 import { DataUnavailable } from './DataUnavailable.js';
 import { SystemBars } from './SystemBars';
 import { TextScaleProvider } from './TextScaleProvider.js';
+import { useFontsReady } from './useFontsReady';
 import { useStrayClickGuard } from './useStrayClickGuard';
 
 // Gives everything below it the app, the theme and the language, once data and fonts are there.
 function Providers({ app, children }) {
-  const [fontsLoaded, fontError] = useFonts({ ...FONT_FILES, ...ICON_FONTS });
+  const areFontsReady = useFontsReady();
   const status = useStore(app.store, (state) => state.status);
   const t = useStore(app.store, translatorOf);
   const chosenTheme = useStore(app.store, (state) => state.data.settings.theme);
   const deviceTheme = useColorScheme();
   const theme = THEMES[chosenTheme] ?? THEMES[deviceTheme] ?? THEMES.light;
-  const loaded = status !== 'loading' && (fontsLoaded || fontError !== null);
+  const loaded = status !== 'loading' && areFontsReady;
   useStrayClickGuard();
 
   useEffect(() => {

@@ -39,6 +39,17 @@ test('the web build works from a static server, and asks no other origin for any
   expect([...origins]).toEqual([PRODUCTION_BUILD.origin]);
 });
 
+test('Month is first drawn with all its fonts', async ({ page, user }) => {
+  await page.addInitScript(() => {
+    new MutationObserver(() => {
+      if (!document.querySelector('[role=main]')) return;
+      globalThis.fontsAtFirst ??= [...document.fonts].map(({ status }) => status);
+    }).observe(document, { childList: true, subtree: true });
+  });
+  await user.open();
+  expect(await page.evaluate(() => globalThis.fontsAtFirst)).toEqual(Array(5).fill('loaded'));
+});
+
 test('its bundles hold no development code, which the same check finds in the other build', () => {
   expect(strayModulesIn(PRODUCTION_BUILD.folder)).toEqual([]);
   expect(strayModulesIn(STAND_IN_BUILD.folder)).toContain('dev/sampleHousehold.js');
