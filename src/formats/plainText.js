@@ -2,13 +2,11 @@ import Encoding from 'encoding-japanese';
 
 const ENCODINGS = ['UTF8', 'SJIS', 'UTF16', 'EUCJP'];
 
+export const encodingOf = (bytes) => Encoding.detect(bytes, ENCODINGS);
+
 // Hermes decodes only UTF-8, and Japanese Excel saves Shift_JIS or UTF-16.
-export const decodeText = (bytes) =>
-  Encoding.convert(bytes, {
-    to: 'UNICODE',
-    from: Encoding.detect(bytes, ENCODINGS),
-    type: 'string',
-  });
+export const decodeText = (bytes, from = encodingOf(bytes)) =>
+  Encoding.convert(bytes, { to: 'UNICODE', from, type: 'string' });
 
 // Word ends a line with a vertical tab. No other unseen character means anything here.
 export const withoutControls = (text) =>

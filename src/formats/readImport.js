@@ -22,7 +22,7 @@
 
 import { joinSplitCharacters } from './ics/joinSplitCharacters.js';
 import { readCalendar } from './ics/readCalendar.js';
-import { decodeText, withoutControls } from './plainText.js';
+import { decodeText, encodingOf, withoutControls } from './plainText.js';
 import { readContacts } from './readContacts.js';
 import { readRows } from './readRows.js';
 
@@ -51,7 +51,9 @@ export async function readImportText(raw, context) {
 export async function readImportBytes(bytes, context) {
   const whole = joinSplitCharacters(bytes);
   await context.progress.beforeLongStep();
-  const text = decodeText(whole);
+  const encoding = encodingOf(whole);
+  await context.progress.beforeLongStep();
+  const text = decodeText(whole, encoding);
   await context.progress.beforeLongStep();
   return readImportText(text, context);
 }

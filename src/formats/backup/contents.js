@@ -23,7 +23,12 @@ const schema = v.strictObject({
   records: v.record(v.string(), v.array(v.unknown())),
 });
 
-export const encodeContents = (contents) => strToU8(JSON.stringify({ app: APP, ...contents }));
+export async function encodeContents(contents, progress) {
+  await progress.beforeLongStep();
+  const text = JSON.stringify({ app: APP, ...contents });
+  await progress.beforeLongStep();
+  return strToU8(text);
+}
 
 // A phone's TextDecoder is written in JavaScript, and is too slow to be given all at once.
 async function textOf(bytes, progress) {

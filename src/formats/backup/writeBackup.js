@@ -12,8 +12,7 @@ const fitInOneZip = (entries) =>
 // `photos` are `{ fileName, size, read() }`, and only one is in memory at a time.
 // What could not be read back is refused before the first byte is written.
 export async function writeBackup(file, contents, photos, progress) {
-  await progress.beforeLongStep();
-  const json = encodeContents(contents);
+  const json = await encodeContents(contents, progress);
   await progress.advance(0);
   const entries = [
     { name: CONTENTS_ENTRY, size: json.length, read: () => json, compress: true },

@@ -11,18 +11,25 @@ export function joinSplitCharacters(source) {
   if (!isCalendar(source)) return source;
   const bytes = new Uint8Array(source.length);
   let length = 0;
+  let copiedTo = 0;
   let folds = 0;
-  for (let at = 0; at < source.length; at += 1) {
-    if (source[at] !== LF) bytes[length++] = source[at];
-    else if (isBlank(source[at + 1])) {
-      if (source[at - 1] === CR) length -= 1;
+
+  function copyUpTo(end) {
+    bytes.set(source.subarray(copiedTo, end), length);
+    length += end - copiedTo;
+    copiedTo = end;
+  }
+
+  for (let at = source.indexOf(LF); at >= 0; at = source.indexOf(LF, at + 1)) {
+    if (isBlank(source[at + 1])) {
+      copyUpTo(source[at - 1] === CR ? at - 1 : at);
+      copiedTo = at + 2;
       folds += 1;
-      at += 1;
-    } else {
-      bytes.fill(LF, length, length + folds + 1);
-      length += folds + 1;
-      folds = 0;
+    } else if (folds > 0) {
+      copyUpTo(at + 1);
+      for (; folds > 0; folds -= 1) bytes[length++] = LF;
     }
   }
+  copyUpTo(source.length);
   return bytes.subarray(0, length);
 }
