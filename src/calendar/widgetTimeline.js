@@ -58,9 +58,9 @@ export function openTheApp(date, t, theme) {
   );
 }
 
-export function widgetTimeline(data, today, t) {
+export function widgetTimeline(data, today, t, count = ENTRIES) {
   const { theme } = data.settings;
-  const days = agenda(data, today, addDays(today, ENTRIES + DAYS_AN_ENTRY), PLANS).map((day) => ({
+  const days = agenda(data, today, addDays(today, count + DAYS_AN_ENTRY - 2), PLANS).map((day) => ({
     heading: joinDetails([formatDate(day.date, 'shortWithWeekday', t), ...holidayNames(day, t)], t),
     colour: dayColour(day) ?? 'secondary',
     link: `${APP_LINK}day/${day.date}`,
@@ -74,9 +74,7 @@ export function widgetTimeline(data, today, t) {
       .map((day, at) => ({ ...day, heading: joinDetails([nearness[at], day.heading], t) }));
 
   return [
-    ...range(0, ENTRIES - 1).map((first) =>
-      entryFrom(addDays(today, first), seenFrom(first), theme),
-    ),
-    openTheApp(addDays(today, ENTRIES), t, theme),
+    ...range(0, count - 1).map((first) => entryFrom(addDays(today, first), seenFrom(first), theme)),
+    openTheApp(addDays(today, count), t, theme),
   ];
 }

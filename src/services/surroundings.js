@@ -1,4 +1,5 @@
 import { localDate } from '../utils/dates.js';
+import { translatorOf } from './settings.js';
 
 const MINUTE_MS = 60_000;
 
@@ -7,6 +8,9 @@ export const readSurroundings = (device) => ({
   utcOffset: new Date().getTimezoneOffset(),
   deviceLanguage: device.language(),
 });
+
+// What is handed to the phone ahead of time must be made again when any of these changes.
+export const surroundingsOf = (state) => [state.today, state.utcOffset, translatorOf(state)];
 
 // Checks on every full minute rather than at midnight, as the clock or the zone may be changed.
 export function followSurroundings({ store, device }) {

@@ -1,19 +1,15 @@
 import { shallow } from 'zustand/vanilla/shallow';
 import { openTheApp, timelineSources, widgetTimeline } from '../calendar/widgetTimeline.js';
 import { translatorOf } from './settings.js';
-import { readSurroundings } from './surroundings.js';
+import { readSurroundings, surroundingsOf } from './surroundings.js';
 
 // Lets a tap be drawn first, and a burst of edits end.
 const SETTLE_MS = 1000;
 
-const timelineOf = (state) => widgetTimeline(state.data, state.today, translatorOf(state));
+const timelineOf = (state, count) =>
+  widgetTimeline(state.data, state.today, translatorOf(state), count);
 
-const sourcesOf = (state) => [
-  ...timelineSources(state.data),
-  state.today,
-  state.utcOffset,
-  translatorOf(state),
-];
+const sourcesOf = (state) => [...timelineSources(state.data), ...surroundingsOf(state)];
 
 // Keeps the widget's timeline equal to the agenda. A browser has no widget.
 export function followWidget({ store, device: { widget, lifecycle }, report }) {
@@ -52,5 +48,5 @@ export function followWidget({ store, device: { widget, lifecycle }, report }) {
 export async function entryForNow({ store, device, report }) {
   const data = await store.peek().catch(report);
   const state = { ...readSurroundings(device), data: data ?? store.data() };
-  return data ? timelineOf(state)[0] : openTheApp(state.today, translatorOf(state));
+  return data ? timelineOf(state, 1)[0] : openTheApp(state.today, translatorOf(state));
 }

@@ -2,6 +2,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 import { planSources, reminderPlan } from '../../calendar/reminders/reminderPlan.js';
 import { oneAtATime } from '../../utils/oneAtATime.js';
 import { translatorOf } from '../settings.js';
+import { surroundingsOf } from '../surroundings.js';
 
 // Lets a tap be drawn first, and a burst of edits end.
 const SETTLE_MS = 300;
@@ -11,12 +12,7 @@ const TOO_CLOSE_MS = 5000;
 
 const syncOfApp = new WeakMap();
 
-const sourcesOf = (state) => [
-  ...planSources(state.data),
-  state.today,
-  state.utcOffset,
-  translatorOf(state),
-];
+const sourcesOf = (state) => [...planSources(state.data), ...surroundingsOf(state)];
 
 // Resolves to whether the scheduler took every reminder.
 async function replacePending({ device: { scheduler }, report }, plan) {
