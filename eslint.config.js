@@ -2,7 +2,6 @@ import { defineConfig } from 'eslint/config';
 import expo from 'eslint-config-expo/flat.js';
 import globals from 'globals';
 import {
-  MISSING_GLOBALS,
   MISSING_ITERATOR_HELPERS,
   MISSING_METHODS,
   MISSING_STATICS,
@@ -80,19 +79,31 @@ const DROPPED_ERROR = {
   message: 'Hand the error to app.report, or say why it is expected.',
 };
 
-const GLOBALS_MISSING_ON_PHONES = [
-  ...MISSING_GLOBALS,
-  'BroadcastChannel',
-  'document',
-  'indexedDB',
-  'localStorage',
-  'location',
-  'Worker',
+const PHONE_GLOBALS = [
+  'AbortController',
+  'clearTimeout',
+  'fetch',
+  'process',
+  'setTimeout',
+  'TextDecoder',
+  'TextEncoder',
 ];
+
+// Expo's rules allow a browser's thousand globals everywhere. A slip such as `name` or `event`
+// would pass and then crash a phone, and the import rules copy the whole list for each import.
+const forPhones = (config) =>
+  config.languageOptions?.globals?.document === undefined
+    ? config
+    : {
+        ...config,
+        languageOptions: {
+          globals: Object.fromEntries(PHONE_GLOBALS.map((name) => [name, false])),
+        },
+      };
 
 export default defineConfig([
   { ignores: ['**/dist/', '**/.expo/', 'test-results/', 'ios/', 'android/'] },
-  expo,
+  expo.map(forPhones),
   {
     settings: { 'import/ignore': ['node_modules'] },
     rules: {
@@ -121,13 +132,7 @@ export default defineConfig([
         { property: 'absoluteFillObject', message: 'Only the web has it. Use absoluteFill.' },
       ],
       'no-restricted-syntax': ['error', ITERATOR_HELPER],
-      'no-restricted-globals': ['error', ...MISSING_GLOBALS],
     },
-  },
-  {
-    files: ['src/**'],
-    ignores: ['**/*.web.js'],
-    rules: { 'no-restricted-globals': ['error', ...GLOBALS_MISSING_ON_PHONES] },
   },
   {
     files: OUTSIDE_DEVICE.map((folder) => `${folder}/**`),
@@ -137,7 +142,7 @@ export default defineConfig([
         { patterns: [{ regex: DEVICE_LIBRARY, message: ONLY_IN_DEVICE }] },
       ],
       'no-restricted-syntax': ['error', ITERATOR_HELPER, LAZY_DEVICE_LIBRARY],
-      'no-restricted-globals': ['error', 'fetch', ...GLOBALS_MISSING_ON_PHONES],
+      'no-restricted-globals': ['error', 'fetch'],
     },
   },
   {
@@ -147,8 +152,14 @@ export default defineConfig([
     },
   },
   {
-    files: OUTSIDE_DEVICE.map((folder) => `${folder}/**/*.web.js`),
-    rules: { 'no-restricted-globals': ['error', 'fetch'] },
+    files: [
+      '**/*.web.js',
+      'src/device/indexed*.js',
+      'dev/standIns/**',
+      'test/browser/**',
+      'bench/{peers/index,support/probe}.js',
+    ],
+    languageOptions: { globals: globals.browser },
   },
   {
     // Nothing imports a test file, and walking the graph from each is the slowest part of linting.

@@ -4,6 +4,7 @@ const SERVICE = 'src/services/probe.js';
 const ADAPTER = 'src/device/probe.js';
 const PROPERTIES = ['no-restricted-properties'];
 const GLOBALS = ['no-restricted-globals'];
+const UNDEFINED = ['no-undef'];
 const SYNTAX = ['no-restricted-syntax'];
 const LIBRARIES = ['no-restricted-imports'];
 const LAYERS = ['import/no-restricted-paths'];
@@ -16,10 +17,12 @@ const CASES = [
   [SERVICE, 'new Map().keys().map(String);', SYNTAX],
   [ADAPTER, 'new Map().keys().map(String);', SYNTAX],
   [SERVICE, 'Object.keys({}).map(String);', []],
-  [SERVICE, 'crypto.randomUUID();', GLOBALS],
-  [ADAPTER, 'crypto.randomUUID();', GLOBALS],
-  [SERVICE, 'localStorage.clear();', GLOBALS],
-  [ADAPTER, "document.createElement('a');", GLOBALS],
+  [SERVICE, 'crypto.randomUUID();', UNDEFINED],
+  [SERVICE, 'Iterator.from([]);', UNDEFINED],
+  [ADAPTER, 'crypto.randomUUID();', UNDEFINED],
+  [SERVICE, 'localStorage.clear();', UNDEFINED],
+  [SERVICE, 'export default name;', UNDEFINED],
+  [ADAPTER, "document.createElement('a');", UNDEFINED],
   ['src/device/probe.web.js', "document.createElement('a');", []],
   [SERVICE, "fetch('/');", GLOBALS],
   [ADAPTER, "fetch('/');", []],
