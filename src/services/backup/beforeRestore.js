@@ -14,9 +14,12 @@ const fileNamesOf = (photos) => photos.map(({ fileName }) => fileName);
 
 export const hasAnythingToLose = (data) => hasUserChanged(EMPTY_DATA, data);
 
+// Someone who tries one backup after another has each in its file, but their own records only here.
 export function keepingForUndo(data) {
+  const { lastBackupAt, beforeRestore } = data.settings;
+  // A copy, or `followRestores` would take this restore for the user's next change.
+  if (beforeRestore) return setting('beforeRestore', { ...beforeRestore });
   if (!hasAnythingToLose(data)) return NOTHING_KEPT;
-  const { lastBackupAt } = data.settings;
   return setting('beforeRestore', { format: FORMAT, lastBackupAt, records: recordsToBackUp(data) });
 }
 

@@ -63,8 +63,7 @@ async function replaceData({ store, device }, backup, progress, touched) {
       data.photos.get(photo.id)?.fileName ??
       freshName(photo.fileName),
   }));
-  const keptSoFar = data.settings.beforeRestore?.records.photos ?? [];
-  for (const { fileName } of keptSoFar) touched.push(fileName);
+  for (const { fileName } of data.photos.all()) touched.push(fileName);
   const records = { ...contents.records, photos };
   const changes = [...changesToRestore(data, { ...contents, records }), keepingForUndo(data)];
   await store.commitDurably(changes, progress, recordBytes);

@@ -36,6 +36,18 @@ test('a restore is undone, photos and all, even after a restart, a sweep and a l
   expect(belongingsOf(await restartTestApp(app))).toEqual({ ...before, settings });
 });
 
+test("after one backup is tried on top of another, the undo brings back the user's own", async () => {
+  await restore(app, await backUp(await startHousehold('older')));
+  expect(belongingsOf(app).todos).toMatchObject([{ text: 'older' }]);
+  expect(app.device.photoFiles.files.size).toBe(6);
+
+  app = await restartTestApp(app);
+  await sweepPhotoFiles(app);
+  expect(await undoRestore(app)).toEqual({ undone: true });
+  expect(belongingsOf(app)).toEqual(before);
+  expect(app.device.photoFiles.files.size).toBe(3);
+});
+
 test('records that an undo brings back do not pass for backed up', async () => {
   expect(app.store.data().settings.lastBackupAt).not.toBeNull();
   await undoRestore(app);
