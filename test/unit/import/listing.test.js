@@ -5,7 +5,13 @@ import {
   removeImport,
 } from '../../../src/services/import/imports.js';
 import { allDay, calendarOf } from '../../support/calendarFiles.js';
-import { chooseFile, importFile, importSource, startAppWith } from '../../support/importing.js';
+import {
+  chooseFile,
+  importFile,
+  importSource,
+  shownBy,
+  startAppWith,
+} from '../../support/importing.js';
 import { aTitledEvent } from '../../support/records.js';
 
 test('one-offs that format 1 imported are listed together, and removed apart from all else', async () => {
@@ -36,4 +42,17 @@ test.each([
   const { source } = await chooseFile(app, '2027/8/13\n2027/8/16');
   await importSource(app, { ...source, expected });
   expect(app.store.data().companyHolidays.size).toBe(count);
+});
+
+test('removing an import leaves the working days that another brought, or the user', async () => {
+  const app = await startAppWith({ workingDays: [{ date: '2027-02-27' }] });
+  const listOf = (...days) => days.map((day) => `2027/2/${day} 出勤日`).join('\n');
+  const removeOldest = () => removeImport(app, app.store.data().imports.all()[0].id);
+  await importFile(app, listOf(6, 13, 27));
+  await importFile(app, listOf(13, 20, 27), { replaces: false });
+
+  await removeOldest();
+  expect(shownBy(app)).toEqual({ workday: '02-13 02-20 02-27' });
+  await removeOldest();
+  expect(shownBy(app)).toEqual({ workday: '02-27' });
 });

@@ -1,3 +1,4 @@
+import { isImportedId } from '../../../calendar/events/events.js';
 import { partsOfGroup } from '../../../formats/schedules/fileSchedule.js';
 import { translatorOf } from '../../settings.js';
 import { idsHeldBy, pairsOf } from '../editions/receipts.js';
@@ -39,7 +40,13 @@ async function matchesFor(role, preview, context, progress) {
   const pairs = await pairsOf(things.flat(), receipts, { canMove, replaces: isReplaced }, progress);
   const held = await idsHeldBy(earlier ? [earlier] : [], progress);
   for (const { id } of context.mistaken) held.add(id);
-  return { pairs, find: await finder(context, ({ id }) => !held.has(id), progress) };
+  // A working day has no id to show that an import made it. Its receipts have its date there.
+  const imported = await idsHeldBy(role === 'workday' ? context.data.imports.all() : [], progress);
+  return {
+    pairs,
+    find: await finder(context, ({ id }) => !held.has(id), progress),
+    isImported: ({ id, date }) => (id ? isImportedId(id) : imported.has(date)),
+  };
 }
 
 export async function itemsOf(preview, roles, context, progress) {

@@ -1,4 +1,3 @@
-import { isImportedId } from '../../../calendar/events/events.js';
 import { recordExportedAs } from '../../../formats/export/ownExport.js';
 import {
   merged,
@@ -111,7 +110,7 @@ function updateOf(thing, receipt, stored, role, context) {
 
 // What a group's things do to the calendar. Gives the `additions`, the `changes` to stored records
 // with what is `listed` of them, and the `held` pairs of a thing and the id of its record.
-export async function planRecords(things, role, { pairs, find, ...context }, progress) {
+export async function planRecords(things, role, { pairs, find, isImported, ...context }, progress) {
   const { data, restores } = context;
   const { table } = RECORD_ROLES[role];
   const plan = { additions: [], changes: [], listed: [], held: [], claimed: [], deleted: 0 };
@@ -126,8 +125,8 @@ export async function planRecords(things, role, { pairs, find, ...context }, pro
 
     // What another import brought becomes this one's too. What the user entered stays theirs.
     const isShared =
-      shown?.id && isImportedId(shown.id) && Boolean(shown.schedule) === Boolean(thing.schedule);
-    const id = receipt?.id ?? (isShared && shown.id);
+      shown && isImported(shown) && Boolean(shown.schedule) === Boolean(thing.schedule);
+    const id = receipt?.id ?? (isShared && (shown.id ?? shown.date));
     if (id) plan.held.push({ id, thing });
     const update = stored
       ? updateOf(thing, receipt, stored, RECORD_ROLES[role], context)
