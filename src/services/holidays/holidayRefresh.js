@@ -1,11 +1,12 @@
 import * as v from 'valibot';
 import { namedInBothLanguages } from '../../calendar/holidays/bothLanguages.js';
 import { nationalHolidaysOf } from '../../calendar/holidays/holidays.js';
-import { put, setting } from '../../store/changes.js';
+import { putsOf, setting } from '../../store/changes.js';
 import { date } from '../../store/schemas/fields.js';
 import { groupInto, range, sortedBy } from '../../utils/collections.js';
 import { yearOf } from '../../utils/dates.js';
 import { isSame } from '../../utils/merging.js';
+import { keepingTurns } from '../rota/closedDays.js';
 
 const YEARS_EITHER_SIDE = 2;
 const HOUR_MS = 3_600_000;
@@ -41,8 +42,9 @@ export async function refreshHolidays(app) {
   const { store, device } = app;
   const fetched = device.holidayFeed.hasAddress ? await fetchHolidays(app) : [];
   if (fetched.length === 0 || store.getState().status !== 'ready') return { updated: false };
+  const years = putsOf({ holidayYears: changedYears(store.data(), fetched) });
   store.commit([
-    ...changedYears(store.data(), fetched).map((record) => put('holidayYears', record)),
+    ...keepingTurns(store.getState(), years),
     setting('holidaysUpdatedAt', new Date().toISOString()),
   ]);
   return { updated: true };

@@ -180,10 +180,6 @@ export const removeImport = (app, id, watcher) =>
     const rules = replaced.rules
       .map((share) => withdrawShare(share, context))
       .flatMap(({ rule, removal }) => removal ?? (rule ? put('rules', rule) : []));
-    return {
-      undo: await app.store.commitDurably(
-        [...records.changes, ...rules, drop('imports', id)],
-        progress,
-      ),
-    };
+    const changes = keepingTurns(state, [...records.changes, ...rules, drop('imports', id)]);
+    return { undo: await app.store.commitDurably(changes, progress) };
   });
