@@ -6,7 +6,9 @@ import { EMPTY_DATA, withChanges } from '../../src/store/data.js';
 
 const createdAt = '2027-01-01T00:00:00.000Z';
 let made = 0;
-const withId = (defaults) => (fields) => ({ id: `record-${++made}`, ...defaults, ...fields });
+// Records of one age are listed by id, so ids sort in the order that they were made.
+const nextId = () => `record-${String(++made).padStart(6, '0')}`;
+const withId = (defaults) => (fields) => ({ id: nextId(), ...defaults, ...fields });
 
 export const weekly = (...weekdays) => ({ type: 'weekly', weekdays, months: [] });
 
