@@ -1,8 +1,8 @@
 import { scheduleOf } from '../calendar/schedule/recurrence.js';
 import { groupInto } from '../utils/collections.js';
-import { addDays, datesBetween, daysApart, FIRST_DATE, weekdayOf } from '../utils/dates.js';
+import { addDays, datesFrom, daysApart, FIRST_DATE, weekdayOf } from '../utils/dates.js';
 import { inUsualWidth } from '../utils/typedText.js';
-import { findDates } from './dates/findDates.js';
+import { spansIn } from './dates/findDates.js';
 import { settleDates } from './dates/settleDates.js';
 import { EXCEL_DAY_NUMBER } from './dates/spellings.js';
 import { IMPORT_LIMITS } from './importLimits.js';
@@ -85,7 +85,7 @@ function daysOf({ title, text, dates = '', spans, mayBeRange, endsAtMidnight, is
 }
 
 const eachDayOf = (parts = []) =>
-  parts.flatMap(({ dates: [first], days }) => datesBetween(first, addDays(first, days - 1)));
+  parts.flatMap(({ dates: [first], days }) => datesFrom(first, days));
 
 // `omissions` are facts that take days out of this one.
 function daysLeft(fact, omissions, settled) {
@@ -103,8 +103,7 @@ function withSpans(fact) {
     readCell(fact.days).reason === 'unknownWording' &&
     kindOfCell(fact.days) === 'date';
   const dates = listsDates ? fact.days : fact.dates;
-  const spans =
-    dates === undefined ? fact.spans : findDates(dates).runs.flatMap((run) => run.spans);
+  const spans = dates === undefined ? fact.spans : spansIn(dates);
   if (!spans) return fact;
   const isInOrder = spans.length === 1 && (fact.isInTable || fact.isInOrder);
   return {

@@ -8,6 +8,7 @@ export const LAST_DATE = `${LAST_YEAR}-12-31`;
 
 export const DAY_MS = 86_400_000;
 export const MONDAY = 1;
+export const DAYS_IN_EVERY_MONTH = 28;
 // Where a day without a year is read, since every one exists in it.
 export const A_LEAP_YEAR = 2000;
 
@@ -51,6 +52,12 @@ export const notBefore = (date, limit) => (limit && limit > date ? limit : date)
 
 export const notAfter = (date, limit) => (limit && limit < date ? limit : date);
 
+// These two pass over any that is missing, and give null when all are.
+export const earliest = (dates) =>
+  dates.filter(Boolean).reduce((first, date) => notAfter(date, first), null);
+export const latest = (dates) =>
+  dates.filter(Boolean).reduce((last, date) => notBefore(date, last), null);
+
 export const withinYears = (date) => notAfter(notBefore(date, FIRST_DATE), LAST_DATE);
 
 const utcMidnight = (date) => Date.UTC(yearOf(date), monthNumberOf(date) - 1, dayOf(date));
@@ -78,9 +85,11 @@ export const firstOfMonth = (month) => `${month}-01`;
 export const lastOfMonth = (month) =>
   `${month}-${lengthOfMonth(yearOf(month), monthNumberOf(month))}`;
 
+export const datesFrom = (first, count) =>
+  Array.from({ length: count }, (_, index) => addDays(first, index));
+
 // Both ends are included.
-export const datesBetween = (from, to) =>
-  Array.from({ length: daysApart(from, to) + 1 }, (_, index) => addDays(from, index));
+export const datesBetween = (from, to) => datesFrom(from, daysApart(from, to) + 1);
 
 // The date that the device's own zone shows at an instant.
 export const localDate = (instant = new Date()) =>

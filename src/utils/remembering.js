@@ -12,3 +12,12 @@ export function remembering(compute, limit, keyOf) {
     return result;
   };
 }
+
+// Keeps a result for as long as its object lives. Records never change in place, so it stays true.
+export function oncePerObject(compute) {
+  const results = new WeakMap();
+  return (object) => {
+    if (!results.has(object)) results.set(object, compute(object));
+    return results.get(object);
+  };
+}

@@ -1,4 +1,11 @@
-import { addDays, addMonths, LAST_DATE, monthOf, notAfter } from '../../utils/dates.js';
+import {
+  addDays,
+  addMonths,
+  DAYS_IN_EVERY_MONTH,
+  LAST_DATE,
+  monthOf,
+  notAfter,
+} from '../../utils/dates.js';
 import { markOf } from '../automaticLook.js';
 
 export const MAX_EVENT_DAYS = 366;
@@ -20,11 +27,10 @@ export const isImportedId = (id) => id.startsWith('imported-');
 // The store files an event under the month of its first day, or else under one of these names.
 export const REPEATING = 'repeating';
 const LONG = 'long';
-const SHORTEST_MONTH = 28;
 
 export function groupOfEvent({ schedule, days, date }) {
   if (schedule) return REPEATING;
-  return days > SHORTEST_MONTH ? LONG : monthOf(date);
+  return days > DAYS_IN_EVERY_MONTH ? LONG : monthOf(date);
 }
 
 // Every event that may have a day in those months, which follow one another.

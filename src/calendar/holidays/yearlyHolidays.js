@@ -3,7 +3,7 @@
 import { range } from '../../utils/collections.js';
 import { isDate, LAST_YEAR, monthDayOf, yearOf } from '../../utils/dates.js';
 
-const EVERY_YEAR = { lastYear: null, skippedYears: [] };
+export const EVERY_YEAR = { lastYear: null, skippedYears: [] };
 
 export const dateIn = (year, { date }) => `${year}-${monthDayOf(date)}`;
 

@@ -1,4 +1,5 @@
 import { addDays, FIRST_DATE } from '../../utils/dates.js';
+import { oncePerObject } from '../../utils/remembering.js';
 import { withTypes } from '../events/events.js';
 import { notedVisits } from '../events/eventVisits.js';
 import { closuresFor } from '../holidays/holidays.js';
@@ -9,17 +10,13 @@ import { datesAround, foldedOnce, searchEntry } from './searchParts.js';
 const nameOf = foldedOnce((type) => type.name);
 const titleOf = foldedOnce((record) => record.title);
 const plainNoteOf = foldedOnce(({ note }) => note);
-const notesByType = new WeakMap();
+const namedNoteOf = oncePerObject((type) =>
+  foldedOnce(({ note }) => [type.name, note].filter(Boolean).join(' · ')),
+);
 
 // Under a title, the type's name opens the second line, so that it still finds its events.
-function noteOf({ record, type }, noted = record) {
-  if (!type || !record.title) return plainNoteOf(noted);
-  if (!notesByType.has(type)) {
-    const withName = foldedOnce(({ note }) => [type.name, note].filter(Boolean).join(' · '));
-    notesByType.set(type, withName);
-  }
-  return notesByType.get(type)(noted);
-}
+const noteOf = ({ record, type }, noted = record) =>
+  type && record.title ? namedNoteOf(type)(noted) : plainNoteOf(noted);
 
 const entryOf = (series, { date, own }) =>
   searchEntry({

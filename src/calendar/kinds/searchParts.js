@@ -1,19 +1,13 @@
 // What the search entries of several kinds are made from.
 
 import { addDays } from '../../utils/dates.js';
+import { oncePerObject } from '../../utils/remembering.js';
 import { searchable } from '../../utils/searchText.js';
 import { datesOf, nextDates } from '../schedule/recurrence.js';
 
 const NO_TEXT = searchable('');
 
-// Records never change in place, so each is folded once for as long as it lives.
-export function foldedOnce(textOf) {
-  const kept = new WeakMap();
-  return (record) => {
-    if (!kept.has(record)) kept.set(record, searchable(textOf(record)));
-    return kept.get(record);
-  };
-}
+export const foldedOnce = (textOf) => oncePerObject((record) => searchable(textOf(record)));
 
 export const searchEntry = (fields) => ({ title: NO_TEXT, note: NO_TEXT, ...fields });
 

@@ -1,14 +1,11 @@
 // What a draft does to the periods of a schedule. Nothing before `since` changes, and each change
 // stops where the next coming period begins.
 
-import { addDays } from '../../utils/dates.js';
+import { addDays, earliest, latest } from '../../utils/dates.js';
 import { stepAt, stepsAfter, withStep } from '../../utils/steps.js';
 import { splitByWeekday } from './everyWeeks.js';
 import { isDateList, patternOfType } from './patterns.js';
 import { isRunning, mapBetween, stopped } from './timeline.js';
-
-const latest = (...dates) => dates.filter(Boolean).sort().at(-1) ?? null;
-const earliest = (...dates) => dates.filter(Boolean).sort()[0] ?? null;
 
 const nextStartAfter = (steps, date) => stepsAfter(steps, date).find(isRunning)?.from ?? null;
 
@@ -32,11 +29,11 @@ function lengthened(steps, { draft: { first, last }, changes: { was }, since }) 
   let result = steps;
   if (was.first && (!first || first < was.first)) {
     const opening = filledWith(stepAt(steps, was.first));
-    result = mapBetween(result, latest(first, since), was.first, opening);
+    result = mapBetween(result, latest([first, since]), was.first, opening);
   }
   if (was.last && (!last || last > was.last)) {
-    const from = latest(addDays(was.last, 1), since);
-    const until = earliest(last && addDays(last, 1), nextStartAfter(steps, was.last));
+    const from = latest([addDays(was.last, 1), since]);
+    const until = earliest([last && addDays(last, 1), nextStartAfter(steps, was.last)]);
     result = mapBetween(result, from, until, filledWith(stepAt(steps, was.last)));
   }
   return result;
@@ -45,11 +42,11 @@ function lengthened(steps, { draft: { first, last }, changes: { was }, since }) 
 function shortened(steps, { draft: { first, last }, changes, since, comingAfter }) {
   let result = steps;
   if (changes.first && first) {
-    const from = latest(changes.was.first, since);
-    result = mapBetween(result, from, earliest(first, comingAfter(from)), stopped);
+    const from = latest([changes.was.first, since]);
+    result = mapBetween(result, from, earliest([first, comingAfter(from)]), stopped);
   }
   if (changes.last && last) {
-    const from = latest(addDays(last, 1), since);
+    const from = latest([addDays(last, 1), since]);
     result = mapBetween(result, from, comingAfter(last), stopped);
   }
   return result;
@@ -66,13 +63,13 @@ function withNewDays(steps, { draft, changes, since, comingAfter }) {
     ...(changes.patterns && { patterns }),
     ...(changes.onHolidays && { onHolidays }),
   };
-  const from = latest(since, changes.first && draft.first);
+  const from = latest([since, changes.first && draft.first]);
   return mapBetween(result, from, comingAfter(from), changing(fields));
 }
 
 export function editedTimeline(stored, { draft, changes, since, today }) {
   const steps = withComingPeriods(stored, draft);
-  const comingAfter = (date) => nextStartAfter(steps, latest(date, changes.was.from, today));
+  const comingAfter = (date) => nextStartAfter(steps, latest([date, changes.was.from, today]));
   const edit = { draft, changes, since, comingAfter };
   return [lengthened, shortened, withNewDays].reduce((result, apply) => apply(result, edit), steps);
 }

@@ -9,6 +9,7 @@ import {
   weekdayOf,
   yearOf,
 } from '../../utils/dates.js';
+import { oncePerObject } from '../../utils/remembering.js';
 
 // As an nth weekday or a day of the month: the last one.
 export const LAST = -1;
@@ -46,13 +47,9 @@ export const patternOfType = (type, known) => ({
 
 export const isDateList = (pattern) => pattern.type === 'dates';
 
-// Records never change in place, so a list of thousands of dates is indexed once.
-const listsByMonth = new WeakMap();
-
-function listedIn(dates, month) {
-  if (!listsByMonth.has(dates)) listsByMonth.set(dates, groupInto(dates, monthOf));
-  return listsByMonth.get(dates).get(month) ?? [];
-}
+// A shift's list has thousands of dates.
+const byMonth = oncePerObject((dates) => groupInto(dates, monthOf));
+const listedIn = (dates, month) => byMonth(dates).get(month) ?? [];
 
 // Each does its date arithmetic once for a month, and gives a test of plain day numbers.
 const DAY_TESTS = {

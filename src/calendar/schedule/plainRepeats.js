@@ -1,10 +1,17 @@
 import { formatDate } from '../../i18n/formatDate.js';
-import { addDays, dayOf, daysApart, monthNumberOf, nthOf, weekdayOf } from '../../utils/dates.js';
+import {
+  addDays,
+  dayOf,
+  DAYS_IN_EVERY_MONTH,
+  daysApart,
+  monthNumberOf,
+  nthOf,
+  weekdayOf,
+} from '../../utils/dates.js';
 import { isSame } from '../../utils/merging.js';
 import { LAST, patternOfType } from './patterns.js';
 
 const FEBRUARY = 2;
-const DAYS_IN_EVERY_MONTH = 28;
 
 const isAmongLastDays = (count, date) => dayOf(addDays(date, count)) <= count;
 const isPastFebruary = (date) => dayOf(date) > DAYS_IN_EVERY_MONTH;

@@ -58,8 +58,6 @@ export const withPeriod = (draft, fields) => ({
   periods: [{ ...draft.periods[0], ...fields }],
 });
 
-export const withPatterns = (draft, patterns) => withPeriod(draft, { patterns });
-
 // For a repeat with one start date: its patterns count from there, and what is past stays.
 export function withStart(draft, first, today) {
   const patterns = joinedByWeek(draft.periods[0].patterns).map((pattern) =>
@@ -67,7 +65,7 @@ export function withStart(draft, first, today) {
   );
   const keepsPast = first < today ? 'fromDate' : 'fromToday';
   const scope = draft.scope === 'allDates' ? draft.scope : keepsPast;
-  return { ...withPatterns(draft, patterns), first, scope, since: first };
+  return { ...withPeriod(draft, { patterns }), first, scope, since: first };
 }
 
 // Replaces the coming period that begins on `from`. Either may be null: to add, or to withdraw.

@@ -113,6 +113,8 @@ export function findDates(original) {
   return { runs, gaps };
 }
 
+export const spansIn = (text) => findDates(text).runs.flatMap(({ spans }) => spans);
+
 const YEAR_HEADING = new RegExp(
   `(\\d{4}|${ERA_YEAR}) ?(?:\\([^)]{2,6}\\))?年(度)?|(?:^|[ (_])(fy ?)?(20\\d\\d)(?:[/.-](\\d\\d?))?(?=$|[ ):,._])`,
 );

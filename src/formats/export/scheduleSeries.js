@@ -4,12 +4,18 @@
 import { isDateList } from '../../calendar/schedule/patterns.js';
 import { datesOf, scheduleOf } from '../../calendar/schedule/recurrence.js';
 import { groupInto, sortedBy } from '../../utils/collections.js';
-import { addDays, FIRST_YEAR, LAST_YEAR, toDate, yearOf } from '../../utils/dates.js';
+import {
+  addDays,
+  earliest,
+  FIRST_YEAR,
+  LAST_YEAR,
+  latest,
+  toDate,
+  yearOf,
+} from '../../utils/dates.js';
 import { repeatOf } from './repeatOf.js';
 
 export const YEARS_AHEAD = 5;
-
-const inOrder = (...dates) => dates.filter(Boolean).sort();
 
 // Whole years: last year to the horizon, widened to take in every date that the record names.
 function spanOf({ schedule, createdAt }, today) {
@@ -34,8 +40,8 @@ function spanOf({ schedule, createdAt }, today) {
 const plainSeriesOf = ({ periods, first, last }, span) =>
   periods.flatMap((period, periodIndex) => {
     const next = periods[periodIndex + 1];
-    const from = inOrder(span.from, first, period.from).at(-1);
-    const [until] = inOrder(last, next && addDays(next.from, -1));
+    const from = latest([span.from, first, period.from]);
+    const until = earliest([last, next && addDays(next.from, -1)]);
     return period.patterns
       .filter((pattern) => !isDateList(pattern))
       .flatMap((pattern, patternIndex) => {

@@ -1,6 +1,13 @@
 import { scheduleOf } from '../../calendar/schedule/recurrence.js';
 import { sortedBy } from '../../utils/collections.js';
-import { addDays, daysApart, FIRST_DATE, LAST_DATE } from '../../utils/dates.js';
+import {
+  addDays,
+  daysApart,
+  earliest,
+  FIRST_DATE,
+  LAST_DATE,
+  notAfter,
+} from '../../utils/dates.js';
 import { LISTED_DAYS } from '../importLimits.js';
 import { propertiesOf } from './components.js';
 import { lastStartBy, momentOf, momentsOf, onClockOf, timesOf } from './eventTimes.js';
@@ -29,7 +36,7 @@ function endOf(recur, rule, start, budget) {
 }
 
 function readRepeat({ rule, end }, { from, until, dayOf }, changed, { today, budget }) {
-  const [last = null] = [end, until].filter(Boolean).sort();
+  const last = earliest([end, until]);
   const [first] = datesOfRule(rule, { first: from, last: last ?? LAST_DATE, count: 1 }, budget);
   if (!first) return { dates: [] };
 
@@ -40,7 +47,7 @@ function readRepeat({ rule, end }, { from, until, dayOf }, changed, { today, bud
   }
   const horizon = addDays(first > today ? first : today, LISTED_DAYS);
   const isCut = (last ?? LAST_DATE) > horizon;
-  const dates = datesOfRule(rule, { first, last: isCut ? horizon : (last ?? LAST_DATE) }, budget)
+  const dates = datesOfRule(rule, { first, last: notAfter(horizon, last) }, budget)
     .filter((date) => !changed.has(date))
     .map(dayOf);
   return { dates, isListed: true, listedUntil: isCut ? horizon : null };

@@ -1,8 +1,8 @@
 import { LAST } from '../../calendar/schedule/patterns.js';
 import { range } from '../../utils/collections.js';
-import { addDays, isDate, monthNumberOf } from '../../utils/dates.js';
+import { addDays, isDate, monthNumberOf, startOfWeek } from '../../utils/dates.js';
 import { fewestPatterns, shiftedPattern } from '../schedules/patternForms.js';
-import { countsWeekdaysInYear, weekBeginning } from './repeatRule.js';
+import { countsWeekdaysInYear } from './repeatRule.js';
 
 // A pattern comes round at least once a year.
 const LONGEST_CYCLE_DAYS = 366;
@@ -29,7 +29,7 @@ function everyFewWeeks({ start, interval: weeks, weekStart, days, monthDays, mon
   if (7 * weeks > LONGEST_CYCLE_DAYS || monthDays.length > 0 || days.some(({ nth }) => nth !== 0))
     return null;
   return days.map(({ weekday }) => {
-    const date = addDays(weekBeginning(start, weekStart), (weekday - weekStart + 7) % 7);
+    const date = addDays(startOfWeek(start, weekStart), (weekday - weekStart + 7) % 7);
     return {
       type: 'everyWeeks',
       start: date < start ? addDays(date, 7 * weeks) : date,

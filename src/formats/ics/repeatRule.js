@@ -3,10 +3,12 @@ import { range } from '../../utils/collections.js';
 import {
   addDays,
   addMonths,
+  datesFrom,
   dayOf,
   daysApart,
   lengthOfMonth,
   monthNumberOf,
+  startOfWeek,
   toDate,
   weekdayOf,
   yearOf,
@@ -24,16 +26,11 @@ const listOf = (value) => [value ?? []].flat();
 const datesOfMonth = (year, month) =>
   range(1, lengthOfMonth(year, month)).map((day) => toDate(year, month, day));
 
-export const weekBeginning = (date, weekStart) =>
-  addDays(date, -((weekdayOf(date) - weekStart + 7) % 7));
-
 // The dates of the day, week, month or year that lies `count` of them after the start.
 const PERIOD_AFTER = {
   DAILY: ({ start }, count) => [addDays(start, count)],
-  WEEKLY({ start, weekStart }, count) {
-    const first = weekBeginning(start, weekStart);
-    return range(0, 6).map((day) => addDays(first, 7 * count + day));
-  },
+  WEEKLY: ({ start, weekStart }, count) =>
+    datesFrom(addDays(startOfWeek(start, weekStart), 7 * count), 7),
   MONTHLY({ start }, count) {
     const month = addMonths(start, count);
     return datesOfMonth(yearOf(month), monthNumberOf(month));
@@ -92,8 +89,8 @@ const inWeeks = ([front, back]) => [Math.ceil(front / 7), Math.floor(back / 7)];
 
 // Week 1 is the one that holds 4 January.
 function placeOfWeek(date, weekStart) {
-  const year = yearOf(addDays(weekBeginning(date, weekStart), 3));
-  const firstWeekOf = (each) => weekBeginning(toDate(each, 1, 4), weekStart);
+  const year = yearOf(addDays(startOfWeek(date, weekStart), 3));
+  const firstWeekOf = (each) => startOfWeek(toDate(each, 1, 4), weekStart);
   return inWeeks(placeBetween(date, firstWeekOf(year), firstWeekOf(year + 1)));
 }
 

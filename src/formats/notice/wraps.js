@@ -1,5 +1,5 @@
 import { isSame } from '../../utils/merging.js';
-import { findDates, HOURS } from '../dates/findDates.js';
+import { findDates, HOURS, spansIn } from '../dates/findDates.js';
 import { plainLetters } from '../dates/spellings.js';
 import { isSentence } from './wording.js';
 
@@ -20,10 +20,7 @@ function splitsRange(upper, lower) {
 
   const crosses = (run) => run.start < upper.length && run.end > upper.length;
   if (!findDates(upper + lower).runs.some(crosses)) return false;
-  const rangesIn = (text) =>
-    findDates(text)
-      .runs.flatMap(({ spans }) => spans)
-      .filter(({ to }) => to);
+  const rangesIn = (text) => spansIn(text).filter(({ to }) => to);
   const joined = rangesIn(upper + lower);
   return (
     joined.length > 0 &&

@@ -1,5 +1,6 @@
 // What stands below the grid, as footnotes.
 
+import { hasDateList } from '../../calendar/schedule/dateLists.js';
 import { periodInUse } from '../../calendar/schedule/recurrence.js';
 import { describePeriod } from '../../calendar/schedule/scheduleText.js';
 import { formatDate } from '../../i18n/formatDate.js';
@@ -12,7 +13,7 @@ import { itemLabelsIn } from './readMonth.js';
 // Listed dates have no rule to tell, and one that changes within the month would mislead.
 function usualDays({ schedule }, labels, t) {
   const [first, last] = [labels[0], labels.at(-1)].map(({ date }) => periodInUse(schedule, date));
-  const isRegular = first === last && first.patterns.every(({ type }) => type !== 'dates');
+  const isRegular = first === last && !hasDateList(first);
   return isRegular && describePeriod(first, t);
 }
 

@@ -1,7 +1,16 @@
 import { datesOf, scheduleOf } from '../../calendar/schedule/recurrence.js';
 import { isRunning } from '../../calendar/schedule/timeline.js';
 import { range } from '../../utils/collections.js';
-import { addDays, daysApart, FIRST_DATE, isDate, LAST_DATE, notAfter } from '../../utils/dates.js';
+import {
+  addDays,
+  daysApart,
+  earliest,
+  FIRST_DATE,
+  isDate,
+  LAST_DATE,
+  latest,
+  notAfter,
+} from '../../utils/dates.js';
 import { LISTED_DAYS } from '../importLimits.js';
 import { shiftedPattern } from './patternForms.js';
 import { joined, partsOf } from './scheduleParts.js';
@@ -37,8 +46,8 @@ export async function extentOf({ entries }, today, progress) {
   await progress.each(entries, (entry) =>
     daysCoveredBy(entry, today).forEach((day) => days.add(day)),
   );
-  const inOrder = [...days].sort();
-  return { first: inOrder[0] ?? today, last: inOrder.at(-1) ?? today, count: days.size };
+  const all = [...days];
+  return { first: earliest(all) ?? today, last: latest(all) ?? today, count: days.size };
 }
 
 function shifted({ periods: [period], first, last, exceptions }, offset) {

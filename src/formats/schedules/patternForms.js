@@ -1,9 +1,8 @@
 import { distinctInOrder } from '../../calendar/schedule/patterns.js';
 import { groupInto } from '../../utils/collections.js';
-import { addDays, isDate } from '../../utils/dates.js';
+import { addDays, DAYS_IN_EVERY_MONTH, isDate } from '../../utils/dates.js';
 
 const LISTS = ['dates', 'days', 'nth', 'weekdays'];
-const DAYS_IN_EVERY_MONTH = 28;
 
 // Joins the patterns that differ in nothing but this list.
 function joinedOn(patterns, field) {

@@ -13,7 +13,7 @@ import {
   timelineOf,
 } from '../../calendar/schedule/timeline.js';
 import { groupInto } from '../../utils/collections.js';
-import { addDays } from '../../utils/dates.js';
+import { addDays, earliest, latest } from '../../utils/dates.js';
 import { stepAt } from '../../utils/steps.js';
 import { fewestPatterns, smallestPatterns } from './patternForms.js';
 import { isWithin } from './spans.js';
@@ -121,9 +121,8 @@ export function spanOf({ steps, dates }) {
   const running = runningSteps(steps);
   const edges = [...dates, ...running.flatMap(({ from, last }) => [from, last])];
   if (edges.length === 0) return null;
-  const inOrder = edges.filter(Boolean).sort();
   return {
-    from: running[0]?.from === null ? null : inOrder[0],
-    to: running.at(-1)?.last === null ? null : inOrder.at(-1),
+    from: running[0]?.from === null ? null : earliest(edges),
+    to: running.at(-1)?.last === null ? null : latest(edges),
   };
 }

@@ -14,9 +14,7 @@ import { groupsOf, isRuleRole } from './groups.js';
 import { ruleOfGroup } from './plan/matchingRules.js';
 import { planOf } from './plan/planImport.js';
 import { thingsOfGroup } from './plan/planItems.js';
-import { refused } from './sources.js';
-
-const FAILED = 'importing.refusals.unreadable';
+import { refused, UNREADABLE } from './sources.js';
 
 // What a title has become before counts for more than what its words suggest.
 function usualRole(group, data, earlier) {
@@ -112,7 +110,7 @@ function earlierAnswers({ imports }, source, area) {
 // Reads one area of a source with the user's `answers` so far, and changes nothing. Gives the
 // `preview` with its `groups`, `problems` and `questions`, the suggested `choices`, and their `plan`.
 export const previewImport = (app, source, { area, answers: given } = {}, watcher) =>
-  runJob(app, watcher, FAILED, async (progress) => {
+  runJob(app, watcher, UNREADABLE, async (progress) => {
     progress.expect(source.kind === 'calendar' ? 2 : 3);
     const answers = { ...earlierAnswers(app.store.data(), source, area), ...given };
     const reading = await source.read(area, answers, progress);
@@ -136,7 +134,7 @@ export const previewImport = (app, source, { area, answers: given } = {}, watche
 
 // Gives the `plan` for other choices.
 export const planImport = (app, preview, choices, watcher) =>
-  runJob(app, watcher, FAILED, async (progress) => {
+  runJob(app, watcher, UNREADABLE, async (progress) => {
     progress.expect(1);
     return { plan: await planOf(app, preview, choices, progress) };
   });

@@ -4,7 +4,7 @@ import { failure } from '../results.js';
 
 const MAX_BYTES = IMPORT_LIMITS.megabytes * 1024 * 1024;
 const SIGNATURE_BYTES = 4096;
-const UNREADABLE = 'importing.refusals.unreadable';
+export const UNREADABLE = 'importing.refusals.unreadable';
 
 const loadReaders = () => import('../../formats/textFormats.js');
 

@@ -2,7 +2,7 @@ import { reminderPlan } from '../../../src/calendar/reminders/reminderPlan.js';
 import { describeOccurrence } from '../../../src/calendar/schedule/occurrenceOrigin.js';
 import { plainRepeatsFrom } from '../../../src/calendar/schedule/plainRepeats.js';
 import { scheduleOf } from '../../../src/calendar/schedule/recurrence.js';
-import { withPatterns } from '../../../src/calendar/schedule/scheduleDraft.js';
+import { withPeriod } from '../../../src/calendar/schedule/scheduleDraft.js';
 import { translatorFor } from '../../../src/i18n/index.js';
 import { draftOfEvent } from '../../../src/services/events/eventDrafts.js';
 import { usesOfType } from '../../../src/services/events/eventTypes.js';
@@ -22,7 +22,7 @@ beforeEach(async () => {
 
 const custom = (pattern, fields) => ({
   repeat: 'custom',
-  schedule: (draft) => ({ ...withPatterns(draft, [pattern]), ...fields }),
+  schedule: (draft) => ({ ...withPeriod(draft, { patterns: [pattern] }), ...fields }),
 });
 const monthlySinceMarch = () => app.add('2026-03-15', { repeat: 'monthly', typeId: type.id }).event;
 const lastYear = () => app.dates('2026-01-01', '2026-12-31');

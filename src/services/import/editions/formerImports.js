@@ -8,7 +8,7 @@ import { importedId, nameKey } from '../../../formats/titles/names.js';
 import { groupInto, sortedBy } from '../../../utils/collections.js';
 import { isSame } from '../../../utils/merging.js';
 import { translatorOf } from '../../settings.js';
-import { eventRecords, formerEventOf } from '../plan/eventRecords.js';
+import { formerEventOf, titleOf } from '../plan/eventRecords.js';
 import { formerlyGiven, spanListedAlike } from './formerSchedules.js';
 import { idsHeldBy, printOf, receiptLine } from './receipts.js';
 
@@ -46,7 +46,7 @@ function remember({ receipts, repeats }, event, entry, context) {
     const print = printOf(hasFilesNote ? { ...thing, note } : thing);
     receipts.push(receiptLine({ table: 'events', id, ...print }));
   }
-  const { title } = eventRecords.thingOf(event, data);
+  const title = titleOf(event, data);
   if (schedule && entry?.schedule) {
     keep({ ...entry, date: entry.schedule.first });
     const file = { ...partsOf(entry.schedule), isRevised: entry.isRevised };

@@ -12,7 +12,7 @@ import { categoriesCalledOff, categoriesIn } from '../../../formats/titles/garba
 import { nameKey } from '../../../formats/titles/names.js';
 import { LEFT_OUT } from '../../../formats/titles/suggestions.js';
 import { groupInto } from '../../../utils/collections.js';
-import { eventRecords } from './eventRecords.js';
+import { titleOf } from './eventRecords.js';
 import { ruleOfGroup } from './matchingRules.js';
 
 function callOffsIn(cancelled, items, today) {
@@ -40,11 +40,10 @@ function callOffsIn(cancelled, items, today) {
 // `rules` are all that there are once the rest of the plan is carried out. Gives the `rules` and
 // `events` that lose a day, and what is `listed` of them.
 export function planCallOffs({ cancelled }, items, rules, { data, today, t }) {
-  const titleOf = (event) => eventRecords.thingOf(event, data).title ?? '';
   const eventNamed = (name) =>
     data.events
       .group(REPEATING)
-      .find((event) => isImportedId(event.id) && nameKey(titleOf(event)) === name);
+      .find((event) => isImportedId(event.id) && nameKey(titleOf(event, data) ?? '') === name);
   const plan = { rules: [], events: [], listed: [] };
 
   for (const { name, dates: named } of callOffsIn(cancelled, items, today)) {
@@ -56,7 +55,7 @@ export function planCallOffs({ cancelled }, items, rules, { data, today, t }) {
     const skip = (schedule, date) => withSkipped(schedule, date, closures);
     const changed = { ...record, schedule: dates.reduce(skip, record.schedule) };
     (record.kind ? plan.rules : plan.events).push(changed);
-    const title = record.kind ? ruleLabel(record, t) : titleOf(record);
+    const title = record.kind ? ruleLabel(record, t) : titleOf(record, data);
     plan.listed.push({ type: 'removed', title, dates });
   }
   return plan;

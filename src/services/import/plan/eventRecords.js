@@ -28,7 +28,7 @@ function thingsOf(entry, { today, t }) {
   }));
 }
 
-const titleOf = ({ title, typeId }, { eventTypes }) => title || eventTypes.get(typeId)?.name;
+export const titleOf = ({ title, typeId }, { eventTypes }) => title || eventTypes.get(typeId)?.name;
 
 // The event that format 1 made of this, even if the user has renamed or moved it since.
 export function formerEventOf({ undecoded, uid = '', date, schedule, title: read }, { events }) {

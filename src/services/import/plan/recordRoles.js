@@ -10,6 +10,7 @@
 //   maker     (context) gives a function from an id and a thing to a new record
 
 import { companyHolidaysOn } from '../../../calendar/holidays/holidays.js';
+import { EVERY_YEAR } from '../../../calendar/holidays/yearlyHolidays.js';
 import { daysCoveredBy } from '../../../formats/schedules/fileSchedule.js';
 import { shortened } from '../../../formats/titles/names.js';
 import { dayOf, monthNumberOf, toDate, yearOf } from '../../../utils/dates.js';
@@ -55,7 +56,7 @@ const holiday = {
       id,
       date,
       name: title,
-      yearly: isYearly ? { lastYear: null, skippedYears: [] } : null,
+      yearly: isYearly ? EVERY_YEAR : null,
     }),
 };
 

@@ -6,7 +6,7 @@ import { ruleLabel } from '../../../calendar/rules/rules.js';
 import { withUnlisted } from '../../../calendar/schedule/dateLists.js';
 import { withDay } from '../../../calendar/schedule/scheduleExceptions.js';
 import { groupInto } from '../../../utils/collections.js';
-import { addDays, datesBetween } from '../../../utils/dates.js';
+import { datesFrom } from '../../../utils/dates.js';
 import { groupPaced } from '../../../utils/progress.js';
 import { isSameEvent, printOf, receiptLine, receiptsOf } from '../editions/receipts.js';
 import { daysChanged } from './daysChanged.js';
@@ -46,7 +46,7 @@ function receiptsOutdated(receipts, sent) {
 const daysIn = (receipts, id) =>
   receipts
     .filter((receipt) => receipt.id === id)
-    .flatMap(({ date, days }) => datesBetween(date, addDays(date, days - 1)));
+    .flatMap(({ date, days }) => datesFrom(date, Number(days)));
 
 // `sent` comes from `daysByUid`. Gives the `imports` and `rules` that lose a day, and what is
 // `listed` of them. A receipt that `isReplaced` anyway is left to that.

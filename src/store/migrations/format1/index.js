@@ -9,7 +9,6 @@ export { TABLES } from './schemas.js';
 export const FORMAT = 1;
 
 // Each takes all the records of format 1, and gives the tables that it changes.
-// Null stands for a table that has gone.
 const CONVERSIONS = [rules, events, birthdays, todos, photos, holidays, leave];
 
 export function toNextFormat(records) {
@@ -18,5 +17,5 @@ export function toNextFormat(records) {
   for (const convert of CONVERSIONS) {
     Object.assign(tables, convert({ ...records, preferences: tables.preferences }));
   }
-  return Object.fromEntries(Object.entries(tables).filter(([, list]) => list !== null));
+  return tables;
 }
