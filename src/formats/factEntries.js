@@ -1,6 +1,7 @@
 import { scheduleOf } from '../calendar/schedule/recurrence.js';
 import { groupInto } from '../utils/collections.js';
 import { addDays, datesFrom, daysApart, FIRST_DATE, weekdayOf } from '../utils/dates.js';
+import { mapPaced } from '../utils/progress.js';
 import { inUsualWidth } from '../utils/typedText.js';
 import { spansIn } from './dates/findDates.js';
 import { settleDates } from './dates/settleDates.js';
@@ -126,9 +127,8 @@ export async function entriesOfFacts(written, { today, answers, progress }) {
     return isOffered ? answers[key] : undefined;
   }
 
-  const facts = [];
-  await progress.each(written, (fact) => facts.push(withSpans(fact)), 0.5);
-  const settled = settleDates(facts, { today, ask });
+  const facts = await mapPaced(written, withSpans, progress, 0.5);
+  const settled = await settleDates(facts, { today, ask, progress });
   const named = codeReader(facts, ask);
   const omissions = groupInto(
     facts.filter(({ omits }) => omits),

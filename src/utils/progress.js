@@ -45,7 +45,13 @@ export function createProgress({ signal, onProgress } = {}) {
   return progress;
 }
 
-// As `groupInto`, for so many items that the work has to pause.
+// These two are `map` and `groupInto`, for so many items that the work has to pause.
+export async function mapPaced(items, convert, progress, amount) {
+  const results = [];
+  await progress.each(items, (item) => results.push(convert(item)), amount);
+  return results;
+}
+
 export async function groupPaced(items, keyOf, progress) {
   const groups = new Map();
   await progress.each(items, (item) => {

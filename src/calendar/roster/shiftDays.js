@@ -1,9 +1,10 @@
 // The roster is the duties that have a `shift`. A day has one of them.
 
-import { sortedBy } from '../../utils/collections.js';
+import { groupInto, sortedBy } from '../../utils/collections.js';
+import { earliest, latest } from '../../utils/dates.js';
 import { closuresFor } from '../holidays/holidays.js';
 import { datesNamedIn } from '../schedule/dateLists.js';
-import { occursOn } from '../schedule/recurrence.js';
+import { datesOf, occursOn } from '../schedule/recurrence.js';
 import { withDay } from '../schedule/scheduleExceptions.js';
 
 // Those that have ended too, as they still have their past days.
@@ -35,21 +36,37 @@ export const withEntries = (shifts, entries, data) =>
     }, shift),
   );
 
+// One pass over their span, as asking for each of a roster's thousands of dates takes far longer.
+function workedAmong(dates, { schedule }, data) {
+  if (dates.length === 0) return [];
+  const worked = new Set(
+    datesOf(schedule, earliest(dates), latest(dates), closuresFor(data, 'duty')),
+  );
+  return [...new Set(dates)].filter((date) => worked.has(date));
+}
+
 function daysGained(rule, data) {
   const stored = data.rules.get(rule.id);
   const named = [rule, stored].filter(Boolean).flatMap(({ schedule }) => datesNamedIn(schedule));
-  return [...new Set(named)]
-    .filter((date) => isWorkedOn(rule, date, data) && !(stored && isWorkedOn(stored, date, data)))
-    .map((date) => ({ date, id: rule.id }));
+  const had = new Set(stored && workedAmong(named, stored, data));
+  const lacked = named.filter((date) => !had.has(date));
+  return workedAmong(lacked, rule, data).map((date) => ({ date, id: rule.id }));
 }
 
 // The rules that are about to be stored, with any shift that gives up a day to one of them.
 export function withOneShiftADay(data, rules) {
   const changed = rules.filter(({ shift }) => shift);
   const others = everyShift(data).filter(({ id }) => !rules.some((rule) => rule.id === id));
-  const entries = changed.flatMap((rule) => daysGained(rule, data));
+  const shifts = [...changed, ...others];
+  const gained = changed.flatMap((rule) => daysGained(rule, data));
+  const dates = gained.map(({ date }) => date);
+  const worked = groupInto(
+    shifts.flatMap((rule) => workedAmong(dates, rule, data)),
+    String,
+  );
+  const contested = gained.filter(({ date }) => worked.get(date).length > 1);
   return [
     ...rules.filter(({ shift }) => !shift),
-    ...withEntries([...changed, ...others], entries, data).filter((rule) => !others.includes(rule)),
+    ...withEntries(shifts, contested, data).filter((rule) => !others.includes(rule)),
   ];
 }

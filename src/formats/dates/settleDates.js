@@ -3,6 +3,8 @@
 
 import { range } from '../../utils/collections.js';
 import { addMonths, monthNumberOf, monthOf, toMonth, yearOf } from '../../utils/dates.js';
+import { mapPaced } from '../../utils/progress.js';
+import { oncePerObject } from '../../utils/remembering.js';
 import { APRIL, checkedDate } from './spellings.js';
 
 const YEARS_AROUND = 10;
@@ -13,20 +15,25 @@ const DAYS_BACK_OVER_MONTH_END = 20;
 const isNear = (year, today, years) => Math.abs(year - yearOf(today)) <= years;
 
 // Gives a function from a written date to one with a single reading, a `reason`, or neither.
-function orderSettler(writtens, { today, ask }) {
-  const ordersOf = ({ readings, weekday, hasShortYear }) =>
+async function orderSettler(writtens, { today, ask, progress }) {
+  const ordersOf = oncePerObject(({ readings, weekday, hasShortYear }) =>
     Object.keys(readings).filter(
       (order) =>
         checkedDate({ ...readings[order], weekday }).date &&
         (!hasShortYear || isNear(readings[order].year, today, SHORT_YEARS_AROUND)),
-    );
-  const open = writtens.filter((written) => written.readings && ordersOf(written).length > 0);
+    ),
+  );
+  const open = [];
+  await progress.each(writtens, (written) => {
+    if (written.readings && ordersOf(written).length > 0) open.push(written);
+  });
+  await progress.beforeLongStep();
   const [ofFirst = [], ...ofOthers] = open.map(ordersOf);
   const shared = ofFirst.filter((order) => ofOthers.every((orders) => orders.includes(order)));
   const optionsFor = ({ readings }, orders) =>
     orders.map((value) => ({ value, date: checkedDate(readings[value]).date }));
   const differ = (options) => options.some(({ date }) => date !== options[0].date);
-  const doubtful = open.find((written) => differ(optionsFor(written, shared)));
+  const doubtful = shared.length > 1 && open.find((written) => differ(optionsFor(written, shared)));
   const order = doubtful
     ? ask({ kind: 'order', options: optionsFor(doubtful, shared) })
     : shared[0];
@@ -167,15 +174,16 @@ function sectionsOf(facts, today) {
 // `facts` have a `period` or `spans`, in the file's order. `ask(question)` gives the user's answer,
 // if there is one yet. Gives a map from each written date to `{ date }`, to `{ reason }`, or to
 // neither while it waits for an answer.
-export function settleDates(facts, context) {
+export async function settleDates(facts, context) {
   const sections = sectionsOf(facts, context.today);
-  const inOrder = orderSettler(
+  const inOrder = await orderSettler(
     sections.flatMap(({ writtens, isAside }) => (isAside ? [] : writtens)),
     context,
   );
   const settled = new Map();
   for (const { period, writtens: asWritten, isAside } of sections) {
-    const writtens = asWritten.map(inOrder);
+    const writtens = await mapPaced(asWritten, inOrder, context.progress);
+    await context.progress.beforeLongStep();
     // A date in passing is not worth a question.
     const ask = isAside ? () => undefined : context.ask;
     const dates = datesUnder(guessFor({ period, writtens }, { ...context, ask }), writtens);

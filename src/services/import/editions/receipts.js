@@ -4,7 +4,7 @@
 
 import { importedId } from '../../../formats/titles/names.js';
 import { daysApart } from '../../../utils/dates.js';
-import { groupPaced } from '../../../utils/progress.js';
+import { groupPaced, mapPaced } from '../../../utils/progress.js';
 
 const NONE = '-';
 const FIELDS = ['table', 'uid', 'title', 'note', 'date', 'days', 'id'];
@@ -32,9 +32,7 @@ const receiptsRead = new WeakMap();
 
 export async function receiptsOf(record, progress) {
   if (!receiptsRead.has(record)) {
-    const receipts = [];
-    await progress.each(record.receipts, (line) => receipts.push(readReceipt(line)));
-    receiptsRead.set(record, receipts);
+    receiptsRead.set(record, await mapPaced(record.receipts, readReceipt, progress));
   }
   return receiptsRead.get(record);
 }

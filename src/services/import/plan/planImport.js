@@ -97,6 +97,7 @@ export async function planOf({ store, device }, preview, choices, progress) {
   const items = await itemsOf(preview, choices.roles, context, progress);
   const withdrawn = await withdrawalsOf(items, preview, context, progress);
   const touched = [...items.filter(({ share }) => share), ...withdrawn.rules];
+  await progress.beforeLongStep();
   const roster = withRosterKept(
     touched.flatMap(({ rule }) => rule ?? []),
     context,
