@@ -4,7 +4,8 @@
 //   heading  Words that may tell what it is about
 //   mentions (words) tells whether a table or a notice holds them
 //   areas    `{ name, detail, reading }` for each area or person, of which the user wants one
-//   read     (area, answers, progress) resolves to `{ entries, problems, questions }`
+//   read     (area, answers, progress) resolves to `{ entries, problems, questions }`, and for a
+//            calendar also what it has `cancelled`
 //
 // An entry is one titled thing. What it becomes is not the reader's to say.
 //
@@ -17,6 +18,9 @@
 //   undecoded    Its quoted-printable `summary` and `description`, which format 1 stored as written
 //   isAside      True when its date was only mentioned in passing
 //   isWhole      True when its title is one category, however many things it names
+//   isListed     True of a repeat that had to become dates. If it goes on, they end at `listedUntil`
+//   unsureCell   Its cell, when the preview should ask the user to check how that was read
+//   mark         A duty's mark, which only our own export has
 //
 // A question has a `key` for its answer, a `kind`, and `options` unless the answer is typed.
 

@@ -7,6 +7,7 @@
 //   dates    Text that holds the dates of its `title`, or else those as `spans`
 //
 // A fact with a title may have an `area`, a `note`, and `context`: words that say what it is.
+// It `isAside` if its date is only mentioned. One that `omits` takes its days off its line's others.
 // A grid may tell how many `monthsOn` from its heading a day is, and the `order` of its columns.
 
 import { groupInto, sortedBy } from '../utils/collections.js';

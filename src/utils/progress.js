@@ -20,6 +20,7 @@ export function createProgress({ signal, onProgress } = {}) {
   }
 
   const progress = {
+    // Sets what the amounts given to `advance` will add up to, in any unit.
     expect(amount) {
       done = 0;
       total = amount;

@@ -17,7 +17,7 @@
 //   series.text       (record, patterns, t) names its repeat, where it has better words than a
 //                     schedule's own
 //   reminder.setting  The name of the one setting that reminds of them all, if there is one
-//   reminder.notifyOf (item), or else gives the item's own `{ dayBefore, sameDay }`, or null
+//   reminder.notifyOf (item), without a `setting`, gives its own `{ dayBefore, sameDay }`, or null
 //   reminder.isWanted (data), with `notifyOf`, tells whether any of them has a reminder
 //   reminder.name     (item, t) gives what a reminder calls it
 //   reminder.brief    (item, t), where that is too long for a widget, gives what a widget calls it
@@ -27,8 +27,8 @@
 //   search.linkToMatch (entry, { start, end }), for a kind that can open at a place in its `note`
 //   search.dateLine   (entry, today, t), for a kind that is not listed under its date
 //   exported.items    (data) gives one item for each record that a calendar file holds
-//   exported.entry    (item, { today, t }) gives whichever of `{ title, detail, start, rule }`
-//                     differ from the item's own words and date, if any do
+//   exported.entry    (item, { today, t }) gives whichever of `{ title, detail, start, days, rule,
+//                     skipped }` differ from the item's own words and date, if any do
 //   exported.split    (item, data, lastYear), if a repeat cannot say it, gives lists of dated items
 //   home              `{ label, href }` of its own screen, for the menu
 //   home.caption      (data, { today, t }) gives the parts of the line on its tile: each a string

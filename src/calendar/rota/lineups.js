@@ -35,7 +35,8 @@ function carriedHandovers(due, lineup, firstNumber) {
   });
 }
 
-// Gives `next` the first turn from `date`, in a lineup that begins on or before it.
+// Adds a lineup that begins on `from`, in which the name `next` takes the first turn from `date`.
+// `due` is the turn that stood there before, if any. Its lineup's later handovers are carried over.
 export function withLineupFrom(from, rule, data, { order, date, next, due }) {
   const blank = { from, ...order, startsAt: 0, handovers: [] };
   const number = firstTurnFrom(withLineups(rule, [blank]), data, date)?.number ?? 0;

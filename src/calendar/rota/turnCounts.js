@@ -1,7 +1,7 @@
 // Numbers the days of a rota that changes each time. Only days that take place count, so a day off
-// costs no one a turn. Years that lie alike are counted once, and there are only so many ways for a
-// year to lie, so the work does not grow with the distance. Holidays follow no formula: a rota that
-// heeds them is counted year by year.
+// costs no one a turn. A year has one of a few shapes, and each shape is counted once, so the work
+// does not grow with the distance. Holidays follow no formula: a rota that heeds them is counted
+// year by year.
 
 import { range, sortedBy } from '../../utils/collections.js';
 import {
@@ -45,7 +45,7 @@ function daysFrom(schedule, from, to, closures) {
   ].filter((day) => isInside(originOf(day)));
 }
 
-// For a stretch of one month in which nothing but the patterns and the break has a say.
+// A stretch is plain where only the patterns and the break have a say. This counts within one month.
 function plainCount({ patterns }, from, to, { yearEndBreak }) {
   const month = monthOf(from);
   const fallsOn = dayTestFor(patterns, month);
@@ -56,7 +56,8 @@ function plainCount({ patterns }, from, to, { yearEndBreak }) {
   return count;
 }
 
-// Two plain years of one shape have as many days.
+// Two plain years have as many days if they are as long, and begin on the same weekday and at the
+// same point of each cycle.
 function shapeOfYear(step, from, to) {
   const phases = step.patterns.map(
     ({ start, weeks, length = 7 * weeks }) => start <= from && daysApart(start, from) % length,

@@ -35,7 +35,7 @@ export const scheduleOfTodo = (todo) =>
 // Null when the calendar ends first.
 export const firstDueFrom = (todo, date) => nextDates(scheduleOfTodo(todo), date, 1)[0] ?? null;
 
-// Even if that has passed too: a month's rent is still owed when it is late.
+// The next date may have passed too: a month's rent is still owed when it is late.
 export const nextDue = (todo) => firstDueFrom(todo, addDays(todo.due, 1));
 
 // `{ value, label }` of each way that a to-do could repeat from its due date.

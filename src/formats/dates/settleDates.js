@@ -1,5 +1,11 @@
 // Supplies what a file's dates leave out: the order of their numbers, their year and their month.
 // It goes by the other dates, the headings and the weekdays, and asks where those do not tell.
+// A written date, which spellings.js describes, may bring hints from where it stood:
+//
+//   endsRange   It is the last day of a range
+//   monthsBack  It follows another date, and is in the next year if its month is this much earlier
+//   isInOrder   Its list runs in date order, so a lower day number may begin the next month
+//   monthsOn    How many months after its grid's heading it is
 
 import { range } from '../../utils/collections.js';
 import { addMonths, monthNumberOf, monthOf, toMonth, yearOf } from '../../utils/dates.js';

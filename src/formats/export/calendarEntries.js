@@ -26,7 +26,8 @@ function entriesOf(item, { data, today, t }) {
   }));
 }
 
-// Turns the items that kinds export into the entries that `writeIcs` takes. It is 1 of the work.
+// Turns the items that kinds export into the entries that `writeIcs` takes.
+// It advances `progress` by 1 in all.
 export async function calendarEntries(items, context, progress) {
   const lastYear = yearOf(context.today) + YEARS_AHEAD;
   const lists = [];

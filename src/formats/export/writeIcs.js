@@ -34,7 +34,7 @@ const eventOf = (
 ];
 
 // Writes `{ id, title, detail, mark, start, days, rule, skipped, added }` as all-day events.
-// It is 1 of the work.
+// It advances `progress` by 1 in all.
 export async function writeIcs(entries, { name, now }, progress) {
   const stamp = `${now.toISOString().slice(0, 19)}Z`;
   const heading = [

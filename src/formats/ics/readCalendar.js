@@ -142,8 +142,7 @@ async function readEvents(components, { today, progress }) {
 }
 
 // Gives `{ heading, entries, problems }` and each `cancelled` event's `{ uid, title, dates,
-// isSeries }`, or `{ refusal }`. A repeat that had to become dates `isListed`, until `listedUntil`
-// if it goes on.
+// isSeries }`, or `{ refusal }`.
 export async function readCalendar(text, context) {
   const eventCount = text.match(/^begin: ?vevent/gim)?.length ?? 0;
   if (eventCount > IMPORT_LIMITS.events) return { refusal: 'tooManyEvents' };

@@ -24,7 +24,7 @@ const onDaysOf = (month, list) =>
     .replace(/\d+(?![\d日])/g, /月/.test(month) ? '$&日' : '$&')
     .replace(/[ ,、・]+/g, '、')}`;
 
-// Each of these takes a row that may be a header, and gives a reader of the rows below it, or null.
+// Each layout takes a row that may be a header, and gives a reader of the rows below it, or null.
 
 // A roster, with a row for each person, or a year with a row for each month.
 function daysAcross(header, above) {

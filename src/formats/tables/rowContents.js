@@ -109,7 +109,7 @@ function readerOfTitles(columns, rowCount) {
   };
 }
 
-// Gives a function from a row's cells to its `{ title, context, note, area }`, of which it may have several.
+// Gives a function from a row's cells to a list of `{ title, context, note, area }`.
 export function contentReader(columns, rowCount) {
   const across = columnsAcross(columns);
   return across.length > 0 ? readerAcross(across, columns) : readerOfTitles(columns, rowCount);

@@ -1,3 +1,13 @@
+// A preview is one area of a source, read and compared with earlier imports:
+//
+//   source, area, answers  What was read, and with which answers
+//   groups                 Its entries by title, as groups.js describes them
+//   problems, questions    What could not be read, and what the user has to say first
+//   cancelled              The events that it calls off, and their fingerprints in `cancelledUids`
+//   earlier                The import that it is most like, if any, with `keepsOtherRules` from
+//                          `editionOf`, and `unedited` from `formerImportOf`
+//   keptThings, keptPlans  Work already done, which plan/planItems.js reuses after each choice
+
 import { companyHolidaysOn } from '../../calendar/holidays/holidays.js';
 import { NO_REMINDER } from '../../calendar/reminders/notify.js';
 import { exportedRole } from '../../formats/export/ownExport.js';
@@ -126,8 +136,8 @@ export const previewImport = (app, source, { area, answers: given } = {}, watche
       cancelled,
       cancelledUids: new Set(cancelled.flatMap(({ uid }) => (uid ? fingerprintOf(uid) : []))),
       entryCount: entries.length,
-      things: new Map(),
-      plans: new WeakMap(),
+      keptThings: new Map(),
+      keptPlans: new WeakMap(),
     };
     return withSuggestions(app, read, progress);
   });

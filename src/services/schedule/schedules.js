@@ -10,7 +10,7 @@ import { withDraft } from '../../calendar/schedule/withDraft.js';
 import { notBefore } from '../../utils/dates.js';
 import { problem } from '../results.js';
 
-// Each problem here has `at`: a pattern's index, 'last' or 'from'../.
+// Each problem here has `at`: a pattern's index, 'last' or 'from'.
 const problemAt = (at, key) => ({ ...problem(key), at });
 
 const CHOICES = ['nth', 'weekdays', 'days', 'on'];

@@ -13,6 +13,8 @@ const FEW_DATES = 5;
 
 const countOf = (items, test) => items.reduce((count, item) => count + Boolean(test(item)), 0);
 
+// An import `isRelated` to the file if they have much in common, and `isAlike` if they could be the
+// same file. `dates` are all the days that the import has.
 async function likenessTo(record, file, progress) {
   const { things, cancelledUids, source, area, today } = file;
   const all = await receiptsOf(record, progress);

@@ -36,7 +36,8 @@ function changesGiven(stored, { changes, isRevised }) {
   return stored.filter((each, at) => at <= last || inFile(each)?.to === each.to);
 }
 
-// `file` is the parts that it has now, and whether it `isRevised`. formerImports.js makes `context`.
+// `file` is the parts that the file now has for the record, and whether it `isRevised`. `context` has
+// the whole file's `extent`, the dates that it has `corrected`, and `spanListedAlike` as `alikeSpan`.
 export function formerlyGiven(record, table, file, context) {
   const { today, extent, alikeSpan, corrected, isCalendar, followsFile } = context;
   const isPartOfIt = ({ id, createdAt, schedule }) =>

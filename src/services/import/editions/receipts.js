@@ -13,6 +13,7 @@ const LONGEST_UNMARKED_MOVE = 20;
 
 export const fingerprintOf = (text) => (text ? importedId(text).slice(-12) : NONE);
 
+// A print is the part of a receipt that can be worked out from a file's thing, or from a record.
 export const printOf = ({ uid, title, note, date, days = 1 }) => ({
   uid: fingerprintOf(uid),
   title: fingerprintOf(title),

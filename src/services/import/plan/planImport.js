@@ -54,7 +54,7 @@ const additionsIn = (items) =>
 // Days that were sent again leave first, and the rest is planned on the `data` that remains.
 async function resentIn(preview, { roles, replaces, span }, state, progress) {
   const groups = preview.groups.filter(({ key }) => isRuleRole(roles[key]));
-  const sent = await kept(preview.things, { days: groups.map(({ key }) => key) }, () =>
+  const sent = await kept(preview.keptThings, { days: groups.map(({ key }) => key) }, () =>
     daysByUid(groups, progress),
   );
   const isReplaced = (record, receipt) =>

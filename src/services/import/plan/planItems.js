@@ -17,7 +17,7 @@ export async function kept(results, key, work) {
 }
 
 export const thingsOfGroup = (preview, group, role, state, progress) =>
-  kept(preview.things, [group.key, role], () =>
+  kept(preview.keptThings, [group.key, role], () =>
     thingsIn(
       group,
       role,
@@ -50,11 +50,11 @@ async function matchesFor(role, preview, context, progress) {
 }
 
 export async function itemsOf(preview, roles, context, progress) {
-  const { groups, plans } = preview;
-  if (!plans.has(context.data)) plans.set(context.data, new Map());
+  const { groups, keptPlans } = preview;
+  if (!keptPlans.has(context.data)) keptPlans.set(context.data, new Map());
   const { replaces, span, restores, followsFile, today } = context;
   const once = (key, work) =>
-    kept(plans.get(context.data), [key, replaces, span, restores, followsFile, today], work);
+    kept(keptPlans.get(context.data), [key, replaces, span, restores, followsFile, today], work);
 
   const roleOf = (group) => roles[group.key];
   const ofRules = groups.filter((group) => isRuleRole(roleOf(group)));

@@ -48,6 +48,7 @@ const begun = (file, from) =>
     ? { ...file, steps: outside({ from: null, to: addDays(from, -1) }, file).steps }
     : file;
 
+// The share once a new edition has replaced its days within `span`.
 export function nextShare(share, file, key, { span }) {
   const before = partsOf(share.given);
   // What the user had before the first edition stays as it was.
