@@ -4,7 +4,7 @@ import { isBlank, kindOfCell } from './cells.js';
 import { dateColumns } from './dateColumns.js';
 import { contentReader } from './rowContents.js';
 
-const FOOT_OF_TABLE = /^([※*＊#]|注|合計|小計|計$|total|source|note)/i;
+const FOOT_OF_TABLE = /^([※*＊#]|注([意記釈]|(?![一-龠]))|合計|小計|計$|(total|source|note)s?\b)/i;
 
 function blockReader(columns, rowCount) {
   const when = dateColumns(columns);
@@ -55,9 +55,15 @@ export function datedRows({ headerLine, body, columns }) {
   }
   const headings = columns.map(({ heading }) => heading).filter(Boolean);
 
+  // A title may begin as a footnote does, but then its row has the cells and the date of any other.
+  const dated = columns.filter(({ kind }) => kind === 'date');
+  const isFoot = (cells, filled) =>
+    FOOT_OF_TABLE.test(filled[0]) &&
+    !(filled.length > 2 && dated.some(({ index }) => kindOfCell(cells[index] ?? '') === 'date'));
+
   function factsOf({ line, cells }) {
     const filled = cells.filter(Boolean);
-    if (line <= headerLine || FOOT_OF_TABLE.test(filled[0])) return null;
+    if (line <= headerLine || isFoot(cells, filled)) return null;
     if (headerLine && headings.every((heading) => filled.includes(heading))) return [];
     const isDated = () => filled.some((cell) => ['date', 'number'].includes(kindOfCell(cell)));
     // Without a header, a date and a name are read as any line of a notice is.

@@ -1,5 +1,5 @@
 import { datesBetween } from '../../../src/utils/dates.js';
-import { appWithFile, shownBy } from '../../support/importing.js';
+import { appWithFile, importFile, shownBy, startAppWith } from '../../support/importing.js';
 
 test.each([
   [
@@ -147,4 +147,15 @@ test('any title of any source can be given another role', async () => {
     roles: { 可燃ごみ: 'holiday' },
   });
   expect(shownBy(app)).toEqual({ 'holiday 可燃ごみ': '02-01 02-08' });
+});
+
+test.each([
+  ['注射', 'Subject,Start Date,End Date', '02/16/2027,02/18/2027', '02-16 02-17 02-18'],
+  ['#1 match', 'Subject,Start Date,End Date', '02/16/2027,02/18/2027', '02-16 02-17 02-18'],
+  ['注文会', '行事,年,月,日', '2027,2,16', '02-16'],
+  ['Notebook fair', 'Event,Year,Month,Day', '2027,2,16', '02-16'],
+])('a row that begins with %s is no footnote', async (title, header, dates, days) => {
+  const app = await startAppWith();
+  await importFile(app, `${header}\n遠足,${dates}\n${title},${dates}`);
+  expect(shownBy(app)).toEqual({ 'event 遠足': days, [`event ${title}`]: days });
 });
