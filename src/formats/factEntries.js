@@ -62,7 +62,7 @@ function repeatOf({ title, days }, { today, ask }) {
   return { parts: all.length > 0 ? [entry] : [] };
 }
 
-function daysOf({ title, text, dates = '', spans, mayBeRange, endsAtMidnight, isTimed }, settled) {
+function daysOf({ title, text, dates = '', spans, mayBeRange, ...hours }, settled) {
   const faulty = (reason) => ({
     problem: text ? { text, reason } : { title, text: dates, reason },
   });
@@ -74,8 +74,10 @@ function daysOf({ title, text, dates = '', spans, mayBeRange, endsAtMidnight, is
 
   const parts = ends.map(([first, last]) => {
     const nights = daysApart(first.date, last.date);
-    const days = endsAtMidnight && nights > 0 ? nights : nights + 1;
-    return { dates: [first.date], days, ...(isTimed && { shiftDays: Math.max(1, nights) }) };
+    // As in a calendar file, a night belongs to the day on which it begins.
+    const isOneNight = nights === 1 && hours.endsEarlierInDay;
+    const days = isOneNight || (hours.endsAtMidnight && nights > 0) ? nights : nights + 1;
+    return { dates: [first.date], days, ...(hours.isTimed && { shiftDays: Math.max(1, nights) }) };
   });
   if (parts.some(({ days }) => days < 1)) return faulty('backwards');
   if (parts.some(({ days }) => days > IMPORT_LIMITS.daysInRange)) return faulty('longRange');

@@ -44,8 +44,17 @@ function dateInParts(columns, weekday) {
   return { used: [years, months, day, weekday], datesOf };
 }
 
+// NaN for a text without a time.
+function minuteOfDayIn(text) {
+  const [, hours, minutes] = /(\d\d?):(\d\d)/.exec(plainLetters(text)) ?? [];
+  const half = ['am|午前', 'pm|午後'].findIndex((words) => plainLetters(text).match(words));
+  return 60 * (half < 0 ? hours : (hours % 12) + 12 * half) + Number(minutes);
+}
+
 function firstAndLast(start, end, columns, weekday) {
-  const endTime = columns.find(({ index, kind }) => index > end.index && kind === 'time');
+  const [startTime, endTime] = [start, end].map((date) =>
+    columns.find(({ index, kind }) => index > date.index && kind === 'time'),
+  );
   function datesOf(cells) {
     const [first = '', last = ''] = [start, end].map(({ index }) => cells[index]);
     if (isBlank(last)) return { dates: withWeekday(first, cells[weekday?.index]) };
@@ -55,6 +64,8 @@ function firstAndLast(start, end, columns, weekday) {
       // Outlook ends an all-day event at the next midnight, in a column of times.
       endsAtMidnight: Boolean(endTime) && MIDNIGHT.test(ending),
       isTimed: ending.includes(':') && !MIDNIGHT.test(ending),
+      endsEarlierInDay:
+        minuteOfDayIn(ending) < minuteOfDayIn(`${first} ${cells[startTime?.index] ?? ''}`),
     };
   }
   return { used: [start, end, weekday], datesOf };

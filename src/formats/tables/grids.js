@@ -17,6 +17,7 @@ import { HEADER_WITHIN_ROWS } from './columns.js';
 import { weekdaysAcross } from './weekGrid.js';
 
 const DAY_LIST = /^(\d{1,2}日?(\(.{1,3}\))?([ ,、・~]+|$))+$/;
+const TALLY = /^(\d.*|-?)$/;
 
 const isDayList = (cell = '') => DAY_LIST.test(plainLetters(cell));
 const onDaysOf = (month, list) =>
@@ -47,7 +48,10 @@ function daysAcross(header, above) {
     const month = cells.slice(0, places[0]).find(isKind('month'));
     const name = nameBefore(cells, places[0]);
     if (places.every((index) => !cells[index])) return null;
-    if (cells === weekdays || !(month || name) || /[数計]$/.test(name)) return [];
+    // 早番人数 and 合計 hold numbers. 主計 is someone's name.
+    const isTally =
+      /[数計]$/.test(name) && places.every((index) => TALLY.test(plainLetters(cells[index] ?? '')));
+    if (cells === weekdays || !(month || name) || isTally) return [];
     return places.flatMap((index, at) => {
       const day = dayNumberIn(header[index]) ? `${month ?? ''}${days[at]}日` : header[index];
       const dates = withWeekday(day, weekdays[index]);

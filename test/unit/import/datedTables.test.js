@@ -97,6 +97,24 @@ test('a roster that runs over a month’s end goes by its weekdays, or asks', as
   ).toEqual(shown);
 });
 
+test('a person whose name ends as a total does keeps their row of a roster', async () => {
+  const roster =
+    '2027年2月 勤務表\n氏名,1,2,3,4,5\n山田 主計,早番,夜勤,,,休\n佐藤,休,,,早番,\n合計,2人,1人,-,1人,1人';
+  const { app } = await appWithFile(roster, { area: '山田 主計' });
+  expect(shownBy(app)).toEqual({ 'duty 早番': '02-01', 'duty 夜勤': '02-02', 'duty 休': '02-05' });
+});
+
+test.each([
+  ['Subject,Start Date,Start Time,End Date,End Time', '2027/2/5,10:00 PM,2027/2/6,11:00 AM', 1],
+  ['Subject,Start Date,Start Time,End Date,End Time', '2027/2/5,10:00 AM,2027/2/6,5:00 PM', 2],
+  ['件名,開始日時,終了日時', '2027/2/5 22:00,2027/2/6 1:00', 1],
+  ['件名,開始日時,終了日時', '2027/2/5 22:00,2027/2/7 9:00', 3],
+  ['件名,開始日,終了日', '2027/2/5,2027/2/6', 2],
+])('under %s, %s covers %i days, as in a calendar file', async (header, when, days) => {
+  const { app } = await appWithFile(`${header}\n送別会,${when}`, { roles: { 送別会: 'event' } });
+  expect(app.store.data().events.all()).toMatchObject([{ date: '2027-02-05', days }]);
+});
+
 test('Outlook’s CSV ends an all-day event at the next midnight', async () => {
   const { app } = await appWithFile(
     '件名,開始日,開始時刻,終了日,終了時刻,アラーム日付,場所,内容\n出張予定,2027/2/1,0:00:00,2027/2/3,0:00:00,2027/1/31,大阪,資料',
