@@ -12,12 +12,12 @@ import { PeriodOptions } from './PeriodOptions.js';
 import { usePeriodEditing } from './usePeriodEditing.js';
 
 // `onDone` gets the period as a draft has it, or null when it is withdrawn.
-export function ComingPeriodSheet({ opened, isNew, otherStarts, kind, ticked, onDone, onClose }) {
+export function ComingPeriodSheet({ opened, isNew, otherStarts, traits, ticked, onDone, onClose }) {
   const t = useT();
   const today = useToday();
   const [{ period, error }, setState] = useState({ period: opened });
   const change = (fields) => setState({ period: { ...period, ...fields } });
-  const editing = usePeriodEditing(period, change, period.from);
+  const editing = usePeriodEditing(period, change, period.from, traits);
 
   function finish(result) {
     onClose();
@@ -39,9 +39,9 @@ export function ComingPeriodSheet({ opened, isNew, otherStarts, kind, ticked, on
           onChange={(from) => change({ from })}
         />
       </Section>
-      <PatternList editing={editing} kind={kind} ticked={ticked} error={error} />
+      <PatternList editing={editing} ticked={ticked} error={error} />
       <View>
-        <PeriodOptions editing={editing} kind={kind} />
+        <PeriodOptions editing={editing} />
       </View>
       <Button large label={t('common.done')} onPress={confirm} />
       {!isNew && (

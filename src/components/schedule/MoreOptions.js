@@ -11,17 +11,18 @@ import { RowGroup } from '../common/rows/RowGroup.js';
 import { Section } from '../common/rows/Section.js';
 import { PeriodOptions } from './PeriodOptions.js';
 
-const usesOptions = ({ periods: [{ patterns, onHolidays }], first, last }, kind) =>
+const usesOptions = ({ periods: [{ patterns, onHolidays }], first, last }, hasOwnDate) =>
   onHolidays !== 'keep' ||
   last !== null ||
-  (first !== null && kind !== 'event') ||
+  (first !== null && !hasOwnDate) ||
   patterns.some(({ months }) => months?.length > 0);
 
 // Opens to the options of the draft's period and to its limits, which it then reads back.
-export function MoreOptions({ draft, editing, kind, error, onChange }) {
+export function MoreOptions({ draft, editing, error, onChange }) {
   const t = useT();
   const today = useToday();
-  const [open, setOpen] = useState(() => usesOptions(draft, kind));
+  const { hasOwnDate } = editing.traits;
+  const [open, setOpen] = useState(() => usesOptions(draft, hasOwnDate));
   if (error && !open) setOpen(true);
 
   const [period] = draft.periods;
@@ -32,9 +33,8 @@ export function MoreOptions({ draft, editing, kind, error, onChange }) {
     <Section hint={open && canBeSaid && describeSchedule(draft, t, today)} error={error}>
       <RowGroup>
         <FoldRow title={t('schedule.moreOptions')} isOpen={open} onChange={setOpen} />
-        {open && <PeriodOptions editing={editing} kind={kind} />}
-        {/* An event's own date is its first. */}
-        {open && kind !== 'event' && (
+        {open && <PeriodOptions editing={editing} />}
+        {open && !hasOwnDate && (
           <DateRow
             optional
             title={t('schedule.first')}

@@ -10,9 +10,9 @@ import { PatternDays } from './PatternDays.js';
 import { PatternRows } from './PatternRows.js';
 import { SIMPLE_TYPES } from './usePeriodEditing.js';
 
-function hintFor(pattern, chosen, kind, t) {
+function hintFor(pattern, chosen, traits, t) {
   if (chosen?.length > 0) return t('schedule.text.dates', { count: chosen.length });
-  if (chosen && kind === 'duty') return t('schedule.hints.stamp');
+  if (chosen && traits.isStamped) return t('schedule.hints.stamp');
   if (pattern.nth?.includes(5)) return t('schedule.hints.fifth');
   if (pattern.days?.some((day) => day > 28)) return t('schedule.hints.shortMonths');
   return pattern.on && t('schedule.hints.cycle');
@@ -22,7 +22,7 @@ function hintFor(pattern, chosen, kind, t) {
 // the date that a pattern begins on.
 export function PatternEditor({
   label,
-  kind,
+  traits,
   simple,
   around,
   ticked,
@@ -34,7 +34,7 @@ export function PatternEditor({
   const { pattern, onChange, onChangeType } = editing;
   const chosen = pattern.dates && tickedIn(pattern, ticked);
   return (
-    <Section label={label} hint={hintFor(pattern, chosen, kind, t)} error={error}>
+    <Section label={label} hint={hintFor(pattern, chosen, traits, t)} error={error}>
       {simple ? (
         <Segmented
           label={t('schedule.pattern')}
@@ -43,7 +43,7 @@ export function PatternEditor({
           onChange={onChangeType}
         />
       ) : (
-        <PatternRows showsStart={kind !== 'event'} {...editing} />
+        <PatternRows showsStart={!traits.hasOwnDate} {...editing} />
       )}
       {chosen ? (
         <MiniCalendar

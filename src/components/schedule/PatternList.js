@@ -41,6 +41,7 @@ export function PatternList({ editing, error, ...shared }) {
               label={label}
               simple={editing.isSimple}
               around={editing.around}
+              traits={editing.traits}
               pattern={pattern}
               error={error?.at === index ? error : null}
               onChange={(changed) => editing.replace(index, changed)}

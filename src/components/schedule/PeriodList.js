@@ -26,7 +26,7 @@ function stageOf({ from, last }, today) {
 
 // The periods that Save would store, once there is more than one. A coming one opens to be
 // changed or withdrawn, unless it is the one that the form above is editing.
-export function PeriodList({ draft, stored, outcome, kind, onChange }) {
+export function PeriodList({ draft, stored, outcome, traits, onChange }) {
   const t = useT();
   const today = useToday();
   const [before, periods] = [stored, outcome.schedule].map(timelineOf).map(runningSteps);
@@ -39,7 +39,7 @@ export function PeriodList({ draft, stored, outcome, kind, onChange }) {
           opened={opened}
           isNew={from === null}
           otherStarts={periods.map((each) => each.from).filter((start) => start !== from)}
-          kind={kind}
+          traits={traits}
           ticked={outcome.ticked}
           onDone={(period) => onChange(withComing(draft, from, period))}
           onClose={close}

@@ -7,12 +7,11 @@ import { MonthsRow } from './MonthsRow.js';
 import { PatternTypeRow } from './PatternTypeRow.js';
 
 // The rows for what few periods need. `editing` comes from usePeriodEditing.
-export function PeriodOptions({ editing, kind }) {
+export function PeriodOptions({ editing }) {
   const t = useT();
-  const { isSimple } = editing;
+  const { isSimple, traits } = editing;
   const [pattern] = editing.patterns;
-  const holidays =
-    kind === 'garbage' ? t('schedule.holidays.national') : t('schedule.holidays.all');
+  const holidays = t(`schedule.holidays.closedBy.${traits.closedBy}`);
   return (
     <Rows>
       {isSimple && <PatternTypeRow value={pattern.type} onChange={editing.changeTypeFromBelow} />}

@@ -12,6 +12,16 @@ import { StrayDays } from './StrayDays.js';
 import { useDraftOutcome } from './useDraftOutcome.js';
 import { usePeriodEditing } from './usePeriodEditing.js';
 
+// All that the editor does differently for a kind of record.
+//   closedBy    Which holidays count for it
+//   isStamped   Its dates can be tapped in on Month
+//   hasOwnDate  Its form has a date, which is the schedule's first
+const TRAITS = {
+  garbage: { closedBy: 'national' },
+  duty: { closedBy: 'all', isStamped: true },
+  event: { closedBy: 'all', hasOwnDate: true },
+};
+
 // Edits the draft `value` (see scheduleDraft.js).
 //   kind        'garbage', 'duty' or 'event'
 //   record      What it belongs to, where that decides which days are closed
@@ -25,9 +35,11 @@ export function ScheduleEditor({ onChange, fixedScope, folded, error, ...subject
   const today = useToday();
   const outcome = useDraftOutcome(subject);
   const [period] = value.periods;
-  const isEvent = kind === 'event';
-  const around = notBefore(outcome.since ?? ((isEvent && value.first) || today), value.first);
-  const editing = usePeriodEditing(period, (fields) => onChange(withPeriod(value, fields)), around);
+  const traits = TRAITS[kind];
+  const ownDate = traits.hasOwnDate ? value.first : null;
+  const around = notBefore(outcome.since ?? ownDate ?? today, value.first);
+  const changePeriod = (fields) => onChange(withPeriod(value, fields));
+  const editing = usePeriodEditing(period, changePeriod, around, traits);
   const isUnfinished = missingChoice(period) !== null;
   const change = (fields) => onChange({ ...value, ...fields });
 
@@ -36,9 +48,8 @@ export function ScheduleEditor({ onChange, fixedScope, folded, error, ...subject
       {!folded && (
         <PatternList
           editing={editing}
-          kind={kind}
           ticked={outcome.ticked}
-          startIsSet={isEvent && around === value.first}
+          startIsSet={around === ownDate}
           error={error}
         />
       )}
@@ -49,7 +60,6 @@ export function ScheduleEditor({ onChange, fixedScope, folded, error, ...subject
         <MoreOptions
           draft={value}
           editing={editing}
-          kind={kind}
           error={error?.at === 'last' ? error : null}
           onChange={onChange}
         />
@@ -62,7 +72,7 @@ export function ScheduleEditor({ onChange, fixedScope, folded, error, ...subject
           draft={value}
           stored={stored}
           outcome={outcome}
-          kind={kind}
+          traits={traits}
           onChange={onChange}
         />
       )}

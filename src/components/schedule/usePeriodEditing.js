@@ -11,7 +11,8 @@ function retyped(type, known, around) {
 }
 
 // What PatternList and PeriodOptions share. A new pattern counts from the date `around`.
-export function usePeriodEditing(period, onChange, around) {
+// ScheduleEditor describes `traits`.
+export function usePeriodEditing(period, onChange, around, traits) {
   // Looking at another type and coming back must not lose what was chosen.
   const [remembered, setRemembered] = useState({});
   // Counts the changes that were made from below the patterns, which then come into view.
@@ -31,6 +32,7 @@ export function usePeriodEditing(period, onChange, around) {
   return {
     patterns,
     around,
+    traits,
     changesFromBelow,
     isSimple: patterns.length === 1 && SIMPLE_TYPES.includes(patterns[0].type),
     holidays: { value: period.onHolidays, onChange: (onHolidays) => onChange({ onHolidays }) },

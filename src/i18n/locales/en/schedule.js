@@ -46,8 +46,7 @@ export default {
   },
   holidays: {
     title: 'On holidays',
-    national: 'a national holiday',
-    all: 'a national or company holiday',
+    closedBy: { national: 'a national holiday', all: 'a national or company holiday' },
     choices: { keep: 'As usual', skip: 'Skip', move: 'Move to the next day' },
     details: {
       keep: 'Holidays make no difference',

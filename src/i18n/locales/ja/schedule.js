@@ -45,8 +45,7 @@ export default {
   },
   holidays: {
     title: '祝日・休日のとき',
-    national: '祝日',
-    all: '祝日や会社の休日',
+    closedBy: { national: '祝日', all: '祝日や会社の休日' },
     choices: { keep: '通常どおり', skip: '休み', move: '翌日に振替' },
     details: {
       keep: '祝日や休日でも変わりません',
