@@ -7,6 +7,7 @@ import { useCalendarData } from '../../hooks/useAgenda.js';
 import { useApp } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
 import { formatDate } from '../../i18n/formatDate.js';
+import { joinDetails } from '../../i18n/sentences.js';
 import {
   moveOccurrence,
   moveOccurrenceBack,
@@ -32,7 +33,6 @@ export function OccurrenceSheet({ item, onClose, onEdit, page, children }) {
   const [moving, setMoving] = useState(false);
   const keys = { ...WORDING, ...kindOf(item).series.wording(item.record) };
   const date = firstDayOfVisit(item);
-  const sentence = describeOccurrence(data, item, t);
   const unmoved = unmovedDateOf(data, item);
   const on = (day) => ({ date: formatDate(day, 'shortWithWeekday', t) });
 
@@ -53,11 +53,9 @@ export function OccurrenceSheet({ item, onClose, onEdit, page, children }) {
       )}
       {!page && !moving && (
         <>
-          {sentence !== '' && (
-            <AppText size="small" colour="secondary">
-              {sentence}
-            </AppText>
-          )}
+          <AppText phrased size="small" colour="secondary">
+            {joinDetails([on(date).date, describeOccurrence(data, item, t)], t)}
+          </AppText>
           <View>
             <Rows>
               {children}
