@@ -42,6 +42,11 @@ test('a rota of six households takes at most 16 taps, and its turns can change h
   await expectOn('2027-01-18', 'Kato');
   await expectOn('2027-01-31', 'Ito');
 
+  await user.panel.getByRole('button', { name: /^Cleaning \(Kato\)/ }).click();
+  await user.button('Skip this one').click();
+  await expect(user.day('2027-01-20')).not.toHaveAccessibleName(/Cleaning/);
+  await expectOn('2027-01-18', 'Kato');
+
   await user.openFromMenu('Fixed events');
   await user.button(/Your next turn: Jan 25 – Jan 31/).click();
   await user.field('Names, in order').fill('Sato, Suzuki, Tanaka, Ito, Kato, Abe, Mori');
@@ -112,4 +117,18 @@ test('a month of shifts is 31 taps, and a fixed rotation carries on from there',
   await user.button('Keep them').click();
   await key('Night').click();
   await expect(page.getByRole('list', { name: 'Days by month' })).toHaveText(/^Jan6Feb6Mar8/);
+
+  await user.field('Name').fill('Graveyard');
+  await user.button('Save').click();
+  await user.button('From a date').click();
+  await user.button('Close').click();
+  await user.button('Save').click();
+  await user.button('From a date').click();
+  await user.pickDate('2027-02-01');
+  await user.button(/^Fixed rotation/).click();
+  await expect(page.getByRole('list', { name: 'Sequence' })).toHaveText('1Day2G3Rest4Off');
+  await user.button('Back').click();
+  await user.button('Back').click();
+  await expectOn('2027-02-06', 'Graveyard');
+  await expectOn('2027-01-28', 'Night');
 });

@@ -22,7 +22,7 @@ export function RotationRow() {
       icon="repeat"
       title={t('roster.rotation.title')}
       detail={rotation ? rotationText(rotation, rules, t) : t('roster.rotation.invitation')}
-      detailLines={3}
+      detailLines={rotation ? 3 : undefined}
     />
   );
 }

@@ -22,17 +22,16 @@ import { ReminderField } from '../reminders/ReminderField.js';
 import { useRuleRemoval } from '../rule/useRuleRemoval.js';
 import { useScopeQuestion } from '../schedule/useScopeQuestion.js';
 
-function useSaveShift() {
+function useSaveShift(askScope) {
   const t = useT();
   const app = useApp();
   const announce = useAnnounce();
-  const askScope = useScopeQuestion();
   return async (draft) => {
     const state = app.store.getState();
     const isAsked = !shiftErrors(state.data, draft) && renamesPastDays(state, draft);
-    const scope = isAsked ? await askScope(['fromToday', 'allDates']) : 'allDates';
-    if (!scope) return { cancelled: true };
-    const result = saveShift(app, draft, scope === 'fromToday' ? state.today : null);
+    const answer = isAsked ? await askScope() : { since: null };
+    if (!answer) return { cancelled: true };
+    const result = saveShift(app, draft, answer.since);
     // A new one shows for itself, and a toast would cover its key.
     if (draft.id && !result.errors) announce(t('roster.shift.saved'), result);
     return result;
@@ -45,10 +44,11 @@ export function ShiftForm({ rule }) {
   const app = useApp();
   const read = ({ rules }) => rules.get(rule?.id);
   const latest = useData(read);
+  const { askScope, sheet } = useScopeQuestion();
   const form = useForm({
     read,
     draftOf: draftOfShift,
-    save: useSaveShift(),
+    save: useSaveShift(askScope),
   });
   const remove = useRuleRemoval(rule, form);
   const { label, mark, colour, isOff } = form.draft;
@@ -98,6 +98,7 @@ export function ShiftForm({ rule }) {
           />
         </RowGroup>
       )}
+      {sheet}
     </FormScreen>
   );
 }

@@ -10,7 +10,7 @@ import { AppText } from '../common/display/AppText.js';
 
 const MOST_IN_A_ROW = 5;
 const SHORT_LABEL = 5;
-// Below this, the month leaves its panel too little room for tall keys.
+// Below this, the month leaves its panel too little room even for one row of tall keys.
 const TALL_SCREEN = 700;
 const ON_ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: 1.3 };
 
@@ -21,18 +21,19 @@ export function ShiftKeys({ rules, month, chosenId, onPress }) {
   const theme = useTheme();
   const data = useCalendarData();
   const inARow = Math.ceil(rules.length / Math.ceil(rules.length / MOST_IN_A_ROW));
+  const isTight =
+    inARow === MOST_IN_A_ROW || rules.some((rule) => ruleLabel(rule, t).length > SHORT_LABEL);
+  const isLow = useWindowDimensions().height < TALL_SCREEN || inARow < rules.length;
   const share = {
     // Just too wide for one more in the row.
     flexBasis: `${100 / (inARow + 1)}%`,
-    minHeight: useWindowDimensions().height < TALL_SCREEN ? TARGET : MAIN_TARGET,
+    minHeight: isLow ? TARGET : MAIN_TARGET,
   };
 
   return (
     <View style={styles.keys}>
       {rules.map((rule) => {
         const { id, colour } = rule;
-        const label = ruleLabel(rule, t);
-        const isTight = label.length > SHORT_LABEL || inARow === MOST_IN_A_ROW;
         const isChosen = id === chosenId;
         const text = { ...ON_ONE_LINE, colour: isChosen ? 'onInk' : colour };
         return (
@@ -43,7 +44,7 @@ export function ShiftKeys({ rules, month, chosenId, onPress }) {
             style={[styles.key, share, isChosen ? theme.fill[colour] : theme.tint[colour]]}
           >
             <AppText size={isTight ? 'small' : 'body'} weight="bold" {...text}>
-              {label}
+              {ruleLabel(rule, t)}
             </AppText>
             {month !== undefined && (
               <AppText size="caption" {...text}>

@@ -1,12 +1,8 @@
-import { useState } from 'react';
-import { likelyStartAfter, SCOPES } from '../../calendar/schedule/draftScope.js';
-import { useApp, useData, useToday } from '../../hooks/useApp.js';
+import { useApp, useData } from '../../hooks/useApp.js';
 import { useAnnounce } from '../../hooks/useFeedback.js';
 import { useForm } from '../../hooks/useForm.js';
-import { useT } from '../../hooks/useT.js';
 import { isRenamed } from '../../services/rules/ruleDrafts.js';
 import { hasPast } from '../../services/rules/rules.js';
-import { DateSheet } from '../common/overlays/DateSheet.js';
 import { useDraftOutcome } from '../schedule/useDraftOutcome.js';
 import { useScopeQuestion } from '../schedule/useScopeQuestion.js';
 
@@ -16,12 +12,9 @@ import { useScopeQuestion } from '../schedule/useScopeQuestion.js';
 // Also gives the rule as it is `stored` now, ScheduleEditor's props as `days`, their `outcome`, and
 // a `sheet` to draw.
 export function useRuleForm(rule, { draftOf, plan, save, savedText, changesMore }) {
-  const t = useT();
   const app = useApp();
-  const today = useToday();
   const announce = useAnnounce();
-  const askScope = useScopeQuestion();
-  const [isPickingDate, setPickingDate] = useState(false);
+  const { askScope, sheet } = useScopeQuestion();
   const read = ({ rules }) => rules.get(rule?.id);
   const stored = useData(read);
   const form = useForm({ read, draftOf, save: askAndSave });
@@ -37,24 +30,17 @@ export function useRuleForm(rule, { draftOf, plan, save, savedText, changesMore 
 
   async function askAndSave(fields) {
     const isOpen = plan(app, fields).isGuess && hasPast(app.store.getState(), stored);
-    const scope = isOpen ? await askScope(SCOPES) : fields.schedule.scope;
-    if (isOpen && (scope === null || scope === 'fromDate')) {
+    const answer = isOpen ? await askScope() : {};
+    if (!answer) return { cancelled: true };
+    if (answer.scope === 'fromDate') {
       // The form stays, to show what the date leads to.
-      setPickingDate(scope === 'fromDate');
+      days.onChange({ ...days.value, ...answer });
       return { cancelled: true };
     }
-    const result = save(app, { ...fields, schedule: { ...fields.schedule, scope } });
+    const result = save(app, { ...fields, schedule: { ...fields.schedule, ...answer } });
     if (!result.errors) announce(savedText, result);
     return result;
   }
 
-  const sheet = isPickingDate && (
-    <DateSheet
-      title={t('schedule.scope.since')}
-      suggested={likelyStartAfter(today)}
-      onPick={(since) => days.onChange({ ...days.value, scope: 'fromDate', since })}
-      onClose={() => setPickingDate(false)}
-    />
-  );
   return { form, stored, days, outcome, sheet };
 }

@@ -4,6 +4,7 @@ import { everyShift, hasKey, shiftsOf } from '../../calendar/roster/shiftDays.js
 import { shiftsOfSet } from '../../calendar/roster/shiftSets.js';
 import { rulesInForce } from '../../calendar/rules/rules.js';
 import { drop, put, putsOf } from '../../store/changes.js';
+import { undoWhile } from '../../store/undo.js';
 import { errorsOf, problem, textProblem } from '../results.js';
 import { chosenMark, newRuleDraft } from '../rules/ruleDrafts.js';
 import { hasPast, MAX_LABEL, MAX_MARK, renamedFrom } from '../rules/rules.js';
@@ -47,9 +48,11 @@ export function createRoster(app, set, t) {
   return { undo: app.store.commit(putsOf({ rules })) };
 }
 
-export const deleteRoster = ({ store }) => ({
-  undo: store.commit(everyShift(store.data()).map(({ id }) => drop('rules', id))),
-});
+// Once there is a new roster, bringing this one back would mix the two.
+export function deleteRoster({ store }) {
+  const undo = store.commit(everyShift(store.data()).map(({ id }) => drop('rules', id)));
+  return { undo: undoWhile(() => everyShift(store.data()).length === 0, undo) };
+}
 
 export function setInRoster({ store }, id, isIn) {
   const duty = store.data().rules.get(id);

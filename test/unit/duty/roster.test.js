@@ -21,6 +21,7 @@ import {
 } from '../../../src/services/roster/rotation.js';
 import {
   createRoster,
+  deleteRoster,
   draftOfShift,
   renamesPastDays,
   saveShift,
@@ -155,6 +156,30 @@ describe('with days and nights', () => {
     undo();
     saveShift(app, renamed());
     expect(marksIn('2027-01-05', '2027-01-09')).toBe('L N L N L');
+  });
+
+  test.each([
+    ['2027-01-06', 'D N L N L L O N L N L'],
+    ['2027-01-12', 'D N D N D D O N L N L'],
+  ])('a shift renamed from %s keeps every day, entered or in the rotation', (since, marks) => {
+    rotate('2027-01-05', 'DN');
+    enterShift(app, '2027-01-10', idOf('D'));
+    enterShift(app, '2027-01-11', idOf('O'));
+    saveShift(app, { ...draftOfShift(shiftMarked('D')), label: 'Long day' }, since);
+    expect(marksIn('2027-01-05', '2027-01-15')).toBe(marks);
+    enterShift(app, '2027-01-09', idOf('N'));
+    expect(marksOn('2027-01-09')).toBe('N');
+  });
+
+  test('a deleted roster comes back, but not into one that was chosen since', () => {
+    const names = () => shiftsOf(data()).map(({ label }) => label);
+    deleteRoster(app).undo();
+    expect(names()).toEqual(['Day', 'Night', 'Rest', 'Off']);
+    const { undo } = deleteRoster(app);
+    createRoster(app, 'earlyLate', t);
+    expect(undo.isPossible()).toBe(false);
+    undo();
+    expect(names()).toEqual(['Early', 'Late', 'Off']);
   });
 
   test('a shift put on a day of leave says that the leave is still there', () => {
