@@ -142,6 +142,23 @@ test('glass goes out fortnightly, or rather on the 1st Wednesday but the 2nd in 
   await expect(user.button(/^Glass bottles/)).toContainText('Next: Wed, Jan 13');
 });
 
+test('at the largest text, the garbage week opens at weekdays that have grown and still fit', async ({
+  page,
+  user,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  const rules = ['burnable', 'cans', 'paper', 'landfill'].map((garbageType) =>
+    aRule({ garbageType }),
+  );
+  await user.openWith({ rules, settings: { textSize: 'largest' } }, '/rule/garbage');
+  const toggle = user.checkbox('Wed').first();
+  const label = toggle.getByText('Wed');
+  await expect(toggle).toBeInViewport({ ratio: 1 });
+  await expect(label).toHaveCSS('font-size', '21px');
+  const [around, inside] = await Promise.all([toggle.boundingBox(), label.boundingBox()]);
+  expect(around.width - inside.width).toBeGreaterThanOrEqual(12);
+});
+
 test('a duty takes a mark and tapped dates', async ({ page, user }) => {
   await user.open('/rule/form?kind=duty');
   await user.field('Label').fill('Night shift');
@@ -232,6 +249,7 @@ test('a day is skipped, put back, moved and moved back from Day', async ({ page,
   await user.openWith({ rules }, '/day/2027-01-29');
   await allowReminders(page);
   await user.button(/^Burnable/).click();
+  await expect(page.getByRole('dialog')).toContainText('Fri, Jan 29 · Every Fri');
   await user.button('Skip this one').click();
   await expectSoonest(page, ['2027-02-04 20:00 Tomorrow: Burnable']);
   await user.button('Put back Burnable').click();

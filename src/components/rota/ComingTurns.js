@@ -23,10 +23,12 @@ export function ComingTurns({ turns }) {
             const colour = turn.isOwn ? 'onSummaryAccent' : 'onSummary';
             return (
               <View key={turnKey(turn)} accessible role="listitem" style={styles.turn}>
-                <AppText size="small" weight="bold" colour={colour} style={styles.name}>
-                  {turn.name}
-                </AppText>
-                {turn.isOwn && <Icon name="star" size={14} colour={colour} />}
+                <View style={styles.who}>
+                  <AppText size="small" weight="bold" colour={colour} style={styles.name}>
+                    {turn.name}
+                  </AppText>
+                  {turn.isOwn && <Icon name="star" size={14} colour={colour} />}
+                </View>
                 <AppText size="small" colour="onSummary" style={styles.dates}>
                   {turnDates(turn, today, t)}
                 </AppText>
@@ -42,6 +44,7 @@ export function ComingTurns({ turns }) {
 const styles = StyleSheet.create({
   banner: { gap: GAP.small },
   turn: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: GAP.hair },
+  who: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: GAP.hair },
   name: { flexShrink: 1 },
   dates: { marginLeft: 'auto' },
 });

@@ -62,10 +62,6 @@ export function GarbageWeek() {
 
   return (
     <FormScreen title={t('garbageWeek.title')} form={form}>
-      <RuleSection
-        label={t('garbageWeek.existing')}
-        rules={rulesInForce(shown, 'garbage', today)}
-      />
       {isBlank && form.errors.general && <FieldError error={form.errors.general} />}
       {types.length > 0 && (
         <Card style={narrow ? styles.reaching : styles.lines}>
@@ -94,6 +90,10 @@ export function GarbageWeek() {
         <ReminderRow {...form.control('notify')} />
         <YearEndBreakRow brief {...form.control('yearEndBreak')} />
       </RowGroup>
+      <RuleSection
+        label={t('garbageWeek.existing')}
+        rules={rulesInForce(shown, 'garbage', today)}
+      />
     </FormScreen>
   );
 }

@@ -1,7 +1,9 @@
 import { useRouter } from 'expo-router';
 import { useMemo } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { closuresFor } from '../../calendar/holidays/holidays.js';
 import { itemLink } from '../../calendar/items.js';
+import { isReminderOn } from '../../calendar/reminders/notify.js';
 import { describeRota, nextTurnText } from '../../calendar/rota/rotaText.js';
 import { ruleLabel, ruleLook } from '../../calendar/rules/rules.js';
 import { isOver, nextDates } from '../../calendar/schedule/recurrence.js';
@@ -9,7 +11,9 @@ import { describeComing, describeSchedule } from '../../calendar/schedule/schedu
 import { useCalendarData } from '../../hooks/useAgenda.js';
 import { useToday } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
+import { useTextScale } from '../../hooks/useTextScale.js';
 import { formatNearDate, relativeDay } from '../../i18n/formatDate.js';
+import { NARROW_BELOW } from '../../theme/tokens.js';
 import { daysApart } from '../../utils/dates.js';
 import { CHEVRON, Row } from '../common/rows/Row.js';
 import { ReminderBadge } from '../reminders/ReminderBadge.js';
@@ -37,6 +41,9 @@ export function RuleRow({ rule }) {
   const data = useCalendarData();
   const lines = useMemo(() => detailLines(rule, data, today, t), [rule, data, today, t]);
   const hasEnded = isOver(rule.schedule, today);
+  const rings = !hasEnded && isReminderOn(rule.notify);
+  // A bell and a chevron together would leave the words half of the row.
+  const isCramped = useWindowDimensions().width / useTextScale() < NARROW_BELOW;
   return (
     <Row
       look={ruleLook(hasEnded ? { ...rule, colour: 'grey' } : rule)}
@@ -45,8 +52,8 @@ export function RuleRow({ rule }) {
       detail={lines.join('\n')}
       indicator={
         <>
-          {!hasEnded && <ReminderBadge notify={rule.notify} />}
-          {CHEVRON}
+          {rings && <ReminderBadge notify={rule.notify} />}
+          {!(rings && isCramped) && CHEVRON}
         </>
       }
       onPress={() => router.navigate(itemLink({ kind: rule.kind, record: rule }))}

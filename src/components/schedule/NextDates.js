@@ -16,7 +16,7 @@ function DatesFrom({ from, count, title, schedule, closures, ...props }) {
     [schedule, from, count, closures],
   );
   return (
-    <AppText size="small" colour="accent" {...props}>
+    <AppText phrased size="small" colour="accent" {...props}>
       {(dates.length > 0 || from !== today) && (
         <AppText size="small" weight="bold" colour="accent">{`${title} `}</AppText>
       )}
@@ -33,7 +33,7 @@ export function NextDates({ outcome: { schedule, closures, since }, isUnfinished
   return (
     <View aria-live="polite" style={[styles.preview, theme.tint.accent]}>
       {isUnfinished ? (
-        <AppText testID="next-dates" size="small" colour="accent">
+        <AppText phrased testID="next-dates" size="small" colour="accent">
           {t('schedule.nextToCome')}
         </AppText>
       ) : (

@@ -33,7 +33,7 @@ export default {
   },
   yearEnd: {
     title: 'Year-end break',
-    suggestion: 'Not set. Most towns stop collecting from Dec 31 to Jan 3.',
+    suggestion: 'Not set. Most towns stop from Dec 31 to Jan 3.',
     span: 'No collection from {{from}} to {{to}}',
     explanation:
       'No garbage is collected on these days, every year. Dates chosen one by one, such as make-up days, still show.',
