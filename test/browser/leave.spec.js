@@ -111,6 +111,8 @@ test('grants are set up from a hire date, edited, and put under the employer’s
   await user.button('Save').click();
   await expect(figure(page, 'Balance today')).toHaveText('16 days');
 
+  // The toast would lie over the form's last row.
+  await page.clock.fastForward('00:15');
   await user.button('Paid leave set-up').click();
   await user.button(/^My employer’s own rules/).click();
   await user.button(/^Common grant date/).click();
@@ -139,6 +141,7 @@ test('a long-serving worker starts from a payslip in hours, plans too much and s
   await expect(figure(page, 'Total')).toHaveText('13');
   await user.button(/^Balance: 37 days/).click();
   await user.button('Start from my payslip').click();
+  await expect(user.button(/^Balance as of/)).toBeInViewport({ ratio: 1 });
   await toggle('Leave by the hour');
   await user.field('Hours in a working day').fill('7.5');
   await user.field('Days left on the payslip').fill('３');

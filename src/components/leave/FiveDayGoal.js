@@ -24,13 +24,13 @@ export function FiveDayGoal({ grant, lastDay, taken, unrecorded, planned, short 
   return (
     <Section label={title} hint={t(isByHour ? 'leave.five.ruleWithHours' : 'leave.five.rule')}>
       <Card padded>
-        <AppText weight="semibold">
+        <AppText phrased weight="semibold">
           {short > 0
             ? t('leave.five.short', { count: short, date: written(lastDay) })
             : t('leave.five.reached')}
         </AppText>
         <LeaveBar taken={taken} planned={planned} scale={DAYS_TO_TAKE} label={title} />
-        <AppText size="caption" colour="secondary">
+        <AppText phrased size="caption" colour="secondary">
           {joinDetails(details, t)}
         </AppText>
       </Card>

@@ -7,7 +7,7 @@ import { ReachField } from './ReachField.js';
 export function HourlyFields({ form, opened }) {
   const t = useT();
   const typed = readDayHours(form.draft.dayHours);
-  const rounded = typed && t('leave.hours', { count: Math.ceil(typed) });
+  const rounded = typed % 1 > 0 && t('leave.hours', { count: Math.ceil(typed) });
   const differs = opened.settings.hourlyLeave.workHours.some(({ hours }) => hours !== typed);
   return (
     <>

@@ -39,6 +39,8 @@ export function SetUpForm({ fromPayslip }) {
     },
   });
   const { tracksGrants, byHour } = form.draft;
+  // Someone who came to enter it finds it first.
+  const payslipFields = tracksGrants && <PayslipFields form={form} />;
 
   return (
     <FormScreen title={t('leave.setUp.title')} form={form}>
@@ -52,6 +54,7 @@ export function SetUpForm({ fromPayslip }) {
           />
         </RowGroup>
       </Section>
+      {fromPayslip && payslipFields}
       {tracksGrants && <JobFields form={form} tracking={tracking} />}
       <Section label={t('leave.setUp.allowed')}>
         <RowGroup>
@@ -70,7 +73,7 @@ export function SetUpForm({ fromPayslip }) {
         </RowGroup>
       </Section>
       {byHour && <HourlyFields form={form} opened={opened} />}
-      {tracksGrants && <PayslipFields form={form} />}
+      {!fromPayslip && payslipFields}
       {tracksGrants && <EmployerRules form={form} />}
     </FormScreen>
   );

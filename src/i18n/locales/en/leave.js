@@ -75,7 +75,7 @@ export default {
     short_one: 'Take {{count}} more day by {{date}}',
     short_other: 'Take {{count}} more days by {{date}}',
     reached: 'You have taken the five days',
-    recorded: '{{taken}} on this calendar since {{date}}',
+    recorded: '{{taken}} taken on this calendar since {{date}}',
     proven: 'At least {{taken}} taken since {{date}}, going by your payslip',
     rule: 'Five days must be taken within a year of a grant of 10 or more.',
     ruleWithHours:

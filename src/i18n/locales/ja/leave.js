@@ -62,7 +62,7 @@ export default {
   },
   balance: {
     today: '今日の残日数',
-    inBrief: '今日の残日数 {{length}}',
+    inBrief: '残日数 {{length}}',
     carriedOver: '繰越日数',
     nextGrant: '次回の付与',
     overdrawn: '残日数を{{length}}超えて取得しています。次回の付与から差し引かれます。',
@@ -92,7 +92,7 @@ export default {
     on_other: '{{date}}に{{length}}が失効',
     leftFrom: '{{date}}付与分',
     usedByPlans: '取得予定ですべて消化',
-    none: '失効する日数はありません',
+    none: '失効予定なし',
     past: 'これまでに失効',
     oldestFirst: '古い付与分から先に消化します。付与から2年で失効します。',
     newestFirst: '新しい付与分から先に消化します。付与から2年で失効します。',
