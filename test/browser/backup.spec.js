@@ -38,10 +38,13 @@ test('backs up, wipes and restores, photo and all', async ({ user, page }) => {
   await expect(user.text(/^Today$/)).toBeVisible();
 
   await clearSiteData(page);
+  await page.setViewportSize({ width: 320, height: 568 });
   await user.open(BACKUP);
+  await expect(user.button('Choose file')).toBeInViewport({ ratio: 1 });
   await giveFile(user.button('Choose file'), asZip(buffer));
   await expect(page.getByLabel('Fixed events: 0 now, 1 in the backup')).toBeVisible();
   await expect(page.getByLabel('Photos: 0 now, 1 in the backup')).toBeVisible();
+  await expect(user.text('Working days')).toBeHidden();
   await user.button('Restore').click();
   await expect(user.toast).toHaveText('Backup restored');
 
@@ -59,6 +62,9 @@ test('refuses a cut-off file, and replaces nothing until asked to', async ({ use
   await giveFile(user.button('Choose file'), asZip(whole));
   await expect(page.getByLabel('To-dos: 1 now, 2 in the backup')).toBeVisible();
   await user.button('Cancel').click();
+  await giveFile(user.button('Choose file'), asZip(whole));
+  await expect(user.heading('Restore a backup')).toBeVisible();
+  await user.button('Back').click();
   expect(await user.stored('todos')).toMatchObject([{ text: 'Mine' }]);
 
   await giveFile(user.button('Choose file'), asZip(whole));

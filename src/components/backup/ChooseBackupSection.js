@@ -9,7 +9,7 @@ import { JobProgress } from '../common/display/JobProgress.js';
 import { Section } from '../common/rows/Section.js';
 
 // `job` comes from useJob.
-export function ChooseBackupSection({ job: { running, run }, onChosen }) {
+export function ChooseBackupSection({ job: { running, run }, isMain, onChosen }) {
   const t = useT();
   const app = useApp();
   const [error, setError] = useState();
@@ -24,12 +24,15 @@ export function ChooseBackupSection({ job: { running, run }, onChosen }) {
   return (
     <Section label={t('backup.choose.label')} error={error}>
       <Card padded>
-        <AppText size="small">{t('backup.choose.about')}</AppText>
+        <AppText phrased size="small">
+          {t('backup.choose.about')}
+        </AppText>
         {running?.name === 'choose' ? (
           <JobProgress label={t('backup.choose.working')} running={running} />
         ) : (
           <Button
-            variant="outline"
+            large={isMain}
+            variant={isMain ? 'main' : 'outline'}
             icon="folder-open-outline"
             label={t('backup.choose.action')}
             disabled={running !== null}

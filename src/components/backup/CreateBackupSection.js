@@ -11,8 +11,8 @@ import { Notice } from '../common/display/Notice.js';
 import { Section } from '../common/rows/Section.js';
 import { SwitchRow } from '../common/rows/SwitchRow.js';
 
-// `job` comes from useJob. Before a restore it is a lesser action, and says why it is there.
-export function CreateBackupSection({ job: { running, run }, isBeforeRestore }) {
+// `job` comes from useJob. Before a restore it says why it is there.
+export function CreateBackupSection({ job: { running, run }, isMain, isBeforeRestore }) {
   const t = useT();
   const app = useApp();
   const announce = useAnnounce();
@@ -36,7 +36,7 @@ export function CreateBackupSection({ job: { running, run }, isBeforeRestore }) 
       error={errors?.general}
     >
       <Card padded>
-        <AppText size="small">
+        <AppText phrased size="small">
           {isBeforeRestore ? t('backup.first.about') : t('backup.create.about')}
         </AppText>
         {photoCount > 0 && (
@@ -53,8 +53,8 @@ export function CreateBackupSection({ job: { running, run }, isBeforeRestore }) 
           <JobProgress label={t('backup.create.working')} running={running} />
         ) : (
           <Button
-            large={!isBeforeRestore}
-            variant={isBeforeRestore ? 'outline' : 'main'}
+            large={isMain}
+            variant={isMain ? 'main' : 'outline'}
             icon="archive-outline"
             label={t('backup.create.action')}
             disabled={running !== null}

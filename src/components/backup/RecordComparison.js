@@ -7,16 +7,22 @@ import { AppText } from '../common/display/AppText.js';
 import { RowGroup } from '../common/rows/RowGroup.js';
 
 const COUNTED = Object.keys(TABLES).filter((name) => TABLES[name].label);
+// Any larger, and the two headings meet on the narrowest phone.
+const HEADING_SCALE = 1.25;
 
-// How many records of each kind are here now, beside how many the backup holds.
+// How many records of each kind are here now, beside how many the backup holds. A kind that
+// neither has is left out.
 export function RecordComparison({ contents: { records, withPhotos } }) {
   const t = useT();
   const data = useData((all) => all);
-  const lines = COUNTED.filter((table) => withPhotos || table !== 'photos').map((table) => ({
-    kind: t(TABLES[table].label),
-    now: data[table].size,
-    restored: records[table].length,
-  }));
+  const lines = COUNTED.filter((table) => withPhotos || table !== 'photos')
+    .map((table) => ({
+      kind: t(TABLES[table].label),
+      now: data[table].size,
+      restored: records[table].length,
+    }))
+    .filter(({ now, restored }) => now + restored > 0);
+  if (lines.length === 0) return null;
 
   return (
     <RowGroup>
@@ -28,6 +34,7 @@ export function RecordComparison({ contents: { records, withPhotos } }) {
             size="caption"
             weight="bold"
             colour="secondary"
+            maxFontSizeMultiplier={HEADING_SCALE}
             style={styles.count}
           >
             {heading}

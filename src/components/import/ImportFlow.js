@@ -1,7 +1,6 @@
-import { useNavigation } from 'expo-router';
-import { usePreventRemove } from 'expo-router/react-navigation';
 import { useState } from 'react';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
+import { useStepBack } from '../../hooks/useStepBack.js';
 import { useT } from '../../hooks/useT.js';
 import { Card } from '../common/display/Card.js';
 import { JobProgress } from '../common/display/JobProgress.js';
@@ -13,23 +12,16 @@ import { Questions } from './Questions.js';
 import { SourceChooser } from './SourceChooser.js';
 import { useImportFlow } from './useImportFlow.js';
 
-// Back goes one step back, and leaves the screen only from the first.
-function useBackByStep({ source, preview, done, running, backToAreas, close }) {
-  const navigation = useNavigation();
-  usePreventRemove(Boolean(source) && !done, ({ data: { action } }) => {
-    if (!['GO_BACK', 'POP'].includes(action.type)) navigation.dispatch(action);
-    else if (running) running.cancel();
-    else if (preview && source.areas.length > 1) backToAreas();
-    else close();
-  });
-}
-
 export function ImportFlow() {
   const t = useT();
   const flow = useImportFlow();
   const [text, setText] = useState('');
   const { source, preview, done, running } = flow;
-  useBackByStep(flow);
+  useStepBack(Boolean(source) && !done, () => {
+    if (running) running.cancel();
+    else if (preview && source.areas.length > 1) flow.backToAreas();
+    else flow.close();
+  });
   useDiscardGuard(!source && text.trim() !== '');
 
   async function commit() {

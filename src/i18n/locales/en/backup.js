@@ -52,7 +52,8 @@ export default {
     about: 'Keep a copy of what is here now, in case you want it later.',
   },
   undo: {
-    offer: 'You can go back to what was here before, photos included, until your next change.',
+    offer:
+      'You can go back to what was here before you began restoring, photos included, until your next change.',
     done: 'Restore undone',
   },
   refusals: {

@@ -25,7 +25,7 @@ export default {
   era: 'Era year',
   eraDetail: 'Such as {{year}}',
   followDevice: 'Same as device',
-  canUndoRestore: 'The last restore can still be undone',
+  canUndoRestore: 'Restoring can still be undone',
   importDetail: 'A town’s or a company’s calendar',
   exportDetail: 'For other calendars and spreadsheets',
   lastSaved: 'Last saved on this device: {{when}}',
