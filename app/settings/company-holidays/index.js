@@ -47,7 +47,7 @@ export default function CompanyHolidaysRoute() {
         keyExtractor={({ from, days }) => `${from} ${days[0].id}`}
         renderItem={({ item, index }) => (
           <CardSlice first={index === 0} last={index === breaks.length - 1}>
-            <CompanyBreakRow companyBreak={item} />
+            <CompanyBreakRow companyBreak={item} year={year} />
           </CardSlice>
         )}
         ListHeaderComponent={

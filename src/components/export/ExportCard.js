@@ -31,7 +31,7 @@ export function ExportCard({ heading, hint, emptyMessage, actionLabel, onExport,
       <Card padded style={styles.card}>
         <Row {...heading} />
         {emptyMessage ? (
-          <AppText size="small" colour="secondary">
+          <AppText phrased size="small" colour="secondary">
             {emptyMessage}
           </AppText>
         ) : (

@@ -1,24 +1,19 @@
 import { useRouter } from 'expo-router';
 import { WORKING_DAY_LOOK } from '../../calendar/holidays/holidays.js';
+import { spanText } from '../../calendar/rota/rotaText.js';
 import { useApp } from '../../hooks/useApp.js';
 import { useAnnounce } from '../../hooks/useFeedback.js';
 import { useT } from '../../hooks/useT.js';
 import { formatDate } from '../../i18n/formatDate.js';
 import { joinDetails } from '../../i18n/sentences.js';
 import { deleteCompanyBreak } from '../../services/holidays/companyHolidays.js';
-import { daysApart, yearOf } from '../../utils/dates.js';
+import { daysApart, toDate } from '../../utils/dates.js';
 import { IconButton } from '../common/controls/IconButton.js';
 import { Row } from '../common/rows/Row.js';
 import { useYearlyReach } from './useYearlyReach.js';
 
-function spanText({ from, to }, t) {
-  if (from === to) return formatDate(from, 'shortWithWeekday', t);
-  const style = yearOf(from) === yearOf(to) ? 'short' : 'shortWithYear';
-  const [first, last] = [from, to].map((date) => formatDate(date, style, t));
-  return t('dates.span', { first, last });
-}
-
-export function CompanyBreakRow({ companyBreak }) {
+// `year` is the one on show, which goes without saying.
+export function CompanyBreakRow({ companyBreak, year }) {
   const t = useT();
   const app = useApp();
   const router = useRouter();
@@ -26,7 +21,7 @@ export function CompanyBreakRow({ companyBreak }) {
   const askReach = useYearlyReach();
   const { from, to, isWorking, isYearly, days } = companyBreak;
   const name = isWorking ? t('holidays.working.name') : companyBreak.name;
-  const span = spanText(companyBreak, t);
+  const span = spanText({ first: from, last: to }, t, toDate(year, 1, 1));
   const length = to > from && t('dates.lasting', { count: daysApart(from, to) + 1 });
 
   async function remove() {

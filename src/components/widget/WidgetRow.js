@@ -16,10 +16,14 @@ export function WidgetRow() {
       title={t('widget.title')}
       sheet={(close) => (
         <Sheet title={t('widget.title')} onClose={close}>
-          <AppText>{t(Platform.OS === 'web' ? 'widget.aboutInBrowser' : 'widget.about')}</AppText>
+          <AppText phrased>
+            {t(Platform.OS === 'web' ? 'widget.aboutInBrowser' : 'widget.about')}
+          </AppText>
           {SYSTEMS.map((system) => (
             <Section key={system} label={t(`widget.adding.${system}.phone`)}>
-              <AppText size="small">{t(`widget.adding.${system}.steps`)}</AppText>
+              <AppText phrased size="small">
+                {t(`widget.adding.${system}.steps`)}
+              </AppText>
             </Section>
           ))}
         </Sheet>
