@@ -126,6 +126,9 @@ test('a tap on a band selects the day beneath it, and a wide screen has whole la
   const band = await user.day(january(24)).getByTestId('band').boundingBox();
   await page.mouse.click(band.x + band.width - 10, band.y + band.height / 2);
   await expect(user.day(january(25))).toHaveAttribute('aria-pressed', 'true');
+  // The last column has no line on its right for the ring to lie on.
+  await user.day(january(16)).click();
+  expect(await user.day(january(16)).evaluateAll(faultsIn)).toEqual([]);
 
   await expect(user.day(january(17))).toContainText('PET');
   await page.setViewportSize(SCREENS.at(-1));

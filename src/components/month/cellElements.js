@@ -39,5 +39,5 @@ const styles = StyleSheet.create({
   // A tap on a band goes to the day beneath it.
   button: { position: 'absolute', pointerEvents: 'box-only' },
   text: { position: 'absolute', overflow: 'hidden', includeFontPadding: false },
-  ring: { position: 'absolute', inset: 0, top: -1, right: -1, borderWidth: 1.5, borderRadius: 8 },
+  ring: { position: 'absolute', inset: 0, top: -1, borderWidth: 1.5, borderRadius: 8 },
 });

@@ -2,7 +2,8 @@ import { useTheme } from '../../hooks/useTheme.js';
 
 // A month has some 250 of these. Plain elements need no hooks, listeners or class lookups,
 // and the browser itself gives a button its keys, focus ring and pressed state.
-// Japanese punctuation keeps the full width that was worked out for it.
+// Japanese punctuation keeps the full width that was worked out for it. The ring ends half a pixel
+// early, or rounding can put its foot under the next week's line.
 
 const rulesFor = ({ colours, tints }) => `
   .day {
@@ -21,7 +22,7 @@ const rulesFor = ({ colours, tints }) => `
     overflow: clip; white-space: normal;
     display: -webkit-box; -webkit-box-orient: vertical; -webkit-line-clamp: 2;
   }
-  .day > .ring { inset: -1px -1px 0 0; border: 1.5px solid ${colours.accent}; border-radius: 8px; }
+  .day > .ring { inset: -1px 0 0.5px; border: 1.5px solid ${colours.accent}; border-radius: 8px; }
 `;
 
 export const CellRules = () => <style>{rulesFor(useTheme())}</style>;
