@@ -88,7 +88,10 @@ test('the sheet keeps typed text, starts with the last reminder, and adds each k
 
   await add();
   await user.field('Title').fill('Gas bill');
+  const tabsPlace = await page.getByRole('tablist').boundingBox();
   await tab('To-do');
+  await expect(user.button(/^Due/)).toBeVisible();
+  expect(await page.getByRole('tablist').boundingBox()).toEqual(tabsPlace);
   await user.button(/^Repeat/).click();
   await user.radio('Every month on the 14th').click();
   await user.field('Title').press('Enter');

@@ -44,6 +44,13 @@ export function AddPhoto({ date, onAdded }) {
 }
 
 const styles = StyleSheet.create({
-  stack: { gap: GAP.small },
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP.small },
+  stack: { flexGrow: 1, gap: GAP.small },
+  // They grow into height that a sheet has to spare.
+  tiles: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'stretch',
+    gap: GAP.small,
+  },
 });

@@ -1,26 +1,20 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GAP } from '../../theme/tokens.js';
+import { ChipScroll } from '../common/controls/ChipScroll.js';
 import { Section } from '../common/rows/Section.js';
 
-// One line of chips that scrolls sideways, as the keyboard leaves no room for a second.
 export function ChipStrip({ role, label, children }) {
   return (
     <Section label={label}>
-      <ScrollView
-        horizontal
-        keyboardShouldPersistTaps="handled"
-        showsHorizontalScrollIndicator={false}
-        style={styles.strip}
-      >
+      <ChipScroll>
         <View role={role} aria-label={label} style={styles.chips}>
           {children}
         </View>
-      </ScrollView>
+      </ChipScroll>
     </Section>
   );
 }
 
 const styles = StyleSheet.create({
-  strip: { marginHorizontal: -GAP.large },
-  chips: { flexDirection: 'row', gap: GAP.small, paddingHorizontal: GAP.large },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP.small },
 });

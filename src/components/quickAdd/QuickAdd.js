@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { discardQuestion, useDiscardGuard } from '../../hooks/useDiscardGuard.js';
 import { useT } from '../../hooks/useT.js';
@@ -18,12 +18,16 @@ import { TodoTab } from './TodoTab.js';
 import { useQuickAdd } from './useQuickAdd.js';
 
 const TABS = ['event', 'todo', 'leave', 'photo'];
+const TODO_PAGE_HEIGHT = 225;
 
 // Adds an event, a to-do, leave or a photo to a day. Open while it is mounted.
 export function QuickAdd({ date, onClose }) {
   const t = useT();
   const form = useQuickAdd(date, onClose);
   const [isAsking, setAsking] = useState(false);
+  // No page is lower than one before it, so that the tabs stay under the finger.
+  const [minHeight, setMinHeight] = useState(TODO_PAGE_HEIGHT);
+  const height = useRef(0);
   const { tab } = form;
   const day = form.draft.date;
   // Leave and photos save themselves at each tap, as they do on Day.
@@ -32,6 +36,15 @@ export function QuickAdd({ date, onClose }) {
   const ask = useCallback(() => setAsking(true), []);
   const close = hasText ? ask : onClose;
   useDiscardGuard(hasText);
+
+  function measure({ nativeEvent: { layout } }) {
+    height.current = layout.height;
+  }
+
+  function showTab(chosen) {
+    setMinHeight(Math.max(minHeight, height.current));
+    form.showTab(chosen);
+  }
 
   function photoAdded() {
     form.announceAdded();
@@ -49,7 +62,7 @@ export function QuickAdd({ date, onClose }) {
           label={t('event.quickAdd.what')}
           options={optionsOf(TABS, (value) => t(`event.quickAdd.tabs.${value}`))}
           value={tab}
-          onChange={form.showTab}
+          onChange={showTab}
         />
       }
       footer={
@@ -60,7 +73,7 @@ export function QuickAdd({ date, onClose }) {
         />
       }
     >
-      <View style={styles.page}>
+      <View onLayout={measure} style={[styles.page, { minHeight }]}>
         {takesTitle ? (
           <TitleField form={form} />
         ) : (
@@ -81,5 +94,4 @@ export function QuickAdd({ date, onClose }) {
   );
 }
 
-// As tall as the to-do's page, so that the tabs stay under the finger.
-const styles = StyleSheet.create({ page: { minHeight: 222, gap: GAP.medium } });
+const styles = StyleSheet.create({ page: { gap: GAP.medium } });
