@@ -83,6 +83,12 @@ test('the panel suggests the year-end break on a garbage day at New Year', async
   await expect(user.day('2027-01-05')).toHaveAccessibleName(/Burnable/);
 });
 
+test('with no garbage days, the journal offers no switch for them', async ({ user }) => {
+  await user.openWith({ settings: { monthView: 'journal' } });
+  await expect(user.button('Calendar')).toBeVisible();
+  await expect(user.checkbox('Garbage days')).toBeHidden();
+});
+
 test('the journal tells the month with notes, photos and finished to-dos, and can hide garbage', async ({
   page,
   user,

@@ -1,6 +1,7 @@
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { KINDS } from '../../calendar/kinds/index.js';
-import { useApp, useSetting } from '../../hooks/useApp.js';
+import { rulesOfKind } from '../../calendar/rules/rules.js';
+import { useApp, useData, useSetting } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
 import { changeSetting } from '../../services/settings.js';
 import { COLUMN, GAP } from '../../theme/tokens.js';
@@ -16,6 +17,7 @@ export function Journal({ month, onTurn }) {
   const app = useApp();
   const { width } = useWindowDimensions();
   const showsGarbage = useSetting('journalShowsGarbage');
+  const hasGarbage = useData((data) => rulesOfKind(data, 'garbage').length > 0);
   const listOf = (shown) => (
     <JournalList key={`${shown} ${showsGarbage}`} month={shown} showsGarbage={showsGarbage} />
   );
@@ -23,18 +25,21 @@ export function Journal({ month, onTurn }) {
   return (
     <>
       <Toolbar style={styles.tools}>
-        <Chip
-          icon={KINDS.garbage.look.icon}
-          label={t('journal.garbage')}
-          selected={showsGarbage}
-          onPress={() => changeSetting(app, 'journalShowsGarbage', !showsGarbage)}
-          style={styles.filter}
-        />
+        {hasGarbage && (
+          <Chip
+            icon={KINDS.garbage.look.icon}
+            label={t('journal.garbage')}
+            selected={showsGarbage}
+            onPress={() => changeSetting(app, 'journalShowsGarbage', !showsGarbage)}
+            style={styles.filter}
+          />
+        )}
         <Button
           variant="outline"
           icon="calendar-outline"
           label={t('journal.calendar')}
           onPress={() => changeSetting(app, 'monthView', 'grid')}
+          style={styles.calendar}
         />
       </Toolbar>
       <SwipeTrack
@@ -53,10 +58,10 @@ export function Journal({ month, onTurn }) {
 const styles = StyleSheet.create({
   tools: {
     ...COLUMN,
-    justifyContent: 'space-between',
     gap: GAP.small,
     paddingHorizontal: GAP.large,
     paddingBottom: GAP.small,
   },
   filter: { flexShrink: 1 },
+  calendar: { marginLeft: 'auto', paddingHorizontal: GAP.medium },
 });

@@ -83,7 +83,7 @@ export const JournalDay = memo(function JournalDay({ day }) {
           )}
           {photos.length > 0 && <JournalPhotos photos={photos} />}
           {names.length + day.items.length === 0 && (
-            <AppText size="small" colour="secondary" style={styles.empty}>
+            <AppText phrased size="small" colour="secondary" style={styles.empty}>
               {t('day.empty')}
             </AppText>
           )}

@@ -35,10 +35,12 @@ export function PanelPhotos({ photos }) {
 const styles = StyleSheet.create({
   photos: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: GAP.small,
     paddingVertical: GAP.small,
   },
   photo: { width: 60 },
-  captions: { flex: 1 },
+  // With less room than this, they go below.
+  captions: { flexGrow: 1, flexBasis: 100 },
 });

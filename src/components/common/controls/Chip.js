@@ -66,6 +66,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADIUS.pill,
     paddingHorizontal: GAP.medium,
+    paddingVertical: GAP.hair,
   },
   label: { flexShrink: 1 },
   dot: { width: 10, height: 10, borderRadius: RADIUS.pill },

@@ -29,6 +29,6 @@ export function FieldError({ error }) {
 }
 
 const styles = StyleSheet.create({
-  error: { flexDirection: 'row', gap: GAP.hair },
+  error: { flexDirection: 'row', alignItems: 'center', gap: GAP.hair },
   message: { flex: 1 },
 });

@@ -5,6 +5,8 @@ import { useTheme } from '../../../hooks/useTheme.js';
 import { typeAt, WEIGHTS } from '../../../theme/fonts.js';
 import { GAP, RADIUS } from '../../../theme/tokens.js';
 
+const TALL_HEIGHT = 96;
+
 // The field keeps its own text, because a value written back breaks Japanese composition.
 // To start over, give it a new `key` or call `clear()` on its ref. `bare` drops the box.
 export function Input({
@@ -18,7 +20,8 @@ export function Input({
   ...props
 }) {
   const theme = useTheme();
-  const type = typeAt(useTextScale())[size];
+  const scale = useTextScale();
+  const type = typeAt(scale)[size];
   const [defaultValue, setDefaultValue] = useState(initialText);
   const typed = useRef(initialText);
 
@@ -46,7 +49,7 @@ export function Input({
         props.multiline ? type : { fontSize: type.fontSize },
         theme.text.ink,
         !bare && [styles.box, theme.fill.card, theme.edge[invalid ? 'red' : 'border']],
-        !bare && props.multiline && styles.tall,
+        !bare && props.multiline && [styles.tall, { minHeight: TALL_HEIGHT * scale }],
         style,
       ]}
       {...props}
@@ -63,5 +66,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADIUS.field,
   },
-  tall: { minHeight: 96, textAlignVertical: 'top' },
+  tall: { textAlignVertical: 'top' },
 });

@@ -6,11 +6,14 @@ import { Icon } from './Icon.js';
 
 // A round icon over a centred title and sentence.
 export function Headline({ icon, colour = 'accent', title, message }) {
+  const theme = useTheme();
   return (
     <View style={styles.headline}>
-      <View style={[styles.badge, useTheme().tint[colour]]}>
-        <Icon name={icon} size={28} colour={colour} />
-      </View>
+      {icon && (
+        <View style={[styles.badge, theme.tint[colour]]}>
+          <Icon name={icon} size={28} colour={colour} />
+        </View>
+      )}
       <AppText role="heading" aria-level={2} size="title" weight="semibold" centred>
         {title}
       </AppText>

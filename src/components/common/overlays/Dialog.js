@@ -3,10 +3,15 @@ import { useT } from '../../../hooks/useT.js';
 import { GAP, RADIUS } from '../../../theme/tokens.js';
 import { Button } from '../controls/Button.js';
 import { Headline } from '../display/Headline.js';
+import { useTextRoom } from '../display/useTextRoom.js';
 import { Overlay } from './Overlay.js';
+
+// With less, the icon would push Cancel out of sight.
+const ICON_FROM_ROOM = 250;
 
 export function Dialog({ icon = 'help', title, message, actions, cancelLabel, onAnswer }) {
   const t = useT();
+  const hasIcon = useTextRoom() >= ICON_FROM_ROOM;
   const cancel = () => onAnswer(null);
   const colour = actions.some((action) => action.danger) ? 'red' : 'accent';
   return (
@@ -16,7 +21,7 @@ export function Dialog({ icon = 'help', title, message, actions, cancelLabel, on
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >
-        <Headline icon={icon} colour={colour} title={title} message={message} />
+        <Headline icon={hasIcon && icon} colour={colour} title={title} message={message} />
         <View style={styles.actions}>
           <Button variant="outline" label={cancelLabel ?? t('common.cancel')} onPress={cancel} />
           {[...actions].reverse().map(({ label, value = true, danger }) => (

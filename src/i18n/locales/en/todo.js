@@ -27,7 +27,7 @@ export default {
   clearFinished: 'Clear finished',
   cleared_one: '1 finished to-do cleared',
   cleared_other: '{{count}} finished to-dos cleared',
-  caption: { none: 'All clear', open: '{{number}} open', overdue: '{{number}} overdue' },
+  caption: { none: 'All clear', open: '{{number}}\u00A0open', overdue: '{{number}}\u00A0overdue' },
   hint: 'Tap a to-do to edit it, date it or repeat it.\nSwipe left to delete.',
   added: 'To-do added',
   finished: 'Marked as done',
