@@ -1,5 +1,5 @@
 import { useCallback, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSetting } from '../../hooks/useApp.js';
 import { GAP } from '../../theme/tokens.js';
@@ -46,7 +46,8 @@ export function MonthScreen({ linkedDate }) {
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1 },
+  // A browser that is zoomed in or on its side is too low for the grid and the panel.
+  screen: { flex: 1, ...Platform.select({ web: { overflowY: 'auto' } }) },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

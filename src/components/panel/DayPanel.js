@@ -6,6 +6,7 @@ import { useToday } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
 import { formatDate } from '../../i18n/formatDate.js';
 import { Touchable } from '../common/controls/Touchable.js';
+import { useTextRoom } from '../common/display/useTextRoom.js';
 import { QuickAdd } from '../quickAdd/QuickAdd.js';
 import { NextSteps } from '../welcome/NextSteps.js';
 import { useWelcome } from '../welcome/useWelcome.js';
@@ -19,6 +20,7 @@ import { usePanelFold } from './usePanelFold.js';
 
 // An empty grid can spare the height.
 const FIRST_LAUNCH = { bare: true, share: 6.5 };
+const LONG_DATE_FROM_ROOM = 340;
 
 export const DayPanel = memo(function DayPanel({ date, onStamp }) {
   const t = useT();
@@ -29,6 +31,7 @@ export const DayPanel = memo(function DayPanel({ date, onStamp }) {
   const { tiles, isFirstLaunch } = useWelcome();
   const fold = usePanelFold();
   const isFolded = !isFirstLaunch && fold?.isFolded;
+  const hasLongDate = useTextRoom() >= LONG_DATE_FROM_ROOM && !isFolded;
   const coming = useMemo(() => date === today && comingUp(data, today), [data, date, today]);
   const [addingTo, setAddingTo] = useState(null);
 
@@ -40,7 +43,7 @@ export const DayPanel = memo(function DayPanel({ date, onStamp }) {
       <Panel
         yielding
         topic={date}
-        title={formatDate(date, isFolded ? 'shortWithWeekday' : 'longWithWeekday', t)}
+        title={formatDate(date, hasLongDate ? 'longWithWeekday' : 'shortWithWeekday', t)}
         subtitle={<DaySubtitle day={day} isFolded={isFolded} />}
         actions={
           <DayActions

@@ -24,7 +24,7 @@ function detailOf({ items, later }, t) {
   return joinDetails([...new Set(notes), next], t);
 }
 
-// `coming` is from comingUp. A `brief` one has a single line, for the folded panel.
+// `coming` is from comingUp. A `brief` one has one line of names, for the folded panel.
 export function TomorrowBanner({ coming, brief }) {
   const t = useT();
   const { items } = coming;
@@ -33,12 +33,12 @@ export function TomorrowBanner({ coming, brief }) {
   const limits = { maxFontSizeMultiplier: brief ? 1.3 : 1.5, numberOfLines: brief ? 1 : 2 };
   return (
     <Banner style={[styles.banner, brief && styles.brief]}>
-      <AppText size="caption" weight="bold" colour="onSummaryAccent" maxFontSizeMultiplier={1.15}>
-        {t('dates.tomorrow')}
-      </AppText>
-      {icon && !brief && <Icon name={icon} size={18} colour="onSummary" />}
       <View style={styles.words}>
-        <AppText weight="bold" colour="onSummary" style={styles.line} {...limits}>
+        <AppText size="caption" weight="bold" colour="onSummaryAccent" maxFontSizeMultiplier={1.15}>
+          {t('dates.tomorrow')}
+        </AppText>
+        {icon && !brief && <Icon name={icon} size={18} colour="onSummary" />}
+        <AppText phrased weight="bold" colour="onSummary" style={styles.line} {...limits}>
           {items.length > 0 ? namesOf(items, t) : t('panel.noCollection')}
         </AppText>
         {detail !== '' && (
@@ -63,8 +63,8 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.field,
   },
   // Reaches into the margin that the header keeps for words.
-  brief: { marginLeft: -6 },
-  // A detail that does not fit beside the names drops below them.
+  brief: { marginLeft: -6, paddingVertical: 2 },
+  // Names or a detail that do not fit on the line take the next.
   words: {
     flex: 1,
     flexDirection: 'row',

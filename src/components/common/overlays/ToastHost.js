@@ -8,10 +8,14 @@ import { useTheme } from '../../../hooks/useTheme.js';
 import { GAP, MAIN_TARGET, RADIUS, READABLE_WIDTH, TARGET } from '../../../theme/tokens.js';
 import { Button } from '../controls/Button.js';
 import { AppText } from '../display/AppText.js';
+import { useTextRoom } from '../display/useTextRoom.js';
 import { KeyboardStickyView } from '../screens/keyboard';
+import { SetLowContext } from './LowToasts.js';
 
 const SHOWN_MS = 3500;
 const SHOWN_WITH_UNDO_MS = 8000;
+// With less, Undo goes below a message that needs the width.
+const SIDE_BY_SIDE_FROM_ROOM = 300;
 
 const canUndo = ({ undo }) => Boolean(undo) && (undo.isPossible?.() ?? true);
 
@@ -23,6 +27,8 @@ export function ToastHost({ children }) {
   const insets = useSafeAreaInsets();
   const [toasts, setToasts] = useState([]);
   const [heldToast, hold] = useState(null);
+  const [isLow, setLow] = useState(false);
+  const wraps = useTextRoom() < SIDE_BY_SIDE_FROM_ROOM;
   const toast = toasts.at(-1);
   const offersUndo = useAppState(() => toast !== undefined && canUndo(toast));
   // A toast with an Undo tells of a change, which must not pass for saved when it is not.
@@ -50,19 +56,21 @@ export function ToastHost({ children }) {
 
   return (
     <AnnounceContext value={announce}>
-      {children}
-      <KeyboardStickyView style={[styles.dock, { marginBottom: insets.bottom }]}>
+      <SetLowContext value={setLow}>{children}</SetLowContext>
+      <KeyboardStickyView
+        style={[styles.dock, isLow && styles.low, { marginBottom: insets.bottom }]}
+      >
         <View role="status" style={styles.region}>
           {toast && (
-            <View style={[styles.toast, theme.fill.ink, theme.edge.page]}>
-              <AppText size="small" colour="onInk" numberOfLines={3} style={styles.message}>
+            <View style={[styles.toast, wraps && styles.wrapping, theme.fill.ink, theme.edge.page]}>
+              <AppText phrased size="small" colour="onInk" numberOfLines={4} style={styles.message}>
                 {isUnsaved ? t('common.notSavedYet') : toast.message}
               </AppText>
               {offersUndo && (
                 <Button
                   // A button of its own for each, or a double tap would take back two.
                   key={toasts.length}
-                  icon="arrow-undo"
+                  icon={!wraps && 'arrow-undo'}
                   label={t('common.undo')}
                   onPress={undo}
                   onFocus={() => hold(toast)}
@@ -85,6 +93,7 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     maxWidth: '92%',
   },
+  low: { bottom: GAP.small },
   region: { maxWidth: READABLE_WIDTH },
   toast: {
     minHeight: TARGET,
@@ -94,5 +103,6 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderRadius: RADIUS.card,
   },
-  message: { flexShrink: 1, paddingHorizontal: GAP.large, paddingVertical: GAP.small },
+  wrapping: { flexWrap: 'wrap', justifyContent: 'flex-end' },
+  message: { flexGrow: 1, flexShrink: 1, marginHorizontal: GAP.large, marginVertical: GAP.small },
 });

@@ -54,7 +54,7 @@ export default {
     due: '期限',
     added: {
       event: '{{date}}に追加しました',
-      todo: '{{date}}が期限のやることを追加しました',
+      todo: '{{date}}にやることを追加しました',
       photo: '{{date}}に写真を追加しました',
     },
   },
