@@ -131,6 +131,15 @@ test("a long day's photo is read once it is scrolled to, and the next day starts
   await expect(user.button(/^Bin 1/)).toBeInViewport();
 });
 
+test('a long list that was opened on one day starts short on the next', async ({ user }) => {
+  const todos = [TODAY, '2027-01-08'].flatMap((due) => range(1, 8).map(() => aTodo({ due })));
+  await user.openWith({ todos });
+  await user.button('and 3 more').click();
+  await expect(user.checkbox(/^Done/)).toHaveCount(8);
+  await user.day('2027-01-08').click();
+  await expect(user.checkbox(/^Done/)).toHaveCount(5);
+});
+
 test("a row's sheet closes with its day, and never passes to the row that takes its place", async ({
   page,
   user,

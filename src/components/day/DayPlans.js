@@ -15,7 +15,7 @@ export function DayPlans({ day: { date, items } }) {
   return (
     <Section label={t('day.plans')}>
       <RowGroup>
-        {plans.length > 0 && <ItemRows items={plans} />}
+        {plans.length > 0 && <ItemRows date={date} items={plans} />}
         <AddRow title={t('day.addEvent')} onPress={() => setAdding(true)} />
       </RowGroup>
       {adding && <QuickAdd date={date} onClose={() => setAdding(false)} />}

@@ -21,7 +21,7 @@ const DaySheet = (props) =>
 
 // A row opens its item's editor. One that repeats first offers to skip or move this day alone.
 // Rows are keyed by position, so they take another day by updating, not by being built anew.
-export function PlanRows({ items, detailOf }) {
+export function PlanRows({ date, items, detailOf }) {
   const t = useT();
   const router = useRouter();
   const data = useCalendarData();
@@ -40,6 +40,7 @@ export function PlanRows({ items, detailOf }) {
   return (
     <>
       <SomeRows
+        topic={date}
         items={items}
         renderRow={(item, place) => (
           <Row

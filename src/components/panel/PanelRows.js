@@ -47,7 +47,7 @@ export function PanelRows({ day, saysEmpty }) {
 
   return (
     <Rows>
-      {items.length > 0 && <ItemRows items={items} detailOf={detailOf} />}
+      {items.length > 0 && <ItemRows date={day.date} items={items} detailOf={detailOf} />}
       {photos.length > 0 && <PanelPhotos photos={photos} />}
       {saysEmpty && items.length + photos.length === 0 && (
         <AppText size="small" colour="secondary" style={styles.empty}>

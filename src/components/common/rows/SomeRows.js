@@ -6,9 +6,11 @@ import { Rows } from './RowGroup.js';
 const MORE_AT_A_TIME = 50;
 
 // The first rows of a list that has no limit, and then "and N more", which shows further ones.
-export function SomeRows({ items, renderRow, first = 12 }) {
+// Another `topic` starts short again.
+export function SomeRows({ items, renderRow, first = 12, topic }) {
   const t = useT();
-  const [shown, setShown] = useState(first);
+  const [opened, setOpened] = useState({ topic, shown: first });
+  const shown = opened.topic === topic ? opened.shown : first;
   return (
     <Rows>
       {items.slice(0, shown).map((item, place) => renderRow(item, place))}
@@ -18,7 +20,7 @@ export function SomeRows({ items, renderRow, first = 12 }) {
           title={t('common.andMore', { number: items.length - shown })}
           titleColour="accent"
           indicator={null}
-          onPress={() => setShown(shown + MORE_AT_A_TIME)}
+          onPress={() => setOpened({ topic, shown: shown + MORE_AT_A_TIME })}
         />
       )}
     </Rows>
