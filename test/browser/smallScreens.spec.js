@@ -1,6 +1,6 @@
 import { scheduleOf } from '../../src/calendar/schedule/recurrence.js';
 import { range } from '../../src/utils/collections.js';
-import { anEventType, aPhoto, aRule, aTitledEvent, weekly } from '../support/records.js';
+import { anEventType, aPhoto, aRule, aTitledEvent, changesOf, weekly } from '../support/records.js';
 import { expect, test } from './support/fixtures.js';
 
 const TODAY = '2027-01-07';
@@ -21,7 +21,8 @@ async function gapBetween(upper, lower) {
   return (await lower.boundingBox()).y - y - height;
 }
 
-test.use({ viewport: { width: 320, height: 568 } });
+const DEV_STRIP_HEIGHT = 24;
+test.use({ viewport: { width: 320, height: 568 + DEV_STRIP_HEIGHT } });
 
 test('a low panel tells tomorrow first, and no toast covers an add button', async ({
   page,
@@ -53,6 +54,30 @@ test("at the largest text, tomorrow's garbage is whole, folded or not", async ({
   await user.button('Unfold the panel').click();
   await expect(user.heading('Thu, Jan 7')).toBeInViewport(WHOLE);
   await expect(user.button('Tomorrow Non-burnable')).toBeInViewport(WHOLE);
+});
+
+test('a panel that keeps its height makes way for larger text, and Done stays in reach', async ({
+  page,
+  user,
+}) => {
+  await user.openWith({ ...BUSY_DAY, settings: { panelFolded: false } });
+  // The strip would grow with the text, and so have the panel measured again.
+  await user.button('Dev panel').evaluate((strip) => (strip.style.maxHeight = 0));
+  await page.evaluate(
+    (changes) => void globalThis.dev.app.store.commit(changes),
+    changesOf({ settings: { textSize: 'largest' } }),
+  );
+  await user
+    .button(/^Dentist/)
+    .last()
+    .scrollIntoViewIfNeeded();
+  await expect(user.heading('Thu, Jan 7')).not.toBeInViewport();
+
+  await user.button('Stamp').click();
+  await user.radio('Paid leave').click();
+  await user.day('2027-01-09').click();
+  await expect(user.toast).toContainText('This is a weekend');
+  expect(await gapBetween(user.button('Done'), user.toast)).toBeGreaterThan(0);
 });
 
 test('at the largest text, a dialog, a toast and a caption are whole', async ({ user }) => {

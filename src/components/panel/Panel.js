@@ -26,7 +26,8 @@ export function Panel({ footer, share = 4, bare, yielding, fold, topic, children
   const wide = useIsWide();
   const scale = useTextScale();
   const scroller = useBackToTop(topic);
-  const [pinned, setPinned] = useState(HEIGHTS_TO_PIN.length);
+  const [height, setHeight] = useState(Infinity);
+  const pinned = HEIGHTS_TO_PIN.filter((needed) => height >= needed * scale).length;
   const isFolded = fold?.isFolded;
   const pinsHeader = isFolded || !yielding || pinned >= 1;
   const pinsFooter = pinned >= (yielding ? 2 : 3);
@@ -36,8 +37,7 @@ export function Panel({ footer, share = 4, bare, yielding, fold, topic, children
 
   function measure({ nativeEvent: { layout } }) {
     // In a browser, a screen beneath another measures as nothing.
-    if (layout.height === 0 || isFolded) return;
-    setPinned(HEIGHTS_TO_PIN.filter((height) => layout.height >= height * scale).length);
+    if (layout.height > 0 && !isFolded) setHeight(layout.height);
   }
 
   return (

@@ -47,6 +47,7 @@ const styles = StyleSheet.create({
   stack: { flexGrow: 1, gap: GAP.small },
   // They grow into height that a sheet has to spare.
   tiles: {
+    maxHeight: 200,
     flexGrow: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { useSettingControl } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
 import { formatDate } from '../../i18n/formatDate.js';
@@ -33,7 +34,7 @@ export function StampPanel({ stamping, position }) {
       title={inOrder ? formatDate(position.selected, 'shortWithWeekday', t) : t('stamp.title')}
       subtitle={inOrder ? t('stamp.hints.inOrder') : tapHint}
       topic={String(inOrder)}
-      actions={<Button label={t('common.done')} onPress={stop} />}
+      actions={<Button label={t('common.done')} onPress={stop} style={styles.done} />}
       footer={shifts.length > 0 && <WayOfEntry />}
     >
       {inOrder ? (
@@ -44,3 +45,6 @@ export function StampPanel({ stamping, position }) {
     </Panel>
   );
 }
+
+// A hint of several lines must not take it down to where a toast stands.
+const styles = StyleSheet.create({ done: { alignSelf: 'flex-start' } });

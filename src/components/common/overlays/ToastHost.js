@@ -16,6 +16,8 @@ const SHOWN_MS = 3500;
 const SHOWN_WITH_UNDO_MS = 8000;
 // With less, Undo goes below a message that needs the width.
 const SIDE_BY_SIDE_FROM_ROOM = 300;
+// Any larger, and a low toast would reach the controls that it moved for.
+const LOW_TEXT_SCALE = 1.3;
 
 const canUndo = ({ undo }) => Boolean(undo) && (undo.isPossible?.() ?? true);
 
@@ -63,7 +65,14 @@ export function ToastHost({ children }) {
         <View role="status" style={styles.region}>
           {toast && (
             <View style={[styles.toast, wraps && styles.wrapping, theme.fill.ink, theme.edge.page]}>
-              <AppText phrased size="small" colour="onInk" numberOfLines={4} style={styles.message}>
+              <AppText
+                phrased
+                size="small"
+                colour="onInk"
+                numberOfLines={4}
+                maxFontSizeMultiplier={isLow ? LOW_TEXT_SCALE : undefined}
+                style={styles.message}
+              >
                 {isUnsaved ? t('common.notSavedYet') : toast.message}
               </AppText>
               {offersUndo && (

@@ -54,7 +54,7 @@ export default {
     due: '期限',
     added: {
       event: '{{date}}に追加しました',
-      todo: '{{date}}にやることを追加しました',
+      todo: 'やることを{{date}}に追加しました',
       photo: '{{date}}に写真を追加しました',
     },
   },
