@@ -1,6 +1,5 @@
 import { useRouter } from 'expo-router';
 import { useMemo } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { closuresFor } from '../../calendar/holidays/holidays.js';
 import { itemLink } from '../../calendar/items.js';
 import { isReminderOn } from '../../calendar/reminders/notify.js';
@@ -11,10 +10,10 @@ import { describeComing, describeSchedule } from '../../calendar/schedule/schedu
 import { useCalendarData } from '../../hooks/useAgenda.js';
 import { useToday } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
-import { useTextScale } from '../../hooks/useTextScale.js';
 import { formatNearDate, relativeDay } from '../../i18n/formatDate.js';
 import { NARROW_BELOW } from '../../theme/tokens.js';
 import { daysApart } from '../../utils/dates.js';
+import { useTextRoom } from '../common/display/useTextRoom.js';
 import { CHEVRON, Row } from '../common/rows/Row.js';
 import { ReminderBadge } from '../reminders/ReminderBadge.js';
 
@@ -43,7 +42,7 @@ export function RuleRow({ rule }) {
   const hasEnded = isOver(rule.schedule, today);
   const rings = !hasEnded && isReminderOn(rule.notify);
   // A bell and a chevron together would leave the words half of the row.
-  const isCramped = useWindowDimensions().width / useTextScale() < NARROW_BELOW;
+  const isCramped = useTextRoom() < NARROW_BELOW;
   return (
     <Row
       look={ruleLook(hasEnded ? { ...rule, colour: 'grey' } : rule)}

@@ -37,7 +37,7 @@ describe('every few weeks', () => {
     expect(daysIn('2026-11')).toEqual([13, 23, 27]);
     expect(openForm().schedule.periods[0].patterns).toEqual([pattern]);
     expect(describeSchedule(stored().schedule, t, TODAY)).toBe(
-      'Every 2 weeks on Mon, Fri from Nov 13, 2026',
+      'Every two weeks on Mon, Fri from Nov 13, 2026',
     );
   });
 });

@@ -28,7 +28,7 @@ test.each([
   [
     'everyWeeks',
     { start: '2026-12-28', weeks: 2 },
-    'Every 2 weeks on Mon from Dec 28, 2026',
+    'Every two weeks on Mon from Dec 28, 2026',
     '2026年12月28日から隔週の月曜日',
   ],
   [
@@ -68,7 +68,7 @@ test('the sentence is for the period in force', () => {
 
 test('a first date is not said again when the pattern starts on it', () => {
   const schedule = scheduleOf([patternOfType('everyWeeks', { start: TODAY })], { first: TODAY });
-  expect(sentences(schedule)).toContain('Every 2 weeks on Thu from Jan 7, 2027');
+  expect(sentences(schedule)).toContain('Every two weeks on Thu from Jan 7, 2027');
 });
 
 test('a list of dates names each month and year once', () => {

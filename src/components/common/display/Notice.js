@@ -20,7 +20,7 @@ export function Notice({ tone = 'hint', title, message, action }) {
       <Icon name={icon} colour={colour} />
       <View style={styles.words}>
         {Boolean(title) && (
-          <AppText size="small" weight="semibold">
+          <AppText phrased size="small" weight="semibold">
             {title}
           </AppText>
         )}

@@ -15,7 +15,7 @@ export function WheelSheet({ title, hint, onDone, onClear, onClose, children }) 
   return (
     <Sheet title={title} onClose={onClose}>
       {Boolean(hint) && (
-        <AppText size="small" colour="secondary">
+        <AppText phrased size="small" colour="secondary">
           {hint}
         </AppText>
       )}

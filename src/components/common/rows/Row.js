@@ -24,7 +24,7 @@ export function Row({
   const Body = onPress ? Touchable : View;
   const heading = (
     <View style={value ? styles.heading : styles.filling}>
-      <AppText weight="semibold" colour={titleColour}>
+      <AppText phrased={!detailLines} weight="semibold" colour={titleColour}>
         {title}
       </AppText>
       {Boolean(detail) && (

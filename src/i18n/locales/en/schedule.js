@@ -135,7 +135,7 @@ export default {
     noDates: 'No dates chosen yet',
     dates_one: '{{count}} chosen date',
     dates_other: '{{count}} chosen dates',
-    fortnightly: 'Every 2 weeks on {{weekdays}} from {{start}}',
+    fortnightly: 'Every two weeks on {{weekdays}} from {{start}}',
     everyWeeks_one: 'Every {{weekdays}} from {{start}}',
     everyWeeks_other: 'Every {{count}} weeks on {{weekdays}} from {{start}}',
     monthDay: '{{days}} of the month',
