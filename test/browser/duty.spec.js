@@ -1,3 +1,5 @@
+import { scheduleOf } from '../../src/calendar/schedule/recurrence.js';
+import { aLineup, aRota, weekly } from '../support/records.js';
 import { expect, test } from './support/fixtures.js';
 import { pendingReminders } from './support/reminders.js';
 import { countTaps } from './support/taps.js';
@@ -61,6 +63,25 @@ test('a rota of six households takes at most 16 taps, and its turns can change h
   await expectOn('2027-01-07', 'Suzuki');
   await expectOn('2027-01-31', 'Ito');
   await expectOn('2027-02-01', 'Abe');
+});
+
+test('a rota asks about the turn that the answer changes, and shows who really takes it', async ({
+  page,
+  user,
+}) => {
+  const schedule = scheduleOf([weekly(1)], {
+    exceptions: [{ from: '2027-01-04', to: '2027-01-08' }],
+  });
+  const lineups = [aLineup({ handovers: [{ turn: 1, name: 'Tanaka' }] })];
+  const rule = aRota({ schedule, rota: { lineups, ownName: 'Sato' } });
+  const answerTo = (name) =>
+    page.getByRole('radiogroup', { name }).getByRole('radio', { checked: true });
+  await user.openWith({ rules: [rule] }, `/rule/rota?id=${rule.id}`);
+  await expect(answerTo('Whose turn is next?')).toHaveAccessibleName('Tanaka');
+
+  await user.field('Names, in order').fill('Abe, Suzuki, Tanaka');
+  await user.radio('From a date').click();
+  await expect(answerTo('Which name is yours?')).toHaveAccessibleName('Sato');
 });
 
 test('a month of shifts is 31 taps, and a fixed rotation carries on from there', async ({

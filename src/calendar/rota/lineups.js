@@ -51,11 +51,9 @@ export const withFirstLineup = (rule, data, { from, ...choices }) =>
 
 const essenceOf = (turn) => turn && [orderOf(turn.lineup), turn.number, turn.dueName];
 
-// From `date` on, turns follow `order`. `due` is the turn that came next before the change, and
-// it stays next unless `next` names someone else. Earlier turns and later lineups are untouched.
-export function withOrder(rule, data, { order, date, due, next: chosen }) {
+function withDueTurnNext(rule, data, { order, date, due }) {
   const { names } = order;
-  const next = chosen ?? (due ? nextAfterEdit(due.dueName, due.lineup.names, names) : names[0]);
+  const next = due ? nextAfterEdit(due.dueName, due.lineup.names, names) : names[0];
   const asItStands = essenceOf(firstTurnFrom(rule, data, date));
   if (isSame(asItStands, [order, due?.number, next])) return rule;
 
@@ -71,6 +69,27 @@ export function withOrder(rule, data, { order, date, due, next: chosen }) {
   // A turn that is under way and keeps its name stays in one piece.
   const start = notBefore(startOfTurn(order, date), due.lineup.from);
   return withLineupFrom(start, rule, data, choices);
+}
+
+// The turn goes back to whose it is by the list, and so does any that it was swapped with.
+function withTurnTakenBack(rule, { lineup, number, dueName, name: taker }) {
+  const swapped = lineup.handovers.find(
+    ({ turn, name }) => name === dueName && dueNameOf(lineup, turn) === taker,
+  );
+  const handovers = lineup.handovers.filter((each) => each !== swapped && each.turn !== number);
+  return withLineups(rule, withStep(rule.rota.lineups, { ...lineup, handovers }));
+}
+
+// From `date` on, turns follow `order`. `due` is the turn that came next before the change, and
+// it stays next unless `next` names someone else. Earlier turns and later lineups are untouched.
+export function withOrder(rule, data, choices) {
+  const { date, next } = choices;
+  const usual = withDueTurnNext(rule, data, choices);
+  if (!next || firstTurnFrom(usual, data, date)?.name === next) return usual;
+
+  const changed = withLineupFrom(date, rule, data, choices);
+  const turn = firstTurnFrom(changed, data, date);
+  return turn?.lineup.from === date ? withTurnTakenBack(changed, turn) : changed;
 }
 
 // Corrects each name that was typed over, wherever it stands.

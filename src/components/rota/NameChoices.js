@@ -9,22 +9,23 @@ import { Section } from '../common/rows/Section.js';
 export function NameChoices({ choices: { order, next, ownName }, turn, onNext, onOwnName }) {
   const t = useT();
   const today = useToday();
-  const options = optionsOf(order.names);
+  // The user may have turns left under a name that is no longer in the list.
+  const ownNames = [...new Set([...order.names, ownName])].filter(Boolean);
   const question = turn?.days[0].date <= today ? t('rota.whoIsOn') : t('rota.whoIsNext');
   return (
     <>
       <Section label={question} hint={turn && turnDates(turn, today, t)}>
         <ChipGroup
           label={question}
-          options={options}
-          value={next ?? turn?.dueName ?? order.names[0]}
+          options={optionsOf(order.names)}
+          value={next ?? turn?.name ?? order.names[0]}
           onChange={onNext}
         />
       </Section>
       <Section label={t('rota.whoAreYou')}>
         <ChipGroup
           label={t('rota.whoAreYou')}
-          options={[...options, { value: '', label: t('rota.nobody') }]}
+          options={[...optionsOf(ownNames), { value: '', label: t('rota.nobody') }]}
           value={ownName}
           onChange={onOwnName}
         />

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { nextTurns } from '../../calendar/rota/turns.js';
+import { firstTurnFrom, nextTurns } from '../../calendar/rota/turns.js';
 import { useCalendarData } from '../../hooks/useAgenda.js';
 import { useApp, useToday } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
@@ -29,12 +29,14 @@ const LINES = { fewest: 4, most: 10 };
 const linesFor = (names) => Math.min(Math.max(names.length + 1, LINES.fewest), LINES.most);
 
 // The first turns of exactly what Save would store, and what is wrong with the names, if anything.
+// `asked` is the turn that the user can name, which one moved here from an earlier date is not.
 function usePreview(draft, count) {
   const app = useApp();
   const data = useCalendarData();
   return useMemo(() => {
     const { errors, rule, date } = rotaChanges(app, draft);
-    return { turns: errors ? [] : nextTurns(rule, data, date, count), namesError: errors?.names };
+    if (errors) return { turns: [], namesError: errors.names };
+    return { turns: nextTurns(rule, data, date, count), asked: firstTurnFrom(rule, data, date) };
   }, [app, count, data, draft]);
 }
 
@@ -53,7 +55,7 @@ export function RotaForm({ rule }) {
   const { draft } = form;
   const choices = choicesOf(draft, today);
   const lines = linesFor(choices.order.names);
-  const { turns, namesError } = usePreview(draft, lines);
+  const { turns, asked, namesError } = usePreview(draft, lines);
   const changeRota = (fields) => form.change({ rota: { ...draft.rota, ...fields } });
 
   return (
@@ -80,7 +82,7 @@ export function RotaForm({ rule }) {
       {!namesError && (
         <NameChoices
           choices={choices}
-          turn={turns[0]}
+          turn={asked}
           onNext={(next) => form.change({ next })}
           onOwnName={(ownName) => changeRota({ ownName })}
         />

@@ -6,9 +6,10 @@ import {
   withNamesCorrected,
   withOrder,
 } from '../../calendar/rota/lineups.js';
+import { originOf } from '../../calendar/rota/turnCounts.js';
 import { startOfTurn } from '../../calendar/rota/turnNumbers.js';
 import { firstTurnFrom, lineupInUse } from '../../calendar/rota/turns.js';
-import { notBefore } from '../../utils/dates.js';
+import { notAfter, notBefore } from '../../utils/dates.js';
 
 // The edited rota with its past intact, as `rule`, and the same on its old days, as `before`.
 function withPastIntact({ data, today }, stored, { rule: edited, since }, { order, opened }) {
@@ -35,6 +36,12 @@ function withNamesFromFirstDate(rule, data) {
   return withLineupFrom(first, rule, data, choices);
 }
 
+// When the turn that is under way began, or today between two turns.
+function startOfPresentTurn({ data, today }, rule, order) {
+  const origins = firstTurnFrom(rule, data, today)?.days.map(originOf) ?? [];
+  return notAfter(startOfTurn(order, origins.find((date) => date >= today) ?? today), today);
+}
+
 // Lays a form's `choices` over the `plan` of `ruleChanges`. Gives the `rule`, and the `date` from
 // which the choices apply.
 export function editedTurns(state, stored, plan, choices) {
@@ -43,7 +50,8 @@ export function editedTurns(state, stored, plan, choices) {
   const { before, rule } = withPastIntact(state, stored, plan, choices);
   const { lineups } = rule.rota;
   // On all dates, saying whose turn it is corrects the whole of that turn.
-  const date = notBefore(plan.since ?? (next ? startOfTurn(order, today) : today), lineups[0].from);
+  const since = plan.since ?? (next ? startOfPresentTurn(state, rule, order) : today);
+  const date = notBefore(since, lineups[0].from);
   const isSince = ({ from }) => from > date && from <= today;
 
   function withChoicesFrom(changed, start) {

@@ -57,18 +57,23 @@ export function withPace(draft, changes) {
   };
 }
 
-// What the draft says of the turns. A choice follows its name when that is typed over.
+// The own name follows one that is typed over it, unless that only takes its place on a later date.
+function ownNameOf({ rota: { lineups, ownName }, schedule: { scope, since } }, names, today) {
+  const isKnown = lineups.some((lineup) => lineup.names.includes(ownName));
+  if (isKnown && scope === 'fromDate' && since > today) return ownName;
+  return nameAfterEdit(ownName, names.before, names.after) ?? (isKnown ? ownName : '');
+}
+
+// What the draft says of the turns.
 export function choicesOf(draft, today) {
   const { rota, next } = draft;
   const order = { ...orderOf(draft), names: readNames(draft.names) };
   const opened = draft.id ? orderOf(lineupInUse(rota, today)) : order;
-  const isKnown = rota.lineups.some(({ names }) => names.includes(rota.ownName));
   return {
     order,
     opened,
     next: order.names.includes(next) ? next : null,
-    ownName:
-      nameAfterEdit(rota.ownName, opened.names, order.names) ?? (isKnown ? rota.ownName : ''),
+    ownName: ownNameOf(draft, { before: opened.names, after: order.names }, today),
     changesOrder: !isSame(order, opened),
   };
 }

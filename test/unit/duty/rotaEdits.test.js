@@ -90,6 +90,22 @@ describe('on the 15th, after A, B and C have had a turn', () => {
     expect(edit({ names: 'A Bee C' }).rule.rota.ownName).toBe('Bee');
   });
 
+  test('someone who is replaced from a later date keeps their own turns until then', () => {
+    edit({ names: 'A Z C', scope: fromDate('2027-02-01') });
+    expect(itemOn('2027-01-21').turn).toMatchObject({ name: 'B', isOwn: true });
+    expect(itemOn('2027-02-01').turn).toMatchObject({ name: 'Z', isOwn: false });
+  });
+
+  test.each([
+    ['B', 'BACA'],
+    ['A', 'ABCA'],
+    ['C', 'CBAC'],
+  ])('once A and B have swapped, saying that %s is next gives %s', (next, names) => {
+    swapTurns(app, id, '2027-01-18', '2027-01-21');
+    edit({ next });
+    expect(january()).toBe(`ABC${names}`);
+  });
+
   test('a coming swap outlives a new name', () => {
     swapTurns(app, id, '2027-01-21', '2027-01-25');
     edit({ names: 'A D B C' });
@@ -117,6 +133,13 @@ test('on all dates, saying whose week it is corrects the whole week', () => {
   create({ changes: 'week', days: null });
   edit({ next: 'B', scope: { scope: 'allDates' } });
   expect(namesIn('2027-01-04', '2027-01-11')).toBe('BBBBBBBC');
+});
+
+test('on all dates, saying who is next leaves a week that is over alone', () => {
+  create({ changes: 'week', days: [1, 2] });
+  const past = namesIn('2027-01-04', TODAY);
+  edit({ next: 'B', scope: { scope: 'allDates' } });
+  expect(namesIn('2027-01-04', '2027-01-18')).toBe(`${past}BBC`);
 });
 
 const anyEdit = fc.record({
