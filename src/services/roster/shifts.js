@@ -19,11 +19,7 @@ const newDuty = (app, fields) => ({
   ...fields,
 });
 
-const asShift = (duty, shift) => ({
-  ...duty,
-  shift,
-  notify: shift.isOff ? NO_REMINDER : duty.notify,
-});
+const silentWhenOff = (duty) => (duty.shift.isOff ? { ...duty, notify: NO_REMINDER } : duty);
 
 // Shifts are told apart at a glance, so a plain black duty gets a colour and a mark as it joins.
 const withOwnLook = (duty, colour) => ({
@@ -43,7 +39,7 @@ export function createRoster(app, set, t) {
     const duty =
       dutiesOutsideRoster(data, today).find((each) => each.label === label) ??
       newDuty(app, { label, colour });
-    return asShift(withOwnLook(duty, colour), { place, isOff });
+    return silentWhenOff({ ...withOwnLook(duty, colour), shift: { place, isOff } });
   });
   return { undo: app.store.commit(putsOf({ rules })) };
 }
@@ -77,7 +73,10 @@ export function renamesPastDays(state, { id, label }) {
 
 export function shiftErrors(data, draft) {
   const label = draft.label.trim();
-  const isTaken = shiftsOf(data).some((other) => other.id !== draft.id && other.label === label);
+  // One that has lost its key may share its name with a later shift.
+  const isTaken =
+    label !== data.rules.get(draft.id)?.label &&
+    shiftsOf(data).some((other) => other.label === label);
   return errorsOf({
     label:
       textProblem(label, { required: true, max: MAX_LABEL }) ??
@@ -96,10 +95,8 @@ export function saveShift(app, draft, since) {
   const label = draft.label.trim();
   const mark = markOf({ name: label, mark: draft.mark });
   const stored = data.rules.get(id) ?? newDuty(app);
-  const shift = asShift(
-    { ...stored, ...fields, label, mark, note: draft.note.trim() },
-    { place: nextPlace(data), ...stored.shift, isOff },
-  );
-  const rules = renamedFrom(app, stored, shift, since);
+  const shift = { place: nextPlace(data), ...stored.shift, isOff };
+  const edited = { ...stored, ...fields, label, mark, note: draft.note.trim(), shift };
+  const rules = renamedFrom(app, stored, edited, since).map(silentWhenOff);
   return { rule: rules[0], undo: app.store.commit(putsOf({ rules })) };
 }

@@ -171,6 +171,30 @@ describe('with days and nights', () => {
     expect(marksOn('2027-01-09')).toBe('N');
   });
 
+  test('a shift that becomes a day off from a date rings until then', () => {
+    const notify = { dayBefore: '20:00', sameDay: null };
+    rotate('2027-01-05', 'N');
+    saveShift(app, { ...draftOfShift(shiftMarked('N')), notify });
+    saveShift(app, { ...draftOfShift(shiftMarked('N')), label: 'Free', isOff: true }, '2027-02-01');
+    expect(dutyItems(data(), '2027-01-31', '2027-02-01').map(KINDS.duty.reminder.notifyOf)).toEqual(
+      [notify, null],
+    );
+  });
+
+  test('an earlier name can still be saved once another shift has taken it', () => {
+    const rename = (mark, label) =>
+      saveShift(app, { ...draftOfShift(shiftMarked(mark)), label }, '2027-02-01');
+    rotate('2027-01-05', 'DN');
+    expect(rename('D', 'Night').errors).toHaveProperty('label');
+    rename('N', 'Late');
+    rename('D', 'Night');
+    const [{ record }] = dutyItems(data(), '2027-01-08');
+    expect(saveShift(app, { ...draftOfShift(record), note: 'Ward 2' }).rule).toMatchObject({
+      label: 'Night',
+      note: 'Ward 2',
+    });
+  });
+
   test('a deleted roster comes back, but not into one that was chosen since', () => {
     const names = () => shiftsOf(data()).map(({ label }) => label);
     deleteRoster(app).undo();
