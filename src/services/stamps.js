@@ -1,9 +1,9 @@
 import { agenda } from '../calendar/agenda.js';
-import { eventTypeLook } from '../calendar/events/events.js';
+import { eventTypeLook, noteOfVisit } from '../calendar/events/events.js';
 import { dayOffKind } from '../calendar/holidays/daysOff.js';
 import { KINDS } from '../calendar/kinds/index.js';
 import { leaveBeyondStamp } from '../calendar/leave/leaveText.js';
-import { shiftOn, shiftsOf } from '../calendar/roster/shiftDays.js';
+import { everyShift, shiftOn, shiftsOf } from '../calendar/roster/shiftDays.js';
 import { daysOnDuty } from '../calendar/rules/dutyCounts.js';
 import { ruleLabel, ruleLook, rulesInForce } from '../calendar/rules/rules.js';
 import { setting } from '../store/changes.js';
@@ -21,8 +21,8 @@ const DAYS_SEARCHED = 62;
 // A stamp makes a bare event of one day, so it cannot put back a title, a note or a length.
 const wordsOfEvents = (items, type) =>
   items
-    .filter(({ record }) => record.typeId === type.id && !record.schedule)
-    .map(({ record }) => record.title || record.note || (record.days > 1 && type.name))
+    .filter(({ record }) => record.typeId === type.id)
+    .map((item) => item.record.title || noteOfVisit(item) || (item.span && type.name))
     .find(Boolean);
 
 function dutyStamps(rules, today, t) {
@@ -100,7 +100,7 @@ export const stopStamping = ({ store }) => store.setState({ stamping: null });
 // The 1st while this month has no shifts, and else the first empty day from today.
 function dayToEnter({ data, today }) {
   const month = monthOf(today);
-  if (shiftsOf(data).every((rule) => daysOnDuty(rule, data, month) === 0))
+  if (everyShift(data).every((rule) => daysOnDuty(rule, data, month) === 0))
     return firstOfMonth(month);
   const coming = datesBetween(today, addDays(today, DAYS_SEARCHED));
   return coming.find((date) => !shiftOn(data, date) && !data.leave.get(date)) ?? today;

@@ -62,7 +62,8 @@ export const eventLook = ({ record, type }) =>
   type ? eventTypeLook(type) : { mark: markOf({ name: record.title }), colour: record.colour };
 
 // A visit is one time that an event takes place, on one day or several.
-export const firstDayOfVisit = ({ date, span }) => span?.first ?? date;
+// Each day of a turn's band stands by itself.
+export const firstDayOfVisit = ({ date, span, turn }) => (span && !turn ? span.first : date);
 
 // A visit goes by the day that its repeat gave it, so its note follows it through a move.
 export const originOfVisit = (item) => item.movedFrom ?? firstDayOfVisit(item);

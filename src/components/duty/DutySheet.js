@@ -19,11 +19,9 @@ export function DutySheet(props) {
   const { finish } = useDayAction(onClose);
   const [change, setChange] = useState(null);
   const Picker = TURN_CHANGES[change]?.Picker;
-  // Unlike an event of several days, a turn's band is skipped or moved one day at a time.
-  const day = { ...item, span: undefined };
 
   return (
-    <OccurrenceSheet {...props} item={day} page={Picker && <Picker item={item} onDone={finish} />}>
+    <OccurrenceSheet {...props} page={Picker && <Picker item={item} onDone={finish} />}>
       {item.record.shift && <ShiftPicker item={item} onDone={finish} />}
       {item.turn &&
         Object.entries(TURN_CHANGES).map(([name, { icon }]) => (
