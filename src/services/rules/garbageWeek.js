@@ -5,7 +5,7 @@
 //   nth       Which in the month, when `often` is 'chosen'
 
 import { GARBAGE_TYPES } from '../../calendar/rules/garbageTypes.js';
-import { rulesInForce } from '../../calendar/rules/rules.js';
+import { rulesInForce, rulesOfKind } from '../../calendar/rules/rules.js';
 import { firstWeekChoices } from '../../calendar/schedule/everyWeeks.js';
 import { patternOfType } from '../../calendar/schedule/patterns.js';
 import { scheduleOf } from '../../calendar/schedule/recurrence.js';
@@ -62,12 +62,16 @@ export function saveGarbageWeek(app, draft) {
   const changesBreak = !isSame(draft.yearEndBreak, data.settings.yearEndBreak);
   if (types.length === 0 && !changesBreak) return failure('garbageWeek.nothingChosen');
 
+  // A type whose rule has ended has its past on the calendar already.
+  const withPast = rulesOfKind(data, 'garbage').map(({ garbageType }) => garbageType);
   const now = Date.now();
   const plans = types.map((garbageType, index) =>
     ruleChanges(app, {
       ...newRuleDraft('garbage', data),
       garbageType,
-      schedule: scheduleOf([patternOfLine(draft[garbageType], today)]),
+      schedule: scheduleOf([patternOfLine(draft[garbageType], today)], {
+        first: withPast.includes(garbageType) ? today : null,
+      }),
       notify: draft.notify,
       // Rules are listed by age, and these should keep the leaflet's order.
       createdAt: new Date(now + index).toISOString(),

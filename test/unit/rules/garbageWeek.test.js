@@ -42,6 +42,13 @@ test('the rules share one reminder, the break starts unset, and one Undo takes a
   expect(app.store.data().rules.size).toBe(0);
 });
 
+test('a type whose rule has ended starts again today, and its past stays as it was', () => {
+  const schedule = scheduleOf([weekly(1, 4)], { last: '2027-01-05' });
+  app.store.commit(changesOf({ rules: [aRule({ schedule })] }));
+  save({ burnable: line([1, 5]) });
+  expect(daysFrom('2026-12-28', '2027-01-11')).toEqual([28, 31, 4, 8, 11]);
+});
+
 test('one unfinished line saves nothing, and neither does a blank week', () => {
   const yearEndBreak = { from: '12-31', to: '01-03' };
   const { errors } = save({ burnable: line([1]), paper: line([3], 'chosen'), yearEndBreak });
