@@ -44,7 +44,7 @@ export function eventOnSide(event, side, date, closures) {
   const sideOf = (own) => ((shownOn.get(own) ?? own.date) < date ? 'before' : 'after');
   const visitNotes = event.visitNotes.filter((own) => sideOf(own) === side);
   const schedule = splitSchedule(event.schedule, date, closures)[side];
-  return partOf({ ...event, visitNotes }, schedule, closures);
+  return partOf({ ...event, ...(side === 'after' && { date }), visitNotes }, schedule, closures);
 }
 
 export const withoutVisit = (event, date, closures) =>

@@ -1,5 +1,6 @@
 import { addDays, datesBetween, notAfter, notBefore } from '../../utils/dates.js';
-import { occurrences } from '../schedule/recurrence.js';
+import { datesOf, occurrences } from '../schedule/recurrence.js';
+import { landingFrom } from '../schedule/scheduleExceptions.js';
 import { lastDayOf, originOfVisit } from './events.js';
 
 // No run of holidays moves a visit further than this.
@@ -31,6 +32,15 @@ export function visitDaysBetween(record, from, to, closures) {
     const shown = datesBetween(notBefore(visit.date, from), notAfter(last, to));
     return shown.map((date) => ({ ...visit, ...span, date }));
   });
+}
+
+// Whether a visit that began on `date` would share a day with any but the one that is `leaving`.
+// An imported repeat may overlap itself, so two on their usual days do not count.
+export function meetsAnotherVisit({ schedule, days = 1 }, date, closures, leaving) {
+  const isUsual = (day) => landingFrom(schedule, day, closures) === day;
+  return datesOf(schedule, addDays(date, 1 - days), lastDayOf({ date, days }), closures).some(
+    (other) => other === date || (other !== leaving && ![date, other].every(isUsual)),
+  );
 }
 
 // `{ date, movedFrom, own }` of each visit with a note of its `own`, on the day where it is now.

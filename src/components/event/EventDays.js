@@ -1,11 +1,13 @@
 import { lastDayOf } from '../../calendar/events/events.js';
 import { PLAIN_REPEATS, plainRepeatsFrom } from '../../calendar/schedule/plainRepeats.js';
+import { describeDates } from '../../calendar/schedule/scheduleText.js';
 import { useApp, useToday } from '../../hooks/useApp.js';
 import { useT } from '../../hooks/useT.js';
 import { formatDate } from '../../i18n/formatDate.js';
 import { dateChange, repeatChange, scheduleOfDraft } from '../../services/events/eventDrafts.js';
-import { pastOfEvent } from '../../services/events/events.js';
+import { datesLosingNotes, pastOfEvent } from '../../services/events/events.js';
 import { daysApart, notBefore } from '../../utils/dates.js';
+import { Notice } from '../common/display/Notice.js';
 import { DateSheet } from '../common/overlays/DateSheet.js';
 import { ChoiceRow } from '../common/rows/ChoiceRow.js';
 import { DateRow } from '../common/rows/DateRow.js';
@@ -58,12 +60,13 @@ function LastDayRow({ form: { draft, change } }) {
 // When the event is: its first and last day, and how it repeats.
 export function EventDays({ form, canRepeat, isWhole }) {
   const t = useT();
-  const { store } = useApp();
+  const app = useApp();
   const today = useToday();
   const { draft, stored, errors, change } = form;
   const schedule = scheduleOfDraft(draft, stored);
   const isPlain = draft.repeat !== 'custom';
-  const keepsPast = isWhole && !schedule && pastOfEvent(store.getState(), stored);
+  const keepsPast = isWhole && !schedule && pastOfEvent(app.store.getState(), stored);
+  const dates = describeDates(datesLosingNotes(app, draft, stored, keepsPast), today, t);
 
   return (
     <>
@@ -96,6 +99,7 @@ export function EventDays({ form, canRepeat, isWhole }) {
           )}
         </RowGroup>
       </Section>
+      {dates !== '' && <Notice tone="warning" message={t('event.repeats.notesGo', { dates })} />}
       {schedule && (
         <ScheduleEditor
           kind="event"

@@ -1,6 +1,7 @@
 import { agenda } from '../../calendar/agenda.js';
 import { eventOnSide, withSchedule } from '../../calendar/events/eventParts.js';
 import { EVENT_DEFAULTS, firstDayOfVisit, MAX_EVENT_DAYS } from '../../calendar/events/events.js';
+import { notedVisits } from '../../calendar/events/eventVisits.js';
 import { colourForTitle } from '../../calendar/events/recentEvents.js';
 import { closuresFor } from '../../calendar/holidays/holidays.js';
 import { nextDates, occursOn, scheduleOf } from '../../calendar/schedule/recurrence.js';
@@ -98,16 +99,29 @@ export function eventOfDraft(app, draft, stored) {
 export const pastOfEvent = ({ data, today }, event) =>
   event?.schedule ? eventOnSide(event, 'before', today, closuresFor(data, 'event')) : null;
 
-// A repeat that is switched off keeps its past. Left on one of those days, it simply ends.
+// A repeat that is switched off keeps its past. Left on its start or a past visit, it simply ends.
 function withPastKept(app, event, stored) {
   const state = app.store.getState();
   const past = !event.schedule && pastOfEvent(state, stored);
   if (!past) return { event };
   const { date, schedule, visitNotes } = past;
   const ended = { ...event, date, schedule, visitNotes };
-  return occursOn(schedule, event.date, closuresFor(state.data, 'event'))
+  return event.date === stored.date ||
+    occursOn(schedule, event.date, closuresFor(state.data, 'event'))
     ? { event: ended }
     : { event, others: [newEvent(app, ended)] };
+}
+
+// The dates of the visits whose own notes would go if the draft were saved beside `keptPast`.
+export function datesLosingNotes(app, draft, stored, keptPast) {
+  const { event } = stored?.visitNotes.length > 0 ? eventOfDraft(app, draft, stored) : {};
+  if (!event) return [];
+  const closures = closuresFor(app.store.data(), 'event');
+  const notedDates = (record) => notedVisits(record, closures).map(({ date }) => date);
+  const kept = [event, keptPast].filter(Boolean).flatMap(notedDates);
+  return notedDates(stored)
+    .filter((date) => !kept.includes(date))
+    .sort();
 }
 
 // With an `id` it changes that event, and every visit of one that repeats.

@@ -11,7 +11,7 @@ import { visitsBetween } from '../../calendar/events/eventVisits.js';
 import { closuresFor } from '../../calendar/holidays/holidays.js';
 import { withMoved } from '../../calendar/schedule/scheduleExceptions.js';
 import { isSame } from '../../utils/merging.js';
-import { problem } from '../results.js';
+import { takenProblem } from '../schedule/occurrences.js';
 import { draftOfEvent, newEventDraft } from './eventDrafts.js';
 import { deleteEvent, eventOfDraft, newEvent, replaceEvent, saveEvent } from './events.js';
 
@@ -55,9 +55,8 @@ const restOf = (data, event, { date, reach }) =>
 // A new day or note leaves the visit in its repeat.
 function saveWithinRepeat(app, stored, from, { date, note }) {
   const data = app.store.data();
-  if (date !== from && visitOn(data, stored, date)) {
-    return { errors: { date: problem('schedule.errors.taken') } };
-  }
+  const taken = date !== from && takenProblem(stored, closuresIn(data), date, from);
+  if (taken) return { errors: { date: taken } };
   const schedule =
     date === from ? stored.schedule : withMoved(stored.schedule, from, date, closuresIn(data));
   const event = { ...withVisitNote(stored, visitOn(data, stored, from), note), schedule };

@@ -1,4 +1,5 @@
 import { firstDayOfVisit } from '../../calendar/events/events.js';
+import { meetsAnotherVisit } from '../../calendar/events/eventVisits.js';
 import { closuresFor } from '../../calendar/holidays/holidays.js';
 import { KINDS } from '../../calendar/kinds/index.js';
 import { unmovedDateOf } from '../../calendar/schedule/occurrenceOrigin.js';
@@ -10,10 +11,13 @@ import {
 } from '../../calendar/schedule/scheduleExceptions.js';
 import { takenOff } from '../../calendar/schedule/takenOff.js';
 import { put } from '../../store/changes.js';
-import { failure, problem } from '../results.js';
+import { errorsOf, failure, problem } from '../results.js';
 import { recordsWithDays } from './schedules.js';
 
-const TAKEN = { errors: { to: problem('schedule.errors.taken') } };
+// Why a day of the rule or event cannot go `to` a date, if it cannot. It is now on `from`, if on any.
+export const takenProblem = (record, closures, to, from) =>
+  meetsAnotherVisit(record, to, closures, from) &&
+  problem(record.days > 1 && to !== from ? 'schedule.errors.overlapping' : 'schedule.errors.taken');
 
 // An agenda item may be out of date, so its rule or event is read again.
 function seriesOf(app, { kind, record: { id } }) {
@@ -26,6 +30,7 @@ function seriesOf(app, { kind, record: { id } }) {
     closures,
     isOn: (date) => occursOn(record.schedule, date, closures),
     hasLeft: (date) => takenOff(record.schedule, date, closures) !== null,
+    takenErrors: (to, from) => errorsOf({ to: takenProblem(record, closures, to, from) }),
     save(schedule) {
       const records = recordsWithDays(app.store.getState(), record, schedule);
       return { undo: app.store.commit(records.map((each) => put(table, each))) };
@@ -44,7 +49,8 @@ export function moveOccurrence(app, item, to) {
   const series = seriesOf(app, item);
   const date = firstDayOfVisit(item);
   if (!series?.isOn(date)) return {};
-  if (series.isOn(to)) return TAKEN;
+  const errors = series.takenErrors(to, date);
+  if (errors) return { errors };
   return series.save(withMoved(series.schedule, date, to, series.closures));
 }
 
@@ -58,14 +64,15 @@ export function moveOccurrenceBack(app, item) {
 export function restoreOccurrence(app, item) {
   const series = seriesOf(app, item);
   if (!series?.hasLeft(item.date)) return {};
-  if (series.isOn(item.date)) return failure('schedule.errors.takenSince');
+  if (series.takenErrors(item.date)) return failure('schedule.errors.takenSince');
   return series.save(withRestored(series.schedule, item.date, series.closures));
 }
 
 export function moveTakenOff(app, item, to) {
   const series = seriesOf(app, item);
   if (!series?.hasLeft(item.date) || series.isOn(item.date)) return {};
-  if (series.isOn(to)) return TAKEN;
+  const errors = series.takenErrors(to);
+  if (errors) return { errors };
   const restored = withRestored(series.schedule, item.date, series.closures);
   return series.save(withMoved(restored, item.date, to, series.closures));
 }

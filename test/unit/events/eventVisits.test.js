@@ -1,8 +1,14 @@
 import fc from 'fast-check';
 import { noteOfVisit } from '../../../src/calendar/events/events.js';
-import { deleteVisits, REACHES } from '../../../src/services/events/visitEdits.js';
+import { datesLosingNotes } from '../../../src/services/events/events.js';
+import { deleteVisits, draftOfVisits, REACHES } from '../../../src/services/events/visitEdits.js';
 import { exportCalendar } from '../../../src/services/exporting.js';
-import { moveOccurrence } from '../../../src/services/schedule/occurrences.js';
+import {
+  moveOccurrence,
+  restoreOccurrence,
+  skipOccurrence,
+} from '../../../src/services/schedule/occurrences.js';
+import { put } from '../../../src/store/changes.js';
 import { addDays } from '../../../src/utils/dates.js';
 import { startEventApp } from '../../support/eventApp.js';
 
@@ -56,6 +62,55 @@ test('nothing is left of an event whose last visits are deleted', () => {
   expect(app.stored()).toEqual([]);
 });
 
+test('a repeat that is switched off gains no visit on a first date that it had left', () => {
+  moveOccurrence(app, app.items()[0], '2027-01-12');
+  from20th('all', { repeat: 'never' });
+  expect(app.januaryDays()).toEqual([12]);
+});
+
+test('this and later begins on a visit that was moved past the end of its repeat', () => {
+  from20th('all', { schedule: (draft) => ({ ...draft, last: '2027-01-20' }) });
+  from20th('one', { date: '2027-01-22' });
+  app.edit(event, { repeat: 'never' }, 'later', '2027-01-22');
+  expect(app.januaryDays()).toEqual([13, 22]);
+});
+
+describe('a visit of three days', () => {
+  const itemOn = (date) => app.items(date, date)[0];
+  beforeEach(() => void from20th('all', { days: 3 }));
+
+  test.each(['2027-01-15', '2027-01-25', '2027-01-28'])(
+    'is refused on %s, where it or another would be cut short',
+    (date) => {
+      const key = 'schedule.errors.overlapping';
+      expect(moveOccurrence(app, itemOn('2027-01-21'), date)).toMatchObject({
+        errors: { to: { key } },
+      });
+      expect(from20th('one', { date })).toMatchObject({ errors: { date: { key } } });
+    },
+  );
+
+  test('moves over its own days', () => {
+    moveOccurrence(app, itemOn('2027-01-22'), '2027-01-21');
+    expect(app.januaryDays()).toEqual([13, 14, 15, 21, 22, 23, 27, 28, 29]);
+  });
+
+  test('is not put back into one that has moved there since', () => {
+    const skipped = itemOn('2027-01-20');
+    skipOccurrence(app, skipped);
+    moveOccurrence(app, itemOn('2027-01-27'), '2027-01-22');
+    expect(restoreOccurrence(app, skipped).errors).toHaveProperty('general');
+  });
+
+  test('is put back where its repeat overlaps itself, as an imported one can', () => {
+    app.store.commit([put('events', { ...event, days: 8 })]);
+    const [days, skipped] = [app.lines(), itemOn('2027-01-20')];
+    skipOccurrence(app, skipped);
+    restoreOccurrence(app, skipped);
+    expect(app.lines()).toEqual(days);
+  });
+});
+
 describe('a visit’s own note', () => {
   beforeEach(() => void from20th('one', { note: 'Recital' }));
 
@@ -73,6 +128,15 @@ describe('a visit’s own note', () => {
     from20th('one', { date: '2027-01-21' });
     moveOccurrence(app, app.items()[1], '2027-01-23');
     expect(app.lines()[1]).toBe('01-23 Piano Recital · Moved from Jan 20');
+  });
+
+  test.each([
+    ['2027-01-19', ['2027-01-20']],
+    ['2027-01-20', []],
+  ])('goes when the repeat ends on %s: %j', (last, dates) => {
+    const draft = draftOfVisits(app.store.getState(), { id: event.id, reach: 'all' });
+    const ended = { ...draft, schedule: { ...draft.schedule, last } };
+    expect(datesLosingNotes(app, ended, app.stored()[0])).toEqual(dates);
   });
 
   test('is exported on its day, and every visit with its real end', async () => {

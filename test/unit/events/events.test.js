@@ -184,10 +184,11 @@ describe('an event of several days', () => {
     expect(app.januaryDays()).toEqual([20, 21, 22]);
   });
 
-  test('can repeat, and a visit that is moved up to the next ends where that begins', () => {
+  test('can repeat, and a stored visit that runs into the next ends where that begins', () => {
     const { event } = app.add('2026-12-31', { days: 3, repeat: 'fortnightly' });
     expect(app.januaryDays()).toEqual([1, 2, 14, 15, 16, 28, 29, 30]);
-    app.edit(event, { date: '2027-01-12' }, 'one', '2026-12-31');
+    const schedule = { ...event.schedule, exceptions: [{ from: '2026-12-31', to: '2027-01-12' }] };
+    app.store.commit(changesOf({ events: [{ ...event, schedule }] }));
     expect(app.lines('2027-01-13', '2027-01-14')).toEqual([
       '01-13 Piano Day 2 of 2 · Moved from Dec 31',
       '01-14 Piano Day 1 of 3',

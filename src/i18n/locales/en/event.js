@@ -29,6 +29,7 @@ export default {
     custom: 'Custom',
     customDetail: 'Several weekdays, picked dates, holidays',
     pastStays: 'Its past visits stay on the calendar.',
+    notesGo: 'This change removes the notes that you wrote for these visits: {{dates}}',
   },
   reach: {
     question: 'Which visits do you want to change?',

@@ -75,6 +75,7 @@ export default {
     notComing: 'Choose a date after today.',
     startTaken: 'Another period begins on that day.',
     taken: 'It is already on that day. Choose another.',
+    overlapping: 'It would overlap another one. Choose another day.',
     takenSince: 'That day is taken by another one. Move or skip that one first.',
   },
   scope: {

@@ -29,6 +29,7 @@ export default {
     custom: '詳しく設定',
     customDetail: '複数の曜日、日付の指定、祝日の扱い',
     pastStays: '過去の分はカレンダーに残ります。',
+    notesGo: 'この変更で、個別に書いたメモ（{{dates}}）は消えます。',
   },
   reach: {
     question: 'どの範囲を変更しますか？',
