@@ -1,6 +1,14 @@
 import { scheduleOf } from '../../src/calendar/schedule/recurrence.js';
 import { range } from '../../src/utils/collections.js';
-import { anEventType, aPhoto, aRule, aTitledEvent, changesOf, weekly } from '../support/records.js';
+import {
+  anEventType,
+  aPhoto,
+  aRule,
+  aShift,
+  aTitledEvent,
+  changesOf,
+  weekly,
+} from '../support/records.js';
 import { expect, test } from './support/fixtures.js';
 
 const TODAY = '2027-01-07';
@@ -95,4 +103,11 @@ test('at the largest text, a dialog, a toast and a caption are whole', async ({ 
   await user.button('削除する').click();
   expect(await isCut(user.toast.getByText('予定の種類を削除しました'))).toBe(false);
   expect(await isCut(user.text('車窓から見えた富士山'))).toBe(false);
+});
+
+test("at the largest text, a roster's keys have their whole names", async ({ user }) => {
+  const rules = ['Day', 'Evening', 'Night', 'Off'].map((label, place) => aShift({ label, place }));
+  await user.openWith({ rules, settings: { textSize: 'largest', panelFolded: false } });
+  await user.button('Stamp').click();
+  await expect.poll(() => isCut(user.panel.getByText('Evening'))).toBe(false);
 });

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { daysOnDuty } from '../../calendar/rules/dutyCounts.js';
 import { ruleLabel } from '../../calendar/rules/rules.js';
@@ -6,13 +7,14 @@ import { useT } from '../../hooks/useT.js';
 import { useTheme } from '../../hooks/useTheme.js';
 import { FOCUS_RING, MAIN_TARGET, RADIUS, TARGET } from '../../theme/tokens.js';
 import { Touchable } from '../common/controls/Touchable.js';
-import { AppText } from '../common/display/AppText.js';
+import { FittedText } from '../common/display/FittedText.js';
 
 const MOST_IN_A_ROW = 5;
 const SHORT_LABEL = 5;
 // Below this, the month leaves its panel too little room even for one row of tall keys.
 const TALL_SCREEN = 700;
-const ON_ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: 1.3 };
+const KEY_GAP = 6;
+const KEY_PADDING = 2;
 
 // A large key for each duty, with its days in `month` if one is given. With `chosenId`, even a
 // null one, the keys are a choice.
@@ -30,12 +32,17 @@ export function ShiftKeys({ rules, month, chosenId, onPress }) {
     minHeight: isLow ? TARGET : MAIN_TARGET,
   };
 
+  const [width, setWidth] = useState(Infinity);
+  // In a browser, a screen beneath another measures as nothing.
+  const measure = ({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width);
+  const room = (width + KEY_GAP) / inARow - KEY_GAP - 2 * KEY_PADDING;
+
   return (
-    <View style={styles.keys}>
+    <View onLayout={measure} style={styles.keys}>
       {rules.map((rule) => {
         const { id, colour } = rule;
         const isChosen = id === chosenId;
-        const text = { ...ON_ONE_LINE, colour: isChosen ? 'onInk' : colour };
+        const text = { numberOfLines: 1, colour: isChosen ? 'onInk' : colour };
         return (
           <Touchable
             key={id}
@@ -43,13 +50,13 @@ export function ShiftKeys({ rules, month, chosenId, onPress }) {
             onPress={() => onPress(id)}
             style={[styles.key, share, isChosen ? theme.fill[colour] : theme.tint[colour]]}
           >
-            <AppText size={isTight ? 'small' : 'body'} weight="bold" {...text}>
+            <FittedText room={room} size={isTight ? 'small' : 'body'} weight="bold" {...text}>
               {ruleLabel(rule, t)}
-            </AppText>
+            </FittedText>
             {month !== undefined && (
-              <AppText size="caption" {...text}>
+              <FittedText room={room} size="caption" {...text}>
                 {t('dates.days', { count: daysOnDuty(rule, data, month) })}
-              </AppText>
+              </FittedText>
             )}
           </Touchable>
         );
@@ -59,13 +66,13 @@ export function ShiftKeys({ rules, month, chosenId, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  keys: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  keys: { flexDirection: 'row', flexWrap: 'wrap', gap: KEY_GAP },
   key: {
     ...FOCUS_RING.inside,
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    padding: 2,
+    padding: KEY_PADDING,
     borderRadius: RADIUS.field,
   },
 });
