@@ -6,8 +6,9 @@
 //   isYearly   True when it comes back every year
 //   days       `{ date, id }` for each of its records. A working day has no `id`
 
-import { addDays, datesBetween, isDate, toDate, yearOf } from '../../utils/dates.js';
+import { addDays, datesBetween, isDate, monthDayOf, toDate, yearOf } from '../../utils/dates.js';
 import { companyHolidaysOn, isWorkingDay } from './holidays.js';
+import { isHeldFrom, isHeldIn } from './yearlyHolidays.js';
 
 // Anything longer is a slip of the finger, not a holiday.
 export const BREAK_MAX_DAYS = 92;
@@ -47,6 +48,21 @@ export const companyBreakAt = (data, { date, id }) =>
   breaksAround(data, date, date).find(({ days }) =>
     days.some((day) => day.date === date && day.id === id),
   );
+
+// The days that a break lacks this year but has in later ones, dated as if it had them now.
+export function laterDaysOf({ companyHolidays }, { from, to, name }) {
+  const laterOn = (date) =>
+    companyHolidays
+      .group(monthDayOf(date))
+      .filter((each) => each.yearly && each.name === name)
+      .filter((each) => !isHeldIn(each, yearOf(date)) && isHeldFrom(each, date))
+      .map(({ id }) => ({ date, id }));
+  function beyond(end, distance) {
+    const days = Math.abs(distance) < BREAK_MAX_DAYS ? laterOn(addDays(end, distance)) : [];
+    return days.length > 0 ? [...days, ...beyond(end, distance + Math.sign(distance))] : [];
+  }
+  return [...beyond(from, -1), ...datesBetween(from, to).flatMap(laterOn), ...beyond(to, 1)];
+}
 
 // A break over New Year is listed whole in both years, but each day counts in its own, and once.
 export function companyBreaksIn(data, year) {

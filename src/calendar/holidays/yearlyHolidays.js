@@ -22,6 +22,8 @@ export const datesOfHoliday = (holiday) =>
         .filter(isDate)
     : [holiday.date];
 
+export const isHeldFrom = (holiday, date) => datesOfHoliday(holiday).at(-1) >= date;
+
 // Without that year, and the later ones too when `reach` is 'onward'. Null when none is left.
 export function withoutYears(holiday, year, reach) {
   if (!holiday.yearly) return null;
@@ -34,15 +36,23 @@ export function withoutYears(holiday, year, reach) {
   return datesOfHoliday(rest).length > 0 ? rest : null;
 }
 
-// The `yearly` for a new day of a break: it ends with the `days` there, and skips what they skip.
+// The `yearly` for a day of a break that had `days`. It lasts as long as any of them, and skips the
+// years that had none of them, or that had lost this very day.
 export function repeatLike({ companyHolidays }, days, date) {
-  const model = days.find((day) => day.date >= date) ?? days.at(-1);
-  const yearly = model && companyHolidays.get(model.id)?.yearly;
-  if (!yearly) return EVERY_YEAR;
-  // A break over New Year has its days in two years.
-  const shifted = (year) => Math.min(LAST_YEAR, year + yearOf(date) - yearOf(model.date));
+  const models = days.flatMap((day) => {
+    const holiday = companyHolidays.get(day.id);
+    // A break over New Year has its days in two years.
+    const shift = yearOf(date) - yearOf(day.date);
+    return holiday?.yearly ? { ...holiday, shift, isSameDay: day.date === date } : [];
+  });
+  if (models.length === 0) return EVERY_YEAR;
+  const hadNone = (year) => !models.some((model) => isHeldIn(model, year - model.shift));
+  const lastYears = models.map(({ yearly, shift }) => yearly.lastYear && yearly.lastYear + shift);
+  const skipped = models.flatMap(({ yearly, shift, isSameDay }) =>
+    yearly.skippedYears.map((year) => year + shift).filter((year) => isSameDay || hadNone(year)),
+  );
   return {
-    lastYear: yearly.lastYear && shifted(yearly.lastYear),
-    skippedYears: yearly.skippedYears.map(shifted).filter((year) => year > yearOf(date)),
+    lastYear: lastYears.includes(null) ? null : Math.min(LAST_YEAR, Math.max(...lastYears)),
+    skippedYears: [...new Set(skipped)].filter((year) => yearOf(date) < year && year <= LAST_YEAR),
   };
 }

@@ -1,6 +1,11 @@
-import { BREAK_MAX_DAYS } from '../../calendar/holidays/companyBreaks.js';
+import { BREAK_MAX_DAYS, laterDaysOf } from '../../calendar/holidays/companyBreaks.js';
 import { companyHolidaysOn, isWorkingDay } from '../../calendar/holidays/holidays.js';
-import { repeatLike, withoutYears } from '../../calendar/holidays/yearlyHolidays.js';
+import {
+  isHeldFrom,
+  isHeldIn,
+  repeatLike,
+  withoutYears,
+} from '../../calendar/holidays/yearlyHolidays.js';
 import { drop, put } from '../../store/changes.js';
 import {
   addDays,
@@ -64,14 +69,23 @@ export const companyBreakErrors = ({ from, to, isWorking, name = '' }) =>
 const removalsOf = (data, days, reach) =>
   days.flatMap(({ date, id }) => {
     if (!id) return isWorkingDay(data, date) ? drop('workingDays', date) : [];
-    const holiday = companyHolidaysOn(data, date).find((each) => each.id === id);
-    if (!holiday) return [];
+    const holiday = data.companyHolidays.get(id);
+    const isReached =
+      holiday && (reach === 'onward' ? isHeldFrom(holiday, date) : isHeldIn(holiday, yearOf(date)));
+    if (!isReached) return [];
     const rest = withoutYears(holiday, yearOf(date), reach);
     return rest ? put('companyHolidays', rest) : drop('companyHolidays', id);
   });
 
-function holidayChanges({ store, device }, { dates, name, isYearly }, replaced, reach) {
+// New dates or a new repeat hold for the later years whole. A new name leaves each year its days.
+const setsLaterYears = ({ dates, isYearly }, was) =>
+  isYearly ? !was.isYearly || dates[0] !== was.from || dates.at(-1) !== was.to : was.isYearly;
+
+function holidayChanges({ store, device }, wanted, replacing, reach) {
   const data = store.data();
+  const { dates, name, isYearly } = wanted;
+  const isWhole = replacing && reach === 'onward' && setsLaterYears(wanted, replacing);
+  const replaced = [...(replacing?.days ?? []), ...(isWhole ? laterDaysOf(data, replacing) : [])];
   const isReplaced = ({ id }) => replaced.some((day) => day.id === id);
   const kept = [];
   const absorbed = [];
@@ -82,14 +96,15 @@ function holidayChanges({ store, device }, { dates, name, isYearly }, replaced, 
     const namesakes = companyHolidaysOn(data, date).filter(
       (each) => each.name === name && !isMoved(each),
     );
+    const models = replaced.filter((day) => isWhole || day.date === date);
+    const yearly = isYearly ? repeatLike(data, models, date) : null;
     const serving = namesakes.find((each) =>
-      each.yearly ? isYearly || !isReplaced(each) : !isYearly,
+      isReplaced(each) ? each.yearly?.lastYear === yearly?.lastYear : each.yearly || !yearly,
     );
     if (serving) kept.push(serving.id);
     else {
       // A holiday of this year alone becomes the yearly one.
       absorbed.push(...namesakes.filter((each) => !isReplaced(each)));
-      const yearly = isYearly ? repeatLike(data, replaced, date) : null;
       added.push(put('companyHolidays', { id: device.newId(), date, name, yearly }));
     }
   }
@@ -117,12 +132,14 @@ export function saveCompanyBreak(app, draft, { replacing, reach = 'onward' } = {
         ),
         ...dates.map((date) => put('workingDays', { date })),
       ]
-    : holidayChanges(app, holidays, replaced, reach);
+    : holidayChanges(app, holidays, replacing, reach);
   return commitKeepingTurns(app.store, changes);
 }
 
-export function deleteCompanyBreak({ store }, { days }, reach = 'onward') {
-  return commitKeepingTurns(store, removalsOf(store.data(), days, reach));
+export function deleteCompanyBreak({ store }, companyBreak, reach = 'onward') {
+  const { days, isYearly } = companyBreak;
+  const later = isYearly && reach === 'onward' ? laterDaysOf(store.data(), companyBreak) : [];
+  return commitKeepingTurns(store, removalsOf(store.data(), [...days, ...later], reach));
 }
 
 // Taking a yearly holiday off leaves its other years.

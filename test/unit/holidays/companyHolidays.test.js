@@ -165,6 +165,49 @@ describe('Obon every year from 2027', () => {
     expect(['2027-08-13', '2028-08-13'].map(namesOn)).toEqual([['Obon'], ['Summer break']]);
   });
 
+  test.each([
+    ['was stamped off that year', () => toggleCompanyHoliday(app, '2028-08-13')],
+    ['a later year added', () => edit(breaksIn(2029)[0], { to: '2029-08-18' })],
+  ])('deleted from a year on, leaves no day that %s', (_, makeYearsDiffer) => {
+    makeYearsDiffer();
+    deleteCompanyBreak(app, breaksIn(2028)[0], 'onward');
+    expect(augusts()).toEqual(['', USUAL, '', '', '']);
+  });
+
+  test.each([
+    ['2029-08-15', '20', '21', '20 21'],
+    ['2029-08-15', '15', '17', '15 16 17'],
+    ['2029-08-18', '13', '14', '13 14'],
+  ])('ending on %s, then given the days %s to %s from 2028, has them in each year', (...given) => {
+    const [to, first, last, days] = given;
+    edit(breaksIn(2029)[0], { to });
+    edit(breaksIn(2028)[0], { from: `2028-08-${first}`, to: `2028-08-${last}` });
+    expect(augusts()).toEqual(['', USUAL, days, days, days]);
+  });
+
+  test('moves in a year that had only one of its days stamped off', () => {
+    toggleCompanyHoliday(app, '2029-08-16');
+    edit(breaksIn(2028)[0], { from: '2028-08-16', to: '2028-08-18' });
+    expect(augusts()).toEqual(['', USUAL, '16 17 18', '17 18', '16 17 18']);
+  });
+
+  test('takes the days of a year that differed once that is set to repeat', () => {
+    edit(breaksIn(2028)[0], { from: '2028-08-12', to: '2028-08-13' }, 'thisYear');
+    edit(breaksIn(2028)[0], { isYearly: true });
+    expect(augusts()).toEqual(['', USUAL, '12 13', '12 13', '12 13']);
+    expect(breaksIn(2029)[0].days).toHaveLength(2);
+  });
+
+  test('keeps each year’s days when it is renamed, or when a part listed apart is deleted', () => {
+    toggleCompanyHoliday(app, '2027-08-15');
+    deleteCompanyBreak(app, breaksIn(2027)[1], 'onward');
+    expect(augusts()[2]).toMatch(/^13 14/);
+    edit(breaksIn(2029)[0], { from: '2029-08-14', to: '2029-08-17' });
+    const before = augusts();
+    edit(breaksIn(2028)[0], { name: 'Summer break' });
+    expect(augusts()).toEqual(before);
+  });
+
   test('is exported with the dates that the calendar shows, as is 29 February', async () => {
     saveCompanyBreak(app, { from: '2028-02-29', isYearly: true });
     toggleCompanyHoliday(app, '2027-08-13');
