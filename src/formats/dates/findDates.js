@@ -12,7 +12,7 @@ const TIME =
   '(?:(?:午前|午後)?\\d{1,2}(?::\\d\\d(?::\\d\\d)?|時(?:\\d{1,2}分|半)?)(?: ?[ap]m\\b)?)';
 export const HOURS = `${TIME}(?: ?[-~] ?翌?${TIME}?)?`;
 
-const TIMESTAMP = sticky('t\\d\\d:[\\d:.]+(?:z|[+-]\\d\\d:?\\d\\d)?| 0?0:00(?::00)?(?![~-])');
+const TIMESTAMP = sticky('t\\d\\d:[\\d:.]+(?:z|[+-]\\d\\d:?\\d\\d)?| 0?0:00(?::00)?(?![:~-])');
 // What may stand between a range's first day and its sign.
 const ASIDE = sticky(`(?: ?(?:[(【[][^)】\\]]{0,20}[)】\\]]|${TIME}|午前|午後|正午)){1,3}`);
 const RANGE_SIGN = sticky(

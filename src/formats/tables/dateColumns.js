@@ -4,8 +4,6 @@ import { APRIL, plainLetters } from '../dates/spellings.js';
 import { dayNumberIn, isBlank, withWeekday } from './cells.js';
 import { mostly } from './columns.js';
 
-const MIDNIGHT = /(^|\s)(0?0:00(:00)?|12:00(:00)? ?am)$/i;
-
 const yearIn = (cell) => periodIn(cell.replace(/(\.0|年度?)?$/, '年'))?.year;
 const monthIn = (cell) => periodIn(cell.replace(/^([\d０-９]+)(\.0)?$/, '$1月'))?.month;
 
@@ -46,26 +44,30 @@ function dateInParts(columns, weekday) {
 
 // NaN for a text without a time.
 function minuteOfDayIn(text) {
-  const [, hours, minutes] = /(\d\d?):(\d\d)/.exec(plainLetters(text)) ?? [];
-  const half = ['am|午前', 'pm|午後'].findIndex((words) => plainLetters(text).match(words));
+  const plain = plainLetters(text).replace('時半', ':30');
+  const [, hours, minutes] = /(\d\d?)[:時](\d*)/.exec(plain) ?? [];
+  const half = ['am|午前', 'pm|午後'].findIndex((words) => plain.match(words));
   return 60 * (half < 0 ? hours : (hours % 12) + 12 * half) + Number(minutes);
 }
 
 function firstAndLast(start, end, columns, weekday) {
-  const [startTime, endTime] = [start, end].map((date) =>
-    columns.find(({ index, kind }) => index > date.index && kind === 'time'),
+  const [[startTime], afterEnd] = [start, end].map((date) =>
+    columns.filter(({ index, kind }) => index > date.index && kind === 'time'),
   );
+  // Both times may follow both dates.
+  const endTime = afterEnd.find((column) => column !== startTime) ?? afterEnd[0];
+  const minuteIn = (cells, date, time) =>
+    minuteOfDayIn(`${cells[date.index]} ${cells[time?.index] ?? ''}`);
   function datesOf(cells) {
     const [first = '', last = ''] = [start, end].map(({ index }) => cells[index]);
     if (isBlank(last)) return { dates: withWeekday(first, cells[weekday?.index]) };
-    const ending = `${last} ${cells[endTime?.index] ?? ''}`.trim();
+    const ending = minuteIn(cells, end, endTime);
     return {
       dates: `${first}~${last}`,
       // Outlook ends an all-day event at the next midnight, in a column of times.
-      endsAtMidnight: Boolean(endTime) && MIDNIGHT.test(ending),
-      isTimed: ending.includes(':') && !MIDNIGHT.test(ending),
-      endsEarlierInDay:
-        minuteOfDayIn(ending) < minuteOfDayIn(`${first} ${cells[startTime?.index] ?? ''}`),
+      endsAtMidnight: Boolean(endTime) && ending === 0,
+      isTimed: ending > 0,
+      endsEarlierInDay: ending < minuteIn(cells, start, startTime),
     };
   }
   return { used: [start, end, weekday], datesOf };

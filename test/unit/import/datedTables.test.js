@@ -110,9 +110,22 @@ test.each([
   ['件名,開始日時,終了日時', '2027/2/5 22:00,2027/2/6 1:00', 1],
   ['件名,開始日時,終了日時', '2027/2/5 22:00,2027/2/7 9:00', 3],
   ['件名,開始日,終了日', '2027/2/5,2027/2/6', 2],
+  ['件名,開始日,終了日', '2027-02-05 00:00:00,2027-02-08 00:00:00', 4],
+  ['件名,開始日,終了日,開始時刻,終了時刻', '2027/2/5,2027/2/6,22:00,1:00', 1],
+  ['件名,開始日,終了日,開始時刻,終了時刻', '2027/2/5,2027/2/6,0:00,18:00', 2],
+  ['件名,開始日時,終了日時', '2027年2月5日 9時半,2027年2月6日 9時', 1],
 ])('under %s, %s covers %i days, as in a calendar file', async (header, when, days) => {
   const { app } = await appWithFile(`${header}\n送別会,${when}`, { roles: { 送別会: 'event' } });
   expect(app.store.data().events.all()).toMatchObject([{ date: '2027-02-05', days }]);
+});
+
+test.each([
+  ['開始日,開始時刻,終了日,終了時刻', '2027/2/5,16時30分,2027/2/6,9時00分', '02-05'],
+  ['開始日時,終了日時', '2027年2月5日 午前8時,2027年2月6日 午前9時', '02-05'],
+  ['開始日,終了日', '2027-02-05T00:00:00,2027-02-07T00:00:00', '02-05 02-06 02-07'],
+])('under %s, a shift of %s is worked on %s', async (header, when, days) => {
+  const { app } = await appWithFile(`勤務,${header}\n当直,${when}`);
+  expect(shownBy(app)).toEqual({ 'duty 当直': days });
 });
 
 test('Outlook’s CSV ends an all-day event at the next midnight', async () => {
