@@ -20,17 +20,19 @@ export const grantDraft = (grant, today) => ({
   id: grant?.id ?? null,
   date: grant?.date ?? today,
   days: String(grant?.days ?? ''),
+  replaces: grant?.replaces ?? null,
 });
 
 // Forgets what the user stored, so the proposal shows again.
 export const resetGrant = ({ store }, id) => dropIfStored(store, 'leaveGrants', id);
 
 // Only what differs from the proposal is stored. The rest follows later changes to the set-up.
-function storeGrant(app, { id, date, days }) {
+function storeGrant(app, { id, date, days, ...opened }) {
   const { data, today } = app.store.getState();
-  const { proposed, replaces = null } = grantWithId(data, id, today) ?? {};
+  // A proposal has another id once a second tab has corrected the hire date.
+  const { proposed, replaces = null } = grantWithId(data, id, today) ?? opened;
   const tracking = data.settings.leaveTracking;
-  const minimum = replaces && statutoryGrant(tracking, { replaces, date }).days;
+  const minimum = replaces && statutoryGrant(tracking, { replaces, date })?.days;
   const grant = {
     id: id ?? app.device.newId(),
     date: date === proposed?.date ? null : date,
@@ -42,14 +44,14 @@ function storeGrant(app, { id, date, days }) {
   return { undo: app.store.commit([put('leaveGrants', grant)]) };
 }
 
-export function saveGrant(app, { id, date, days }) {
+export function saveGrant(app, { days, ...draft }) {
   const tracking = trackingIn(app.store.data().settings);
   if (!tracking) return {};
   const errors = errorsOf({
-    date: date < tracking.hiredOn && problem('leave.errors.beforeHire'),
+    date: draft.date < tracking.hiredOn && problem('leave.errors.beforeHire'),
     days: daysProblem(days),
   });
-  return errors ? { errors } : storeGrant(app, { id, date, days: readNumber(days) });
+  return errors ? { errors } : storeGrant(app, { ...draft, days: readNumber(days) });
 }
 
 // A statutory grant stays as one of no days, or it would be proposed again.

@@ -221,3 +221,10 @@ describe('the set-up', () => {
     expect(me.data().settings).toMatchObject({ leaveTracking: null, hourlyLeave: { isOn: true } });
   });
 });
+
+test('a grant whose form was open while the hire date was corrected is not doubled', () => {
+  const opened = grantOn('2026-10-01');
+  me.setUp({ hiredOn: '2025-04-02' });
+  me.saveGrant(opened, { days: '13' });
+  expect(daysGranted()).toEqual([10, 13, 12]);
+});
