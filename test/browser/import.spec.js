@@ -32,6 +32,8 @@ test('a town’s table is imported for one area, and then put right with another
   await expect(user.button('Preview')).toBeDisabled();
   await user.radio('Mon, Jan 18').click();
   await user.button('Preview').click();
+  await user.button(/^Your answers/).click();
+  await user.button('Back').click();
   await expect(user.button(/古紙/)).toContainText('Next: Jan 18 · Feb 1 · 15');
   await expect(user.text('Line 3 This is not a real date')).toBeVisible();
   await user.button(/Year-end break/).click();
@@ -117,4 +119,28 @@ test('wrong files say what to do, and pasted dates become what the user chooses'
   await user.button('Undo').click();
   await expect(user.toast).toHaveText('Import undone');
   expect(await user.stored('companyHolidays')).toEqual([]);
+  await user.button('Edit the text').click();
+  await expect(text).toHaveValue(/Spring/);
+});
+
+test('one site’s list of holidays is imported, and Undo goes once it cannot work', async ({
+  page,
+  user,
+  otherTab,
+}) => {
+  await user.open('/settings/import?of=holidays');
+  const text = user.field('Or paste a notice or a table');
+  await text.fill('名称,本社,工場\nお盆,2027/8/13,2027/8/16\nリフレッシュ,2027/10/1,2027/10/4');
+  await user.button('Preview').click();
+  await user.button(/工場/).click();
+  await user.button('Import').click();
+  await expect(page.getByRole('alert')).toContainText('2 company holidays added');
+  await expect(user.button('Undo')).toBeVisible();
+
+  const [{ id }] = await user.stored('companyHolidays');
+  await otherTab.open(`/settings/company-holidays/form?id=${id}`);
+  await otherTab.button('Delete').click();
+  await expect(user.button('Undo')).toBeHidden();
+  await user.button('Import something else').click();
+  await expect(text).toHaveValue('');
 });

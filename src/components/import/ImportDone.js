@@ -1,6 +1,7 @@
 import { useRouter } from 'expo-router';
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useAppState } from '../../hooks/useApp.js';
 import { useAnnounce } from '../../hooks/useFeedback.js';
 import { useT } from '../../hooks/useT.js';
 import { GAP } from '../../theme/tokens.js';
@@ -13,6 +14,7 @@ export function ImportDone({ plan, undo, onUndone, onStartOver }) {
   const t = useT();
   const router = useRouter();
   const announce = useAnnounce();
+  const canUndo = useAppState(undo.isPossible);
   const title = t('importing.done.title');
 
   useEffect(() => {
@@ -40,7 +42,9 @@ export function ImportDone({ plan, undo, onUndone, onStartOver }) {
         <Headline icon="checkmark" colour="green" title={title} message={resultText(plan, t)} />
       </View>
       <Button large variant="outline" label={t('importing.done.again')} onPress={onStartOver} />
-      <Button variant="quiet" icon="arrow-undo" label={t('common.undo')} onPress={takeBack} />
+      {canUndo && (
+        <Button variant="quiet" icon="arrow-undo" label={t('common.undo')} onPress={takeBack} />
+      )}
     </Screen>
   );
 }

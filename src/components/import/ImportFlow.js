@@ -10,7 +10,7 @@ import { ImportDone } from './ImportDone.js';
 import { ImportPreview } from './ImportPreview.js';
 import { Questions } from './Questions.js';
 import { SourceChooser } from './SourceChooser.js';
-import { useImportFlow } from './useImportFlow.js';
+import { lacksAnswers, useImportFlow } from './useImportFlow.js';
 
 export function ImportFlow() {
   const t = useT();
@@ -19,13 +19,16 @@ export function ImportFlow() {
   const { source, preview, done, running } = flow;
   useStepBack(Boolean(source) && !done, () => {
     if (running) running.cancel();
+    else if (flow.isAsking && !lacksAnswers(preview)) flow.backToPreview();
     else if (preview && source.areas.length > 1) flow.backToAreas();
     else flow.close();
   });
   useDiscardGuard(!source && text.trim() !== '');
 
-  async function commit() {
-    if ((await flow.commit()) && source.name === '') setText('');
+  // Until then, Undo leads back to the pasted text.
+  function startOver() {
+    if (source.name === '') setText('');
+    flow.close();
   }
 
   if (running?.fraction > 0) {
@@ -37,12 +40,8 @@ export function ImportFlow() {
       </Screen>
     );
   }
-  if (done) return <ImportDone {...done} onUndone={flow.backToPreview} onStartOver={flow.close} />;
+  if (done) return <ImportDone {...done} onUndone={flow.backToPreview} onStartOver={startOver} />;
   if (!source) return <SourceChooser flow={flow} text={text} onChangeText={setText} />;
   if (!preview) return <AreaPicker flow={flow} />;
-  return flow.isAsking ? (
-    <Questions flow={flow} />
-  ) : (
-    <ImportPreview flow={flow} onImport={commit} />
-  );
+  return flow.isAsking ? <Questions flow={flow} /> : <ImportPreview flow={flow} />;
 }

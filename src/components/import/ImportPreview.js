@@ -48,7 +48,7 @@ function Preferences({ flow: { choices, plan, prefer } }) {
   );
 }
 
-export function ImportPreview({ flow, onImport }) {
+export function ImportPreview({ flow }) {
   const t = useT();
   const today = useToday();
   const { preview, plan, errors } = flow;
@@ -71,7 +71,7 @@ export function ImportPreview({ flow, onImport }) {
   return (
     <Screen
       title={t('importing.title')}
-      mainAction={{ label: t('importing.action'), disabled: !plan.hasEffect, onPress: onImport }}
+      mainAction={{ label: t('importing.action'), disabled: !plan.hasEffect, onPress: flow.commit }}
     >
       {errors && <Notice tone="error" message={t(errors.general.key)} />}
       <SourceRows flow={flow} />

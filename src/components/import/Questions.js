@@ -7,7 +7,7 @@ import { Section } from '../common/rows/Section.js';
 import { Screen } from '../common/screens/Screen.js';
 import { optionText } from './importText.js';
 import { SourceRows } from './SourceRows.js';
-import { isAnswered } from './useImportFlow.js';
+import { lacksAnswers } from './useImportFlow.js';
 
 // What the file leaves open. A code may stay as it is, but each choice must be made.
 export function Questions({ flow }) {
@@ -52,7 +52,7 @@ export function Questions({ flow }) {
       title={t('importing.title')}
       mainAction={{
         label: t('importing.preview'),
-        disabled: !questions.every((question) => isAnswered(question, complete)),
+        disabled: lacksAnswers({ questions, answers: complete }),
         onPress: () => flow.answer(complete),
       }}
     >

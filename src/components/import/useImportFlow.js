@@ -8,8 +8,11 @@ import { readChosenFile, readPastedText } from '../../services/import/sources.js
 
 const LEAST_FRACTION = 0.01;
 
-export const isAnswered = ({ key, options }, answers) =>
+const isAnswered = ({ key, options }, answers) =>
   options ? options.some(({ value }) => value === answers[key]) : key in answers;
+
+export const lacksAnswers = ({ questions, answers }) =>
+  !questions.every((question) => isAnswered(question, answers));
 
 // The way from a file to the calendar. Each step adds to `state`: the `source`, its `area`, the
 // `preview` with its `choices` and `plan`, and what is `done`. `errors` are those of the last step.
@@ -32,15 +35,12 @@ export function useImportFlow() {
   async function step(name, work) {
     const { cancelled, errors, ...result } = await run(name, work);
     if (!cancelled) setState((before) => ({ ...before, ...result, errors }));
-    return !cancelled && !errors;
   }
 
   async function previewed(read, chosen, watcher) {
-    const result = await previewImport(app, read, chosen, watcher);
+    const result = await previewImport(app, { ...read, expected }, chosen, watcher);
     if (!result.preview) return result;
-    const { questions, answers } = result.preview;
-    const isAsking = !questions.every((question) => isAnswered(question, answers));
-    return { ...result, source: read, area: chosen.area, isAsking };
+    return { ...result, source: read, area: chosen.area, isAsking: lacksAnswers(result.preview) };
   }
 
   const open = (read) =>
@@ -51,7 +51,7 @@ export function useImportFlow() {
       const { name, areas } = result.source;
       return {
         name,
-        ...(await previewed({ ...result.source, expected }, { area: areas[0] }, watcher)),
+        ...(await previewed(result.source, { area: areas[0] }, watcher)),
       };
     });
 
@@ -80,7 +80,7 @@ export function useImportFlow() {
         if (plan) return { done: { plan, undo } };
         return rest.errors || rest.cancelled ? rest : planImport(app, preview, choices, watcher);
       }),
-    backToPreview: () => setState({ ...state, done: undefined }),
+    backToPreview: () => setState({ ...state, done: undefined, isAsking: false }),
     backToAreas: () => setState({ source }),
     close: () => setState({}),
   };
