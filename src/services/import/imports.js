@@ -3,7 +3,8 @@ import { isImportedId } from '../../calendar/events/events.js';
 import { isReminderOn, NO_REMINDER } from '../../calendar/reminders/notify.js';
 import { ALL_DATES } from '../../formats/schedules/spans.js';
 import { importedId } from '../../formats/titles/names.js';
-import { drop, put, setting } from '../../store/changes.js';
+import { drop, put, putsOf, setting } from '../../store/changes.js';
+import { withChanges } from '../../store/data.js';
 import { sortedBy } from '../../utils/collections.js';
 import { isSame } from '../../utils/merging.js';
 import { runJob } from '../jobs.js';
@@ -11,6 +12,7 @@ import { askToRemind } from '../reminders/reminders.js';
 import { keepingTurns } from '../rota/closedDays.js';
 import { translatorOf } from '../settings.js';
 import { idsHeldBy, printOf, readReceipt, receiptLine, receiptsOf } from './editions/receipts.js';
+import { shiftsGivenBack } from './plan/displacedShifts.js';
 import { planOf } from './plan/planImport.js';
 import { withdrawRecords } from './plan/planRecords.js';
 import { withdrawShare } from './plan/planRules.js';
@@ -156,7 +158,7 @@ export const countsOfImport = ({ rules, receipts }) => ({
 });
 
 // Takes out all that an import brought. Days that the user or another import put into its rules
-// stay, and a repeat that it had taken over comes back.
+// stay, and a repeat or a shift that it had taken the place of comes back.
 export const removeImport = (app, id, watcher) =>
   runJob(app, watcher, NOT_SAVED, async (progress) => {
     progress.expect(1);
@@ -180,6 +182,12 @@ export const removeImport = (app, id, watcher) =>
     const rules = replaced.rules
       .map((share) => withdrawShare(share, context))
       .flatMap(({ rule, removal }) => removal ?? (rule ? put('rules', rule) : []));
-    const changes = keepingTurns(state, [...records.changes, ...rules, drop('imports', id)]);
+    const shifts = shiftsGivenBack(receipts, state.data, withChanges(state.data, rules));
+    const changes = keepingTurns(state, [
+      ...records.changes,
+      ...rules,
+      ...putsOf({ rules: shifts }),
+      drop('imports', id),
+    ]);
     return { undo: await app.store.commitDurably(changes, progress) };
   });

@@ -14,17 +14,19 @@ import { exportedRole } from '../../formats/export/ownExport.js';
 import { daysCoveredBy } from '../../formats/schedules/fileSchedule.js';
 import { partsOf, spanOf } from '../../formats/schedules/scheduleParts.js';
 import { LEFT_OUT } from '../../formats/titles/suggestions.js';
-import { sortedBy } from '../../utils/collections.js';
+import { groupInto, sortedBy } from '../../utils/collections.js';
 import { runJob } from '../jobs.js';
 import { usualGarbageReminder } from '../rules/ruleDrafts.js';
 import { editionOf } from './editions/editions.js';
 import { formerImportOf } from './editions/formerImports.js';
-import { fingerprintOf } from './editions/receipts.js';
+import { fingerprintOf, readReceipt } from './editions/receipts.js';
 import { groupsOf, isRuleRole } from './groups.js';
 import { ruleOfGroup } from './plan/matchingRules.js';
 import { planOf } from './plan/planImport.js';
 import { thingsOfGroup } from './plan/planItems.js';
 import { refused, UNREADABLE } from './sources.js';
+
+const RECEIPTS_SAMPLED = 50;
 
 // What a title has become before counts for more than what its words suggest.
 function usualRole(group, data, earlier) {
@@ -43,6 +45,27 @@ function usualRole(group, data, earlier) {
     isHoliday && group.role !== 'workday' && 'holiday',
   ];
   return roles.find((role) => group.roles.includes(role)) ?? group.role;
+}
+
+function commonestReminder(records) {
+  const reminders = records.flatMap((record) => record?.notify ?? []);
+  const alike = [...groupInto(reminders, JSON.stringify).values()];
+  return sortedBy(alike, ({ length }) => -length)[0]?.[0] ?? NO_REMINDER;
+}
+
+// What is new in an edition reminds as most of the earlier one does.
+function usualReminders(data, { rules = [], receipts = [] } = {}) {
+  const duties = rules
+    .map(({ id }) => data.rules.get(id))
+    .filter((rule) => rule?.kind === 'duty' && !rule.shift?.isOff);
+  const events = receipts
+    .slice(0, RECEIPTS_SAMPLED)
+    .map((line) => data.events.get(readReceipt(line).id));
+  return {
+    garbage: usualGarbageReminder(data),
+    duty: commonestReminder(duties),
+    event: commonestReminder(events),
+  };
 }
 
 async function describeFile(preview, state, progress) {
@@ -98,7 +121,7 @@ async function withSuggestions(app, read, progress) {
     span,
     restores: false,
     followsFile: false,
-    notify: { garbage: usualGarbageReminder(data), duty: NO_REMINDER, event: NO_REMINDER },
+    notify: usualReminders(data, earlier),
     yearEndBreak: data.settings.yearEndBreak,
   };
   const plan = await planOf(app, preview, suggested, progress);

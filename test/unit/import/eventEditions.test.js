@@ -187,3 +187,47 @@ test('a corrected notice shifts its holidays and its working day', async () => {
   await importFile(app, '2027/8/12〜15 夏季休暇\n2027/8/21 振替出勤');
   expect(shownBy(app)).toEqual({ 'holiday 夏季休暇': '08-12 08-13 08-14 08-15', workday: '08-21' });
 });
+
+test('a working day stays through an edition that has something else on its date', async () => {
+  const notice = '2027/8/13〜16 夏季休暇\n2027/8/14 振替出勤';
+  const { app } = await appWithFile(notice);
+  const { totals } = await importFile(app, `${notice}\n2027/10/1 創立記念日`);
+  expect(totals).toEqual({ added: 1, updated: 0, removed: 0 });
+  expect(shownBy(app).workday).toBe('08-14');
+});
+
+test.each([
+  ['event', 'events', ['Visit', 'Trip', 'Fair']],
+  ['duty', 'rules', ['早番', '遅番', '夜勤']],
+])('a new %s in the next edition reminds as the others do', async (role, table, titles) => {
+  const notify = { dayBefore: '19:00', sameDay: null };
+  const days = titles.map((title, at) => allDay(title, `2027-02-0${at + 1}`));
+  const { app } = await appWithFile(calendarOf(days.slice(0, 2)), { notify: { [role]: notify } });
+  await importFile(app, calendarOf(days));
+  expect(app.store.data()[table].all()).toMatchObject([{ notify }, { notify }, { notify }]);
+});
+
+test('what has left the file stays if the user has written on it', async () => {
+  const cards = ['Anne', 'Ben', 'Cho', 'Dai', 'Emi'].map(
+    (name, at) => `BEGIN:VCARD\nFN:${name}\nBDAY:1980-02-0${at + 1}\nEND:VCARD\n`,
+  );
+  const events = [allDay('Trip', '2027-02-20'), allDay('Club', '2027-02-22', 'RRULE:FREQ=WEEKLY')];
+  const { app } = await appWithFile(cards.join(''), { name: 'phone.vcf' });
+  await importFile(app, calendarOf(events));
+  const emi = app.store
+    .data()
+    .birthdays.all()
+    .find(({ name }) => name === 'Emi');
+  app.store.commit([put('birthdays', { ...emi, memo: 'Likes tea' })]);
+  edit(app, 'Club', { visitNotes: [{ date: '2027-02-22', note: 'Won' }] });
+
+  const plans = [
+    await importFile(app, cards.slice(0, 3).join(''), { name: 'phone.vcf' }),
+    await importFile(app, calendarOf(events.slice(0, 1)), {
+      replaces: true,
+      span: { from: null, to: null },
+    }),
+  ];
+  expect(plans.flatMap(listedIn)).toEqual(['kept Emi', 'removed Dai', 'kept Club']);
+  expect(shownInFebruary(app)).toMatchObject({ 'birthday Emi': '02-05', 'event Club': '02-22' });
+});

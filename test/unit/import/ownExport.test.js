@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { scheduleOf } from '../../../src/calendar/schedule/recurrence.js';
 import { exportCalendar } from '../../../src/services/exporting.js';
 import { allDay, calendarOf } from '../../support/calendarFiles.js';
 import { daysShowing, importFile, shownBy, startAppWith } from '../../support/importing.js';
@@ -9,7 +10,9 @@ import {
   aLeaveDay,
   anEvent,
   anEventType,
+  aRota,
   aRule,
+  aShift,
   aTodo,
 } from '../../support/records.js';
 import { anySchedule, SPAN } from '../../support/scheduleArbitraries.js';
@@ -85,4 +88,12 @@ test('a duty keeps its mark, and no exported line passes 75 octets', async () =>
   const other = await startAppWith();
   await importFile(other, file);
   expect(other.store.data().rules.all()).toMatchObject([{ label: 'Night desk', mark: '🌙N' }]);
+});
+
+test('the turns of an exported rota take no day from the roster of whoever imports it', async () => {
+  const schedule = scheduleOf([{ type: 'dates', dates: ['2027-02-01'] }]);
+  const file = await exportOf(await startAppWith({ rules: [aRota({ label: '清掃', schedule })] }));
+  const other = await startAppWith({ rules: [aShift({ label: 'Night', schedule })] });
+  await importFile(other, file);
+  expect(shownBy(other)).toEqual({ 'duty Night': '02-01', 'duty 清掃 (Sato)': '02-01' });
 });

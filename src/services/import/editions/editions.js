@@ -5,6 +5,7 @@ import { partsOf } from '../../../formats/schedules/scheduleParts.js';
 import { ALL_DATES, isWithin, monthsOf, spanOfDates } from '../../../formats/schedules/spans.js';
 import { sortedBy } from '../../../utils/collections.js';
 import { daysApart } from '../../../utils/dates.js';
+import { roleOfTable } from '../plan/recordRoles.js';
 import { hasUid, receiptsOf } from './receipts.js';
 
 // Another area so soon is a slip put right. Later it is a move, and the past stays.
@@ -18,7 +19,7 @@ const countOf = (items, test) => items.reduce((count, item) => count + Boolean(t
 async function likenessTo(record, file, progress) {
   const { things, cancelledUids, source, area, today } = file;
   const all = await receiptsOf(record, progress);
-  const receipts = all.filter(({ table }) => table !== 'rules');
+  const receipts = all.filter(({ table }) => roleOfTable(table));
   const [titles, marks] = [new Set(), new Set()];
   await progress.each(receipts, (receipt) => {
     titles.add(receipt.title);

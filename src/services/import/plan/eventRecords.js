@@ -77,6 +77,7 @@ export const eventRecords = {
   thingsOf,
   thingOf: (event, data) => ({ ...event, title: titleOf(event, data) }),
   fieldsOf: (changed) => changed,
+  isAddedTo: ({ visitNotes }) => visitNotes.length > 0,
   finder,
   maker,
 };

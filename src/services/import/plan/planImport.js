@@ -4,8 +4,8 @@
 //   listed   Each change to what is there: `{ type, title, dates }`, and what a field `was` and is `now`
 //   rules    The rules to store
 //   changes  What else is removed or called off
-//   carried  What the import remembers besides its items' own: the UIDs of its rules' days, and what
-//            the edition before had beyond the dates that this one stands for
+//   carried  What the import remembers besides its items' own: the UIDs of its rules' days, the
+//            user's shifts on them, and what the edition before had beyond the dates of this one
 //
 // It `hasDoubts` where format 1 left something that either the user or an earlier edition made.
 
@@ -17,6 +17,7 @@ import { formerHolidays } from '../editions/formerHolidays.js';
 import { idsHeldBy, receiptsOf } from '../editions/receipts.js';
 import { isRuleRole } from '../groups.js';
 import { planCallOffs } from './callOffs.js';
+import { OWN_SHIFT, withOwnShiftsNoted } from './displacedShifts.js';
 import { itemsOf, kept } from './planItems.js';
 import { liesIn, withdrawRecords } from './planRecords.js';
 import { withdrawShare, withRosterKept } from './planRules.js';
@@ -25,10 +26,11 @@ import { daysByUid, planResentDays } from './resentDays.js';
 // What the earlier import brought and this file no longer has.
 async function withdrawalsOf(items, { cancelledUids, keepsOtherRules }, context, progress) {
   const { data, earlier, replaced, span, receipts } = context;
-  const claimed = new Set(items.flatMap((item) => item.claimed));
-  const left = receipts.filter((receipt) => !claimed.has(receipt));
+  const heldIds = new Set(items.flatMap(({ held }) => held.map(({ id }) => id)));
+  const left = receipts.filter(({ id }) => !heldIds.has(id));
   const goes = (receipt) =>
-    cancelledUids.has(receipt.uid) || (replaced && liesIn(span, receipt, earlier));
+    receipt.table !== OWN_SHIFT &&
+    (cancelledUids.has(receipt.uid) || (replaced && liesIn(span, receipt, earlier)));
   const gone = [...left.filter(goes), ...context.mistaken];
   const others = gone.length > 0 ? data.imports.all().filter((each) => each !== earlier) : [];
   const sharedIds = await idsHeldBy(others, progress);
@@ -134,7 +136,7 @@ export async function planOf({ store, device }, preview, choices, progress) {
     rules: rules.all().filter((rule) => rule !== state.data.rules.get(rule.id)),
     changes: [...putsOf({ imports: resent.imports, events: calledOff.events }), ...removals],
     carried: {
-      receipts: [...withdrawn.receipts, ...ofDays],
+      receipts: withOwnShiftsNoted([...withdrawn.receipts, ...ofDays], items, state.data),
       shares: withdrawn.rules.flatMap(({ share }) => share ?? []),
     },
   };

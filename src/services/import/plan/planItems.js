@@ -7,7 +7,7 @@ import { liesIn, planRecords, thingsIn } from './planRecords.js';
 import { planRules } from './planRules.js';
 import { RECORD_ROLES } from './recordRoles.js';
 
-const NO_EFFECT = { added: 0, updated: 0, deleted: 0, listed: [], claimed: [] };
+const NO_EFFECT = { added: 0, updated: 0, deleted: 0, listed: [], held: [] };
 
 // A preview keeps each part of its plan, so that a choice plans again only what it touches.
 export async function kept(results, key, work) {

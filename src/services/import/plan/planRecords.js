@@ -113,13 +113,12 @@ function updateOf(thing, receipt, stored, role, context) {
 export async function planRecords(things, role, { pairs, find, isImported, ...context }, progress) {
   const { data, restores } = context;
   const { table } = RECORD_ROLES[role];
-  const plan = { additions: [], changes: [], listed: [], held: [], claimed: [], deleted: 0 };
+  const plan = { additions: [], changes: [], listed: [], held: [], deleted: 0 };
 
   function planThing(thing) {
     const receipt = pairs.get(thing);
     const stored = receipt && data[table].get(receipt.id);
     const shown = stored ?? recordExportedAs(thing.uid, data) ?? find(thing);
-    if (receipt) plan.claimed.push(receipt);
     if (!shown && (!receipt || restores)) return plan.additions.push(thing);
     if (!shown) plan.deleted += 1;
 
@@ -161,8 +160,10 @@ export async function withdrawRecords(receipts, { data, sharedIds, keepsEdited }
     const role = roleOfTable(table);
     const stored = role && data[table].get(id);
     if (!stored || sharedIds.has(id)) return;
-    const thing = RECORD_ROLES[role].thingOf(stored, data);
-    const stays = keepsEdited && fieldsThatDiffer(printOf(thing), receipt).length > 0;
+    const { thingOf, isAddedTo } = RECORD_ROLES[role];
+    const thing = thingOf(stored, data);
+    const stays =
+      keepsEdited && (isAddedTo?.(stored) || fieldsThatDiffer(printOf(thing), receipt).length > 0);
     if (!stays) plan.changes.push(drop(table, id));
     plan.listed.push({
       type: stays ? 'kept' : 'removed',

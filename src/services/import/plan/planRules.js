@@ -2,7 +2,7 @@ import { shiftsOf, withOneShiftADay } from '../../../calendar/roster/shiftDays.j
 import { DAY_OFF_COLOUR } from '../../../calendar/roster/shiftSets.js';
 import { ruleLabel, rulesOfKind } from '../../../calendar/rules/rules.js';
 import { datesOf, hasDates } from '../../../calendar/schedule/recurrence.js';
-import { recordExportedAs } from '../../../formats/export/ownExport.js';
+import { exportedRole, recordExportedAs } from '../../../formats/export/ownExport.js';
 import {
   outside,
   partsOf,
@@ -23,11 +23,15 @@ import { daysChanged } from './daysChanged.js';
 import { ruleOfGroup, ruleOfSameType } from './matchingRules.js';
 import { firstShare, nextShare, otherSharesIn, partsAfter } from './ruleShares.js';
 
+// A turn goes beside the day's shift. Our own export has a rota's with the name in brackets.
+const isTurn = ({ title, entries }) =>
+  namesTurn(title) || (exportedRole(entries[0].uid) && /[)）]$/.test(title));
+
 function newRule({ group, role, file }, { data, isRoster, newId, createdAt }) {
   const { title, entries, name } = group;
   const { mark = '' } = entries[0];
   const isOff = namesDayOff(title);
-  const isShift = role === 'duty' && isRoster && !namesTurn(title);
+  const isShift = role === 'duty' && isRoster && !isTurn(group);
   const draft = {
     ...newRuleDraft(role, data),
     garbageType: garbageTypeOf(title),
@@ -85,7 +89,7 @@ function planRule(wanted, taken, context) {
 
 // Shifts that never share a day are a roster, or more of the user's.
 function formRoster(wanted, data) {
-  const shifts = wanted.filter(({ role, group }) => role === 'duty' && !namesTurn(group.title));
+  const shifts = wanted.filter(({ role, group }) => role === 'duty' && !isTurn(group));
   return (
     shifts.length + shiftsOf(data).length > 1 &&
     shifts.every(

@@ -6,6 +6,7 @@
 //   thingsOf  (entry, { data, today, t }) gives an entry's things
 //   thingOf   (record, data) gives the thing that a record now is
 //   fieldsOf  (some of a thing's fields) gives them as the record's, where it can move
+//   isAddedTo (record) tells whether the user has written on it what no file can give
 //   finder    (context, isFree, progress) gives a function from a thing to a record that shows it
 //   maker     (context) gives a function from an id and a thing to a new record
 
@@ -98,6 +99,7 @@ const birthday = {
     date: toDate(year ?? '0000', month, day),
   }),
   fieldsOf: birthFieldsOf,
+  isAddedTo: ({ occasion, relation, memo }) => occasion !== 'birthday' || relation + memo !== '',
   finder:
     ({ data }, isFree) =>
     ({ title, date }) =>
@@ -121,5 +123,8 @@ const birthday = {
 
 export const RECORD_ROLES = { event: eventRecords, holiday, workday, birthday };
 
-export const roleOfTable = (table) =>
-  Object.keys(RECORD_ROLES).find((role) => RECORD_ROLES[role].table === table);
+const ROLES_BY_TABLE = new Map(
+  Object.entries(RECORD_ROLES).map(([role, { table }]) => [table, role]),
+);
+
+export const roleOfTable = (table) => ROLES_BY_TABLE.get(table);
