@@ -197,3 +197,14 @@ test('a photo whose file has gone says so, and an unknown one is not found', asy
   await expect(user.text('This photo’s file could not be opened.')).toBeVisible();
   await user.goTo('/photo/unknown', 'Not found');
 });
+
+test('a caption follows another tab, so that typing here does not erase it', async ({
+  user,
+  otherTab,
+}) => {
+  await user.openWith({ photos: [aPhoto({ id: 'shrine' })] }, '/photo/shrine');
+  await otherTab.open('/photo/shrine');
+  await otherTab.field('Caption').fill('First visit');
+  await otherTab.field('Caption').blur();
+  await expect(user.field('Caption')).toHaveValue('First visit');
+});

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { useApp } from '../../hooks/useApp.js';
-import { useAutosave } from '../../hooks/useAutosave.js';
+import { useStoredText } from '../../hooks/useStoredText.js';
 import { useT } from '../../hooks/useT.js';
 import { captionPhoto } from '../../services/photos/photos.js';
 import { MAIN_TARGET } from '../../theme/tokens.js';
@@ -9,19 +9,21 @@ import { Input } from '../common/controls/Input.js';
 export function CaptionField({ photo }) {
   const t = useT();
   const app = useApp();
-  const autosave = useAutosave((text) => captionPhoto(app, photo.id, text));
+  const caption = useStoredText(photo.caption, (typed) => {
+    captionPhoto(app, photo.id, typed);
+    return { text: app.store.data().photos.get(photo.id)?.caption };
+  });
   return (
     <Input
+      key={caption.version}
       multiline
       label={t('photo.caption')}
       placeholder={t('photo.addCaption')}
-      initialText={photo.caption}
       // Nothing here scrolls, so the return key is what puts the keyboard away.
       enterKeyHint="done"
       submitBehavior="blurAndSubmit"
-      onChangeText={autosave.change}
-      onBlur={autosave.flush}
       style={styles.caption}
+      {...caption.field}
     />
   );
 }
