@@ -17,6 +17,7 @@ import { HEADER_WITHIN_ROWS } from './columns.js';
 import { weekdaysAcross } from './weekGrid.js';
 
 const DAY_LIST = /^(\d{1,2}日?(\(.{1,3}\))?([ ,、・~]+|$))+$/;
+const ORDERS = ['yearFirst', 'monthFirst', 'dayFirst'];
 const TALLY = /^(\d.*|-?)$/;
 
 const isDayList = (cell = '') => DAY_LIST.test(plainLetters(cell));
@@ -25,18 +26,26 @@ const onDaysOf = (month, list) =>
     .replace(/\d+(?![\d日])/g, /月/.test(month) ? '$&日' : '$&')
     .replace(/[ ,、・]+/g, '、')}`;
 
+// `order` is for a date whose numbers can be read in several.
+function dayIn(cell, order) {
+  if (dayNumberIn(cell)) return dayNumberIn(cell);
+  const { from } = findDates(cell).runs[0].spans[0];
+  return (from.readings?.[order] ?? from).day;
+}
+
+const followEachOther = (days) =>
+  days.slice(1).every((day, at) => day === days[at] + 1 || (day === 1 && days[at] > 27));
+
 // Each layout takes a row that may be a header, and gives a reader of the rows below it, or null.
 
 // A roster, with a row for each person, or a year with a row for each month.
 function daysAcross(header, above) {
-  const dayOf = (cell) =>
-    dayNumberIn(cell) ?? (isKind('date')(cell) && findDates(cell).runs[0].spans[0].from.day);
-  const places = placesOf(header, dayOf);
-  const days = places.map((index) => dayOf(header[index]));
-  const follow = days
-    .slice(1)
-    .every((day, at) => day === days[at] + 1 || (day === 1 && days[at] > 27));
-  if (places.length < 5 || places[0] === 0 || !follow) return null;
+  const places = placesOf(header, (cell) => dayNumberIn(cell) ?? isKind('date')(cell));
+  if (places.length < 5 || places[0] === 0) return null;
+  const days = ORDERS.map((order) => places.map((index) => dayIn(header[index], order))).find(
+    followEachOther,
+  );
+  if (!days) return null;
 
   const isWeekdayRow = (cells = []) =>
     places.every(

@@ -97,6 +97,12 @@ test('a roster that runs over a month’s end goes by its weekdays, or asks', as
   ).toEqual(shown);
 });
 
+test.each(['02/#/2027', '#.02.2027'])('a roster may have dates like %s across', async (form) => {
+  const dates = [13, 14, 15, 16, 17].map((day) => form.replace('#', day));
+  const { app } = await appWithFile(`氏名,${dates}\n山田,早番,,,,夜勤\n佐藤,休,早番,,,`);
+  expect(shownBy(app)).toEqual({ 'duty 早番': '02-13', 'duty 夜勤': '02-17' });
+});
+
 test('a person whose name ends as a total does keeps their row of a roster', async () => {
   const roster =
     '2027年2月 勤務表\n氏名,1,2,3,4,5\n山田 主計,早番,夜勤,,,休\n佐藤,休,,,早番,\n合計,2人,1人,-,1人,1人';
