@@ -56,6 +56,8 @@ test('leave on a holiday warns, and its note survives None, Undo and leaving at 
   await expect(user.field('Leave note')).toBeHidden();
   await user.button('Undo').click();
   await expect(user.field('Leave note')).toHaveValue('Ceremony');
+  for (const choice of ['None', 'Half day', 'Afternoon']) await user.radio(choice).click();
+  await expect(user.field('Leave note')).toHaveValue('Ceremony');
 
   await user.field('Leave note').fill('Ceremony at two');
   await page.goBack();

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { isPaid } from '../../calendar/leave/leave.js';
 import { useApp, useData, useSetting } from '../../hooks/useApp.js';
 import { useAnnounce } from '../../hooks/useFeedback.js';
@@ -30,9 +30,15 @@ export function LeaveField({ date }) {
     return { text: leaveOn(app.store.data(), date).note };
   });
 
+  // Time off that is taken away and chosen again gets its note back. A sheet hides the toast's Undo.
+  const lastNote = useRef('');
+
   function change(service, ...values) {
     note.flush();
+    const before = app.store.data().leave.get(date);
     const { undo, lost } = service(app, date, ...values);
+    if (before) lastNote.current = before.note;
+    else setLeaveNote(app, date, lastNote.current);
     if (lost) announce(t(`leave.field.lost.${lost}`), { undo });
   }
 
