@@ -92,6 +92,15 @@ test('a page is cleared with Undo, and an emptied title reverts', async ({ page,
   await user.button('Undo').click();
   await expect(user.field('Memo text')).toHaveValue('Milk and eggs');
 
+  await user.button('Clear').click();
+  await user.button('Clear page').click();
+  await tab(page, 'Memo 2').click();
+  await tab(page, 'Shopping').click();
+  await user.field('Memo text').fill('Rice');
+  // As on a phone, where a tap leaves the focus in the field.
+  await user.button('Undo').dispatchEvent('click');
+  await expect(user.field('Memo text')).toHaveValue('Milk and eggs\nRice');
+
   await user.field('Title').fill('');
   await expect(tab(page, 'Memo 1')).toHaveAttribute('aria-selected', 'true');
 });

@@ -17,6 +17,9 @@ import { AppText } from '../common/display/AppText.js';
 import { Card } from '../common/display/Card.js';
 import { selectText } from './selectText';
 
+// An Undo outlives the page that offered it, and must first store what is being typed by then.
+const flushesOfOpenPages = new Set();
+
 // Apart from the page, so that typing redraws no field.
 function SavedState({ updatedAt }) {
   const t = useT();
@@ -46,6 +49,11 @@ export function MemoPage({ index, match: { start, end } }) {
     if (start >= 0 && end > start) selectText(bodyField.current, start, end);
   }, [start, end]);
 
+  useEffect(() => {
+    flushesOfOpenPages.add(body.flush);
+    return () => flushesOfOpenPages.delete(body.flush);
+  }, [body.flush]);
+
   async function clear() {
     body.flush();
     const written = memoPage(app.store.data(), index);
@@ -60,7 +68,7 @@ export function MemoPage({ index, match: { start, end } }) {
     if (!undo) return;
     announce(t('memo.cleared'), {
       undo() {
-        body.flush();
+        for (const flush of flushesOfOpenPages) flush();
         undo();
       },
     });
