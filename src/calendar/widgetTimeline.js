@@ -15,6 +15,7 @@ import { agenda, agendaSources } from './agenda.js';
 import { holidayNames } from './holidays/holidayText.js';
 import { itemLook, kindOf } from './items.js';
 import { kindsWith } from './kinds/index.js';
+import { leaveInBrief } from './leave/leaveText.js';
 import { dayColour } from './month/monthGrid.js';
 
 export const APP_LINK = 'tsukimekuri:///';
@@ -28,6 +29,7 @@ const PLANS = kindsWith('isPlan');
 export const timelineSources = (data) => [...agendaSources(data, PLANS), data.settings.theme];
 
 function nameOf(item, t) {
+  if (item.kind === 'leave') return leaveInBrief(item.record, t);
   const { reminder, title } = kindOf(item);
   return (reminder?.brief ?? reminder?.name ?? title)(item, t);
 }

@@ -13,6 +13,7 @@ import { format1Rows } from '../support/format1/households.js';
 import {
   aBirthday,
   aDuty,
+  aLeaveDay,
   aPhoto,
   aRota,
   aRule,
@@ -25,6 +26,7 @@ import {
 import { startTestApp } from '../support/testApp.js';
 
 const TODAY = '2027-01-07';
+const HALF_IN_LIEU = { type: 'lieu', amount: 0.5 };
 const household = {
   birthdays: [aBirthday({ day: 7 })],
   todos: [aTodo({ due: TODAY }), aTodo({ due: TODAY })],
@@ -63,6 +65,19 @@ test('a rota leads with its name, a day off shows, and no note crowds them out',
     wordsOf(widgetTimeline(dataOf({ rules }), TODAY, translatorFor(language))[0].days[at]).slice(1);
   expect(namesIn('en', 0)).toEqual(['Burnable', '公休', '★Suzuki (Garbage station…']);
   expect(namesIn('ja', 4)).toEqual(['燃えるごみ', 'Tanaka（Garbage station c…']);
+});
+
+test.each([
+  [{}, 'Paid leave', '有給休暇'],
+  [{ amount: 0.5, half: 'afternoon' }, 'Paid leave (PM)', '有給休暇（午後）'],
+  [{ amount: 0, hours: 2 }, 'Paid leave (2h)', '有給休暇（2時間）'],
+  [{ amount: 0, other: HALF_IN_LIEU }, 'Day off in lieu (Half)', '代休（半休）'],
+  [{ amount: 0.5, other: HALF_IN_LIEU }, 'Paid leave + Lieu', '有給休暇＋代休'],
+])('leave of %j reads %s, so that part of a day never passes for all of it', (fields, ...names) => {
+  const data = dataOf({ leave: [aLeaveDay({ date: TODAY, note: 'Clinic', ...fields })] });
+  const namesIn = (language) =>
+    wordsOf(widgetTimeline(data, TODAY, translatorFor(language))[0].days[0]).slice(1);
+  expect(['en', 'ja'].flatMap(namesIn)).toEqual(names);
 });
 
 test('each entry takes over at its own midnight, across a clock change, and the last names no day', () => {

@@ -41,6 +41,21 @@ export const otherName = ({ type }, t) => t(`leave.other.names.${type}`);
 export const leaveTitle = (record, t) =>
   isPaid(record) ? t('items.leave') : otherName(record.other, t);
 
+// For a place with no second line: "Paid leave (PM)".
+export function leaveInBrief(record, t) {
+  const { amount, half, hours, other } = record;
+  const name = leaveTitle(record, t);
+  if (isPaid(record) && other) {
+    return t('leave.withOther', { name, other: t(`leave.other.brief.${other.type}`) });
+  }
+  if ((other ?? record).amount === 1) return name;
+  const part =
+    hours > 0
+      ? lengthFigure({ days: amount, hours }, t)
+      : t(`items.leaveShort.${partOfDay(amount, half)}`);
+  return t('leave.inPart', { name, part });
+}
+
 export const leaveDetails = (record, t) => [
   leaveLength(record, t),
   isPaid(record) && record.other && t('leave.other.besides', { name: otherName(record.other, t) }),
@@ -51,5 +66,8 @@ export const leaveDetails = (record, t) => [
 export function leaveBeyondStamp(record, t) {
   if (!record) return '';
   if (!isPaid(record)) return otherName(record.other, t);
-  return joinDetails([record.amount < 1 && leaveLength(record, t), record.note], t);
+  return joinDetails(
+    [record.amount < 1 && leaveLength(record, t), !record.other && record.note],
+    t,
+  );
 }

@@ -5,7 +5,7 @@ import {
   fiscalYearRange,
   fiscalYearSpan,
 } from '../../../src/calendar/leave/fiscalYear.js';
-import { lengthFigure } from '../../../src/calendar/leave/leaveText.js';
+import { leaveBeyondStamp, lengthFigure } from '../../../src/calendar/leave/leaveText.js';
 import { leaveYear } from '../../../src/calendar/leave/leaveYear.js';
 import { translatorFor } from '../../../src/i18n/index.js';
 import {
@@ -165,6 +165,11 @@ describe('leave on a day', () => {
     setLeave(app, TODAY, 1);
     setLeaveHalf(app, TODAY, 'afternoon');
     expect(stored(app)).toEqual([aLeaveDay({ date: TODAY, note: 'Dentist' })]);
+  });
+
+  test('a stamp does not say that it took a note which the other half day keeps', () => {
+    const leave = aLeaveDay({ amount: 0.5, note: 'Trip', other: { type: 'lieu', amount: 0.5 } });
+    expect(leaveBeyondStamp(leave, translatorFor('en'))).toBe('Half day');
   });
 
   test('a late note does not bring removed leave back, but Undo does', async () => {

@@ -5,6 +5,8 @@ export default {
   hours_other: '{{count}} hours',
   daysAndHours: '{{days}} {{hours}}',
   partAndHours: '{{part}} + {{hours}}',
+  inPart: '{{name}} ({{part}})',
+  withOther: '{{name}} + {{other}}',
   figure: { days: '{{days}}', hours: '{{hours}}h', both: '{{days}}d {{hours}}h' },
   planned: '{{length}} planned',
   short: '{{length}} short',

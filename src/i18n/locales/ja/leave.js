@@ -4,6 +4,8 @@ export default {
   hours_other: '{{count}}時間',
   daysAndHours: '{{days}}{{hours}}',
   partAndHours: '{{part}}＋{{hours}}',
+  inPart: '{{name}}（{{part}}）',
+  withOther: '{{name}}＋{{other}}',
   figure: { days: '{{days}}日', hours: '{{hours}}時間', both: '{{days}}日{{hours}}時間' },
   planned: '取得予定 {{length}}',
   short: '{{length}}不足',
