@@ -1,13 +1,21 @@
 import { relativeDay } from '../../i18n/formatDate.js';
+import { joinDetails } from '../../i18n/sentences.js';
 import { monthNumberOf, yearOf } from '../../utils/dates.js';
+import { searchable } from '../../utils/searchText.js';
 import { birthdayIn, nextBirthdays, OCCASIONS } from '../birthdays/birthdays.js';
-import { aboutParts, reminderName, yearsText } from '../birthdays/birthdayText.js';
+import { aboutParts, comingParts, reminderName, yearsText } from '../birthdays/birthdayText.js';
 import { LAST } from '../schedule/patterns.js';
 import { linkToRecord } from './parts.js';
 import { foldedOnce, searchEntry } from './searchParts.js';
 
 const nameOf = foldedOnce((record) => record.name);
-const noteOf = foldedOnce(({ relation, memo }) => [relation, memo].filter(Boolean).join(' · '));
+
+// What its row in the list says, and always the occasion, which people search by.
+function noteOf(coming, today, t) {
+  const { occasion, memo } = coming.record;
+  const parts = new Set([t(`birthday.occasions.${occasion}`), ...comingParts(coming, today, t)]);
+  return searchable(joinDetails([...parts, memo], t));
+}
 
 const itemsIn = ({ birthdays }, { months }) =>
   months.flatMap((month) =>
@@ -17,9 +25,14 @@ const itemsIn = ({ birthdays }, { months }) =>
     }),
   );
 
-const entries = ({ birthdays }, today) =>
-  nextBirthdays(birthdays.all(), today).map(({ record, date }) =>
-    searchEntry({ kind: 'birthday', record, date, title: nameOf(record), note: noteOf(record) }),
+const entries = ({ birthdays }, today, t) =>
+  nextBirthdays(birthdays.all(), today).map((coming) =>
+    searchEntry({
+      kind: 'birthday',
+      ...coming,
+      title: nameOf(coming.record),
+      note: noteOf(coming, today, t),
+    }),
   );
 
 // A plain yearly rule would give 29 February in leap years only.

@@ -1,10 +1,11 @@
+import { joinDetails } from '../../i18n/sentences.js';
 import { searchable } from '../../utils/searchText.js';
 import { isPaid } from '../leave/leave.js';
 import { leaveCaption } from '../leave/leaveLeft.js';
 import { leaveDetails, leaveTitle, lengthFigure, partOfDay } from '../leave/leaveText.js';
 import { markedName } from '../month/marker.js';
 import { allDatedItems, datedItems, linkToDay } from './parts.js';
-import { foldedOnce, searchEntry } from './searchParts.js';
+import { searchEntry } from './searchParts.js';
 
 const look = { mark: '有', colour: 'green' };
 const OTHER_MARKS = { lieu: '代', swapped: '振', special: '特' };
@@ -28,8 +29,6 @@ function marker(item, { t }) {
   return { ...markerWords(item.record, mark, t), colour, style: 'tinted' };
 }
 
-const noteOf = foldedOnce((record) => record.note);
-
 const allLeave = (data) => allDatedItems('leave', data.leave);
 
 const entries = (data, _, t) =>
@@ -37,7 +36,7 @@ const entries = (data, _, t) =>
     searchEntry({
       ...item,
       title: searchable(leaveTitle(item.record, t)),
-      note: noteOf(item.record),
+      note: searchable(joinDetails(leaveDetails(item.record, t), t)),
     }),
   );
 

@@ -98,6 +98,24 @@ test('leave is found by its kind', () => {
   ]);
 });
 
+test.each([
+  ['母 誕生日', 'birthday 2027-01-14'],
+  ['祖父 命日', 'birthday 2027-01-15'],
+  ['七回忌', 'birthday 2027-01-15'],
+  ['半休', 'leave 2027-01-18'],
+  ['代休', 'leave 2027-01-18'],
+])('%s, which the app says and the user never typed, finds %s', (query, found) => {
+  const birthdays = [
+    aBirthday({ relation: '母' }),
+    aBirthday({ relation: '祖父', occasion: 'memorial', day: 15, year: 2021 }),
+  ];
+  const leave = [
+    aLeaveDay({ date: '2027-01-18', amount: 0.5, other: { type: 'lieu', amount: 0.5 } }),
+    aLeaveDay({ date: '2027-01-19' }),
+  ];
+  expect(find({ birthdays, leave }, query, { language: 'ja' })).toEqual({ upcoming: [found] });
+});
+
 test('every word must match, in the name or in the note', () => {
   const events = [visit({ date: '2026-05-01', note: 'Cleaning' }), visit({ date: '2026-06-01' })];
   expect(find({ events }, 'clean dent')).toEqual({ past: ['event 2026-05-01'] });
