@@ -81,6 +81,16 @@ const byMinute = (triggers) =>
     ([at]) => at,
   );
 
+// The first minute after `end` that has a trigger and is not `kept`, or null.
+function firstLeftOut(data, end, kept) {
+  for (const days of DAYS_BEYOND) {
+    const minutes = byMinute(triggersIn(data, { after: end, until: end + days * DAY_MS }));
+    const leftOut = minutes.find(([at]) => !kept.has(at));
+    if (leftOut) return leftOut[0];
+  }
+  return null;
+}
+
 const nameOf = (item, t) => kindOf(item).reminder.name(item, t);
 
 function reminderAt(at, items, t) {
@@ -112,11 +122,9 @@ export function reminderPlan(data, { now, capacity, t }) {
   const lone = soon.length < capacity ? byMinute(loneTriggersIn(data, yearAhead, planned)) : [];
   const kept = new Map([...soon, ...lone].slice(0, capacity));
 
-  const leavesOutAny = (days) =>
-    triggersIn(data, { after: end, until: end + days * DAY_MS }).some(({ at }) => !kept.has(at));
-  const moreFollow = soon.length > capacity || DAYS_BEYOND.some(leavesOutAny);
+  const gap = soon[capacity]?.[0] ?? firstLeftOut(data, end, kept);
   // The asking starts before the unbroken run ends, whatever lone ones come after it.
-  const firstCall = moreFollow ? Math.min(soon.length, capacity) - LAST_CALLS : kept.size;
+  const firstCall = gap ? [...kept.keys()].filter((at) => at < gap).length - LAST_CALLS : kept.size;
 
   return [...kept].map(([at, triggers], index) => {
     const items = triggers.map(({ item }) => item);

@@ -1,5 +1,5 @@
 import { lastOfRun } from '../../../src/calendar/reminders/reminderPlan.js';
-import { aDuty, aRule } from '../../support/records.js';
+import { aBirthday, aDuty, aRule } from '../../support/records.js';
 import { EVENING, linesOf, on, OPEN_APP, planOf } from '../../support/reminderPlans.js';
 
 describe('something with no reminder in the 60 days', () => {
@@ -47,6 +47,18 @@ describe('the last three ask to open the app', () => {
 
   test('when more lie past the 60 days', () => {
     expect(asking([...FIVE_DAYS, '2027-11-01'])).toEqual([false, false, true, true, true]);
+  });
+
+  test('and no earlier one, when a whole year of birthdays is set', () => {
+    const birthdays = [1, 4, 6, 9, 12].map((month) => aBirthday({ month }));
+    const plan = planOf({ birthdays, settings: { birthdayNotify: EVENING } });
+    expect(plan.map(({ body }) => body.endsWith(OPEN_APP))).toEqual([
+      false,
+      false,
+      true,
+      true,
+      true,
+    ]);
   });
 
   test('but not when they really are the last', () => {
