@@ -70,7 +70,10 @@ test('birthdays and due to-dos remind at the times chosen in Settings', async ({
   const choose = (group, name) =>
     page.getByRole('radiogroup', { name: group }).getByRole('radio', { name }).click();
   await user.openWith(
-    { birthdays: [aBirthday()], todos: [aTodo({ due: '2027-01-14' })] },
+    {
+      birthdays: [aBirthday(), aBirthday({ name: 'Ken', day: 3 })],
+      todos: [aTodo({ due: '2027-01-14' })],
+    },
     '/settings/reminders',
   );
   await expect(user.text('No reminders are pending')).toBeVisible();
@@ -86,7 +89,10 @@ test('birthdays and due to-dos remind at the times chosen in Settings', async ({
     .toEqual([
       '2027-01-13 21:01 Tomorrow: Hana’s birthday',
       '2027-01-14 07:00 Today: Hana’s birthday, Renew pass (due)',
+      '2028-01-02 21:01 Tomorrow: Ken’s birthday',
+      '2028-01-03 07:00 Today: Ken’s birthday',
     ]);
+  await expect(user.text('Mon, Jan 3, 2028 · 07:00')).toBeVisible();
 });
 
 test('a test notification arrives and leaves the real ones pending', async ({ page, user }) => {
