@@ -84,6 +84,12 @@ test('a change of theme does not put back the text that a field opened with', as
   expect(screen.getByLabelText('Memo text')).toHaveProp('defaultValue', 'Typed since');
 });
 
+test('chips that scroll sideways cannot wrap', async () => {
+  await renderApp('/search');
+  const chips = screen.UNSAFE_getAllByProps({ role: 'radiogroup' }).at(-1);
+  expect(chips).toHaveStyle({ flexDirection: 'row', flexWrap: 'nowrap' });
+});
+
 test('a screen reader can name and turn a wheel', async () => {
   await renderApp('/');
   await press('January 2027');

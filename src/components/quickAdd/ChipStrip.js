@@ -1,5 +1,4 @@
-import { StyleSheet, View } from 'react-native';
-import { GAP } from '../../theme/tokens.js';
+import { ChipRow } from '../common/controls/ChipRow.js';
 import { ChipScroll } from '../common/controls/ChipScroll.js';
 import { Section } from '../common/rows/Section.js';
 
@@ -7,14 +6,10 @@ export function ChipStrip({ role, label, children }) {
   return (
     <Section label={label}>
       <ChipScroll>
-        <View role={role} aria-label={label} style={styles.chips}>
+        <ChipRow role={role} label={label}>
           {children}
-        </View>
+        </ChipRow>
       </ChipScroll>
     </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP.small },
-});

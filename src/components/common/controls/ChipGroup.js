@@ -1,13 +1,12 @@
-import { StyleSheet, View } from 'react-native';
-import { GAP } from '../../../theme/tokens.js';
 import { toggled } from '../../../utils/collections.js';
 import { Chip } from './Chip.js';
+import { ChipRow } from './ChipRow.js';
 
 // `options` are `{ value, label, icon, mark }`. When `value` is an array, several can be chosen.
 export function ChipGroup({ label, options, value, onChange }) {
   const several = Array.isArray(value);
   return (
-    <View role={several ? 'group' : 'radiogroup'} aria-label={label} style={styles.group}>
+    <ChipRow role={several ? 'group' : 'radiogroup'} label={label}>
       {options.map((option) => (
         <Chip
           key={option.value}
@@ -19,10 +18,6 @@ export function ChipGroup({ label, options, value, onChange }) {
           onPress={() => onChange(several ? toggled(value, option.value) : option.value)}
         />
       ))}
-    </View>
+    </ChipRow>
   );
 }
-
-const styles = StyleSheet.create({
-  group: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP.small },
-});
