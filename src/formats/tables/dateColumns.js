@@ -56,8 +56,9 @@ function firstAndLast(start, end, columns, weekday) {
   );
   // Both times may follow both dates.
   const endTime = afterEnd.find((column) => column !== startTime) ?? afterEnd[0];
+  // A column of times comes first, as a spreadsheet may put 0:00 after every date.
   const minuteIn = (cells, date, time) =>
-    minuteOfDayIn(`${cells[date.index]} ${cells[time?.index] ?? ''}`);
+    minuteOfDayIn(`${cells[time?.index] ?? ''} ${cells[date.index]}`);
   function datesOf(cells) {
     const [first = '', last = ''] = [start, end].map(({ index }) => cells[index]);
     if (isBlank(last)) return { dates: withWeekday(first, cells[weekday?.index]) };
