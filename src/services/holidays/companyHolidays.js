@@ -14,6 +14,7 @@ import {
   isDate,
   LAST_DATE,
   notAfter,
+  notBefore,
   yearOf,
 } from '../../utils/dates.js';
 import { commitAny } from '../commits.js';
@@ -84,8 +85,11 @@ const setsLaterYears = ({ dates, isYearly }, was) =>
 function holidayChanges({ store, device }, wanted, replacing, reach) {
   const data = store.data();
   const { dates, name, isYearly } = wanted;
-  const isWhole = replacing && reach === 'onward' && setsLaterYears(wanted, replacing);
-  const replaced = [...(replacing?.days ?? []), ...(isWhole ? laterDaysOf(data, replacing) : [])];
+  const isOnward = replacing && reach === 'onward';
+  const isWhole = isOnward && setsLaterYears(wanted, replacing);
+  const later = isOnward ? laterDaysOf(data, replacing) : [];
+  const replaced = [...(replacing?.days ?? []), ...(isWhole ? later : [])];
+  const renamed = isYearly && !isWhole && name !== replacing?.name ? later : [];
   const isReplaced = ({ id }) => replaced.some((day) => day.id === id);
   const kept = [];
   const absorbed = [];
@@ -108,7 +112,12 @@ function holidayChanges({ store, device }, wanted, replacing, reach) {
       added.push(put('companyHolidays', { id: device.newId(), date, name, yearly }));
     }
   }
-  const gone = [...replaced.filter(({ id }) => !kept.includes(id)), ...absorbed];
+  for (const day of renamed) {
+    const { date: first, yearly } = data.companyHolidays.get(day.id);
+    const date = notBefore(day.date, first);
+    added.push(put('companyHolidays', { id: device.newId(), date, name, yearly }));
+  }
+  const gone = [...replaced.filter(({ id }) => !kept.includes(id)), ...absorbed, ...renamed];
   return [...removalsOf(data, gone, reach), ...added];
 }
 

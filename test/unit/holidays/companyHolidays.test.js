@@ -165,13 +165,24 @@ describe('Obon every year from 2027', () => {
     expect(['2027-08-13', '2028-08-13'].map(namesOn)).toEqual([['Obon'], ['Summer break']]);
   });
 
-  test.each([
+  describe.each([
     ['was stamped off that year', () => toggleCompanyHoliday(app, '2028-08-13')],
     ['a later year added', () => edit(breaksIn(2029)[0], { to: '2029-08-18' })],
-  ])('deleted from a year on, leaves no day that %s', (_, makeYearsDiffer) => {
-    makeYearsDiffer();
-    deleteCompanyBreak(app, breaksIn(2028)[0], 'onward');
-    expect(augusts()).toEqual(['', USUAL, '', '', '']);
+  ])('a day that %s', (_, makeYearsDiffer) => {
+    test('is deleted with the rest from a year on', () => {
+      makeYearsDiffer();
+      deleteCompanyBreak(app, breaksIn(2028)[0], 'onward');
+      expect(augusts()).toEqual(['', USUAL, '', '', '']);
+    });
+
+    test('is renamed with the rest from a year on', () => {
+      makeYearsDiffer();
+      const before = augusts();
+      edit(breaksIn(2028)[0], { name: 'Summer break' });
+      expect(augusts()).toEqual(before);
+      expect(breaksIn(2027)).toMatchObject([OBON]);
+      expect(breaksIn(2030)).toMatchObject([{ name: 'Summer break' }]);
+    });
   });
 
   test.each([
