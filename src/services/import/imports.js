@@ -182,11 +182,11 @@ export const removeImport = (app, id, watcher) =>
     const rules = replaced.rules
       .map((share) => withdrawShare(share, context))
       .flatMap(({ rule, removal }) => removal ?? (rule ? put('rules', rule) : []));
-    const shifts = shiftsGivenBack(receipts, state.data, withChanges(state.data, rules));
+    const roster = shiftsGivenBack(replaced, receipts, state.data, withChanges(state.data, rules));
     const changes = keepingTurns(state, [
       ...records.changes,
       ...rules,
-      ...putsOf({ rules: shifts }),
+      ...putsOf(roster),
       drop('imports', id),
     ]);
     return { undo: await app.store.commitDurably(changes, progress) };

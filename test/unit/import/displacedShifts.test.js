@@ -18,6 +18,8 @@ const startWorker = (early, late) =>
   });
 const weekOf = (app) => shownBy(app, '2027-02-01', '2027-02-07');
 const removeFirstImport = (app) => removeImport(app, app.store.data().imports.all()[0].id);
+const importRow = (app, shifts, choices) =>
+  importFile(app, ROSTER.replace('早番,早番,遅番,夜勤,休', shifts), choices);
 
 describe.each([
   ['entered by hand', byHand('02-01 02-03'), byHand('02-02 02-05')],
@@ -31,6 +33,57 @@ describe.each([
     await removeFirstImport(app);
     expect(weekOf(app)).toEqual(own);
   });
+
+  test('come back on a day that a later edition left blank', async () => {
+    const app = await startWorker(early, late);
+    const own = weekOf(app);
+    await importFile(app, ROSTER);
+    await importRow(app, '早番,,遅番,夜勤,休');
+    await removeFirstImport(app);
+    expect(weekOf(app)).toEqual(own);
+  });
+
+  test.each([0, 1])('come back from under two imports, of which %i goes first', async (place) => {
+    const app = await startWorker(early, late);
+    const own = weekOf(app);
+    const imported = [];
+    for (const area of ['山田', '佐藤']) {
+      await importFile(app, ROSTER, { area, replaces: false });
+      imported.push(weekOf(app));
+    }
+    await removeImport(app, app.store.data().imports.all()[place].id);
+    expect(weekOf(app)).toEqual(imported[1 - place]);
+    await removeFirstImport(app);
+    expect(weekOf(app)).toEqual(own);
+  });
+});
+
+test('a corrected roster can give a day the rotation’s own shift again', async () => {
+  const app = await startWorker(inTurn(1), inTurn(2));
+  await importFile(app, ROSTER);
+  await importRow(app, '早番,遅番,遅番,夜勤,休');
+  expect(weekOf(app)['duty 遅番']).toBe('02-02 02-03 02-06');
+});
+
+test('a file’s shift replaces one that the user had put in place of that very shift', async () => {
+  const app = await startWorker(inTurn(1), inTurn(2));
+  enterShift(app, '2027-02-01', 'late');
+  const own = weekOf(app);
+  await importFile(app, ROSTER);
+  expect(shownBy(app, '2027-02-01', '2027-02-01')).toEqual({ 'duty 早番': '02-01' });
+  await removeFirstImport(app);
+  expect(weekOf(app)).toEqual(own);
+});
+
+test.each([
+  ['an edition', (app) => importRow(app, '早番,遅番,休,夜勤,休')],
+  ['a removal', removeFirstImport],
+])('a rotation that comes back after %s gives no day a second shift', async (_, bringBack) => {
+  const app = await startWorker(inTurn(1), inTurn(2));
+  await importRow(app, '早番,遅番,休,夜勤,早番');
+  enterShift(app, '2027-02-03', 'late');
+  await bringBack(app);
+  expect(shownBy(app, '2027-02-03', '2027-02-03')).toEqual({ 'duty 遅番': '02-03' });
 });
 
 test('a day that the user has set or erased since the import stays so', async () => {

@@ -1,4 +1,4 @@
-import { shiftsOf, withOneShiftADay } from '../../../calendar/roster/shiftDays.js';
+import { shiftsOf, withEntries, withOneShiftADay } from '../../../calendar/roster/shiftDays.js';
 import { DAY_OFF_COLOUR } from '../../../calendar/roster/shiftSets.js';
 import { ruleLabel, rulesOfKind } from '../../../calendar/rules/rules.js';
 import { datesOf, hasDates } from '../../../calendar/schedule/recurrence.js';
@@ -12,7 +12,7 @@ import {
 import { namesDayOff, namesTurn } from '../../../formats/titles/dutyNames.js';
 import { garbageTypeOf } from '../../../formats/titles/garbageNames.js';
 import { nameKey, shortened } from '../../../formats/titles/names.js';
-import { drop, put } from '../../../store/changes.js';
+import { drop, put, putsOf } from '../../../store/changes.js';
 import { withChanges } from '../../../store/data.js';
 import { areUnique } from '../../../utils/collections.js';
 import { localDate } from '../../../utils/dates.js';
@@ -20,6 +20,7 @@ import { nextPlace } from '../../roster/shifts.js';
 import { appearanceOf, newRuleDraft } from '../../rules/ruleDrafts.js';
 import { MAX_LABEL, MAX_MARK } from '../../rules/rules.js';
 import { daysChanged } from './daysChanged.js';
+import { shiftsStaying } from './displacedShifts.js';
 import { ruleOfGroup, ruleOfSameType } from './matchingRules.js';
 import { firstShare, nextShare, otherSharesIn, partsAfter } from './ruleShares.js';
 
@@ -147,9 +148,12 @@ export function withdrawShare(share, context) {
 
 // The rules to store, with any shift of the roster that gives up a day to one of them.
 export function withRosterKept(rules, context) {
-  const { data, t } = context;
+  const { data, replaced, t } = context;
   if (shiftsOf(data).length === 0) return { rules, listed: [] };
-  const final = withOneShiftADay(data, rules);
+  const entered = withOneShiftADay(data, rules);
+  const after = withChanges(data, putsOf({ rules: entered }));
+  const staying = replaced ? shiftsStaying(replaced, data, after) : [];
+  const final = entered.flatMap((rule) => (rule.shift ? withEntries([rule], staying, data) : rule));
   const listed = final
     .filter((rule) => !rules.includes(rule))
     .flatMap((rule) => {

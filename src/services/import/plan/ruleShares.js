@@ -32,14 +32,24 @@ function untouched(given, { own, takesOver }, others) {
   ]);
 }
 
+// A shift is skipped wherever another took its day, which must not hide a date that is new to it.
+function withNewDatesShown({ steps, dates, changes }, before, after) {
+  const [known, given] = [before, after].map((parts) => new Set(parts.dates));
+  const hides = ({ from }) => given.has(from) && !known.has(from);
+  const movedTo = changes.filter(hides).flatMap(({ to }) => to ?? []);
+  return {
+    steps,
+    dates: [...new Set([...dates, ...movedTo])],
+    changes: changes.filter((change) => !hides(change)),
+  };
+}
+
 // The rule's parts once the share's days have gone from `before` to `after`. Either may be null.
 export function partsAfter(rule, share, [before, after], context) {
   const others = otherSharesIn(rule, context);
-  return merged(
-    partsOf(rule.schedule),
-    untouched(before, share, others),
-    untouched(after, share, others),
-  );
+  const [was, now] = [before, after].map((given) => untouched(given, share, others));
+  const parts = merged(partsOf(rule.schedule), was, now);
+  return rule.shift ? withNewDatesShown(parts, was, now) : parts;
 }
 
 // Weekdays with no date of their own begin on the chosen day.
