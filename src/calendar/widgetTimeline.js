@@ -15,7 +15,6 @@ import { agenda, agendaSources } from './agenda.js';
 import { holidayNames } from './holidays/holidayText.js';
 import { itemLook, kindOf } from './items.js';
 import { kindsWith } from './kinds/index.js';
-import { leaveInBrief } from './leave/leaveText.js';
 import { dayColour } from './month/monthGrid.js';
 
 export const APP_LINK = 'tsukimekuri:///';
@@ -24,20 +23,14 @@ const DAYS_AN_ENTRY = 8;
 const NAMES_A_DAY = 3;
 const LONGEST_NAME = 24;
 
-const PLANS = kindsWith('isPlan');
+const PLANS = kindsWith('widgetName');
 
 export const timelineSources = (data) => [...agendaSources(data, PLANS), data.settings.theme];
-
-function nameOf(item, t) {
-  if (item.kind === 'leave') return leaveInBrief(item.record, t);
-  const { reminder, title } = kindOf(item);
-  return (reminder?.brief ?? reminder?.name ?? title)(item, t);
-}
 
 function namesOf({ items }, t) {
   if (items.length === 0) return [{ text: t('widget.nothing'), colour: 'secondary' }];
   const names = items.slice(0, NAMES_A_DAY).map((item) => ({
-    text: clipped(nameOf(item, t), LONGEST_NAME),
+    text: clipped(kindOf(item).widgetName(item, t), LONGEST_NAME),
     colour: itemLook(item).colour,
   }));
   const hidden = items.length - names.length;

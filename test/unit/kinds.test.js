@@ -17,13 +17,13 @@ const ALWAYS = {
   title: aFunction,
   details: aFunction,
   link: aFunction,
-  isPlan: expect.any(Boolean),
 };
 
 const UNLESS_NULL = {
   reads: { tables: expect.any(Array), settings: expect.any(Array) },
   itemsIn: aFunction,
   marker: aFunction,
+  widgetName: aFunction,
   series: expect.objectContaining({ table: aString, wording: aFunction }),
   reminder: expect.objectContaining({ name: aFunction }),
   search: expect.objectContaining({ entries: aFunction }),

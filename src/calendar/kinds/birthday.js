@@ -68,7 +68,7 @@ export const birthday = {
   title: ({ record }) => record.name,
   details: (item, t) => [...aboutParts(item.record, t), yearsText(item, t)],
   link: linkToRecord('/birthday/form'),
-  isPlan: true,
+  widgetName: reminderName,
   series: null,
   reminder: { setting: 'birthdayNotify', name: reminderName },
   search: { entries },

@@ -48,7 +48,7 @@ export const companyHoliday = {
   title: ({ record }, t) => record.name || t('items.companyHoliday'),
   details: ({ record }, t) => [record.name && t('items.companyHoliday')],
   link: linkToDay,
-  isPlan: false,
+  widgetName: null,
   series: null,
   reminder: null,
   search: { entries },

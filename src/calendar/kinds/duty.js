@@ -13,7 +13,7 @@ function title({ record, turn }, t) {
 }
 
 // The name leads, as a narrow row loses its end.
-function brief({ record, turn }, t) {
+function widgetName({ record, turn }, t) {
   const label = ruleLabel(record, t);
   if (!turn) return label;
   return t('rota.nameFirst', { label, name: turn.isOwn ? `★${turn.name}` : turn.name });
@@ -88,11 +88,11 @@ export const duty = {
     ...common.details(item, t),
   ],
   link: (item) => linkToRecord(editorOf(item.record))(item),
+  widgetName,
   series: { ...common.series, wording, text: rotationText },
   reminder: {
     ...common.reminder,
     notifyOf: (item) => (rings(item) ? item.record.notify : null),
-    brief,
   },
   exported: { ...common.exported, split },
 };

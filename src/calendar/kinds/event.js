@@ -80,7 +80,7 @@ export const event = {
   title: eventTitle,
   details,
   link,
-  isPlan: true,
+  widgetName: eventTitle,
   series: {
     table: 'events',
     wording: () => ({ edit: 'event.edit' }),

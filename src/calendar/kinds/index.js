@@ -10,7 +10,7 @@
 //   title             (item, t) gives its name
 //   details           (item, t) gives the parts of the line below. Empty ones are dropped
 //   link              (item) gives the route that a tap opens
-//   isPlan            True for what a widget lists: things to come, and not records of what was done
+//   widgetName        (item, t) gives what a widget calls it. Null for records of what was done
 //   series.table      Where it is stored, for a kind whose single days can be skipped or moved
 //   series.wording    (record) gives the translation key for `edit`, and its own for `skip` and
 //                     `skipped` if it has any
@@ -20,7 +20,6 @@
 //   reminder.notifyOf (item), without a `setting`, gives its own `{ dayBefore, sameDay }`, or null
 //   reminder.isWanted (data), with `notifyOf`, tells whether any of them has a reminder
 //   reminder.name     (item, t) gives what a reminder calls it
-//   reminder.brief    (item, t), where that is too long for a widget, gives what a widget calls it
 //   search.entries    (data, today, t) gives items with a searchable `title` and `note`, a `link`
 //                     where a result leads elsewhere than a tap on the item, and on a repeat's
 //                     last day `earlier()`, which gives the entries before it

@@ -2,7 +2,13 @@ import { joinDetails } from '../../i18n/sentences.js';
 import { searchable } from '../../utils/searchText.js';
 import { isPaid } from '../leave/leave.js';
 import { leaveCaption } from '../leave/leaveLeft.js';
-import { leaveDetails, leaveTitle, lengthFigure, partOfDay } from '../leave/leaveText.js';
+import {
+  leaveDetails,
+  leaveInBrief,
+  leaveTitle,
+  lengthFigure,
+  partOfDay,
+} from '../leave/leaveText.js';
 import { markedName } from '../month/marker.js';
 import { allDatedItems, datedItems, linkToDay } from './parts.js';
 import { searchEntry } from './searchParts.js';
@@ -51,7 +57,7 @@ export const leave = {
   title: ({ record }, t) => leaveTitle(record, t),
   details: ({ record }, t) => leaveDetails(record, t),
   link: linkToDay,
-  isPlan: true,
+  widgetName: ({ record }, t) => leaveInBrief(record, t),
   series: null,
   reminder: null,
   search: { entries },

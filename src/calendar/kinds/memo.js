@@ -38,7 +38,7 @@ export const memo = {
   title: ({ record }, t) => memoTitle(record, t),
   details: () => [],
   link,
-  isPlan: false,
+  widgetName: null,
   series: null,
   reminder: null,
   search: {

@@ -22,7 +22,7 @@ export const photo = {
   title: (_, t) => t('items.photo'),
   details: ({ record }) => [record.caption],
   link: linkToRecord('/photo/[id]'),
-  isPlan: false,
+  widgetName: null,
   series: null,
   reminder: null,
   search: { entries },

@@ -19,13 +19,12 @@ export function ruleKind(kind, title = ({ record }, t) => ruleLabel(record, t)) 
     title,
     details: (item, t) => [item.record.note, movedFromText(item, t)],
     link: linkToRecord('/rule/form'),
-    isPlan: true,
+    widgetName: title,
     series: { table: 'rules', wording: () => ({ edit: 'rule.edit' }) },
     reminder: {
       notifyOf: ({ record }) => record.notify,
       isWanted: (data) => rulesOfKind(data, kind).some(({ notify }) => isReminderOn(notify)),
       name: (item, t) => withNote(title(item, t), item.record, t),
-      brief: title,
     },
     search: {
       entries: (data, today, t) =>

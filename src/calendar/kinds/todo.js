@@ -33,6 +33,8 @@ function caption(data, { today, t }) {
   ];
 }
 
+const dueName = ({ record }, t) => t('reminders.text.due', { name: record.text });
+
 const withDueDate = (data) => openTodos(data).filter(({ due }) => due !== null);
 
 const todoKind = (recordsIn) => ({
@@ -57,11 +59,8 @@ export const todo = {
     ...(date < today ? { colour: 'red', brief: '✓!' } : { colour: 'grey' }),
   }),
   details: ({ record }, t) => [t('items.due'), repeatText(record, t)],
-  isPlan: true,
-  reminder: {
-    setting: 'todoNotify',
-    name: ({ record }, t) => t('reminders.text.due', { name: record.text }),
-  },
+  widgetName: dueName,
+  reminder: { setting: 'todoNotify', name: dueName },
   search: {
     // Finished ones too, so that one filter finds both.
     entries: ({ todos }) => todos.all().map(entryOf),
@@ -84,7 +83,7 @@ export const doneTodo = {
   lookOf: () => DONE_LOOK,
   marker: null,
   details: (_, t) => [t('items.done')],
-  isPlan: false,
+  widgetName: null,
   reminder: null,
   search: null,
   exported: null,

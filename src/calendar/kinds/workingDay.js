@@ -12,7 +12,7 @@ export const workingDay = {
   title: (_, t) => t('holidays.working.name'),
   details: () => [],
   link: linkToDay,
-  isPlan: false,
+  widgetName: null,
   series: null,
   reminder: null,
   search: null,
