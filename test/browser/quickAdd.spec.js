@@ -114,3 +114,17 @@ test('the sheet keeps typed text, starts with the last reminder, and adds each k
   );
   expect(await user.stored('events')).toHaveLength(2);
 });
+
+test('the date of leave can change only while none has been entered', async ({ page, user }) => {
+  await user.open();
+  await user.button('Add to this day').click();
+  await page.getByRole('tab', { name: 'Leave' }).click();
+  await user.radio('Half day').click();
+  await expect(user.button(/^Date/)).toBeHidden();
+
+  await user.radio('None').click();
+  await user.button(/^Date/).click();
+  await user.pickDate('2027-01-12');
+  await user.radio('Half day').click();
+  expect(await user.stored('leave')).toMatchObject([{ date: '2027-01-12', amount: 0.5 }]);
+});

@@ -10,9 +10,9 @@ import { Segmented } from '../common/controls/Segmented.js';
 import { Dialog } from '../common/overlays/Dialog.js';
 import { Sheet } from '../common/overlays/Sheet.js';
 import { DateRow } from '../common/rows/DateRow.js';
-import { LeaveField } from '../leave/LeaveField.js';
 import { AddPhoto } from '../photo/AddPhoto.js';
 import { EventTab } from './EventTab.js';
+import { LeaveTab } from './LeaveTab.js';
 import { TitleField } from './TitleField.js';
 import { TodoTab } from './TodoTab.js';
 import { useQuickAdd } from './useQuickAdd.js';
@@ -74,14 +74,11 @@ export function QuickAdd({ date, onClose }) {
       }
     >
       <View onLayout={measure} style={[styles.page, { minHeight }]}>
-        {takesTitle ? (
-          <TitleField form={form} />
-        ) : (
-          <DateRow title={t('event.date')} {...form.control('date')} />
-        )}
+        {takesTitle && <TitleField form={form} />}
         {tab === 'event' && <EventTab form={form} />}
         {tab === 'todo' && <TodoTab form={form} />}
-        {tab === 'leave' && <LeaveField key={day} date={day} />}
+        {tab === 'leave' && <LeaveTab form={form} />}
+        {tab === 'photo' && <DateRow title={t('event.date')} {...form.control('date')} />}
         {tab === 'photo' && <AddPhoto key={day} date={day} onAdded={photoAdded} />}
       </View>
       {isAsking && (

@@ -20,7 +20,7 @@ export function JobProgress({ label, running: { fraction, cancel } }) {
         </AppText>
       </View>
       <Bar fraction={fraction} label={label} />
-      <AppText size="caption" colour="secondary">
+      <AppText phrased size="caption" colour="secondary">
         {t('common.keepOpen')}
       </AppText>
       <Button variant="outline" label={t('common.cancel')} onPress={cancel} />
