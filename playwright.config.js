@@ -23,9 +23,8 @@ const app = { name: 'app', ...STAND_IN_BUILD, testIgnore: 'builds/*' };
 function chooseSites() {
   if (APP_URL) return [devServer, app];
   // These compile the whole app once more, so each runs only when asked for, and then alone.
-  if (process.env.TEST_SITE) return [{ devServer, releases }[process.env.TEST_SITE]];
-  // The first build fills the cache for the second.
-  return [production, app];
+  if (process.env.TEST_SITE) return [{ production, devServer, releases }[process.env.TEST_SITE]];
+  return [app];
 }
 const sites = chooseSites();
 
