@@ -12,11 +12,11 @@ import { askToRemind } from '../reminders/reminders.js';
 import { keepingTurns } from '../rota/closedDays.js';
 import { translatorOf } from '../settings.js';
 import { idsHeldBy, printOf, readReceipt, receiptLine, receiptsOf } from './editions/receipts.js';
-import { shiftsGivenBack } from './plan/displacedShifts.js';
 import { planOf } from './plan/planImport.js';
 import { withdrawRecords } from './plan/planRecords.js';
 import { withdrawShare } from './plan/planRules.js';
 import { RECORD_ROLES } from './plan/recordRoles.js';
+import { shiftsAfterRemoval } from './plan/settleShifts.js';
 
 const NOT_SAVED = 'importing.notSaved';
 const LASTING_QUESTIONS = ['code', 'fortnight'];
@@ -182,7 +182,12 @@ export const removeImport = (app, id, watcher) =>
     const rules = replaced.rules
       .map((share) => withdrawShare(share, context))
       .flatMap(({ rule, removal }) => removal ?? (rule ? put('rules', rule) : []));
-    const roster = shiftsGivenBack(replaced, receipts, state.data, withChanges(state.data, rules));
+    const roster = shiftsAfterRemoval(
+      replaced,
+      receipts,
+      state.data,
+      withChanges(state.data, rules),
+    );
     const changes = keepingTurns(state, [
       ...records.changes,
       ...rules,

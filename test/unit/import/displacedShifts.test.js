@@ -1,6 +1,8 @@
+import fc from 'fast-check';
 import { scheduleOf } from '../../../src/calendar/schedule/recurrence.js';
 import { removeImport } from '../../../src/services/import/imports.js';
 import { enterShift } from '../../../src/services/roster/entry.js';
+import { range } from '../../../src/utils/collections.js';
 import { importFile, in2027, shownBy, startAppWith } from '../../support/importing.js';
 import { aShift } from '../../support/records.js';
 
@@ -102,4 +104,119 @@ test('a shift of one import does not come back as the user’s own after another
   await removeFirstImport(app);
   await removeFirstImport(app);
   expect(weekOf(app)).toEqual({});
+});
+
+test('a day that the user took off the rotation is off again once the import is gone', async () => {
+  const app = await startWorker(inTurn(1), inTurn(2));
+  enterShift(app, '2027-02-01', null);
+  const own = weekOf(app);
+  await importFile(app, ROSTER);
+  await removeFirstImport(app);
+  expect(weekOf(app)).toEqual(own);
+});
+
+test('a rotation’s day comes back that one edition left blank and the next filled', async () => {
+  const app = await startWorker(inTurn(1), inTurn(2));
+  const own = weekOf(app);
+  await importRow(app, '早番,遅番,,遅番,早番');
+  await importRow(app, '早番,遅番,夜勤,遅番,休');
+  await removeFirstImport(app);
+  expect(weekOf(app)).toEqual(own);
+});
+
+test('a shift that an edition gave back is the user’s to erase', async () => {
+  const app = await startWorker(byHand('02-01'), byHand('02-02'));
+  await importFile(app, ROSTER);
+  await importRow(app, '早番,,遅番,夜勤,休');
+  expect(weekOf(app)['duty 遅番']).toBe('02-02 02-03');
+  enterShift(app, '2027-02-02', null);
+  await removeFirstImport(app);
+  expect(weekOf(app)).toEqual({ 'duty 早番': '02-01' });
+});
+
+test('an edition can go back to the shifts that an older import has', async () => {
+  const app = await startWorker(inTurn(1), inTurn(2));
+  await importFile(app, ROSTER);
+  const first = weekOf(app);
+  await importRow(app, '早番,早番,遅番,休,夜勤', { replaces: false });
+  const { replaced } = await importFile(app, ROSTER);
+  expect(replaced.id).toBe(app.store.data().imports.all()[1].id);
+  expect(weekOf(app)).toEqual(first);
+});
+
+const LABELS = { early: '早番', late: '遅番' };
+const dayOf = (day) => `2027-02-0${day}`;
+const shiftsOn = (app, day) => Object.keys(shownBy(app, dayOf(day), dayOf(day)));
+const anyEntry = fc.record({
+  day: fc.integer({ min: 1, max: 7 }),
+  id: fc.constantFrom('early', 'late', null),
+});
+const anyFile = fc.record({
+  first: fc.integer({ min: 1, max: 3 }),
+  cells: fc
+    .array(fc.constantFrom('早番', '遅番', '夜勤', ''), { minLength: 5, maxLength: 5 })
+    .filter((cells) => cells.some(Boolean)),
+  choices: fc.constantFrom({}, { replaces: false }),
+});
+
+const fileOf = (row, choices = {}) => ({ first: 1, cells: row.split(','), choices });
+// Two imports overlap on a day that the user had changed in the rotation.
+const HARD_CASES = [
+  [
+    { day: 2, id: null },
+    '遅番,,早番,早番,遅番',
+    '早番,遅番,早番,早番,早番',
+    '早番,早番,早番,早番,早番',
+  ],
+  [
+    { day: 4, id: 'late' },
+    '早番,早番,夜勤,早番,早番',
+    '早番,早番,早番,早番,早番',
+    '夜勤,,夜勤,,遅番',
+  ],
+].map(([entry, first, added, corrected]) => [
+  [entry],
+  [fileOf(first), fileOf(added, { replaces: false }), fileOf(corrected)],
+  [],
+  -1,
+]);
+
+test('after any rosters and editions have come and gone, the user’s shifts are as they left them', async () => {
+  const entries = fc.array(anyEntry, { maxLength: 3 });
+  const files = fc.array(anyFile, { minLength: 1, maxLength: 4 });
+  await fc.assert(
+    fc.asyncProperty(
+      entries,
+      files,
+      entries,
+      fc.constantFrom(0, -1),
+      async (earlier, rosters, later, goesFirst) => {
+        const app = await startWorker({ ...inTurn(1), length: 3 }, { ...inTurn(2), length: 3 });
+        const week = () => range(1, 9).map((day) => shiftsOn(app, day));
+        for (const { day, id } of earlier) enterShift(app, dayOf(day), id);
+        const own = week();
+
+        for (const { first, cells, choices } of rosters) {
+          const days = range(first, first + 4);
+          await importFile(
+            app,
+            `2027年2月 勤務表\n氏名,${days}\n山田,${cells}\n佐藤,休,,,,`,
+            choices,
+          );
+          expect(week().filter((shifts) => shifts.length > 1)).toEqual([]);
+        }
+        // A shift that a file has for that day too counts as the file's.
+        const isInFile = ({ day, id }) =>
+          rosters.some(({ first, cells }) => cells[day - first] === LABELS[id]);
+        for (const { day, id } of later.filter((entry) => entry.id && !isInFile(entry))) {
+          enterShift(app, dayOf(day), id);
+          own[day - 1] = [`duty ${LABELS[id]}`];
+        }
+        const imports = () => app.store.data().imports.all();
+        while (imports().length > 0) await removeImport(app, imports().at(goesFirst).id);
+        expect(week()).toEqual(own);
+      },
+    ),
+    { numRuns: 60, examples: HARD_CASES },
+  );
 });

@@ -17,7 +17,7 @@ import { formerHolidays } from '../editions/formerHolidays.js';
 import { idsHeldBy, receiptsOf } from '../editions/receipts.js';
 import { isRuleRole } from '../groups.js';
 import { planCallOffs } from './callOffs.js';
-import { OWN_SHIFT, withOwnShiftsNoted } from './displacedShifts.js';
+import { isOwnShift, withOwnShiftsNoted } from './displacedShifts.js';
 import { itemsOf, kept } from './planItems.js';
 import { liesIn, withdrawRecords } from './planRecords.js';
 import { withdrawShare, withRosterKept } from './planRules.js';
@@ -29,7 +29,7 @@ async function withdrawalsOf(items, { cancelledUids, keepsOtherRules }, context,
   const heldIds = new Set(items.flatMap(({ held }) => held.map(({ id }) => id)));
   const left = receipts.filter(({ id }) => !heldIds.has(id));
   const goes = (receipt) =>
-    receipt.table !== OWN_SHIFT &&
+    !isOwnShift(receipt) &&
     (cancelledUids.has(receipt.uid) || (replaced && liesIn(span, receipt, earlier)));
   const gone = [...left.filter(goes), ...context.mistaken];
   const others = gone.length > 0 ? data.imports.all().filter((each) => each !== earlier) : [];
@@ -100,10 +100,7 @@ export async function planOf({ store, device }, preview, choices, progress) {
   const withdrawn = await withdrawalsOf(items, preview, context, progress);
   const touched = [...items.filter(({ share }) => share), ...withdrawn.rules];
   await progress.beforeLongStep();
-  const roster = withRosterKept(
-    touched.flatMap(({ rule }) => rule ?? []),
-    context,
-  );
+  const roster = withRosterKept(touched, context);
   const dropped = withdrawn.rules.flatMap(({ removal }) => removal ?? []);
   const left = withChanges(data, [...putsOf({ rules: roster.rules }), ...dropped]);
   const calledOff = planCallOffs(preview, items, left.rules.all(), context);
@@ -113,7 +110,11 @@ export async function planOf({ store, device }, preview, choices, progress) {
   const isCounted = ({ title }) => touched.some(({ listed }) => listed.at(-1)?.title === title);
   const shortened = [
     ...withdrawn.rules.filter(({ rule, listed }) => rule && listed.length > 0),
-    ...resent.listed.filter((line) => !isCounted(line)),
+    ...new Set(
+      [...resent.listed, ...roster.listed]
+        .filter((line) => !isCounted(line))
+        .map(({ title }) => title),
+    ),
     ...calledOff.listed,
   ];
   const totals = {
@@ -126,6 +127,8 @@ export async function planOf({ store, device }, preview, choices, progress) {
   const ofDays = resent.things
     .filter(({ group }) => shares.get(group))
     .map(({ group, print }) => ({ table: 'rules', id: shares.get(group).id, ...print }));
+  const spent = new Set(roster.spent);
+  const receipts = [...withdrawn.receipts.filter((receipt) => !spent.has(receipt)), ...ofDays];
   return {
     items,
     totals,
@@ -136,7 +139,7 @@ export async function planOf({ store, device }, preview, choices, progress) {
     rules: rules.all().filter((rule) => rule !== state.data.rules.get(rule.id)),
     changes: [...putsOf({ imports: resent.imports, events: calledOff.events }), ...removals],
     carried: {
-      receipts: withOwnShiftsNoted([...withdrawn.receipts, ...ofDays], items, state.data),
+      receipts: withOwnShiftsNoted(receipts, items, state.data),
       shares: withdrawn.rules.flatMap(({ share }) => share ?? []),
     },
   };

@@ -1,4 +1,4 @@
-import { shiftsOf, withEntries, withOneShiftADay } from '../../../calendar/roster/shiftDays.js';
+import { shiftsOf, withOneShiftADay } from '../../../calendar/roster/shiftDays.js';
 import { DAY_OFF_COLOUR } from '../../../calendar/roster/shiftSets.js';
 import { ruleLabel, rulesOfKind } from '../../../calendar/rules/rules.js';
 import { datesOf, hasDates } from '../../../calendar/schedule/recurrence.js';
@@ -20,9 +20,9 @@ import { nextPlace } from '../../roster/shifts.js';
 import { appearanceOf, newRuleDraft } from '../../rules/ruleDrafts.js';
 import { MAX_LABEL, MAX_MARK } from '../../rules/rules.js';
 import { daysChanged } from './daysChanged.js';
-import { shiftsStaying } from './displacedShifts.js';
 import { ruleOfGroup, ruleOfSameType } from './matchingRules.js';
 import { firstShare, nextShare, otherSharesIn, partsAfter } from './ruleShares.js';
+import { shiftsAfterImport } from './settleShifts.js';
 
 // A turn goes beside the day's shift. Our own export has a rota's with the name in brackets.
 const isTurn = ({ title, entries }) =>
@@ -146,19 +146,22 @@ export function withdrawShare(share, context) {
   return { rule: { ...stored, schedule }, share: left && { ...share, given: left }, listed };
 }
 
-// The rules to store, with any shift of the roster that gives up a day to one of them.
-export function withRosterKept(rules, context) {
-  const { data, replaced, t } = context;
+// The rules of the `plans`, with any shift of the roster that loses a day to them or gets one back.
+export function withRosterKept(plans, context) {
+  const { data, t } = context;
+  const [rules, shares, removals] = ['rule', 'share', 'removal'].map((field) =>
+    plans.flatMap((plan) => plan[field] ?? []),
+  );
   if (shiftsOf(data).length === 0) return { rules, listed: [] };
   const entered = withOneShiftADay(data, rules);
-  const after = withChanges(data, putsOf({ rules: entered }));
-  const staying = replaced ? shiftsStaying(replaced, data, after) : [];
-  const final = entered.flatMap((rule) => (rule.shift ? withEntries([rule], staying, data) : rule));
+  const after = withChanges(data, [...putsOf({ rules: entered }), ...removals]);
+  const { rules: settled, spent } = shiftsAfterImport(shares, context, after);
+  const final = [...new Map([...entered, ...settled].map((rule) => [rule.id, rule])).values()];
   const listed = final
     .filter((rule) => !rules.includes(rule))
     .flatMap((rule) => {
       const before = rules.find(({ id }) => id === rule.id) ?? data.rules.get(rule.id);
       return daysChanged(ruleLabel(rule, t), before.schedule, rule.schedule, context);
     });
-  return { rules: final, listed };
+  return { rules: final, listed, spent };
 }
