@@ -2,7 +2,7 @@
 
 import { range } from '../../utils/collections.js';
 import { findDates } from '../dates/findDates.js';
-import { plainLetters, weekdayIn } from '../dates/spellings.js';
+import { plainLetters } from '../dates/spellings.js';
 import { oneLine } from '../plainText.js';
 import { namesGarbage } from '../titles/garbageNames.js';
 import {
@@ -18,6 +18,12 @@ import { weekdaysAcross } from './weekGrid.js';
 
 const DAY_LIST = /^(\d{1,2}日?(\(.{1,3}\))?([ ,、・~]+|$))+$/;
 const ORDERS = ['yearFirst', 'monthFirst', 'dayFirst'];
+const SHORTEST_MONTH = 28;
+// Over a Golden Week of ten days.
+const LONGEST_STEP = 11;
+// Below the half that a list of collection days can have.
+const MOST_GAPS = 0.4;
+const TALLY_NAME = /[数計]$/;
 const TALLY = /^(\d.*|-?)$/;
 
 const isDayList = (cell = '') => DAY_LIST.test(plainLetters(cell));
@@ -33,8 +39,28 @@ function dayIn(cell, order) {
   return (from.readings?.[order] ?? from).day;
 }
 
-const followEachOther = (days) =>
-  days.slice(1).every((day, at) => day === days[at] + 1 || (day === 1 && days[at] > 27));
+// The fewest days from each to the next, as a month's length is not known here.
+const stepsBetween = (days) =>
+  days
+    .slice(1)
+    .map((day, at) =>
+      day > days[at] ? day - days[at] : day + Math.max(0, SHORTEST_MONTH - days[at]),
+    );
+
+// An office's roster leaves out the days when it is closed.
+function followEachOther(days) {
+  const steps = stepsBetween(days);
+  const gaps = steps.filter((step) => step > 1);
+  return gaps.length / steps.length <= MOST_GAPS && gaps.every((step) => step <= LONGEST_STEP);
+}
+
+// 日 alone may be the day shift.
+function isWeekdayRow(cells = []) {
+  const named = cells.filter(isKind('weekday'));
+  return new Set(named).size > 2 && 2 * named.length > cells.filter(Boolean).length;
+}
+
+const cornerOf = (cells) => [{ heading: cells.find(Boolean), isCorner: true }];
 
 // Each layout takes a row that may be a header, and gives a reader of the rows below it, or null.
 
@@ -42,29 +68,31 @@ const followEachOther = (days) =>
 function daysAcross(header, above) {
   const places = placesOf(header, (cell) => dayNumberIn(cell) ?? isKind('date')(cell));
   if (places.length < 5 || places[0] === 0) return null;
+  if (TALLY_NAME.test(nameBefore(header, places[0]))) return null;
   const days = ORDERS.map((order) => places.map((index) => dayIn(header[index], order))).find(
     followEachOther,
   );
   if (!days) return null;
 
-  const isWeekdayRow = (cells = []) =>
-    places.every(
-      (index, at) => weekdayIn(cells[index] ?? '') === (weekdayIn(cells[places[0]] ?? '') + at) % 7,
-    );
+  const beginsMonth = (day, at) => day < days[at - 1];
   let weekdays = isWeekdayRow(above) ? above : [];
   return (cells) => {
-    if (isWeekdayRow(cells)) weekdays = cells;
+    if (isWeekdayRow(cells)) {
+      weekdays = cells;
+      return cornerOf(cells);
+    }
     const month = cells.slice(0, places[0]).find(isKind('month'));
     const name = nameBefore(cells, places[0]);
     if (places.every((index) => !cells[index])) return null;
     // 早番人数 and 合計 hold numbers. 主計 is someone's name.
     const isTally =
-      /[数計]$/.test(name) && places.every((index) => TALLY.test(plainLetters(cells[index] ?? '')));
-    if (cells === weekdays || !(month || name) || isTally) return [];
+      TALLY_NAME.test(name) &&
+      places.every((index) => TALLY.test(plainLetters(cells[index] ?? '')));
+    if (!(month || name) || isTally) return [];
     return places.flatMap((index, at) => {
       const day = dayNumberIn(header[index]) ? `${month ?? ''}${days[at]}日` : header[index];
       const dates = withWeekday(day, weekdays[index]);
-      const monthsOn = days.slice(1, at + 1).filter((each) => each === 1).length;
+      const monthsOn = days.slice(0, at + 1).filter(beginsMonth).length;
       return factsWhereCrossing(name, cells[index]).map((fact) => ({ ...fact, dates, monthsOn }));
     });
   };
@@ -138,7 +166,8 @@ export function grid(rows) {
   function factsOf({ cells }, at) {
     const next = readerAt(found, at);
     read = next ?? read;
-    return next ? [{ heading: cells.find(Boolean), isCorner: true }] : (read?.(cells) ?? null);
+    const isHeader = next || (!read && isWeekdayRow(cells));
+    return isHeader ? cornerOf(cells) : (read?.(cells) ?? null);
   }
   return { factsOf };
 }

@@ -97,6 +97,46 @@ test('a roster that runs over a month’s end goes by its weekdays, or asks', as
   ).toEqual(shown);
 });
 
+test.each([
+  '氏名,8,9,10,12,15,16',
+  '氏名,8,9,10,12,15,16\n,月,火,水,金,月,火',
+  '曜日,月,火,水,金,月,火\n氏名,8,9,10,12,15,16',
+  '氏名,2/8,2/9,2/10,2/12,2/15,2/16\n曜日,月,火,水,金,月,火',
+])('a roster may leave out the days when the office is closed (%#)', async (header) => {
+  const { app, source, problems } = await appWithFile(
+    `2027年2月 勤務表\n${header}\n山田,早番,,,遅番,早番,\n佐藤,遅番,早番,早番,,,`,
+  );
+  expect(source.areas.map(({ name }) => name)).toEqual(['山田', '佐藤']);
+  expect(problems).toEqual([]);
+  expect(shownBy(app)).toEqual({ 'duty 早番': '02-08 02-15', 'duty 遅番': '02-12' });
+});
+
+test('a roster of working days runs on over Golden Week', async () => {
+  const { app } = await appWithFile(
+    '2027年5月度\n名前,26,27,28,30,6,7\n,月,火,水,金,木,金\n山田,早番,,,遅番,早番,',
+  );
+  expect(shownBy(app)).toEqual({ 'duty 早番': '04-26 05-06', 'duty 遅番': '04-30' });
+});
+
+test('months of working days may follow each other, each under its weekdays', async () => {
+  const { app, source } = await appWithFile(
+    [
+      '2027年2月,月,水,木,金,土\n氏名,22,24,25,26,27\n山田,早番,,,,遅番\n佐藤,日,日,日,日,日',
+      '2027年3月,木,金,土,月,火\n氏名,4,5,6,8,9\n山田,,遅番,,早番,',
+    ].join('\n'),
+  );
+  expect(source.areas.map(({ name }) => name)).toEqual(['山田', '佐藤']);
+  expect(shownBy(app)).toEqual({ 'duty 早番': '02-22 03-08', 'duty 遅番': '02-27 03-05' });
+});
+
+test('a row of rising numbers under a roster is not taken for its days', async () => {
+  const { app } = await appWithFile(
+    '2027年2月 勤務表\n氏名,1,2,3,4,5\n佐藤,遅番,,,,\n累計,2,3,4,6,7\n山田,早番,,,,夜勤',
+    { area: '山田' },
+  );
+  expect(shownBy(app)).toEqual({ 'duty 早番': '02-01', 'duty 夜勤': '02-05' });
+});
+
 test.each(['02/#/2027', '#.02.2027'])('a roster may have dates like %s across', async (form) => {
   const dates = [13, 14, 15, 16, 17].map((day) => form.replace('#', day));
   const { app } = await appWithFile(`氏名,${dates}\n山田,早番,,,,夜勤\n佐藤,休,早番,,,`);
