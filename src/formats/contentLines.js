@@ -15,6 +15,11 @@ function decoded(text) {
   return `${head.split(/[;:]/)[0]}:${decodeText(bytes).replace(/\r?\n/g, '\\n')}`;
 }
 
+// A writer may also fold such a line, and the space of a fold is no part of an escape.
+function afterSoftBreak(text, part) {
+  return text.slice(0, -1) + part.replace(/^[ \t](?:=|(?=[\dA-F]{2}(?:=|$)))/, '=');
+}
+
 // Visits each line whole, with its number. One that starts with a space continues the one before
 // it, and so does any that follows a quoted-printable line ending in "=". A line that was decoded
 // also comes with its value as written, up to that first "=".
@@ -28,7 +33,7 @@ export async function eachContentLine(source, visit, progress, amount) {
 
   for (let line = 1; lineAndEnd.lastIndex < source.length; line += 1) {
     const [, part] = lineAndEnd.exec(source);
-    if (text.endsWith('=') && QUOTED_PRINTABLE.test(text)) text = text.slice(0, -1) + part;
+    if (text.endsWith('=') && QUOTED_PRINTABLE.test(text)) text = afterSoftBreak(text, part);
     else if (part[0] === ' ' || part[0] === '\t') text += part.slice(1);
     else if (part !== '') {
       finish();

@@ -1,5 +1,6 @@
 const CR = 0x0d;
 const LF = 0x0a;
+const EQUALS = 0x3d;
 const isBlank = (byte) => byte === 0x20 || byte === 0x09;
 
 const isCalendar = (bytes) =>
@@ -21,8 +22,11 @@ export function joinSplitCharacters(source) {
   }
 
   for (let at = source.indexOf(LF); at >= 0; at = source.indexOf(LF, at + 1)) {
+    const end = source[at - 1] === CR ? at - 1 : at;
+    // It may be quoted-printable's own line break.
+    if (source[end - 1] === EQUALS) continue;
     if (isBlank(source[at + 1])) {
-      copyUpTo(source[at - 1] === CR ? at - 1 : at);
+      copyUpTo(end);
       copiedTo = at + 2;
       folds += 1;
     } else if (folds > 0) {

@@ -77,11 +77,19 @@ test('descriptions become notes, and tell two events of one title and day apart'
   );
 });
 
-test('quoted-printable text is decoded across its soft line breaks', async () => {
-  const { app } = await imported([
-    ['SUMMARY;CHARSET=UTF-8;ENCODING=QUOTED-PRINTABLE:=E9=81=A0=E8=', '=B6=B3', MONDAY],
-  ]);
-  expect(shownBy(app)).toEqual({ 'event 遠足': '03-01' });
+test.each(['=B6=B3', ' =B6=B3', ' B6=B3'])(
+  'quoted-printable text goes on in the line "%s"',
+  async (rest) => {
+    const { app } = await imported([
+      ['SUMMARY;CHARSET=UTF-8;ENCODING=QUOTED-PRINTABLE:=E9=81=A0=E8=', rest, MONDAY],
+    ]);
+    expect(shownBy(app)).toEqual({ 'event 遠足': '03-01' });
+  },
+);
+
+test('a space after a soft line break stays between two words', async () => {
+  const { app } = await imported([['SUMMARY;ENCODING=QUOTED-PRINTABLE:Sports=', ' Day', MONDAY]]);
+  expect(shownBy(app)).toEqual({ 'event Sports Day': '03-01' });
 });
 
 test.each([0x00, 0x01, 0x07, 0x1a])('a stray control character %d does no harm', async (code) => {
