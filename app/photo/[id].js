@@ -1,4 +1,4 @@
-import { Stack } from 'expo-router';
+import { Stack, useNavigation } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { DialogHost } from '../../src/components/common/overlays/DialogHost.js';
 import { NotFound } from '../../src/components/common/screens/NotFound.js';
@@ -9,6 +9,7 @@ import { THEMES } from '../../src/theme/themes.js';
 
 // Dark in both themes, its dialog included.
 export default function PhotoRoute() {
+  const navigation = useNavigation();
   const { record } = useRouteRecord('photos');
   if (!record) return <NotFound />;
   return (
@@ -17,7 +18,11 @@ export default function PhotoRoute() {
       <Stack.Screen options={{ fullScreenGestureEnabled: false }} />
       <StatusBar style="light" />
       <DialogHost>
-        <PhotoViewer key={record.id} opened={record} />
+        <PhotoViewer
+          key={record.date}
+          shown={record}
+          onShow={(id) => navigation.setParams({ id })}
+        />
       </DialogHost>
     </ThemeContext>
   );

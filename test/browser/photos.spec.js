@@ -130,6 +130,18 @@ test('the viewer pages, zooms and keeps captions, and both it and Day delete', a
   await expect(thumbnails(user)).toHaveAccessibleName('Photo · Typed just before leaving');
 });
 
+test('a reload shows the photo that took a deleted one’s place', async ({ user, page }) => {
+  const photos = ['a', 'b'].map((id) =>
+    aPhoto({ id, fileName: `${id}.jpg`, caption: `Shot ${id}` }),
+  );
+  await user.openWith({ photos }, '/photo/a');
+  await user.button('Delete').click();
+  await user.button('Delete photo').click();
+  await expect(page).toHaveURL('/photo/b');
+  await page.reload();
+  await expect(user.field('Caption')).toHaveValue('Shot b');
+});
+
 test('a denied camera links to settings, and a denied library keeps the only copy', async ({
   user,
   page,

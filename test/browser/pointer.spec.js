@@ -43,7 +43,7 @@ test('a mouse swipe in the viewer that ends on a button does not press it', asyn
   await user.button('Back').hover({ force: true });
   await page.mouse.up();
   await expect(user.field('Caption')).toHaveValue('Shot b');
-  await expect(page).toHaveURL('/photo/a');
+  await expect(page).toHaveURL('/photo/b');
 });
 
 test('a double click opens a sheet and changes nothing in it; a click outside closes it', async ({

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useGoBack } from '../../hooks/useGoBack.js';
 import { useT } from '../../hooks/useT.js';
 import { formatDate } from '../../i18n/formatDate.js';
@@ -10,17 +9,16 @@ import { useDeletePhoto } from './useDeletePhoto.js';
 import { usePhotosOn } from './usePhotosOn.js';
 import { ViewerFooter } from './ViewerFooter.js';
 
-// Pages through the photos of one day, starting at `opened`.
-export function PhotoViewer({ opened }) {
+// Pages through the photos of one day. `onShow(id)` asks for another to be `shown`.
+export function PhotoViewer({ shown, onShow }) {
   const t = useT();
   const goBack = useGoBack();
-  const photos = usePhotosOn(opened.date);
-  const [shownId, setShownId] = useState(opened.id);
-  const photo = photos.find(({ id }) => id === shownId) ?? photos[0];
+  const photos = usePhotosOn(shown.date);
+  const photo = photos.find(({ id }) => id === shown.id) ?? photos[0];
   const index = photos.indexOf(photo);
-  const title = formatDate(opened.date, 'shortWithYear', t);
+  const title = formatDate(shown.date, 'shortWithYear', t);
 
-  const turn = (step) => setShownId(photos[index + step]?.id);
+  const turn = (step) => onShow(photos[index + step].id);
 
   const confirmDelete = useDeletePhoto(() =>
     photos.length === 1 ? goBack() : turn(photos[index + 1] ? 1 : -1),
@@ -45,7 +43,7 @@ export function PhotoViewer({ opened }) {
       }}
     >
       <Magnifier photo={photo}>
-        <PhotoStage photos={photos} index={index} onShow={setShownId} />
+        <PhotoStage photos={photos} index={index} onShow={onShow} />
       </Magnifier>
       <ViewerFooter photo={photo} number={index + 1} total={photos.length} onTurn={turn} />
     </Screen>
