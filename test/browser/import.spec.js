@@ -89,6 +89,42 @@ test('a corrected calendar lists its changes, is stored at once, and is removed 
   expect(await user.stored('events')).toEqual([]);
 });
 
+test('a roster of working days stands in for the user’s shifts, which then come back', async ({
+  page,
+  user,
+}) => {
+  const roster = (row) => `2027年1月 勤務表\n氏名,4,5,6,7,8,12\n山田,${row}\n佐藤,夜勤,,,,,`;
+  const expectOn = (day, shift) =>
+    expect(user.day(`2027-01-${day}`)).toHaveAccessibleName(new RegExp(`2027${shift}$`));
+  await user.open('/rule/roster');
+  await user.button(/^Days and nights/).click();
+  await user.button('Enter shifts').click();
+  await user.day('2027-01-04').click();
+  for (const key of [/^Day \d/, /^Rest \d/]) await user.button(key).click();
+
+  await user.restart('/settings/import');
+  await chooseFile(page, 'roster.csv', roster('早番,遅番,早番,早番,遅番,遅番'));
+  await user.button(/山田/).click();
+  await user.button('Import').click();
+  await user.button('Import something else').click();
+  await chooseFile(page, 'roster.csv', roster('早番,,早番,早番,遅番,遅番'));
+  await user.button(/山田/).click();
+  await user.button('Import').click();
+  await user.button('View calendar').click();
+  await expectOn('04', ', 早番');
+  await expectOn('05', ', Rest');
+  await expectOn('12', ', 遅番');
+
+  await user.open('/settings/import');
+  await user.button('Remove roster.csv').click();
+  await user.button('Remove').click();
+  await expect(user.toast).toContainText('Import removed');
+  await user.open('/');
+  await expectOn('04', ', Day');
+  await expectOn('05', ', Rest');
+  await expectOn('12', '');
+});
+
 test('wrong files say what to do, and pasted dates become what the user chooses', async ({
   page,
   user,
