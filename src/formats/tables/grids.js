@@ -1,7 +1,8 @@
 // Tables that are laid out as a calendar is, with weekdays, days or months for their headings.
 
 import { range } from '../../utils/collections.js';
-import { findDates } from '../dates/findDates.js';
+import { DAYS_IN_EVERY_MONTH } from '../../utils/dates.js';
+import { spansIn } from '../dates/findDates.js';
 import { plainLetters } from '../dates/spellings.js';
 import { oneLine } from '../plainText.js';
 import { namesGarbage } from '../titles/garbageNames.js';
@@ -18,7 +19,6 @@ import { weekdaysAcross } from './weekGrid.js';
 
 const DAY_LIST = /^(\d{1,2}日?(\(.{1,3}\))?([ ,、・~]+|$))+$/;
 const ORDERS = ['yearFirst', 'monthFirst', 'dayFirst'];
-const SHORTEST_MONTH = 28;
 // Over a Golden Week of ten days.
 const LONGEST_STEP = 11;
 // Below the half that a list of collection days can have.
@@ -35,7 +35,7 @@ const onDaysOf = (month, list) =>
 // `order` is for a date whose numbers can be read in several.
 function dayIn(cell, order) {
   if (dayNumberIn(cell)) return dayNumberIn(cell);
-  const { from } = findDates(cell).runs[0].spans[0];
+  const [{ from }] = spansIn(cell);
   return (from.readings?.[order] ?? from).day;
 }
 
@@ -44,7 +44,7 @@ const stepsBetween = (days) =>
   days
     .slice(1)
     .map((day, at) =>
-      day > days[at] ? day - days[at] : day + Math.max(0, SHORTEST_MONTH - days[at]),
+      day > days[at] ? day - days[at] : day + Math.max(0, DAYS_IN_EVERY_MONTH - days[at]),
     );
 
 // An office's roster leaves out the days when it is closed.
