@@ -36,12 +36,14 @@ export const withEntries = (shifts, entries, data) =>
     }, shift),
   );
 
-// One pass over their span, as asking for each of a roster's thousands of dates takes far longer.
-function workedAmong(dates, { schedule }, data) {
-  if (dates.length === 0) return [];
-  const worked = new Set(
-    datesOf(schedule, earliest(dates), latest(dates), closuresFor(data, 'duty')),
-  );
+// The shift's days over the span of those `dates`. Asking for each of thousands takes far longer.
+export const workedAround = (dates, { schedule }, data) =>
+  dates.length > 0
+    ? datesOf(schedule, earliest(dates), latest(dates), closuresFor(data, 'duty'))
+    : [];
+
+function workedAmong(dates, shift, data) {
+  const worked = new Set(workedAround(dates, shift, data));
   return [...new Set(dates)].filter((date) => worked.has(date));
 }
 

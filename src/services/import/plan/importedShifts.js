@@ -1,10 +1,7 @@
 // The roster's days as imports compare them. Each is `{ date, id }`, with the id of its shift.
 
-import { closuresFor } from '../../../calendar/holidays/holidays.js';
-import { everyShift } from '../../../calendar/roster/shiftDays.js';
-import { datesOf } from '../../../calendar/schedule/recurrence.js';
+import { everyShift, workedAround } from '../../../calendar/roster/shiftDays.js';
 import { partsOf } from '../../../formats/schedules/scheduleParts.js';
-import { spanOfDates } from '../../../formats/schedules/spans.js';
 
 export const dateOf = ({ date }) => date;
 
@@ -18,10 +15,9 @@ export const shiftsOfImport = (record, data) => sharesInShifts(record, data).fla
 
 // Each shift that is worked over the span of those `days`.
 export function shiftsAround(days, data, shifts = everyShift(data)) {
-  if (days.length === 0) return [];
-  const { from, to } = spanOfDates(days.map(dateOf));
-  return shifts.flatMap(({ id, schedule }) =>
-    datesOf(schedule, from, to, closuresFor(data, 'duty')).map((date) => ({ date, id })),
+  const dates = days.map(dateOf);
+  return shifts.flatMap((shift) =>
+    workedAround(dates, shift, data).map((date) => ({ date, id: shift.id })),
   );
 }
 
