@@ -64,10 +64,13 @@ function shiftsChangedBy(entries, data) {
 export function shiftsAfterImport(shares, context, after) {
   const { data: before, earlier = NO_IMPORT, replaced = NO_IMPORT, receipts } = context;
   const days = shiftsOfImport({ rules: shares }, after);
+  const replacedDays = shiftsOfImport(replaced, before);
+  if (days.length + replacedDays.length === 0) return { rules: [], spent: [] };
+
   const [now, known, was, setAside, ofOthers] = [
     days,
     shiftsOfImport(earlier, before),
-    shiftsOfImport(replaced, before),
+    replacedDays,
     shiftsSetAsideBy({ rules: shares }, after),
     othersThan(replaced, after).flatMap((other) => daysCoveredBy(other, after)),
   ].map(idsByDate);
