@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useColumnWidth } from '../../hooks/useScreenWidth.js';
 import { useT } from '../../hooks/useT.js';
 import { formatDate } from '../../i18n/formatDate.js';
-import { GAP, READABLE_WIDTH, TARGET } from '../../theme/tokens.js';
+import { GAP, TARGET } from '../../theme/tokens.js';
 import { IconButton } from '../common/controls/IconButton.js';
 import { AppText } from '../common/display/AppText.js';
 import { PagePicture } from './PagePicture.js';
@@ -17,7 +18,7 @@ export function Preview({ pages }) {
   const page = pages[at];
   const hasSeveral = pages.length > 1;
   const width = Math.min(
-    Math.min(window.width, READABLE_WIDTH) - 2 * (GAP.large + TARGET),
+    useColumnWidth() - 2 * (GAP.large + TARGET),
     (SHARE_OF_HEIGHT * window.height * page.width) / page.height,
   );
   const arrow = (icon, label, to) =>

@@ -1,12 +1,13 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ruleLabel } from '../../calendar/rules/rules.js';
 import { useData } from '../../hooks/useApp.js';
+import { useColumnWidth } from '../../hooks/useScreenWidth.js';
 import { useT } from '../../hooks/useT.js';
 import { useTextScale } from '../../hooks/useTextScale.js';
 import { useTheme } from '../../hooks/useTheme.js';
 import { formatDate } from '../../i18n/formatDate.js';
 import { textEms } from '../../theme/textWidth.js';
-import { GAP, READABLE_WIDTH, TYPE } from '../../theme/tokens.js';
+import { GAP, TYPE } from '../../theme/tokens.js';
 import { range } from '../../utils/collections.js';
 import { addDays } from '../../utils/dates.js';
 import { AppText } from '../common/display/AppText.js';
@@ -26,7 +27,7 @@ export function SequenceGrid({ start, sequence }) {
   const theme = useTheme();
   const rules = useData((data) => data.rules);
   const fontSize = TYPE.caption.fontSize * Math.min(useTextScale(), LARGEST_SCALE);
-  const room = (Math.min(useWindowDimensions().width, READABLE_WIDTH) - 2 * GAP.section) / 7;
+  const room = (useColumnWidth() - 2 * GAP.section) / 7;
   const fits = (name) => textEms(name) * fontSize <= room - GAP.hair;
 
   return (

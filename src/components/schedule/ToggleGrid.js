@@ -1,9 +1,9 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useIsNarrow } from '../../hooks/useScreenWidth.js';
+import { StyleSheet, View } from 'react-native';
+import { useColumnWidth, useIsNarrow } from '../../hooks/useScreenWidth.js';
 import { useTextScale } from '../../hooks/useTextScale.js';
 import { useTheme } from '../../hooks/useTheme.js';
 import { textEms } from '../../theme/textWidth.js';
-import { GAP, RADIUS, READABLE_WIDTH, TARGET, TYPE } from '../../theme/tokens.js';
+import { GAP, RADIUS, TARGET, TYPE } from '../../theme/tokens.js';
 import { Touchable } from '../common/controls/Touchable.js';
 import { AppText } from '../common/display/AppText.js';
 
@@ -18,7 +18,7 @@ const BRIEF_EMS = 1.3;
 function useFit(cells, columns) {
   const scale = useTextScale();
   const margin = useIsNarrow() ? GAP.small : GAP.section;
-  const room = Math.min(useWindowDimensions().width, READABLE_WIDTH) - 2 * margin;
+  const room = useColumnWidth() - 2 * margin;
   const ems = Math.max(...cells.map(({ label, span = 1 }) => textEms(String(label)) / span));
   const size = ems <= BRIEF_EMS ? 'small' : 'caption';
   const fits = ems * TYPE[size].fontSize * scale + 4 * INSET <= room / columns;
